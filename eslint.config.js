@@ -1,0 +1,57 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+// Imports run downward: a folder may import its own layer and the ones below it.
+const LAYERS = [
+  ["screens"],
+  ["components", "state"],
+  ["storage", "backup", "reports", "pose", "movement"],
+  ["measure", "capture", "video", "visits", "utils"],
+];
+const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
+const zones = [
+  ...LAYERS.slice(1).map((layer, index) => ({
+    target: inSrc(layer),
+    from: inSrc(LAYERS.slice(0, index + 1).flat()),
+    message: "Imports run downward (docs/architecture.md).",
+  })),
+  {
+    target: [...inSrc(LAYERS.flat()), "./App.js"],
+    from: "./src/device",
+    message: "Phone services are handed in by an entry.",
+  },
+  { target: ["./src", "./App.js", "./index.js"], from: ["./dev", "./test"], message: "This must not ship." },
+];
+
+const BROWSER_ONLY = [
+  ...["window", "document", "navigator", "location", "self", "localStorage", "indexedDB", "Worker"],
+  ...["OffscreenCanvas", "createImageBitmap", "WebAssembly", "crypto"],
+];
+const NETWORK = ["fetch", "XMLHttpRequest", "WebSocket"];
+const TESTS = ["**/*.test.js", "test/**"];
+
+module.exports = defineConfig([
+  globalIgnores(["dev/dist", "dev/public/vendor", "dist", "android", "ios", "**/.expo", "test-results"]),
+  expo,
+  { rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }], "prefer-const": "error" } },
+  {
+    files: ["src/**", "App.js", "index.js"],
+    ignores: TESTS,
+    rules: {
+      "import/no-restricted-paths": ["error", { zones }],
+      "no-restricted-globals": ["error", ...BROWSER_ONLY, ...NETWORK],
+      "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
+    },
+  },
+  {
+    files: ["src/{measure,capture,video,visits}/**"],
+    ignores: TESTS,
+    rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*"] }] },
+  },
+  {
+    files: ["*.config.js", "dev/**", "plugins/**", "scripts/**", "bench/**", "e2e/**", ...TESTS],
+    languageOptions: { globals: globals.node },
+  },
+  { files: TESTS, languageOptions: { globals: globals.jest } },
+]);

@@ -1,0 +1,23 @@
+// Packages that ship only ES modules or untranspiled React Native code.
+const TRANSPILED = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify",
+  "d3-",
+  "internmap",
+];
+
+module.exports = {
+  preset: "jest-expo",
+  resolver: "react-native-worklets/jest/resolver.js",
+  testMatch: ["**/*.test.js"],
+  modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED.join("|")}))`],
+  testTimeout: 60000,
+};
