@@ -53,5 +53,5 @@ module.exports = defineConfig([
     files: ["*.config.js", "dev/**", "plugins/**", "scripts/**", "bench/**", "e2e/**", ...TESTS],
     languageOptions: { globals: globals.node },
   },
-  { files: TESTS, languageOptions: { globals: globals.jest } },
+  { files: TESTS, languageOptions: { globals: globals.jest }, rules: { "import/no-named-as-default-member": "off" } },
 ]);
