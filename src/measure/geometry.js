@@ -1,0 +1,28 @@
+// Plane geometry in photo pixels: x to the right, y downward, degrees, clockwise positive.
+
+export const toDegrees = (radians) => (radians * 180) / Math.PI;
+export const toRadians = (degrees) => (degrees * Math.PI) / 180;
+
+/** Points are stored as fractions of the photo, which bend angles unless the photo is square. */
+export const toPixels = (point, photo) => ({ x: point.x * photo.width, y: point.y * photo.height });
+
+export const distance = (a, b) => Math.hypot(b.x - a.x, b.y - a.y);
+export const midpoint = (a, b) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
+export const vector = (from, to) => ({ x: to.x - from.x, y: to.y - from.y });
+
+/** Into (−period/2, period/2], and never −0. */
+export const wrap = (degrees, period) => degrees - period * Math.ceil(degrees / period - 0.5) + 0;
+
+/** A line has no direction, so tilts half a turn apart are the same: (−90°, 90°]. */
+export const wrapTilt = (degrees) => wrap(degrees, 180);
+
+/** The clockwise turn from one vector to another, −180° to 180°. Unlike acos, atan2 is exact on straight limbs. */
+export const turnBetween = (u, v) => toDegrees(Math.atan2(u.x * v.y - u.y * v.x, u.x * v.x + u.y * v.y));
+
+/** The angle at `b`, 0° to 180°. */
+export const vertexAngle = (a, b, c) => Math.abs(turnBetween(vector(b, a), vector(b, c)));
+
+const AXES = { horizontal: { x: 1, y: 0 }, vertical: { x: 0, y: -1 } };
+
+/** The clockwise turn from the reference to the line, whichever end comes first. */
+export const lineTilt = (a, b, reference) => wrapTilt(turnBetween(AXES[reference], vector(a, b)));
