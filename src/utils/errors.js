@@ -19,3 +19,7 @@ export class CancelledError extends Error {
 export function throwIfCancelled(signal) {
   if (signal?.aborted) throw new CancelledError();
 }
+
+/** What to tell the user about any failure. An unforeseen one keeps its own words, which help in a fault report. */
+export const messageFor = (error) =>
+  error instanceof UserError ? error.message : `Something went wrong. Please try again. (${error?.message ?? error})`;

@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { colors, space, TARGET } from "../../theme";
+import IconButton from "./IconButton";
+import Text from "./Text";
+
+/** A screen's top row: Back (unless `back` is false), its title, and `actions` at the right. */
+export default function Header({ title, subtitle, actions, back = true, onBlack }) {
+  const navigation = useNavigation();
+  // The second of two quick taps arrives when this screen has already gone.
+  const goBack = () => navigation.isFocused() && navigation.goBack();
+  return (
+    <View style={styles.header}>
+      {back && <IconButton label="Back" icon="chevron-back" tone={onBlack ? "dark" : "light"} onPress={goBack} />}
+      <View style={styles.words}>
+        {title ? (
+          <Text
+            role="heading"
+            variant={onBlack ? "subtitle" : "title"}
+            color={onBlack ? colors.white : colors.ink}
+            numberOfLines={1}
+          >
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text variant="caption" color={onBlack ? colors.mutedOnBlack : colors.muted} numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.s,
+    paddingHorizontal: space.m,
+    paddingVertical: space.xs + 2,
+    pointerEvents: "box-none",
+  },
+  words: { flex: 1, minHeight: TARGET, justifyContent: "center", paddingLeft: space.xs, pointerEvents: "none" },
+});

@@ -1,0 +1,55 @@
+import { BlurView } from "expo-blur";
+import { createContext, useEffect, useState } from "react";
+import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { colors, space } from "../../theme";
+import FadeIn from "./FadeIn";
+
+export const SetLayersContext = createContext(null);
+
+/**
+ * Shows the newest ModalLayer over the app. React Native's Modal is not used because iOS drops one that opens while
+ * another modal, the picker or the share sheet is still closing.
+ */
+export default function ModalHost({ children }) {
+  const [layers, setLayers] = useState(() => new Map());
+  const top = [...layers.values()].pop();
+
+  useEffect(() => {
+    if (!top || Platform.OS !== "android") return undefined;
+    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
+      top.onClose?.();
+      return true;
+    });
+    return () => listener.remove();
+  }, [top]);
+
+  return (
+    <SetLayersContext value={setLayers}>
+      <View collapsable={false} aria-hidden={Boolean(top)} inert={Boolean(top)} style={styles.fill}>
+        {children}
+      </View>
+      {top && (
+        <View accessibilityViewIsModal onAccessibilityEscape={top.onClose} style={StyleSheet.absoluteFill}>
+          <FadeIn delay={top.delay} style={styles.fill}>
+            <BlurView intensity={30} tint="dark" style={StyleSheet.absoluteFill} />
+            <Pressable aria-hidden tabIndex={-1} onPress={() => top.onBackdrop?.()} style={styles.scrim} />
+            {[...layers].map(([id, layer]) => (
+              <KeyboardAvoidingView key={id} behavior="padding" style={[styles.layer, layer !== top && styles.covered]}>
+                <SafeAreaView style={styles.centre}>{layer.children}</SafeAreaView>
+              </KeyboardAvoidingView>
+            ))}
+          </FadeIn>
+        </View>
+      )}
+    </SetLayersContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim, cursor: "auto" },
+  layer: { flex: 1, pointerEvents: "box-none" },
+  covered: { display: "none" },
+  centre: { flex: 1, alignItems: "center", justifyContent: "center", padding: space.l, pointerEvents: "box-none" },
+});

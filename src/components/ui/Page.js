@@ -1,0 +1,34 @@
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { colors, READING_WIDTH, space } from "../../theme";
+import Header from "./Header";
+
+/**
+ * A light screen: a Header (which takes the other props), scrolling content and a fixed `footer`.
+ * Pass `scroll={false}` where the content is itself a list or an EmptyState.
+ */
+export default function Page({ scroll = true, footer, children, ...header }) {
+  return (
+    <SafeAreaView style={styles.page}>
+      <Header {...header} />
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.column, styles.fill]}>{children}</View>
+        )}
+        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  column: { width: "100%", maxWidth: READING_WIDTH, alignSelf: "center" },
+  content: { padding: space.l, paddingTop: space.s, gap: space.xl },
+  footer: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
+});

@@ -1,0 +1,61 @@
+import { StyleSheet, View } from "react-native";
+import { colors, radius, shadows, space, TARGET } from "../../theme";
+import Icon from "./Icon";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+/**
+ * One choice among a few. An option is `{ value, label, name?, icon?, glyph?, color?, disabled? }`: `name` is spoken
+ * in place of a terse label, `glyph(ink)` draws in place of an icon, and `color` makes the chosen pill glow.
+ */
+export default function Pills({ label, options, value, onChange, onBlack, disabled, style }) {
+  return (
+    <View role="group" aria-label={label} style={[styles.track, onBlack && styles.trackOnBlack, style]}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        const ink = onBlack && !selected ? colors.white : colors.ink;
+        const glyphInk = (selected && option.color) || ink;
+        return (
+          <Touchable
+            key={String(option.value)}
+            label={option.name ?? option.label}
+            selected={selected}
+            disabled={disabled || option.disabled}
+            onPress={() => onChange(option.value)}
+            style={styles.pill}
+          >
+            {selected && <View style={[styles.selection, option.color && { boxShadow: shadows.glow(option.color) }]} />}
+            {option.glyph && <View>{option.glyph(glyphInk)}</View>}
+            {option.icon && <Icon name={option.icon} color={glyphInk} />}
+            <Text variant={option.icon || option.glyph ? "small" : "label"} color={ink} centered style={styles.words}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radius.pill, backgroundColor: colors.track },
+  trackOnBlack: { backgroundColor: colors.fillOnBlack },
+  pill: {
+    flexGrow: 1,
+    minHeight: TARGET,
+    minWidth: TARGET,
+    maxWidth: "100%",
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+  },
+  selection: {
+    position: "absolute",
+    inset: 2,
+    borderRadius: radius.pill - 2,
+    backgroundColor: colors.white,
+    boxShadow: shadows.raised,
+  },
+  words: { maxWidth: "100%" },
+});

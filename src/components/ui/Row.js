@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { colors, scaled, space } from "../../theme";
+import Icon from "./Icon";
+import IconTile from "./IconTile";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+/** A line of a card: an icon (or `start`), words, and at its end the children or, if it can be pressed, a chevron. */
+export default function Row({ icon, color, start, title, subtitle, onPress, style, children, ...rest }) {
+  const Frame = onPress ? Touchable : View;
+  const control = onPress && { label: title, accessibilityHint: subtitle || undefined, onPress };
+  return (
+    <Frame style={[styles.row, style]} {...control} {...rest}>
+      {icon ? <IconTile icon={icon} color={color} size={34} /> : start}
+      <View style={styles.words}>
+        <Text variant="subtitle">{title}</Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </View>
+      {children ?? (onPress && <Icon name="chevron-forward" size={18} color={colors.muted} />)}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: scaled(54),
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: scaled(10),
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import { useEffect, useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import { colors, radius, scaled, space, TARGET } from "../../theme";
+import Glass from "./Glass";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+/**
+ * The frosted panel that floats at the foot of its parent and slides away to an edge tab.
+ * `onCover` is told how many points of the parent's height it hides, so that a photo can open above it.
+ */
+export default function ToolPanel({ onCover, gap = space.l, children }) {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const [hidden, setHidden] = useState(false);
+  const [height, setHeight] = useState(null);
+
+  useEffect(() => {
+    if (height !== null) onCover?.(hidden ? 0 : height + gap);
+  }, [onCover, hidden, height, gap]);
+
+  const slide = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(hidden ? width : 0, { duration: 240 }) }],
+  }));
+
+  return (
+    <View style={[styles.dock, { paddingBottom: gap }]}>
+      <Touchable label={hidden ? "Show panel" : "Hide panel"} onPress={() => setHidden(!hidden)} style={styles.target}>
+        <View style={styles.tab}>
+          <Icon name={hidden ? "chevron-back" : "chevron-forward"} size={16} />
+        </View>
+      </Touchable>
+      <Animated.View aria-hidden={hidden} inert={hidden} style={[styles.slider, slide]}>
+        {/* A covered screen reports no height, which must not move the photo. */}
+        <Glass onLayout={({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)}>
+          <ScrollView bounces={false} style={{ maxHeight: windowHeight / 2 }} contentContainerStyle={styles.rows}>
+            {children}
+          </ScrollView>
+        </Glass>
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
+  slider: { width: "100%", maxWidth: scaled(480), alignSelf: "center", paddingHorizontal: space.s },
+  rows: { padding: scaled(10), gap: space.s },
+  target: { width: TARGET, height: TARGET, alignSelf: "flex-end", alignItems: "flex-end" },
+  tab: {
+    width: scaled(24),
+    height: scaled(38),
+    alignItems: "center",
+    justifyContent: "center",
+    borderTopLeftRadius: radius.field,
+    borderBottomLeftRadius: radius.field,
+    backgroundColor: colors.glass,
+  },
+});

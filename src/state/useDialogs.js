@@ -1,0 +1,5 @@
+import { useApp } from "./AppContext";
+
+export default function useDialogs() {
+  return useApp().stores.dialogs.getState().actions;
+}

@@ -1,0 +1,26 @@
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { loadAsync } from "expo-font";
+import { useEffect, useState } from "react";
+import createDialogStore from "./createDialogStore";
+
+async function openRecords(device) {
+  const dialogs = createDialogStore();
+  return { device, storage: null, stores: { dialogs } };
+}
+
+/** Opens the records and loads the fonts. `app` is null until both are done; `restart` tries again. */
+export default function useStartup(device) {
+  const [app, setApp] = useState(null);
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    const fonts = loadAsync({ Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font });
+    // The app still works in the system's font.
+    Promise.allSettled([openRecords(device), fonts]).then(([records]) => setApp(records.value));
+  }, [device, attempt]);
+
+  return { app, restart: () => setAttempt(attempt + 1) };
+}
