@@ -1,0 +1,42 @@
+import { NavigationContainer } from "@react-navigation/native";
+import * as SplashScreen from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import OpenDialogs from "./src/components/dialogs/OpenDialogs";
+import Toast from "./src/components/dialogs/Toast";
+import ModalHost from "./src/components/ui/ModalHost";
+import Navigator from "./src/screens/Navigator";
+import { AppContext } from "./src/state/AppContext";
+import useStartup from "./src/state/useStartup";
+
+SplashScreen.preventAutoHideAsync();
+
+export default function App({ device, onStart }) {
+  const { app } = useStartup(device);
+
+  useEffect(() => {
+    if (!app) return;
+    SplashScreen.hide();
+    onStart?.(app);
+  }, [app, onStart]);
+
+  if (!app) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <AppContext value={app}>
+          <StatusBar style="dark" />
+          <NavigationContainer documentTitle={{ enabled: false }}>
+            <ModalHost>
+              <Navigator />
+              <OpenDialogs />
+            </ModalHost>
+          </NavigationContainer>
+          <Toast />
+        </AppContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from "react";
+import { Choice, Degrees, Section } from "./controls";
+
+export default function Drawer() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <button className="handle" aria-expanded={open} onClick={() => setOpen(!open)}>
+        Dev drawer
+      </button>
+      {open && (
+        <div className="sheet">
+          <button onClick={() => setOpen(false)}>Close drawer</button>
+          <Section title="Phone tilt">
+            <Degrees name="rollDeg" label="Roll" limit={90} />
+            <Degrees name="pitchDeg" label="Pitch" limit={90} />
+          </Section>
+          <Section title="Camera">
+            <Choice name="cameraSource" label="Source" options={["figure", "webcam"]} />
+            <Choice name="figureView" label="Figure" options={["front", "right", "back", "left", "nobody"]} />
+          </Section>
+          <Section title="Permissions and failures">
+            <Choice name="cameraPermission" label="Camera permission" options={["granted", "denied"]} />
+          </Section>
+        </div>
+      )}
+    </>
+  );
+}

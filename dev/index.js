@@ -1,0 +1,16 @@
+import "./phoneFrame";
+import { registerRootComponent } from "expo";
+import App from "../App";
+import createDevice from "./createDevice";
+import showDrawer from "./drawer/showDrawer";
+import { simulation } from "./simulation";
+
+const device = createDevice();
+
+function onStart(app) {
+  // For browser tests, benchmarks and the console.
+  window.stanceline = { ...app, simulation };
+  showDrawer(app);
+}
+
+registerRootComponent(() => <App device={device} onStart={onStart} />);

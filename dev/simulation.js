@@ -1,0 +1,11 @@
+import { createStore } from "zustand";
+
+/** What the stand-ins pretend about the phone. The dev drawer and the browser tests set it. */
+export const simulation = createStore(() => ({
+  rollDeg: 0,
+  pitchDeg: 0,
+  cameraPermission: "granted",
+  cameraSource: "figure",
+  figureView: "front",
+  buzzes: [],
+}));

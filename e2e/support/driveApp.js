@@ -1,0 +1,28 @@
+/** What tests and benchmarks do on any screen. */
+export default function driveApp(page) {
+  const button = (name) => page.getByRole("button", { name, exact: true });
+  const started = () => page.waitForFunction(() => window.stanceline, null, { timeout: 120000 });
+
+  return {
+    page,
+    button,
+    tap: (name) => button(name).click(),
+    /** Text on the screen in front; the screens under it stay in the page, hidden. */
+    text: (words) => page.getByText(words, { exact: true }).filter({ visible: true }),
+    dialog: (name) => page.getByRole("dialog", { name }),
+    simulate: (patch) => page.evaluate((values) => window.stanceline.simulation.setState(values), patch),
+    async open(url = "/") {
+      await page.goto(url, { timeout: 120000 });
+      await started();
+    },
+    async reload() {
+      await page.reload();
+      await started();
+    },
+    /** Picks a path, or `{ name, mimeType, buffer }`, in the picker that the named button opens. */
+    async importFile(file, from = "Import") {
+      const [chooser] = await Promise.all([page.waitForEvent("filechooser"), button(from).click()]);
+      await chooser.setFiles(file);
+    },
+  };
+}
