@@ -1,0 +1,44 @@
+import { needsReference, segmentsOf } from "../kinds";
+import { WHITE } from "./palette";
+import { arc, circle, lineTo, moveTo, ray } from "./steps";
+
+const ARC_RADIUS = 22;
+const GUIDED_ARC_RADIUS = 36;
+const GUIDE_OVERSHOOT = 1.35;
+
+const paint = (stroke, strokeWidth, rest) => ({
+  stroke,
+  strokeWidth,
+  fill: "none",
+  strokeLinecap: "round",
+  strokeLinejoin: "round",
+  ...rest,
+});
+
+/** One measurement's paths, bottom first, as { role, steps, paint }. `paint` holds SVG attributes. */
+export function strokesOf({ measurement, color, quiet }, points, wedges, scale) {
+  const lines = segmentsOf(measurement).flatMap(([from, to]) => [moveTo(points[from]), lineTo(points[to])]);
+  // A quiet measurement is a single path, so that many of them cost little to redraw during a pinch.
+  if (quiet) {
+    const steps = [...lines, ...points.map((point) => moveTo(point, circle(1.75 * scale)))];
+    return [{ role: "quiet", steps, paint: paint(color, 1.5 * scale, { fill: color, strokeOpacity: 0.75 }) }];
+  }
+
+  const radiusOf = ({ guide, room }) => Math.min((guide ? GUIDED_ARC_RADIUS : ARC_RADIUS) * scale, room * 0.6);
+  const atTip = (wedge, then) => moveTo(points[wedge.pointIndex], then);
+  const arcs = wedges.map((wedge) => atTip(wedge, arc(wedge.heading, wedge.turn, radiusOf(wedge))));
+  const guides = wedges
+    .filter(({ guide }) => guide)
+    .map((wedge) => atTip(wedge, ray(wedge.heading, radiusOf(wedge) * GUIDE_OVERSHOOT)));
+  const vertices = needsReference(measurement.kind) ? [] : wedges.map(({ pointIndex }) => pointIndex);
+  const dots = points.map((point, index) => moveTo(point, circle((vertices.includes(index) ? 5 : 4) * scale)));
+
+  return [
+    { role: "outerHalo", steps: lines, paint: paint(color, 12 * scale, { strokeOpacity: 0.15 }) },
+    { role: "innerHalo", steps: lines, paint: paint(color, 8 * scale, { strokeOpacity: 0.25 }) },
+    { role: "guide", steps: guides, paint: paint(color, 1.5 * scale, { strokeDasharray: [2 * scale, 4 * scale] }) },
+    { role: "line", steps: lines, paint: paint(color, 2.5 * scale) },
+    { role: "arc", steps: arcs, paint: paint(color, 2 * scale) },
+    { role: "dot", steps: dots, paint: paint(WHITE, 1.5 * scale, { fill: color }) },
+  ];
+}
