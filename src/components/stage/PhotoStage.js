@@ -1,0 +1,42 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import ZoomArea from "./ZoomArea";
+
+const MIN_SIDE = 40;
+
+/**
+ * A photo ({ uri, width, height }) that opens whole, clear of `insets`, and can be pinched, panned and double-tapped.
+ *
+ * - `children` (a StageOverlay, say) lie over it unscaled and follow it through `useStage()`.
+ * - `layers` lie on the photo and zoom with it; lay them out in percentages.
+ * - `onTap({ x, y, at, box })` gives fractions of the photo at once. Where that turns out to be half of a double tap,
+ *   `onTapTakenBack` follows.
+ * - `handles` ({ x, y, handle }) can be dragged: `onGrab`, `onDrag` and `onDrop` get the handle where it now is, and the box.
+ */
+export default function PhotoStage({ insets, style, ...rest }) {
+  const [size, setSize] = useState(null);
+  const { top = 0, right = 0, bottom = 0, left = 0 } = insets ?? {};
+  const { width, height } = size ?? {};
+  const frame = useMemo(
+    () => ({
+      x: left,
+      y: top,
+      width: Math.max(MIN_SIDE, width - left - right),
+      height: Math.max(MIN_SIDE, height - top - bottom),
+    }),
+    [width, height, top, right, bottom, left],
+  );
+
+  // A covered screen reports no size, which must not lose the zoom.
+  const onLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout);
+
+  return (
+    <View style={[styles.stage, style]} onLayout={onLayout}>
+      {size && <ZoomArea key={rest.photo.uri} frame={frame} {...rest} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, overflow: "hidden" },
+});

@@ -1,0 +1,21 @@
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { locate } from "../../measure/overlay/steps";
+import { useStage } from "./StageContext";
+
+/** A view that keeps its size and stays `dx` and `dy` from a place on the photo. A `still` one ignores drags. */
+export default function Pinned({ anchor, dx = 0, dy = 0, still, style, ...rest }) {
+  const stage = useStage();
+  const { box } = stage;
+  const drag = still ? null : stage.drag;
+  const { x, y, handle } = anchor;
+  const position = useAnimatedStyle(() => {
+    const at = locate({ x, y, handle }, box.get(), drag?.get());
+    return { transform: [{ translateX: at.x + dx }, { translateY: at.y + dy }] };
+  });
+  return <Animated.View style={[styles.pinned, style, position]} {...rest} />;
+}
+
+const styles = StyleSheet.create({
+  pinned: { position: "absolute", left: 0, top: 0 },
+});

@@ -1,0 +1,62 @@
+import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { toFraction } from "../../measure/overlay/steps";
+import { fitBox } from "../../measure/overlay/viewport";
+import { StageContext } from "./StageContext";
+import StagePhoto from "./StagePhoto";
+import useStageGesture from "./useStageGesture";
+import useZoom from "./useZoom";
+
+const NO_HANDLES = [];
+
+/** The inside of a PhotoStage, once its size is known. */
+export default function ZoomArea({ photo, frame, label = "Photo", handles = NO_HANDLES, layers, children, ...on }) {
+  const { width, height } = photo;
+  const fit = useMemo(() => fitBox({ width, height }, frame), [width, height, frame]);
+  const [shown, setShown] = useState(false);
+  const { box, settled, settle, toggleZoom, onWheel } = useZoom(fit, shown);
+  const drag = useSharedValue(null);
+
+  function report(event, { at, box: boxNow, point }) {
+    if (event === "rest") settle(boxNow);
+    if (event === "tap") on.onTap?.({ ...toFraction(at, boxNow), at, box: boxNow });
+    if (event === "doubleTap") {
+      on.onTapTakenBack?.();
+      toggleZoom(at);
+    }
+    if (event === "grab") on.onGrab?.(point, boxNow);
+    if (event === "drag") on.onDrag?.(point, boxNow);
+    if (event === "drop") on.onDrop?.(point, boxNow);
+  }
+
+  const gesture = useStageGesture({ box, drag, fit, handles, report });
+  const stage = useMemo(() => ({ box, drag, settled, frame }), [box, drag, settled, frame]);
+
+  return (
+    <StageContext value={stage}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} onWheel={onWheel} style={StyleSheet.absoluteFill}>
+          <StagePhoto
+            testID="photo"
+            accessible
+            role="img"
+            aria-label={label}
+            photo={photo}
+            box={box}
+            onDisplay={() => setShown(true)}
+            onError={on.onError}
+          >
+            {layers}
+          </StagePhoto>
+        </View>
+      </GestureDetector>
+      <View style={styles.overlay}>{children}</View>
+    </StageContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: "absolute", inset: 0, pointerEvents: "none" },
+});
