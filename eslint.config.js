@@ -1,6 +1,7 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
+const workletCalls = require("./scripts/workletCallsRule");
 
 // Imports run downward: a folder may import its own layer and the ones below it.
 const LAYERS = [
@@ -38,7 +39,9 @@ module.exports = defineConfig([
   {
     files: ["src/**", "App.js", "index.js"],
     ignores: TESTS,
+    plugins: { stanceline: { rules: { "worklet-calls": workletCalls } } },
     rules: {
+      "stanceline/worklet-calls": "error",
       "import/no-restricted-paths": ["error", { zones }],
       "no-restricted-globals": ["error", ...BROWSER_ONLY, ...NETWORK],
       "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
