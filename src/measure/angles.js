@@ -1,5 +1,6 @@
 import { distance, lineTilt, toPixels, turnBetween, vector, vertexAngle } from "./geometry";
 import { angleSpans, KINDS, needsReference, REFERENCES, segmentsOf } from "./kinds";
+import { namingProblem } from "./named/catalog";
 
 export const POINTS_OVERLAP = "Points overlap";
 const MIN_SEPARATION_PX = 2;
@@ -39,6 +40,8 @@ export function saveProblem(measurement, photo) {
   const { kind, reference, points } = measurement;
   if (!Object.keys(KINDS).includes(kind)) return "Choose a kind of measurement";
   if (needsReference(kind) && !Object.keys(REFERENCES).includes(reference)) return "Choose Horizontal or Vertical";
+  const misnamed = measurement.name && namingProblem(measurement);
+  if (misnamed) return misnamed;
   const { minPoints, maxPoints } = KINDS[kind];
   const missing = minPoints - points.length;
   if (missing > 0) return `Place ${missing} more ${missing === 1 ? "point" : "points"}`;

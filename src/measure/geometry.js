@@ -22,7 +22,7 @@ export const turnBetween = (u, v) => toDegrees(Math.atan2(u.x * v.y - u.y * v.x,
 /** The angle at `b`, 0° to 180°. */
 export const vertexAngle = (a, b, c) => Math.abs(turnBetween(vector(b, a), vector(b, c)));
 
-const AXES = { horizontal: { x: 1, y: 0 }, vertical: { x: 0, y: -1 } };
+export const AXES = { horizontal: { x: 1, y: 0 }, vertical: { x: 0, y: -1 } };
 
 /** The clockwise turn from the reference to the line, whichever end comes first. */
 export const lineTilt = (a, b, reference) => wrapTilt(turnBetween(AXES[reference], vector(a, b)));

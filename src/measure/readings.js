@@ -1,7 +1,10 @@
 import { computeAngles } from "./angles";
 import { formatAngle, formatPlusMinus, formatSigned, shownValue } from "./format";
+import { toPixels } from "./geometry";
 import { angleSpans, KINDS, needsReference } from "./kinds";
 import { isLevelled, levelledTilt } from "./level";
+import { namedTitle } from "./named/catalog";
+import { namedReading } from "./named/signed";
 import { plusMinusOf } from "./precision";
 
 const LABELS = {
@@ -10,11 +13,12 @@ const LABELS = {
   between: () => "Between the lines",
 };
 
-export function titleOf({ kind, reference }) {
+export function titleOf({ kind, reference, name, side }) {
+  if (name) return namedTitle({ name, side });
   return needsReference(kind) ? `${KINDS[kind].title} from ${reference}` : KINDS[kind].title;
 }
 
-function plainWording(geometric, isTilt, photo, decimals) {
+function plainReading(geometric, isTilt, photo, decimals) {
   const tiltText = (tilt) => formatSigned(shownValue(tilt, decimals, true), decimals);
   const valueText = isTilt ? tiltText(geometric) : formatAngle(geometric, decimals);
   if (!isTilt || !isLevelled(photo)) return { value: geometric, valueText, text: valueText };
@@ -31,6 +35,7 @@ export function readingsOf(measurement, photo, decimals) {
   const { form } = KINDS[measurement.kind];
   const angles = computeAngles(measurement, photo);
   const plusMinus = plusMinusOf(measurement, photo);
+  const pixelsOf = (span) => span.map((index) => toPixels(measurement.points[index], photo));
   return angleSpans(measurement).map((span, index) => ({
     label: LABELS[form](span),
     pointIndex: form === "vertex" ? span[1] : span[0],
@@ -40,6 +45,8 @@ export function readingsOf(measurement, photo, decimals) {
     plusMinus: plusMinus[index],
     plusMinusText: formatPlusMinus(plusMinus[index], decimals),
     wraps: form === "tilt",
-    ...plainWording(angles[index], form === "tilt", photo, decimals),
+    ...(measurement.name
+      ? namedReading(measurement, index, pixelsOf(span), photo, decimals)
+      : plainReading(angles[index], form === "tilt", photo, decimals)),
   }));
 }

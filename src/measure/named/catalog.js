@@ -1,0 +1,68 @@
+import { capitalise } from "../../utils/capitalise";
+import { BODY_POINTS } from "./bodyPoints";
+import { NAMED } from "./table";
+import { planeOf, SIDES, VIEWS } from "./views";
+
+// A "choice" is `{ name, side, view }`: which measurement, on which limb, seen from where. A measurement is one too.
+
+/** The body points of a choice in placing order, as `{ part, side }`; `side` is left, right, mid or null. */
+export function bodyPointsOf({ name, side, view }) {
+  const { points } = NAMED[name];
+  return (points[view] ?? points).map((key) => {
+    const [, ownSide, part] = key.match(/^(?:(left|right|mid)_)?(.+)$/);
+    return { part, side: BODY_POINTS[part].midline ? null : (ownSide ?? side ?? view) };
+  });
+}
+
+/** Whether the pose model has every point of the measurement. */
+export const isDetectable = (name) =>
+  bodyPointsOf({ name, view: NAMED[name].views[0] }).every(({ part }) => BODY_POINTS[part].detected);
+
+export const namesFor = (view) => Object.keys(NAMED).filter((name) => NAMED[name].views.includes(view));
+
+/** Every choice that a view allows, a near limb before the far one. */
+export function choicesFor(view) {
+  const sides = view === "right" ? ["right", "left"] : ["left", "right"];
+  return namesFor(view).flatMap((name) => (NAMED[name].sided ? sides : [null]).map((side) => ({ name, side, view })));
+}
+
+export const isFarLimb = ({ side, view }) => side === VIEWS[view].opposite;
+
+/** A choice as a measurement with no points yet. */
+export function namedMeasurement({ name, side, view }) {
+  const { kind, reference, sided } = NAMED[name];
+  return { kind, reference, points: [], name, side: sided ? side : null, view };
+}
+
+/** Why a measurement does not fit its row of the table, in words for the user, or null. */
+export function namingProblem({ name, side, view, kind, reference, points }) {
+  if (!Object.keys(NAMED).includes(name)) return "This measurement's name is not known";
+  const row = NAMED[name];
+  if (!row.views.includes(view)) return `${row.title} cannot be measured in this view`;
+  if (row.sided && !Object.keys(SIDES).includes(side)) return "Choose left or right";
+  if (kind !== row.kind || (reference ?? null) !== row.reference) return `${row.title} has another shape`;
+  return promptsOf({ name, side, view })[points.length]?.text ?? null;
+}
+
+/** Equal for measurements of the same thing: the same name, side and plane. Null for an unnamed one. */
+export const identityOf = (measurement) =>
+  measurement.name ? [measurement.name, measurement.side ?? "", planeOf(measurement)].join(":") : null;
+
+/** "Right knee angle", but "Right Q angle". */
+export function namedTitle({ name, side }) {
+  const { title } = NAMED[name];
+  return side ? `${SIDES[side]} ${title.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase())}` : title;
+}
+
+/** For each point, its `label` ("Right knee") and the `text` that asks for it. Left and right are the person's. */
+export function promptsOf(choice) {
+  return bodyPointsOf(choice).map(({ part, side }) => {
+    const { noun, where } = BODY_POINTS[part];
+    if (side === "mid") return { label: `Mid-${noun}s`, text: `Tap halfway between the ${noun} joints` };
+    const point = side ? `${side} ${noun}` : noun;
+    return {
+      label: capitalise(point),
+      text: `Tap the ${point}: ${where[choice.view] ?? where[planeOf(choice)] ?? where}`,
+    };
+  });
+}

@@ -1,0 +1,16 @@
+/**
+ * A view is the side of the body that the camera sees, so someone seen from their right faces right in the picture.
+ * Signs are defined for the back and right views; `mirror` carries them to the other two, however the body is turned.
+ */
+export const VIEWS = {
+  front: { title: "Front", phrase: "from the front", plane: "frontal", mirror: -1, opposite: "back" },
+  right: { title: "Right side", phrase: "from the right", plane: "sagittal", mirror: 1, opposite: "left" },
+  back: { title: "Back", phrase: "from the back", plane: "frontal", mirror: 1, opposite: "front" },
+  left: { title: "Left side", phrase: "from the left", plane: "sagittal", mirror: -1, opposite: "right" },
+};
+
+export const PLANES = { frontal: "From the front or back", sagittal: "From the side" };
+
+export const SIDES = { left: "Left", right: "Right" };
+
+export const planeOf = ({ view }) => VIEWS[view]?.plane ?? null;
