@@ -4,11 +4,14 @@ export const SURE_CONFIDENCE = 0.5;
 
 export const isSure = (point) => point?.confidence >= SURE_CONFIDENCE;
 
+/** The same landmark on the other side of the body. */
+export const oppositeOf = (landmark) => landmark.replace(/left|right/, (side) => (side === "left" ? "right" : "left"));
+
 /** Landmarks by name, with a `mid_` one halfway between each left and right pair. */
 export function landmarksByName(landmarks) {
   const byName = Object.fromEntries(landmarks.map((point) => [point.landmark, point]));
   for (const left of landmarks.filter(({ landmark }) => landmark.startsWith("left_"))) {
-    const right = byName[left.landmark.replace("left", "right")];
+    const right = byName[oppositeOf(left.landmark)];
     if (!right) continue;
     const landmark = left.landmark.replace("left", "mid");
     byName[landmark] = { landmark, ...midpoint(left, right), confidence: Math.min(left.confidence, right.confidence) };

@@ -1,5 +1,5 @@
 import { saveProblem } from "../angles";
-import { detectedPoints, isSure } from "./body";
+import { detectedPoints, isSure, oppositeOf } from "./body";
 import { bodyPointsOf, choicesFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
 import { NAMED } from "./table";
@@ -20,11 +20,7 @@ export function proposeMeasurement(choice, landmarks, photo) {
   return points.every(isSure) && !saveProblem(measurement, photo) ? measurement : null;
 }
 
-const swapSides = (landmarks) =>
-  landmarks.map((point) => ({
-    ...point,
-    landmark: point.landmark.replace(/left|right/, (side) => VIEWS[side].opposite),
-  }));
+const swapSides = (landmarks) => landmarks.map((point) => ({ ...point, landmark: oppositeOf(point.landmark) }));
 
 /**
  * Every measurement that suits the view and has sure points. `view` is the user's correction. The `landmarks` that
