@@ -18,6 +18,7 @@ module.exports = {
   modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
+  transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED.join("|")}))`],
   testTimeout: 60000,
 };
