@@ -1,0 +1,71 @@
+import { createFile, MP4BoxBuffer } from "mp4box";
+
+const FIRST_BOXES = ["ftyp", "moov", "mdat", "wide", "free"];
+const INDEX_BOXES = ["ftyp", "moov", "moof"];
+// About an hour of video. A larger index takes too long to unpack on a phone.
+const MAX_INDEX_BYTES = 3 * 1024 * 1024;
+
+async function readBoxHeader(file, offset) {
+  const bytes = await file.read(offset, Math.min(16, file.size - offset));
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  const type = String.fromCharCode(...bytes.subarray(4, 8));
+  const size = view.getUint32(0);
+  if (size === 1 && bytes.length === 16) return { type, size: view.getUint32(8) * 2 ** 32 + view.getUint32(12) };
+  return { type, size: size || file.size - offset };
+}
+
+/** Hops over the pictures, which may be gigabytes, and parses only the boxes that describe them. */
+async function parseIndexBoxes(file) {
+  const movie = createFile();
+  let damaged = false;
+  movie.onError = () => (damaged = true);
+  let parsed = 0;
+  for (let offset = 0; offset + 8 <= file.size;) {
+    const { type, size } = await readBoxHeader(file, offset);
+    if (offset === 0 && !FIRST_BOXES.includes(type)) return null;
+    if (size < 8 || offset + size > file.size) return { movie, damaged: true };
+    if (INDEX_BOXES.includes(type)) {
+      if (parsed + size > MAX_INDEX_BYTES) return null;
+      const { buffer } = new Uint8Array(await file.read(offset, size));
+      movie.appendBuffer(MP4BoxBuffer.fromArrayBuffer(buffer, parsed));
+      parsed += size;
+    }
+    offset += size;
+  }
+  return { movie, damaged: damaged || !movie.moov };
+}
+
+/** The edit list says which stored frames are shown, and when: trimming a video on a phone changes only this list. */
+function shownStarts(track, movieTimescale) {
+  const toMs = (ticks) => (ticks * 1000) / track.mdia.mdhd.timescale;
+  const stored = track.samples.map(({ cts }) => toMs(cts)).sort((a, b) => a - b);
+  const edits = track.edts?.elst?.entries ?? [{ media_time: 0, segment_duration: 0 }];
+  let editEnd = 0;
+  const starts = edits.flatMap((edit) => {
+    const editStart = editEnd;
+    const length = (edit.segment_duration * 1000) / movieTimescale;
+    editEnd += length;
+    if (edit.media_time < 0) return [];
+    const from = toMs(edit.media_time);
+    const until = from + (length || Infinity);
+    return stored
+      .filter((start, index) => start < until && (stored[index + 1] ?? Infinity) > from)
+      .map((start) => editStart + Math.max(0, start - from));
+  });
+  // A cut can leave a sliver of a frame, too short to seek to.
+  return starts.filter((start, index) => (starts[index + 1] ?? Infinity) - start >= 2);
+}
+
+/**
+ * What an MP4 or QuickTime file says of its picture: `{ damaged, codec, startsMs }`, the codec null where it has none.
+ * Null for any other format. `file` is `{ size, read(offset, length) }`.
+ */
+export async function readMp4Index(file) {
+  const parsed = await parseIndexBoxes(file);
+  if (!parsed) return null;
+  const { movie, damaged } = parsed;
+  const track = movie.moov?.traks.find(({ mdia }) => mdia.hdlr.handler === "vide");
+  if (!track) return { damaged, codec: null, startsMs: [] };
+  const [{ type: codec }] = track.mdia.minf.stbl.stsd.entries;
+  return { damaged, codec, startsMs: shownStarts(track, movie.moov.mvhd.timescale) };
+}
