@@ -9,6 +9,7 @@ const TRANSPILED = [
   "@shopify",
   "d3-",
   "internmap",
+  "exifreader",
 ];
 
 module.exports = {

@@ -7,5 +7,7 @@ export const simulation = createStore(() => ({
   cameraPermission: "granted",
   cameraSource: "figure",
   figureView: "front",
+  photoAccessDenied: false,
+  storageFull: false,
   buzzes: [],
 }));

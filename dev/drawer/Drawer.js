@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Choice, Degrees, Section } from "./controls";
+import { Choice, Degrees, Section, Toggle } from "./controls";
 
 export default function Drawer() {
   const [open, setOpen] = useState(false);
@@ -21,6 +21,8 @@ export default function Drawer() {
           </Section>
           <Section title="Permissions and failures">
             <Choice name="cameraPermission" label="Camera permission" options={["granted", "denied"]} />
+            <Toggle name="photoAccessDenied" label="Photo access denied" />
+            <Toggle name="storageFull" label="Storage full" />
           </Section>
         </div>
       )}

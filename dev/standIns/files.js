@@ -1,0 +1,121 @@
+import { simulation } from "../simulation";
+import createBlobStore from "./blobStore";
+
+const TYPES = { jpg: "image/jpeg", mp4: "video/mp4", webm: "video/webm" };
+
+// A browser reports a quota that says little about the disk; past the real one, IndexedDB fails by itself.
+const FREE_BYTES = 64e9;
+
+const store = createBlobStore();
+// Made when a file is first shown, so that start-up does not depend on how many there are.
+const urlsByPath = new Map();
+const blobsByUrl = new Map();
+const temporaries = new Set();
+
+const isUri = (place) => /^(\w+:|\/)/.test(place);
+
+function urlFor(blob, name) {
+  // A fragment makes the URL end in the file's name, as a phone's URI does.
+  const url = `${URL.createObjectURL(blob)}${name ? `#/${encodeURIComponent(name)}` : ""}`;
+  blobsByUrl.set(url, blob);
+  return url;
+}
+
+function release(url) {
+  URL.revokeObjectURL(url.split("#")[0]);
+  blobsByUrl.delete(url);
+  temporaries.delete(url);
+}
+
+export function temporaryUri(blob, name) {
+  const url = urlFor(blob, name);
+  temporaries.add(url);
+  return url;
+}
+
+async function findBlob(place) {
+  if (!isUri(place)) return store.get(place);
+  return blobsByUrl.get(place) ?? (await fetch(place)).blob();
+}
+
+export async function blobAt(place) {
+  const blob = await findBlob(place);
+  if (!blob) throw new Error(`No such file: ${place}`);
+  return blob;
+}
+
+function needRoom() {
+  if (simulation.getState().storageFull) throw new Error("ENOSPC (No space left on device)");
+}
+
+async function copy(place, path) {
+  needRoom();
+  const blob = await blobAt(place);
+  await store.add(path, new Blob([blob], { type: blob.type || TYPES[path.split(".").pop()] }));
+}
+
+async function remove(place) {
+  if (isUri(place)) return release(place);
+  await store.remove(place);
+  if (urlsByPath.has(place)) release(urlsByPath.get(place));
+  urlsByPath.delete(place);
+}
+
+/** src/device/files.js for a browser: documents persist in IndexedDB, and temporary files are blob URLs. */
+export const files = {
+  copy,
+  remove,
+
+  async uriOf(path) {
+    const blob = urlsByPath.has(path) ? null : await store.get(path);
+    if (blob && !urlsByPath.has(path)) urlsByPath.set(path, urlFor(blob));
+    return urlsByPath.get(path) ?? null;
+  },
+
+  sizeOf: async (place) => (await findBlob(place))?.size ?? null,
+  list: async (folder) => (await store.list(`${folder}/`)).map((path) => path.slice(folder.length + 1)),
+
+  async read(place, offset = 0, length) {
+    const blob = await blobAt(place);
+    return new Uint8Array(await blob.slice(offset, offset + (length ?? blob.size)).arrayBuffer());
+  },
+
+  async readBase64(place) {
+    const reader = new FileReader();
+    reader.readAsDataURL(await blobAt(place));
+    await new Promise((onload, onerror) => Object.assign(reader, { onload, onerror }));
+    return reader.result.split(",").pop();
+  },
+
+  async move(place, path) {
+    if (isUri(place)) return copy(place, path).then(() => release(place));
+    await store.rename(place, path);
+    if (urlsByPath.has(place)) urlsByPath.set(path, urlsByPath.get(place));
+    urlsByPath.delete(place);
+  },
+
+  freeBytes: async () => (simulation.getState().storageFull ? 0 : FREE_BYTES),
+
+  async writeTemporary(name, contents) {
+    needRoom();
+    return temporaryUri(new Blob([contents]), name);
+  },
+
+  async copyToTemporary(place, name) {
+    needRoom();
+    return temporaryUri(await blobAt(place), name);
+  },
+
+  async openTemporary(name) {
+    const parts = [];
+    return {
+      async write(bytes) {
+        needRoom();
+        parts.push(new Blob([bytes]));
+      },
+      close: async () => temporaryUri(new Blob(parts), name),
+    };
+  },
+
+  clearTemporary: async () => temporaries.forEach(release),
+};

@@ -1,0 +1,35 @@
+import { Image } from "expo-image";
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import { UserError } from "../utils/errors";
+
+// expo-image scales while it decodes; the manipulator alone would hold 800 MB for a 200 MP photo.
+const decode = (uri, longSide) =>
+  Image.loadAsync({ uri }, { maxWidth: longSide, maxHeight: longSide }).catch((cause) => {
+    throw new UserError("This picture could not be opened.", { code: "undecodable", cause });
+  });
+
+export const images = {
+  /** A temporary JPEG of the picture: upright, without metadata, at most `longSide` long and never enlarged. */
+  async toJpeg(uri, { longSide, quality }) {
+    const held = [];
+    const hold = (reference) => held[held.push(reference) - 1];
+    try {
+      const context = hold(ImageManipulator.manipulate(hold(await decode(uri, longSide))));
+      let image = hold(await context.renderAsync());
+      // A decoder may treat the bound as a hint.
+      if (Math.max(image.width, image.height) > longSide) {
+        context.resize(image.width > image.height ? { width: longSide } : { height: longSide });
+        image = hold(await context.renderAsync());
+      }
+      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+      return { uri: saved.uri, width: saved.width, height: saved.height };
+    } finally {
+      for (const reference of held.reverse()) reference.release();
+    }
+  },
+
+  async clearCache() {
+    await Image.clearMemoryCache();
+    await Image.clearDiskCache();
+  },
+};

@@ -1,0 +1,41 @@
+import { Mutex } from "async-mutex";
+import { explainIfFull } from "./space";
+import { createSql } from "./sql";
+
+/** Takes turns on the one connection, so that no query lands inside another caller's transaction. */
+export default function createDatabase(connection) {
+  const sql = createSql(connection);
+  const turn = new Mutex();
+  const listeners = new Set();
+
+  async function transaction(work) {
+    try {
+      await connection.exec("BEGIN IMMEDIATE");
+      const result = await work(sql);
+      await connection.exec("COMMIT");
+      return result;
+    } catch (error) {
+      // After some errors SQLite has rolled back by itself, and refuses to do it again.
+      await connection.exec("ROLLBACK").catch(() => {});
+      throw explainIfFull(error);
+    }
+  }
+
+  return {
+    read: (work) => turn.runExclusive(() => work(sql)),
+
+    /** Runs `work` in a transaction. `afterwards` runs on commit and on rollback, before anyone else reads. */
+    async write(work, afterwards) {
+      const result = await turn.runExclusive(() => transaction(work).finally(() => afterwards?.(sql)));
+      for (const listener of [...listeners]) listener();
+      return result;
+    },
+
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    close: () => turn.runExclusive(() => connection.close()),
+  };
+}

@@ -1,0 +1,74 @@
+import { Mutex } from "async-mutex";
+import { mediaPath, PENDING_FOLDER, pendingPath } from "./paths";
+import { filesOf } from "./schema";
+import { explainIfFull } from "./space";
+import { among } from "./sql";
+
+// For tidying that the next save, deletion or start repeats: its failure must not undo a finished commit.
+const retriedLater = () => {};
+
+/**
+ * Keeps files and rows in step. A file that is being added or deleted waits in the pending folder, and one rule
+ * settles it after a commit, a rollback or a crash: it goes to the media folder if a row names it, and else is deleted.
+ */
+export default function createVault({ files, images }, database) {
+  const turn = new Mutex();
+
+  async function settlePending(sql) {
+    const paths = (await files.list(PENDING_FOLDER)).map(mediaPath);
+    if (paths.length === 0) return;
+    const named = new Set((await sql.select("files", [among("path", paths)])).map(({ path }) => path));
+    for (const path of paths) {
+      const settling = named.has(path) ? files.move(pendingPath(path), path) : files.remove(pendingPath(path));
+      await settling.catch(retriedLater);
+    }
+  }
+  const settle = (sql) => settlePending(sql).catch(retriedLater);
+
+  async function clearCopies() {
+    await files.clearTemporary().catch(retriedLater);
+    await images.clearCache().catch(retriedLater);
+  }
+
+  const uriOf = async (path) => (await files.uriOf(path)) ?? files.uriOf(pendingPath(path));
+
+  return {
+    async tidy() {
+      await database.read(settle);
+      await clearCopies();
+    },
+
+    /** Runs `work` while no file is added or deleted. */
+    hold: (work) => turn.runExclusive(work),
+
+    /** `writeFiles` fills the pending folder; `writeRows` gets its result, inside a transaction. */
+    add: (writeFiles, writeRows) =>
+      turn.runExclusive(async () => {
+        const written = await writeFiles().catch(async (error) => {
+          await database.read(settle);
+          throw explainIfFull(error);
+        });
+        return database.write((sql) => writeRows(sql, written), settle);
+      }),
+
+    /** `deleteRows` gives the deleted records. If one of their files cannot be taken away, nothing is deleted. */
+    remove: (deleteRows) =>
+      turn.runExclusive(async () => {
+        await database.write(async (sql) => {
+          for (const path of (await deleteRows(sql)).flatMap(filesOf)) {
+            if ((await files.sizeOf(path)) !== null) await files.move(path, pendingPath(path));
+          }
+        }, settle);
+        await clearCopies();
+      }),
+
+    uriOf,
+
+    /** Adds the URIs that a screen can show; each is null when its file is missing. */
+    async resolve(record) {
+      if (!record) return null;
+      const [uri, thumbnailUri, cleanUri] = await Promise.all(filesOf(record).map(uriOf));
+      return { ...record, uri, thumbnailUri, ...(record.cleanFile && { cleanUri }), missing: uri === null };
+    },
+  };
+}

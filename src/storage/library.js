@@ -1,0 +1,52 @@
+import { searchWords } from "./search";
+import { where } from "./sql";
+
+const PAGE_SIZE = 60;
+
+// Photos and videos are listed by when they were taken, measurement images by when they were saved.
+const MEDIA = {
+  table: "media",
+  order: ["capturedAt", "createdAt", "id"],
+  columns: "capturedAt AS date, (SELECT count(*) FROM measurements WHERE mediaId = r.id) AS measurementCount",
+};
+const IMAGES = { table: "images", order: ["createdAt", "id"], columns: "createdAt AS date, 'image' AS type" };
+
+const listOf = ({ type }) => (type === "image" ? IMAGES : MEDIA);
+
+const HAS_WORD = "instr(searchText, ?) OR personId IN (SELECT id FROM people WHERE instr(searchName, ?))";
+
+const matching = ({ type = "photo", personId, search }) => [
+  type !== "image" && ["type = ?", type],
+  personId && ["personId = ?", personId],
+  ...searchWords(search).map((word) => [HAS_WORD, word, word]),
+];
+
+/** The Library's three lists. A filter is `{ type: "photo" | "video" | "image", personId, search }`. */
+export default function createLibrary({ database, vault }) {
+  return {
+    /** Newest first. `next` is the `after` of the following page, and null on the last. */
+    page: ({ limit = PAGE_SIZE, after, ...filter }) =>
+      database.read(async (sql) => {
+        const { table, order, columns } = listOf(filter);
+        const { clause, params } = where([
+          ...matching(filter),
+          after && [`(${order}) < (${order.map(() => "?")})`, ...after],
+        ]);
+        const rows = await sql.all(
+          `SELECT *, ${columns}, (SELECT name FROM people WHERE id = r.personId) AS personName
+           FROM ${table} r ${clause} ORDER BY ${order.map((column) => `${column} DESC`)} LIMIT ?`,
+          [...params, limit + 1],
+        );
+        return {
+          items: await Promise.all(rows.slice(0, limit).map(vault.resolve)),
+          next: rows.length > limit ? order.map((column) => rows[limit - 1][column]) : null,
+        };
+      }),
+
+    count: (filter) =>
+      database.read(async (sql) => {
+        const { clause, params } = where(matching(filter));
+        return (await sql.first(`SELECT count(*) AS total FROM ${listOf(filter).table} ${clause}`, params)).total;
+      }),
+  };
+}

@@ -1,0 +1,76 @@
+import keyBy from "lodash/keyBy";
+import { computeAngles, saveProblem } from "../measure/angles";
+import { needsReference } from "../measure/kinds";
+import { UserError } from "../utils/errors";
+import { among, where } from "./sql";
+
+function checkedFields(measurement, photo) {
+  const problem = saveProblem(measurement, photo);
+  if (problem) throw new UserError(problem, { code: "invalidMeasurement" });
+  const { kind, reference, points, name = null, side = null, view = null } = measurement;
+  return {
+    ...{ mediaId: photo.id, kind, points, name, side, view },
+    reference: needsReference(kind) ? reference : null,
+    angles: computeAngles(measurement, photo),
+  };
+}
+
+const matching = ({ ids, personId, visitId }) => [
+  ids && among("m.id", ids),
+  personId && ["p.personId = ?", personId],
+  visitId && ["p.visitId = ?", visitId],
+  !ids && !visitId && ["p.type = 'photo'"],
+];
+
+const following = ({ measurement, photo }) => [
+  "(p.capturedAt, p.createdAt, p.id) <= (?, ?, ?) AND (p.id != ? OR (m.createdAt, m.id) > (?, ?))",
+  ...[photo.capturedAt, photo.createdAt, photo.id, photo.id, measurement.createdAt, measurement.id],
+];
+
+const JOINED = "FROM media p JOIN measurements m ON m.mediaId = p.id";
+
+export default function createMeasurements({ database, vault, stamps }) {
+  return {
+    /** In the order in which they were first saved. */
+    forMedia: (mediaId) =>
+      database.read((sql) => sql.select("measurements", [["mediaId = ?", mediaId]], "ORDER BY createdAt, id")),
+
+    /** Saves all or none, and gives them back with their ids and angles. */
+    save: (measurements) =>
+      database.write(async (sql) => {
+        const saved = [];
+        for (const measurement of measurements) {
+          const fields = checkedFields(measurement, await sql.require("media", measurement.mediaId));
+          const before = await sql.find("measurements", measurement.id);
+          const created = { ...stamps.created(), ...(measurement.id && { id: measurement.id }), ...fields };
+          saved.push(before ? stamps.edited(before, fields) : created);
+        }
+        await sql.put("measurements", saved);
+        return saved;
+      }),
+
+    remove: (ids) => database.write(async (sql) => void (await sql.remove("measurements", among("id", ids)))),
+
+    /** `[{ measurement, photo }]`, newest photo first. `after` is the last entry of the page before. */
+    withPhotos: ({ limit = -1, after, ...filter } = {}) =>
+      database.read(async (sql) => {
+        const { clause, params } = where([...matching(filter), after && following(after)]);
+        const measurements = await sql.all(
+          `SELECT m.* ${JOINED} ${clause}
+           ORDER BY p.capturedAt DESC, p.createdAt DESC, p.id DESC, m.createdAt, m.id LIMIT ?`,
+          [...params, limit],
+        );
+        const mediaIds = measurements.map(({ mediaId }) => mediaId);
+        const photos = await sql.select("media", [among("id", mediaIds)]);
+        const byId = keyBy(await Promise.all(photos.map(vault.resolve)), "id");
+        return measurements.map((measurement) => ({ measurement, photo: byId[measurement.mediaId] }));
+      }),
+
+    /** The ids that `withPhotos` would give, without reading the records. */
+    ids: (filter = {}) =>
+      database.read(async (sql) => {
+        const { clause, params } = where(matching(filter));
+        return (await sql.all(`SELECT m.id ${JOINED} ${clause}`, params)).map(({ id }) => id);
+      }),
+  };
+}

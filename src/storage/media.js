@@ -1,0 +1,74 @@
+import { mediaPath, pendingPath, SUFFIXES, videoSuffix } from "./paths";
+import writePhoto, { writeThumbnail } from "./photoFile/writePhoto";
+import { cleanFields } from "./records";
+import { requireRoom } from "./space";
+import { among } from "./sql";
+
+const EDITABLE = ["label", "note", "capturedAt", "personId", "visitId", "view", "levelDeg", "levelSource"];
+const AT_CAPTURE = [...EDITABLE, "camera", "deviceRollDeg", "overlaysBaked", "sourceVideoId", "sourceTimeMs"];
+
+/** Applies a patch to media records, and keeps each one's person, visit and saved images in agreement. */
+export async function patchMedia(sql, stamps, records, patch) {
+  const visit = patch.visitId ? await sql.require("visits", patch.visitId) : null;
+  for (const record of records) {
+    const next = stamps.edited(record, { ...patch, ...(visit?.personId && { personId: visit.personId }) });
+    if (next.personId !== record.personId) {
+      if (!visit) next.visitId = null;
+      const images = await sql.select("images", [["sourceMediaId = ? AND personId IS ?", record.id, record.personId]]);
+      const moved = images.map((image) => stamps.edited(image, { personId: next.personId }));
+      await sql.put("images", moved);
+    }
+    await sql.put("media", [next]);
+  }
+}
+
+export default function createMedia({ device, database, vault, stamps }) {
+  const get = (id) => database.read(async (sql) => vault.resolve(await sql.find("media", id)));
+
+  async function add(fields, writeFiles) {
+    const given = cleanFields(fields, AT_CAPTURE);
+    const id = await vault.add(
+      () => writeFiles(device.ids.create()),
+      async (sql, { takenAt, ...written }) => {
+        const record = { ...given, ...written, ...stamps.created() };
+        record.capturedAt ??= takenAt ?? record.createdAt;
+        record.overlaysBaked = { grid: false, guide: false, ...record.overlaysBaked };
+        // A link to something that was deleted meanwhile is dropped, so that the photo itself is kept.
+        const visit = await sql.find("visits", record.visitId);
+        record.visitId = visit?.id;
+        record.personId = visit?.personId ?? (await sql.find("people", record.personId))?.id;
+        record.sourceVideoId = (await sql.find("media", record.sourceVideoId))?.id;
+        await sql.put("media", [record]);
+        return record.id;
+      },
+    );
+    return get(id);
+  }
+
+  return {
+    get,
+
+    /** Stores a normalised copy of the picture at `asset.uri`, which is left where it is. */
+    addPhoto: (asset, fields = {}) =>
+      add(fields, async (stem) => ({ type: "photo", ...(await writePhoto(device, asset, stem, SUFFIXES.photo)) })),
+
+    /** Moves the video at `uri` into storage, so that even a large one is never read or held twice. */
+    addVideo: ({ uri, posterUri, width, height, durationMs }, fields = {}) =>
+      add(fields, async (stem) => {
+        await requireRoom(device.files);
+        const thumbnail = await writeThumbnail(device, posterUri, stem);
+        const fileUri = mediaPath(stem + videoSuffix(uri));
+        const bytes = thumbnail.bytes + (await device.files.sizeOf(uri));
+        await device.files.move(uri, pendingPath(fileUri));
+        return { type: "video", ...thumbnail, fileUri, bytes, width, height, durationMs: Math.round(durationMs) };
+      }),
+
+    update: (ids, patch) =>
+      database.write(async (sql) =>
+        patchMedia(sql, stamps, await sql.select("media", [among("id", ids)]), cleanFields(patch, EDITABLE)),
+      ),
+
+    /** Deletes records with their measurements, tracks and files. Saved images and frames stay, unlinked. */
+    remove: (ids) => vault.remove((sql) => sql.remove("media", among("id", ids))),
+  };
+}

@@ -1,0 +1,64 @@
+import { UserError } from "../utils/errors";
+import { cleanFields } from "./records";
+import { searchWords } from "./search";
+import { where } from "./sql";
+
+const EDITABLE = ["name", "note"];
+
+const COUNTS = `
+  (SELECT count(*) FROM media WHERE personId = people.id AND type = 'photo') AS photoCount,
+  (SELECT count(*) FROM media WHERE personId = people.id AND type = 'video') AS videoCount,
+  (SELECT count(*) FROM images WHERE personId = people.id) AS imageCount,
+  (SELECT count(*) FROM visits WHERE personId = people.id) AS visitCount`;
+
+async function putPerson(sql, person) {
+  if (!person.name) throw new UserError("Enter a name.", { code: "nameMissing" });
+  await sql.put("people", [person]);
+  return person;
+}
+
+export default function createPeople({ database, vault, stamps }) {
+  return {
+    get: (id) => database.read((sql) => sql.find("people", id)),
+
+    /** By name, each with counts of their records. */
+    list: ({ search } = {}) =>
+      database.read((sql) => {
+        const { clause, params } = where(searchWords(search).map((word) => ["instr(searchText, ?)", word]));
+        return sql.all(
+          `SELECT *, ${COUNTS}, (SELECT max(capturedAt) FROM media WHERE personId = people.id) AS lastRecordAt
+           FROM people ${clause} ORDER BY searchName, createdAt`,
+          params,
+        );
+      }),
+
+    add: (fields) =>
+      database.write((sql) => putPerson(sql, { note: null, ...cleanFields(fields, EDITABLE), ...stamps.created() })),
+
+    update: (id, patch) =>
+      database.write(async (sql) =>
+        putPerson(sql, stamps.edited(await sql.require("people", id), cleanFields(patch, EDITABLE))),
+      ),
+
+    /** What deleting the person with their records would take. */
+    contents: (id) =>
+      database.read((sql) =>
+        sql.first(
+          `SELECT ${COUNTS},
+             (SELECT count(*) FROM measurements WHERE mediaId IN (SELECT id FROM media WHERE personId = people.id))
+             AS measurementCount
+           FROM people WHERE id = ?`,
+          [id],
+        ),
+      ),
+
+    /** The person's visits always go. Records that are kept belong to nobody afterwards. */
+    remove: (id, { keepRecords = true } = {}) =>
+      vault.remove(async (sql) => {
+        const theirs = ["personId = ?", id];
+        const records = keepRecords ? [] : [await sql.remove("images", theirs), await sql.remove("media", theirs)];
+        await sql.remove("people", ["id = ?", id]);
+        return records.flat();
+      }),
+  };
+}

@@ -1,0 +1,48 @@
+import { UserError } from "../../utils/errors";
+import { mediaPath, pendingPath, SUFFIXES } from "../paths";
+import { explainIfFull, requireRoom } from "../space";
+import inspectPhoto, { openFile } from "./inspectPhoto";
+import isComplete from "./isComplete";
+
+const PHOTO = { longSide: 3000, quality: 0.9 };
+const THUMBNAIL = { longSide: 480, quality: 0.8 };
+
+async function writeJpeg({ files, images }, sourceUri, options, path) {
+  const { uri, width, height } = await images.toJpeg(sourceUri, options);
+  try {
+    const file = await openFile(files, uri);
+    // Android's encoder reports success even when the disk filled up under it.
+    if (!(await isComplete("jpeg", file))) throw new Error("No space left for the whole JPEG");
+    await files.move(uri, pendingPath(path));
+    return { width, height, bytes: file.size };
+  } catch (error) {
+    await files.remove(uri);
+    throw error;
+  }
+}
+
+/** Writes a pending thumbnail and gives its columns. */
+export async function writeThumbnail(device, sourceUri, stem) {
+  const thumbnailFile = mediaPath(stem + SUFFIXES.thumbnail);
+  const { bytes } = await writeJpeg(device, sourceUri, THUMBNAIL, thumbnailFile);
+  return { thumbnailFile, bytes };
+}
+
+const undecodable = (format, cause) =>
+  new UserError(
+    `This ${format.toUpperCase()} photo is damaged, or its format cannot be opened on this device. ` +
+      "Save a copy as a JPEG and import that.",
+    { code: "undecodable", cause },
+  );
+
+/** Writes a pending photo (upright, bounded, without metadata) and its thumbnail, and gives their columns. */
+export default async function writePhoto(device, asset, stem, suffix) {
+  await requireRoom(device.files);
+  const { format, takenAt } = await inspectPhoto(device.files, asset);
+  const fileUri = mediaPath(stem + suffix);
+  const photo = await writeJpeg(device, asset.uri, PHOTO, fileUri).catch((error) => {
+    throw error.code === "undecodable" ? undecodable(format, error) : explainIfFull(error);
+  });
+  const thumbnail = await writeThumbnail(device, await device.files.uriOf(pendingPath(fileUri)), stem);
+  return { ...photo, ...thumbnail, fileUri, takenAt, bytes: photo.bytes + thumbnail.bytes };
+}

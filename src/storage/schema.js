@@ -1,0 +1,118 @@
+/** One script per schema version. Add a script to change the schema; each runs once, in a transaction. */
+export const MIGRATIONS = [
+  `
+  CREATE TABLE people (
+    id TEXT PRIMARY KEY NOT NULL,
+    name TEXT NOT NULL,
+    note TEXT,
+    searchName TEXT NOT NULL,
+    searchText TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  );
+
+  CREATE TABLE visits (
+    id TEXT PRIMARY KEY NOT NULL,
+    personId TEXT REFERENCES people ON DELETE CASCADE,
+    note TEXT,
+    skipped TEXT NOT NULL,
+    startedAt TEXT NOT NULL,
+    finishedAt TEXT,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  );
+  CREATE INDEX visitsByPerson ON visits (personId, startedAt);
+
+  CREATE TABLE media (
+    id TEXT PRIMARY KEY NOT NULL,
+    type TEXT NOT NULL CHECK (type IN ('photo', 'video')),
+    fileUri TEXT NOT NULL UNIQUE,
+    thumbnailFile TEXT NOT NULL UNIQUE,
+    bytes INTEGER NOT NULL,
+    width INTEGER NOT NULL CHECK (width > 0),
+    height INTEGER NOT NULL CHECK (height > 0),
+    durationMs INTEGER,
+    sourceVideoId TEXT REFERENCES media ON DELETE SET NULL,
+    sourceTimeMs REAL,
+    personId TEXT REFERENCES people ON DELETE SET NULL,
+    visitId TEXT REFERENCES visits ON DELETE SET NULL,
+    "view" TEXT CHECK ("view" IN ('front', 'right', 'back', 'left')),
+    camera TEXT CHECK (camera IN ('back', 'front')),
+    overlaysBaked TEXT NOT NULL,
+    deviceRollDeg REAL,
+    levelDeg REAL,
+    levelSource TEXT CHECK (levelSource IN ('sensor', 'line')),
+    capturedAt TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    label TEXT,
+    note TEXT,
+    searchText TEXT NOT NULL
+  );
+  -- The list indexes carry the filtered columns, so a search reads no table page for a row that it rejects.
+  CREATE INDEX mediaList ON media (type, capturedAt, createdAt, id, personId, searchText);
+  CREATE INDEX mediaByPerson ON media (personId, type, capturedAt, createdAt, id);
+  CREATE INDEX mediaByVisit ON media (visitId);
+  CREATE INDEX mediaBySource ON media (sourceVideoId);
+  CREATE INDEX mediaByAge ON media (createdAt);
+
+  CREATE TABLE measurements (
+    id TEXT PRIMARY KEY NOT NULL,
+    mediaId TEXT NOT NULL REFERENCES media ON DELETE CASCADE,
+    kind TEXT NOT NULL,
+    reference TEXT,
+    name TEXT,
+    side TEXT CHECK (side IN ('left', 'right')),
+    "view" TEXT CHECK ("view" IN ('front', 'right', 'back', 'left')),
+    points TEXT NOT NULL,
+    angles TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL
+  );
+  CREATE INDEX measurementsByMedia ON measurements (mediaId, createdAt, id);
+
+  CREATE TABLE images (
+    id TEXT PRIMARY KEY NOT NULL,
+    fileUri TEXT NOT NULL UNIQUE,
+    thumbnailFile TEXT NOT NULL UNIQUE,
+    cleanFile TEXT NOT NULL UNIQUE,
+    bytes INTEGER NOT NULL,
+    width INTEGER NOT NULL CHECK (width > 0),
+    height INTEGER NOT NULL CHECK (height > 0),
+    sourceMediaId TEXT REFERENCES media ON DELETE SET NULL,
+    sourceMeasurementId TEXT REFERENCES measurements ON DELETE SET NULL,
+    personId TEXT REFERENCES people ON DELETE SET NULL,
+    snapshot TEXT NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    label TEXT,
+    note TEXT,
+    searchText TEXT NOT NULL
+  );
+  CREATE INDEX imagesList ON images (createdAt, id, personId, searchText);
+  CREATE INDEX imagesByPerson ON images (personId, createdAt, id);
+  CREATE INDEX imagesByMedia ON images (sourceMediaId);
+  CREATE INDEX imagesByMeasurement ON images (sourceMeasurementId);
+
+  -- A track has the id of its video.
+  CREATE TABLE tracks (
+    id TEXT PRIMARY KEY NOT NULL REFERENCES media ON DELETE CASCADE,
+    updatedAt TEXT NOT NULL,
+    track TEXT NOT NULL
+  );
+
+  CREATE TABLE settings (id TEXT PRIMARY KEY NOT NULL, value TEXT);
+
+  CREATE VIEW files (path) AS
+    SELECT fileUri FROM media UNION ALL SELECT thumbnailFile FROM media UNION ALL
+    SELECT fileUri FROM images UNION ALL SELECT thumbnailFile FROM images UNION ALL SELECT cleanFile FROM images;
+  `,
+];
+
+/** Columns that hold JSON text. */
+export const JSON_COLUMNS = new Set(["skipped", "overlaysBaked", "points", "angles", "snapshot", "track", "value"]);
+
+/** Columns that hold the relative path of a file that the row owns. */
+export const FILE_COLUMNS = ["fileUri", "thumbnailFile", "cleanFile"];
+
+export const filesOf = (row) => FILE_COLUMNS.map((column) => row[column]).filter(Boolean);

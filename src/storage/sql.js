@@ -1,0 +1,86 @@
+import chunk from "lodash/chunk";
+import { UserError } from "../utils/errors";
+import { JSON_COLUMNS } from "./schema";
+import { SEARCH_COLUMNS } from "./search";
+
+const ROWS_PER_STATEMENT = 100;
+
+/** A condition for `where`: the column is one of the values, however many they are. */
+export const among = (column, values) => [
+  `${column} IN (SELECT value FROM json_each(?))`,
+  JSON.stringify([values].flat()),
+];
+
+/** Joins `[sql, ...params]` conditions, skipping falsy ones. */
+export function where(conditions) {
+  const used = conditions.filter(Boolean);
+  return {
+    clause: used.length ? `WHERE ${used.map(([sql]) => `(${sql})`).join(" AND ")}` : "",
+    params: used.flatMap(([, ...params]) => params),
+  };
+}
+
+function decode(row) {
+  const record = {};
+  for (const [column, value] of Object.entries(row)) {
+    if (column in SEARCH_COLUMNS) continue;
+    record[column] = JSON_COLUMNS.has(column) ? JSON.parse(value) : value;
+  }
+  return record;
+}
+
+function encode(record, column) {
+  if (column in SEARCH_COLUMNS) return SEARCH_COLUMNS[column](record);
+  const value = record[column] ?? null;
+  return value !== null && JSON_COLUMNS.has(column) ? JSON.stringify(value) : value;
+}
+
+/** Reads and writes plain records on a connection. Values are always bound, never spliced into SQL. */
+export function createSql(connection) {
+  const columnsByTable = {};
+  const all = async (text, params = []) => (await connection.all(text, params)).map(decode);
+  const first = async (text, params) => (await all(text, params))[0] ?? null;
+  const find = (table, id) => first(`SELECT * FROM ${table} WHERE id = ?`, [id ?? null]);
+
+  async function columnsOf(table) {
+    columnsByTable[table] ??= (await all(`PRAGMA table_info(${table})`)).map(({ name }) => name);
+    return columnsByTable[table];
+  }
+
+  return {
+    all,
+    first,
+    find,
+    exec: (script) => connection.exec(script),
+
+    async require(table, id) {
+      const record = await find(table, id);
+      if (!record) throw new UserError("This record has been deleted.", { code: "deleted" });
+      return record;
+    },
+
+    select(table, conditions = [], ending = "") {
+      const { clause, params } = where(conditions);
+      return all(`SELECT * FROM ${table} ${clause} ${ending}`, params);
+    },
+
+    /** Inserts whole records, or updates those whose id exists. Keys that are no column are ignored. */
+    async put(table, records) {
+      const columns = await columnsOf(table);
+      const marks = `(${columns.map(() => "?")})`;
+      const updates = columns.filter((column) => column !== "id").map((column) => `"${column}" = excluded."${column}"`);
+      for (const batch of chunk(records, ROWS_PER_STATEMENT)) {
+        await connection.run(
+          `INSERT INTO ${table} VALUES ${batch.map(() => marks)} ON CONFLICT (id) DO UPDATE SET ${updates}`,
+          batch.flatMap((record) => columns.map((column) => encode(record, column))),
+        );
+      }
+    },
+
+    /** Deletes the matching records and gives them back. */
+    remove(table, condition) {
+      const { clause, params } = where([condition]);
+      return all(`DELETE FROM ${table} ${clause} RETURNING *`, params);
+    },
+  };
+}
