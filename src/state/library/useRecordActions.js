@@ -1,0 +1,42 @@
+import { useApp } from "../AppContext";
+import useDialogs from "../useDialogs";
+import deletionQuestion from "./deletionQuestion";
+
+/** What can be done to photos, videos and measurement images alike. A list holds records of one `type`. */
+export default function useRecordActions() {
+  const { storage } = useApp();
+  const dialogs = useDialogs();
+  const tableOf = ([{ type }]) => (type === "image" ? storage.images : storage.media);
+  const idsOf = (records) => records.map((record) => record.id);
+  const update = (records, patch) => tableOf(records).update(idsOf(records), patch);
+  const succeeds = async (words, task) => Boolean(await dialogs.run(words, () => task().then(() => true)));
+
+  return {
+    update,
+
+    rename: (record) =>
+      dialogs.prompt({
+        title: "Rename",
+        label: "Label",
+        value: record.label,
+        save: (label) => update([record], { label }),
+      }),
+
+    editNote: (record) =>
+      dialogs.prompt({
+        title: record.note ? "Edit note" : "Add note",
+        label: "Note",
+        value: record.note,
+        multiline: true,
+        save: (note) => update([record], { note }),
+      }),
+
+    assign: (records, personId) =>
+      succeeds({ busy: "Assigning", failure: "Could not assign" }, () => update(records, { personId })),
+
+    /** Asks first. Gives whether the records were deleted. */
+    remove: async (records) =>
+      (await dialogs.confirm(deletionQuestion(records))) &&
+      succeeds({ busy: "Deleting", failure: "Could not delete" }, () => tableOf(records).remove(idsOf(records))),
+  };
+}
