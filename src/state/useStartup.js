@@ -4,11 +4,18 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
+import openStorage from "../storage/openStorage";
 import createDialogStore from "./createDialogStore";
+import createStores from "./createStores";
 
 async function openRecords(device) {
   const dialogs = createDialogStore();
-  return { device, storage: null, stores: { dialogs } };
+  try {
+    const storage = await openStorage(device);
+    return { device, storage, stores: await createStores(storage, dialogs) };
+  } catch (startupError) {
+    return { device, storage: null, stores: { dialogs }, startupError };
+  }
 }
 
 /** Opens the records and loads the fonts. `app` is null until both are done; `restart` tries again. */
