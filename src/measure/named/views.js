@@ -3,10 +3,38 @@
  * Signs are defined for the back and right views; `mirror` carries them to the other two, however the body is turned.
  */
 export const VIEWS = {
-  front: { title: "Front", phrase: "from the front", plane: "frontal", mirror: -1, opposite: "back" },
-  right: { title: "Right side", phrase: "from the right", plane: "sagittal", mirror: 1, opposite: "left" },
-  back: { title: "Back", phrase: "from the back", plane: "frontal", mirror: 1, opposite: "front" },
-  left: { title: "Left side", phrase: "from the left", plane: "sagittal", mirror: -1, opposite: "right" },
+  front: {
+    title: "Front",
+    phrase: "from the front",
+    facing: "Facing the camera",
+    plane: "frontal",
+    mirror: -1,
+    opposite: "back",
+  },
+  right: {
+    title: "Right side",
+    phrase: "from the right",
+    facing: "Facing right in the photo",
+    plane: "sagittal",
+    mirror: 1,
+    opposite: "left",
+  },
+  back: {
+    title: "Back",
+    phrase: "from the back",
+    facing: "Facing away",
+    plane: "frontal",
+    mirror: 1,
+    opposite: "front",
+  },
+  left: {
+    title: "Left side",
+    phrase: "from the left",
+    facing: "Facing left in the photo",
+    plane: "sagittal",
+    mirror: -1,
+    opposite: "right",
+  },
 };
 
 export const PLANES = { frontal: "From the front or back", sagittal: "From the side" };

@@ -1,0 +1,16 @@
+import { curveCatmullRom, curveCatmullRomClosed, line } from "d3-shape";
+
+// Bodies are drawn in centimetres: x from the midline, y down from the crown.
+export const STATURE = 170;
+
+/** "1,2 3,4" as `[[1, 2], [3, 4]]`. */
+export const knots = (text) =>
+  text
+    .trim()
+    .split(/\s+/)
+    .map((pair) => pair.split(",").map(Number));
+
+export const flipped = (points) => points.map(([x, y]) => [-x, y]);
+
+export const openCurve = line().curve(curveCatmullRom).digits(1);
+export const closedCurve = line().curve(curveCatmullRomClosed).digits(1);
