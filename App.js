@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import OpenDialogs from "./src/components/dialogs/OpenDialogs";
 import Toast from "./src/components/dialogs/Toast";
+import FlattenProvider from "./src/components/flatten/FlattenProvider";
 import ModalHost from "./src/components/ui/ModalHost";
 import Navigator from "./src/screens/Navigator";
 import { AppContext } from "./src/state/AppContext";
@@ -28,12 +29,14 @@ export default function App({ device, onStart }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppContext value={app}>
           <StatusBar style="dark" />
-          <NavigationContainer documentTitle={{ enabled: false }}>
-            <ModalHost>
-              <Navigator />
-              <OpenDialogs />
-            </ModalHost>
-          </NavigationContainer>
+          <FlattenProvider>
+            <NavigationContainer documentTitle={{ enabled: false }}>
+              <ModalHost>
+                <Navigator />
+                <OpenDialogs />
+              </ModalHost>
+            </NavigationContainer>
+          </FlattenProvider>
           <Toast />
         </AppContext>
       </SafeAreaProvider>

@@ -2,18 +2,24 @@ import { registerRootComponent } from "expo";
 import App from "./App";
 import { database } from "./src/device/database";
 import { files } from "./src/device/files";
+import { flatten } from "./src/device/flatten";
 import { haptics } from "./src/device/haptics";
 import { ids } from "./src/device/ids";
 import { images } from "./src/device/images";
+import { photoLibrary } from "./src/device/photoLibrary";
 import { picker } from "./src/device/picker";
+import { sharing } from "./src/device/sharing";
 
 const device = {
   database,
   files,
+  flatten,
   haptics,
   ids,
   images,
+  photoLibrary,
   picker,
+  sharing,
 };
 
 registerRootComponent(() => <App device={device} />);

@@ -1,18 +1,24 @@
 import { database } from "../src/device/database";
 import { ids } from "../src/device/ids";
 import { files } from "./standIns/files";
+import { flatten } from "./standIns/flatten";
 import { haptics } from "./standIns/haptics";
 import { images } from "./standIns/images";
+import { photoLibrary } from "./standIns/photoLibrary";
 import { picker } from "./standIns/picker";
+import { sharing } from "./standIns/sharing";
 
 /** The phone's services, with stand-ins for what a browser lacks. */
 export default function createDevice() {
   return {
     database,
     files,
+    flatten,
     haptics,
     ids,
     images,
+    photoLibrary,
     picker,
+    sharing,
   };
 }

@@ -9,5 +9,8 @@ export const simulation = createStore(() => ({
   figureView: "front",
   photoAccessDenied: false,
   storageFull: false,
+  addPhotosPermission: "granted",
+  sharingUnavailable: false,
+  photoLibrary: [],
   buzzes: [],
 }));

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Choice, Degrees, Section, Toggle } from "./controls";
+import PhotoLibrary from "./PhotoLibrary";
 
 export default function Drawer() {
   const [open, setOpen] = useState(false);
@@ -23,6 +24,11 @@ export default function Drawer() {
             <Choice name="cameraPermission" label="Camera permission" options={["granted", "denied"]} />
             <Toggle name="photoAccessDenied" label="Photo access denied" />
             <Toggle name="storageFull" label="Storage full" />
+            <Choice name="addPhotosPermission" label="Adding to Photos" options={["granted", "denied"]} />
+            <Toggle name="sharingUnavailable" label="Sharing unavailable" />
+          </Section>
+          <Section title="Photo library">
+            <PhotoLibrary />
           </Section>
         </div>
       )}

@@ -1,0 +1,73 @@
+import { act, fireEvent, renderHook, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { captures } from "../../../test/phone/viewShot";
+import { flatten } from "../../device/flatten";
+import { AppContext } from "../../state/AppContext";
+import useFlatten from "../../state/flatten/useFlatten";
+import FlatPhoto from "./FlatPhoto";
+import FlattenProvider from "./FlattenProvider";
+
+jest.mock("react-native-view-shot", () => require("../../../test/phone/viewShot"));
+jest.mock("expo-image", () => ({ Image: require("react-native").View }));
+jest.useFakeTimers();
+
+const all = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
+const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const photos = (...uris) => uris.map((uri) => <FlatPhoto key={uri} uri={uri} />);
+
+function setUp() {
+  const copied = [];
+  async function copyToTemporary(uri) {
+    copied.push({ uri, options: [...captures.values()][0] });
+    return `file:///cache/${copied.length}.jpg`;
+  }
+  const app = { device: { flatten, files: { copyToTemporary } } };
+  const wrapper = ({ children }) => (
+    <AppContext value={app}>
+      <FlattenProvider>{children}</FlattenProvider>
+    </AppContext>
+  );
+  const { result } = renderHook(useFlatten, { wrapper });
+  const outcomes = [];
+  async function start(element) {
+    const outcome = result.current(element).catch(({ message }) => message);
+    outcome.then((value) => outcomes.push(value));
+    await pass(0);
+  }
+  return { copied, outcomes, start };
+}
+
+describe.each(["ios", "android"])("on %s", (os) => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, "OS", os);
+  });
+
+  test("the capture waits for the layout and for every photo, and leaves nothing behind", async () => {
+    const { copied, outcomes, start } = setUp();
+    await start(photos("file:///a.jpg", "file:///b.jpg"));
+    fireEvent(all("easel")[0], "layout");
+    fireEvent(all("flat-photo")[0], "display");
+    await pass(1000);
+    expect(copied).toEqual([]);
+
+    fireEvent(all("flat-photo")[1], "display");
+    await pass(100);
+    expect(outcomes).toEqual(["file:///cache/1.jpg"]);
+    expect(copied[0].uri).toMatch(/^file:\/\/\/\w.*\.jpg$/);
+    expect(copied[0].options).not.toHaveProperty("width");
+    expect([captures.size, all("easel").length]).toEqual([0, 0]);
+  });
+
+  test("an unreadable, missing or stalled photo fails with a message, and the next job still runs", async () => {
+    const { outcomes, start } = setUp();
+    for (const uri of ["file:///broken.jpg", null, "file:///stalled.jpg"]) await start(photos(uri));
+    await start(null);
+    expect(all("flat-photo")).toHaveLength(1);
+
+    fireEvent(all("flat-photo")[0], "error");
+    for (const ms of [0, 0, 20000]) await pass(ms);
+    fireEvent(all("easel")[0], "layout");
+    await pass(100);
+    expect(outcomes).toEqual([/cannot be read/, /missing/, /too long/, /^file:/].map(expect.stringMatching));
+  });
+});

@@ -1,0 +1,41 @@
+import { Mutex } from "async-mutex";
+import { createStore } from "zustand";
+import { UserError } from "../../utils/errors";
+
+const DRAW_LIMIT_MS = 20000;
+
+/** Flattens one element at a time, since each holds full-size photos in memory. `job` is the one to draw now. */
+export default function createFlattenStore({ flatten, files }) {
+  const queue = new Mutex();
+  let lastId = 0;
+
+  return createStore((set) => {
+    function draw(element) {
+      let timer;
+      return new Promise((onDrawn, onFailure) => {
+        const giveUp = () => onFailure(new UserError("Drawing the image took too long. Please try again."));
+        timer = setTimeout(giveUp, DRAW_LIMIT_MS);
+        set({ job: { id: ++lastId, element, onDrawn, onFailure } });
+      }).finally(() => clearTimeout(timer));
+    }
+
+    // The library picks a folder of its own; in ours, the file goes whenever temporary files are cleared.
+    async function keep(captured) {
+      try {
+        return await files.copyToTemporary(captured, "flattened.jpg");
+      } finally {
+        flatten.release(captured);
+      }
+    }
+
+    async function run(element) {
+      try {
+        return await keep(await flatten.capture(await draw(element)));
+      } finally {
+        set({ job: null });
+      }
+    }
+
+    return { job: null, flatten: (element) => queue.runExclusive(() => run(element)) };
+  });
+}
