@@ -25,17 +25,20 @@ const matching = ({ type = "photo", personId, search }) => [
 export default function createLibrary({ database, vault }) {
   return {
     /** Newest first. `next` is the `after` of the following page, and null on the last. */
-    page: ({ limit = PAGE_SIZE, after, ...filter }) =>
+    page: ({ limit = PAGE_SIZE, offset = 0, after, ...filter }) =>
       database.read(async (sql) => {
         const { table, order, columns } = listOf(filter);
         const { clause, params } = where([
           ...matching(filter),
           after && [`(${order}) < (${order.map(() => "?")})`, ...after],
         ]);
+        const newestFirst = `ORDER BY ${order.map((column) => `${column} DESC`)}`;
+        // The inner query runs on an index alone, so rows that are skipped cost next to nothing.
         const rows = await sql.all(
           `SELECT *, ${columns}, (SELECT name FROM people WHERE id = r.personId) AS personName
-           FROM ${table} r ${clause} ORDER BY ${order.map((column) => `${column} DESC`)} LIMIT ?`,
-          [...params, limit + 1],
+           FROM ${table} r
+           WHERE rowid IN (SELECT rowid FROM ${table} ${clause} ${newestFirst} LIMIT ? OFFSET ?) ${newestFirst}`,
+          [...params, limit + 1, offset],
         );
         return {
           items: await Promise.all(rows.slice(0, limit).map(vault.resolve)),

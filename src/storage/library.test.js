@@ -22,6 +22,7 @@ test("pages of any size give every record and measurement once, newest photo fir
       after = page.next;
     }
     expect(items).toMatchObject(photos.map(({ id, number }) => ({ id, measurementCount: number })));
+    expect((await storage.library.page({ type: "photo", limit, offset: 2 })).items).toEqual(items.slice(2, 2 + limit));
 
     const entries = [];
     for (let page; page?.length !== 0; entries.push(...page)) {
