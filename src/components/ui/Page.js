@@ -5,9 +5,9 @@ import Header from "./Header";
 
 /**
  * A light screen: a Header (which takes the other props), scrolling content and a fixed `footer`.
- * Pass `scroll={false}` where the content is itself a list or an EmptyState.
+ * Pass `scroll={false}` where the content is itself a list or an EmptyState, and `wide` to let it fill a tablet.
  */
-export default function Page({ scroll = true, footer, children, ...header }) {
+export default function Page({ scroll = true, wide, footer, children, ...header }) {
   return (
     <SafeAreaView style={styles.page}>
       <Header {...header} />
@@ -17,7 +17,7 @@ export default function Page({ scroll = true, footer, children, ...header }) {
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.fill]}>{children}</View>
+          <View style={[!wide && styles.column, styles.fill]}>{children}</View>
         )}
         {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
