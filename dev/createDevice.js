@@ -1,7 +1,9 @@
 import { database } from "../src/device/database";
 import { ids } from "../src/device/ids";
+import { player } from "../src/device/player";
 import { files } from "./standIns/files";
 import { flatten } from "./standIns/flatten";
+import { frames } from "./standIns/frames";
 import { haptics } from "./standIns/haptics";
 import { images } from "./standIns/images";
 import { photoLibrary } from "./standIns/photoLibrary";
@@ -14,11 +16,13 @@ export default function createDevice() {
     database,
     files,
     flatten,
+    frames,
     haptics,
     ids,
     images,
     photoLibrary,
     picker,
+    player,
     sharing,
   };
 }

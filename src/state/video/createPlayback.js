@@ -1,0 +1,97 @@
+import { createStore } from "zustand";
+
+/**
+ * Where the viewer is in a clip. A phone's player and its extractor can differ by a frame, so at rest the extracted
+ * `still` covers the player, and that same picture is the one that gets saved.
+ */
+export default function createPlayback(device, uri, clip) {
+  const { timeline } = clip;
+  const store = createStore(() => ({ frame: 0, motion: null, speed: 1, still: null, error: null }));
+  const { getState: get, setState: set } = store;
+  let extraction = Promise.resolve();
+  let closed = false;
+
+  const player = device.player.open(uri, {
+    onTime: (timeMs) => get().motion === "playing" && set({ frame: timeline.frameAt(timeMs) }),
+    onStop: pause,
+    onError: (error) => set({ motion: null, error }),
+  });
+
+  function show(still) {
+    get().still?.picture.release();
+    set({ still });
+  }
+
+  async function extract() {
+    const { frame, motion, still } = get();
+    if (closed || motion || still?.frame === frame) return;
+    const picture = await clip.grab(frame);
+    if (closed || get().motion) return picture.release();
+    show({ frame, timeMs: timeline.startOf(frame), picture });
+  }
+
+  function moveTo(wanted, motion) {
+    if (closed) return;
+    const frame = timeline.nearestTo(wanted);
+    const before = get().motion;
+    set({ frame, motion, error: null });
+    if (before === "playing") player.pause();
+    if ((before === "scrubbing") !== (motion === "scrubbing")) player.setScrubbing(motion === "scrubbing");
+    player.seek(timeline.seekTimeOf(frame));
+    if (motion) return show(null);
+    // Each turn reads the frame wanted by then, so a burst of steps costs two extractions.
+    extraction = extraction.then(extract).catch((error) => {
+      show(null);
+      set({ error });
+    });
+  }
+
+  const goTo = (frame) => moveTo(frame, null);
+
+  function pause() {
+    if (get().motion === "playing" && !closed) goTo(timeline.frameAt(player.timeMs()));
+  }
+
+  goTo(0);
+
+  return {
+    store,
+    clip,
+    player,
+    goTo,
+    pause,
+    scrubTo: (frame) => moveTo(frame, "scrubbing"),
+    step(frames) {
+      pause();
+      goTo(get().frame + frames);
+    },
+    play() {
+      const { frame, speed } = get();
+      moveTo(frame === timeline.last ? 0 : frame, "playing");
+      player.play(speed);
+    },
+    setSpeed(speed) {
+      set({ speed });
+      if (get().motion === "playing") player.play(speed);
+    },
+    /** Extracts the still anew: its file is temporary, and other screens may have cleared it. */
+    refresh() {
+      show(null);
+      goTo(get().frame);
+    },
+    /** Stops, and gives the still once it is the one on screen. */
+    async settledStill() {
+      pause();
+      goTo(get().frame);
+      await extraction;
+      if (!get().still) throw get().error;
+      return get().still;
+    },
+    close() {
+      closed = true;
+      show(null);
+      player.close();
+      return clip.close();
+    },
+  };
+}
