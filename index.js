@@ -8,9 +8,14 @@ import { haptics } from "./src/device/haptics";
 import { ids } from "./src/device/ids";
 import { images } from "./src/device/images";
 import { photoLibrary } from "./src/device/photoLibrary";
+import { loadModel } from "./src/device/loadModel";
+import { createPhonePixels } from "./src/device/phonePixels";
 import { picker } from "./src/device/picker";
 import { player } from "./src/device/player";
 import { sharing } from "./src/device/sharing";
+import { createPose } from "./src/pose/createPose";
+
+const pixels = createPhonePixels({ files, images });
 
 const device = {
   database,
@@ -22,6 +27,8 @@ const device = {
   images,
   photoLibrary,
   picker,
+  pixels,
+  pose: createPose({ pixels, loadModel }),
   player,
   sharing,
 };

@@ -17,6 +17,7 @@ module.exports = {
   resolver: "react-native-worklets/jest/resolver.js",
   testMatch: ["**/*.test.js"],
   modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
+  moduleNameMapper: { "\\.tflite$": "<rootDir>/test/phone/modelFile.js" },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   transform: { "\\.mjs$": "babel-jest" },

@@ -9,6 +9,8 @@ import { images } from "./standIns/images";
 import { photoLibrary } from "./standIns/photoLibrary";
 import { picker } from "./standIns/picker";
 import { sharing } from "./standIns/sharing";
+import { pixels } from "./standIns/pixels";
+import { pose } from "./standIns/pose";
 
 /** The phone's services, with stand-ins for what a browser lacks. */
 export default function createDevice() {
@@ -24,5 +26,7 @@ export default function createDevice() {
     picker,
     player,
     sharing,
+    pixels,
+    pose,
   };
 }

@@ -12,5 +12,6 @@ export const simulation = createStore(() => ({
   addPhotosPermission: "granted",
   sharingUnavailable: false,
   photoLibrary: [],
+  detector: "real",
   buzzes: [],
 }));

@@ -20,6 +20,9 @@ export default function Drawer() {
             <Choice name="cameraSource" label="Source" options={["figure", "webcam"]} />
             <Choice name="figureView" label="Figure" options={["front", "right", "back", "left", "nobody"]} />
           </Section>
+          <Section title="Pose detection">
+            <Choice name="detector" label="Detector" options={["real", "fixed", "empty", "slow"]} />
+          </Section>
           <Section title="Permissions and failures">
             <Choice name="cameraPermission" label="Camera permission" options={["granted", "denied"]} />
             <Toggle name="photoAccessDenied" label="Photo access denied" />

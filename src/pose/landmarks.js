@@ -1,3 +1,5 @@
+export { isSure, oppositeOf, SURE_CONFIDENCE } from "../measure/named/body";
+
 const bothSides = (part) => [`left_${part}`, `right_${part}`];
 const eye = (side) => [`${side}_eye_inner`, `${side}_eye`, `${side}_eye_outer`];
 const BODY_PARTS = [
@@ -25,18 +27,11 @@ export const LANDMARKS = [
   ...BODY_PARTS.flatMap(bothSides),
 ];
 
-/** Below this confidence a landmark is shown greyed out. */
-export const SURE_CONFIDENCE = 0.5;
-export const isSure = ({ confidence }) => confidence >= SURE_CONFIDENCE;
-
 /** "left", "right", or null for the nose. */
 export const sideOf = (landmark) => landmark.match(/left|right/)?.[0] ?? null;
 
 /** The name without its side: "knee" for "left_knee". */
 export const partOf = (landmark) => landmark.replace(/^(left|right)_|_(left|right)$/, "");
-
-/** The same landmark on the other side of the body. */
-export const oppositeOf = (landmark) => landmark.replace(/left|right/, (side) => (side === "left" ? "right" : "left"));
 
 const PART_NAMES = {
   eye_inner: "inner eye",

@@ -1,0 +1,3 @@
+import { serveModel } from "./serveModel.mjs";
+
+serveModel(self);

@@ -1,0 +1,30 @@
+import { createPose } from "../../src/pose/createPose";
+import { LANDMARKS } from "../../src/pose/landmarks";
+import { withTimeLimit } from "../../src/pose/timeLimit";
+import { drawFigure } from "../figure";
+import { simulation } from "../simulation";
+import { loadModel } from "./loadModel";
+import { pixels } from "./pixels";
+
+const UNSURE = ["left_elbow", "left_wrist"];
+const SLOW_MS = 15000;
+
+/** The drawn figure's joints from the front, with an unsure left arm. */
+const fixedLandmarks = () =>
+  drawFigure({ view: "front" })
+    .landmarks.filter(({ landmark }) => LANDMARKS.includes(landmark))
+    .map((point) => ({ ...point, confidence: UNSURE.includes(point.landmark) ? 0.3 : 0.95 }));
+
+const FAKES = {
+  fixed: withTimeLimit(async () => fixedLandmarks()),
+  empty: withTimeLimit(async () => []),
+  slow: withTimeLimit(() => new Promise((resolve) => setTimeout(() => resolve(fixedLandmarks()), SLOW_MS))),
+};
+
+const real = createPose({ pixels, loadModel });
+
+/** The real pose service, unless the dev drawer has chosen a fake detector. */
+export const pose = {
+  ...real,
+  detectPose: (uri, options) => (FAKES[simulation.getState().detector] ?? real.detectPose)(uri, options),
+};

@@ -1,0 +1,19 @@
+import { Asset } from "expo-asset";
+import { MODEL_FILES } from "./modelFiles";
+
+/** A bundled model on the phone's CPU. `run` works off the JavaScript thread, and takes one call at a time. */
+export async function loadModel(name) {
+  // Importing the library sets up its native side, which start-up does not need.
+  const { loadTensorflowModel } = require("react-native-fast-tflite");
+  // It cannot read an Android release build's resources, so expo-asset first copies the file out of the app.
+  const { localUri } = await Asset.fromModule(MODEL_FILES[name]).downloadAsync();
+  const model = await loadTensorflowModel({ url: localUri }, []);
+
+  return {
+    async run(input) {
+      const outputs = await model.run([input.buffer]);
+      // The next run overwrites these buffers.
+      return outputs.map((buffer) => new Float32Array(buffer.slice(0)));
+    },
+  };
+}

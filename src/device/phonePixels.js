@@ -1,0 +1,16 @@
+import { createPixels } from "./pixels";
+
+/** The pixel service on a phone, where the `images` service shrinks a photo off the JavaScript thread. */
+export function createPhonePixels({ files, images }) {
+  async function readPhoto(uri, longSide) {
+    if (!longSide) return files.read(uri);
+    const copy = await images.toJpeg(uri, { longSide, quality: 0.95 });
+    try {
+      return await files.read(copy.uri);
+    } finally {
+      await files.remove(copy.uri);
+    }
+  }
+
+  return createPixels({ loadSkia: () => require("@shopify/react-native-skia"), readPhoto });
+}
