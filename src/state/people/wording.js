@@ -1,0 +1,42 @@
+import counted from "../../utils/counted";
+import { formatDate } from "../../utils/dates";
+import { colors } from "../../theme";
+
+const countsOf = (pairs) => pairs.filter(([count]) => count > 0).map(([count, noun]) => counted(count, noun));
+
+const listed = (items) => (items.length > 1 ? `${items.slice(0, -1).join(", ")} and ${items.at(-1)}` : items[0]);
+
+/** "3 visits · 12 photos · 7 Jan 2027" */
+export function personSummary({ visitCount, photoCount, videoCount, lastRecordAt }) {
+  const counts = countsOf([
+    [visitCount, "visit"],
+    [photoCount, "photo"],
+    [videoCount, "video"],
+  ]);
+  return [...counts, lastRecordAt && formatDate(lastRecordAt)].filter(Boolean).join(" · ") || "No records yet";
+}
+
+/** The question before deleting a person: exactly what goes. Its answer is `{ keepRecords }`. */
+export function personDeletionQuestion(person, contents) {
+  const always = ["name", ...(person.note ? ["note"] : []), ...countsOf([[contents.visitCount, "visit"]])];
+  const records = countsOf([
+    [contents.photoCount, "photo"],
+    [contents.videoCount, "video"],
+    [contents.measurementCount, "measurement"],
+    [contents.imageCount, "measurement image"],
+  ]);
+  const choice = `Their ${listed(records)} can stay in the Library under no name, or be deleted too.`;
+  const answers = records.length
+    ? [
+        { label: "Delete person, keep records", value: { keepRecords: true } },
+        { label: "Delete person and records", tone: "danger", value: { keepRecords: false } },
+      ]
+    : [{ label: "Delete", tone: "danger", value: { keepRecords: true } }];
+  return {
+    icon: "trash",
+    color: colors.danger,
+    title: `Delete ${person.name}?`,
+    message: `Their ${listed(always)} will be deleted for good. ${records.length ? choice : "They have no records."}`,
+    buttons: [...answers, { label: "Cancel", tone: "neutral" }],
+  };
+}
