@@ -21,7 +21,7 @@ function setUp() {
     copied.push({ uri, options: [...captures.values()][0] });
     return `file:///cache/${copied.length}.jpg`;
   }
-  const app = { device: { flatten, files: { copyToTemporary } } };
+  const app = { device: { flatten, files: { copyToTemporary, freeBytes: async () => 1e9 } } };
   const wrapper = ({ children }) => (
     <AppContext value={app}>
       <FlattenProvider>{children}</FlattenProvider>

@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand";
+import { explainIfFull, requireRoom } from "../../storage/space";
 import { UserError } from "../../utils/errors";
 
 const DRAW_LIMIT_MS = 20000;
@@ -30,7 +31,11 @@ export default function createFlattenStore({ flatten, files }) {
 
     async function run(element) {
       try {
+        // Android reports a capture that a full disk cut short as a success.
+        await requireRoom(files);
         return await keep(await flatten.capture(await draw(element)));
+      } catch (error) {
+        throw explainIfFull(error);
       } finally {
         set({ job: null });
       }

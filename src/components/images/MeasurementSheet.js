@@ -1,0 +1,61 @@
+import { StyleSheet, View } from "react-native";
+import { DISCLAIMER } from "../../measure/disclaimer";
+import { formatSigned } from "../../measure/format";
+import { needsReference } from "../../measure/kinds";
+import { isLevelled } from "../../measure/level";
+import { overlayEntries } from "../../measure/overlay/entries";
+import { fitBox } from "../../measure/overlay/viewport";
+import { readingsOf, titleOf } from "../../measure/readings";
+import { formatDateTime } from "../../utils/dates";
+import { toPoints } from "../../utils/toPoints";
+import { MARGIN, SHEET_PIXELS } from "./sheet";
+import SheetPhoto from "./SheetPhoto";
+import SheetText from "./SheetText";
+
+// The caption stands under the photo, where it hides nothing, and needs some width however narrow the photo is.
+const CAPTION = { usualHeight: 260, leastWidth: 960 };
+const FRAME = { x: 0, y: 0, width: SHEET_PIXELS, height: SHEET_PIXELS - CAPTION.usualHeight };
+
+/** A measurement image: the whole photo with one measurement on it, over a title and the legend. */
+export default function MeasurementSheet({ photo, measurement, decimals, covers }) {
+  const fit = fitBox(photo, FRAME);
+  const [width, height] = [fit.width, fit.height].map(Math.ceil);
+  const entries = overlayEntries([measurement]);
+  const readings = readingsOf(measurement, photo, decimals);
+  const levelled = needsReference(measurement.kind) && isLevelled(photo);
+  const facts = [
+    photo.label && titleOf(measurement),
+    formatDateTime(photo.capturedAt),
+    levelled && `levelled by ${formatSigned(photo.levelDeg, decimals)}`,
+  ];
+
+  return (
+    <View style={[styles.sheet, { width: toPoints(Math.max(width, CAPTION.leastWidth)) }]}>
+      <SheetPhoto {...{ photo, width, height, covers, entries, decimals }} />
+      <View style={styles.caption}>
+        <View>
+          <SheetText variant="title" numberOfLines={2}>
+            {photo.label || titleOf(measurement)}
+          </SheetText>
+          <SheetText variant="label">{facts.filter(Boolean).join(" · ")}</SheetText>
+        </View>
+        {readings.map(({ label, text, plusMinusText }) => (
+          <View key={label} style={styles.reading}>
+            <View style={[styles.swatch, { backgroundColor: entries[0].color }]} />
+            {readings.length > 1 && <SheetText variant="label">{label}</SheetText>}
+            <SheetText variant="value">{text}</SheetText>
+            <SheetText variant="label">{plusMinusText}</SheetText>
+          </View>
+        ))}
+        <SheetText variant="note">{DISCLAIMER}</SheetText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { alignItems: "center" },
+  caption: { alignSelf: "stretch", paddingHorizontal: MARGIN, paddingVertical: toPoints(26), gap: toPoints(10) },
+  reading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: toPoints(18) },
+  swatch: { width: toPoints(44), height: toPoints(14), borderRadius: toPoints(7) },
+});

@@ -1,0 +1,1 @@
+export const DISCLAIMER = "Angles depend on the camera viewpoint and are not a diagnosis.";

@@ -1,0 +1,51 @@
+import { max, mean } from "d3-array";
+import { clamp } from "../../utils/clamp";
+import { distance, toPixels } from "../geometry";
+import { bodyOf, torsoLength } from "../named/body";
+
+// A cover is a disc `{ x, y, radius }`: its centre in fractions of the photo, its radius as a share of the long side.
+
+const FACE_LANDMARK = /nose|eye|ear|mouth/;
+// Radii that reach past the chin and the hairline: in torsos, in the reach of the face's landmarks, and in face boxes.
+const HEAD = { torsos: 0.3, reaches: 1.7, faceBoxes: 0.8 };
+const RADIUS = { least: 0.01, usual: 0.07, most: 0.7 };
+
+const longSide = (photo) => Math.max(photo.width, photo.height);
+const apart = (a, b, photo) => distance(toPixels(a, photo), toPixels(b, photo)) / longSide(photo);
+const onPhoto = (cover) => ({ ...cover, x: clamp(cover.x, 0, 1), y: clamp(cover.y, 0, 1) });
+
+function headCover(landmarks, photo) {
+  const face = landmarks.filter(({ landmark }) => FACE_LANDMARK.test(landmark));
+  if (face.length === 0) return null;
+  const centre = { x: mean(face, ({ x }) => x), y: mean(face, ({ y }) => y) };
+  const reach = max(face, (point) => apart(centre, point, photo));
+  const torso = torsoLength(bodyOf(landmarks, photo)) / longSide(photo);
+  return { ...centre, radius: Math.max(HEAD.torsos * torso, HEAD.reaches * reach) };
+}
+
+/** Covers for the head in a pose's `landmarks`, and for everyone else among the `faces` (`{ x, y, size }`). */
+export function proposeCovers({ landmarks, faces }, photo) {
+  const covers = [headCover(landmarks, photo)].filter(Boolean);
+  for (const { x, y, size } of faces) {
+    const isHidden = covers.some((cover) => apart(cover, { x, y }, photo) + size / 3 <= cover.radius);
+    if (!isHidden) covers.push({ x, y, radius: HEAD.faceBoxes * size });
+  }
+  return covers.map(onPhoto);
+}
+
+export const coverAt = ({ x, y }, radius = RADIUS.usual) => onPhoto({ x, y, radius });
+
+/** The index of the topmost cover over a point, or −1. */
+export const coverIndexAt = (covers, point, photo) =>
+  covers.findLastIndex((cover) => apart(cover, point, photo) <= cover.radius);
+
+export const resized = (cover, factor) => ({
+  ...cover,
+  radius: clamp(cover.radius * factor, RADIUS.least, RADIUS.most),
+});
+
+/** The square around a cover, in fractions of the photo. */
+export function coverBox({ x, y, radius }, photo) {
+  const [width, height] = [photo.width, photo.height].map((side) => (2 * radius * longSide(photo)) / side);
+  return { x: x - width / 2, y: y - height / 2, width, height };
+}
