@@ -1,0 +1,42 @@
+// Gravity is { x, y, z } in g, pointing at the ground: x to the screen's right, y to its top, z out of it.
+
+const LEVEL_LIMIT_DEG = 3;
+const LEAN_LIMIT_DEG = 5;
+const PORTRAIT_LIMIT_DEG = 45;
+// Past this pitch too little of gravity lies in the screen's plane for roll to be trusted.
+const FLAT_LIMIT_DEG = 30;
+
+const toDegrees = (radians) => (radians * 180) / Math.PI;
+// Limits are judged to the tenth that is shown, so a guide reading 3.0° is never amber.
+const exceeds = (degrees, limit) => Math.abs(degrees) >= limit + 0.05;
+
+/**
+ * How the phone is held. Roll is clockwise as seen facing the screen, and null when the phone lies flat.
+ * Pitch is positive when the screen turns toward the ceiling.
+ */
+export function attitudeOf({ x, y, z }) {
+  const pitchDeg = toDegrees(Math.atan2(-z, Math.hypot(x, y)));
+  return { rollDeg: exceeds(pitchDeg, FLAT_LIMIT_DEG) ? null : toDegrees(Math.atan2(x, -y)), pitchDeg };
+}
+
+/** "level", "tilted" or "notUpright". */
+export function guideStatus({ rollDeg }) {
+  if (rollDeg === null || exceeds(rollDeg, PORTRAIT_LIMIT_DEG)) return "notUpright";
+  return exceeds(rollDeg, LEVEL_LIMIT_DEG) ? "tilted" : "level";
+}
+
+export function leanHint(attitude) {
+  if (guideStatus(attitude) === "notUpright" || !exceeds(attitude.pitchDeg, LEAN_LIMIT_DEG)) return null;
+  return attitude.pitchDeg > 0 ? "Leaning forward: bring the top toward you" : "Leaning back: tip the top away from you";
+}
+
+/** Gives a function that is true once per arrival at level. A hand that wavers around the limit arrives only once. */
+export function watchForLevel() {
+  let wasClearlyOff = false;
+  return (attitude) => {
+    if (attitude.rollDeg === null || exceeds(attitude.rollDeg, LEVEL_LIMIT_DEG + 0.5)) wasClearlyOff = true;
+    if (!wasClearlyOff || guideStatus(attitude) !== "level") return false;
+    wasClearlyOff = false;
+    return true;
+  };
+}
