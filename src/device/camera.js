@@ -6,11 +6,12 @@ import { UserError } from "../utils/errors";
 // Android takes the size limit as a 32-bit integer.
 const LARGEST_LIMIT_BYTES = 2 ** 31 - 1;
 
-// iOS resolves without a file when it could not write one.
-function withFile(result) {
-  if (!result?.uri) throw new UserError("The camera could not write its file. Free some storage and try again.");
-  return result;
+function fail(cause) {
+  throw new UserError("The camera was interrupted, or storage is full. Please try again.", { cause });
 }
+
+// iOS resolves without a file when it could not write one.
+const fileFrom = (capture) => capture.then((file) => (file?.uri ? file : fail()), fail);
 
 /**
  * The live picture, filling its parent. `mode` is "photo" (3:4) or "video" (9:16). Mount it anew when `mode` or
@@ -23,9 +24,9 @@ function Preview({ ref, mode, facing, onReady, onError }) {
     ref,
     () => ({
       // With `exif` or `skipProcessing`, Android would hand back unrotated pixels.
-      takePhoto: async () => withFile(await view.current.takePictureAsync({ quality: 0.95, imageType: "jpg" })),
-      record: async ({ maxBytes }) =>
-        withFile(await view.current.recordAsync({ maxFileSize: Math.floor(Math.min(maxBytes, LARGEST_LIMIT_BYTES)) })),
+      takePhoto: () => fileFrom(view.current.takePictureAsync({ quality: 0.95, imageType: "jpg" })),
+      record: ({ maxBytes }) =>
+        fileFrom(view.current.recordAsync({ maxFileSize: Math.floor(Math.min(maxBytes, LARGEST_LIMIT_BYTES)) })),
       stopRecording: () => view.current?.stopRecording(),
     }),
     [],

@@ -1,0 +1,85 @@
+import { useIsFocused } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+import { previewSize } from "../../capture/framing";
+import { colors, space } from "../../theme";
+import Header from "../ui/Header";
+import StagePage from "../ui/StagePage";
+import CameraUnavailable from "./CameraUnavailable";
+import ShutterRow from "./ShutterRow";
+import Viewfinder from "./Viewfinder";
+
+function useMeasured() {
+  const [size, setSize] = useState(null);
+  // A covered screen reports no size.
+  return [size, ({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)];
+}
+
+/**
+ * A camera screen: the viewfinder, a `header` (Header props) above it, and the children over the shutter.
+ * `renderOverlay(size)` draws on the picture; `fallback` adds buttons for when there is no camera.
+ */
+export default function CameraPage({ camera, mode = "photo", header, renderOverlay, fallback, children, ...shutter }) {
+  const permission = useStore(camera, (state) => state.permission);
+  const failed = useStore(camera, (state) => state.status === "failed");
+  const focused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const [page, measurePage] = useMeasured();
+  const [top, measureTop] = useMeasured();
+  const [controls, measureControls] = useMeasured();
+
+  if (permission !== "granted" || failed) {
+    return (
+      <StagePage title={header.title ?? "Capture"} subtitle={header.subtitle}>
+        {permission && (
+          <CameraUnavailable camera={camera} onImport={shutter.onImport}>
+            {fallback}
+          </CameraUnavailable>
+        )}
+      </StagePage>
+    );
+  }
+
+  function renderViewfinder() {
+    // A photo stays clear of the controls, so that they hide nobody's feet. A video is as tall as the screen.
+    const bottom = page.height - (mode === "photo" ? controls.height : 0);
+    // Round buttons may float over the picture, but a title would not be readable there.
+    const room = { width: page.width, height: bottom - (header.title ? top.height : 0) };
+    const size = previewSize(mode, room, { landscape: width > height });
+    const spare = bottom - size.height;
+    const underHeader = Math.min(spare, top.height);
+    return (
+      <View style={[styles.picture, { top: mode === "photo" ? (spare + underHeader) / 2 : underHeader }]}>
+        <Viewfinder camera={camera} mode={mode} size={size}>
+          {renderOverlay?.(size)}
+        </Viewfinder>
+      </View>
+    );
+  }
+
+  return (
+    <SafeAreaView style={styles.page}>
+      {focused && <StatusBar style="light" />}
+      <View style={styles.inside} onLayout={measurePage}>
+        {page && top && controls && renderViewfinder()}
+        <View onLayout={measureTop}>
+          <Header onBlack {...header} />
+        </View>
+        <View style={styles.controls} onLayout={measureControls}>
+          {children}
+          <ShutterRow camera={camera} mode={mode} {...shutter} />
+        </View>
+      </View>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.black },
+  inside: { flex: 1, justifyContent: "space-between" },
+  picture: { position: "absolute", left: 0, right: 0, alignItems: "center" },
+  controls: { alignItems: "center", gap: space.m, padding: space.m },
+});

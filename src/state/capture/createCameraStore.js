@@ -1,0 +1,123 @@
+import { createStore } from "zustand";
+import { attitudeOf, watchForLevel } from "../../capture/attitude";
+import { smoothGravity } from "../../capture/smoothGravity";
+import wait from "../../capture/wait";
+import { throwIfCancelled, UserError } from "../../utils/errors";
+
+const DOUBLE_TAP_MS = 600;
+// A recording that fills the disk is lost whole, so it is made to end while there is still room to store it.
+const SPARE_BYTES = 150e6;
+const SHORTEST_VIDEO_BYTES = 10e6;
+
+/**
+ * One screen's camera. `status` is the preview's: "starting", "ready" or "failed". `phase` is the shutter's: "idle",
+ * "counting", "shooting", "recording" or "saving".
+ */
+export default function createCameraStore(device, settings) {
+  let preview = null;
+  let job = null;
+
+  return createStore((set, get) => {
+    const enter = (phase) => set({ phase, phaseStartedAt: Date.now(), secondsLeft: null });
+
+    const factsAtShutter = () => ({
+      camera: settings.getState().cameraFacing,
+      deviceRollDeg: get().attitude?.rollDeg ?? null,
+      capturedAt: new Date().toISOString(),
+    });
+
+    async function capture(phase, start) {
+      const fields = factsAtShutter();
+      enter(phase);
+      const file = await start();
+      enter("saving");
+      return { file, fields };
+    }
+
+    return {
+      permission: null,
+      status: "starting",
+      attitude: null,
+      phase: "idle",
+      phaseStartedAt: 0,
+      secondsLeft: null,
+      leaving: false,
+
+      checkPermission: async () => set({ permission: await device.camera.getPermission() }),
+      requestPermission: async () => set({ permission: await device.camera.requestPermission() }),
+
+      attachPreview(handle) {
+        preview = handle;
+        if (!handle && get().status === "ready") set({ status: "starting" });
+      },
+      markReady: () => get().status === "starting" && set({ status: "ready" }),
+      markFailed() {
+        get().interrupt();
+        set({ status: "failed" });
+      },
+      restart: () => set({ status: "starting" }),
+
+      /** Follows how the phone is held, until the function that it gives is called. */
+      watchAttitude() {
+        const turnedLevel = watchForLevel();
+        let gravity = null;
+        const stop = device.motion.watchGravity((sample) => {
+          gravity = smoothGravity(gravity, sample);
+          const attitude = attitudeOf(gravity);
+          set({ attitude });
+          // A buzz would shake a picture that is being taken.
+          const mayBuzz = settings.getState().guideShow && get().phase === "idle";
+          if (turnedLevel(attitude) && mayBuzz) device.haptics.success();
+        });
+        return () => {
+          stop();
+          set({ attitude: null });
+        };
+      },
+
+      /** Runs `task(signal)` unless one is already running, so that a double tap makes one record. */
+      async perform(task) {
+        if (job) return undefined;
+        job = { controller: new AbortController() };
+        try {
+          job.result = task(job.controller.signal);
+          return await job.result;
+        } finally {
+          job = null;
+          enter("idle");
+        }
+      },
+
+      /** Ends a countdown or a recording. Resolves once whatever was captured is stored. */
+      async interrupt() {
+        job?.controller.abort();
+        if (get().phase === "recording") preview?.stopRecording();
+        await Promise.allSettled([job?.result]);
+      },
+
+      /** The shutter's second press, unless it is only the tail of a double tap. */
+      stop: () => Date.now() - get().phaseStartedAt >= DOUBLE_TAP_MS && get().interrupt(),
+
+      /** `cues` are sounds that take the place of the first beeps. */
+      async countDown(seconds, signal, cues = []) {
+        if (seconds === 0) return;
+        enter("counting");
+        for (let secondsLeft = seconds; secondsLeft > 0; secondsLeft -= 1) {
+          set({ secondsLeft });
+          device.sounds.play(cues[seconds - secondsLeft] ?? "tick");
+          await wait(1000, signal);
+        }
+        device.sounds.play("go");
+      },
+
+      takePhoto: () => capture("shooting", () => preview.takePhoto()),
+
+      async record(signal) {
+        const maxBytes = (await device.files.freeBytes()) - SPARE_BYTES;
+        if (maxBytes < SHORTEST_VIDEO_BYTES) throw new UserError("Storage is full. Free some space to record a video.");
+        throwIfCancelled(signal);
+        return capture("recording", () => preview.record({ maxBytes }));
+      },
+    };
+  });
+}
