@@ -1,5 +1,6 @@
 import { registerRootComponent } from "expo";
 import App from "./App";
+import { camera } from "./src/device/camera";
 import { database } from "./src/device/database";
 import { files } from "./src/device/files";
 import { flatten } from "./src/device/flatten";
@@ -7,17 +8,22 @@ import { frames } from "./src/device/frames";
 import { haptics } from "./src/device/haptics";
 import { ids } from "./src/device/ids";
 import { images } from "./src/device/images";
+import { motion } from "./src/device/motion";
+import { openSettings } from "./src/device/openSettings";
 import { photoLibrary } from "./src/device/photoLibrary";
 import { loadModel } from "./src/device/loadModel";
 import { createPhonePixels } from "./src/device/phonePixels";
 import { picker } from "./src/device/picker";
 import { player } from "./src/device/player";
+import { screen } from "./src/device/screen";
 import { sharing } from "./src/device/sharing";
+import { sounds } from "./src/device/sounds";
 import { createPose } from "./src/pose/createPose";
 
 const pixels = createPhonePixels({ files, images });
 
 const device = {
+  camera,
   database,
   files,
   flatten,
@@ -25,12 +31,16 @@ const device = {
   haptics,
   ids,
   images,
+  motion,
+  openSettings,
   photoLibrary,
   picker,
   pixels,
   pose: createPose({ pixels, loadModel }),
   player,
+  screen,
   sharing,
+  sounds,
 };
 
 registerRootComponent(() => <App device={device} />);

@@ -1,20 +1,26 @@
 import { database } from "../src/device/database";
 import { ids } from "../src/device/ids";
 import { player } from "../src/device/player";
+import { camera } from "./standIns/camera";
 import { files } from "./standIns/files";
 import { flatten } from "./standIns/flatten";
 import { frames } from "./standIns/frames";
 import { haptics } from "./standIns/haptics";
 import { images } from "./standIns/images";
+import { motion } from "./standIns/motion";
+import { openSettings } from "./standIns/openSettings";
 import { photoLibrary } from "./standIns/photoLibrary";
 import { picker } from "./standIns/picker";
+import { screen } from "./standIns/screen";
 import { sharing } from "./standIns/sharing";
 import { pixels } from "./standIns/pixels";
 import { pose } from "./standIns/pose";
+import { sounds } from "./standIns/sounds";
 
 /** The phone's services, with stand-ins for what a browser lacks. */
 export default function createDevice() {
   return {
+    camera,
     database,
     files,
     flatten,
@@ -22,11 +28,15 @@ export default function createDevice() {
     haptics,
     ids,
     images,
+    motion,
+    openSettings,
     photoLibrary,
     picker,
     player,
+    screen,
     sharing,
     pixels,
     pose,
+    sounds,
   };
 }

@@ -7,6 +7,7 @@ export const simulation = createStore(() => ({
   cameraPermission: "granted",
   cameraSource: "figure",
   figureView: "front",
+  figurePose: { shoulderLevel: 2, hipLevel: -1, headTilt: 2, forwardHead: 8, trunkLean: 2 },
   photoAccessDenied: false,
   storageFull: false,
   addPhotosPermission: "granted",
@@ -14,4 +15,8 @@ export const simulation = createStore(() => ({
   photoLibrary: [],
   detector: "real",
   buzzes: [],
+  played: [],
+  portraitLocked: false,
+  keptAwake: false,
+  drawerOpen: false,
 }));

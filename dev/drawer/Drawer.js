@@ -1,9 +1,12 @@
-import { useState } from "react";
+import { useStore } from "zustand";
+import { simulation } from "../simulation";
 import { Choice, Degrees, Section, Toggle } from "./controls";
 import PhotoLibrary from "./PhotoLibrary";
 
+const setOpen = (drawerOpen) => simulation.setState({ drawerOpen });
+
 export default function Drawer() {
-  const [open, setOpen] = useState(false);
+  const open = useStore(simulation, (state) => state.drawerOpen);
   return (
     <>
       <button className="handle" aria-expanded={open} onClick={() => setOpen(!open)}>

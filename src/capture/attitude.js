@@ -27,7 +27,9 @@ export function guideStatus({ rollDeg }) {
 
 export function leanHint(attitude) {
   if (guideStatus(attitude) === "notUpright" || !exceeds(attitude.pitchDeg, LEAN_LIMIT_DEG)) return null;
-  return attitude.pitchDeg > 0 ? "Leaning forward: bring the top toward you" : "Leaning back: tip the top away from you";
+  return attitude.pitchDeg > 0
+    ? "Leaning forward: bring the top toward you"
+    : "Leaning back: tip the top away from you";
 }
 
 /** Gives a function that is true once per arrival at level. A hand that wavers around the limit arrives only once. */

@@ -1,4 +1,8 @@
+import AboutScreen from "./AboutScreen";
+import CaptureScreen from "./CaptureScreen";
 import LibraryScreen from "./LibraryScreen";
+import LicencesScreen from "./LicencesScreen";
+import SettingsScreen from "./SettingsScreen";
 import VideoViewerScreen from "./VideoViewerScreen";
 
 // On a stage, a drag from the edge moves the photo or a point, not the screen.
@@ -7,4 +11,8 @@ export const STAGE = { gestureEnabled: false };
 export default {
   Library: { screen: LibraryScreen },
   VideoViewer: { screen: VideoViewerScreen, options: STAGE },
+  Capture: { screen: CaptureScreen, options: STAGE },
+  Settings: { screen: SettingsScreen },
+  About: { screen: AboutScreen },
+  Licences: { screen: LicencesScreen },
 };

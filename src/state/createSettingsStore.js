@@ -1,6 +1,15 @@
 import { createStore } from "zustand";
 
-const DEFAULTS = { gridShow: true, gridSave: false, guideShow: true, guideSave: false, decimals: 1, stickers: false };
+const DEFAULTS = {
+  gridShow: true,
+  gridSave: false,
+  guideShow: true,
+  guideSave: false,
+  decimals: 1,
+  stickers: false,
+  cameraFacing: "back",
+  timerSeconds: 0,
+};
 
 /** Preferences. A change shows at once, and goes back with a message if it cannot be kept. */
 export default async function createSettingsStore(storage, { showError }) {
