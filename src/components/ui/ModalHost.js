@@ -1,7 +1,8 @@
 import { BlurView } from "expo-blur";
-import { createContext, useEffect, useState } from "react";
-import { BackHandler, KeyboardAvoidingView, Platform, Pressable, StyleSheet, View } from "react-native";
+import { createContext, useState } from "react";
+import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
+import useAndroidBack from "../../state/useAndroidBack";
 import { colors, space } from "../../theme";
 import FadeIn from "./FadeIn";
 
@@ -15,14 +16,7 @@ export default function ModalHost({ children }) {
   const [layers, setLayers] = useState(() => new Map());
   const top = [...layers.values()].pop();
 
-  useEffect(() => {
-    if (!top || Platform.OS !== "android") return undefined;
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      top.onClose?.();
-      return true;
-    });
-    return () => listener.remove();
-  }, [top]);
+  useAndroidBack(top && (() => top.onClose?.()));
 
   return (
     <SetLayersContext value={setLayers}>

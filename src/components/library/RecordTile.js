@@ -1,0 +1,99 @@
+import { Image } from "expo-image";
+import { StyleSheet, View } from "react-native";
+import { RECORD_NOUNS } from "../../state/library/deletionQuestion";
+import { colors, radius, scaled, space } from "../../theme";
+import { capitalise } from "../../utils/capitalise";
+import counted from "../../utils/counted";
+import { formatDate } from "../../utils/dates";
+import formatClock from "../../video/formatClock";
+import Chip from "../ui/Chip";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+const SCREEN_READER_ACTIONS = [{ name: "longpress", label: "More actions" }];
+
+function spokenName({ type, label, personName, date, measurementCount, missing }) {
+  const extras = [measurementCount > 0 && counted(measurementCount, "measurement"), missing && "file missing"];
+  return [capitalise(RECORD_NOUNS[type]), label, personName, formatDate(date), ...extras].filter(Boolean).join(", ");
+}
+
+/** `selected` is undefined unless the list is being selected from. */
+export default function RecordTile({ record, size, selected, onPress, onMenu }) {
+  const { type, thumbnailUri, missing, label, personName, note, measurementCount } = record;
+  return (
+    <Touchable
+      label={spokenName(record)}
+      selected={selected}
+      onPress={() => onPress(record)}
+      onLongPress={() => onMenu(record)}
+      accessibilityActions={SCREEN_READER_ACTIONS}
+      onAccessibilityAction={() => onMenu(record)}
+      style={[styles.tile, size]}
+    >
+      {thumbnailUri && <Image source={thumbnailUri} cachePolicy="none" accessibilityLabel="" style={styles.picture} />}
+      <View style={styles.marks}>
+        {missing && <Chip tone="caution" icon="warning" label="File missing" />}
+        {type === "video" && <Chip icon="play" label={formatClock(record.durationMs).split(".")[0]} />}
+        {measurementCount > 0 && <Chip icon="analytics" label={String(measurementCount)} />}
+        {note ? <Icon name="document-text" size={14} color={colors.white} style={styles.note} /> : null}
+      </View>
+      <View style={styles.caption}>
+        {[label, personName, formatDate(record.date)].filter(Boolean).map((line, index) => (
+          <Text key={index} variant="small" color={colors.white} numberOfLines={1}>
+            {line}
+          </Text>
+        ))}
+      </View>
+      {selected !== undefined && (
+        <View style={[styles.selection, selected && styles.selected]}>
+          <View style={[styles.tick, selected && styles.ticked]}>
+            {selected && <Icon name="checkmark" size={16} color={colors.white} />}
+          </View>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    justifyContent: "space-between",
+    padding: scaled(6),
+    borderRadius: radius.tile,
+    backgroundColor: colors.track,
+    overflow: "hidden",
+  },
+  picture: { position: "absolute", inset: 0, pointerEvents: "none" },
+  marks: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
+  note: { padding: scaled(5), borderRadius: scaled(12), backgroundColor: colors.legend, overflow: "hidden" },
+  caption: {
+    alignSelf: "flex-start",
+    maxWidth: "100%",
+    paddingHorizontal: scaled(6),
+    paddingVertical: scaled(3),
+    borderRadius: radius.hint,
+    backgroundColor: colors.legend,
+  },
+  selection: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "flex-end",
+    padding: scaled(3),
+    borderRadius: radius.tile,
+    borderWidth: 3,
+    borderColor: colors.clear,
+  },
+  selected: { borderColor: colors.action },
+  tick: {
+    width: scaled(24),
+    height: scaled(24),
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: scaled(12),
+    borderWidth: 2,
+    borderColor: colors.white,
+    backgroundColor: colors.scrim,
+  },
+  ticked: { backgroundColor: colors.action },
+});

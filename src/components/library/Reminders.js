@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import useStored from "../../state/useStored";
+import { space } from "../../theme";
+import Chip from "../ui/Chip";
+
+/** Quiet pointers to what is left undone. */
+export default function Reminders() {
+  const navigation = useNavigation();
+  const { data: [visit] = [] } = useStored((storage) => storage.visits.list({ unfinished: true, limit: 1 }));
+
+  const reminders = [
+    visit?.photos.length > 0 && {
+      label: "Resume visit",
+      icon: "body",
+      tone: "editing",
+      onPress: () => navigation.navigate("Visit", { visitId: visit.id }),
+    },
+  ].filter(Boolean);
+
+  if (reminders.length === 0) return null;
+  return (
+    <View style={styles.row}>
+      {reminders.map((reminder) => (
+        <Chip key={reminder.label} endIcon="chevron-forward" {...reminder} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s, paddingHorizontal: space.m, marginTop: -space.s },
+});
