@@ -10,10 +10,10 @@ export default function usePersonActions() {
 
   return {
     /** Asks for a name. Gives the new person, or undefined. */
-    async add(name) {
+    async add() {
       let person;
-      const save = async (typed) => (person = await people.add({ name: typed }));
-      await dialogs.prompt({ ...NAME_FIELD, title: "New person", value: name, confirmLabel: "Add", save });
+      const save = async (name) => (person = await people.add({ name }));
+      await dialogs.prompt({ ...NAME_FIELD, title: "New person", confirmLabel: "Add", save });
       return person;
     },
 

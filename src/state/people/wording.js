@@ -1,6 +1,6 @@
+import { colors } from "../../theme";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
-import { colors } from "../../theme";
 
 const countsOf = (pairs) => pairs.filter(([count]) => count > 0).map(([count, noun]) => counted(count, noun));
 
@@ -14,6 +14,11 @@ export function personSummary({ visitCount, photoCount, videoCount, lastRecordAt
     [videoCount, "video"],
   ]);
   return [...counts, lastRecordAt && formatDate(lastRecordAt)].filter(Boolean).join(" · ") || "No records yet";
+}
+
+export function nextVisitLabel(visits) {
+  if (visits.length === 0) return "Start visit";
+  return visits[0].finishedAt ? "Start follow-up" : "Resume visit";
 }
 
 /** The question before deleting a person: exactly what goes. Its answer is `{ keepRecords }`. */

@@ -1,0 +1,46 @@
+import PersonHistory from "../components/people/PersonHistory";
+import Button from "../components/ui/Button";
+import EmptyState from "../components/ui/EmptyState";
+import IconButton from "../components/ui/IconButton";
+import Page from "../components/ui/Page";
+import usePerson from "../state/people/usePerson";
+import usePersonMenu from "../state/people/usePersonMenu";
+import { nextVisitLabel, personSummary } from "../state/people/wording";
+import { colors } from "../theme";
+import { messageFor } from "../utils/errors";
+
+export default function PersonScreen({ navigation, route }) {
+  const { personId } = route.params;
+  const { person, contents, visits, charts, error } = usePerson(personId);
+  const openMenu = usePersonMenu(person, contents);
+
+  if (!person) {
+    const cause = error ? messageFor(error) : person === null && "They have been deleted.";
+    return (
+      <Page scroll={false}>
+        {cause && (
+          <EmptyState icon="alert-circle" color={colors.danger} title="Could not open this person" message={cause} />
+        )}
+      </Page>
+    );
+  }
+
+  const opens = (screen) => () => navigation.navigate(screen, { personId });
+  const actions = (
+    <>
+      {contents.measurementCount > 0 && <IconButton label="Export" icon="share-outline" onPress={opens("Export")} />}
+      <IconButton label="More" icon="ellipsis-horizontal" onPress={openMenu} />
+    </>
+  );
+  return (
+    <Page
+      scroll={false}
+      title={person.name}
+      subtitle={personSummary(contents)}
+      actions={actions}
+      footer={<Button label={nextVisitLabel(visits)} icon="body" onPress={opens("Visit")} />}
+    >
+      <PersonHistory person={person} charts={charts} visits={visits} />
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import { useNavigation } from "@react-navigation/native";
+import { colors } from "../../theme";
+import useImport from "../library/useImport";
+import useDialogs from "../useDialogs";
+import usePersonActions from "./usePersonActions";
+
+/** Gives the function that opens the Person screen's menu. */
+export default function usePersonMenu(person, contents) {
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
+  const actions = usePersonActions();
+  const { importMedia } = useImport();
+
+  return async function openMenu() {
+    const fields = { personId: person.id };
+    const remove = async () => (await actions.remove(person, contents)) && navigation.goBack();
+    const chosen = await dialogs.choose({
+      title: person.name,
+      options: [
+        { icon: "camera", title: "Take a photo", value: () => navigation.navigate("Capture", fields) },
+        { icon: "images", title: "Import a photo or video", value: () => importMedia({ fields }) },
+        { icon: "pencil", title: "Rename", value: () => actions.rename(person) },
+        { icon: "document-text", title: person.note ? "Edit note" : "Add note", value: () => actions.editNote(person) },
+        { icon: "trash", color: colors.danger, title: "Delete person", value: remove },
+      ],
+    });
+    await chosen?.();
+  };
+}
