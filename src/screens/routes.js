@@ -2,6 +2,8 @@ import AboutScreen from "./AboutScreen";
 import CaptureScreen from "./CaptureScreen";
 import LibraryScreen from "./LibraryScreen";
 import LicencesScreen from "./LicencesScreen";
+import PeopleScreen from "./PeopleScreen";
+import PersonScreen from "./PersonScreen";
 import SettingsScreen from "./SettingsScreen";
 import VideoViewerScreen from "./VideoViewerScreen";
 
@@ -12,6 +14,8 @@ export default {
   Library: { screen: LibraryScreen },
   VideoViewer: { screen: VideoViewerScreen, options: STAGE },
   Capture: { screen: CaptureScreen, options: STAGE },
+  People: { screen: PeopleScreen },
+  Person: { screen: PersonScreen },
   Settings: { screen: SettingsScreen },
   About: { screen: AboutScreen },
   Licences: { screen: LicencesScreen },

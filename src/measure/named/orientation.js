@@ -59,13 +59,22 @@ function kneeBendOf(body) {
   return mean(Object.keys(SIDES), ahead) / (TOES_AHEAD * torsoLength(body));
 }
 
-/** The side of the body that the camera sees, however the body is turned in the picture. */
-export function viewOf(landmarks, photo) {
+/** The likelier view in each plane, and the `plane` that the camera is nearer to facing. */
+export function viewsOf(landmarks, photo) {
   const body = bodyOf(landmarks, photo);
   const breadth = breadthOf(body);
-  if (Math.abs(breadth) >= FRONTAL_BREADTH) return breadth > 0 ? "back" : "front";
   const { head, feet } = pointingOf(body);
-  return sum([head, feet, kneeBendOf(body)]) >= 0 ? "right" : "left";
+  return {
+    frontal: breadth > 0 ? "back" : "front",
+    sagittal: sum([head, feet, kneeBendOf(body)]) >= 0 ? "right" : "left",
+    plane: Math.abs(breadth) >= FRONTAL_BREADTH ? "frontal" : "sagittal",
+  };
+}
+
+/** The side of the body that the camera sees, however the body is turned in the picture. */
+export function viewOf(landmarks, photo) {
+  const views = viewsOf(landmarks, photo);
+  return views[views.plane];
 }
 
 const turnDeg = (share) => toDegrees(Math.asin(Math.min(Math.abs(share), 1)));
