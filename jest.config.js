@@ -10,6 +10,7 @@ const TRANSPILED = [
   "d3-",
   "internmap",
   "exifreader",
+  "@zip.js",
 ];
 
 module.exports = {
