@@ -6,16 +6,24 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import NumberDisc from "./NumberDisc";
 
-function Reading({ reading, alone }) {
+function Reading({ reading, named, alone, brief }) {
+  // A named angle says in words where it is, unless those are cut for room.
+  const inWords = named && (alone || !brief);
   return (
     <View style={styles.reading}>
-      {!alone && (
+      {!alone && !inWords && (
         <Text variant="small" color={colors.mutedOnBlack}>
           P{reading.pointIndex + 1}
         </Text>
       )}
-      <Text testID="reading" variant={alone ? "subtitle" : "label"} color={colors.white} figures style={styles.value}>
-        {reading.text}
+      <Text
+        testID="reading"
+        variant={alone && !named && !reading.levelledText ? "subtitle" : "label"}
+        color={colors.white}
+        figures
+        style={styles.value}
+      >
+        {named && !inWords ? reading.valueText : reading.text}
       </Text>
       <Text variant="small" color={colors.mutedOnBlack} figures>
         {reading.plusMinusText}
@@ -25,14 +33,14 @@ function Reading({ reading, alone }) {
 }
 
 /** One of `overlayEntries`: its number, title and angles. `children` are controls at its end. */
-export default function LegendRow({ entry, photo, decimals, note, selected, onPress, children, ...rest }) {
+export default function LegendRow({ entry, photo, decimals, note, brief, selected, onPress, children }) {
   const { measurement, number, color } = entry;
   const readings = readingsOf(measurement, photo, decimals);
   const Frame = onPress ? Touchable : View;
   const label = [`${number}. ${spokenReadings(measurement, photo, decimals)}`, note].filter(Boolean).join(", ");
   return (
     <View testID="legend-row" style={[styles.row, selected && styles.selected]}>
-      <Frame style={styles.main} {...(onPress && { label, selected, onPress, ...rest })}>
+      <Frame style={[styles.main, brief && styles.untouchable]} {...(onPress && { label, selected, onPress })}>
         <NumberDisc number={number} color={color} />
         <View style={styles.words}>
           <Text variant="small" color={colors.mutedOnBlack}>
@@ -41,7 +49,13 @@ export default function LegendRow({ entry, photo, decimals, note, selected, onPr
           </Text>
           <View style={styles.readings}>
             {readings.map((reading) => (
-              <Reading key={reading.pointIndex} reading={reading} alone={readings.length === 1} />
+              <Reading
+                key={reading.pointIndex}
+                reading={reading}
+                named={Boolean(measurement.name)}
+                alone={readings.length === 1}
+                brief={brief}
+              />
             ))}
           </View>
         </View>
@@ -52,7 +66,9 @@ export default function LegendRow({ entry, photo, decimals, note, selected, onPr
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", borderRadius: radius.field },
+  row: { flexDirection: "row", alignItems: "center", borderRadius: radius.field, pointerEvents: "box-none" },
+  // A long row reaches over the photo, which must still take taps there.
+  untouchable: { pointerEvents: "none" },
   selected: { backgroundColor: colors.fillOnBlack },
   main: {
     flex: 1,

@@ -1,4 +1,8 @@
 import { createContext, useContext } from "react";
+import { scaled } from "../../theme";
+
+/** Lines and labels grow on tablets like everything else. */
+export const STAGE_SCALE = scaled(100) / 100;
 
 export const StageContext = createContext(null);
 

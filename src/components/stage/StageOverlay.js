@@ -4,12 +4,9 @@ import { measurementAt } from "../../measure/overlay/hit";
 import { overlayShapes } from "../../measure/overlay/shapes";
 import { toOutput } from "../../measure/overlay/steps";
 import { intersection } from "../../measure/overlay/viewport";
-import { scaled } from "../../theme";
 import LiveLabels from "./LiveLabels";
 import LiveStrokes from "./LiveStrokes";
-import { useStage } from "./StageContext";
-
-const SCALE = scaled(10) / 10;
+import { STAGE_SCALE, useStage } from "./StageContext";
 
 const layerOf = (shapes) => ({
   strokes: shapes.flatMap(({ strokes }) => strokes),
@@ -24,7 +21,7 @@ export default function StageOverlay({ entries, moving, photo, decimals, pointNu
   const { box, drag, settled, frame } = useStage();
 
   const { options, shapes, quiet } = useMemo(() => {
-    const options = { box: settled, bounds: intersection(settled, frame), scale: SCALE, decimals, pointNumbers };
+    const options = { box: settled, bounds: intersection(settled, frame), scale: STAGE_SCALE, decimals, pointNumbers };
     const shapes = overlayShapes(entries, photo, options);
     return { options, shapes, quiet: layerOf(shapes.filter((shape) => shape.quiet)) };
   }, [entries, photo, settled, frame, decimals, pointNumbers]);

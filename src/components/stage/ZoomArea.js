@@ -27,7 +27,7 @@ export default function ZoomArea({ photo, frame, label = "Photo", handles = NO_H
       toggleZoom(at);
     }
     if (event === "grab") on.onGrab?.(point, boxNow);
-    if (event === "drag") on.onDrag?.(point, boxNow);
+    if (event === "grab" || event === "drag") on.onDrag?.(point, boxNow);
     if (event === "drop") on.onDrop?.(point, boxNow);
   }
 

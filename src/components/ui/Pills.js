@@ -22,7 +22,7 @@ export default function Pills({ label, options, value, onChange, onBlack, disabl
             selected={selected}
             disabled={disabled || option.disabled}
             onPress={() => onChange(option.value)}
-            style={styles.pill}
+            style={[styles.pill, option.glyph && styles.narrow]}
           >
             {selected && <View style={[styles.selection, option.color && { boxShadow: shadows.glow(option.color) }]} />}
             {option.glyph && <View>{option.glyph(glyphInk)}</View>}
@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     paddingVertical: space.xs,
   },
+  narrow: { paddingHorizontal: space.xs + 2 },
   selection: {
     position: "absolute",
     inset: 2,

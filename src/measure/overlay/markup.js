@@ -1,6 +1,6 @@
 const kebab = (name) => name.replace(/[A-Z]/g, (capital) => `-${capital.toLowerCase()}`);
 
-const attributes = (values) =>
+export const attributes = (values) =>
   Object.entries(values)
     .map(([name, value]) => `${kebab(name)}="${value}"`)
     .join(" ");

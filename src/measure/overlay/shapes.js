@@ -48,9 +48,7 @@ function sketch(entry, photo, { box, scale, decimals, pointNumbers }) {
     lines: segments.map((ends) => ends.map((index) => placed[index])),
     wishes,
     labels: [],
-    strokes: strokesOf(entry, points, wedges, scale)
-      .filter(({ steps }) => steps.length > 0)
-      .map((stroke) => ({ ...stroke, key: `${number}/${stroke.role}`, d: pathData(stroke.steps, box) })),
+    strokes: strokesOf(entry, points, wedges, scale).map((stroke) => ({ ...stroke, d: pathData(stroke.steps, box) })),
   };
 }
 

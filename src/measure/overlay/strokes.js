@@ -15,9 +15,11 @@ const paint = (stroke, strokeWidth, rest) => ({
   ...rest,
 });
 
-/** One measurement's paths, bottom first, as { role, steps, paint }. `paint` holds SVG attributes. */
-export function strokesOf({ measurement, color, quiet }, points, wedges, scale) {
-  const lines = segmentsOf(measurement).flatMap(([from, to]) => [moveTo(points[from]), lineTo(points[to])]);
+export const lineSteps = (measurement, points) =>
+  segmentsOf(measurement).flatMap(([from, to]) => [moveTo(points[from]), lineTo(points[to])]);
+
+function layersOf({ measurement, color, quiet }, points, wedges, scale) {
+  const lines = lineSteps(measurement, points);
   // A quiet measurement is a single path, so that many of them cost little to redraw during a pinch.
   if (quiet) {
     const steps = [...lines, ...points.map((point) => moveTo(point, circle(1.75 * scale)))];
@@ -42,3 +44,9 @@ export function strokesOf({ measurement, color, quiet }, points, wedges, scale) 
     { role: "dot", steps: dots, paint: paint(WHITE, 1.5 * scale, { fill: color }) },
   ];
 }
+
+/** One measurement's paths, bottom first, as { key, role, steps, paint }. `paint` holds SVG attributes. */
+export const strokesOf = (entry, points, wedges, scale) =>
+  layersOf(entry, points, wedges, scale)
+    .filter(({ steps }) => steps.length > 0)
+    .map((stroke) => ({ ...stroke, key: `${entry.number}/${stroke.role}` }));

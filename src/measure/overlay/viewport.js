@@ -38,3 +38,13 @@ export function movedBox(box, fit, from, to, factor) {
     height,
   };
 }
+
+/** Where a loupe goes: above the finger, swinging round it toward the middle as the top edge comes near. */
+export function loupeCentre(finger, radius, frame) {
+  "worklet";
+  const away = radius * 1.75;
+  const rise = Math.min(away, finger.y - frame.y - radius);
+  const aside = rise > 0 ? Math.sqrt(away * away - rise * rise) : away;
+  const x = finger.x + (finger.x < frame.x + frame.width / 2 ? aside : -aside);
+  return { x: clamp(x, frame.x + radius, frame.x + frame.width - radius), y: finger.y - rise };
+}
