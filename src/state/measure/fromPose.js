@@ -1,0 +1,86 @@
+import { distance, toPixels } from "../../measure/geometry";
+import { detectedPoint } from "../../measure/named/body";
+import { identityOf } from "../../measure/named/catalog";
+import { analyzePosture, proposeMeasurement } from "../../measure/named/proposals";
+import { NAMED } from "../../measure/named/table";
+import { change, select, selectedOf } from "./sheet";
+
+// How a detected pose changes a sheet.
+
+/** The detected landmarks as the sheet's view reads them, with what they propose. */
+export const poseOf = (sheet, found, photo) => analyzePosture(found, photo, { view: sheet.chosenView ?? undefined });
+
+const isManual = (point) => point?.source === "manual";
+const keepManual = (points, before = []) =>
+  points.map((point, index) => (isManual(before[index]) ? before[index] : point));
+
+/** Fills what is left of the selected named measurement. The sheet is unchanged where the pose cannot. */
+export function fillSelected(sheet, pose, photo) {
+  const selected = selectedOf(sheet);
+  const proposal = proposeMeasurement(selected, pose.landmarks, photo);
+  return proposal ? change(sheet, selected.id, { points: keepManual(proposal.points, selected.points) }) : sheet;
+}
+
+/** Corrects the view, also of measurements that were placed by hand under the wrong one: it decides their signs. */
+export function withView(sheet, view) {
+  const { ids, view: wrong } = sheet.analysis;
+  const follows = (one) =>
+    one.view === wrong &&
+    view !== wrong &&
+    !ids.includes(one.id) &&
+    NAMED[one.name].views.includes(view) &&
+    one.points.every(isManual);
+  return {
+    ...sheet,
+    chosenView: view,
+    measurements: sheet.measurements.map((one) => (follows(one) ? { ...one, view } : one)),
+  };
+}
+
+// The same measurement of another person in the photo is no repeat.
+function repeats(proposal, measurement, photo) {
+  const [first] = proposal.points;
+  const isClose = (point) => distance(toPixels(point, photo), toPixels(first, photo)) < first.torsoPx / 2;
+  return identityOf(measurement) === identityOf(proposal) && measurement.points.some(isClose);
+}
+
+/** Puts the pose's proposals in place of any earlier ones, keeping what the user has moved, deleted or measured. */
+export function propose(sheet, pose, photo, create) {
+  const { ids = [], dismissed = [] } = sheet.analysis ?? {};
+  const others = sheet.measurements.filter(({ id }) => !ids.includes(id));
+  const earlier = sheet.measurements.filter(({ id, view }) => ids.includes(id) && view === pose.view);
+
+  const fresh = pose.measurements
+    .filter((proposal) => !dismissed.includes(identityOf(proposal)))
+    .filter((proposal) => !others.some((measurement) => repeats(proposal, measurement, photo)))
+    .map((proposal) => {
+      const before = earlier.find((one) => identityOf(one) === identityOf(proposal));
+      return before ? { ...before, points: keepManual(proposal.points, before.points) } : create(proposal);
+    });
+  const adjusted = earlier.filter((one) => one.points.some(isManual) && !fresh.some(({ id }) => id === one.id));
+  const proposals = [...fresh, ...adjusted];
+
+  const analysis = {
+    ids: proposals.map(({ id }) => id),
+    dismissed,
+    view: pose.view,
+    warnings: pose.warnings,
+    possible: pose.measurements.length,
+  };
+  const next = { ...sheet, measurements: [...others, ...proposals], analysis };
+  const keepsSelection = proposals.length === 0 || (sheet.analysis && selectedOf(next)?.points.length > 0);
+  return keepsSelection ? next : select(next, proposals[0].id);
+}
+
+/** Moves the unsaved points that still sit on a quick result's landmarks to the refined ones. */
+export function follow(sheet, { quick, refined, photo, saved }) {
+  const [before, after] = [quick, refined].map((found) => poseOf(sheet, found, photo).landmarks);
+  function moved(point) {
+    const was = point.landmark && detectedPoint(point.landmark, before, photo);
+    return (was && was.x === point.x && was.y === point.y && detectedPoint(point.landmark, after, photo)) || point;
+  }
+  const measurements = sheet.measurements.map((one) =>
+    saved[one.id] === one ? one : { ...one, points: one.points.map(moved) },
+  );
+  return { ...sheet, measurements };
+}

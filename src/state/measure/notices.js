@@ -1,0 +1,10 @@
+import { PRECISION_NOTE } from "../../measure/precision";
+
+/** Hints that stand in for the next step until the next edit. */
+export const NOTICES = {
+  noPose: { tone: "caution", text: "No pose found — place points manually" },
+  unsure: { tone: "caution", text: "These points were not detected clearly. Place them by hand." },
+  otherView: { tone: "caution", text: "The photo seems to show another view. Check the points." },
+  snapped: { tone: "editing", text: "Moved to the sticker's centre" },
+  precision: { tone: "editing", text: PRECISION_NOTE, fillsRow: true },
+};

@@ -1,0 +1,46 @@
+import { useEffect, useRef } from "react";
+import { useApp } from "../AppContext";
+import { useMeasureStore } from "./MeasureContext";
+import { NOTICES } from "./notices";
+
+/** Runs the detector without blocking the screen: its quick result shows at once and the refined one settles in. */
+export default function useDetection() {
+  const { pose, haptics } = useApp().device;
+  const store = useMeasureStore();
+  const latest = useRef({});
+  useEffect(() => () => latest.current.controller?.abort(), []);
+
+  async function detect(purpose, near, signal) {
+    const { actions, photo } = store.getState();
+    let shown = false;
+    function onFirst(landmarks) {
+      if (signal.aborted || landmarks.length === 0) return;
+      shown = true;
+      actions[purpose](landmarks);
+      store.setState({ detecting: { purpose, refining: true } });
+      haptics.light();
+    }
+
+    store.setState({ detecting: { purpose }, mode: "measure", pointIndex: null });
+    // A detector that fails is treated like one that finds nobody: either way the points can be placed by hand.
+    const landmarks = await pose.detectPose(photo.uri, { near, signal, onFirst }).catch(() => []);
+    if (signal.aborted) return;
+    if (shown) actions.refine(landmarks);
+    else onFirst(landmarks);
+    store.setState({ detecting: null, ...(landmarks.length === 0 && { notice: NOTICES.noPose, picking: false }) });
+    if (landmarks.length === 0) latest.current.near = undefined;
+  }
+
+  function start(purpose, near = latest.current.near) {
+    latest.current.controller?.abort();
+    const controller = new AbortController();
+    latest.current = { controller, purpose, near, done: detect(purpose, near, controller.signal) };
+  }
+
+  return {
+    detectPose: () => start("offer"),
+    analyze: () => start("analyze"),
+    choosePerson: (near) => start(latest.current.purpose, near),
+    settled: () => latest.current.done,
+  };
+}

@@ -1,0 +1,16 @@
+import { useMemo } from "react";
+import { offerOrder } from "../../pose/offerOrder";
+import { poseOf } from "./fromPose";
+import { useMeasure } from "./MeasureContext";
+import { offersLandmarks } from "./selectors";
+
+/** The landmarks that can be picked now, best first; empty when none can. */
+export default function useOfferedLandmarks() {
+  const found = useMeasure((state) => offersLandmarks(state) && state.found);
+  const chosenView = useMeasure((state) => state.sheet.chosenView);
+  const photo = useMeasure((state) => state.photo);
+  return useMemo(
+    () => (found ? offerOrder(poseOf({ chosenView }, found, photo).landmarks) : []),
+    [found, chosenView, photo],
+  );
+}

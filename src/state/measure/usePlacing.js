@@ -1,0 +1,100 @@
+import { useEffect, useMemo, useRef } from "react";
+import { DOUBLE_TAP_MS } from "../../components/stage/touches";
+import { nearestWithin } from "../../measure/overlay/hit";
+import { covers } from "../../measure/overlay/placement";
+import { handlesOf } from "../../measure/overlay/steps";
+import { clamp } from "../../utils/clamp";
+import { useApp } from "../AppContext";
+import { useMeasure, useMeasureStore } from "./MeasureContext";
+import { isSaved, selected } from "./selectors";
+import { hasRoom, isComplete } from "./sheet";
+import shownLandmarks from "./shownLandmarks";
+import useOfferedLandmarks from "./useOfferedLandmarks";
+
+const REACH = { landmark: 16, point: 22, edge: 4 };
+export const LEVEL_LINE_ID = "level";
+
+/** What taps and drags on the photo do, as props for its PhotoStage. `overlay` is a ref to the StageOverlay. */
+export default function usePlacing({ overlay, detection, levelling }) {
+  const { haptics } = useApp().device;
+  const store = useMeasureStore();
+  const { actions } = store.getState();
+  const landmarks = useOfferedLandmarks();
+  const takeBack = useRef(null);
+  const personTimer = useRef(null);
+  useEffect(() => () => clearTimeout(personTimer.current), []);
+
+  const id = useMeasure((state) => (state.mode === "measure" ? state.sheet.selectedId : LEVEL_LINE_ID));
+  const points = useMeasure((state) => (state.mode === "measure" ? selected(state).points : state.levelLine));
+  const handles = useMemo(() => handlesOf({ id, points }), [id, points]);
+
+  const byHand = ({ x, y }, box) => ({
+    x: clamp(x, 0, 1),
+    y: clamp(y, 0, 1),
+    source: "manual",
+    zoom: box.width / store.getState().photo.width,
+  });
+
+  function place({ at, box }, point) {
+    const wasComplete = isComplete(selected(store.getState()));
+    const landmark = nearestWithin(shownLandmarks(landmarks, box), box, at, REACH.landmark);
+    if (landmark) actions.pick(landmark.landmark);
+    else {
+      actions.place(point);
+    }
+    haptics[!wasComplete && isComplete(selected(store.getState())) ? "success" : "heavy"]();
+  }
+
+  // Each gives a way to take the tap back, should it turn out to be half of a double tap.
+  const TAPS = {
+    measure(tap, point) {
+      const state = store.getState();
+      const current = selected(state);
+      const handle = nearestWithin(handlesOf(current), tap.box, tap.at, REACH.point);
+      const touchedId = overlay.current?.measurementAt(tap);
+
+      if (point && hasRoom(current) && !isSaved(state, current)) place(tap, point);
+      else if (handle) actions.selectPoint(handle.index);
+      else if (touchedId) actions.select(touchedId);
+      else if (state.pointIndex !== null) actions.selectPoint(null);
+      else if (point && isSaved(state, current)) {
+        actions.startAt(point);
+        haptics.heavy();
+      }
+      return () => actions.rewind(state);
+    },
+    level(_, point) {
+      const { levelLine } = store.getState();
+      if (!point || levelLine.length === 2) return null;
+      levelling.setLine([...levelLine, point]);
+      haptics.heavy();
+      return () => levelling.setLine(levelLine);
+    },
+    person(_, point) {
+      clearTimeout(personTimer.current);
+      if (point) personTimer.current = setTimeout(() => detection.choosePerson(point), DOUBLE_TAP_MS);
+      return () => clearTimeout(personTimer.current);
+    },
+  };
+
+  // A refined pose can replace the selected measurement in mid-drag.
+  const isSelected = ({ handle }) => handlesOf(selected(store.getState())).some((one) => one.handle === handle);
+
+  return {
+    handles,
+    onTap(tap) {
+      const point = covers(tap.box, tap.at, REACH.edge) ? byHand(tap, tap.box) : null;
+      takeBack.current = TAPS[store.getState().mode](tap, point);
+    },
+    onTapTakenBack: () => takeBack.current?.(),
+    onGrab: () => haptics.medium(),
+    onDrag: (handle, box) => isSelected(handle) && actions.drag(handle.index, byHand(handle, box)),
+    onDrop(handle, box) {
+      const point = byHand(handle, box);
+      const { mode, levelLine } = store.getState();
+      if (mode === "level") levelling.setLine(levelLine.map((end, index) => (index === handle.index ? point : end)));
+      if (!isSelected(handle)) return;
+      actions.drop(handle.index, point);
+    },
+  };
+}
