@@ -1,6 +1,7 @@
 import AboutScreen from "./AboutScreen";
 import CaptureScreen from "./CaptureScreen";
 import LibraryScreen from "./LibraryScreen";
+import MeasureScreen from "./MeasureScreen";
 import LicencesScreen from "./LicencesScreen";
 import PeopleScreen from "./PeopleScreen";
 import PersonScreen from "./PersonScreen";
@@ -12,6 +13,7 @@ export const STAGE = { gestureEnabled: false };
 
 export default {
   Library: { screen: LibraryScreen },
+  Measure: { screen: MeasureScreen, options: STAGE },
   VideoViewer: { screen: VideoViewerScreen, options: STAGE },
   Capture: { screen: CaptureScreen, options: STAGE },
   People: { screen: PeopleScreen },

@@ -1,0 +1,58 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
+import { isSaved } from "../../state/measure/selectors";
+import { useEntries, useMovingEntry } from "../../state/measure/useEntries";
+import useSettings from "../../state/useSettings";
+import { colors } from "../../theme";
+import Legend from "../stage/Legend";
+import LegendRow from "../stage/LegendRow";
+import IconButton from "../ui/IconButton";
+
+const LiveRow = memo(function LiveRow({ open, onDelete, ...entry }) {
+  const { measurement, quiet } = entry;
+  const actions = useMeasureActions();
+  const photo = useMeasure((state) => state.photo);
+  const decimals = useSettings((settings) => settings.decimals);
+  const saved = useMeasure((state) => isSaved(state, measurement));
+  const moving = useMovingEntry(entry);
+  const started = measurement.points.length > 0;
+  return (
+    <LegendRow
+      entry={moving ?? entry}
+      photo={photo}
+      decimals={decimals}
+      brief={!open}
+      note={started && !saved ? "unsaved" : null}
+      selected={!quiet}
+      onPress={open ? () => actions.select(measurement.id) : undefined}
+    >
+      {!quiet && (
+        <IconButton
+          label="Delete measurement"
+          icon="trash-outline"
+          tone="plain"
+          color={colors.white}
+          disabled={!started && !measurement.name}
+          onPress={onDelete}
+        />
+      )}
+    </LegendRow>
+  );
+});
+
+/** Every measurement on the photo when `open`; otherwise only the selected one. */
+export default function MeasureLegend({ open, onDelete, style }) {
+  const entries = useEntries();
+  const renderRow = (entry) => <LiveRow {...entry} open={open} onDelete={entry.quiet ? null : onDelete} />;
+  if (open) return <Legend entries={entries} renderRow={renderRow} style={style} />;
+  return (
+    <View role="group" aria-label="Angles" style={[styles.closed, style]}>
+      {renderRow(entries.find(({ quiet }) => !quiet))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closed: { pointerEvents: "box-none" },
+});

@@ -1,0 +1,35 @@
+import { PRECISION_NOTE } from "../../measure/precision";
+import useRecordActions from "../../state/library/useRecordActions";
+import { useMeasure } from "../../state/measure/MeasureContext";
+import Card from "../ui/Card";
+import ChooserModal from "../ui/ChooserModal";
+import Row from "../ui/Row";
+import Text from "../ui/Text";
+
+/** What is needed too seldom to take room from the photo. */
+export default function MeasureMenu({ onClose }) {
+  const photo = useMeasure((state) => state.photo);
+  const { rename, editNote } = useRecordActions();
+
+  const closeAnd = (action) => () => {
+    onClose();
+    action(photo);
+  };
+
+  return (
+    <ChooserModal title="More" closeLabel="Done" onClose={onClose}>
+      <Card>
+        <Row icon="pencil" title="Rename" onPress={closeAnd(rename)} />
+        <Row
+          icon="document-text"
+          title={photo.note ? "Edit note" : "Add note"}
+          subtitle={photo.note}
+          onPress={closeAnd(editNote)}
+        />
+      </Card>
+      <Text variant="caption" centered>
+        {PRECISION_NOTE}
+      </Text>
+    </ChooserModal>
+  );
+}

@@ -1,0 +1,64 @@
+import { StyleSheet, View } from "react-native";
+import { POINTS_OVERLAP, pointsOverlap } from "../../measure/angles";
+import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
+import { selected } from "../../state/measure/selectors";
+import { hintColors, radius, scaled, space, TARGET } from "../../theme";
+import IconButton from "../ui/IconButton";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import { NUDGES } from "./nudges";
+import pointName from "./pointName";
+import { STEP_HEIGHT } from "./StepRow";
+
+/** Moves the chosen point a pixel at a time. */
+export default function NudgeRow() {
+  const actions = useMeasureActions();
+  const measurement = useMeasure(selected);
+  const index = useMeasure((state) => state.pointIndex);
+  const overlap = useMeasure((state) => pointsOverlap(selected(state), state.photo));
+  const { text, fill } = hintColors[overlap ? "caution" : "editing"];
+
+  return (
+    <View style={[styles.row, { backgroundColor: fill }]}>
+      <Touchable
+        label={`Next after point ${index + 1}`}
+        onPress={() => actions.selectPoint((index + 1) % measurement.points.length)}
+        style={styles.name}
+      >
+        <Text variant="label" color={text}>
+          Point {index + 1}
+        </Text>
+        <Text variant="small" color={text} numberOfLines={1}>
+          {overlap ? POINTS_OVERLAP : (pointName(measurement, index) ?? "1 pixel a tap")}
+        </Text>
+      </Touchable>
+      {NUDGES.map(({ name, label, icon, dx, dy }) => (
+        <IconButton
+          key={name}
+          label={label}
+          icon={icon}
+          tone="plain"
+          color={text}
+          onPress={() => actions.nudge(index, dx, dy)}
+        />
+      ))}
+      <IconButton
+        label="Done nudging"
+        icon="checkmark-circle"
+        tone="plain"
+        color={text}
+        onPress={() => actions.selectPoint(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: scaled(STEP_HEIGHT) + 1,
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radius.hint,
+  },
+  name: { flex: 1, minHeight: TARGET, justifyContent: "center", paddingLeft: space.s + 2 },
+});
