@@ -13,8 +13,9 @@ const LISTS = [
   { value: "image", label: "Measurement images" },
 ];
 
-export default function LibraryFilters({ filter, person, onChange }) {
+export default function LibraryFilters({ filter, person, types, onChange }) {
   const [choosing, setChoosing] = useState(false);
+  const lists = LISTS.filter(({ value }) => !types || types.includes(value));
 
   function choose(chosen) {
     setChoosing(false);
@@ -23,7 +24,7 @@ export default function LibraryFilters({ filter, person, onChange }) {
 
   return (
     <View style={styles.filters}>
-      <Pills label="List" options={LISTS} value={filter.type} onChange={(type) => onChange({ type })} />
+      <Pills label="List" options={lists} value={filter.type} onChange={(type) => onChange({ type })} />
       <View style={styles.row}>
         <SearchField value={filter.search} onChange={(search) => onChange({ search })} style={styles.search} />
         <IconButton
