@@ -1,0 +1,29 @@
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { colors } from "../../theme";
+import { messageFor } from "../../utils/errors";
+import PhotoStage from "../stage/PhotoStage";
+import Button from "../ui/Button";
+import EmptyState from "../ui/EmptyState";
+
+/** The very file that would be exported, to zoom into; until there is one, a spinner or the `error`. */
+export default function ImageStage({ image, error, retry, label, bottom }) {
+  if (image)
+    return <PhotoStage photo={image} label={label} insets={{ bottom }} layers={<View style={styles.edge} />} />;
+  return (
+    <View style={[styles.waiting, { paddingBottom: bottom }]}>
+      {error ? (
+        <EmptyState onBlack icon="alert-circle" title="Could not show the image" message={messageFor(error)}>
+          {retry && <Button label="Try again" onPress={retry} />}
+        </EmptyState>
+      ) : (
+        <ActivityIndicator aria-label="Drawing the image" size="large" color={colors.white} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1, justifyContent: "center" },
+  // The image's black margins would otherwise melt into the stage.
+  edge: { position: "absolute", inset: 0, borderWidth: 1, borderColor: colors.track, pointerEvents: "none" },
+});

@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { titleOf } from "../../measure/readings";
+import useFaceSwitch from "../../state/faces/useFaceSwitch";
+import useFlattened from "../../state/flatten/useFlattened";
+import useSettings from "../../state/useSettings";
+import { space } from "../../theme";
+import { UserError } from "../../utils/errors";
+import { fileName } from "../../utils/fileName";
+import ToolPanel from "../ui/ToolPanel";
+import ImageActions from "./ImageActions";
+import ImageDetails from "./ImageDetails";
+import ImageStage from "./ImageStage";
+import MeasurementSheet from "./MeasurementSheet";
+
+const MISSING = { error: new UserError("Its file is missing. Restore a backup, or delete this record.") };
+
+export default function ImageViewer({ record }) {
+  const { snapshot, cleanUri, label } = record;
+  const decimals = useSettings((settings) => settings.decimals);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const photo = { ...snapshot, uri: cleanUri };
+  const faces = useFaceSwitch([photo]);
+  // The saved file never changes, so a covered copy is drawn afresh from the clean photo.
+  const covered = useFlattened(
+    faces.covers && <MeasurementSheet photo={photo} measurement={snapshot} decimals={decimals} covers={faces.covers} />,
+  );
+  const saved = record.missing ? MISSING : { image: record };
+  const shown = faces.covers ? covered : saved;
+  const name = fileName(["Stanceline", label, titleOf(snapshot), new Date(snapshot.capturedAt)], "jpg");
+
+  return (
+    <>
+      <ImageStage {...shown} label="Measurement image" bottom={panelHeight + space.s} />
+      <ToolPanel onCover={setPanelHeight}>
+        <ImageDetails record={record} decimals={decimals} />
+        <ImageActions image={shown.image} name={name} faces={faces} />
+      </ToolPanel>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { createStore } from "zustand";
+
+/** The face covers of each photo by its URI, kept until the app closes so that a second export needs no redoing. */
+export default function createCoverStore() {
+  return createStore((set, get) => ({
+    covers: {},
+    /** Answers the review that is open. */
+    answer: null,
+
+    setCovers: (uri, list) => set(({ covers }) => ({ covers: { ...covers, [uri]: list } })),
+    awaitReview: () => new Promise((answer) => set({ answer })),
+    endReview: (approved) => get().answer?.(approved ? get().covers : undefined),
+  }));
+}
