@@ -1,5 +1,10 @@
 import AboutScreen from "./AboutScreen";
 import CaptureScreen from "./CaptureScreen";
+import ComparePickerScreen from "./ComparePickerScreen";
+import ComparePreviewScreen from "./ComparePreviewScreen";
+import CompareScreen from "./CompareScreen";
+import CoverFacesScreen from "./CoverFacesScreen";
+import ImageViewerScreen from "./ImageViewerScreen";
 import LibraryScreen from "./LibraryScreen";
 import MeasureScreen from "./MeasureScreen";
 import LicencesScreen from "./LicencesScreen";
@@ -16,6 +21,11 @@ export default {
   Measure: { screen: MeasureScreen, options: STAGE },
   VideoViewer: { screen: VideoViewerScreen, options: STAGE },
   Capture: { screen: CaptureScreen, options: STAGE },
+  ImageViewer: { screen: ImageViewerScreen, options: STAGE },
+  Compare: { screen: CompareScreen, options: STAGE },
+  ComparePicker: { screen: ComparePickerScreen },
+  ComparePreview: { screen: ComparePreviewScreen, options: STAGE },
+  CoverFaces: { screen: CoverFacesScreen, options: STAGE },
   People: { screen: PeopleScreen },
   Person: { screen: PersonScreen },
   Settings: { screen: SettingsScreen },

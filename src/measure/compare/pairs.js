@@ -6,7 +6,7 @@ import { bodyGapBetween } from "./bodyGap";
 // `reversed` where the right one runs the other way, and `doubtful` where they seem to be on different body parts.
 
 // In torso lengths: less than from one knee to the other, more than a slip of the finger.
-const SAME_PART_GAP = 0.3;
+export const SAME_PART_GAP = 0.3;
 
 export const canMatch = (a, b) =>
   a.kind === b.kind &&
@@ -47,7 +47,7 @@ export function matchItems(left, right, choices = {}) {
       if (!pairs.some((taken) => taken.left === pair.left || taken.right === pair.right)) pairs.push(pair);
     }
   };
-  const isOpen = (pair) => !choices[pair.left.id];
+  const isOpen = (pair) => [pair.left, pair.right].every(({ id }) => choices[id]?.rightId !== null);
   const hasSureRival = (pair) => possible.some((other) => !other.doubtful && canMatch(other.left, pair.left));
 
   take((pair) => choices[pair.left.id]?.rightId === pair.right.id);
@@ -67,3 +67,11 @@ export function withChoice(choices, leftId, choice) {
   const others = Object.entries(choices).filter(([, { rightId }]) => rightId === null || rightId !== choice.rightId);
   return { ...Object.fromEntries(others), [leftId]: choice };
 }
+
+/** The same choices for the two items the other way round. */
+export const swappedChoices = (choices) =>
+  Object.fromEntries(
+    Object.entries(choices).map(([leftId, choice]) =>
+      choice.rightId === null ? [leftId, choice] : [choice.rightId, { ...choice, rightId: leftId }],
+    ),
+  );

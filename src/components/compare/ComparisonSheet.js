@@ -1,0 +1,107 @@
+import { StyleSheet, View } from "react-native";
+import { alignmentOf } from "../../measure/compare/alignment";
+import { comparisonOf, entriesOn, SLOTS } from "../../measure/compare/comparison";
+import { sideBySide } from "../../measure/compare/layout";
+import { timeBetween } from "../../measure/compare/timeBetween";
+import { DISCLAIMER } from "../../measure/disclaimer";
+import { fitBox } from "../../measure/overlay/viewport";
+import { formatDateTime } from "../../utils/dates";
+import { percentBox } from "../../utils/percentBox";
+import { toPoints } from "../../utils/toPoints";
+import Covers from "../faces/Covers";
+import FlatPhoto from "../flatten/FlatPhoto";
+import { MARGIN, SHEET_PIXELS } from "../images/sheet";
+import SheetPhoto from "../images/SheetPhoto";
+import SheetText from "../images/SheetText";
+import BlendLayer from "./BlendLayer";
+import SheetTable from "./SheetTable";
+
+const GAP = 8;
+const SQUARE = { x: 0, y: 0, width: SHEET_PIXELS, height: SHEET_PIXELS };
+
+function Blended({ items: { left, right }, blend, covers }) {
+  const { box } = alignmentOf(left, right);
+  const { width, height } = fitBox(left.photo, SQUARE);
+  // Both photos' covers go over the blend, where no fading can let a face through.
+  return (
+    <SheetPhoto photo={left.photo} width={Math.ceil(width)} height={Math.ceil(height)}>
+      <BlendLayer box={box} blend={blend}>
+        <FlatPhoto uri={right.photo.uri} style={StyleSheet.absoluteFill} />
+      </BlendLayer>
+      <Covers covers={covers[left.photo.uri]} photo={left.photo} />
+      <View style={percentBox(box)}>
+        <Covers covers={covers[right.photo.uri]} photo={right.photo} />
+      </View>
+    </SheetPhoto>
+  );
+}
+
+function SideBySide({ items, crops, covers, lines, decimals }) {
+  const photos = SLOTS.map((side) => items[side].photo);
+  const sizes = sideBySide(photos, [crops.left, crops.right], { longSide: SHEET_PIXELS, gap: GAP });
+  return SLOTS.map((side, index) => (
+    <SheetPhoto
+      key={side}
+      photo={photos[index]}
+      {...sizes[index]}
+      crop={crops[side]}
+      covers={covers[photos[index].uri]}
+      entries={lines && entriesOn(side, lines)}
+      decimals={decimals}
+      pointNumbers={lines?.some((line) => line.rows.length > 1 && !(line.left ?? line.right).name)}
+    />
+  ));
+}
+
+/** The exported comparison: side by side, or overlaid where there is a `blend`. Only a `detailed` one has any marks. */
+export default function ComparisonSheet({ items, choices, blend, crops = {}, covers = {}, detailed, decimals }) {
+  const lines = detailed ? comparisonOf(items, choices, decimals) : undefined;
+  const picture = (
+    <View style={styles.picture}>
+      {blend ? (
+        <Blended {...{ items, blend, covers }} />
+      ) : (
+        <SideBySide {...{ items, crops, covers, lines, decimals }} />
+      )}
+    </View>
+  );
+  if (!detailed) return picture;
+
+  const [left, right] = SLOTS.map((side) => items[side].photo);
+  const dates = [
+    formatDateTime(left.capturedAt),
+    `${formatDateTime(right.capturedAt)} · ${timeBetween(left.capturedAt, right.capturedAt)}`,
+  ];
+  return (
+    <View style={styles.sheet}>
+      <View style={styles.band}>
+        <SheetText variant="title">Comparison</SheetText>
+        <View style={styles.captions}>
+          {[left, right].map(({ label }, index) => (
+            <View key={index} style={styles.caption}>
+              <SheetText variant="value" numberOfLines={2} style={{ textAlign: SLOTS[index] }}>
+                {label || ["Left", "Right"][index]}
+              </SheetText>
+              <SheetText variant="label" style={{ textAlign: SLOTS[index] }}>
+                {dates[index]}
+              </SheetText>
+            </View>
+          ))}
+        </View>
+      </View>
+      {picture}
+      <View style={styles.band}>
+        {lines.length > 0 && <SheetTable lines={lines} />}
+        <SheetText variant="note">{DISCLAIMER}</SheetText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { width: toPoints(SHEET_PIXELS) },
+  picture: { flexDirection: "row", justifyContent: "center", gap: toPoints(GAP) },
+  band: { padding: MARGIN, gap: toPoints(14) },
+  captions: { flexDirection: "row", gap: MARGIN },
+  caption: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { COLUMNS, WITHIN_NOTE } from "../../measure/compare/table";
+import { space } from "../../theme";
+import Hint from "../ui/Hint";
+import Text from "../ui/Text";
+import MatchRow from "./MatchRow";
+
+const WINDOW_SHARE = 0.32;
+
+export default function MatchList({ lines, lit, detecting, onSelect, onChange }) {
+  const { height } = useWindowDimensions();
+
+  if (lines.length === 0) {
+    return (
+      <View aria-live="polite" style={styles.none}>
+        <Text variant="subtitle" centered>
+          No matching measurements
+        </Text>
+        <Text variant="caption" centered>
+          Both photos need a measurement with the same kind, reference, number of points and name.
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View role="group" aria-label="Matches">
+      <View aria-hidden style={styles.columns}>
+        {COLUMNS.map((column) => (
+          <Text key={column} variant="small" style={styles.column}>
+            {column}
+          </Text>
+        ))}
+      </View>
+      <ScrollView nestedScrollEnabled persistentScrollbar bounces={false} style={{ maxHeight: height * WINDOW_SHARE }}>
+        {detecting && <Hint style={styles.checking}>Checking which body parts these are on…</Hint>}
+        {lines.map((line) => (
+          <MatchRow
+            key={line.number}
+            line={line}
+            selected={line === lit}
+            onSelect={() => onSelect(line.number)}
+            onChange={() => {
+              onSelect(line.number);
+              onChange(line);
+            }}
+          />
+        ))}
+        {lines.some(({ rows }) => rows.some(({ difference }) => difference?.withinPlusMinus)) && (
+          <Text variant="caption" style={styles.none}>
+            {WITHIN_NOTE}
+          </Text>
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  none: { padding: space.s, gap: space.xs },
+  columns: { flexDirection: "row", gap: space.s, paddingHorizontal: space.s + 1.5, paddingBottom: space.xs },
+  column: { flex: 1 },
+  checking: { marginBottom: space.xs },
+});

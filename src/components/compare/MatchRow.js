@@ -1,0 +1,73 @@
+import { StyleSheet, View } from "react-native";
+import { COLUMNS, tableRowsOf } from "../../measure/compare/table";
+import { colors, radius, space, TARGET } from "../../theme";
+import NumberDisc from "../stage/NumberDisc";
+import Hint from "../ui/Hint";
+import IconButton from "../ui/IconButton";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+
+const spoken = ({ label, cells }) =>
+  [label, ...cells.flatMap(({ text, note }, index) => [`${COLUMNS[index]} ${text}`, note])].filter(Boolean).join(", ");
+
+/** One line of the comparison. Pressing it lights the pair on both photos. */
+export default function MatchRow({ line, selected, onSelect, onChange }) {
+  const { number, color, title, pair, cautions } = line;
+  const rows = tableRowsOf(line);
+  return (
+    <View testID="match" style={[styles.line, selected && styles.selected]}>
+      <Touchable
+        label={[`${number}. ${title}`, ...rows.map(spoken), ...cautions].join(". ")}
+        selected={selected}
+        onPress={onSelect}
+        style={styles.body}
+      >
+        <View style={styles.heading}>
+          <NumberDisc number={number} color={color} />
+          <Text variant="label" style={styles.cell}>
+            {pair ? title : `${title}: not paired`}
+          </Text>
+        </View>
+        {rows.map(({ label, cells }, row) => (
+          <View key={row} style={styles.cells}>
+            {cells.map(({ text, note }, column) => (
+              <View key={column} style={styles.cell}>
+                <Text
+                  testID={["left", "right", "difference"][column]}
+                  variant={column === 2 ? "subtitle" : "body"}
+                  figures
+                >
+                  {text}
+                </Text>
+                {[column === 0 && label, note].filter(Boolean).map((words) => (
+                  <Text key={words} variant="small">
+                    {words}
+                  </Text>
+                ))}
+              </View>
+            ))}
+          </View>
+        ))}
+        {cautions.length > 0 && <Hint tone="caution">{cautions.join(" ")}</Hint>}
+      </Touchable>
+      <IconButton
+        label={`Change pair ${number}`}
+        icon="link"
+        tone="plain"
+        color={colors.actionText}
+        onPress={onChange}
+        style={styles.change}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { borderRadius: radius.field, borderWidth: 1.5, borderColor: colors.clear },
+  selected: { backgroundColor: colors.card, borderColor: colors.action },
+  body: { padding: space.s, gap: space.xs },
+  heading: { flexDirection: "row", alignItems: "center", gap: space.s, paddingRight: TARGET },
+  cells: { flexDirection: "row", gap: space.s },
+  cell: { flex: 1 },
+  change: { position: "absolute", right: 0, top: 0 },
+});

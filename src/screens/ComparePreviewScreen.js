@@ -1,0 +1,56 @@
+import { useState } from "react";
+import ComparisonSheet from "../components/compare/ComparisonSheet";
+import ImageActions from "../components/images/ImageActions";
+import ImageStage from "../components/images/ImageStage";
+import Pills from "../components/ui/Pills";
+import StagePage from "../components/ui/StagePage";
+import ToolPanel from "../components/ui/ToolPanel";
+import useFaceSwitch from "../state/faces/useFaceSwitch";
+import useFlattened from "../state/flatten/useFlattened";
+import useSettings from "../state/useSettings";
+import { space } from "../theme";
+import { fileName } from "../utils/fileName";
+
+const CONTENTS = [
+  { value: false, label: "Photos only" },
+  { value: true, label: "With details" },
+];
+const FRAMINGS = [
+  { value: false, label: "Whole photos" },
+  { value: true, label: "As zoomed" },
+];
+
+export default function ComparePreviewScreen({ route }) {
+  const { items, choices, blend, crops } = route.params;
+  const decimals = useSettings((settings) => settings.decimals);
+  const [detailed, setDetailed] = useState(true);
+  const [zoomed, setZoomed] = useState(false);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const photos = [items.left.photo, items.right.photo];
+  const faces = useFaceSwitch(photos);
+  const drawn = useFlattened(
+    <ComparisonSheet
+      {...{ items, choices, blend, detailed, decimals }}
+      crops={zoomed ? crops : undefined}
+      covers={faces.covers}
+    />,
+  );
+  const [from, to] = photos.map(({ capturedAt }) => new Date(capturedAt));
+
+  return (
+    <StagePage title="Compare Preview">
+      <ImageStage {...drawn} label="Comparison image" bottom={panelHeight + space.s} />
+      <ToolPanel onCover={setPanelHeight}>
+        {(crops?.left || crops?.right) && (
+          <Pills label="Framing" options={FRAMINGS} value={zoomed} onChange={setZoomed} />
+        )}
+        <Pills label="Contents" options={CONTENTS} value={detailed} onChange={setDetailed} />
+        <ImageActions
+          image={drawn.image}
+          name={fileName(["Stanceline comparison", from, "to", to], "jpg")}
+          faces={faces}
+        />
+      </ToolPanel>
+    </StagePage>
+  );
+}

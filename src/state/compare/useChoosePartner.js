@@ -1,0 +1,40 @@
+import { titleOn } from "../../measure/compare/comparison";
+import { possiblePairs } from "../../measure/compare/pairs";
+import { readingsOf } from "../../measure/readings";
+import { colors } from "../../theme";
+import useDialogs from "../useDialogs";
+
+/** Gives a function that asks which of the right photo's measurements a line's left one goes with. */
+export default function useChoosePartner(store, items, decimals) {
+  const dialogs = useDialogs();
+
+  function partnerOption({ right, doubtful }, line) {
+    const values = readingsOf(right, items.right.photo, decimals).map(({ valueText }) => valueText);
+    return {
+      value: { rightId: right.id },
+      title: `${titleOn(items.right, right)}: ${values.join(", ")}`,
+      subtitle: doubtful ? "Seems to be another part of the body" : "Same part of the body",
+      icon: doubtful ? "warning" : "link",
+      color: doubtful ? colors.caution : colors.action,
+      selected: right === line.right,
+    };
+  }
+
+  return async function choosePartner(line) {
+    const partners = possiblePairs(items.left, items.right).filter(({ left }) => left === line.left);
+    const reverse = line.pair && line.rows.length > 1 && !line.left.name;
+    const options = [
+      ...partners.map((pair) => partnerOption(pair, line)),
+      reverse && {
+        value: { rightId: line.right.id, reversed: !line.pair.reversed },
+        title: "Reverse the order",
+        subtitle: "Read the right line from its other end",
+        icon: "swap-vertical",
+      },
+      line.pair && { value: { rightId: null }, title: "Do not pair", icon: "unlink", color: colors.muted },
+    ].filter(Boolean);
+
+    const choice = await dialogs.choose({ title: "Pair with", message: "Measurements on the right photo", options });
+    if (choice) store.getState().choose(line.left.id, choice);
+  };
+}

@@ -1,0 +1,62 @@
+import { useEffect, useMemo, useState } from "react";
+import { useApp } from "../AppContext";
+import useStored from "../useStored";
+
+const photoOf = ({ width, height, levelDeg, capturedAt }, uri, label) => ({
+  ...{ uri, width, height },
+  ...{ levelDeg, capturedAt, label },
+});
+
+// A measurement image is compared as its clean photo and its snapshot, so that its lines can be lit or left out.
+async function readItem(storage, slot) {
+  const isImage = slot?.type === "image";
+  const record = slot && (await (isImage ? storage.images : storage.media).get(slot.id));
+  if (!record) return null;
+  const { id, personId, label, snapshot } = record;
+  return isImage
+    ? { personId, photo: photoOf(snapshot, record.cleanUri, label), measurements: [{ ...snapshot, id }] }
+    : { personId, photo: photoOf(record, record.uri, label), measurements: await storage.measurements.forMedia(id) };
+}
+
+/** The landmarks of each photo by its URI, found one photo after the other; an empty list where nobody was found. */
+function usePoses(uris) {
+  const { pose } = useApp().device;
+  const [poses, setPoses] = useState({});
+  const next = uris.find((uri) => uri && !poses[uri]);
+
+  useEffect(() => {
+    if (!next) return undefined;
+    const controller = new AbortController();
+    pose
+      .detectPose(next, { signal: controller.signal })
+      .catch(() => [])
+      .then((landmarks) => controller.signal.aborted || setPoses((known) => ({ ...known, [next]: landmarks })));
+    return () => controller.abort();
+  }, [pose, next]);
+
+  return { poses, detecting: Boolean(next) };
+}
+
+const hasUnnamed = (item) => item.measurements.some(({ name }) => !name);
+
+/**
+ * The items (or null) in two slots of `{ id, type }`. Their `landmarks` follow where they are needed: to tell which
+ * body part an unnamed measurement is on, or because the photos are to be `aligned`.
+ */
+export default function useCompareItems(slots, aligned) {
+  const { data, error } = useStored(
+    (storage) => Promise.all([slots.left, slots.right].map((slot) => readItem(storage, slot))),
+    [slots.left, slots.right],
+    { keepPrevious: true },
+  );
+  const needsPoses = data?.every((item) => item && (aligned || hasUnnamed(item)));
+  const { poses, detecting } = usePoses(needsPoses ? data.map(({ photo }) => photo.uri) : []);
+
+  const items = useMemo(() => {
+    if (!data) return null;
+    const [left, right] = data.map((item) => item && { ...item, landmarks: poses[item.photo.uri] });
+    return { left, right };
+  }, [data, poses]);
+
+  return { items, error, detecting };
+}
