@@ -1,0 +1,25 @@
+import { mode } from "d3-array";
+import { isSquare, viewsOf } from "../measure/named/orientation";
+import { toLandmarks } from "./body";
+import runsOf from "./runs";
+import { steadySides } from "./sides";
+
+/**
+ * Gives raw samples steady sides and, by majority, one `view` for the clip. Someone who is not `square` to the camera
+ * shows a little of both planes, so `facing` has a view for each. Where the person has turned round, every sign would
+ * be wrong, so those samples become a gap. Null until somebody has been seen twice.
+ */
+export default function settle(raw, video) {
+  const steady = runsOf(raw, ({ body }) => body).flatMap((run) => steadySides(run, video));
+  if (steady.length < 2) return null;
+  const landmarks = steady.map(({ body }) => toLandmarks(body));
+  const looks = landmarks.map((points) => viewsOf(points, video));
+  const [plane, frontal, sagittal] = ["plane", "frontal", "sagittal"].map((key) => mode(looks, (look) => look[key]));
+  const facing = { frontal, sagittal };
+  const view = facing[plane];
+  const square = mode(landmarks, (points) => isSquare(points, video, view));
+
+  const unturned = steady.filter((_, index) => looks[index].plane !== plane || looks[index][plane] === view);
+  const bodies = new Map(unturned.map(({ timeMs, body }) => [timeMs, body]));
+  return { view, facing, square, samples: raw.map(({ timeMs }) => ({ timeMs, body: bodies.get(timeMs) ?? null })) };
+}
