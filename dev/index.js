@@ -4,12 +4,13 @@ import App from "../App";
 import createDevice from "./createDevice";
 import showDrawer from "./drawer/showDrawer";
 import { simulation } from "./simulation";
+import { videoTools } from "./video/tools";
 
 const device = createDevice();
 
 function onStart(app) {
   // For browser tests, benchmarks and the console.
-  window.stanceline = { ...app, simulation };
+  window.stanceline = { ...app, simulation, videoTools };
   showDrawer(app);
 }
 

@@ -1,11 +1,12 @@
 import { useStore } from "zustand";
 import { simulation } from "../simulation";
-import { Choice, Degrees, Section, Toggle } from "./controls";
+import { addSampleVideo } from "../video/tools";
+import { Action, Choice, Degrees, Section, Toggle } from "./controls";
 import PhotoLibrary from "./PhotoLibrary";
 
 const setOpen = (drawerOpen) => simulation.setState({ drawerOpen });
 
-export default function Drawer() {
+export default function Drawer({ app }) {
   const open = useStore(simulation, (state) => state.drawerOpen);
   return (
     <>
@@ -22,6 +23,9 @@ export default function Drawer() {
           <Section title="Camera">
             <Choice name="cameraSource" label="Source" options={["figure", "webcam"]} />
             <Choice name="figureView" label="Figure" options={["front", "right", "back", "left", "nobody"]} />
+          </Section>
+          <Section title="Movement">
+            <Action label="Add a squat video" run={() => addSampleVideo(app)} />
           </Section>
           <Section title="Pose detection">
             <Choice name="detector" label="Detector" options={["real", "fixed", "empty", "slow"]} />
