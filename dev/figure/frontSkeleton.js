@@ -44,7 +44,7 @@ function poseArm(chest, chestDeg, trunkLean, { shoulderAbduction, shoulderFlexio
   const forearmDeg = shoulderAbduction - Math.min(150, elbowFlexion * 1.4);
   const wrist = add(elbow, rotate([0, -shown(ELBOW, WRIST, Math.min(55, elbowFlexion))], forearmDeg));
   const chain = [
-    { rest: SHOULDER, posed: shoulder, soft: 7 },
+    { rest: SHOULDER, posed: shoulder, soft: 3 },
     { rest: ELBOW, posed: elbow, soft: 4 },
     { rest: WRIST, posed: wrist, soft: 1 },
   ];

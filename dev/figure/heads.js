@@ -29,9 +29,9 @@ function halfFace(warp) {
     line(on("1.7,158.85 2.6,159.62 3.7,159.62 4.8,159.05"), EYE.lash, 0.24),
     patch(on("1.3,160.9! 1.5,161.4! 3.9,161.8 5.5,160.8! 3.8,161.3"), HAIR.light),
     line(on("0,154.3 0.6,154.5 1.2,154.5 1.35,155.1"), SKIN.line, 0.17, 0.85),
-    patch(on("0,151.9! 2.3,152.1! 1.3,151.1 0,150.8!"), LIPS.lower),
-    patch(on("0,152.5! 0.7,152.7 2.3,152.1! 1,151.8 0,151.75!"), LIPS.upper),
-    line(on("0,151.8 1.2,151.85 2.35,152.15"), LIPS.line, 0.13),
+    patch(on("-0.1,151.9! 2.3,152.25! 1.3,151.25 -0.1,150.95!"), LIPS.lower),
+    patch(on("-0.1,152.4! 0.7,152.55 2.3,152.25! 1,151.8 -0.1,151.75!"), LIPS.upper),
+    line(on("0,151.8 1.2,151.87 2.45,152.35"), LIPS.line, 0.13),
   ];
 }
 
@@ -63,7 +63,7 @@ export function backOfHead(skeleton) {
   const swept = ["1,152.6 1.4,158 0.8,164", "3.6,153.6 4.4,159 2.6,164.6", "6.2,157.6 6.4,162.4 4,166"];
   return [
     ears(skeleton),
-    solid("hair", knots(`${CROWN} 6,154.6 4,151.6 0,150.8 -4,151.6 -6,154.6`, head), HAIR, 4, [
+    solid("hair", knots(`${CROWN} 6,154.6 3.6,152 0,150.6 -3.6,152 -6,154.6`, head), HAIR, 4, [
       strands(skeleton.left.head, swept),
       strands(skeleton.right.head, swept),
       disc(head([0, 168.4]), 4.6, HAIR.line, 0.5),

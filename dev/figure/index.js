@@ -1,7 +1,7 @@
 import frontBody from "./frontBody";
 import frontSkeleton from "./frontSkeleton";
 import { completePose } from "./pose";
-import { DOOR_EDGE, floorShadow, ROOM } from "./room";
+import { DOOR_EDGE, floorShadow, ROOM, SHADOW_FILL } from "./room";
 import sideBody from "./sideBody";
 import sideSkeleton from "./sideSkeleton";
 import { add, rigid } from "./warps";
@@ -74,7 +74,7 @@ export function drawFigure({
   const body = `<g transform="rotate(${-turnDeg} ${MIDDLE}) scale(${flip} 1)">${shadow}${bodyOf(skeleton, view).flat(2).join("")}</g>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
 <g transform="rotate(${sceneDeg} ${centre}) translate(${feet}) scale(${pixelsPerCm} ${-pixelsPerCm})" stroke-linecap="round" stroke-linejoin="round">
-${room ? ROOM : ""}${person ? body : ""}</g></svg>`;
+${SHADOW_FILL}${room ? ROOM : ""}${person ? body : ""}</g></svg>`;
 
   return {
     svg,

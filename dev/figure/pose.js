@@ -56,7 +56,7 @@ export function squatPose(kneeFlexion) {
     trunkLean,
     hipFlexion: kneeFlexion - ankleFlexion + trunkLean,
     forwardHead: trunkLean * 0.75,
-    shoulderFlexion: kneeFlexion * 0.75,
-    elbowFlexion: kneeFlexion * 0.85,
+    shoulderFlexion: kneeFlexion * 0.7,
+    elbowFlexion: 105 * Math.tanh(kneeFlexion / 55),
   };
 }

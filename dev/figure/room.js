@@ -10,13 +10,10 @@ export const DOOR_EDGE = [170, 40].map((y) => [-46, y]);
 const box = (left, bottom, right, top, colour, opacity = 1) =>
   `<path d="M${left} ${bottom}H${right}V${top}H${left}Z" fill="${colour}" fill-opacity="${opacity}"/>`;
 
+export const SHADOW_FILL =
+  '<radialGradient id="shadow"><stop offset="0.3" stop-opacity="0.22"/><stop offset="1" stop-opacity="0"/></radialGradient>';
 export const floorShadow = (x, y, radius) =>
-  [1, 0.86, 0.72, 0.58]
-    .map(
-      (size) =>
-        `<ellipse cx="${x}" cy="${y}" rx="${radius * size}" ry="${radius * size * 0.17}" fill-opacity="0.045"/>`,
-    )
-    .join("");
+  `<ellipse cx="${x}" cy="${y}" rx="${radius}" ry="${radius / 5}" fill="url(#shadow)"/>`;
 
 const floorboards = Array.from({ length: 41 }, (_, index) => (index - 20) * 15 + 6).map((x) =>
   line(knots(`${x},${WALL_FOOT} ${x * 3},-150`), "#BFA98C", 0.22, 0.55),

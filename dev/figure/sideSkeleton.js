@@ -20,7 +20,7 @@ function poseLeg(hip, trunkLean, { hipFlexion, kneeFlexion, ankleFlexion }) {
   const knee = hang(hip, HIP, KNEE, thighDeg);
   const ankle = hang(knee, KNEE, ANKLE, thighDeg - kneeFlexion);
   const joints = [
-    { rest: HIP, posed: hip, soft: 15 },
+    { rest: HIP, posed: hip, soft: 15, flatten: 0.45 },
     { rest: KNEE, posed: knee, soft: 6 },
     { rest: ANKLE, posed: ankle, soft: 3 },
   ];

@@ -31,7 +31,8 @@ export const blend = (lower, upper, from, to) => (point) =>
 
 /**
  * Bends a limb through its joints, listed from the top as `{ rest, posed, soft }`. Flesh within `soft` centimetres of a
- * joint turns gradually. `topDeg` and `endDeg` turn what lies above the first joint and below the last.
+ * joint turns gradually, and `flatten` (0 to 1) draws it in as a stretched muscle would. `topDeg` and `endDeg` turn what
+ * lies above the first joint and below the last.
  */
 export function limb(joints, topDeg, endDeg) {
   const inner = joints.slice(1).map((joint, index) => {
@@ -45,10 +46,13 @@ export function limb(joints, topDeg, endDeg) {
   return (point) => {
     const gaps = joints.map((joint) => Math.abs(joint.rest[1] - point[1]));
     const nearest = gaps.indexOf(Math.min(...gaps));
-    const { rest, posed, soft } = joints[nearest];
+    const { rest, posed, soft, flatten = 0 } = joints[nearest];
     const [above, below] = bones.slice(nearest);
     const [x, y] = subtract(point, rest);
-    const deg = above.deg + shortWay(below.deg - above.deg) * ease(y, soft, -soft);
-    return add(posed, rotate([x, y * (y > 0 ? above : below).stretch], deg));
+    const flesh = [x, y * (y > 0 ? above : below).stretch];
+    const share = ease(y, soft, -soft);
+    const onArc = rotate(flesh, above.deg + shortWay(below.deg - above.deg) * share);
+    const onChord = between(rotate(flesh, above.deg), rotate(flesh, below.deg), share);
+    return add(posed, between(onArc, onChord, flatten));
   };
 }
