@@ -24,7 +24,7 @@ function poseLeg(pelvis, pelvisDeg, { kneeValgus, rearfootValgus }) {
     knee,
     ankle: ANKLE,
     heel: warp([8.6, 2.5]),
-    foot_index: warp([10, -1.2]),
+    foot_index: warp([9.6, 0]),
     asis: pelvis([11.2, 96]),
     psis: pelvis([4.5, 98.5]),
     patella: knee,
