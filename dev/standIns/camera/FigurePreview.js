@@ -5,6 +5,7 @@ import { squatPose } from "../../figure";
 import { paintFigure, photographFigure } from "../../figure/inBrowser";
 import { simulation } from "../../simulation";
 import createRecorder from "./createRecorder";
+import followOutline from "./followOutline";
 
 const SQUAT_MS = 3000;
 
@@ -22,6 +23,8 @@ function photograph({ rollDeg, ...scene }) {
 export default function FigurePreview({ ref, mode, facing, onReady }) {
   const canvas = useRef(null);
   const scene = useStore(simulation, useShallow(sceneOf));
+
+  useEffect(() => followOutline(canvas.current.parentElement), []);
 
   useEffect(() => {
     paintFigure(canvas.current, { ...scene, camera: facing }).then(() => canvas.current && onReady());

@@ -1,0 +1,31 @@
+import { Image } from "expo-image";
+import { useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { VIEWS } from "../../measure/named/views";
+import { fitBox } from "../../measure/overlay/viewport";
+import { colors } from "../../theme";
+import Overlay from "../stage/Overlay";
+
+/** A visit's photo with its lines, as large as the card and the screen allow. */
+export default function AnnotatedView({ photo, entries, decimals }) {
+  const [room, setRoom] = useState(0);
+  const { width, height } = fitBox(photo, { x: 0, y: 0, width: room, height: useWindowDimensions().height * 0.5 });
+  return (
+    <View style={styles.stage} onLayout={({ nativeEvent: { layout } }) => layout.width && setRoom(layout.width)}>
+      {room > 0 && (
+        <View style={{ width, height }}>
+          <Image
+            alt={`Photo ${VIEWS[photo.view].phrase}`}
+            source={{ uri: photo.uri }}
+            contentFit="contain"
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
+          <Overlay entries={entries} photo={photo} width={width} height={height} decimals={decimals} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { alignItems: "center", backgroundColor: colors.black } });

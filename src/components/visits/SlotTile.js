@@ -1,0 +1,71 @@
+import { Image } from "expo-image";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { VIEWS } from "../../measure/named/views";
+import { colors, radius, scaled, space } from "../../theme";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import StandingOutline from "./StandingOutline";
+
+function statusOf({ photo, progress, measurements, toPlace }, finding) {
+  if (!photo) return { words: progress === "skipped" ? "Skipped" : "Not taken" };
+  if (finding?.pending) return { words: "Analyzing" };
+  const caution = { icon: "alert-circle", color: colors.caution };
+  if (finding?.warnings.length || photo.missing) return { words: "Check", ...caution };
+  if (toPlace.length > 0) return { words: `${toPlace.length} to place`, ...caution };
+  if (measurements.length === 0) return { words: "No angles", ...caution };
+  return { words: "Measured", icon: "checkmark-circle", color: colors.success };
+}
+
+/** One view of a visit, small, with how it stands. */
+export default function SlotTile({ slot, finding, selected, onPress }) {
+  const { title } = VIEWS[slot.view];
+  const { words, icon, color } = statusOf(slot, finding);
+  return (
+    <Touchable label={`${title}: ${words}`} selected={selected} onPress={onPress} style={styles.tile}>
+      <View style={[styles.ring, selected && styles.selected]}>
+        <View style={styles.picture}>
+          {slot.photo?.thumbnailUri ? (
+            <Image
+              alt=""
+              source={{ uri: slot.photo.thumbnailUri }}
+              cachePolicy="memory"
+              style={StyleSheet.absoluteFill}
+            />
+          ) : (
+            <StandingOutline faint view={slot.view} width="100%" height="100%" color={colors.muted} thickness={3} />
+          )}
+          {slot.photo && (
+            <View style={styles.badge}>
+              {icon ? <Icon name={icon} color={color} /> : <ActivityIndicator aria-hidden color={colors.action} />}
+            </View>
+          )}
+        </View>
+      </View>
+      <Text variant="small" centered color={selected ? colors.actionText : colors.ink}>
+        {title}
+      </Text>
+      <Text variant="small" centered color={color ?? colors.muted}>
+        {words}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { width: "25%", maxWidth: scaled(104) },
+  ring: { padding: 2, borderWidth: 2.5, borderColor: colors.clear, borderRadius: radius.tile + 2, marginBottom: 2 },
+  selected: { borderColor: colors.action },
+  picture: { aspectRatio: 3 / 4, borderRadius: radius.field, overflow: "hidden", backgroundColor: colors.fill },
+  badge: {
+    position: "absolute",
+    right: space.xs,
+    bottom: space.xs,
+    width: scaled(24),
+    height: scaled(24),
+    borderRadius: scaled(12),
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet } from "react-native";
+import Svg, { G, Path } from "react-native-svg";
+import { bodyDrawing } from "../../measure/diagram/bodyDrawing";
+import { colors } from "../../theme";
+
+// In the drawing's centimetres: a body of 170 with room above the head and below the feet.
+const VIEW_BOX = "-40 -28 80 218";
+
+/** Where to stand for a view, as the saved photo will show it. */
+export default function StandingOutline({ view, width, height, color = colors.white, thickness = 0.8, faint }) {
+  const { outline, hair, arm } = bodyDrawing(view);
+  return (
+    <Svg
+      aria-hidden
+      testID={`outline-${view}`}
+      width={width}
+      height={height}
+      viewBox={VIEW_BOX}
+      style={StyleSheet.absoluteFill}
+    >
+      <G fill="none" strokeLinejoin="round" opacity={faint ? 0.5 : 1}>
+        <Path d={outline} stroke={colors.black} strokeOpacity={0.35} strokeWidth={1.7} />
+        <Path d={outline} stroke={color} strokeWidth={thickness} />
+        <Path d={hair + (arm ?? "")} stroke={color} strokeOpacity={0.6} strokeWidth={thickness / 2} />
+      </G>
+    </Svg>
+  );
+}

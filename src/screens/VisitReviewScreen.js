@@ -1,0 +1,23 @@
+import EmptyState from "../components/ui/EmptyState";
+import Page from "../components/ui/Page";
+import VisitReview from "../components/visits/VisitReview";
+import useStored from "../state/useStored";
+import { messageFor } from "../utils/errors";
+import readReview from "../visits/readReview";
+
+export default function VisitReviewScreen({ route }) {
+  const { visitId } = route.params;
+  const { data, error, loading } = useStored((storage) => readReview(storage, visitId), [visitId]);
+  if (data) return <VisitReview {...data} />;
+  return (
+    <Page title="Visit review" scroll={false}>
+      {!loading && (
+        <EmptyState
+          icon="alert-circle-outline"
+          title={error ? "Could not open the visit" : "This visit was deleted"}
+          message={error ? messageFor(error) : "Go back to choose another."}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import { createStore } from "zustand";
+import { openViews, photosOf, progressOf } from "../../visits/plan";
+
+/**
+ * A visit in front of the camera. `queue` holds the views still to take, the current one first. A new visit has no id
+ * until its first photo, so that backing out of the camera leaves nothing behind.
+ */
+export default function createVisitStore({ storage, stores }) {
+  return createStore((set, get) => {
+    async function startWith(photo) {
+      const { personId, skipped } = get().visit;
+      // Imported photos date the visit.
+      const { id } = await storage.visits.add({ personId, skipped, startedAt: photo.capturedAt });
+      await storage.media.update(photo.id, { visitId: id });
+      return id;
+    }
+
+    // A retake that shows nobody, or the other side, must not cost a photo that has measurements.
+    async function retire(photo, { view, usable }) {
+      if (view !== photo.view) return;
+      if (usable || (await storage.measurements.forMedia(photo.id)).length === 0) await storage.media.remove(photo.id);
+    }
+
+    return {
+      visit: null,
+      queue: [],
+
+      /** Opens a stored `visit`, or a new one for `personId`. With a `view`, only that one is taken. */
+      open({ personId = null, visit = { personId, photos: [], skipped: [] }, view }) {
+        set({ visit, queue: view ? [view] : openViews(visit) });
+      },
+
+      /** Fills the current view with what `storePhoto(fields)` gives, if anything. Its `analysis` is a promise. */
+      async fill(storePhoto) {
+        const { visit, queue } = get();
+        const photo = await storePhoto({ visitId: visit.id, personId: visit.personId, view: queue[0] });
+        if (!photo) return null;
+        set({ visit: await storage.visits.get(visit.id ?? (await startWith(photo))) });
+        const analysis = stores.analysis.getState().analyze(photo);
+        for (const old of photosOf(visit, queue[0])) await retire(old, await analysis);
+        return { analysis };
+      },
+
+      /** Moves on from the current view, which counts as skipped if it has no photo. */
+      async advance() {
+        const [view, ...queue] = get().queue;
+        const visit = { ...get().visit };
+        if (progressOf(visit, view) === "open") visit.skipped = [...visit.skipped, view];
+        if (openViews(visit).length === 0) visit.finishedAt ??= new Date().toISOString();
+        if (visit.id) await storage.visits.update(visit.id, { skipped: visit.skipped, finishedAt: visit.finishedAt });
+        set({ visit, queue });
+      },
+
+      /** Someone who showed the other side is turning the other way round, and will show the asked one later. */
+      swapSides: (asked, shown) => set({ queue: get().queue.map((view) => (view === shown ? asked : view)) }),
+    };
+  });
+}
