@@ -12,6 +12,8 @@ import PeopleScreen from "./PeopleScreen";
 import PersonScreen from "./PersonScreen";
 import SettingsScreen from "./SettingsScreen";
 import VideoViewerScreen from "./VideoViewerScreen";
+import VisitReviewScreen from "./VisitReviewScreen";
+import VisitScreen from "./VisitScreen";
 
 // On a stage, a drag from the edge moves the photo or a point, not the screen.
 export const STAGE = { gestureEnabled: false };
@@ -31,4 +33,6 @@ export default {
   Settings: { screen: SettingsScreen },
   About: { screen: AboutScreen },
   Licences: { screen: LicencesScreen },
+  Visit: { screen: VisitScreen, options: STAGE },
+  VisitReview: { screen: VisitReviewScreen },
 };

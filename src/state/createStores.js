@@ -1,10 +1,12 @@
 import createSettingsStore from "./createSettingsStore";
 import createCoverStore from "./faces/createCoverStore";
+import createAnalysisStore from "./visits/createAnalysisStore";
 
 /** The stores that live as long as the app. A screen's own state is created by that screen. */
-export default async function createStores(storage, dialogs) {
+export default async function createStores({ device, storage }, dialogs) {
   return {
     dialogs,
+    analysis: createAnalysisStore({ device, storage }),
     covers: createCoverStore(),
     settings: await createSettingsStore(storage, dialogs.getState().actions),
   };

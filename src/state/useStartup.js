@@ -12,7 +12,7 @@ async function openRecords(device) {
   const dialogs = createDialogStore();
   try {
     const storage = await openStorage(device);
-    return { device, storage, stores: await createStores(storage, dialogs) };
+    return { device, storage, stores: await createStores({ device, storage }, dialogs) };
   } catch (startupError) {
     return { device, storage: null, stores: { dialogs }, startupError };
   }
