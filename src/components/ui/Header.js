@@ -1,17 +1,13 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { colors, space, TARGET } from "../../theme";
-import IconButton from "./IconButton";
+import BackButton from "./BackButton";
 import Text from "./Text";
 
 /** A screen's top row: Back (unless `back` is false), its title, and `actions` at the right. */
 export default function Header({ title, subtitle, actions, back = true, onBlack }) {
-  const navigation = useNavigation();
-  // The second of two quick taps arrives when this screen has already gone.
-  const goBack = () => navigation.isFocused() && navigation.goBack();
   return (
     <View style={styles.header}>
-      {back && <IconButton label="Back" icon="chevron-back" tone={onBlack ? "dark" : "light"} onPress={goBack} />}
+      {back && <BackButton onBlack={onBlack} />}
       <View style={styles.words}>
         {title ? (
           <Text

@@ -6,12 +6,12 @@ import { colors } from "../../theme";
 import Header from "./Header";
 
 /** A black screen: a Header (which takes the other props), a stage that a ToolPanel can float in, and a `footer`. */
-export default function StagePage({ footer, children, ...header }) {
+export default function StagePage({ headless, footer, children, ...header }) {
   const focused = useIsFocused();
   return (
     <SafeAreaView style={styles.page}>
       {focused && <StatusBar style="light" />}
-      <Header onBlack {...header} />
+      {!headless && <Header onBlack {...header} />}
       <View style={styles.stage}>{children}</View>
       {footer}
     </SafeAreaView>
