@@ -1,1 +1,1 @@
-export const DISCLAIMER = "Angles depend on the camera viewpoint and are not a diagnosis.";
+export const DISCLAIMER = "Angles depend on camera viewpoint and are not a diagnosis.";

@@ -12,7 +12,7 @@ export default function useFlattened(element) {
   const flatten = useFlatten();
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState(null);
-  const key = element && JSON.stringify([element.props, attempt]);
+  const key = element ? JSON.stringify([element.props, attempt]) : null;
 
   const draw = useEffectEvent(async () => {
     const size = {};
@@ -37,5 +37,6 @@ export default function useFlattened(element) {
     };
   }, [key, files]);
 
-  return { ...(result?.key === key && result), retry: () => setAttempt(attempt + 1) };
+  const { image, error } = result?.key === key ? result : {};
+  return { image, error, retry: () => setAttempt(attempt + 1) };
 }
