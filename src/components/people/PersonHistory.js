@@ -5,6 +5,7 @@ import { space } from "../../theme";
 import EmptyState from "../ui/EmptyState";
 import Pills from "../ui/Pills";
 import Text from "../ui/Text";
+import LargestChanges from "./LargestChanges";
 import PersonNote from "./PersonNote";
 import ProgressCard from "./ProgressCard";
 import ThenAndNow from "./ThenAndNow";
@@ -39,17 +40,20 @@ export default function PersonHistory({ person, charts, visits }) {
   const shown = hasBothPlanes ? charts.filter((chart) => chart.plane === plane) : charts;
   const charting = tab === "progress";
 
+  const aside = (text) =>
+    charting && shown.length > 0 ? (
+      <Text variant="caption" style={styles.aside}>
+        {text}
+      </Text>
+    ) : null;
   const header = (
     <View style={styles.stack}>
       <PersonNote person={person} />
       <Pills label="Show" options={TABS} value={tab} onChange={setTab} />
+      {charting && <LargestChanges charts={charts} />}
       {charting && hasBothPlanes && <Pills label="Seen from" options={PLANE_TABS} value={plane} onChange={setPlane} />}
       {charting && <ThenAndNow charts={shown} />}
-      {charting && shown.length > 0 && (
-        <Text variant="caption" style={styles.aside}>
-          Tap a point to open its photo, or a change to compare two. {PRECISION_NOTE}
-        </Text>
-      )}
+      {aside("Tap a point to open its photo.")}
     </View>
   );
   return (
@@ -60,6 +64,7 @@ export default function PersonHistory({ person, charts, visits }) {
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       ListHeaderComponent={header}
+      ListFooterComponent={aside(PRECISION_NOTE)}
       ListEmptyComponent={<EmptyState {...EMPTY[tab]} />}
       contentContainerStyle={[styles.stack, styles.content]}
     />

@@ -15,9 +15,8 @@ import SeriesTable from "./SeriesTable";
 const pointName = ({ label, x, measurement, text }) =>
   `${label}, ${formatDate(x)}, ${VIEWS[measurement.view].phrase}: ${text}`;
 
-function ProgressCard({ chart: { title, part, plane, series, signWords } }) {
+function ProgressCard({ chart: { title, part, fullTitle: name, plane, series, signWords } }) {
   const { picking, first, press, toggle } = usePointPicking();
-  const name = [title, part].filter(Boolean).join(", ");
   const nextStep = first ? "Now tap a second point" : "Tap two points";
   return (
     <Card>
@@ -45,7 +44,7 @@ function ProgressCard({ chart: { title, part, plane, series, signWords } }) {
       </View>
       <Chart
         label={`Chart of ${name}`}
-        height={scaled(176)}
+        height={scaled(196)}
         series={series}
         signWords={signWords}
         cursor={first}

@@ -1,12 +1,14 @@
-import { extent } from "d3-array";
-import { scaleLinear, scaleTime } from "d3-scale";
+import { extent, sort } from "d3-array";
+import { scaleLinear } from "d3-scale";
 import { format } from "date-fns/format";
+import { isSameDay } from "date-fns/isSameDay";
 import { formatDate } from "../../utils/dates";
 import { formatAngle } from "../format";
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+export const LETTER_WIDTH = 7.2;
+const YEARLESS_MS = 330 * 24 * 60 * 60 * 1000;
 const X_TICK_ROOM = 64;
-const Y_TICK_ROOM = 30;
+const Y_TICK_ROOM = 26;
 // A narrower range would draw noise as a steep trend.
 const MIN_DEGREES = 6;
 
@@ -16,20 +18,35 @@ function ticksOf(scale, room, textOf) {
   const most = Math.max(2, Math.floor(Math.abs(end - start) / room));
   const ticks = scale.ticks(most).map((value) => ({ value, at: scale(value), text: textOf(value) }));
   const every = Math.ceil(ticks.length / (most + 1));
-  return ticks.filter((tick, index) => index % every === 0 && tick.text !== ticks[index - every]?.text);
+  return ticks.filter((_, index) => index % every === 0);
 }
 
-function dateText([first, last]) {
-  const days = (last - first) / DAY_MS;
-  if (days === 0) return formatDate;
-  if (days > 300) return (date) => format(date, "MMM yyyy");
-  return (date) => format(date, date.getHours() + date.getMinutes() === 0 ? "d MMM" : "HH:mm");
+function dateText(first, last) {
+  if (first === last) return formatDate;
+  const pattern = isSameDay(first, last) ? "HH:mm" : last - first > YEARLESS_MS ? "MMM yyyy" : "d MMM";
+  return (date) => format(date, pattern);
+}
+
+/** The points' own dates: the first, the last, and those between that have room. */
+function dateTicks(scale, dates) {
+  const textOf = dateText(...scale.domain());
+  const end = scale(dates.at(-1));
+  const ticks = [];
+  for (const date of dates) {
+    const [at, before] = [scale(date), ticks.at(-1)];
+    const room = LETTER_WIDTH * (before?.text.length + 2);
+    // The last label is pushed inward from the edge, so it needs more room.
+    const fits = at - before?.at >= room && end - at >= 1.3 * room;
+    if ((!before || at === end || fits) && textOf(date) !== before?.text) ticks.push({ at, text: textOf(date) });
+  }
+  return ticks;
 }
 
 /** `axis` is "date" (x in milliseconds) or "seconds". */
-export function xAxis(axis, domain, range) {
-  const scale = (axis === "date" ? scaleTime : scaleLinear)(domain, range);
-  return { scale, ticks: ticksOf(scale, X_TICK_ROOM, axis === "date" ? dateText(domain) : (value) => `${value} s`) };
+export function xAxis(axis, xs, range, domain = extent(xs)) {
+  const scale = scaleLinear(domain, range);
+  const ticks = axis === "date" ? dateTicks(scale, sort(new Set(xs))) : ticksOf(scale, X_TICK_ROOM, (x) => `${x} s`);
+  return { scale, ticks };
 }
 
 export function degreeAxis(values, range) {

@@ -1,16 +1,15 @@
-import { extent, least } from "d3-array";
+import { least } from "d3-array";
 import { area, line } from "d3-shape";
 import { clamp } from "../../utils/clamp";
 import { distance } from "../geometry";
 import { BLACK, WHITE } from "../overlay/palette";
-import { degreeAxis, xAxis } from "./axes";
+import { degreeAxis, LETTER_WIDTH, xAxis } from "./axes";
 
 /** The room around the plot. The x domain spans exactly the width between `left` and `right`. */
 export const PLOT_INSETS = { left: 44, right: 12, top: 8, bottom: 22 };
 
 const FONT_SIZE = 12;
 const WORDS_HEIGHT = 18;
-const HALF_LETTER = 0.3 * FONT_SIZE;
 
 const path = (d, paint) => ({
   tag: "path",
@@ -49,16 +48,16 @@ export const swatchMarks = (series) => [path("M1 6H23", strokeOf(series)), dotsM
 const hasValue = ({ value }) => Number.isFinite(value);
 const limitsOf = ({ value, plusMinus = 0 }) => [value - plusMinus, value + plusMinus];
 
-function bandMark({ color, points }, x, y) {
+function bandMark({ color, dashed, points }, x, y) {
   const [low, high] = [0, 1].map((end) => (point) => y(limitsOf(point)[end]));
   const band = area((point) => x(point.x), low, high).defined((point) => hasValue(point) && point.plusMinus > 0);
   // A lone point's band has no width, so it is stroked as a bar.
   const paint = points.length === 1 ? { stroke: color, strokeWidth: 12, strokeLinejoin: "bevel" } : { fill: color };
-  return path(band.digits(1)(points), { ...paint, opacity: 0.11 });
+  return path(band.digits(1)(points), { ...paint, opacity: dashed ? 0.06 : 0.12 });
 }
 
 function axisMarks({ x, y, plot, width, words }) {
-  const inside = ({ at, text }) => clamp(at, 0, width - HALF_LETTER * text.length);
+  const inside = ({ at, text }) => clamp(at, 0, width - (LETTER_WIDTH * text.length) / 2);
   return [
     ...y.ticks.flatMap(({ value, at, text }) => [
       path(`M${plot.left - 6} ${at}H${width}`, { stroke: BLACK, strokeOpacity: value === 0 ? 0.4 : 0.08 }),
@@ -93,7 +92,8 @@ export function chartShapes({ series, width, height, axis = "date", domain, mark
     top: PLOT_INSETS.top + (words.above ? WORDS_HEIGHT : 0),
     bottom: height - PLOT_INSETS.bottom - (words.below ? WORDS_HEIGHT : 0),
   };
-  const x = xAxis(axis, domain ?? extent(points, (point) => point.x), [plot.left, plot.right]);
+  const xs = points.map((point) => point.x);
+  const x = xAxis(axis, xs, [plot.left, plot.right], domain);
   const y = degreeAxis(limits, [plot.bottom, plot.top]);
   const placeOf = (point) => ({ x: x.scale(point.x), y: y.scale(point.value), point });
   const curve = line(

@@ -52,7 +52,7 @@ function pointingOf(body) {
   };
 }
 
-/** A bent knee points forward as well, and outweighs a turned head. */
+/** Bent knees point forward as well. Deeply bent, they outweigh a turned head or trunk. */
 function kneeBendOf(body) {
   const ahead = (side) =>
     rightOf([body[`${side}_ankle`], body[`${side}_hip`]], body[`${side}_hip`], body[`${side}_knee`]);
@@ -64,10 +64,11 @@ export function viewsOf(landmarks, photo) {
   const body = bodyOf(landmarks, photo);
   const breadth = breadthOf(body);
   const { head, feet } = pointingOf(body);
+  const knees = kneeBendOf(body) || 0;
   return {
     frontal: breadth > 0 ? "back" : "front",
-    sagittal: sum([head, feet, kneeBendOf(body)]) >= 0 ? "right" : "left",
-    plane: Math.abs(breadth) >= FRONTAL_BREADTH ? "frontal" : "sagittal",
+    sagittal: sum([head, feet, knees]) >= 0 ? "right" : "left",
+    plane: Math.abs(breadth) >= Math.max(FRONTAL_BREADTH, Math.abs(knees)) ? "frontal" : "sagittal",
   };
 }
 

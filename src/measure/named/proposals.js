@@ -1,4 +1,4 @@
-import { saveProblem } from "../angles";
+import { computeAngles, saveProblem } from "../angles";
 import { detectedPoints, isSure, oppositeOf } from "./body";
 import { bodyPointsOf, choicesFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
@@ -20,6 +20,9 @@ export function proposeMeasurement(choice, landmarks, photo) {
   return points.every(isSure) && !saveProblem(measurement, photo) ? measurement : null;
 }
 
+const isPlausible = (measurement, photo) =>
+  !(computeAngles(measurement, photo)[0] > NAMED[measurement.name].proposedUpTo);
+
 const swapSides = (landmarks) => landmarks.map((point) => ({ ...point, landmark: oppositeOf(point.landmark) }));
 
 /**
@@ -34,7 +37,7 @@ export function analyzePosture(found, photo, { view: chosenView } = {}) {
   const measurements = choicesFor(view)
     .filter((choice) => !isFarLimb(choice) && (upright || !NAMED[choice.name].reference))
     .map((choice) => proposeMeasurement(choice, landmarks, photo))
-    .filter(Boolean);
+    .filter((measurement) => measurement && isPlausible(measurement, photo));
   const square = found.length === 0 || isSquare(landmarks, photo, view);
   const warnings = [!square && NOT_SQUARE, !upright && NOT_UPRIGHT].filter(Boolean);
   return { view, detectedView, landmarks, measurements, warnings };

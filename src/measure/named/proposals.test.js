@@ -13,6 +13,17 @@ function analyze(options, change = (landmarks) => landmarks, correction) {
   return { ...analysis, texts: Object.fromEntries(texts), titles: analysis.measurements.map(titleOf) };
 }
 
+/** The figure turned from the front toward showing its right side. */
+function analyzeAtSlant(degrees, pose, correction) {
+  const side = drawFigure({ view: "right", pose }).points;
+  const [sin, cos] = [Math.sin, Math.cos].map((f) => f((degrees * Math.PI) / 180));
+  const slant = (landmarks) =>
+    landmarks
+      .filter(({ landmark }) => side[landmark])
+      .map((point) => ({ ...point, x: 0.5 + (point.x - 0.5) * cos + (side[point.landmark].x - 0.5) * sin }));
+  return analyze({ view: "front", pose }, slant, correction);
+}
+
 const legsOnly = (landmarks) => landmarks.filter(({ landmark }) => /hip|knee|ankle|heel|foot/.test(landmark));
 
 test("the view is found however the body is turned, also from the legs alone", () => {
@@ -84,11 +95,10 @@ test.each([
   [60, [NOT_SQUARE]],
   [80, []],
 ])("someone turned %d° from the front gets the warnings %j", (degrees, expected) => {
-  const side = drawFigure({ view: "right" }).points;
-  const [sin, cos] = [Math.sin, Math.cos].map((f) => f((degrees * Math.PI) / 180));
-  const oblique = (landmarks) =>
-    landmarks
-      .filter(({ landmark }) => side[landmark])
-      .map((point) => ({ ...point, x: 0.5 + (point.x - 0.5) * cos + (side[point.landmark].x - 0.5) * sin }));
-  expect(analyze({ view: "front" }, oblique).warnings).toEqual(expected);
+  expect(analyzeAtSlant(degrees).warnings).toEqual(expected);
+});
+
+test("a deep squat seen at a slant is measured as flexion, never as a knock knee", () => {
+  expect(analyzeAtSlant(40, squatPose(110))).toMatchObject({ view: "right", warnings: [NOT_SQUARE] });
+  expect(analyzeAtSlant(40, squatPose(110), { view: "front" }).titles.join()).not.toMatch(/alignment/);
 });

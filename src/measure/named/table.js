@@ -7,6 +7,7 @@
 //   zero             the clockwise turn from the first line to the second in the neutral position (0: in line)
 //   from             the lowest value, where the range is not centred on zero
 //   hingeLimit       the furthest that a hinge can bend backward; beyond it the limb is flexed and rotated
+//   proposedUpTo     larger values are not proposed, since they come from bending in another plane
 //   words            for a positive, a negative and a zero value, which stands at the #
 //   parts            label and words for each angle, where there are several
 
@@ -55,6 +56,7 @@ export const NAMED = {
     summary: "Knee inside (valgus) or outside (varus) the leg's line",
     views: FRONTAL,
     points: ["hip", "knee", "ankle"],
+    proposedUpTo: 45,
     words: ["Knee valgus #", "Knee varus #", "Knee in line #"],
   },
   head_position: {

@@ -46,6 +46,7 @@ function chartsOf(name, entries, decimals) {
     name,
     title,
     part: label,
+    fullTitle: label ? `${title}, ${label.toLowerCase()}` : title,
     plane: planeOf(entries[0].measurement),
     signWords: signWordsOf(name, index),
     series: seriesOf(entries.map((entry, at) => ({ ...entry, ...readings[at][index] }))),

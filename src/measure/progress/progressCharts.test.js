@@ -1,8 +1,9 @@
 import fc from "fast-check";
 import { drawFigure } from "../../../dev/figure";
 import { placedOnFigure } from "../../../test/figureMeasurements";
-import { changesAt } from "./changes";
+import { changesAt, largestChanges } from "./changes";
 import { progressCharts } from "./progressCharts";
+import { thenAndNow } from "./thenAndNow";
 
 function entry(day, choice, pose, { rollDeg = 0, updatedAt = "1" } = {}) {
   const figure = drawFigure({ view: choice.view, pose, rollDeg });
@@ -67,4 +68,28 @@ test("changes are differences of the shown values, marked when within the ±", (
     sincePrevious: { text: "+0.6°", within: true },
   });
   expect(changesAt(series[0], 0, 1)).toEqual({ sinceFirst: null, sincePrevious: null });
+});
+
+test("the largest changes leave out what the ± explains and what another chart repeats", () => {
+  const visit = (day, pose) =>
+    ["head_position", "trunk_lean", "plumb_chain"].map((name) => entry(day, { name, view: "left" }, pose));
+  const entries = [
+    ...visit(1, { forwardHead: 30 }),
+    ...visit(8, { forwardHead: 10, trunkLean: 1 }),
+    knee(1, "left", 90),
+    knee(8, "left", 130),
+  ];
+  const found = largestChanges(progressCharts(entries, 0), 0);
+  expect(found.map(({ chart, change }) => `${chart.title} ${change.text}`)).toEqual([
+    "Knee angle +40°",
+    "Head position -20°",
+  ]);
+});
+
+test("first and latest photos are paired within a view", () => {
+  const charts = progressCharts(
+    [1, 8, 15].map((day) => shoulders(day, "front", 1)).concat(shoulders(20, "back", 1)),
+    0,
+  );
+  expect(thenAndNow(charts)).toMatchObject([{ view: "front", first: { id: "1 front" }, latest: { id: "15 front" } }]);
 });

@@ -1,0 +1,44 @@
+import sharp from "sharp";
+import { drawFigure } from "../../dev/figure";
+import { analyzePosture } from "../../src/measure/named/proposals";
+
+async function shoot({ date, view, pose }) {
+  const figure = drawFigure({ view, pose, width: 450, height: 600 });
+  const jpeg = await sharp(Buffer.from(figure.svg)).jpeg().toBuffer();
+  const { measurements } = analyzePosture(figure.landmarks, figure);
+  return { bytes: [...jpeg], fields: { view, capturedAt: new Date(`${date}T12:00`).toISOString() }, measurements };
+}
+
+async function store({ person, visits, photos }) {
+  const { storage } = window.stanceline;
+  const { id: personId } = await storage.people.add(person);
+  async function addPhoto({ bytes, fields, measurements }, visitId) {
+    const uri = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: "image/jpeg" }));
+    const photo = await storage.media.addPhoto({ uri }, { ...fields, personId, visitId });
+    await storage.measurements.save(measurements.map((measurement) => ({ ...measurement, mediaId: photo.id })));
+  }
+  for (const { shots, note, unfinished } of visits) {
+    const startedAt = shots[0].fields.capturedAt;
+    const visit = await storage.visits.add({ personId, note, startedAt, finishedAt: unfinished ? null : startedAt });
+    for (const shot of shots) await addPhoto(shot, visit.id);
+  }
+  for (const shot of photos) await addPhoto(shot);
+  return personId;
+}
+
+/**
+ * Stores a person with measured photos of the drawn figure, and gives their id.
+ * A visit is `{ date, views, pose, note?, unfinished? }`, and a photo outside any visit `{ date, view, pose }`.
+ */
+export default async function addPerson(page, { visits = [], photos = [], ...person }) {
+  const shootAll = (shots) => Promise.all(shots.map(shoot));
+  const withShots = async (visit) => ({
+    ...visit,
+    shots: await shootAll(visit.views.map((view) => ({ ...visit, view }))),
+  });
+  return page.evaluate(store, {
+    person,
+    visits: await Promise.all(visits.map(withShots)),
+    photos: await shootAll(photos),
+  });
+}
