@@ -1,4 +1,5 @@
-import { computeAngles, saveProblem } from "../angles";
+import { saveProblem } from "../angles";
+import { readingsOf } from "../readings";
 import { detectedPoints, isSure, oppositeOf } from "./body";
 import { bodyPointsOf, choicesFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
@@ -21,7 +22,7 @@ export function proposeMeasurement(choice, landmarks, photo) {
 }
 
 const isPlausible = (measurement, photo) =>
-  !(computeAngles(measurement, photo)[0] > NAMED[measurement.name].proposedUpTo);
+  Math.abs(readingsOf(measurement, photo, 0)[0].value) <= (NAMED[measurement.name].proposedUpTo ?? Infinity);
 
 const swapSides = (landmarks) => landmarks.map((point) => ({ ...point, landmark: oppositeOf(point.landmark) }));
 
