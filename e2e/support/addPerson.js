@@ -1,12 +1,14 @@
-import sharp from "sharp";
-import { drawFigure } from "../../dev/figure";
 import { analyzePosture } from "../../src/measure/named/proposals";
+import { figurePhoto } from "./measuring";
 
 async function shoot({ date, view, pose }) {
-  const figure = drawFigure({ view, pose, width: 450, height: 600 });
-  const jpeg = await sharp(Buffer.from(figure.svg)).jpeg().toBuffer();
+  const figure = await figurePhoto({ view, pose, width: 450, height: 600 });
   const { measurements } = analyzePosture(figure.landmarks, figure);
-  return { bytes: [...jpeg], fields: { view, capturedAt: new Date(`${date}T12:00`).toISOString() }, measurements };
+  return {
+    bytes: [...figure.file.buffer],
+    fields: { view, capturedAt: new Date(`${date}T12:00`).toISOString() },
+    measurements,
+  };
 }
 
 async function store({ person, visits, photos }) {
