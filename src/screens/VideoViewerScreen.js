@@ -12,15 +12,17 @@ const MISSING = "Its file is no longer on this device. Restore it from a backup,
 
 export default function VideoViewerScreen({ route }) {
   const { mediaId } = route.params;
-  const { data: video, loading, error: readError } = useStored((storage) => storage.media.get(mediaId), [mediaId]);
+  const { data: video, error: readError } = useStored((storage) => storage.media.get(mediaId), [mediaId]);
+  const track = useStored((storage) => storage.tracks.get(mediaId), [mediaId]);
   const { playback, error = readError } = usePlayback(video?.uri);
-  const problem = error ? messageFor(error) : !loading && !video?.uri && MISSING;
+  const header = { title: video?.label || "Video", subtitle: video && formatDateTime(video.capturedAt) };
+  if (playback && !track.loading)
+    return <VideoViewer video={video} playback={playback} storedTrack={track.data} {...header} />;
 
+  const problem = error ? messageFor(error) : video?.missing && MISSING;
   return (
-    <StagePage title={video?.label || "Video"} subtitle={video && formatDateTime(video.capturedAt)}>
-      {playback ? (
-        <VideoViewer video={video} playback={playback} />
-      ) : problem ? (
+    <StagePage {...header}>
+      {problem ? (
         <EmptyState onBlack icon="videocam-off" title="Cannot play this video" message={problem} />
       ) : (
         <ActivityIndicator aria-label="Opening video" color={colors.white} style={StyleSheet.absoluteFill} />

@@ -1,23 +1,25 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { colors, scaled, shadows, TARGET } from "../../theme";
+import { colors, radius, scaled, TARGET, tint } from "../../theme";
 import formatClock from "../../video/formatClock";
+import SliderTrack, { KNOB, TRACK_INSETS } from "../slider/SliderTrack";
 import Text from "../ui/Text";
 import Scrubber from "./Scrubber";
 
-const KNOB = scaled(22);
-const INSETS = { left: KNOB / 2, right: KNOB / 2 };
-
-/** The whole video as a bar to scrub, with the time and frame number. */
-export default function TimeBar({ playback }) {
+/** The whole video as a bar to scrub, with the time and frame number. A `stretch` is marked on it. */
+export default function TimeBar({ playback, stretch }) {
   const { timeline } = playback.clip;
   const frame = useStore(playback.store, (state) => state.frame);
   const timeMs = timeline.startOf(frame);
   const toMs = timeline.startOf(timeline.last);
-  const played = `${toMs && (100 * timeMs) / toMs}%`;
+  const shareAt = (ms) => Math.min(1, ms / (toMs || 1));
+  const marked = stretch && {
+    left: `${100 * shareAt(stretch.fromMs)}%`,
+    right: `${100 - 100 * shareAt(stretch.toMs)}%`,
+  };
 
   return (
-    <Scrubber playback={playback} fromMs={0} toMs={toMs} insets={INSETS}>
+    <Scrubber playback={playback} fromMs={0} toMs={toMs} insets={TRACK_INSETS}>
       <View style={styles.bar}>
         <View style={styles.figures}>
           <Text variant="label" figures>
@@ -26,9 +28,9 @@ export default function TimeBar({ playback }) {
           </Text>
           <Text variant="caption" figures>{`Frame ${frame + 1} of ${timeline.last + 1}`}</Text>
         </View>
-        <View style={styles.track}>
-          <View style={[styles.played, { width: played }]} />
-          <View style={[styles.knob, { left: played }]} />
+        <View>
+          {marked && <View style={[styles.stretch, marked]} />}
+          <SliderTrack share={shareAt(timeMs)} />
         </View>
       </View>
     </Scrubber>
@@ -38,23 +40,13 @@ export default function TimeBar({ playback }) {
 const styles = StyleSheet.create({
   bar: { minHeight: TARGET, paddingHorizontal: KNOB / 2 },
   figures: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", justifyContent: "space-between" },
-  track: {
-    height: scaled(6),
-    marginVertical: scaled(13),
-    justifyContent: "center",
-    borderRadius: scaled(3),
-    backgroundColor: colors.track,
-  },
-  played: { height: "100%", borderRadius: scaled(3), backgroundColor: colors.action },
-  knob: {
+  stretch: {
     position: "absolute",
-    width: KNOB,
-    height: KNOB,
-    marginLeft: -KNOB / 2,
-    borderRadius: KNOB / 2,
-    borderWidth: scaled(3),
-    borderColor: colors.white,
-    backgroundColor: colors.action,
-    boxShadow: shadows.raised,
+    top: scaled(3),
+    bottom: scaled(3),
+    borderRadius: radius.chip,
+    borderWidth: 2,
+    borderColor: colors.success,
+    backgroundColor: tint(colors.success),
   },
 });

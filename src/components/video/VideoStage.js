@@ -1,32 +1,47 @@
 import { Image } from "expo-image";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { boxShowing, reachOf } from "../../movement/framing";
 import { useApp } from "../../state/AppContext";
 
-/** The player, covered at rest by the extracted frame. Children draw on top of both. */
-export default function VideoStage({ playback, children }) {
+/**
+ * The player, covered at rest by the extracted frame. `children(box)` lies exactly over the picture.
+ * With a `track` it closes in on that person, since their curve takes much of the screen.
+ */
+export default function VideoStage({ video, playback, track, children }) {
   const { PlayerView } = useApp().device.player;
   const still = useStore(playback.store, (state) => state.still);
+  const [room, setRoom] = useState(null);
+  const reach = useMemo(() => track && reachOf(track), [track]);
+  const box = room && boxShowing(video, room, reach);
 
   return (
-    <View testID="video" style={styles.stage}>
-      <PlayerView opened={playback.player} style={styles.layer} />
-      {still && (
-        <Image
-          accessible
-          accessibilityLabel={`Frame ${still.frame + 1}`}
-          source={{ uri: still.picture.uri }}
-          contentFit="contain"
-          cachePolicy="none"
-          style={styles.layer}
-        />
-      )}
-      {children}
+    // A covered screen reports no size.
+    <View
+      testID="video"
+      style={styles.stage}
+      onLayout={({ nativeEvent: { layout } }) => layout.height && setRoom(layout)}
+    >
+      <View style={[styles.layer, box]}>
+        <PlayerView opened={playback.player} style={styles.layer} />
+        {still && (
+          <Image
+            accessible
+            accessibilityLabel={`Frame ${still.frame + 1}`}
+            source={{ uri: still.picture.uri }}
+            contentFit="contain"
+            cachePolicy="none"
+            style={styles.layer}
+          />
+        )}
+        {box && children(box)}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
+  stage: { flex: 1, overflow: "hidden" },
   layer: { position: "absolute", width: "100%", height: "100%" },
 });

@@ -1,23 +1,62 @@
+import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
+import { cautionFor } from "../../movement/summary";
+import useMovement from "../../state/movement/useMovement";
 import useKeepFrame from "../../state/video/useKeepFrame";
+import { colors, space } from "../../theme";
 import { messageFor } from "../../utils/errors";
-import Button from "../ui/Button";
-import Hint from "../ui/Hint";
-import TimeBar from "./TimeBar";
-import Transport from "./Transport";
+import CurveControls from "../movement/CurveControls";
+import MovementFigures from "../movement/MovementFigures";
+import MovementOverlay from "../movement/MovementOverlay";
+import PersonPicker from "../movement/PersonPicker";
+import ProgressControls from "../movement/ProgressControls";
+import StretchControls from "../movement/StretchControls";
+import StagePage from "../ui/StagePage";
+import Text from "../ui/Text";
+import FrameControls from "./FrameControls";
+import VideoMenuButton from "./VideoMenuButton";
 import VideoStage from "./VideoStage";
 import ViewerLayout from "./ViewerLayout";
 
-export default function VideoViewer({ video, playback }) {
+const CONTROLS = { off: FrameControls, setup: StretchControls, running: ProgressControls, shown: CurveControls };
+
+export default function VideoViewer({ video, playback, storedTrack, ...header }) {
   const error = useStore(playback.store, (state) => state.error);
   const keepFrame = useKeepFrame(video, playback);
+  const movement = useMovement(video, playback, storedTrack);
+  const { mode, track, curves } = movement;
+  const Controls = CONTROLS[mode];
+  const caution = error ? messageFor(error) : mode === "shown" && cautionFor(track, curves[0]);
+
+  const overPicture = (box) =>
+    mode === "setup" ? (
+      <PersonPicker box={box} near={movement.near} onPick={movement.pickPerson} />
+    ) : (
+      curves && <MovementOverlay video={video} playback={playback} curve={curves[0]} box={box} />
+    );
+  const stage = (
+    <>
+      {mode === "shown" && <MovementFigures movement={movement} />}
+      <VideoStage video={video} playback={playback} track={mode === "shown" ? track : undefined}>
+        {overPicture}
+      </VideoStage>
+      {caution && (
+        <Text variant="small" color={colors.amber} centered aria-live="polite" style={styles.caution}>
+          {caution}
+        </Text>
+      )}
+    </>
+  );
 
   return (
-    <ViewerLayout stage={<VideoStage playback={playback} />}>
-      {error && <Hint tone="caution">{messageFor(error)}</Hint>}
-      <TimeBar playback={playback} />
-      <Transport playback={playback} />
-      <Button label="Use this frame" icon="scan" size="compact" onPress={keepFrame} />
-    </ViewerLayout>
+    <StagePage {...header} actions={<VideoMenuButton video={video} movement={movement} />}>
+      <ViewerLayout stage={stage}>
+        <Controls playback={playback} movement={movement} keepFrame={keepFrame} />
+      </ViewerLayout>
+    </StagePage>
   );
 }
+
+const styles = StyleSheet.create({
+  caution: { paddingHorizontal: space.xxl + space.xs, paddingTop: space.xs },
+});

@@ -1,23 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
+import measureFrame from "../../movement/measureFrame";
 import storeFrame from "../../video/storeFrame";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 
-/** Saves the frame on screen as a photo and opens it in Measure. */
+/** Saves the frame on screen as a photo and opens it in Measure. Given `{ track, choice }`, saves that angle on it. */
 export default function useKeepFrame(video, playback) {
-  const { storage } = useApp();
+  const { device, storage } = useApp();
   const navigation = useNavigation();
-  const { run } = useDialogs();
+  const { run, toast } = useDialogs();
   const saving = useRef(false);
 
-  return async function keepFrame() {
+  async function saveAngle(photo, { track, choice }) {
+    const measurement = await measureFrame(device.pose, photo, track, choice);
+    const [saved] = measurement ? await storage.measurements.save([measurement]) : [];
+    toast(saved ? "Measurement saved" : "The joints are unclear here — place points manually");
+    return saved;
+  }
+
+  return async function keepFrame(angle) {
     if (saving.current) return;
     saving.current = true;
-    const photo = await run({ busy: "Saving frame", failure: "Could not save the frame" }, async () =>
-      storeFrame(storage, video, await playback.settledStill()),
-    );
+    const busy = angle ? "Measuring frame" : "Saving frame";
+    await run({ busy, failure: "Could not save the frame" }, async () => {
+      const photo = await storeFrame(storage, video, await playback.settledStill(), { view: angle?.choice.view });
+      const saved = angle && (await run({ failure: "Could not save the angle" }, () => saveAngle(photo, angle)));
+      navigation.navigate("Measure", { mediaId: photo.id, measurementId: saved?.id });
+    });
     saving.current = false;
-    if (photo) navigation.navigate("Measure", { mediaId: photo.id });
   };
 }

@@ -1,0 +1,92 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { swatchMarks } from "../../measure/chart/chartShapes";
+import { SIDES } from "../../measure/named/views";
+import { axisTitle, choiceTitle } from "../../movement/choices";
+import { FIGURE_NAMES, figuresOf } from "../../movement/summary";
+import useSettings from "../../state/useSettings";
+import { colors, radius, scaled, space, TARGET } from "../../theme";
+import ChartMarks from "../chart/ChartMarks";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import AngleChooserModal from "./AngleChooserModal";
+
+const HEADINGS = ["Min", "Max", "Range", "Reps"];
+
+function Line({ cells, variant, color, children }) {
+  return (
+    <View style={styles.line}>
+      <View style={styles.lead}>{children}</View>
+      {cells.map((cell, index) => (
+        <Text
+          key={HEADINGS[index]}
+          variant={variant}
+          color={color}
+          figures
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={[styles.cell, index === HEADINGS.length - 1 && styles.count]}
+        >
+          {cell}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+/** The legend of the curves, with their figures side by side. A tap chooses another angle. */
+export default function MovementFigures({ movement: { track, curves, choice, choose } }) {
+  const decimals = useSettings((settings) => settings.decimals);
+  const [choosing, setChoosing] = useState(false);
+  const spoken = curves.map((curve) => {
+    const figures = figuresOf(curve, decimals).map((text, index) => `${FIGURE_NAMES[index]} ${text}`);
+    return `${choiceTitle(curve.choice)}: ${figures.join(", ")}`;
+  });
+
+  return (
+    <View style={styles.dock}>
+      <Touchable label={["Choose angle", ...spoken].join(". ")} onPress={() => setChoosing(true)} style={styles.card}>
+        <Line cells={HEADINGS} variant="small" color={colors.mutedOnBlack}>
+          <Text variant="label" color={colors.white} style={styles.title}>
+            {axisTitle(choice)}
+          </Text>
+          <Icon name="chevron-down" size={14} color={colors.white} />
+        </Line>
+        {curves.map((curve) => (
+          <Line key={curve.color} cells={figuresOf(curve, decimals)} variant="label" color={colors.white}>
+            <ChartMarks marks={swatchMarks(curve)} width={24} height={12} />
+            <Text variant="small" color={colors.mutedOnBlack}>
+              {SIDES[curve.choice.side]}
+            </Text>
+          </Line>
+        ))}
+      </Touchable>
+      {choosing && (
+        <AngleChooserModal track={track} chosen={choice} onChoose={choose} onClose={() => setChoosing(false)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: {
+    width: "100%",
+    maxWidth: scaled(480),
+    alignSelf: "center",
+    paddingHorizontal: space.s,
+    paddingBottom: space.xs,
+  },
+  card: {
+    minHeight: TARGET,
+    paddingHorizontal: scaled(10),
+    paddingVertical: space.xs,
+    borderRadius: radius.tile,
+    backgroundColor: colors.fillOnBlack,
+  },
+  line: { flexDirection: "row", alignItems: "center" },
+  lead: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.xs },
+  title: { flexShrink: 1 },
+  cell: { width: "17.5%", textAlign: "right" },
+  count: { width: "12%" },
+});

@@ -1,0 +1,67 @@
+import { createStore } from "zustand";
+import { mainChoice } from "../../movement/choices";
+import curveOf from "../../movement/curve";
+import { endingAt, longestStretch, startingAt } from "../../movement/stretch";
+import trackMovement from "../../movement/trackMovement";
+
+// Working the curve out again costs more as it grows, so a long analysis redraws it no more often than a short one.
+const REDRAW_STEP = 0.025;
+
+/**
+ * The analysis of the open video. `mode` is "off", "setup" (choosing the stretch and the person), "running" or "shown".
+ * While it runs, `track` is what has been followed so far.
+ */
+export default function createMovementStore({ device, storage, dialogs }, video, playback, storedTrack) {
+  const { clip } = playback;
+  const { timeline } = clip;
+  const now = () => timeline.startOf(playback.store.getState().frame);
+  let kept = storedTrack;
+  let controller = null;
+  const atRest = () => ({ mode: kept ? "shown" : "off", track: kept, choice: kept?.choice });
+
+  return createStore((set, get) => {
+    function onProgress(progress, trackSoFar) {
+      if (progress - get().progress < REDRAW_STEP) return;
+      const track = trackSoFar();
+      set({ progress, track, choice: track && mainChoice(track, video) });
+    }
+
+    async function analyze(signal) {
+      const { stretch, near } = get();
+      const track = await trackMovement(device, clip, video, { ...stretch, near, signal, onProgress });
+      // It stays on screen even if it cannot be stored.
+      kept = track;
+      const { sign, minimum, maximum } = curveOf(track, track.choice, { video, timeline });
+      if (maximum && !playback.store.getState().motion) playback.goTo((sign < 0 ? minimum : maximum).frame);
+      await dialogs.run({ failure: "Could not save the analysis" }, () => storage.tracks.save(video.id, track));
+    }
+
+    return {
+      ...atRest(),
+      choose: (choice) => set({ choice }),
+      hide: () => set({ mode: "off" }),
+      show: () => set({ mode: "shown" }),
+      setUp: () => set({ mode: "setup", near: undefined, stretch: longestStretch(now(), timeline.durationMs) }),
+      startHere: () => set({ stretch: startingAt(get().stretch, now(), timeline.durationMs) }),
+      endHere: () => set({ stretch: endingAt(get().stretch, now(), timeline.durationMs) }),
+      pickPerson: (near) => set({ near }),
+
+      async start() {
+        if (get().mode !== "setup") return;
+        controller = new AbortController();
+        const { signal } = controller;
+        const letSleep = device.screen.keepAwake();
+        playback.pause();
+        set({ mode: "running", progress: 0, track: null });
+        await dialogs.run({ failure: "Could not analyze" }, () => analyze(signal));
+        letSleep();
+        if (!signal.aborted) set(atRest());
+      },
+
+      cancel() {
+        controller?.abort();
+        set(atRest());
+      },
+    };
+  });
+}

@@ -1,0 +1,26 @@
+import { useEffect, useMemo, useState } from "react";
+import { useStore } from "zustand";
+import { curvesOf } from "../../movement/summary";
+import { useApp } from "../AppContext";
+import useAndroidBack from "../useAndroidBack";
+import useDialogs from "../useDialogs";
+import createMovementStore from "./createMovementStore";
+
+/** The movement store's state and actions, with the `curves` on show, if any. Leaving the screen cancels. */
+export default function useMovement(video, playback, storedTrack) {
+  const { device, storage } = useApp();
+  const dialogs = useDialogs();
+  const [store] = useState(() => createMovementStore({ device, storage, dialogs }, video, playback, storedTrack));
+  const state = useStore(store);
+  const { mode, track, choice, cancel } = state;
+  useEffect(() => cancel, [cancel]);
+  useAndroidBack(mode === "setup" || mode === "running" ? cancel : null);
+
+  const { width, height } = video;
+  const { timeline } = playback.clip;
+  const curves = useMemo(
+    () => track && curvesOf(track, choice, { video: { width, height }, timeline }),
+    [track, choice, width, height, timeline],
+  );
+  return { ...state, curves: mode === "shown" || mode === "running" ? curves : null };
+}
