@@ -9,13 +9,14 @@ import Toast from "./src/components/dialogs/Toast";
 import FlattenProvider from "./src/components/flatten/FlattenProvider";
 import ModalHost from "./src/components/ui/ModalHost";
 import Navigator from "./src/screens/Navigator";
+import RecoveryScreen from "./src/screens/RecoveryScreen";
 import { AppContext } from "./src/state/AppContext";
 import useStartup from "./src/state/useStartup";
 
 SplashScreen.preventAutoHideAsync();
 
 export default function App({ device, onStart }) {
-  const { app } = useStartup(device);
+  const { app, restart } = useStartup(device);
 
   useEffect(() => {
     if (!app) return;
@@ -32,7 +33,7 @@ export default function App({ device, onStart }) {
           <FlattenProvider>
             <NavigationContainer documentTitle={{ enabled: false }}>
               <ModalHost>
-                <Navigator />
+                {app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />}
                 <OpenDialogs />
               </ModalHost>
             </NavigationContainer>

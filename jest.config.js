@@ -10,7 +10,6 @@ const TRANSPILED = [
   "d3-",
   "internmap",
   "exifreader",
-  "@zip.js",
 ];
 
 module.exports = {

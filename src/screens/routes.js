@@ -1,4 +1,5 @@
 import AboutScreen from "./AboutScreen";
+import BackupScreen from "./BackupScreen";
 import CaptureScreen from "./CaptureScreen";
 import ComparePickerScreen from "./ComparePickerScreen";
 import ComparePreviewScreen from "./ComparePreviewScreen";
@@ -31,6 +32,7 @@ export default {
   People: { screen: PeopleScreen },
   Person: { screen: PersonScreen },
   Settings: { screen: SettingsScreen },
+  Backup: { screen: BackupScreen },
   About: { screen: AboutScreen },
   Licences: { screen: LicencesScreen },
   Visit: { screen: VisitScreen, options: STAGE },

@@ -1,12 +1,18 @@
 import { Mutex } from "async-mutex";
+import { explainIfDamaged } from "./health";
 import { explainIfFull } from "./space";
 import { createSql } from "./sql";
 
 /** Takes turns on the one connection, so that no query lands inside another caller's transaction. */
-export default function createDatabase(connection) {
+export default function createDatabase(connection, files) {
   const sql = createSql(connection);
   const turn = new Mutex();
   const listeners = new Set();
+
+  const inTurn = (work) =>
+    turn.runExclusive(work).catch(async (error) => {
+      throw await explainIfDamaged(explainIfFull(error), files);
+    });
 
   async function transaction(work) {
     try {
@@ -17,16 +23,16 @@ export default function createDatabase(connection) {
     } catch (error) {
       // After some errors SQLite has rolled back by itself, and refuses to do it again.
       await connection.exec("ROLLBACK").catch(() => {});
-      throw explainIfFull(error);
+      throw error;
     }
   }
 
   return {
-    read: (work) => turn.runExclusive(() => work(sql)),
+    read: (work) => inTurn(() => work(sql)),
 
     /** Runs `work` in a transaction. `afterwards` runs on commit and on rollback, before anyone else reads. */
     async write(work, afterwards) {
-      const result = await turn.runExclusive(() => transaction(work).finally(() => afterwards?.(sql)));
+      const result = await inTurn(() => transaction(work).finally(() => afterwards?.(sql)));
       for (const listener of [...listeners]) listener();
       return result;
     },

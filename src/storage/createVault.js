@@ -38,9 +38,6 @@ export default function createVault({ files, images }, database) {
       await clearCopies();
     },
 
-    /** Runs `work` while no file is added or deleted. */
-    hold: (work) => turn.runExclusive(work),
-
     /** `writeFiles` fills the pending folder; `writeRows` gets its result, inside a transaction. */
     add: (writeFiles, writeRows) =>
       turn.runExclusive(async () => {

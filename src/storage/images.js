@@ -1,53 +1,48 @@
 import { UserError } from "../utils/errors";
-import { computeAngles } from "../measure/angles";
-import { mediaPath, pendingPath, SUFFIXES } from "./paths";
+import { checkedFields } from "./measurements";
+import { fileColumns, pendingPath } from "./paths";
 import writePhoto from "./photoFile/writePhoto";
 import { cleanFields } from "./records";
 import { among } from "./sql";
 
 /** Serves as both the measurement and its photo wherever src/measure asks for the two. */
 function snapshotOf(measurement, photo) {
-  const { kind, reference = null, points, name = null, side = null, view = null } = measurement;
   const { label = null, capturedAt, width, height, levelDeg = null, levelSource = null } = photo;
-  return {
-    ...{ kind, reference, points, angles: computeAngles(measurement, photo), name, side, view },
-    ...{ label, capturedAt, width, height, levelDeg, levelSource },
-  };
+  return { ...checkedFields(measurement, photo), label, capturedAt, width, height, levelDeg, levelSource };
 }
 
 /** Measurement images: a render, a snapshot and a clean copy of the photo, none of which ever changes. */
 export default function createImages({ device, database, vault, stamps }) {
   const get = (id) => database.read(async (sql) => vault.resolve(await sql.find("images", id)));
 
-  async function writeFiles(renderUri, photo) {
+  async function writeFiles(id, renderUri, photo) {
     const photoUri = await vault.uriOf(photo.fileUri);
     if (!photoUri) throw new UserError("The photo’s file is missing, so no image was saved.", { code: "missing" });
-    const stem = device.ids.create();
-    const render = await writePhoto(device, { uri: renderUri }, stem, SUFFIXES.image);
-    const cleanFile = mediaPath(stem + SUFFIXES.clean);
-    await device.files.copy(photoUri, pendingPath(cleanFile));
-    return { ...render, cleanFile, bytes: render.bytes + (await device.files.sizeOf(photoUri)) };
+    const render = await writePhoto(device, { uri: renderUri }, fileColumns(id, "image"));
+    await device.files.copy(photoUri, pendingPath(render.cleanFile));
+    return { ...render, bytes: render.bytes + (await device.files.sizeOf(photoUri)) };
   }
 
   return {
     get,
 
     async add({ renderUri, photo, measurement }) {
-      const id = await vault.add(
-        () => writeFiles(renderUri, photo),
+      const id = device.ids.create();
+      const snapshot = snapshotOf(measurement, photo);
+      await vault.add(
+        () => writeFiles(id, renderUri, photo),
         async (sql, written) => {
           const source = await sql.find("media", photo.id);
           const image = {
             ...written,
-            ...stamps.created(),
+            ...stamps.created(id),
             sourceMediaId: source?.id,
             sourceMeasurementId: (await sql.find("measurements", measurement.id))?.id,
             personId: source?.personId,
             label: photo.label,
-            snapshot: snapshotOf(measurement, photo),
+            snapshot,
           };
           await sql.put("images", [image]);
-          return image.id;
         },
       );
       return get(id);

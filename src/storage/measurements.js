@@ -4,12 +4,13 @@ import { needsReference } from "../measure/kinds";
 import { UserError } from "../utils/errors";
 import { among, where } from "./sql";
 
-function checkedFields(measurement, photo) {
+/** A measurement's own fields with fresh angles. Refuses one that is not valid on the photo. */
+export function checkedFields(measurement, photo) {
   const problem = saveProblem(measurement, photo);
   if (problem) throw new UserError(problem, { code: "invalidMeasurement" });
   const { kind, reference, points, name = null, side = null, view = null } = measurement;
   return {
-    ...{ mediaId: photo.id, kind, points, name, side, view },
+    ...{ kind, points, name, side, view },
     reference: needsReference(kind) ? reference : null,
     angles: computeAngles(measurement, photo),
   };
@@ -40,10 +41,10 @@ export default function createMeasurements({ database, vault, stamps }) {
       database.write(async (sql) => {
         const saved = [];
         for (const measurement of measurements) {
-          const fields = checkedFields(measurement, await sql.require("media", measurement.mediaId));
+          const photo = await sql.require("media", measurement.mediaId);
+          const fields = { mediaId: photo.id, ...checkedFields(measurement, photo) };
           const before = await sql.find("measurements", measurement.id);
-          const created = { ...stamps.created(), ...(measurement.id && { id: measurement.id }), ...fields };
-          saved.push(before ? stamps.edited(before, fields) : created);
+          saved.push(before ? stamps.edited(before, fields) : { ...stamps.created(measurement.id), ...fields });
         }
         await sql.put("measurements", saved);
         return saved;

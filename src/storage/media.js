@@ -1,4 +1,4 @@
-import { mediaPath, pendingPath, SUFFIXES, videoSuffix } from "./paths";
+import { fileColumns, pendingPath } from "./paths";
 import writePhoto, { writeThumbnail } from "./photoFile/writePhoto";
 import { cleanFields } from "./records";
 import { requireRoom } from "./space";
@@ -27,10 +27,11 @@ export default function createMedia({ device, database, vault, stamps }) {
 
   async function add(fields, writeFiles) {
     const given = cleanFields(fields, AT_CAPTURE);
-    const id = await vault.add(
-      () => writeFiles(device.ids.create()),
+    const id = device.ids.create();
+    await vault.add(
+      () => writeFiles(id),
       async (sql, { takenAt, ...written }) => {
-        const record = { ...given, ...written, ...stamps.created() };
+        const record = { ...given, ...written, ...stamps.created(id) };
         record.capturedAt ??= takenAt ?? record.createdAt;
         record.overlaysBaked = { grid: false, guide: false, ...record.overlaysBaked };
         // A link to something that was deleted meanwhile is dropped, so that the photo itself is kept.
@@ -39,7 +40,6 @@ export default function createMedia({ device, database, vault, stamps }) {
         record.personId = visit?.personId ?? (await sql.find("people", record.personId))?.id;
         record.sourceVideoId = (await sql.find("media", record.sourceVideoId))?.id;
         await sql.put("media", [record]);
-        return record.id;
       },
     );
     return get(id);
@@ -50,17 +50,17 @@ export default function createMedia({ device, database, vault, stamps }) {
 
     /** Stores a normalised copy of the picture at `asset.uri`, which is left where it is. */
     addPhoto: (asset, fields = {}) =>
-      add(fields, async (stem) => ({ type: "photo", ...(await writePhoto(device, asset, stem, SUFFIXES.photo)) })),
+      add(fields, async (id) => ({ type: "photo", ...(await writePhoto(device, asset, fileColumns(id, "photo"))) })),
 
     /** Moves the video at `uri` into storage, so that even a large one is never read or held twice. */
     addVideo: ({ uri, posterUri, width, height, durationMs }, fields = {}) =>
-      add(fields, async (stem) => {
+      add(fields, async (id) => {
         await requireRoom(device.files);
-        const thumbnail = await writeThumbnail(device, posterUri, stem);
-        const fileUri = mediaPath(stem + videoSuffix(uri));
+        const columns = fileColumns(id, "video", uri);
+        const thumbnail = await writeThumbnail(device, posterUri, columns);
         const bytes = thumbnail.bytes + (await device.files.sizeOf(uri));
-        await device.files.move(uri, pendingPath(fileUri));
-        return { type: "video", ...thumbnail, fileUri, bytes, width, height, durationMs: Math.round(durationMs) };
+        await device.files.move(uri, pendingPath(columns.fileUri));
+        return { type: "video", ...columns, bytes, width, height, durationMs: Math.round(durationMs) };
       }),
 
     update: (ids, patch) =>

@@ -1,6 +1,7 @@
-import { UserError } from "../utils/errors";
+import createBackups from "./backups";
 import createDatabase from "./createDatabase";
 import createVault from "./createVault";
+import { checkHealth } from "./health";
 import createImages from "./images";
 import createLibrary from "./library";
 import createMeasurements from "./measurements";
@@ -10,36 +11,26 @@ import createPeople from "./people";
 import { createStamps } from "./records";
 import createSettings from "./settings";
 import createTracks from "./tracks";
+import createIncoming from "./transfer/incoming";
+import createOutgoing from "./transfer/outgoing";
 import createVisits from "./visits";
 
 // The rollback journal is kept on purpose: a write-ahead log would hold on to deleted text.
 const PRAGMAS = "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA synchronous = EXTRA";
-
-// Reads the first page of every table, which takes the same time however many records there are.
-const PROBE = `SELECT ${["people", "visits", "media", "measurements", "images", "tracks", "settings"].map(
-  (table) => `(SELECT max(rowid) FROM ${table}) AS ${table}`,
-)}`;
-
-const DAMAGED = /malformed|not a database|no such table|corrupt/i;
-
-const explainIfDamaged = (error) =>
-  DAMAGED.test(error.message)
-    ? new UserError("The list of your records is damaged.", { code: "databaseDamaged", cause: error })
-    : error;
 
 /**
  * Opens the records on this device and finishes what a crash interrupted. Rejects, having changed nothing, with the
  * code "databaseMissing", "databaseDamaged" or "databaseNewer" when the database cannot be trusted.
  */
 export default async function openStorage(device) {
-  const database = createDatabase(await device.database.open());
+  const database = createDatabase(await device.database.open(), device.files);
   try {
     await database.read((sql) => sql.exec(PRAGMAS));
     await migrate(database, device.files);
-    await database.read((sql) => sql.all(PROBE));
+    await database.read((sql) => checkHealth(sql, device.files));
   } catch (error) {
     await database.close();
-    throw explainIfDamaged(error);
+    throw error;
   }
   const vault = createVault(device, database);
   await vault.tidy();
@@ -54,6 +45,9 @@ export default async function openStorage(device) {
     visits: createVisits(parts),
     tracks: createTracks(parts),
     settings: createSettings(parts),
+    backups: createBackups(parts),
+    outgoing: createOutgoing(parts),
+    incoming: createIncoming(parts),
     subscribe: database.subscribe,
     close: database.close,
   };

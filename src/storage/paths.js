@@ -1,12 +1,25 @@
 export const MEDIA_FOLDER = "media";
 export const PENDING_FOLDER = "pending";
 
-/** A file's name tells its role, so that the files make sense even without the database. */
-export const SUFFIXES = { photo: ".photo.jpg", image: ".image.jpg", clean: ".clean.jpg", thumbnail: ".thumb.jpg" };
-
-// iOS players choose a demuxer by the extension, so a video keeps its own.
-export const videoSuffix = (uri) => `.video.${/\.(\w{2,4})$/.exec(uri)?.[1].toLowerCase() ?? "mp4"}`;
-
-export const nameOf = (path) => path.slice(path.lastIndexOf("/") + 1);
 export const mediaPath = (name) => `${MEDIA_FOLDER}/${name}`;
-export const pendingPath = (path) => `${PENDING_FOLDER}/${nameOf(path)}`;
+export const pendingPath = (path) => `${PENDING_FOLDER}/${path.slice(path.lastIndexOf("/") + 1)}`;
+
+/**
+ * The file columns of a "photo", "video" or "image". Names tell the record and the role, so that the files make sense
+ * without the database. A video keeps the extension of its `source`, by which iOS chooses a demuxer.
+ */
+export function fileColumns(id, type, source) {
+  const stem = mediaPath(`${id}.${type}`);
+  const extension = type === "video" ? (/\.(\w{2,4})$/.exec(source)?.[1].toLowerCase() ?? "mp4") : "jpg";
+  return {
+    fileUri: `${stem}.${extension}`,
+    thumbnailFile: `${stem}.thumb.jpg`,
+    ...(type === "image" && { cleanFile: `${stem}.clean.jpg` }),
+  };
+}
+
+/** The reverse, for a file's name: `role` is "thumb", "clean", or undefined for the main file. */
+export function parseFileName(name) {
+  const [, id, type, role] = /^([^.]+)\.(photo|video|image)(?:\.(thumb|clean))?\.\w+$/.exec(name) ?? [];
+  return { name, id, type, role };
+}

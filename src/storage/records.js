@@ -35,9 +35,9 @@ export function createStamps(ids) {
   let latest = 0;
   const tick = () => (latest = Math.max(Date.now(), latest + 1));
   return {
-    created() {
+    created(id) {
       const now = new Date(tick()).toISOString();
-      return { id: ids.create(), createdAt: now, updatedAt: now };
+      return { id: id ?? ids.create(), createdAt: now, updatedAt: now };
     },
     /** An edit is newer than what it replaces, also on a phone whose clock is behind. */
     edited: (record, patch) => ({

@@ -1,4 +1,4 @@
-/** One script per schema version. Add a script to change the schema; each runs once, in a transaction. */
+/** One script per schema version. Add a script to change the schema; those not yet applied run in one transaction. */
 export const MIGRATIONS = [
   `
   CREATE TABLE people (

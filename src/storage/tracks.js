@@ -6,7 +6,7 @@ export default function createTracks({ database, stamps }) {
     save: (mediaId, track) =>
       database.write(async (sql) => {
         const { id } = await sql.require("media", mediaId);
-        await sql.put("tracks", [{ ...stamps.created(), id, track }]);
+        await sql.put("tracks", [{ ...stamps.created(id), track }]);
       }),
 
     remove: (mediaId) => database.write(async (sql) => void (await sql.remove("tracks", ["id = ?", mediaId]))),

@@ -24,7 +24,7 @@ function takenAt({ DateTimeOriginal, OffsetTimeOriginal }) {
   return date.getFullYear() >= 1900 ? date.toISOString() : null;
 }
 
-/** Gives a photo file's `format` and `takenAt` without decoding it, or refuses it with the cause. */
+/** Gives a photo file's format, stored size and date without decoding it, or refuses it with the cause. */
 export default async function inspectPhoto(files, asset) {
   const file = await openFile(files, asset.uri);
   if (!file.size) throw refuse("empty", "This file is empty. Choose another photo.");
@@ -37,7 +37,9 @@ export default async function inspectPhoto(files, asset) {
     throw refuse("notAPhoto", "This file is not a photo that can be opened. Choose a JPEG, HEIC, PNG or WebP image.");
   });
   const sides = { ...tags.gif, ...tags.png, ...tags.file };
-  const pixels = (sides["Image Width"]?.value ?? asset.width) * (sides["Image Height"]?.value ?? asset.height);
+  const width = sides["Image Width"]?.value ?? asset.width;
+  const height = sides["Image Height"]?.value ?? asset.height;
+  const pixels = width * height;
   if (pixels > MAX_MEGAPIXELS * 1e6) {
     const found = Math.ceil(pixels / 1e6);
     throw refuse(
@@ -50,5 +52,5 @@ export default async function inspectPhoto(files, asset) {
   if (!(await isComplete(format, file))) {
     throw refuse("cutOff", "This photo is cut off: the file is incomplete. Copy or download it again.");
   }
-  return { format, takenAt: takenAt(tags.exif ?? {}) };
+  return { format, width, height, takenAt: takenAt(tags.exif ?? {}) };
 }

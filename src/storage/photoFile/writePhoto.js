@@ -1,5 +1,5 @@
 import { UserError } from "../../utils/errors";
-import { mediaPath, pendingPath, SUFFIXES } from "../paths";
+import { pendingPath } from "../paths";
 import { explainIfFull, requireRoom } from "../space";
 import inspectPhoto, { openFile } from "./inspectPhoto";
 import isComplete from "./isComplete";
@@ -21,12 +21,9 @@ async function writeJpeg({ files, images }, sourceUri, options, path) {
   }
 }
 
-/** Writes a pending thumbnail and gives its columns. */
-export async function writeThumbnail(device, sourceUri, stem) {
-  const thumbnailFile = mediaPath(stem + SUFFIXES.thumbnail);
-  const { bytes } = await writeJpeg(device, sourceUri, THUMBNAIL, thumbnailFile);
-  return { thumbnailFile, bytes };
-}
+/** Writes a record's pending thumbnail and gives its size. */
+export const writeThumbnail = (device, sourceUri, { thumbnailFile }) =>
+  writeJpeg(device, sourceUri, THUMBNAIL, thumbnailFile);
 
 const undecodable = (format, cause) =>
   new UserError(
@@ -36,13 +33,13 @@ const undecodable = (format, cause) =>
   );
 
 /** Writes a pending photo (upright, bounded, without metadata) and its thumbnail, and gives their columns. */
-export default async function writePhoto(device, asset, stem, suffix) {
+export default async function writePhoto(device, asset, columns) {
   await requireRoom(device.files);
   const { format, takenAt } = await inspectPhoto(device.files, asset);
-  const fileUri = mediaPath(stem + suffix);
+  const { fileUri } = columns;
   const photo = await writeJpeg(device, asset.uri, PHOTO, fileUri).catch((error) => {
     throw error.code === "undecodable" ? undecodable(format, error) : explainIfFull(error);
   });
-  const thumbnail = await writeThumbnail(device, await device.files.uriOf(pendingPath(fileUri)), stem);
-  return { ...photo, ...thumbnail, fileUri, takenAt, bytes: photo.bytes + thumbnail.bytes };
+  const thumbnail = await writeThumbnail(device, await device.files.uriOf(pendingPath(fileUri)), columns);
+  return { ...columns, ...photo, takenAt, bytes: photo.bytes + thumbnail.bytes };
 }

@@ -1,0 +1,158 @@
+import { addDays } from "date-fns/addDays";
+import { strFromU8, unzipSync } from "fflate";
+import createTestStorage from "../../test/createTestStorage";
+import { backUp, openZip, restoreZip } from "../../test/storage/backupFiles";
+import createPractice from "../../test/storage/createPractice";
+import { dumpStorage, expectWhole } from "../../test/storage/inspectStorage";
+import { CancelledError } from "../utils/errors";
+import planBackup from "./planBackup";
+
+const recordsOf = async (app) => ({ ...(await expectWhole(app)), settings: undefined });
+const ONE_FAMILY = { bytes: 1, characters: Infinity };
+
+function cancelledAtOnce() {
+  const controller = new AbortController();
+  return { signal: controller.signal, onProgress: () => controller.abort() };
+}
+
+test("a backup brings every record and byte to another phone, and restoring it again changes nothing", async () => {
+  const [first, second] = [await createPractice(), await createTestStorage()];
+  const [zip] = await backUp(first);
+
+  expect((await openZip(second, zip)).contents).toMatchObject({ photos: 3, videos: 1, images: 1, measurements: 2 });
+  await restoreZip(second, zip);
+
+  expect(await recordsOf(second)).toEqual(await recordsOf(first));
+  expect(await second.storage.settings.all()).toMatchObject({ decimals: 0 });
+  expect(await second.storage.library.count({ type: "photo", search: "ana 膝" })).toBe(1);
+  const restored = await dumpStorage(second);
+  expect((await openZip(second, zip)).changes).toEqual({ added: 0, updated: 0, repaired: 0, bytes: 0 });
+  await restoreZip(second, zip);
+  expect(await dumpStorage(second)).toEqual(restored);
+});
+
+test("another zip library finds the media in it, uncompressed", async () => {
+  const practice = await createPractice();
+  const [zip] = await backUp(practice);
+
+  const stored = unzipSync(zip, { filter: ({ compression }) => compression === 0 });
+
+  expect(stored[practice.photo.fileUri]).toEqual(await practice.device.files.read(practice.photo.uri));
+  expect(JSON.parse(strFromU8(stored["manifest.json"]))).toMatchObject({ format: "stanceline-backup", version: 1 });
+});
+
+test("one person's backup without videos holds nothing else", async () => {
+  const [practice, other] = [await createPractice(), await createTestStorage()];
+  const [zip] = await backUp(practice, { personId: practice.ana.id, videos: false });
+
+  await restoreZip(other, zip);
+
+  const { people, media, tracks } = await expectWhole(other);
+  expect(people).toEqual([practice.ana]);
+  expect(media.map(({ id }) => id)).toEqual([practice.photo.id, practice.frame.id].sort());
+  expect(tracks).toEqual([]);
+  for (const secret of ['"Ben"', practice.bensPhoto.id]) expect(Buffer.from(zip).includes(secret)).toBe(false);
+});
+
+test("each part restores alone, and together in any order they give everything", async () => {
+  const [practice, all] = [await createPractice(), await createTestStorage()];
+  await practice.storage.people.add({ name: "No records yet" });
+  const zips = await backUp(practice, { limits: ONE_FAMILY });
+  expect(zips).toHaveLength(3);
+
+  for (const zip of zips.reverse()) {
+    const alone = await createTestStorage();
+    await restoreZip(alone, zip);
+    expect((await expectWhole(alone)).media[0].personId).not.toBeNull();
+    await restoreZip(all, zip);
+  }
+
+  expect(await recordsOf(all)).toEqual(await recordsOf(practice));
+});
+
+test("the newer edit of each record wins, on either phone", async () => {
+  const [first, second] = [await createPractice(), await createTestStorage()];
+  await restoreZip(second, (await backUp(first))[0]);
+  await first.storage.media.update(first.photo.id, { label: "From the first" });
+  await second.storage.measurements.save([{ ...first.measurement, kind: "tilt", reference: "vertical" }]);
+  await second.storage.settings.update({ decimals: 1 });
+
+  expect(await restoreZip(second, (await backUp(first))[0])).toEqual({ added: 0, updated: 1 });
+
+  expect(await second.storage.media.get(first.photo.id)).toMatchObject({ label: "From the first" });
+  expect(await second.storage.measurements.forMedia(first.photo.id)).toMatchObject([{ kind: "tilt" }, {}]);
+  expect(await second.storage.settings.all()).toMatchObject({ decimals: 1 });
+});
+
+test("a restore brings back deleted records with their links, and missing files", async () => {
+  const practice = await createPractice();
+  const before = await recordsOf(practice);
+  const [zip] = await backUp(practice);
+  await practice.storage.media.remove([practice.photo.id, practice.video.id]);
+  await practice.storage.people.remove(practice.ana.id, { keepRecords: true });
+  await practice.device.files.remove(practice.bensPhoto.uri);
+
+  expect((await openZip(practice, zip)).changes.repaired).toBe(1);
+  await restoreZip(practice, zip);
+
+  expect(await recordsOf(practice)).toEqual(before);
+});
+
+test("a record whose file is missing is backed up with its measurements, and the gap is reported", async () => {
+  const [practice, other] = [await createPractice(), await createTestStorage()];
+  await practice.device.files.remove(practice.photo.uri);
+
+  const { uri, missing } = await (await planBackup(practice)).parts[0]();
+  await restoreZip(other, await practice.device.files.read(uri));
+
+  expect(missing).toBe(1);
+  expect(await other.storage.media.get(practice.photo.id)).toMatchObject({ missing: true });
+  expect(await other.storage.measurements.forMedia(practice.photo.id)).toHaveLength(2);
+});
+
+test("cancelling a backup or a restore leaves nothing", async () => {
+  const [practice, other] = [await createPractice(), await createTestStorage()];
+  const opened = await openZip(other, (await backUp(practice))[0]);
+  const disks = () => [practice, other].map(({ device }) => [...device.files.disk.entries.keys()]);
+  const before = disks();
+
+  await expect((await planBackup(practice)).parts[0](cancelledAtOnce())).rejects.toThrow(CancelledError);
+  await expect(opened.restore(cancelledAtOnce())).rejects.toThrow(CancelledError);
+
+  expect(disks()).toEqual(before);
+  expect(await other.storage.people.list()).toEqual([]);
+});
+
+test("a nearly full phone gets smaller parts, and a full one is refused before anything is written", async () => {
+  const practice = await createPractice();
+  const { files } = practice.device;
+  files.disk.capacity -= (await files.freeBytes()) - 20e6 - 15000;
+  expect((await backUp(practice)).length).toBeGreaterThan(1);
+
+  files.disk.capacity -= 14000;
+  await expect(planBackup(practice)).rejects.toThrow("not enough room");
+});
+
+test("a backup that could not be restored is refused before it is written", async () => {
+  const practice = await createPractice();
+  await practice.storage.visits.update(practice.visit.id, { skipped: ["above"] });
+
+  await expect(planBackup(practice)).rejects.toThrow(/could not be restored.*visits\.0\.skipped/);
+});
+
+test("a backup is due once a record has gone a month without a backup of everyone", async () => {
+  const practice = await createPractice();
+  const { backups } = practice.storage;
+  const dueIn = (days) => backups.isDue(addDays(new Date(), days));
+  expect([await dueIn(27), await dueIn(35)]).toEqual([false, true]);
+
+  await (await planBackup(practice, { personId: practice.ana.id })).noteMade();
+  expect(await dueIn(35)).toBe(true);
+
+  await (await planBackup(practice)).noteMade();
+  expect(await dueIn(400)).toBe(false);
+  expect(await backups.status()).toMatchObject({
+    chosen: { videoBytes: practice.video.bytes },
+    last: { everyone: true },
+  });
+});

@@ -1,0 +1,81 @@
+import { throwIfCancelled, UserError } from "../utils/errors";
+import {
+  checkManifest,
+  CHECKSUMS_ENTRY,
+  FORMAT,
+  MANIFEST_ENTRY,
+  MAX_JSON_BYTES,
+  mediaEntries,
+  trackEntry,
+} from "./manifest";
+import { isPortable } from "./recordSchemas";
+import splitIntoParts, { partName } from "./splitIntoParts";
+import { createMeter, writeZip } from "./zipFile";
+
+function requireRestorable(manifest) {
+  try {
+    checkManifest(manifest);
+    if (new TextEncoder().encode(JSON.stringify(manifest)).length > MAX_JSON_BYTES) throw new Error("too much text.");
+  } catch (cause) {
+    const reason = cause.message.split(": ").pop();
+    throw new UserError(`No backup was written, because it could not be restored: ${reason}`, { cause });
+  }
+}
+
+async function writePart({ device, storage }, name, manifest, onBytes) {
+  const sources = [];
+  const missing = [];
+  for (const entry of mediaEntries(manifest)) {
+    const uri = await storage.outgoing.uriOf(entry);
+    if (uri) sources.push({ entry, uri, size: await device.files.sizeOf(uri) });
+    else missing.push(entry);
+    await onBytes(0);
+  }
+
+  const uri = await writeZip(device.files, name, onBytes, async ({ addFile, addJson }) => {
+    const checksums = { [MANIFEST_ENTRY]: await addJson(MANIFEST_ENTRY, { ...manifest, missing }) };
+    for (const source of sources) checksums[source.entry] = await addFile(source.entry, source);
+    for (const { id } of manifest.tracks) {
+      checksums[trackEntry(id)] = await addJson(trackEntry(id), await storage.tracks.get(id));
+    }
+    await addJson(CHECKSUMS_ENTRY, checksums);
+  });
+  return { uri, name, missing: missing.length };
+}
+
+/**
+ * Plans a backup of everyone or of one person, and refuses one that has no room or could not be restored. Each of the
+ * `parts` is a function that takes `{ signal, onProgress }`, writes a temporary zip and gives `{ uri, name, missing }`.
+ */
+export default async function planBackup(app, { personId = null, videos = true, limits, signal } = {}) {
+  const { device, storage } = app;
+  const createdAt = new Date().toISOString();
+  const words = ["Stanceline backup", (await storage.people.get(personId))?.name];
+  const parts = await splitIntoParts(device.files, await storage.outgoing.outline({ personId, videos }), limits);
+
+  // Read again for writing, so that only one part's records are in memory at a time.
+  async function manifestOf(index) {
+    const ids = parts[index].items.map(({ id }) => id);
+    const { settings, ...records } = await storage.outgoing.collect(ids, { personId, withRest: index === 0 });
+    const header = { ...FORMAT, createdAt, part: index + 1, parts: parts.length, missing: [] };
+    return { ...header, ...records, settings: settings.filter(isPortable) };
+  }
+
+  for (const index of parts.keys()) {
+    requireRestorable(await manifestOf(index));
+    throwIfCancelled(signal);
+  }
+
+  const write = async (index, progress) =>
+    writePart(
+      app,
+      partName(words, index, parts.length),
+      await manifestOf(index),
+      createMeter(parts[index].bytes, progress),
+    );
+
+  return {
+    parts: parts.map((_, index) => (progress) => write(index, progress)),
+    noteMade: () => storage.backups.noteMade({ at: createdAt, everyone: !personId, videos }),
+  };
+}

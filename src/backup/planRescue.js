@@ -1,0 +1,28 @@
+import { MEDIA_FOLDER, parseFileName, PENDING_FOLDER } from "../storage/paths";
+import splitIntoParts, { partName } from "./splitIntoParts";
+import { createMeter, writeZip } from "./zipFile";
+
+/** Plans plain zips of the photos, videos and database file, for when the database cannot be opened. */
+export default async function planRescue({ files, database }) {
+  const paths = [database.path];
+  for (const folder of [MEDIA_FOLDER, PENDING_FOLDER]) {
+    for (const { name, id, role } of (await files.list(folder)).map(parseFileName)) {
+      if (id && role !== "thumb") paths.push(`${folder}/${name}`);
+    }
+  }
+  const items = [];
+  for (const path of paths) {
+    const bytes = await files.sizeOf(path);
+    if (bytes) items.push({ family: path, path, bytes });
+  }
+  const parts = await splitIntoParts(files, items);
+
+  async function write(index, progress) {
+    const name = partName(["Stanceline files"], index, parts.length);
+    const uri = await writeZip(files, name, createMeter(parts[index].bytes, progress), async ({ addFile }) => {
+      for (const { path, bytes } of parts[index].items) await addFile(path, { uri: path, size: bytes });
+    });
+    return { uri, name };
+  }
+  return { parts: parts.map((_, index) => (progress) => write(index, progress)) };
+}

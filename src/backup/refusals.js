@@ -1,0 +1,19 @@
+import { UserError } from "../utils/errors";
+import formatBytes from "../utils/formatBytes";
+
+const refusal = (code, message) => (cause) => new UserError(message, { code, cause });
+
+export const foreign = refusal("foreign", "This file is not a Stanceline backup.");
+export const newer = refusal("newer", "This backup is from a newer version of Stanceline. Update the app to open it.");
+export const cutOff = refusal("cutOff", "This backup is cut off: the file is incomplete. Copy or download it again.");
+export const outside = refusal("outside", "This file has entries that point outside its own folder.");
+export const locked = refusal("locked", "This file is protected by a password. Choose the backup as it was made.");
+
+export const altered = (detail, cause) =>
+  new UserError(`This backup has been altered or damaged: ${detail.slice(0, 200)}.`, { code: "altered", cause });
+
+export const noRoom = (needed, left) =>
+  new UserError(
+    `There is not enough room on this device: ${formatBytes(needed)} is needed and ${formatBytes(left)} is free.`,
+    { code: "storageFull" },
+  );

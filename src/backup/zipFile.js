@@ -1,0 +1,66 @@
+import * as zipJs from "@zip.js/zip.js/index-native.js";
+import { explainIfFull } from "../storage/space";
+import { throwIfCancelled } from "../utils/errors";
+
+const { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter } = zipJs;
+
+// A phone has neither workers nor a native deflate stream, and every platform should run the code that a phone runs.
+configure({ useWebWorkers: false, useCompressionStream: false });
+
+const BREATH_MS = 50;
+
+/** Counts bytes toward `total`. File calls on a phone never leave the JavaScript thread, so it also lets taps through. */
+export function createMeter(total, { signal, onProgress } = {}) {
+  let done = 0;
+  let breathedAt = 0;
+  return async (bytes) => {
+    done += bytes;
+    if (Date.now() - breathedAt >= BREATH_MS) {
+      onProgress?.(Math.min(1, done / Math.max(1, total)));
+      await new Promise((resolve) => setTimeout(resolve));
+      breathedAt = Date.now();
+    }
+    throwIfCancelled(signal);
+  };
+}
+
+function fileReader(files, uri, size, onBytes) {
+  async function readUint8Array(offset, length) {
+    const bytes = await files.read(uri, offset, Math.max(0, Math.min(length, size - offset)));
+    await onBytes?.(bytes.length);
+    return bytes;
+  }
+  return Object.assign(new Reader(), { size, readUint8Array });
+}
+
+/** Gives `fill` a stream into a new temporary file, and gives the file's URI. A failure leaves no file. */
+export async function streamToFile(files, name, fill, onBytes) {
+  const file = await files.openTemporary(name);
+  try {
+    await fill(new WritableStream({ write: (bytes) => file.write(bytes).then(() => onBytes?.(bytes.length)) }));
+  } catch (error) {
+    await files.remove(await file.close());
+    throw explainIfFull(error);
+  }
+  return file.close();
+}
+
+/** Writes a temporary zip. `fill` gets `addFile` and `addJson`, which each give the entry's checksum. */
+export const writeZip = (files, name, onBytes, fill) =>
+  streamToFile(files, name, async (stream) => {
+    const zip = new ZipWriter(stream);
+    // Nothing is compressed: photos and videos are already, and the rest is small beside them.
+    const add = async (entry, reader) => (await zip.add(entry, reader, { level: 0 })).signature;
+    await fill({
+      addFile: (entry, { uri, size }) => add(entry, fileReader(files, uri, size, onBytes)),
+      addJson: (entry, value) => add(entry, new Uint8ArrayReader(new TextEncoder().encode(JSON.stringify(value)))),
+    });
+    await zip.close();
+  });
+
+/** The entries that a zip's directory lists. Each checks its checksum when it is read. */
+export const readZip = (files, uri, size) =>
+  new ZipReader(fileReader(files, uri, size), { checkSignature: true }).getEntries();
+
+/** Whether the zip is at fault, as opposed to the disk or a cancellation. The library exports each of its messages. */
+export const isZipError = (error) => error instanceof RangeError || Object.values(zipJs).includes(error.message);

@@ -1,0 +1,36 @@
+import { useState } from "react";
+import loadBackup from "../../backup/load";
+import { useApp } from "../AppContext";
+import useDialogs from "../useDialogs";
+import useStored from "../useStored";
+import useHandOver from "./useHandOver";
+import useLongTask from "./useLongTask";
+
+const FAILURE = "Could not back up";
+
+/** What to back up (`person` is null for everyone), and the action that does it. */
+export default function useBackup() {
+  const app = useApp();
+  const dialogs = useDialogs();
+  const handOver = useHandOver();
+  const longTask = useLongTask();
+  const [person, setPerson] = useState(null);
+  const [videos, setVideos] = useState(true);
+  const personId = person?.id;
+  const { data: status, error } = useStored((storage) => storage.backups.status(personId), [personId], {
+    keepPrevious: true,
+  });
+
+  const backUp = longTask(async () => {
+    const plan = await dialogs.run(
+      { busy: "Checking your records", failure: FAILURE, cancellable: true },
+      ({ signal }) => loadBackup().planBackup(app, { personId, videos, signal }),
+    );
+    if (!plan || !(await handOver(plan, { noun: "the backup", failure: FAILURE }))) return;
+    await dialogs.run({ failure: "Could not note the backup’s date" }, plan.noteMade);
+    app.device.haptics.success();
+    dialogs.toast("Backup made");
+  });
+
+  return { status, error, person, setPerson, videos, setVideos, backUp };
+}

@@ -1,0 +1,60 @@
+import createDatabase from "./createDatabase";
+import { migrateFrom } from "./migrate";
+import { fileColumns, MEDIA_FOLDER, mediaPath, parseFileName, PENDING_FOLDER, pendingPath } from "./paths";
+import inspectPhoto from "./photoFile/inspectPhoto";
+import { writeThumbnail } from "./photoFile/writePhoto";
+import { requireRoom } from "./space";
+
+// Older than any real edit, so that a restored backup brings back the labels, dates and people.
+const NEVER_EDITED = new Date(0).toISOString();
+
+const ownFiles = async (files, folder) => (await files.list(folder)).map(parseFileName).filter(({ id }) => id);
+
+// Without its snapshot, a measurement image and its clean copy can only be kept as plain photos.
+async function gatherFiles({ files, ids }) {
+  for (const { name } of await ownFiles(files, PENDING_FOLDER)) {
+    if (!(await files.uriOf(mediaPath(name)))) await files.move(pendingPath(name), mediaPath(name));
+  }
+  for (const { name, type, role } of await ownFiles(files, MEDIA_FOLDER)) {
+    if (type !== "image") continue;
+    if (role === "thumb") await files.remove(mediaPath(name));
+    else await files.move(mediaPath(name), fileColumns(ids.create(), "photo").fileUri);
+  }
+}
+
+async function recordFor(device, { name, id, type }) {
+  const { files } = device;
+  const columns = fileColumns(id, type, name);
+  const uri = await files.uriOf(type === "video" ? columns.thumbnailFile : columns.fileUri);
+  // An unreadable file gets a record too, so that it is the user who deletes it.
+  const { width = 1, height = 1 } = await inspectPhoto(files, { uri }).catch(() => ({}));
+  if (uri && !(await files.uriOf(columns.thumbnailFile))) await writeThumbnail(device, uri, columns).catch(() => {});
+  const now = new Date().toISOString();
+  return {
+    ...{ id, type, ...columns, bytes: await files.sizeOf(columns.fileUri), width, height },
+    ...{ overlaysBaked: { grid: false, guide: false }, capturedAt: now, createdAt: now, updatedAt: NEVER_EDITED },
+  };
+}
+
+/** Replaces a missing or damaged database with one that lists every photo and video found on the device. */
+export default async function rebuildStorage(device, { onProgress } = {}) {
+  await requireRoom(device.files);
+  await device.database.discard();
+  await gatherFiles(device);
+  const found = (await ownFiles(device.files, MEDIA_FOLDER)).filter(({ role }) => !role);
+  const records = [];
+  for (const file of found) {
+    records.push(await recordFor(device, file));
+    onProgress?.(records.length / found.length);
+  }
+
+  const database = createDatabase(await device.database.open(), device.files);
+  try {
+    await database.write(async (sql) => {
+      await migrateFrom(0, sql);
+      await sql.put("media", records);
+    });
+  } finally {
+    await database.close();
+  }
+}
