@@ -59,7 +59,7 @@ export default function LibraryScreen({ navigation, route }) {
       title={selection ? `${selection.size} selected` : "Library"}
       actions={headerActions}
     >
-      <LibraryFilters filter={filter} person={person} onChange={setFilter} />
+      <LibraryFilters filter={filter} person={person} searchable={!listIsEmpty} onChange={setFilter} />
       {!selection && <Reminders />}
       <RecordGrid
         filter={filter}

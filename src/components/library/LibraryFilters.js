@@ -13,7 +13,7 @@ const LISTS = [
   { value: "image", label: "Measurement images" },
 ];
 
-export default function LibraryFilters({ filter, person, types, onChange }) {
+export default function LibraryFilters({ filter, person, types, searchable = true, onChange }) {
   const [choosing, setChoosing] = useState(false);
   const lists = LISTS.filter(({ value }) => !types || types.includes(value));
 
@@ -25,16 +25,18 @@ export default function LibraryFilters({ filter, person, types, onChange }) {
   return (
     <View style={styles.filters}>
       <Pills label="List" options={lists} value={filter.type} onChange={(type) => onChange({ type })} />
-      <View style={styles.row}>
-        <SearchField value={filter.search} onChange={(search) => onChange({ search })} style={styles.search} />
-        <IconButton
-          label="Filter by person"
-          icon="funnel-outline"
-          tone={person ? "action" : "light"}
-          onPress={() => setChoosing(true)}
-          style={styles.square}
-        />
-      </View>
+      {searchable && (
+        <View style={styles.row}>
+          <SearchField value={filter.search} onChange={(search) => onChange({ search })} style={styles.search} />
+          <IconButton
+            label="Filter by person"
+            icon="funnel-outline"
+            tone={person ? "action" : "light"}
+            onPress={() => setChoosing(true)}
+            style={styles.square}
+          />
+        </View>
+      )}
       {person && (
         <Chip
           tone="editing"
