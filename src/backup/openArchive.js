@@ -8,7 +8,7 @@ import {
   trackEntry,
 } from "./manifest";
 import { altered, cutOff, foreign, locked, outside } from "./refusals";
-import { isZipError, readZip, streamToFile } from "./zipFile";
+import { isZipError, readZip, streamTo, streamToFile } from "./zipFile";
 
 // A zip's directory is at its end, so a cut-off one is known only by how it starts.
 async function listEntries(files, uri) {
@@ -46,7 +46,7 @@ export default async function openArchive(files, uri) {
 
   const pipe = (name, stream) =>
     entryOf(name)
-      .getData(stream, { preventClose: true })
+      .getData(stream)
       .catch((error) => {
         throw isZipError(error) ? altered(`${name} does not match its checksum`, error) : error;
       });
@@ -55,7 +55,8 @@ export default async function openArchive(files, uri) {
     if (sizeOf(name) > MAX_JSON_BYTES) throw altered(`${name} is too large`);
     const decoder = new TextDecoder();
     let text = "";
-    await pipe(name, new WritableStream({ write: (bytes) => void (text += decoder.decode(bytes, { stream: true })) }));
+    const append = (bytes) => void (text += decoder.decode(bytes, { stream: true }));
+    await streamTo(append, (stream) => pipe(name, stream));
     try {
       return JSON.parse(text);
     } catch (cause) {

@@ -33,11 +33,19 @@ function fileReader(files, uri, size, onBytes) {
   return Object.assign(new Reader(), { size, readUint8Array });
 }
 
+/** Gives `fill` a stream to leave open. It is closed here, because the library can miss a failure of the last write. */
+export async function streamTo(write, fill) {
+  const stream = new WritableStream({ write });
+  await fill(stream);
+  const writer = stream.getWriter();
+  await Promise.all([writer.closed, writer.close()]);
+}
+
 /** Gives `fill` a stream into a new temporary file, and gives the file's URI. A failure leaves no file. */
 export async function streamToFile(files, name, fill, onBytes) {
   const file = await files.openTemporary(name);
   try {
-    await fill(new WritableStream({ write: (bytes) => file.write(bytes).then(() => onBytes?.(bytes.length)) }));
+    await streamTo((bytes) => file.write(bytes).then(() => onBytes?.(bytes.length)), fill);
   } catch (error) {
     await files.remove(await file.close());
     throw explainIfFull(error);
@@ -48,7 +56,7 @@ export async function streamToFile(files, name, fill, onBytes) {
 /** Writes a temporary zip. `fill` gets `addFile` and `addJson`, which each give the entry's checksum. */
 export const writeZip = (files, name, onBytes, fill) =>
   streamToFile(files, name, async (stream) => {
-    const zip = new ZipWriter(stream);
+    const zip = new ZipWriter(stream, { preventClose: true });
     // Nothing is compressed: photos and videos are already, and the rest is small beside them.
     const add = async (entry, reader) => (await zip.add(entry, reader, { level: 0 })).signature;
     await fill({
@@ -60,7 +68,7 @@ export const writeZip = (files, name, onBytes, fill) =>
 
 /** The entries that a zip's directory lists. Each checks its checksum when it is read. */
 export const readZip = (files, uri, size) =>
-  new ZipReader(fileReader(files, uri, size), { checkSignature: true }).getEntries();
+  new ZipReader(fileReader(files, uri, size), { checkSignature: true, preventClose: true }).getEntries();
 
 /** Whether the zip is at fault, as opposed to the disk or a cancellation. The library exports each of its messages. */
 export const isZipError = (error) => error instanceof RangeError || Object.values(zipJs).includes(error.message);
