@@ -1,0 +1,113 @@
+import addPerson from "./support/addPerson";
+import { expect, test } from "./support/fixtures";
+import { measuring } from "./support/measuring";
+
+const ZOE = {
+  name: "Zoë Martín",
+  note: "Desk work",
+  visits: [
+    { date: "2026-10-01", views: ["front"], pose: { shoulderLevel: 12 } },
+    { date: "2026-12-01", views: ["front"], pose: { shoulderLevel: -1 } },
+  ],
+  photos: [{ date: "2026-11-01", view: "back", pose: { shoulderLevel: 2 } }],
+};
+
+async function openPerson(app, person = ZOE) {
+  const personId = await addPerson(app.page, person);
+  await app.tap("People");
+  await app.tap(person.name);
+  return personId;
+}
+
+const point = (page, date) => page.getByRole("button", { name: `Shoulder level, ${date}` });
+const photoCount = (page) => page.evaluate(() => window.stanceline.storage.library.count({ type: "photo" }));
+
+test("a person is added, renamed, given a note and found again", async ({ app, page }) => {
+  await app.tap("People");
+  await expect(app.text("No people yet")).toBeVisible();
+  await app.tap("Add person");
+  await app.tap("Add");
+  await expect(app.text("Enter a name.")).toBeVisible();
+  await page.getByRole("textbox", { name: "Name" }).fill("Rene");
+  await app.tap("Add");
+  await expect(app.text("Nothing to chart yet")).toBeVisible();
+
+  for (const [action, field, text] of [
+    ["Rename", "Name", "René O'Neil <b>"],
+    ["Add note", "Note", "Rower"],
+  ]) {
+    await app.tap("More");
+    await app.tap(action);
+    await page.getByRole("textbox", { name: field }).fill(text);
+    await app.tap("Save");
+    await expect(page.getByRole("dialog")).toBeHidden();
+    await expect(app.text(text)).toBeVisible();
+  }
+
+  await app.reload();
+  await app.tap("People");
+  await page.getByLabel("Search people").fill("swimmer");
+  await expect(app.text("Nobody found")).toBeVisible();
+  await page.getByLabel("Search people").fill("RENE row");
+  await expect(app.button("René O'Neil <b>")).toBeVisible();
+});
+
+test("a chart covers photos inside and outside visits, and leads to them", async ({ app, page }) => {
+  await openPerson(app);
+  await expect(app.button("Shoulder level, Since first: -13.0°")).toBeVisible();
+  await expect(app.button("Shoulder level, Since previous: -3.0°, within ±")).toBeVisible();
+
+  await test.step("a tap near a point opens its photo", async () => {
+    await point(page, "1 Nov 2026").evaluate((dot) => dot.scrollIntoView({ block: "center" }));
+    await point(page, "1 Nov 2026").tap({ trial: true });
+    const { x, y } = await point(page, "1 Nov 2026").boundingBox();
+    await page.touchscreen.tap(x + 20, y - 8);
+    await expect(measuring(app).readings.first()).toContainText("Right shoulder lower 2.0°");
+    await app.tap("Back");
+  });
+
+  await test.step("two points open Compare, the earlier at the left", async () => {
+    await app.tap("Compare two points of Shoulder level");
+    await point(page, "1 Nov 2026").click();
+    await point(page, "1 Oct 2026").click();
+    await expect(app.text("4 weeks 3 days later")).toBeVisible();
+    await app.tap("Back");
+  });
+
+  await test.step("Compare gives the same change as the chart", async () => {
+    await app.tap("Shoulder level, Since first: -13.0°");
+    await app.tap("Match");
+    await expect(app.text("-13.0°").first()).toBeVisible();
+  });
+});
+
+test("a chart follows a change made while it was covered", async ({ app, page }) => {
+  const personId = await openPerson(app);
+  await point(page, "1 Dec 2026").click();
+  await measuring(app).photo.waitFor();
+  await page.evaluate(async (id) => {
+    const { library, media } = window.stanceline.storage;
+    const { items } = await library.page({ personId: id });
+    await media.update(items[0].id, { capturedAt: "2026-09-01T12:00:00Z", levelDeg: 2 });
+  }, personId);
+  await app.tap("Back");
+  await expect(point(page, "1 Sep 2026, from the front: Left shoulder lower 3.0°")).toBeVisible();
+  await expect(app.button("Shoulder level, Since previous: -10.0°")).toBeVisible();
+});
+
+for (const [answer, photosLeft] of [
+  ["Delete person, keep records", 3],
+  ["Delete person and records", 0],
+]) {
+  test(`"${answer}" does what its question says`, async ({ app, page }) => {
+    await openPerson(app);
+    await app.tap("More");
+    await app.tap("Delete person");
+    await expect(app.dialog("Delete Zoë Martín?")).toContainText(
+      "Their name, note and 2 visits will be deleted for good. Their 3 photos and 18 measurements can stay",
+    );
+    await app.tap(answer);
+    await expect(app.text("No people yet")).toBeVisible();
+    expect(await photoCount(page)).toBe(photosLeft);
+  });
+}
