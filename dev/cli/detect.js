@@ -25,7 +25,7 @@ async function main(argument) {
     });
     results[file] = {
       ms: Math.round(performance.now() - start),
-      landmarks: landmarks.map(({ far, ...point }) => point),
+      landmarks,
     };
   }
   console.log(JSON.stringify(results));

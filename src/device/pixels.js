@@ -13,10 +13,14 @@ export function createPixels({ loadSkia, readPhoto }) {
     ]);
     const image = content.data ? imageFromPixels(skia, content) : imageFromFile(skia, content);
 
-    /** RGBA of the photo drawn through a row-major 3×3 `matrix`, black where the photo does not reach. */
-    const read = ({ width, height, matrix }) =>
+    /**
+     * RGBA of the photo drawn through a row-major 3×3 `matrix`. Around the photo is black, and the `backdrop`:
+     * rounded boxes `{ rect, rx, ry, color }` drawn through a matrix of their own.
+     */
+    const read = ({ width, height, matrix, backdrop }) =>
       withSurface(skia, width, height, (canvas) => {
         canvas.concat(matrix);
+        if (backdrop) drawBackdrop(skia, canvas, backdrop);
         // The only draw call that uses mipmaps; without them, aliasing moves angles by degrees.
         canvas.drawImageOptions(image, 0, 0, skia.FilterMode.Linear, skia.MipmapMode.Nearest);
         return canvas.readPixels(0, 0, rgbaInfo(skia, width, height));
@@ -55,6 +59,18 @@ const withSurface = ({ Skia }, width, height, draw) =>
     canvas.clear(Skia.Color("black"));
     return draw(canvas, surface);
   });
+
+function drawBackdrop({ Skia }, canvas, { matrix, boxes }) {
+  canvas.save();
+  canvas.concat(matrix);
+  using(Skia.Paint(), (paint) => {
+    for (const { color, ...box } of boxes) {
+      paint.setColor(Skia.Color(color));
+      canvas.drawRRect(box, paint);
+    }
+  });
+  canvas.restore();
+}
 
 const imageFromPixels = (skia, { width, height, data }) =>
   using(skia.Skia.Data.fromBytes(data), (pixels) =>

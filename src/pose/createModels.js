@@ -1,30 +1,40 @@
 import { Mutex } from "async-mutex";
+import { least } from "d3-array";
 import { throwIfCancelled } from "../utils/errors";
 
+// An interpreter uses one core. At most three work at once, which is the size of fast-tflite's thread pool.
+const INTERPRETERS = ["detector", "full", "heavy", "heavy"];
+
 /**
- * Loads each model at its first use and keeps it. An interpreter takes one run at a time, also when the caller has
- * given up on the last one, so runs queue per model while different models work side by side.
+ * Loads each interpreter at its first use and keeps it. It takes one run at a time, also when the caller has given
+ * up on the last one, so runs queue for it while different interpreters work side by side.
  */
 export function createModels(loadModel) {
-  const slots = {};
-  const slotOf = (name) => (slots[name] ??= { queue: new Mutex(), loading: null });
+  const lanes = INTERPRETERS.map((name) => ({ name, queue: new Mutex(), waiting: 0, loading: null }));
+  const lanesOf = (name) => lanes.filter((lane) => lane.name === name);
 
-  function load(name) {
-    const slot = slotOf(name);
-    if (!slot.loading) {
-      slot.loading = loadModel(name);
-      slot.loading.catch(() => (slot.loading = null));
+  function load(lane) {
+    if (!lane.loading) {
+      lane.loading = loadModel(lane.name);
+      lane.loading.catch(() => (lane.loading = null));
     }
-    return slot.loading;
+    return lane.loading;
   }
 
   /** The input is made only when its turn comes, which spreads the pixel work out and skips it after a cancel. */
-  const run = (name, makeInput, signal) =>
-    slotOf(name).queue.runExclusive(async () => {
-      const model = await load(name);
-      throwIfCancelled(signal);
-      return model.run(makeInput());
-    });
+  async function run(name, makeInput, signal) {
+    const lane = least(lanesOf(name), ({ waiting }) => waiting);
+    lane.waiting += 1;
+    try {
+      return await lane.queue.runExclusive(async () => {
+        const model = await load(lane);
+        throwIfCancelled(signal);
+        return model.run(makeInput());
+      });
+    } finally {
+      lane.waiting -= 1;
+    }
+  }
 
-  return { load, run };
+  return { run, startLoading: (name) => lanesOf(name).forEach(load) };
 }

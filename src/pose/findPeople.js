@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import { regionAround, toPhoto } from "./region";
 import { inputTensor, sigmoid } from "./tensors";
 
@@ -11,7 +12,7 @@ const GRIDS = [
 const MIN_LOGIT = -1;
 const SAME_FACE_OVERLAP = 0.3;
 
-/** The bodies that the detector, which goes by faces, sees in a region: `[{ score, region }]`, likeliest first. */
+/** The faces that the detector sees in a region, likeliest first: `{ score, face }` and the body's likely `region`. */
 export async function findPeople({ models, photo, signal }, within) {
   const [values, logits] = await models.run("detector", () => inputTensor(photo, within, INPUT), signal);
   const boxes = [];
@@ -19,10 +20,14 @@ export async function findPeople({ models, photo, signal }, within) {
   boxes.sort((a, b) => b.score - a.score);
 
   return groupByFace(boxes).map((group) => {
-    const total = group.reduce((sum, { score }) => sum + score, 0);
-    const blend = (key) => group.reduce((sum, box) => sum + box[key] * box.score, 0) / total;
+    const [{ score, face }] = group;
+    const blend = (key) => sum(group, (box) => box[key] * box.score) / sum(group, (box) => box.score);
     const hips = toPhoto(within, blend("hipsX"), blend("hipsY"));
-    return { score: group[0].score, region: regionAround(hips, toPhoto(within, blend("topX"), blend("topY"))) };
+    return {
+      score,
+      face: { ...toPhoto(within, face.x, face.y), size: face.width * within.size },
+      region: regionAround(hips, toPhoto(within, blend("topX"), blend("topY"))),
+    };
   });
 }
 

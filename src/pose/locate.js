@@ -14,8 +14,8 @@ export async function locate(scene, near) {
 
   for (const start of starts) {
     let sighting = await lookAt(scene, "full", start);
-    if (clarityOf(sighting, photo) < 0.55) sighting = await lookAt(scene, "full", sighting.region);
-    if (clarityOf(sighting, photo) >= 0.55) return sighting;
+    if (clarityOf(sighting, photo) < 0.65) sighting = await lookAt(scene, "full", sighting.region);
+    if (clarityOf(sighting, photo) >= 0.65) return sighting;
   }
   return null;
 }

@@ -1,10 +1,18 @@
-import { LANDMARKS, partOf } from "./landmarks";
+import { sort } from "d3-array";
+import { LANDMARKS, oppositeOf, partOf, sideOf } from "./landmarks";
 
 const MAIN_PARTS = ["ear", "shoulder", "elbow", "wrist", "hip", "knee", "ankle", "heel", "foot_index"];
 
-/** Landmarks in the order to list them: the main joints head to toe, a side view's far ones next, then the rest. */
-export function offerOrder(landmarks) {
-  const group = ({ landmark, far }) => (MAIN_PARTS.includes(partOf(landmark)) ? 0 : 2) + (far ? 1 : 0);
-  const place = ({ landmark }) => LANDMARKS.indexOf(landmark);
-  return [...landmarks].sort((a, b) => group(a) - group(b) || place(a) - place(b));
+/**
+ * Landmarks in the order to list them: the main joints from head to toe, then the rest. When the `view` is "left" or
+ * "right", those of the other side are marked `far` and follow the near ones.
+ */
+export function offerOrder(landmarks, view) {
+  const marked = landmarks.map((point) => ({ ...point, far: !!view && sideOf(oppositeOf(point.landmark)) === view }));
+  return sort(
+    marked,
+    ({ landmark }) => !MAIN_PARTS.includes(partOf(landmark)),
+    ({ far }) => far,
+    ({ landmark }) => LANDMARKS.indexOf(landmark),
+  );
 }

@@ -1,8 +1,11 @@
+import { cross, range } from "d3-array";
+
 // A region is the square that a model looks at: `{ x, y, size, turn, mirrored }`, centre and side in photo pixels,
 // turned clockwise by `turn` radians.
 
 // BlazePose was trained on squares that reach a quarter further than the body does from its hips.
 const SIDE_PER_REACH = 2.5;
+const TILE_STEP = 0.8;
 
 /** The region for a body with its hips at `centre`, and `top` on the circle round it, straight past the head. */
 export function regionAround(centre, top) {
@@ -35,3 +38,12 @@ export function cropMatrix({ x, y, size, turn, mirrored }, side) {
 }
 
 export const isInside = ({ x, y }, { width, height }) => x >= 0 && x <= width && y >= 0 && y <= height;
+
+/** Overlapping upright squares of `size` that cover the photo. */
+export function tiles({ width, height }, size) {
+  function centres(length) {
+    const steps = Math.ceil((length - size) / (TILE_STEP * size));
+    return steps > 0 ? range(steps + 1).map((step) => size / 2 + (step * (length - size)) / steps) : [length / 2];
+  }
+  return cross(centres(width), centres(height), (x, y) => ({ x, y, size, turn: 0 }));
+}
