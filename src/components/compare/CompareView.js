@@ -20,8 +20,10 @@ import SlotButton from "./SlotButton";
 // More badges than this would hide the body in half a phone's width.
 const MOST_BRIGHT = 2;
 
-const ownEntries = (measurements = []) =>
-  overlayEntries(measurements, measurements.length > MOST_BRIGHT ? null : undefined);
+function ownEntries(measurements = [], tappedId) {
+  const tapped = measurements.some(({ id }) => id === tappedId);
+  return overlayEntries(measurements, tapped || measurements.length > MOST_BRIGHT ? tappedId : undefined);
+}
 
 /** The two slots, side by side or overlaid, and the panel under them. */
 export default function CompareView({ store, items, detecting, onPick, onExport }) {
@@ -33,6 +35,7 @@ export default function CompareView({ store, items, detecting, onPick, onExport 
   const decimals = useSettings((settings) => settings.decimals);
   const choosePartner = useChoosePartner(store, items, decimals);
   const [panelHeight, setPanelHeight] = useState(0);
+  const [tapped, setTapped] = useState({ left: null, right: null });
   const bottom = panelHeight + space.s;
 
   const ready = SLOTS.every((side) => items[side]?.photo.uri);
@@ -41,9 +44,11 @@ export default function CompareView({ store, items, detecting, onPick, onExport 
   const { matches, lit, entries } = useMemo(() => {
     const matches = listing ? comparisonOf(items, choices, decimals).filter((line) => line.pair || line.pairable) : [];
     const lit = matches.find(({ number }) => number === selected) ?? matches.find(({ pair }) => pair);
-    const entries = SLOTS.map((side) => (lit ? entriesOn(side, [lit]) : ownEntries(items[side]?.measurements)));
+    const entries = SLOTS.map((side) =>
+      lit ? entriesOn(side, [lit]) : ownEntries(items[side]?.measurements, tapped[side]),
+    );
     return { matches, lit, entries };
-  }, [listing, items, choices, decimals, selected]);
+  }, [listing, items, choices, decimals, selected, tapped]);
 
   return (
     <>
@@ -65,6 +70,7 @@ export default function CompareView({ store, items, detecting, onPick, onExport 
                 item={items[side]}
                 entries={entries[index]}
                 onPick={() => onPick(side)}
+                onTapLine={(id) => setTapped({ ...tapped, [side]: id })}
                 onCrop={(crop) => setCrop(side, crop)}
               />
             </View>
@@ -100,6 +106,7 @@ export default function CompareView({ store, items, detecting, onPick, onExport 
             icon="share-outline"
             tone={listing ? "action" : "neutral"}
             disabled={!ready}
+            busy={detecting}
             onPress={onExport}
           />
         </ActionRow>

@@ -17,10 +17,11 @@ import BlendLayer from "./BlendLayer";
 import SheetTable from "./SheetTable";
 
 const GAP = 8;
+// Pixels for each point of line width and type size, the same on both photos.
+const MARK_SCALE = { usual: 2.4, crowded: 1.9 };
 const SQUARE = { x: 0, y: 0, width: SHEET_PIXELS, height: SHEET_PIXELS };
 
-function Blended({ items: { left, right }, blend, covers }) {
-  const { box } = alignmentOf(left, right);
+function Blended({ items: { left, right }, box, blend, covers }) {
   const { width, height } = fitBox(left.photo, SQUARE);
   // Both photos' covers go over the blend, where no fading can let a face through.
   return (
@@ -39,6 +40,7 @@ function Blended({ items: { left, right }, blend, covers }) {
 function SideBySide({ items, crops, covers, lines, decimals }) {
   const photos = SLOTS.map((side) => items[side].photo);
   const sizes = sideBySide(photos, [crops.left, crops.right], { longSide: SHEET_PIXELS, gap: GAP });
+  const crowded = lines?.length > 2;
   return SLOTS.map((side, index) => (
     <SheetPhoto
       key={side}
@@ -48,7 +50,8 @@ function SideBySide({ items, crops, covers, lines, decimals }) {
       covers={covers[photos[index].uri]}
       entries={lines && entriesOn(side, lines)}
       decimals={decimals}
-      pointNumbers={lines?.some((line) => line.rows.length > 1 && !(line.left ?? line.right).name)}
+      scale={toPoints(crowded ? MARK_SCALE.crowded : MARK_SCALE.usual)}
+      pointNumbers={!crowded}
     />
   ));
 }
@@ -56,10 +59,11 @@ function SideBySide({ items, crops, covers, lines, decimals }) {
 /** The exported comparison: side by side, or overlaid where there is a `blend`. Only a `detailed` one has any marks. */
 export default function ComparisonSheet({ items, choices, blend, crops = {}, covers = {}, detailed, decimals }) {
   const lines = detailed ? comparisonOf(items, choices, decimals) : undefined;
+  const alignment = blend && alignmentOf(items.left, items.right);
   const picture = (
     <View style={styles.picture}>
       {blend ? (
-        <Blended {...{ items, blend, covers }} />
+        <Blended {...{ items, blend, covers }} box={alignment.box} />
       ) : (
         <SideBySide {...{ items, crops, covers, lines, decimals }} />
       )}
@@ -91,6 +95,7 @@ export default function ComparisonSheet({ items, choices, blend, crops = {}, cov
       </View>
       {picture}
       <View style={styles.band}>
+        {alignment?.caution && <SheetText variant="caution">{alignment.caution}</SheetText>}
         {lines.length > 0 && <SheetTable lines={lines} />}
         <SheetText variant="note">{DISCLAIMER}</SheetText>
       </View>

@@ -5,7 +5,7 @@ import Hint from "../ui/Hint";
 import Text from "../ui/Text";
 import MatchRow from "./MatchRow";
 
-const WINDOW_SHARE = 0.32;
+const WINDOW_SHARE = 0.27;
 
 export default function MatchList({ lines, lit, detecting, onSelect, onChange }) {
   const { height } = useWindowDimensions();

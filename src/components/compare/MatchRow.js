@@ -65,9 +65,9 @@ export default function MatchRow({ line, selected, onSelect, onChange }) {
 const styles = StyleSheet.create({
   line: { borderRadius: radius.field, borderWidth: 1.5, borderColor: colors.clear },
   selected: { backgroundColor: colors.card, borderColor: colors.action },
-  body: { padding: space.s, gap: space.xs },
+  body: { paddingHorizontal: space.s, paddingVertical: space.xs, gap: 2 },
   heading: { flexDirection: "row", alignItems: "center", gap: space.s, paddingRight: TARGET },
   cells: { flexDirection: "row", gap: space.s },
   cell: { flex: 1 },
-  change: { position: "absolute", right: 0, top: 0 },
+  change: { position: "absolute", right: 0, top: -space.xs },
 });

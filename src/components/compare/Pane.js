@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { visiblePart } from "../../measure/compare/layout";
 import { colors, radius, space } from "../../theme";
@@ -20,14 +20,26 @@ function CropReporter({ onCrop }) {
 }
 
 /** One side of Compare: a photo with its own zoom, or the button that fills the slot. */
-export default function Pane({ side, item, entries, decimals, bottom, onPick, onCrop }) {
+export default function Pane({ side, item, entries, decimals, bottom, onPick, onTapLine, onCrop }) {
+  const overlay = useRef(null);
   if (item?.photo.uri) {
     const lit = entries.filter(({ quiet }) => !quiet);
     // The order of the points matters only where a line has several angles.
     const pointNumbers = lit.length === 1 && ["consecutive", "tilt"].includes(lit[0].measurement.kind);
     return (
-      <PhotoStage photo={item.photo} label={`${capitalise(side)} photo`} insets={{ bottom }}>
-        <StageOverlay entries={entries} photo={item.photo} decimals={decimals} pointNumbers={pointNumbers} />
+      <PhotoStage
+        photo={item.photo}
+        label={`${capitalise(side)} photo`}
+        insets={{ bottom }}
+        onTap={(place) => onTapLine(overlay.current.measurementAt(place))}
+      >
+        <StageOverlay
+          ref={overlay}
+          entries={entries}
+          photo={item.photo}
+          decimals={decimals}
+          pointNumbers={pointNumbers}
+        />
         <CropReporter onCrop={onCrop} />
       </PhotoStage>
     );

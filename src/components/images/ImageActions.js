@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import useSharing from "../../state/sharing/useSharing";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -26,9 +27,13 @@ export default function ImageActions({ image, name, faces }) {
         tone="neutral"
         disabled={!image}
         onPress={() => exportToPhotos(file)}
-        style={{ flexGrow: 1.5 }}
+        style={styles.wide}
       />
       <Button size="stacked" label="Share" icon="share-outline" disabled={!image} onPress={() => shareFile(file)} />
     </ActionRow>
   );
 }
+
+const styles = StyleSheet.create({
+  wide: { flexGrow: 1.5 },
+});

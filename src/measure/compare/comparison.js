@@ -3,7 +3,8 @@ import { distance, toPixels } from "../geometry";
 import { bodyOf, torsoLength } from "../named/body";
 import { overlayEntries } from "../overlay/entries";
 import { readingsOf, titleOf } from "../readings";
-import { cautionsOf, differencesOf } from "./differences";
+import { cautionsOf } from "./cautions";
+import { differencesOf } from "./differences";
 import { matchItems, SAME_PART_GAP } from "./pairs";
 
 export const SLOTS = ["left", "right"];
@@ -42,7 +43,7 @@ export function comparisonOf(items, choices, decimals) {
     right: pair.right,
     title: pair.doubtful ? titleOf(pair.left) : titleOn(left, pair.left),
     rows: differencesOf(pair, left.photo, right.photo, decimals),
-    cautions: cautionsOf(pair, left.photo, right.photo),
+    cautions: cautionsOf(pair, left, right),
   });
 
   const lines = [

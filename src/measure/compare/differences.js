@@ -1,6 +1,4 @@
 import { formatPlusMinus, formatSigned, shownDifference } from "../format";
-import { needsReference } from "../kinds";
-import { isLevelled } from "../level";
 import { combinedPlusMinus, isWithinPlusMinus } from "../precision";
 import { readingsOf } from "../readings";
 
@@ -28,15 +26,4 @@ export function differencesOf(pair, leftPhoto, rightPhoto, decimals) {
     difference: changeOf("value", left, rights[index], decimals),
     levelledDifference: changeOf("levelled", left, rights[index], decimals),
   }));
-}
-
-/** What a reader must know before trusting a pair's differences, as sentences. */
-export function cautionsOf(pair, leftPhoto, rightPhoto) {
-  const usesLevel = Boolean(pair.left.name) && needsReference(pair.left.kind);
-  const [leftLevelled, rightLevelled] = [leftPhoto, rightPhoto].map(isLevelled);
-  return [
-    pair.doubtful && "These points seem to lie on different parts of the body.",
-    pair.reversed && "Tapped in opposite orders, so the right one is read backward.",
-    usesLevel && leftLevelled !== rightLevelled && `Only the ${leftLevelled ? "left" : "right"} photo is levelled.`,
-  ].filter(Boolean);
 }

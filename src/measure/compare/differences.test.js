@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { measurementAt, PHOTO, separatePixels } from "../../../test/measurements";
 import { toRadians } from "../geometry";
-import { cautionsOf, differencesOf } from "./differences";
+import { differencesOf } from "./differences";
 import { matchItems } from "./pairs";
 
 const along = (degrees, length) => [
@@ -55,14 +55,6 @@ test("a line does not differ from itself tapped in reverse", () => {
       expect(new Set(differencesOf(pair, PHOTO, PHOTO, 1).map((row) => row.difference.text))).toEqual(
         new Set(["0.0°"]),
       );
-      expect(cautionsOf(pair, PHOTO, PHOTO)).toEqual([expect.stringMatching(/opposite orders/)]);
     }),
   );
-});
-
-test("a named tilt says so when only one of its photos is levelled", () => {
-  const shoulders = { kind: "line", name: "shoulder_level" };
-  const pair = { left: shoulders, right: shoulders };
-  expect(cautionsOf(pair, PHOTO, levelled(2))).toEqual(["Only the right photo is levelled."]);
-  expect(cautionsOf(pair, levelled(0), levelled(2))).toEqual([]);
 });

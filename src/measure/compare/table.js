@@ -1,9 +1,13 @@
+import { capitalise } from "../../utils/capitalise";
 import { PRECISION_NOTE } from "../precision";
 
 export const COLUMNS = ["Left", "Right", "Right − left"];
 export const WITHIN_NOTE = `A difference within its ± may be no real change. ${PRECISION_NOTE}`;
 
 const ABSENT = { text: "–" };
+
+/** What a named reading's sign means: its text without the number. */
+const wordsOf = ({ text }) => capitalise(text.replace(/\s?[\d.]+°/, "").trim());
 
 const differenceCell = (difference) =>
   difference
@@ -21,17 +25,10 @@ export function tableRowsOf(line) {
     const rows = [{ label, cells: [valueCell(left), valueCell(right), differenceCell(difference)] }];
     if (left?.levelledText || right?.levelledText) {
       rows.push({
-        label: "levelled",
+        label: "Levelled",
         cells: [levelledCell(left), levelledCell(right), differenceCell(levelledDifference)],
       });
     }
     return rows;
   });
 }
-
-/** What a named reading's sign means: its text without the number. */
-const wordsOf = ({ text }) =>
-  text
-    .replace(/[+-]?[\d.]+°/, "")
-    .replace(/\s+/g, " ")
-    .trim();

@@ -8,11 +8,15 @@ import useDialogs from "../useDialogs";
 export default function useChoosePartner(store, items, decimals) {
   const dialogs = useDialogs();
 
+  function describe(item, measurement) {
+    const values = readingsOf(measurement, item.photo, decimals).map(({ valueText }) => valueText);
+    return `${titleOn(item, measurement)}: ${values.join(", ")}`;
+  }
+
   function partnerOption({ right, doubtful }, line) {
-    const values = readingsOf(right, items.right.photo, decimals).map(({ valueText }) => valueText);
     return {
       value: { rightId: right.id },
-      title: `${titleOn(items.right, right)}: ${values.join(", ")}`,
+      title: describe(items.right, right),
       subtitle: doubtful ? "Seems to be another part of the body" : "Same part of the body",
       icon: doubtful ? "warning" : "link",
       color: doubtful ? colors.caution : colors.action,
@@ -34,7 +38,8 @@ export default function useChoosePartner(store, items, decimals) {
       line.pair && { value: { rightId: null }, title: "Do not pair", icon: "unlink", color: colors.muted },
     ].filter(Boolean);
 
-    const choice = await dialogs.choose({ title: "Pair with", message: "Measurements on the right photo", options });
+    const message = `${describe(items.left, line.left)}. Choose its partner on the right photo.`;
+    const choice = await dialogs.choose({ title: "Change pair", message, options });
     if (choice) store.getState().choose(line.left.id, choice);
   };
 }

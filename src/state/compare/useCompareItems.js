@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
+import { canMatch } from "../../measure/compare/pairs";
 import { useApp } from "../AppContext";
 import useStored from "../useStored";
 
@@ -37,7 +38,8 @@ function usePoses(uris) {
   return { poses, detecting: Boolean(next) };
 }
 
-const hasUnnamed = (item) => item.measurements.some(({ name }) => !name);
+const hasUnnamedPair = ([left, right]) =>
+  left.measurements.some((one) => !one.name && right.measurements.some((other) => canMatch(one, other)));
 
 /**
  * The items (or null) in two slots of `{ id, type }`. Their `landmarks` follow where they are needed: to tell which
@@ -49,7 +51,7 @@ export default function useCompareItems(slots, aligned) {
     [slots.left, slots.right],
     { keepPrevious: true },
   );
-  const needsPoses = data?.every((item) => item && (aligned || hasUnnamed(item)));
+  const needsPoses = data?.every(Boolean) && (aligned || hasUnnamedPair(data));
   const { poses, detecting } = usePoses(needsPoses ? data.map(({ photo }) => photo.uri) : []);
 
   const items = useMemo(() => {
