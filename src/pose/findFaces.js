@@ -1,11 +1,19 @@
 import { sort } from "d3-array";
 import { distance } from "../measure/geometry";
 import { findPeople } from "./findPeople";
+import { lookAt } from "./lookAt";
 import { isInside, tiles, wholePhoto } from "./region";
+import { middleOf } from "./sighting";
 
 // The detector sees 224 pixels, so a bystander's face shows only in a closer look.
 const TILE_SHARES = [1, 0.56, 0.3];
-const MIN_SCORE = 0.5;
+const [LIKELY, CERTAIN] = [0.5, 0.85];
+
+// Up close the detector takes knees and lamps for faces; the landmark model finds no person behind those.
+async function isConfirmed(scene, { face, region }) {
+  const sighting = await lookAt(scene, "full", region);
+  return sighting.presence >= LIKELY && distance(middleOf(sighting, "eye"), face) < face.size / 2;
+}
 
 /** Every face in the photo: its centre in fractions, and its `size` as a share of the long side. */
 export async function findFaces(scene) {
@@ -15,9 +23,11 @@ export async function findFaces(scene) {
   const seen = (await Promise.all(regions.map((region) => findPeople(scene, region)))).flat();
 
   const faces = [];
-  for (const { score, face } of sort(seen, (person) => -person.score)) {
+  for (const person of sort(seen, ({ score }) => -score)) {
+    const { score, face } = person;
     const isKnown = faces.some((known) => distance(known, face) < Math.max(known.size, face.size) / 2);
-    if (score >= MIN_SCORE && isInside(face, photo) && !isKnown) faces.push({ ...face, confidence: score });
+    if (isKnown || score < LIKELY || !isInside(face, photo)) continue;
+    if (score >= CERTAIN || (await isConfirmed(scene, person))) faces.push({ ...face, confidence: score });
   }
   return faces.map((face) => ({
     ...face,
