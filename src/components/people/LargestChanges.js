@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { formatAngle } from "../../measure/format";
 import { largestChanges } from "../../measure/progress/changes";
 import useSettings from "../../state/useSettings";
 import { scaled, space } from "../../theme";
@@ -8,8 +9,9 @@ import ChangeButton from "./ChangeButton";
 
 const MOST_SHOWN = 3;
 
-// Two clearly positive values share their words.
-const fromTo = ({ from, to }) => `${from.text} → ${Math.min(from.value, to.value) >= 1 ? to.valueText : to.text}`;
+const wordsOf = ({ text }) => text.replace(/[\d.]+°/, "");
+const fromTo = ({ from, to }) =>
+  `${from.text} → ${wordsOf(from) === wordsOf(to) ? to.valueText.replace("-", "") : to.text}`;
 
 /** What has changed, before any chart is read. It says by how much, and never whether that is good. */
 export default function LargestChanges({ charts }) {
@@ -24,6 +26,8 @@ export default function LargestChanges({ charts }) {
       {changes.length === 0 && <Text variant="caption">Every change since the first value is within its ±.</Text>}
       {changes.map(({ chart, series, change }) => {
         const title = [chart.fullTitle, series.label.toLowerCase()].filter(Boolean).join(", ");
+        // The words beside it give the direction.
+        const size = formatAngle(Math.abs(change.difference), decimals);
         return (
           <View key={chart.key} style={styles.row}>
             <View style={styles.words}>
@@ -32,7 +36,7 @@ export default function LargestChanges({ charts }) {
                 {fromTo(change)}
               </Text>
             </View>
-            <ChangeButton name={title} change={change} style={styles.change} />
+            <ChangeButton name={title} change={{ ...change, text: size }} style={styles.change} />
           </View>
         );
       })}

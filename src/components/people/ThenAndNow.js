@@ -32,7 +32,7 @@ export default function ThenAndNow({ charts }) {
             <View style={styles.share}>
               <Text variant="label">{VIEWS[view].title}</Text>
               <Text variant="caption">
-                {alone ? `${formatDate(first.capturedAt)} and ${formatDate(latest.capturedAt)}` : "First and latest"}
+                {alone ? `${formatDate(first.capturedAt)}\n${formatDate(latest.capturedAt)}` : "First and latest"}
               </Text>
             </View>
             <Icon name="git-compare" size={18} color={colors.action} />

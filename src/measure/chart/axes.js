@@ -12,13 +12,13 @@ const Y_TICK_ROOM = 26;
 // A narrower range would draw noise as a steep trend.
 const MIN_DEGREES = 6;
 
-/** d3 treats a count as a wish, so every so many ticks are dropped until the labels fit. */
+/** d3 may give more ticks than it is asked for, so it is asked for fewer until the labels fit. */
 function ticksOf(scale, room, textOf) {
   const [start, end] = scale.range();
   const most = Math.max(2, Math.floor(Math.abs(end - start) / room));
-  const ticks = scale.ticks(most).map((value) => ({ value, at: scale(value), text: textOf(value) }));
-  const every = Math.ceil(ticks.length / (most + 1));
-  return ticks.filter((_, index) => index % every === 0);
+  let count = most;
+  while (count > 1 && scale.ticks(count).length > most + 1) count -= 0.5;
+  return scale.ticks(count).map((value) => ({ value, at: scale(value), text: textOf(value) }));
 }
 
 function dateText(first, last) {

@@ -41,8 +41,8 @@ test("a missing value breaks the line", () => {
 test("a lone point has its date, and only the signs in view are explained", () => {
   const signWords = { positive: "Flexion", negative: "Extension" };
   const texts = textsOf(shapesOf([{ x: day(4), value: 50, plusMinus: 2 }], { signWords }));
-  expect(texts).toEqual(expect.arrayContaining(["5 Jan 2026", "↑ Flexion"]));
-  expect(texts).not.toContain("↓ Extension");
+  expect(texts).toEqual(expect.arrayContaining(["5 Jan 2026", "↑ Flexion (+)"]));
+  expect(texts).not.toContain("↓ Extension (−)");
 });
 
 test("a touch finds the nearest dot within reach", () => {

@@ -21,8 +21,10 @@ export function proposeMeasurement(choice, landmarks, photo) {
   return points.every(isSure) && !saveProblem(measurement, photo) ? measurement : null;
 }
 
-const isPlausible = (measurement, photo) =>
-  Math.abs(readingsOf(measurement, photo, 0)[0].value) <= (NAMED[measurement.name].proposedUpTo ?? Infinity);
+function suitsPose(measurement, photo) {
+  const { proposedUpTo = Infinity } = NAMED[measurement.name];
+  return readingsOf(measurement, photo, 0).every(({ value }) => Math.abs(value) <= proposedUpTo);
+}
 
 const swapSides = (landmarks) => landmarks.map((point) => ({ ...point, landmark: oppositeOf(point.landmark) }));
 
@@ -38,7 +40,7 @@ export function analyzePosture(found, photo, { view: chosenView } = {}) {
   const measurements = choicesFor(view)
     .filter((choice) => !isFarLimb(choice) && (upright || !NAMED[choice.name].reference))
     .map((choice) => proposeMeasurement(choice, landmarks, photo))
-    .filter((measurement) => measurement && isPlausible(measurement, photo));
+    .filter((measurement) => measurement && suitsPose(measurement, photo));
   const square = found.length === 0 || isSquare(landmarks, photo, view);
   const warnings = [!square && NOT_SQUARE, !upright && NOT_UPRIGHT].filter(Boolean);
   return { view, detectedView, landmarks, measurements, warnings };

@@ -7,7 +7,7 @@
 //   zero             the clockwise turn from the first line to the second in the neutral position (0: in line)
 //   from             the lowest value, where the range is not centred on zero
 //   hingeLimit       the furthest that a hinge can bend backward; beyond it the limb is flexed and rotated
-//   proposedUpTo     larger values are not proposed, since they come from bending in another plane
+//   proposedUpTo     larger values are not proposed, as they come from a pose that the measurement is not meant for
 //   words            for a positive, a negative and a zero value, which stands at the #
 //   parts            label and words for each angle, where there are several
 
@@ -79,6 +79,7 @@ export const NAMED = {
     title: "Plumb chain",
     summary: "Each link from ankle to ear, from vertical",
     points: ["ankle", "knee", "hip", "shoulder", "ear"],
+    proposedUpTo: 50,
     parts: [
       { label: "Ankle to knee", words: ["Knee ahead of ankle #", "Knee behind ankle #", "Knee over ankle #"] },
       { label: "Knee to hip", words: ["Hip ahead of knee #", "Hip behind knee #", "Hip over knee #"] },
