@@ -24,7 +24,8 @@ function evenness(field, rim, middle) {
     blotchiness += Math.abs(light - middle[0]) / RAYS.length;
     return colourGap(inside, colourAlong(field, rim, ray, radius + 3));
   });
-  return contrasts.sort((a, b) => a - b)[RAYS.length / 2] / (blotchiness + 1);
+  // A low contrast is taken, because the corner of a garment is round on three sides too.
+  return contrasts.sort((a, b) => a - b)[RAYS.length / 8] / (blotchiness + 1);
 }
 
 /** Above 0 for a sticker. The weights are rounded from a logistic fit (docs/stickers.md). */
@@ -32,5 +33,5 @@ export function stickerLikeness(field, rim) {
   if (rim.minor < SMALLEST_RADIUS || rim.minor < rim.major * FLATTEST) return -Infinity;
   const middle = field.colourAt(rim.x, rim.y);
   const size = Math.log(Math.min(rim.minor, 10));
-  return 5 * size + 3.7 * Math.log(evenness(field, rim, middle)) + 4.5 * stickerColour(middle) - 26 * rim.misfit - 11;
+  return 5 * size + 3.7 * Math.log(evenness(field, rim, middle)) + 4.5 * stickerColour(middle) - 26 * rim.misfit - 10.5;
 }

@@ -15,6 +15,8 @@ const SEARCHES = [
   { step: 3, smallest: 18, leastLikeness: 4 },
 ];
 
+const isWithin = (photo, { x, y, radius }) => Math.min(x, y, photo.width - x, photo.height - y) > radius;
+
 function stickersNear(photo, tap, step) {
   const side = (2 * HALF_SIDE + 1) * step;
   const left = Math.floor(tap.x) - HALF_SIDE * step;
@@ -47,6 +49,7 @@ export default function snapToSticker(photo, tap) {
   for (const { step, smallest, leastLikeness } of SEARCHES) {
     const [best] = stickersNear(photo, tap, step)
       .filter((sticker) => sticker.likeness > leastLikeness && sticker.radius > smallest && gapTo(sticker) <= REACH)
+      .filter((sticker) => isWithin(photo, sticker))
       .sort((a, b) => rank(b) - rank(a));
     if (best) return { x: best.x, y: best.y, radius: best.radius };
   }
