@@ -31,6 +31,9 @@ export const patch = (list, colour, opacity = 1) =>
 export const line = (list, colour, width = 0.2, opacity = 1) =>
   `<path d="${curve(list, false)}" fill="none" stroke="${colour}" stroke-width="${width}" stroke-opacity="${opacity}"/>`;
 
+export const disc = ([x, y], radius, colour, opacity = 1) =>
+  `<circle cx="${x.toFixed(2)}" cy="${y.toFixed(2)}" r="${radius}" fill="${colour}" fill-opacity="${opacity}"/>`;
+
 const LIGHT_STEPS = [0.2, 0.36, 0.52, 0.68, 0.84, 1];
 
 /**

@@ -1,8 +1,6 @@
-import { knots, line, patch, solid } from "./brush";
+import { disc, knots, line, patch, solid } from "./brush";
 import { BLUSH, EYE, HAIR, HAIR_SHINE, LIPS, SKIN } from "./tones";
 
-const disc = ([x, y], radius, colour, opacity = 1) =>
-  `<circle cx="${x.toFixed(2)}" cy="${y.toFixed(2)}" r="${radius}" fill="${colour}" fill-opacity="${opacity}"/>`;
 const blush = (centre) => [1.1, 1.5, 1.9].map((radius) => disc(centre, radius, BLUSH, 0.07)).join("");
 const strands = (warp, contours) => contours.map((contour) => line(knots(contour, warp), HAIR_SHINE, 0.2, 0.6));
 

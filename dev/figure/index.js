@@ -1,9 +1,11 @@
+import { disc } from "./brush";
 import frontBody from "./frontBody";
 import frontSkeleton from "./frontSkeleton";
 import { completePose } from "./pose";
 import { DOOR_EDGE, floorShadow, ROOM, SHADOW_FILL } from "./room";
 import sideBody from "./sideBody";
 import sideSkeleton from "./sideSkeleton";
+import { STICKER } from "./tones";
 import { add, rigid } from "./warps";
 
 export { squatPose } from "./pose";
@@ -35,6 +37,7 @@ function namedJoints(skeleton) {
  * - `x`, `y`, `scale`: the middle of the standing figure, and its height, as fractions of the picture.
  * - `rollDeg`, `camera`: the phone's roll, + clockwise as its screen is faced, and which (unmirrored) camera shoots.
  * - `turnDeg`: turns the body alone, clockwise; ±90 lays it down.
+ * - `stickers`: names of the points that wear one.
  * - `room`, `person`: false leaves that out. Without the room the ground is transparent.
  *
  * Returns the `svg`; the true `landmarks` as a detector lists them, with bony points added; the same by name in
@@ -51,6 +54,7 @@ export function drawFigure({
   rollDeg = 0,
   camera = "back",
   turnDeg = 0,
+  stickers = [],
   room = true,
   person = true,
 } = {}) {
@@ -71,7 +75,9 @@ export function drawFigure({
   const points = joints.map(([name, at]) => [name, inPicture(turn([at[0] * flip, at[1]]))]);
 
   const shadow = turnDeg ? "" : floorShadow(skeletonOf === sideSkeleton ? 5 : 0, 0.6, 27);
-  const body = `<g transform="rotate(${-turnDeg} ${MIDDLE}) scale(${flip} 1)">${shadow}${bodyOf(skeleton, view).flat(2).join("")}</g>`;
+  const worn = joints.filter(([name]) => stickers.includes(name)).map(([, at]) => disc(at, 0.95, STICKER));
+  const parts = [shadow, ...bodyOf(skeleton, view).flat(2), ...worn];
+  const body = `<g transform="rotate(${-turnDeg} ${MIDDLE}) scale(${flip} 1)">${parts.join("")}</g>`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
 <g transform="rotate(${sceneDeg} ${centre}) translate(${feet}) scale(${pixelsPerCm} ${-pixelsPerCm})" stroke-linecap="round" stroke-linejoin="round">
 ${SHADOW_FILL}${room ? ROOM : ""}${person ? body : ""}</g></svg>`;

@@ -10,3 +10,4 @@ export const GLOW = "#FFE4CC";
 export const LIPS = { upper: "#B5635A", lower: "#CB7B6F", line: "#8A453F" };
 export const BLUSH = "#E0806C";
 export const EYE = { white: "#FAF4EE", iris: "#5B3D2A", lash: "#271813" };
+export const STICKER = "#B4F02E";
