@@ -1,4 +1,6 @@
 import { useStore } from "zustand";
+import addSamplePerson from "../samples/addSamplePerson";
+import addSamplePhotos from "../samples/addSamplePhotos";
 import { simulation } from "../simulation";
 import { addSampleVideo } from "../video/tools";
 import { Action, Choice, Degrees, Section, Toggle } from "./controls";
@@ -16,6 +18,11 @@ export default function Drawer({ app }) {
       {open && (
         <div className="sheet">
           <button onClick={() => setOpen(false)}>Close drawer</button>
+          <Section title="Samples">
+            <Action label="Add sample photos" run={() => addSamplePhotos(app)} />
+            <Action label="Add a sample person" run={() => addSamplePerson(app)} />
+            <Action label="Add a squat video" run={() => addSampleVideo(app)} />
+          </Section>
           <Section title="Phone tilt">
             <Degrees name="rollDeg" label="Roll" limit={90} />
             <Degrees name="pitchDeg" label="Pitch" limit={90} />
@@ -23,9 +30,6 @@ export default function Drawer({ app }) {
           <Section title="Camera">
             <Choice name="cameraSource" label="Source" options={["figure", "webcam"]} />
             <Choice name="figureView" label="Figure" options={["front", "right", "back", "left", "nobody"]} />
-          </Section>
-          <Section title="Movement">
-            <Action label="Add a squat video" run={() => addSampleVideo(app)} />
           </Section>
           <Section title="Pose detection">
             <Choice name="detector" label="Detector" options={["real", "fixed", "empty", "slow"]} />
