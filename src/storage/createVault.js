@@ -7,6 +7,15 @@ import { among } from "./sql";
 // For tidying that the next save, deletion or start repeats: its failure must not undo a finished commit.
 const retriedLater = () => {};
 
+const VACUUM_DUE = "vacuumDue";
+
+// secure_delete blanks a deleted row, but not the copies that SQLite left behind when it moved the row between pages.
+async function vacuumIfDue(sql) {
+  if (!(await sql.find("settings", VACUUM_DUE))) return;
+  await sql.exec("VACUUM");
+  await sql.remove("settings", ["id = ?", VACUUM_DUE]);
+}
+
 /**
  * Keeps files and rows in step. A file that is being added or deleted waits in the pending folder, and one rule
  * settles it after a commit, a rollback or a crash: it goes to the media folder if a row names it, and else is deleted.
@@ -25,28 +34,50 @@ export default function createVault({ files, images }, database) {
   }
   const settle = (sql) => settlePending(sql).catch(retriedLater);
 
-  async function clearCopies() {
+  async function clearTraces() {
     await files.clearTemporary().catch(retriedLater);
     await images.clearCache().catch(retriedLater);
+    await database.read(vacuumIfDue).catch(retriedLater);
   }
 
   const uriOf = async (path) => (await files.uriOf(path)) ?? files.uriOf(pendingPath(path));
 
+  /** Adds the URIs that a screen can show; each is null when its file is missing. */
+  async function resolve(record, find = uriOf) {
+    if (!record) return null;
+    const [uri, thumbnailUri, cleanUri] = await Promise.all(filesOf(record).map(find));
+    return { ...record, uri, thumbnailUri, ...(record.cleanFile && { cleanUri }), missing: uri === null };
+  }
+
+  /** `writeFiles` fills the pending folder; `writeRows` gets its result, inside a transaction. */
+  const add = (writeFiles, writeRows) =>
+    turn.runExclusive(async () => {
+      const written = await writeFiles().catch(async (error) => {
+        await database.read(settle);
+        throw explainIfFull(error);
+      });
+      return database.write((sql) => writeRows(sql, written), settle);
+    });
+
   return {
+    add,
+    uriOf,
+    resolve: (record) => resolve(record),
+
     async tidy() {
       await database.read(settle);
-      await clearCopies();
+      await clearTraces();
     },
 
-    /** `writeFiles` fills the pending folder; `writeRows` gets its result, inside a transaction. */
-    add: (writeFiles, writeRows) =>
-      turn.runExclusive(async () => {
-        const written = await writeFiles().catch(async (error) => {
-          await database.read(settle);
-          throw explainIfFull(error);
-        });
-        return database.write((sql) => writeRows(sql, written), settle);
-      }),
+    /** Adds the one record that `describe` gives, and gives it resolved. Once it is committed, nothing fails. */
+    async addRecord(table, writeFiles, describe) {
+      const stored = await add(writeFiles, async (sql, written) => {
+        const record = await describe(sql, written);
+        await sql.put(table, [record]);
+        return sql.find(table, record.id);
+      });
+      return resolve(stored, (path) => uriOf(path).catch(() => null));
+    },
 
     /** `deleteRows` gives the deleted records. If one of their files cannot be taken away, nothing is deleted. */
     remove: (deleteRows) =>
@@ -55,17 +86,9 @@ export default function createVault({ files, images }, database) {
           for (const path of (await deleteRows(sql)).flatMap(filesOf)) {
             if ((await files.sizeOf(path)) !== null) await files.move(path, pendingPath(path));
           }
+          await sql.put("settings", [{ id: VACUUM_DUE, value: true }]);
         }, settle);
-        await clearCopies();
+        await clearTraces();
       }),
-
-    uriOf,
-
-    /** Adds the URIs that a screen can show; each is null when its file is missing. */
-    async resolve(record) {
-      if (!record) return null;
-      const [uri, thumbnailUri, cleanUri] = await Promise.all(filesOf(record).map(uriOf));
-      return { ...record, uri, thumbnailUri, ...(record.cleanFile && { cleanUri }), missing: uri === null };
-    },
   };
 }

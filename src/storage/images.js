@@ -13,8 +13,6 @@ function snapshotOf(measurement, photo) {
 
 /** Measurement images: a render, a snapshot and a clean copy of the photo, none of which ever changes. */
 export default function createImages({ device, database, vault, stamps }) {
-  const get = (id) => database.read(async (sql) => vault.resolve(await sql.find("images", id)));
-
   async function writeFiles(id, renderUri, photo) {
     const photoUri = await vault.uriOf(photo.fileUri);
     if (!photoUri) throw new UserError("The photo’s file is missing, so no image was saved.", { code: "missing" });
@@ -24,16 +22,17 @@ export default function createImages({ device, database, vault, stamps }) {
   }
 
   return {
-    get,
+    get: (id) => database.read(async (sql) => vault.resolve(await sql.find("images", id))),
 
     async add({ renderUri, photo, measurement }) {
       const id = device.ids.create();
       const snapshot = snapshotOf(measurement, photo);
-      await vault.add(
+      return vault.addRecord(
+        "images",
         () => writeFiles(id, renderUri, photo),
         async (sql, written) => {
           const source = await sql.find("media", photo.id);
-          const image = {
+          return {
             ...written,
             ...stamps.created(id),
             sourceMediaId: source?.id,
@@ -42,10 +41,8 @@ export default function createImages({ device, database, vault, stamps }) {
             label: photo.label,
             snapshot,
           };
-          await sql.put("images", [image]);
         },
       );
-      return get(id);
     },
 
     update: (ids, patch) =>

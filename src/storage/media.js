@@ -23,12 +23,11 @@ export async function patchMedia(sql, stamps, records, patch) {
 }
 
 export default function createMedia({ device, database, vault, stamps }) {
-  const get = (id) => database.read(async (sql) => vault.resolve(await sql.find("media", id)));
-
   async function add(fields, writeFiles) {
     const given = cleanFields(fields, AT_CAPTURE);
     const id = device.ids.create();
-    await vault.add(
+    return vault.addRecord(
+      "media",
       () => writeFiles(id),
       async (sql, { takenAt, ...written }) => {
         const record = { ...given, ...written, ...stamps.created(id) };
@@ -39,14 +38,13 @@ export default function createMedia({ device, database, vault, stamps }) {
         record.visitId = visit?.id;
         record.personId = visit?.personId ?? (await sql.find("people", record.personId))?.id;
         record.sourceVideoId = (await sql.find("media", record.sourceVideoId))?.id;
-        await sql.put("media", [record]);
+        return record;
       },
     );
-    return get(id);
   }
 
   return {
-    get,
+    get: (id) => database.read(async (sql) => vault.resolve(await sql.find("media", id))),
 
     /** Stores a normalised copy of the picture at `asset.uri`, which is left where it is. */
     addPhoto: (asset, fields = {}) =>

@@ -1,3 +1,4 @@
+import sum from "lodash/sum";
 import createDatabase from "./createDatabase";
 import { migrateFrom } from "./migrate";
 import { fileColumns, MEDIA_FOLDER, mediaPath, parseFileName, PENDING_FOLDER, pendingPath } from "./paths";
@@ -29,9 +30,10 @@ async function recordFor(device, { name, id, type }) {
   // An unreadable file gets a record too, so that it is the user who deletes it.
   const { width = 1, height = 1 } = await inspectPhoto(files, { uri }).catch(() => ({}));
   if (uri && !(await files.uriOf(columns.thumbnailFile))) await writeThumbnail(device, uri, columns).catch(() => {});
+  const sizes = [columns.fileUri, columns.thumbnailFile, pendingPath(columns.thumbnailFile)].map(files.sizeOf);
   const now = new Date().toISOString();
   return {
-    ...{ id, type, ...columns, bytes: await files.sizeOf(columns.fileUri), width, height },
+    ...{ id, type, ...columns, bytes: sum(await Promise.all(sizes)), width, height },
     ...{ overlaysBaked: { grid: false, guide: false }, capturedAt: now, createdAt: now, updatedAt: NEVER_EDITED },
   };
 }

@@ -43,6 +43,6 @@ export default function createVisits({ database, vault, stamps }) {
       }),
 
     /** Its photos stay in the Library. */
-    remove: (id) => database.write(async (sql) => void (await sql.remove("visits", ["id = ?", id]))),
+    remove: (id) => vault.remove((sql) => sql.remove("visits", ["id = ?", id])),
   };
 }

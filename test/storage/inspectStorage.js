@@ -10,7 +10,7 @@ export async function dumpStorage({ device, storage }) {
   const dump = { ...Object.fromEntries(tables.map(([table, records]) => [table, byId(records)])), files: {} };
   for (const track of dump.tracks) track.track = await storage.tracks.get(track.id);
   for (const folder of ["media", "pending"]) {
-    for (const name of await device.files.list(folder)) {
+    for (const name of (await device.files.list(folder)).sort()) {
       const path = `${folder}/${name}`;
       dump.files[path] = createHash("sha1")
         .update(await device.files.read(path))

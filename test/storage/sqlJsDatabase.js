@@ -1,3 +1,4 @@
+import attempt from "lodash/attempt";
 import initSqlJs from "sql.js";
 
 let loading;
@@ -6,9 +7,10 @@ let loading;
 export default function createSqlJsDatabase(fileBytes) {
   let live = null;
 
-  // Exporting closes the file first, so an open transaction is lost just as in a crash.
+  // An open transaction is lost, as in a crash. sql.js cannot export a file that it could not read.
   function disconnect() {
-    if (live) fileBytes = live.export();
+    attempt(() => live.exec("ROLLBACK"));
+    attempt(() => (fileBytes = live.export()));
     live?.close();
     live = null;
     return fileBytes;

@@ -4,6 +4,7 @@ const CHUNK_BYTES = 64 * 1024;
 const JPEG_SCAN_START = 0xda;
 const JPEG_END = [0xff, 0xd9];
 const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
+const GIF_END = 0x3b;
 const MEDIA_DATA_BOX = 0x6d646174;
 
 const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -46,6 +47,7 @@ const CHECKS = {
   heic: heif,
   avif: heif,
   png: (file) => hasMarker(file, PNG_END, 0),
+  gif: async ({ read, size }) => (await read(size - 1, 1))[0] === GIF_END,
   webp: async ({ read, size }) => viewOf(await read(4, 4)).getUint32(0, true) + 8 <= size,
 };
 

@@ -1,0 +1,122 @@
+import { Platform } from "react-native";
+import sharp from "sharp";
+import createTestStorage, { plainJpeg } from "../../test/createTestStorage";
+import { cacheFile, disk, resetDisk } from "../../test/phone/expoFileSystem";
+import { diskCache, held } from "../../test/phone/expoImage";
+import { encoder } from "../../test/phone/expoImageManipulator";
+import { gallery } from "../../test/phone/expoImagePicker";
+import { databases } from "../../test/phone/expoSqlite";
+import { backUp } from "../../test/storage/backupFiles";
+import { exerciseFiles, FILES_CONTRACT } from "../../test/storage/filesContract";
+import { expectWhole } from "../../test/storage/inspectStorage";
+import createMemoryFiles from "../../test/storage/memoryFiles";
+import openBackup from "../backup/openBackup";
+import createImporter from "../state/library/createImporter";
+import { database } from "./database";
+import { files } from "./files";
+import { ids } from "./ids";
+import { images } from "./images";
+import { picker } from "./picker";
+
+jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-file-system", () => require("../../test/phone/expoFileSystem"));
+jest.mock("expo-image", () => require("../../test/phone/expoImage"));
+jest.mock("expo-image-manipulator", () => require("../../test/phone/expoImageManipulator"));
+jest.mock("expo-image-picker", () => require("../../test/phone/expoImagePicker"));
+jest.mock("expo-sqlite", () => require("../../test/phone/expoSqlite"));
+
+async function startApp() {
+  const app = await createTestStorage({ database, files, ids, images, picker });
+  const dialogs = { run: (_, task) => task(), confirm: jest.fn(async () => true) };
+  const navigation = { navigate: jest.fn() };
+  return { ...app, dialogs, navigation, ...createImporter({ ...app, dialogs, navigation }) };
+}
+
+test("the tests' files keep the files contract", async () => {
+  expect(await exerciseFiles(createMemoryFiles())).toEqual(FILES_CONTRACT);
+});
+
+describe.each(["ios", "android"])("on %s", (system) => {
+  beforeEach(() => {
+    jest.replaceProperty(Platform, "OS", system);
+    resetDisk();
+    databases.clear();
+    encoder.diskFills = false;
+    Object.assign(gallery, { choices: [], opened: [] });
+  });
+
+  afterEach(() => expect([disk.openHandles, held.size]).toEqual([0, 0]));
+
+  test("files keep the files contract", async () => {
+    expect(await exerciseFiles(files)).toEqual(FILES_CONTRACT);
+  });
+
+  test("a double tap imports once, upright and bounded, and the picker's copy goes", async () => {
+    const app = await startApp();
+    const turned = sharp(await plainJpeg({ width: 4000, height: 400 })).withMetadata({ orientation: 6 });
+    gallery.choices = [{ bytes: await turned.toBuffer() }];
+
+    const [photo] = await Promise.all([app.importMedia(), app.importMedia()]);
+
+    expect(gallery.opened).toEqual([{ mediaTypes: ["images", "videos"], shouldDownloadFromNetwork: true }]);
+    expect(photo).toMatchObject({ width: 300, height: 3000 });
+    expect(app.navigation.navigate.mock.calls).toEqual([["Measure", { mediaId: photo.id }]]);
+    expect([...disk.entries.keys()]).toEqual([photo.uri, photo.thumbnailUri]);
+  });
+
+  test("a refusal is explained and the picker shown again; another failure names the cloud", async () => {
+    const app = await startApp();
+    gallery.choices = [new Error("User rejected permissions"), null, new Error("Failed to read picked image")];
+
+    expect(await app.importMedia()).toBeUndefined();
+    expect([app.dialogs.confirm.mock.calls.length, gallery.opened.length]).toEqual([1, 2]);
+    await expect(app.importMedia()).rejects.toThrow("cloud");
+  });
+
+  test("only Android hands over a choice that was made while the app was closed", async () => {
+    gallery.interrupted = { bytes: await plainJpeg() };
+    const app = await startApp();
+
+    await app.finishInterrupted();
+    await app.finishInterrupted();
+
+    expect(await app.storage.library.count({ type: "photo" })).toBe(system === "android" ? 1 : 0);
+  });
+
+  test("a disk that fills under the encoder gives a message and leaves nothing", async () => {
+    const app = await startApp();
+    gallery.choices = [{ bytes: await plainJpeg() }];
+    encoder.diskFills = true;
+
+    await expect(app.importMedia()).rejects.toThrow("Storage is full");
+
+    expect(disk.entries.size).toBe(0);
+  });
+
+  test("a deletion clears the libraries' copies, and leaves the fonts and models", async () => {
+    const app = await startApp();
+    const photo = await app.addPhoto();
+    for (const folder of ["Camera", "ImagePicker", "Print", "VideoThumbnails"]) cacheFile(folder, "jpg", "copy");
+    const model = cacheFile("ExponentAsset", "tflite", "model");
+
+    await app.storage.media.remove(photo.id);
+
+    expect([...disk.entries.keys(), ...diskCache]).toEqual([model]);
+  });
+
+  test("a picked backup restores, and only a copy of it is ever deleted", async () => {
+    const app = await startApp();
+    const photo = await app.addPhoto();
+    const before = await expectWhole(app);
+    expect(await picker.pickFile()).toBeNull();
+    [disk.picked] = await backUp(app);
+    await app.storage.media.remove(photo.id);
+
+    const { uri } = await picker.pickFile();
+    await (await openBackup(app, uri)).restore();
+    await files.remove(uri);
+
+    expect(await expectWhole(app)).toMatchObject({ media: before.media, files: before.files });
+    expect(disk.entries.has(uri)).toBe(system === "android");
+  });
+});

@@ -1,0 +1,36 @@
+// expo-image-manipulator, for native references.
+import { Platform } from "react-native";
+import { cacheFile } from "./expoFileSystem";
+import { bitmapOf, held, reference } from "./expoImage";
+
+export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
+
+/** With `diskFills`, iOS fails and Android leaves half a file without a word. */
+export const encoder = { diskFills: false };
+
+async function save({ width, height, open }, { format, compress }) {
+  const bytes = await open()
+    .toFormat(format, { quality: Math.round(compress * 100) })
+    .toBuffer();
+  if (encoder.diskFills && Platform.OS === "ios") throw new Error("The volume is out of space.");
+  const written = encoder.diskFills ? bytes.subarray(0, bytes.length / 2) : bytes;
+  return { uri: cacheFile("ImageManipulator", "jpg", written), width, height };
+}
+
+export const ImageManipulator = {
+  manipulate(source) {
+    if (!held.has(source)) throw new Error("Cannot use shared object that was already released");
+    let bitmap = Promise.resolve(source);
+    const context = reference({
+      resize({ width, height }) {
+        bitmap = bitmap.then(({ open }) => bitmapOf(open().resize(width, height)));
+        return context;
+      },
+      async renderAsync() {
+        const rendered = await bitmap;
+        return reference({ ...rendered, saveAsync: (options) => save(rendered, options) });
+      },
+    });
+    return context;
+  },
+};
