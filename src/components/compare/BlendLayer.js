@@ -7,12 +7,11 @@ export default function BlendLayer({ box, blend: { style, amount }, children }) 
   const edge = style === "wipe" ? amount : 0;
   return (
     <View style={styles.clip}>
-      <View
-        testID="blend"
-        needsOffscreenAlphaCompositing
-        style={[styles.window, percentBox({ x: edge }), style === "fade" && { opacity: amount }]}
-      >
-        <View testID="aligned-photo" style={percentBox({ ...box, x: box.x - edge })}>
+      <View style={[styles.window, percentBox({ x: edge }), style === "wipe" && styles.wiped]}>
+        <View
+          testID="aligned-photo"
+          style={[percentBox({ ...box, x: box.x - edge }), style === "fade" && { opacity: amount }]}
+        >
           {children}
         </View>
       </View>
@@ -23,6 +22,7 @@ export default function BlendLayer({ box, blend: { style, amount }, children }) 
 
 const styles = StyleSheet.create({
   clip: { position: "absolute", inset: 0, overflow: "hidden", pointerEvents: "none" },
-  window: { overflow: "hidden", backgroundColor: colors.black },
+  window: { overflow: "hidden" },
+  wiped: { backgroundColor: colors.black },
   edge: { backgroundColor: colors.white },
 });

@@ -20,12 +20,13 @@ export default function ImageViewer({ record }) {
   const [panelHeight, setPanelHeight] = useState(0);
   const photo = { ...snapshot, uri: cleanUri };
   const faces = useFaceSwitch([photo]);
+  const covers = faces.covers?.[cleanUri];
   // The saved file never changes, so a covered copy is drawn afresh from the clean photo.
   const covered = useFlattened(
-    faces.covers && <MeasurementSheet photo={photo} measurement={snapshot} decimals={decimals} covers={faces.covers} />,
+    covers && <MeasurementSheet photo={photo} measurement={snapshot} decimals={decimals} covers={covers} />,
   );
   const saved = record.missing ? MISSING : { image: record };
-  const shown = faces.covers ? covered : saved;
+  const shown = covers ? covered : saved;
   const name = fileName(["Stanceline", label, titleOf(snapshot), new Date(snapshot.capturedAt)], "jpg");
 
   return (
