@@ -1,6 +1,80 @@
+import { addMeasuredPhoto, byHand, matchColumn, openCompare } from "./support/comparing";
 import { expect, test } from "./support/fixtures";
+import { figurePhoto, measuring, RIGHT_ANGLE } from "./support/measuring";
+import { exportedPhoto, near, photoLibrary, pixelsOf, plainPhoto, savedImages, saveImage } from "./support/pictures";
 
 test("1. a fresh install shows the empty Library and asks for no sign-in", async ({ app, page }) => {
   await expect(app.text("No records yet")).toBeVisible();
   await expect(page.getByText(/sign in|log in|password/i)).toHaveCount(0);
+});
+
+test("5. a measurement image stays as it is when its source is edited", async ({ app, page }) => {
+  const stage = measuring(app);
+  await stage.importPhoto((await figurePhoto()).file);
+  await stage.measureAngle();
+  const saved = await saveImage(app);
+
+  await stage.drag(RIGHT_ANGLE[2], 0, -80);
+  await stage.save();
+  await expect.poll(async () => (await stage.stored())[0].angles[0]).toBeLessThan(80);
+
+  await app.reload();
+  const [kept] = await savedImages(page);
+  expect(kept.bytes.equals(saved.bytes)).toBe(true);
+  expect(kept.snapshot).toEqual(saved.snapshot);
+  expect(kept.snapshot.angles[0]).toBeCloseTo(90, 0);
+});
+
+test("6. Save image puts nothing in the photo library", async ({ app, page }) => {
+  const stage = measuring(app);
+  await stage.importPhoto((await figurePhoto()).file);
+  await stage.measureAngle();
+  const saved = await saveImage(app);
+  expect(await photoLibrary(page)).toEqual([]);
+
+  for (const button of ["Back", "Measurement images", /^Measurement image,/]) await app.tap(button);
+  expect((await exportedPhoto(app)).bytes.equals(saved.bytes)).toBe(true);
+  expect(await photoLibrary(page)).toHaveLength(1);
+});
+
+const PLAIN_COLORS = { Before: [200, 60, 60], After: [60, 60, 200] };
+
+/** Compare, on two plain square photos with angles of 90° and 45°. */
+async function compareTwoAngles(app) {
+  await app.simulate({ detector: "empty" });
+  const [first, vertex, last] = RIGHT_ANGLE;
+  for (const [label, end] of Object.entries({ Before: last, After: { x: vertex.x + 0.3, y: vertex.y - 0.3 } })) {
+    const file = await plainPhoto(PLAIN_COLORS[label], { width: 1000, height: 1000 });
+    await addMeasuredPhoto(app.page, file, { label }, [byHand([first, vertex, end])]);
+  }
+  await openCompare(app, { left: "Before", right: "After" });
+}
+
+test("7. Match gives right minus left, and each pane zooms alone", async ({ app, page }) => {
+  await compareTwoAngles(app);
+  await app.tap("Match");
+  for (const [column, value] of Object.entries({ left: "90.0°", right: "45.0°", difference: "-45.0°" })) {
+    await expect(matchColumn(page, column)).toHaveText([value]);
+  }
+
+  const [left, right] = [0, 1].map((pane) => measuring(app, pane));
+  const before = { left: await left.box(), right: await right.box(), pixels: await right.photo.screenshot() };
+  await left.pinch({ x: 0.5, y: 0.5 }, 3);
+  expect((await left.box()).width).toBeGreaterThan(2 * before.left.width);
+  expect(await right.box()).toEqual(before.right);
+  expect((await right.photo.screenshot()).equals(before.pixels)).toBe(true);
+});
+
+test("8. Photos only exports no text and no angle table", async ({ app }) => {
+  await compareTwoAngles(app);
+  await app.tap("Export");
+  const detailed = await pixelsOf((await exportedPhoto(app)).bytes);
+  await app.tap("Photos only");
+  const { width, height, count } = await pixelsOf((await exportedPhoto(app)).bytes);
+
+  expect(detailed.count(near([255, 255, 255]))).toBeGreaterThan(1000);
+  expect(width / height).toBeCloseTo(2, 1);
+  const half = width / 2 - 24;
+  expect(count(near(PLAIN_COLORS.Before), { width: half })).toBe(half * height);
+  expect(count(near(PLAIN_COLORS.After), { x: width - half })).toBe(half * height);
 });

@@ -19,7 +19,7 @@ export default function useCoverFaces() {
       if (photos.length > 1) onProgress(index / photos.length);
       // Where detection fails, the review says that no face was found and the user places the cover.
       const landmarks = await device.pose.detectPose(photo.uri, { signal }).catch(() => []);
-      const faces = [];
+      const faces = await device.pose.detectFaces(photo.uri, { signal }).catch(() => []);
       throwIfCancelled(signal);
       stores.covers.getState().setCovers(photo.uri, proposeCovers({ landmarks, faces }, photo));
     }
