@@ -1,6 +1,6 @@
 // Muted, so that the app's coloured lines stand out against the figure.
 export const SKIN = { light: "#EDBB98", shade: "#C98B69", line: "#A96C4E" };
-export const FAR_SKIN = { light: "#D29C7A", shade: "#BC805F", line: "#A1664A" };
+export const FAR_SKIN = { light: "#DFAA87", shade: "#C18563", line: "#A1664A" };
 export const SHIRT = { light: "#6F93AE", shade: "#486A87", line: "#385570" };
 export const SHORTS = { light: "#363D4C", shade: "#1D222D", line: "#151922" };
 export const HAIR = { light: "#54362A", shade: "#33201A", line: "#271813" };

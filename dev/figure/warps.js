@@ -31,7 +31,7 @@ export const blend = (lower, upper, from, to) => (point) =>
 
 /**
  * Bends a limb through its joints, listed from the top as `{ rest, posed, soft }`. Flesh within `soft` centimetres of a
- * joint turns gradually, and `flatten` (0 to 1) draws it in as a stretched muscle would. `topDeg` and `endDeg` turn what
+ * joint turns gradually, and `flatten` (0 to 1) draws its back in, like a taut muscle. `topDeg` and `endDeg` turn what
  * lies above the first joint and below the last.
  */
 export function limb(joints, topDeg, endDeg) {
@@ -53,6 +53,6 @@ export function limb(joints, topDeg, endDeg) {
     const share = ease(y, soft, -soft);
     const onArc = rotate(flesh, above.deg + shortWay(below.deg - above.deg) * share);
     const onChord = between(rotate(flesh, above.deg), rotate(flesh, below.deg), share);
-    return add(posed, between(onArc, onChord, flatten));
+    return add(posed, between(onArc, onChord, x < 0 ? flatten : 0));
   };
 }
