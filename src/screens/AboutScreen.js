@@ -1,15 +1,17 @@
+import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import config from "../../app.json";
 import Card from "../components/ui/Card";
 import Page from "../components/ui/Page";
 import Row from "../components/ui/Row";
 import Text from "../components/ui/Text";
-import { colors, space } from "../theme";
+import { colors, scaled, space } from "../theme";
 
 export default function AboutScreen({ navigation }) {
   return (
     <Page title="About">
       <View style={styles.identity}>
+        <Image alt="" source={require("../../assets/icon/icon.png")} style={styles.icon} />
         <Text variant="title">{config.expo.name}</Text>
         <Text variant="caption">Version {config.expo.version}</Text>
       </View>
@@ -42,4 +44,5 @@ export default function AboutScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: "center", gap: space.xs },
+  icon: { width: scaled(72), height: scaled(72), borderRadius: scaled(16), marginBottom: space.xs },
 });

@@ -21,7 +21,14 @@ export default function AnnotatedView({ photo, entries, decimals }) {
             cachePolicy="memory"
             style={StyleSheet.absoluteFill}
           />
-          <Overlay entries={entries} photo={photo} width={width} height={height} decimals={decimals} />
+          <Overlay
+            entries={entries}
+            photo={photo}
+            width={width}
+            height={height}
+            decimals={decimals}
+            pointNumbers={false}
+          />
         </View>
       )}
     </View>

@@ -43,12 +43,12 @@ export default function SlotDetails({ slot, finding, actions }) {
             {warning}
           </Hint>
         ))}
-        {!finding && entries.length === 0 && (
+        {!pending && entries.length === 0 && (
           <Button size="compact" label="Analyze posture" icon="body" onPress={() => actions.analyze(slot)} />
         )}
         {!pending && toPlace.length > 0 && (
           <>
-            <Hint tone="placing">{`From the last visit, to place by hand: ${toPlace.map(namedTitle).join(", ")}`}</Hint>
+            <Hint tone="placing">{`Still to place, as last time: ${toPlace.map(namedTitle).join(", ")}`}</Hint>
             <Button
               size="compact"
               tone="success"

@@ -33,7 +33,7 @@ export default function SlotTile({ slot, finding, selected, onPress }) {
               style={StyleSheet.absoluteFill}
             />
           ) : (
-            <StandingOutline faint view={slot.view} width="100%" height="100%" color={colors.muted} thickness={3} />
+            <StandingOutline faint view={slot.view} width="100%" height="100%" />
           )}
           {slot.photo && (
             <View style={styles.badge}>

@@ -7,7 +7,7 @@ import { colors } from "../../theme";
 const VIEW_BOX = "-40 -28 80 218";
 
 /** Where to stand for a view, as the saved photo will show it. */
-export default function StandingOutline({ view, width, height, color = colors.white, thickness = 0.8, faint }) {
+export default function StandingOutline({ view, width, height, faint }) {
   const { outline, hair, arm } = bodyDrawing(view);
   return (
     <Svg
@@ -19,9 +19,10 @@ export default function StandingOutline({ view, width, height, color = colors.wh
       style={StyleSheet.absoluteFill}
     >
       <G fill="none" strokeLinejoin="round" opacity={faint ? 0.5 : 1}>
-        <Path d={outline} stroke={colors.black} strokeOpacity={0.35} strokeWidth={1.7} />
-        <Path d={outline} stroke={color} strokeWidth={thickness} />
-        <Path d={hair + (arm ?? "")} stroke={color} strokeOpacity={0.6} strokeWidth={thickness / 2} />
+        <Path d={outline} stroke={colors.action} strokeOpacity={0.2} strokeWidth={4} />
+        <Path d={outline} stroke={colors.action} strokeOpacity={0.8} strokeWidth={1.8} />
+        <Path d={outline} stroke={colors.white} strokeWidth={0.7} />
+        <Path d={hair + (arm ?? "")} stroke={colors.white} strokeOpacity={0.6} strokeWidth={0.4} />
       </G>
     </Svg>
   );

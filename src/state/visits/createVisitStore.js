@@ -6,6 +6,8 @@ import { openViews, photosOf, progressOf } from "../../visits/plan";
  * until its first photo, so that backing out of the camera leaves nothing behind.
  */
 export default function createVisitStore({ storage, stores }) {
+  const isUnmeasured = async ({ id }) => (await storage.measurements.forMedia(id)).length === 0;
+
   return createStore((set, get) => {
     async function startWith(photo) {
       const { personId, skipped } = get().visit;
@@ -18,7 +20,7 @@ export default function createVisitStore({ storage, stores }) {
     // A retake that shows nobody, or the other side, must not cost a photo that has measurements.
     async function retire(photo, { view, usable }) {
       if (view !== photo.view) return;
-      if (usable || (await storage.measurements.forMedia(photo.id)).length === 0) await storage.media.remove(photo.id);
+      if (usable || (await isUnmeasured(photo))) await storage.media.remove(photo.id);
     }
 
     return {
@@ -26,8 +28,13 @@ export default function createVisitStore({ storage, stores }) {
       queue: [],
 
       /** Opens a stored `visit`, or a new one for `personId`. With a `view`, only that one is taken. */
-      open({ personId = null, visit = { personId, photos: [], skipped: [] }, view }) {
+      async open({ personId = null, visit = { personId, photos: [], skipped: [] }, view }) {
         set({ visit, queue: view ? [view] : openViews(visit) });
+        // The app may have been closed before a photo was measured.
+        const { findings, analyze } = stores.analysis.getState();
+        for (const photo of visit.photos.filter(({ id, uri }) => uri && !findings[id] && !visit.finishedAt)) {
+          if (await isUnmeasured(photo)) analyze(photo);
+        }
       },
 
       /** Fills the current view with what `storePhoto(fields)` gives, if anything. Its `analysis` is a promise. */
