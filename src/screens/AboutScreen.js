@@ -27,7 +27,10 @@ export default function AboutScreen({ navigation }) {
           Photos, videos, names and measurements stay on this device, and pose detection runs here too. There is no
           account, advertising or tracking. Nothing leaves unless you export or share it.
         </Text>
-        <Text>Records are kept out of the phone’s cloud backup. Deleting the app deletes them.</Text>
+        <Text>
+          Records are kept out of the phone’s cloud backup. Deleting the app deletes them, so make your own backup in
+          Settings.
+        </Text>
       </Card>
       <Card rows>
         <Row

@@ -39,6 +39,12 @@ export default function SettingsScreen({ navigation }) {
       </Card>
       <Card rows>
         <Row
+          icon="archive"
+          title="Backup and restore"
+          subtitle="Keep a copy of your records"
+          onPress={() => navigation.navigate("Backup")}
+        />
+        <Row
           icon="information-circle"
           color={colors.muted}
           title="About"
