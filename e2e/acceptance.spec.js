@@ -8,6 +8,26 @@ test("1. a fresh install shows the empty Library and asks for no sign-in", async
   await expect(page.getByText(/sign in|log in|password/i)).toHaveCount(0);
 });
 
+test("2. three taps at a right angle on a photo just taken read 90.0° ±0.5", async ({ app }) => {
+  const { tapAt, readings } = measuring(app);
+  await app.tap("Capture");
+  await app.tap("Take photo");
+  await app.tap("Angle");
+  await tapAt(...RIGHT_ANGLE);
+  expect(Math.abs(parseFloat(await readings.textContent()) - 90)).toBeLessThanOrEqual(0.5);
+});
+
+test("4. the guide is green at 2° and amber at 5°, and reads the same", async ({ app, page }) => {
+  const guide = page.getByTestId("guide");
+  await app.tap("Capture");
+  await app.simulate({ rollDeg: 2 });
+  await expect(guide).toContainText("+2.0°");
+  await expect(guide).toHaveCSS("background-color", "rgb(52, 199, 89)");
+  await app.simulate({ rollDeg: 5 });
+  await expect(guide).toContainText("+5.0°");
+  await expect(guide).toHaveCSS("background-color", "rgb(255, 149, 0)");
+});
+
 test("5. a measurement image stays as it is when its source is edited", async ({ app, page }) => {
   const stage = measuring(app);
   await stage.importPhoto((await figurePhoto()).file);
@@ -77,4 +97,13 @@ test("8. Photos only exports no text and no angle table", async ({ app }) => {
   const half = width / 2 - 24;
   expect(count(near(PLAIN_COLORS.Before), { width: half })).toBe(half * height);
   expect(count(near(PLAIN_COLORS.After), { x: width - half })).toBe(half * height);
+});
+
+test("10. with the camera denied, Capture explains, offers Open Settings and still imports", async ({ app, page }) => {
+  await app.simulate({ cameraPermission: "denied" });
+  await app.tap("Capture");
+  await expect(page.getByText("needs your permission to use the camera")).toBeVisible();
+  await expect(app.button("Open Settings")).toBeVisible();
+  await app.importFile((await figurePhoto()).file);
+  await expect(measuring(app).photo).toBeVisible();
 });
