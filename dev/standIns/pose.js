@@ -21,10 +21,12 @@ const FAKES = {
   slow: withTimeLimit(() => new Promise((resolve) => setTimeout(() => resolve(fixedLandmarks()), SLOW_MS))),
 };
 
+const chosenFake = () => FAKES[simulation.getState().detector];
 const real = createPose({ pixels, loadModel });
 
 /** The real pose service, unless the dev drawer has chosen a fake detector. */
 export const pose = {
   ...real,
-  detectPose: (uri, options) => (FAKES[simulation.getState().detector] ?? real.detectPose)(uri, options),
+  detectPose: (uri, options) => (chosenFake() ?? real.detectPose)(uri, options),
+  detectFaces: async (uri, options) => (chosenFake() ? [] : real.detectFaces(uri, options)),
 };
