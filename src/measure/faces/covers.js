@@ -1,4 +1,4 @@
-import { max, mean } from "d3-array";
+import { least, max, mean } from "d3-array";
 import { clamp } from "../../utils/clamp";
 import { distance, toPixels } from "../geometry";
 import { bodyOf, torsoLength } from "../named/body";
@@ -7,7 +7,9 @@ import { bodyOf, torsoLength } from "../named/body";
 
 const FACE_LANDMARK = /nose|eye|ear|mouth/;
 // Radii that reach past the chin and the hairline: in torsos, in the reach of the face's landmarks, and in face boxes.
-const HEAD = { torsos: 0.3, reaches: 1.7, faceBoxes: 0.8 };
+const HEAD = { torsos: 0.3, reaches: 1.7, faceBoxes: 0.45 };
+// Below this confidence, a face on the measured person's own limb is a hand, a knee or a shoe.
+const SURE_FACE = 0.7;
 const RADIUS = { least: 0.01, usual: 0.07, most: 0.7 };
 
 const longSide = (photo) => Math.max(photo.width, photo.height);
@@ -23,14 +25,17 @@ function headCover(landmarks, photo) {
   return { ...centre, radius: Math.max(HEAD.torsos * torso, HEAD.reaches * reach) };
 }
 
-/** Covers for the head in a pose's `landmarks`, and for everyone else among the `faces` (`{ x, y, size }`). */
+/** Covers for the head in a pose's `landmarks`, and for everyone else among the `faces` that the detector saw. */
 export function proposeCovers({ landmarks, faces }, photo) {
-  const covers = [headCover(landmarks, photo)].filter(Boolean);
-  for (const { x, y, size } of faces) {
-    const isHidden = covers.some((cover) => apart(cover, { x, y }, photo) + size / 3 <= cover.radius);
-    if (!isHidden) covers.push({ x, y, radius: HEAD.faceBoxes * size });
-  }
-  return covers.map(onPhoto);
+  const head = headCover(landmarks, photo);
+  const isOnLimb = (face) => landmarks.some((point) => apart(point, face, photo) <= face.size / 2);
+  const found = faces
+    .filter((face) => face.confidence >= SURE_FACE || !isOnLimb(face))
+    .map(({ x, y, size }) => ({ x, y, radius: HEAD.faceBoxes * size }));
+  // The detector sees the measured person too, less exactly. A second face beside that one is someone else's.
+  const overHead = found.filter((cover) => head && apart(cover, head, photo) <= cover.radius);
+  const sameHead = least(overHead, (cover) => apart(cover, head, photo));
+  return [head, ...found].filter((cover) => cover && cover !== sameHead).map(onPhoto);
 }
 
 export const coverAt = ({ x, y }, radius = RADIUS.usual) => onPhoto({ x, y, radius });

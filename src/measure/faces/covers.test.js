@@ -22,10 +22,20 @@ test("one cover hides the face and spares the hips, in any view, size and turn",
   );
 });
 
-test("a bystander gets a cover, and the person measured does not get a second one", () => {
+test("bystanders get covers, even cheek to cheek, but the measured person's own face and shoe get no second one", () => {
   const { landmarks, points } = drawFigure({ view: "front" });
-  const faces = [points.nose, { x: 0.9, y: 0.3 }].map(({ x, y }) => ({ x, y, size: 0.07 }));
-  expect(proposeCovers({ landmarks, faces }, PHOTO)).toMatchObject([{}, { x: 0.9, y: 0.3 }]);
+  const face = ({ x, y }, confidence) => ({ x, y, size: 0.2, confidence });
+  const bystanders = [
+    { x: 0.9, y: 0.3 },
+    { x: points.nose.x + 0.1, y: points.nose.y },
+  ];
+  const faces = [
+    face(bystanders[0], 0.55),
+    face(bystanders[1], 0.9),
+    face(points.nose, 0.9),
+    face(points.left_heel, 0.6),
+  ];
+  expect(proposeCovers({ landmarks, faces }, PHOTO)).toMatchObject([{}, ...bystanders]);
 });
 
 test("nothing is proposed where no head is seen", () => {
