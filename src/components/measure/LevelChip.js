@@ -1,20 +1,21 @@
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
 import { useMeasure } from "../../state/measure/MeasureContext";
+import { colors } from "../../theme";
 import Chip from "../ui/Chip";
+import RailButton from "./RailButton";
 
-export default function LevelChip({ onPress }) {
+/** The level correction in force, if any. */
+export default function LevelChip({ inRail, onPress }) {
   const photo = useMeasure((state) => state.photo);
-  const disabled = useMeasure((state) => state.mode === "person");
-  if (!isLevelled(photo))
-    return <Chip label="Set level" icon="git-commit" tone="raised" disabled={disabled} onPress={onPress} />;
+  const correction = isLevelled(photo) ? formatSigned(photo.levelDeg, 1) : null;
+  const control = { label: correction ? `Level ${correction}` : "Set level", icon: "git-commit", onPress };
+  if (!inRail) return <Chip tone={correction ? "level" : "raised"} {...control} />;
   return (
-    <Chip
-      label={`Level ${formatSigned(photo.levelDeg, 1)}`}
-      icon="git-commit"
-      tone="level"
-      disabled={disabled}
-      onPress={onPress}
+    <RailButton
+      text={correction ?? "Level"}
+      {...(correction && { fill: colors.level, ink: colors.black })}
+      {...control}
     />
   );
 }

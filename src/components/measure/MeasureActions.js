@@ -62,5 +62,5 @@ export default function MeasureActions({ wide, detection, saving, levelling }) {
 }
 
 const styles = StyleSheet.create({
-  roomy: { paddingHorizontal: 0 },
+  roomy: { flexGrow: isTablet ? 1 : 1.5, paddingHorizontal: 0 },
 });

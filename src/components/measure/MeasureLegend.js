@@ -4,7 +4,7 @@ import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContex
 import { isSaved } from "../../state/measure/selectors";
 import { useEntries, useMovingEntry } from "../../state/measure/useEntries";
 import useSettings from "../../state/useSettings";
-import { colors } from "../../theme";
+import { colors, radius } from "../../theme";
 import Legend from "../stage/Legend";
 import LegendRow from "../stage/LegendRow";
 import IconButton from "../ui/IconButton";
@@ -54,5 +54,5 @@ export default function MeasureLegend({ open, onDelete, style }) {
 }
 
 const styles = StyleSheet.create({
-  closed: { pointerEvents: "box-none" },
+  closed: { borderRadius: radius.field, backgroundColor: colors.legend, pointerEvents: "box-none" },
 });

@@ -1,6 +1,7 @@
 import { PRECISION_NOTE } from "../../measure/precision";
 import useRecordActions from "../../state/library/useRecordActions";
 import { useMeasure } from "../../state/measure/MeasureContext";
+import { formatDateTime } from "../../utils/dates";
 import Card from "../ui/Card";
 import ChooserModal from "../ui/ChooserModal";
 import Row from "../ui/Row";
@@ -17,7 +18,12 @@ export default function MeasureMenu({ onClose }) {
   };
 
   return (
-    <ChooserModal title="More" closeLabel="Done" onClose={onClose}>
+    <ChooserModal
+      title={photo.label || "Photo"}
+      message={formatDateTime(photo.capturedAt)}
+      closeLabel="Done"
+      onClose={onClose}
+    >
       <Card>
         <Row icon="pencil" title="Rename" onPress={closeAnd(rename)} />
         <Row

@@ -1,21 +1,20 @@
-import { useLayoutEffect, useState } from "react";
+import { useLayoutEffect, useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useMeasure } from "../../state/measure/MeasureContext";
-import { colors, radius, scaled, space, TARGET } from "../../theme";
-import Icon from "../ui/Icon";
-import Text from "../ui/Text";
+import { scaled, space, TARGET } from "../../theme";
+import { clamp } from "../../utils/clamp";
+import BackButton from "../ui/BackButton";
 import ToolPanel from "../ui/ToolPanel";
-import Touchable from "../ui/Touchable";
+import legendRoom from "./legendRoom";
 import MeasureLegend from "./MeasureLegend";
+import RailButton from "./RailButton";
 
-// Half a row shows that the list scrolls.
-const OPEN_ROWS = 3.5;
-// Proposals open the list where this many rows' height is left for the list and the photo.
-const ROOMY_ROWS = 11;
-
-/** The legend above the photo and the tool panel below it. `onInsets` is told what room they need. */
-export default function StackedPanels({ onInsets, onDelete, children }) {
-  const row = TARGET * Math.max(1, Math.min(2, useWindowDimensions().fontScale));
+/**
+ * The legend above the photo and the tool panel below it; `onInsets` is told what room they need. With a `rail`, the
+ * screen has no header: Back shares the legend's row and the header's other controls run down beside the photo.
+ */
+export default function StackedPanels({ rail, onInsets, onDelete, children }) {
+  const row = TARGET * clamp(useWindowDimensions().fontScale, 1, 2);
   const aspect = useMeasure(({ photo }) => photo.height / photo.width);
   const count = useMeasure(({ sheet }) => sheet.measurements.length);
   const proposing = useMeasure(({ sheet }) => Boolean(sheet.analysis));
@@ -23,35 +22,31 @@ export default function StackedPanels({ onInsets, onDelete, children }) {
   const [cover, setCover] = useState(null);
   const [toggled, setToggled] = useState(null);
 
-  // The room kept for the legend never depends on what it lists, so the photo holds still from one tap to the next.
-  const measured = size !== null && cover !== null;
-  const room = measured ? size.height - cover : 0;
-  const spare = measured ? room - size.width * aspect - 2 * space.xs : 0;
-  const fitsFreely = spare >= 2 * row;
-  const open = toggled ?? (fitsFreely || (proposing && room >= ROOMY_ROWS * row));
-  const listHeight = Math.min(OPEN_ROWS * row, fitsFreely && !proposing && !toggled ? spare : room / 2);
-  const top = (open ? listHeight : row) + space.xs;
-
+  const short = Boolean(rail);
+  const { open, listHeight, insets } = useMemo(
+    () => (size && cover !== null ? legendRoom({ size, cover, aspect, row, short, proposing, toggled }) : {}),
+    [size, cover, aspect, row, short, proposing, toggled],
+  );
   useLayoutEffect(() => {
-    if (measured) onInsets({ top, bottom: cover + space.xs });
-  }, [onInsets, measured, top, cover]);
+    if (insets) onInsets(insets);
+  }, [onInsets, insets]);
 
   return (
     <View style={styles.layer} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
-      <View style={styles.top}>
+      <View style={[styles.top, short && styles.topOfScreen]}>
+        {short && <BackButton onBlack />}
         <MeasureLegend open={open} onDelete={onDelete} style={[styles.legend, open && { maxHeight: listHeight }]} />
-        {(count > 1 || toggled) && (
-          <Touchable
-            label="All measurements"
-            aria-expanded={open}
-            onPress={() => setToggled(!open)}
-            style={styles.toggle}
-          >
-            <Text variant="label" color={colors.white} figures>
-              {count}
-            </Text>
-            <Icon name={open ? "chevron-up" : "chevron-down"} size={14} color={colors.white} />
-          </Touchable>
+        {(short || count > 1 || toggled) && (
+          <View style={styles.rail}>
+            <RailButton
+              label="All measurements"
+              aria-expanded={Boolean(open)}
+              icon={open ? "chevron-up" : "chevron-down"}
+              text={count}
+              onPress={() => setToggled(!open)}
+            />
+            {rail}
+          </View>
         )}
       </View>
       <ToolPanel gap={space.xs} onCover={setCover}>
@@ -73,13 +68,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     pointerEvents: "box-none",
   },
+  topOfScreen: { paddingTop: space.xs },
   legend: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-  toggle: {
-    minWidth: TARGET,
-    minHeight: TARGET,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.field,
-    backgroundColor: colors.fillOnBlack,
-  },
+  rail: { gap: space.s, alignItems: "flex-end", pointerEvents: "box-none" },
 });

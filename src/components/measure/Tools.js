@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import { offersLandmarks } from "../../state/measure/selectors";
-import { space } from "../../theme";
+import { scaled, space } from "../../theme";
 import ViewPills from "../named/ViewPills";
 import IconButton from "../ui/IconButton";
 import KindPills from "./KindPills";
@@ -23,7 +23,7 @@ export default function Tools(props) {
       <View style={styles.row}>
         <View style={styles.pills}>
           {view && measuring ? (
-            <ViewPills value={view} onChange={actions.correctView} />
+            <ViewPills value={view} onChange={actions.correctView} style={styles.views} />
           ) : (
             <KindPills disabled={!measuring} />
           )}
@@ -51,5 +51,7 @@ export default function Tools(props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
+  // Their heads are taller than the kinds' glyphs, and borrow from the padding.
+  views: { marginVertical: -scaled(3) },
   pills: { flex: 1, marginRight: space.xs },
 });

@@ -18,12 +18,15 @@ import StackedPanels from "./StackedPanels";
 import Tools from "./Tools";
 
 const WIDE_FROM = 700;
+const SHORT_BELOW = 720;
 
 /** The Measure screen once its photo is loaded. */
 export default function Workspace() {
   const { width, height } = useWindowDimensions();
   const wide = width >= WIDE_FROM && width > height;
   const photo = useMeasure((state) => state.photo);
+  // An upright photo on a short screen needs the header's height and leaves a margin for its controls.
+  const short = !wide && height < SHORT_BELOW && photo.height > 1.1 * photo.width;
   const [menuOpen, setMenuOpen] = useState(false);
   const [insets, setInsets] = useState(null);
 
@@ -35,13 +38,14 @@ export default function Workspace() {
   const tools = <Tools wide={wide} detection={detection} saving={saving} levelling={levelling} />;
   const actions = (
     <>
-      <LevelChip onPress={levelling.open} />
+      <LevelChip inRail={short} onPress={levelling.open} />
       <IconButton label="More" icon="ellipsis-horizontal" tone="dark" onPress={() => setMenuOpen(true)} />
     </>
   );
 
   return (
     <StagePage
+      headless={short}
       title={photo.label || "Measure"}
       subtitle={formatDate(photo.capturedAt)}
       actions={actions}
@@ -52,7 +56,7 @@ export default function Workspace() {
         {wide ? (
           <SidePanel onDelete={saving.remove}>{tools}</SidePanel>
         ) : (
-          <StackedPanels onInsets={setInsets} onDelete={saving.remove}>
+          <StackedPanels rail={short && actions} onInsets={setInsets} onDelete={saving.remove}>
             {tools}
           </StackedPanels>
         )}

@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { spokenReadings } from "../../measure/overlay/spoken";
 import { readingsOf, titleOf } from "../../measure/readings";
 import { colors, radius, space, TARGET } from "../../theme";
+import { counted } from "../../utils/counted";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import NumberDisc from "./NumberDisc";
@@ -36,6 +37,7 @@ function Reading({ reading, named, alone, brief }) {
 export default function LegendRow({ entry, photo, decimals, note, brief, selected, onPress, children }) {
   const { measurement, number, color } = entry;
   const readings = readingsOf(measurement, photo, decimals);
+  const placed = measurement.points.length;
   const Frame = onPress ? Touchable : View;
   const label = [`${number}. ${spokenReadings(measurement, photo, decimals)}`, note].filter(Boolean).join(", ");
   return (
@@ -48,6 +50,11 @@ export default function LegendRow({ entry, photo, decimals, note, brief, selecte
             {note ? <Text variant="small" color={colors.amber}>{` · ${note}`}</Text> : null}
           </Text>
           <View style={styles.readings}>
+            {readings.length === 0 && (
+              <Text variant="label" color={colors.white}>
+                {placed === 0 ? "No points yet" : `${counted(placed, "point")} placed`}
+              </Text>
+            )}
             {readings.map((reading) => (
               <Reading
                 key={reading.pointIndex}

@@ -4,6 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { toFraction } from "../../measure/overlay/steps";
 import { fitBox } from "../../measure/overlay/viewport";
+import EmptyState from "../ui/EmptyState";
 import { StageContext } from "./StageContext";
 import StagePhoto from "./StagePhoto";
 import useStageGesture from "./useStageGesture";
@@ -16,6 +17,7 @@ export default function ZoomArea({ photo, frame, label = "Photo", handles = NO_H
   const { width, height } = photo;
   const fit = useMemo(() => fitBox({ width, height }, frame), [width, height, frame]);
   const [shown, setShown] = useState(false);
+  const [unreadable, setUnreadable] = useState(false);
   const { box, settled, settle, toggleZoom, onWheel } = useZoom(fit, shown);
   const drag = useSharedValue(null);
 
@@ -34,6 +36,16 @@ export default function ZoomArea({ photo, frame, label = "Photo", handles = NO_H
   const gesture = useStageGesture({ box, drag, fit, handles, report });
   const stage = useMemo(() => ({ box, drag, settled, frame }), [box, drag, settled, frame]);
 
+  if (unreadable) {
+    return (
+      <EmptyState
+        onBlack
+        icon="image-outline"
+        title="Could not show the photo"
+        message="Its file may be damaged. Restore it from a backup, or import it again."
+      />
+    );
+  }
   return (
     <StageContext value={stage}>
       <GestureDetector gesture={gesture}>
@@ -46,7 +58,7 @@ export default function ZoomArea({ photo, frame, label = "Photo", handles = NO_H
             photo={photo}
             box={box}
             onDisplay={() => setShown(true)}
-            onError={on.onError}
+            onError={() => setUnreadable(true)}
           >
             {layers}
           </StagePhoto>

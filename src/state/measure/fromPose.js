@@ -44,10 +44,16 @@ function repeats(proposal, measurement, photo) {
   return identityOf(measurement) === identityOf(proposal) && measurement.points.some(isClose);
 }
 
+export const withoutProposals = (sheet) => ({
+  ...sheet,
+  analysis: null,
+  measurements: sheet.measurements.filter(({ id }) => !sheet.analysis?.ids.includes(id)),
+});
+
 /** Puts the pose's proposals in place of any earlier ones, keeping what the user has moved, deleted or measured. */
 export function propose(sheet, pose, photo, create) {
   const { ids = [], dismissed = [] } = sheet.analysis ?? {};
-  const others = sheet.measurements.filter(({ id }) => !ids.includes(id));
+  const others = withoutProposals(sheet).measurements;
   const earlier = sheet.measurements.filter(({ id, view }) => ids.includes(id) && view === pose.view);
 
   const fresh = pose.measurements

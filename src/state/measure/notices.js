@@ -6,5 +6,5 @@ export const NOTICES = {
   unsure: { tone: "caution", text: "These points were not detected clearly. Place them by hand." },
   otherView: { tone: "caution", text: "The photo seems to show another view. Check the points." },
   snapped: { tone: "editing", text: "Moved to the sticker's centre" },
-  precision: { tone: "editing", text: PRECISION_NOTE, fillsRow: true },
+  precision: { tone: "editing", text: `Saved. ${PRECISION_NOTE}`, fillsRow: true },
 };

@@ -1,6 +1,6 @@
 import { detectedPoint } from "../../measure/named/body";
 import { isDetectable } from "../../measure/named/catalog";
-import { fillSelected, follow, poseOf, propose, withView } from "./fromPose";
+import { fillSelected, follow, poseOf, propose, withoutProposals, withView } from "./fromPose";
 import { NOTICES } from "./notices";
 import { isSaved, selected } from "./selectors";
 import { add, hasRoom, withSelection } from "./sheet";
@@ -31,7 +31,13 @@ export default function poseActions({ get, set, create, blank, show, commit }) {
       if (open && current.name) fillNamed();
     },
 
-    analyze: (found) => commit(proposed(get().sheet, found), { found, picking: false }),
+    analyze(found, { anotherPerson } = {}) {
+      const { sheet } = get();
+      commit(proposed(anotherPerson ? { ...withoutProposals(sheet), chosenView: null } : sheet, found), {
+        found,
+        picking: false,
+      });
+    },
 
     correctView: (view) => commit(proposed(withView(get().sheet, view), get().found)),
 

@@ -10,13 +10,13 @@ export default function useDetection() {
   const latest = useRef({});
   useEffect(() => () => latest.current.controller?.abort(), []);
 
-  async function detect(purpose, near, signal) {
+  async function detect(purpose, { near, anotherPerson, signal }) {
     const { actions, photo } = store.getState();
     let shown = false;
     function onFirst(landmarks) {
       if (signal.aborted || landmarks.length === 0) return;
       shown = true;
-      actions[purpose](landmarks);
+      actions[purpose](landmarks, { anotherPerson });
       store.setState({ detecting: { purpose, refining: true } });
       haptics.light();
     }
@@ -31,10 +31,12 @@ export default function useDetection() {
     if (landmarks.length === 0) latest.current.near = undefined;
   }
 
-  function start(purpose, near = latest.current.near) {
+  function start(purpose, tapped) {
+    const near = tapped ?? latest.current.near;
     latest.current.controller?.abort();
     const controller = new AbortController();
-    latest.current = { controller, purpose, near, done: detect(purpose, near, controller.signal) };
+    const done = detect(purpose, { near, anotherPerson: Boolean(tapped), signal: controller.signal });
+    latest.current = { controller, purpose, near, done };
   }
 
   return {

@@ -53,7 +53,8 @@ export default function usePlacing({ overlay, detection, levelling }) {
       const handle = nearestWithin(handlesOf(current), tap.box, tap.at, REACH.point);
       const touchedId = overlay.current?.measurementAt(tap);
 
-      if (point && hasRoom(current) && !isSaved(state, current)) place(tap, point);
+      const wantsPoint = hasRoom(current) && !isSaved(state, current) && !(handle && isComplete(current));
+      if (point && wantsPoint) place(tap, point);
       else if (handle) actions.selectPoint(handle.index);
       else if (touchedId) actions.select(touchedId);
       else if (state.pointIndex !== null) actions.selectPoint(null);

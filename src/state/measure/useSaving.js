@@ -1,5 +1,7 @@
 import { useState } from "react";
+import { AccessibilityInfo } from "react-native";
 import { titleOf } from "../../measure/readings";
+import { counted } from "../../utils/counted";
 import { useApp } from "../AppContext";
 import useSaveImage from "../images/useSaveImage";
 import useDialogs from "../useDialogs";
@@ -33,7 +35,7 @@ export default function useSaving(detection) {
       if (sent.length === 0) return false;
       actions.markSaved(sent, await storage.measurements.save(sent));
       device.haptics.success();
-      if (sent.length > 1) dialogs.toast(`${sent.length} measurements saved`);
+      AccessibilityInfo.announceForAccessibility(`${counted(sent.length, "measurement")} saved`);
       explainPrecisionOnce();
       return true;
     });
