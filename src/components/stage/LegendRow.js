@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { spokenReadings } from "../../measure/overlay/spoken";
 import { readingsOf, titleOf } from "../../measure/readings";
 import { colors, radius, space, TARGET } from "../../theme";
-import { counted } from "../../utils/counted";
+import counted from "../../utils/counted";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import NumberDisc from "./NumberDisc";

@@ -17,7 +17,7 @@ const layerOf = (shapes) => ({
  * Measurements (`overlayEntries`) on a PhotoStage. `moving` is the bright entry as it is in mid-drag: only it is laid
  * out again each frame. The `ref` answers `measurementAt({ x, y })`.
  */
-export default function StageOverlay({ entries, moving, photo, decimals, pointNumbers, ref }) {
+export default function StageOverlay({ entries, moving, photo, decimals, pointNumbers, quietLabels = true, ref }) {
   const { box, drag, settled, frame } = useStage();
 
   const { options, shapes, quiet } = useMemo(() => {
@@ -37,7 +37,7 @@ export default function StageOverlay({ entries, moving, photo, decimals, pointNu
   return (
     <View testID="overlay" aria-hidden style={StyleSheet.absoluteFill}>
       <LiveStrokes strokes={quiet.strokes} box={box} />
-      <LiveLabels labels={quiet.labels} still />
+      {quietLabels && <LiveLabels labels={quiet.labels} still />}
       <LiveStrokes strokes={bright.strokes} box={box} drag={drag} />
       <LiveLabels labels={bright.labels} />
     </View>

@@ -5,6 +5,7 @@ import { distance } from "../geometry";
 const TURNS = [0, 1, -1, 2, -2, 3, -3, 4, -4, 5, -5, 6].map((step) => (step * Math.PI) / 6);
 const RINGS = [0, 14, 32, 56];
 const COST = { turn: 6, point: 200, line: 45 };
+const QUIET_WEIGHT = 0.4;
 const MARGIN = 2;
 
 export const overlaps = (a, b, gap = 0) =>
@@ -23,9 +24,9 @@ function crosses(rect, [a, b]) {
 
 /**
  * Gives `place(size, { from, heading, reach })`, which finds a rectangle near `from`: always inside `bounds` and clear
- * of every earlier one, and off the `points` and `lines` where it can be. It gives null when there is no room left.
+ * of every earlier one, and off the `marks` ({ points, lines, quiet }) if it can be. Null when there is no room.
  */
-export function createPlacer({ bounds, points, lines, scale, taken = [] }) {
+export function createPlacer({ bounds, marks, scale, taken = [] }) {
   const margin = MARGIN * scale;
   const placed = [...taken];
   const isFree = (rect) => !placed.some((other) => overlaps(rect, other, margin));
@@ -36,6 +37,16 @@ export function createPlacer({ bounds, points, lines, scale, taken = [] }) {
     width,
     height,
   });
+
+  function costOfHiding(rect) {
+    let worst = 0;
+    for (const { points, lines, quiet } of marks) {
+      const hidesPoint = points.some((point) => covers(rect, point, 4 * scale));
+      const cost = hidesPoint ? COST.point : lines.some((line) => crosses(rect, line)) ? COST.line : 0;
+      worst = Math.max(worst, quiet ? cost * QUIET_WEIGHT : cost);
+    }
+    return worst;
+  }
 
   function nearby(size, { from, heading, reach }) {
     let best = { rect: null, cost: Infinity };
@@ -48,8 +59,7 @@ export function createPlacer({ bounds, points, lines, scale, taken = [] }) {
         const y = from.y + Math.sin(heading + turn) * (away + size.height / 2);
         const rect = rectAround(x, y, size);
         if (!isFree(rect)) continue;
-        if (points.some((point) => covers(rect, point, 4 * scale))) cost += COST.point;
-        if (lines.some((line) => crosses(rect, line))) cost += COST.line;
+        cost += costOfHiding(rect);
         if (cost < best.cost) best = { rect, cost };
       }
     }

@@ -1,54 +1,30 @@
+import { mean } from "d3-array";
 import { segmentsOf } from "../kinds";
 import { readingsOf } from "../readings";
-import { badgeLabel, numberLabel, pointLabel } from "./labels";
 import { covers, createPlacer } from "./placement";
 import { handlesOf, pathData, toOutput } from "./steps";
 import { strokesOf } from "./strokes";
 import { wedgesOf } from "./wedges";
+import { labelWishes } from "./wishes";
 
 // Labels are placed in this order, so the first get the best places.
 const LABEL_ROLES = ["badge", "point", "number"];
 
-// Opposite the lines that meet at a point, where a label hides least.
-function clearHeading(index, placed, segments) {
-  const sum = { x: 0, y: 0 };
-  for (const segment of segments.filter((ends) => ends.includes(index))) {
-    const other = placed[segment[0] + segment[1] - index];
-    const heading = Math.atan2(placed[index].y - other.y, placed[index].x - other.x);
-    sum.x += Math.cos(heading);
-    sum.y += Math.sin(heading);
-  }
-  return Math.atan2(sum.y, sum.x);
-}
-
-function sketch(entry, photo, { box, scale, decimals, pointNumbers }) {
-  const { measurement, number, color, quiet } = entry;
+function sketch(entry, photo, options) {
+  const { measurement, quiet } = entry;
+  const { box, scale, decimals } = options;
   const points = handlesOf(measurement);
   const placed = points.map((point) => toOutput(point, box));
-  const segments = segmentsOf(measurement);
   const readings = quiet ? [] : readingsOf(measurement, photo, decimals);
   const wedges = quiet ? [] : wedgesOf(measurement, photo, placed, readings);
-
-  const wish = (label, index, reach) => ({
-    label: { ...label, key: `${number}/${label.role}${index}`, anchor: points[index] },
-    from: placed[index],
-    heading: clearHeading(index, placed, segments),
-    reach: reach * scale,
-  });
-  const wishes = wedges.map(({ pointIndex }, index) =>
-    wish(badgeLabel(number, readings[index].valueText, color, scale), pointIndex, pointNumbers ? 27 : 12),
-  );
-  if (quiet) wishes.push(wish(numberLabel(number, color, scale), Math.floor(points.length / 2), 8));
-  else if (pointNumbers) wishes.push(...points.map((_, index) => wish(pointLabel(index, scale), index, 9)));
-
   return {
     id: measurement.id,
     quiet,
     points: placed,
-    lines: segments.map((ends) => ends.map((index) => placed[index])),
-    wishes,
-    labels: [],
+    lines: segmentsOf(measurement).map((ends) => ends.map((index) => placed[index])),
     strokes: strokesOf(entry, points, wedges, scale).map((stroke) => ({ ...stroke, d: pathData(stroke.steps, box) })),
+    labels: [],
+    wishes: labelWishes(entry, { points, placed, readings, wedges }, options),
   };
 }
 
@@ -64,12 +40,12 @@ export function overlayShapes(entries, photo, options) {
   const { scale = 1, decimals = 1, pointNumbers = true, taken } = options;
   const box = { x: 0, y: 0, ...options.box };
   const bounds = options.bounds ?? box;
+  const middleX = mean(entries.flatMap(({ measurement }) => measurement.points.map(({ x }) => x)));
   const sketches = [...entries.filter(({ quiet }) => quiet), ...entries.filter(({ quiet }) => !quiet)]
     .filter(({ measurement }) => measurement.points.length > 0)
-    .map((entry) => sketch(entry, photo, { box, scale, decimals, pointNumbers }));
+    .map((entry) => sketch(entry, photo, { box, bounds, scale, decimals, pointNumbers, middleX }));
 
-  const points = sketches.flatMap((one) => one.points);
-  const place = createPlacer({ bounds, points, lines: sketches.flatMap(({ lines }) => lines), scale, taken });
+  const place = createPlacer({ bounds, marks: sketches, scale, taken });
   for (const role of LABEL_ROLES) {
     for (const { wishes, labels } of sketches) {
       for (const wish of wishes) {
