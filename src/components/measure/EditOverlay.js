@@ -1,4 +1,5 @@
 import { useMeasure } from "../../state/measure/MeasureContext";
+import { isComplete } from "../../state/measure/sheet";
 import { useEntries, useMovingEntry } from "../../state/measure/useEntries";
 import useSettings from "../../state/useSettings";
 import StageOverlay from "../stage/StageOverlay";
@@ -10,9 +11,18 @@ export default function EditOverlay({ overlayRef }) {
   const entries = useEntries();
   const bright = entries.find(({ quiet }) => !quiet);
   const moving = useMovingEntry(bright);
+  // Other measurements' numbers could hide the spot that is being looked for.
+  const quietLabels = isComplete(bright.measurement);
   return (
     <>
-      <StageOverlay ref={overlayRef} entries={entries} moving={moving} photo={photo} decimals={decimals} />
+      <StageOverlay
+        ref={overlayRef}
+        entries={entries}
+        moving={moving}
+        photo={photo}
+        decimals={decimals}
+        quietLabels={quietLabels}
+      />
       <Loupe photo={photo} measurement={bright.measurement} color={bright.color} />
     </>
   );

@@ -27,14 +27,20 @@ export default function MeasureActions({ wide, detection, saving, levelling }) {
 
   // A phone's row has room for only part of each name; the whole is still spoken.
   const button = (name, short, props) => (
-    <Button key={props.icon} label={wide || isTablet ? name : short} aria-label={name} size="stacked" {...props} />
+    <Button
+      key={props.icon}
+      label={wide || isTablet ? name : short}
+      aria-label={name}
+      size="stacked"
+      style={styles.button}
+      {...props}
+    />
   );
   const finding = [
     button("Detect pose", "Detect pose", {
       icon: "scan",
       busy: detecting === "offer",
       onPress: detection.detectPose,
-      style: styles.roomy,
     }),
     button("Analyze posture", "Analyze", { icon: "body", busy: detecting === "analyze", onPress: detection.analyze }),
   ];
@@ -62,5 +68,5 @@ export default function MeasureActions({ wide, detection, saving, levelling }) {
 }
 
 const styles = StyleSheet.create({
-  roomy: { flexGrow: isTablet ? 1 : 1.5, paddingHorizontal: 0 },
+  button: { paddingHorizontal: 0 },
 });

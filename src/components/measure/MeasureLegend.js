@@ -7,7 +7,7 @@ import useSettings from "../../state/useSettings";
 import { colors, radius } from "../../theme";
 import Legend from "../stage/Legend";
 import LegendRow from "../stage/LegendRow";
-import IconButton from "../ui/IconButton";
+import DeleteButton from "./DeleteButton";
 
 const LiveRow = memo(function LiveRow({ open, onDelete, ...entry }) {
   const { measurement, quiet } = entry;
@@ -27,16 +27,7 @@ const LiveRow = memo(function LiveRow({ open, onDelete, ...entry }) {
       selected={!quiet}
       onPress={open ? () => actions.select(measurement.id) : undefined}
     >
-      {!quiet && (
-        <IconButton
-          label="Delete measurement"
-          icon="trash-outline"
-          tone="plain"
-          color={colors.white}
-          disabled={!started && !measurement.name}
-          onPress={onDelete}
-        />
-      )}
+      {onDelete && <DeleteButton tone="plain" onPress={onDelete} />}
     </LegendRow>
   );
 });

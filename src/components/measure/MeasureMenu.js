@@ -1,15 +1,19 @@
 import { PRECISION_NOTE } from "../../measure/precision";
 import useRecordActions from "../../state/library/useRecordActions";
 import { useMeasure } from "../../state/measure/MeasureContext";
+import useSettings from "../../state/useSettings";
 import { formatDateTime } from "../../utils/dates";
 import Card from "../ui/Card";
 import ChooserModal from "../ui/ChooserModal";
 import Row from "../ui/Row";
+import SwitchRow from "../ui/SwitchRow";
 import Text from "../ui/Text";
 
 /** What is needed too seldom to take room from the photo. */
 export default function MeasureMenu({ onClose }) {
   const photo = useMeasure((state) => state.photo);
+  const stickers = useSettings((settings) => settings.stickers);
+  const update = useSettings((settings) => settings.update);
   const { rename, editNote } = useRecordActions();
 
   const closeAnd = (action) => () => {
@@ -24,7 +28,16 @@ export default function MeasureMenu({ onClose }) {
       closeLabel="Done"
       onClose={onClose}
     >
-      <Card>
+      <Card rows>
+        <SwitchRow
+          icon="radio-button-on"
+          title="Stickers"
+          subtitle="Snap points to the centre of round stickers"
+          value={stickers}
+          onChange={(value) => update({ stickers: value })}
+        />
+      </Card>
+      <Card rows>
         <Row icon="pencil" title="Rename" onPress={closeAnd(rename)} />
         <Row
           icon="document-text"

@@ -5,6 +5,7 @@ import { scaled, space, TARGET } from "../../theme";
 import { clamp } from "../../utils/clamp";
 import BackButton from "../ui/BackButton";
 import ToolPanel from "../ui/ToolPanel";
+import DeleteButton from "./DeleteButton";
 import legendRoom from "./legendRoom";
 import MeasureLegend from "./MeasureLegend";
 import RailButton from "./RailButton";
@@ -35,7 +36,11 @@ export default function StackedPanels({ rail, onInsets, onDelete, children }) {
     <View style={styles.layer} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
       <View style={[styles.top, short && styles.topOfScreen]}>
         {short && <BackButton onBlack />}
-        <MeasureLegend open={open} onDelete={onDelete} style={[styles.legend, open && { maxHeight: listHeight }]} />
+        <MeasureLegend
+          open={open}
+          onDelete={short ? null : onDelete}
+          style={[styles.legend, open && { maxHeight: listHeight }]}
+        />
         {(short || count > 1 || toggled) && (
           <View style={styles.rail}>
             <RailButton
@@ -46,6 +51,7 @@ export default function StackedPanels({ rail, onInsets, onDelete, children }) {
               onPress={() => setToggled(!open)}
             />
             {rail}
+            {short && <DeleteButton tone="dark" onPress={onDelete} />}
           </View>
         )}
       </View>

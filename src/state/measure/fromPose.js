@@ -78,9 +78,9 @@ export function propose(sheet, pose, photo, create) {
   return keepsSelection ? next : select(next, proposals[0].id);
 }
 
-/** Moves the unsaved points that still sit on a quick result's landmarks to the refined ones. */
-export function follow(sheet, { quick, refined, photo, saved }) {
-  const [before, after] = [quick, refined].map((found) => poseOf(sheet, found, photo).landmarks);
+/** Moves the unsaved points that still sit on the landmarks found `before` to those found `after`. */
+export function follow(sheet, { photo, saved, ...found }) {
+  const [before, after] = [found.before, found.after].map((landmarks) => poseOf(sheet, landmarks, photo).landmarks);
   function moved(point) {
     const was = point.landmark && detectedPoint(point.landmark, before, photo);
     return (was && was.x === point.x && was.y === point.y && detectedPoint(point.landmark, after, photo)) || point;

@@ -3,7 +3,7 @@ import { isDetectable } from "../../measure/named/catalog";
 import { fillSelected, follow, poseOf, propose, withoutProposals, withView } from "./fromPose";
 import { NOTICES } from "./notices";
 import { isSaved, selected } from "./selectors";
-import { add, hasRoom, withSelection } from "./sheet";
+import { add, change, hasRoom, selectedOf, withSelection } from "./sheet";
 
 /** What detected landmarks do to the work in progress. */
 export default function poseActions({ get, set, create, blank, show, commit }) {
@@ -20,15 +20,26 @@ export default function poseActions({ get, set, create, blank, show, commit }) {
     else commit(filled, { notice: pose.detectedView === view ? null : NOTICES.otherView });
   }
 
+  /** What has been picked so far goes over to the newly chosen person, so that no angle spans two people. */
+  function moveSelectedTo(found) {
+    const { sheet, found: before, photo, saved } = get();
+    const { id, points } = selectedOf(follow(sheet, { before, after: found, photo, saved }));
+    if (isSaved(get(), selectedOf(sheet))) show(add(sheet, blank()), { found, picking: true });
+    else commit(change(sheet, id, { points }), { found, picking: true });
+  }
+
   return {
     fillNamed,
 
     /** Offers the landmarks for picking, or fills a named measurement with them. */
-    offer(found) {
+    offer(found, { anotherPerson } = {}) {
+      if (anotherPerson) return moveSelectedTo(found);
       const current = selected(get());
       const open = hasRoom(current) && !isSaved(get(), current);
       show(open ? get().sheet : add(get().sheet, blank()), { found, picking: true });
-      if (open && current.name) fillNamed();
+      if (!open || !current.name) return;
+      if (isDetectable(current.name)) fillNamed();
+      else set({ notice: NOTICES.bony });
     },
 
     analyze(found, { anotherPerson } = {}) {
@@ -47,7 +58,7 @@ export default function poseActions({ get, set, create, blank, show, commit }) {
     refine(refined) {
       const { sheet, past, future, found: quick, photo, saved } = get();
       function settle(before) {
-        const followed = follow(before, { quick, refined, photo, saved });
+        const followed = follow(before, { before: quick, after: refined, photo, saved });
         if (!before.analysis) return followed;
         const next = withSelection(proposed(followed, refined), blank);
         return refined.length > 0 ? next : { ...next, analysis: null };

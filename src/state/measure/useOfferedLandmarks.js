@@ -9,8 +9,9 @@ export default function useOfferedLandmarks() {
   const found = useMeasure((state) => offersLandmarks(state) && state.found);
   const chosenView = useMeasure((state) => state.sheet.chosenView);
   const photo = useMeasure((state) => state.photo);
-  return useMemo(
-    () => (found ? offerOrder(poseOf({ chosenView }, found, photo).landmarks) : []),
-    [found, chosenView, photo],
-  );
+  return useMemo(() => {
+    if (!found) return [];
+    const { landmarks, view } = poseOf({ chosenView }, found, photo);
+    return offerOrder(landmarks, view);
+  }, [found, chosenView, photo]);
 }

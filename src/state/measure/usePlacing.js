@@ -10,6 +10,7 @@ import { isSaved, selected } from "./selectors";
 import { hasRoom, isComplete } from "./sheet";
 import shownLandmarks from "./shownLandmarks";
 import useOfferedLandmarks from "./useOfferedLandmarks";
+import useStickerSnap from "./useStickerSnap";
 
 const REACH = { landmark: 16, point: 22, edge: 4 };
 export const LEVEL_LINE_ID = "level";
@@ -20,6 +21,7 @@ export default function usePlacing({ overlay, detection, levelling }) {
   const store = useMeasureStore();
   const { actions } = store.getState();
   const landmarks = useOfferedLandmarks();
+  const snap = useStickerSnap();
   const takeBack = useRef(null);
   const personTimer = useRef(null);
   useEffect(() => () => clearTimeout(personTimer.current), []);
@@ -41,6 +43,7 @@ export default function usePlacing({ overlay, detection, levelling }) {
     if (landmark) actions.pick(landmark.landmark);
     else {
       actions.place(point);
+      snap(point);
     }
     haptics[!wasComplete && isComplete(selected(store.getState())) ? "success" : "heavy"]();
   }
@@ -60,6 +63,7 @@ export default function usePlacing({ overlay, detection, levelling }) {
       else if (state.pointIndex !== null) actions.selectPoint(null);
       else if (point && isSaved(state, current)) {
         actions.startAt(point);
+        snap(point);
         haptics.heavy();
       }
       return () => actions.rewind(state);
@@ -96,6 +100,7 @@ export default function usePlacing({ overlay, detection, levelling }) {
       if (mode === "level") levelling.setLine(levelLine.map((end, index) => (index === handle.index ? point : end)));
       if (!isSelected(handle)) return;
       actions.drop(handle.index, point);
+      snap(point);
     },
   };
 }

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { titleOf } from "../../measure/readings";
-import { counted } from "../../utils/counted";
+import counted from "../../utils/counted";
 import { useApp } from "../AppContext";
 import useSaveImage from "../images/useSaveImage";
 import useDialogs from "../useDialogs";
