@@ -1,3 +1,4 @@
+import { expect } from "@playwright/test";
 import sharp from "sharp";
 import { drawFigure } from "../../dev/figure";
 
@@ -55,6 +56,11 @@ export function measuring(app, pane = 0) {
     }
   }
 
+  async function importPhoto(file) {
+    await app.importFile(file);
+    await photo.waitFor();
+  }
+
   async function save() {
     await page.getByRole("button", { name: /^Save (measurement|all)/ }).click();
     await page.getByText("unsaved").filter({ visible: true }).first().waitFor({ state: "hidden" });
@@ -69,9 +75,34 @@ export function measuring(app, pane = 0) {
     save,
     /** The legend's values, such as "90.0°". */
     readings: page.getByTestId("reading").filter({ visible: true }),
-    async importPhoto(file) {
-      await app.importFile(file);
+    importPhoto,
+    async openFigure(options) {
+      const figure = await figurePhoto(options);
+      await importPhoto(figure.file);
+      return figure;
+    },
+    /** Opens the Library's first photo. */
+    async reopen() {
+      await page
+        .getByRole("button", { name: /^Photo, / })
+        .first()
+        .click();
       await photo.waitFor();
+    },
+    /** Waits for the refined landmarks. On a busy machine, loading the models can use up a first try's 10 seconds. */
+    detectPose: () =>
+      expect(async () => {
+        await app.tap("Detect pose");
+        await expect(app.button("Detect pose")).toBeEnabled({ timeout: 20000 });
+        await expect(page.getByTestId("landmarks")).toBeVisible({ timeout: 1000 });
+      }).toPass({ timeout: 90000 }),
+    /** Where a point of the selected measurement ("Point 2, Left knee") is drawn, as fractions of the photo. */
+    async placeOf(name) {
+      const [now, point] = [await box(), await app.button(name).boundingBox()];
+      return {
+        x: (point.x + point.width / 2 - now.x) / now.width,
+        y: (point.y + point.height / 2 - now.y) / now.height,
+      };
     },
     async measureAngle(places = RIGHT_ANGLE) {
       await app.tap("Angle");
