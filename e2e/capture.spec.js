@@ -1,6 +1,7 @@
 import { capturing } from "./support/capturing";
 import { expect, test } from "./support/fixtures";
 import { measuring } from "./support/measuring";
+import { pixelsOf } from "./support/pictures";
 
 async function shoot(app) {
   await app.tap("Take photo");
@@ -52,7 +53,7 @@ test("the guide buzzes once, hints at a lean and asks to be held upright", async
 
 for (const camera of ["back", "front"]) {
   test(`shot at −3°, 0° and +3° with the ${camera} camera, the door is upright once levelled`, async ({ app }) => {
-    const { guide, pixelsOf } = capturing(app);
+    const { guide, bytesOf } = capturing(app);
     for (const rollDeg of [-3, 0, 3]) {
       await app.simulate({ rollDeg });
       await app.tap("Capture");
@@ -61,13 +62,13 @@ for (const camera of ["back", "front"]) {
       const photo = await shoot(app);
 
       expect(photo).toMatchObject({ camera, deviceRollDeg: expect.closeTo(rollDeg), levelSource: "sensor" });
-      expect(Math.abs(doorTilt(await pixelsOf(photo)) + photo.levelDeg)).toBeLessThan(0.2);
+      expect(Math.abs(doorTilt(await pixelsOf(await bytesOf(photo))) + photo.levelDeg)).toBeLessThan(0.2);
     }
   });
 }
 
 test("only the overlays marked save are drawn into the photo", async ({ app, page }) => {
-  const { pixelsOf, viewfinder, guide } = capturing(app);
+  const { bytesOf, viewfinder, guide } = capturing(app);
   await app.simulate({ rollDeg: 2 });
   await app.tap("Capture");
   await expect(viewfinder.getByTestId("lines-grid")).toBeVisible();
@@ -90,7 +91,7 @@ test("only the overlays marked save are drawn into the photo", async ({ app, pag
   expect(lined).toMatchObject({ overlaysBaked: { grid: true, guide: true }, width: plain.width, height: plain.height });
   expect(preview.width / preview.height).toBeCloseTo(plain.width / plain.height, 2);
 
-  const [before, after] = [await pixelsOf(plain), await pixelsOf(lined)];
+  const [before, after] = [await pixelsOf(await bytesOf(plain)), await pixelsOf(await bytesOf(lined))];
   const onShirt = [540, 1600 / 3];
   expect(after.at(...onShirt)[0] - before.at(...onShirt)[0]).toBeGreaterThan(40);
   const greenness = ([red, green]) => green - red;

@@ -127,7 +127,7 @@ test("an interrupted visit resumes, and a view can be skipped, imported and reta
 });
 
 test("the ghost is mirrored with the front camera's preview and is never saved", async ({ app, page }) => {
-  const { stored, pixelsOf } = capturing(app);
+  const { stored, bytesOf } = capturing(app);
   const ghost = page.getByTestId("ghost");
   const isMirrored = (locator) =>
     locator.evaluate((element) => new DOMMatrix(getComputedStyle(element.parentElement).transform).a < 0);
@@ -144,14 +144,14 @@ test("the ghost is mirrored with the front camera's preview and is never saved",
   await app.tap("Switch to front camera");
   expect([await isMirrored(ghost), await isMirrored(page.getByTestId("outline-front"))]).toEqual([true, true]);
   await frontOnly(app);
-  const withGhost = await pixelsOf((await stored())[0]);
+  const withGhost = await bytesOf((await stored())[0]);
 
   await app.tap("Retake");
   await app.tap("Show last visit");
   await expect(ghost).toBeHidden();
   await app.tap("Take photo");
   await expectMeasured(app, ["front"]);
-  expect((await pixelsOf((await stored())[0])).data.equals(withGhost.data)).toBe(true);
+  expect((await bytesOf((await stored())[0])).equals(withGhost)).toBe(true);
 });
 
 test("a follow-up prompts for the points that were placed by hand", async ({ app, page }) => {

@@ -1,4 +1,4 @@
-import sharp from "sharp";
+import { bytesAt } from "./pictures";
 
 /** The camera screens, and what they stored. */
 export function capturing(app) {
@@ -16,12 +16,6 @@ export function capturing(app) {
         return Promise.all(items.map(({ id }) => media.get(id)));
       }, type),
 
-    /** A stored photo's decoded bytes, and its `[red, green, blue]` at a pixel. */
-    async pixelsOf({ uri }) {
-      const base64 = await page.evaluate((file) => window.stanceline.device.files.readBase64(file), uri);
-      const { data, info } = await sharp(Buffer.from(base64, "base64")).raw().toBuffer({ resolveWithObject: true });
-      const offsetOf = (x, y) => 3 * (Math.round(y) * info.width + Math.round(x));
-      return { data, at: (x, y) => [...data.subarray(offsetOf(x, y), offsetOf(x, y) + 3)] };
-    },
+    bytesOf: ({ uri }) => bytesAt(page, uri),
   };
 }
