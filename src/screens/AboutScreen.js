@@ -11,7 +11,7 @@ export default function AboutScreen({ navigation }) {
   return (
     <Page title="About">
       <View style={styles.identity}>
-        <Image alt="" source={require("../../assets/icon/icon.png")} style={styles.icon} />
+        <Image accessibilityLabel="" source={require("../../assets/icon/icon.png")} style={styles.icon} />
         <Text variant="title">{config.expo.name}</Text>
         <Text variant="caption">Version {config.expo.version}</Text>
       </View>

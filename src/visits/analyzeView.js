@@ -15,7 +15,8 @@ export default function analyzeView(landmarks, photo, earlier) {
 
   const seen = viewOf(landmarks, photo);
   if (VIEWS[seen].plane !== VIEWS[asked].plane) {
-    return unusable(asked, `This seems to be taken ${VIEWS[seen].phrase}, so nothing was measured.`);
+    const warning = `This seems to be taken ${VIEWS[seen].phrase}. Retake it, or measure it under Adjust.`;
+    return { ...unusable(asked, warning), wrongPlane: true };
   }
 
   // People often turn the other way, which would reverse every sign. The model is sure of which way a profile

@@ -1,6 +1,8 @@
 import { useEffect, useImperativeHandle, useRef } from "react";
+import { useWindowDimensions } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
+import { previewSize } from "../../../src/capture/framing";
 import { squatPose } from "../../figure";
 import { paintFigure, photographFigure } from "../../figure/inBrowser";
 import { simulation } from "../../simulation";
@@ -13,22 +15,24 @@ const sceneOf = ({ rollDeg, figureView, figurePose }) =>
   figureView === "nobody" ? { rollDeg, person: false } : { rollDeg, view: figureView, pose: figurePose };
 
 // A phone saves a landscape shot upright.
-function photograph({ rollDeg, ...scene }) {
+function photograph({ rollDeg, ...scene }, landscape) {
   const quarterTurns = Math.round(rollDeg / 90);
-  const [width, height] = quarterTurns % 2 ? [1600, 1200] : [1200, 1600];
+  const [width, height] = landscape || quarterTurns % 2 ? [1600, 1200] : [1200, 1600];
   return photographFigure({ ...scene, width, height, rollDeg: rollDeg - 90 * quarterTurns });
 }
 
 /** A camera that points at the drawn figure, who squats while being filmed. */
 export default function FigurePreview({ ref, mode, facing, onReady }) {
   const canvas = useRef(null);
+  const screen = useWindowDimensions();
+  const landscape = screen.width > screen.height;
   const scene = useStore(simulation, useShallow(sceneOf));
 
   useEffect(() => followOutline(canvas.current.parentElement), []);
 
   useEffect(() => {
     paintFigure(canvas.current, { ...scene, camera: facing }).then(() => canvas.current && onReady());
-  }, [scene, facing, onReady]);
+  }, [scene, facing, landscape, onReady]);
 
   useImperativeHandle(ref, () => {
     const surface = canvas.current;
@@ -37,12 +41,12 @@ export default function FigurePreview({ ref, mode, facing, onReady }) {
     return {
       ...createRecorder(surface, (ms) => paintFigure(surface, { ...inView(), pose: squatAt(ms) })),
       async takePhoto() {
-        const { uri, width, height } = await photograph(inView());
+        const { uri, width, height } = await photograph(inView(), landscape);
         return { uri, width, height };
       },
     };
-  }, [facing]);
+  }, [facing, landscape]);
 
   const style = { position: "absolute", width: "100%", height: "100%", scale: facing === "front" ? "-1 1" : "1" };
-  return <canvas ref={canvas} width={mode === "video" ? 540 : 720} height={960} style={style} />;
+  return <canvas ref={canvas} {...previewSize(mode, { width: 960, height: 960 }, { landscape })} style={style} />;
 }

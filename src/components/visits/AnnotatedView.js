@@ -15,10 +15,10 @@ export default function AnnotatedView({ photo, entries, decimals }) {
       {room > 0 && (
         <View style={{ width, height }}>
           <Image
-            alt={`Photo ${VIEWS[photo.view].phrase}`}
+            accessibilityLabel={`Photo ${VIEWS[photo.view].phrase}`}
             source={{ uri: photo.uri }}
             contentFit="contain"
-            cachePolicy="memory"
+            cachePolicy="none"
             style={StyleSheet.absoluteFill}
           />
           <Overlay

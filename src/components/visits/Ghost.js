@@ -5,11 +5,11 @@ import { StyleSheet } from "react-native";
 export default function Ghost({ photo }) {
   return (
     <Image
-      alt=""
+      accessibilityLabel=""
       testID="ghost"
       source={{ uri: photo.uri }}
       contentFit="contain"
-      cachePolicy="memory"
+      cachePolicy="none"
       style={[StyleSheet.absoluteFill, { opacity: 0.4, transform: [{ rotate: `${photo.levelDeg ?? 0}deg` }] }]}
     />
   );

@@ -43,7 +43,7 @@ export default function SlotDetails({ slot, finding, actions }) {
             {warning}
           </Hint>
         ))}
-        {!pending && entries.length === 0 && (
+        {!pending && !finding?.wrongPlane && entries.length === 0 && (
           <Button size="compact" label="Analyze posture" icon="body" onPress={() => actions.analyze(slot)} />
         )}
         {!pending && toPlace.length > 0 && (

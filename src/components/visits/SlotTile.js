@@ -27,9 +27,9 @@ export default function SlotTile({ slot, finding, selected, onPress }) {
         <View style={styles.picture}>
           {slot.photo?.thumbnailUri ? (
             <Image
-              alt=""
+              accessibilityLabel=""
               source={{ uri: slot.photo.thumbnailUri }}
-              cachePolicy="memory"
+              cachePolicy="none"
               style={StyleSheet.absoluteFill}
             />
           ) : (

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand";
 import { identityOf } from "../../measure/named/catalog";
+import { TIME_LIMIT_MS } from "../../pose/timeLimit";
 import { messageFor } from "../../utils/errors";
 import analyzeView from "../../visits/analyzeView";
 import earlierViews from "../../visits/earlierViews";
@@ -10,8 +11,19 @@ export default function createAnalysisStore({ device, storage }) {
   // One at a time, or waiting for the model would use up each photo's time limit.
   const turn = new Mutex();
 
+  const detect = (uri) => device.pose.detectPose(uri).catch(() => []);
+
+  // Loading the models can use up a first detection's time, which leaves a rough pose or none.
+  async function detectInFull(uri) {
+    const startedAt = Date.now();
+    const landmarks = await detect(uri);
+    if (Date.now() - startedAt < TIME_LIMIT_MS) return landmarks;
+    const again = await detect(uri);
+    return again.length > 0 ? again : landmarks;
+  }
+
   async function measure({ id, uri }) {
-    const landmarks = await device.pose.detectPose(uri).catch(() => []);
+    const landmarks = await detectInFull(uri);
     // The photo may have been deleted, levelled or measured by hand meanwhile.
     const photo = await storage.media.get(id);
     const visit = await storage.visits.get(photo?.visitId);

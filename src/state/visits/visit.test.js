@@ -12,7 +12,8 @@ async function visitShowing(...shown) {
   const { storage, addPhoto } = await createTestStorage();
   async function detectPose() {
     const view = shown.shift();
-    return view ? drawFigure({ view }).landmarks : [];
+    if (view === "late") jest.setSystemTime(Date.now() + 10000);
+    return view && view !== "late" ? drawFigure({ view }).landmarks : [];
   }
   const analysis = createAnalysisStore({ device: { pose: { detectPose } }, storage });
   const session = createVisitStore({ storage, stores: { analysis } });
@@ -64,6 +65,14 @@ test("a visit is stored from its first photo on, with the views skipped before i
   await take();
   expect(await review()).toEqual(["front skipped", "right measured", "back open", "left open"]);
   expect(await storage.visits.list({ unfinished: true })).toHaveLength(1);
+});
+
+test("a detection that ran out of time is tried once more", async () => {
+  const { take, review } = await visitShowing("late", "front");
+  jest.useFakeTimers({ advanceTimers: true });
+  await take();
+  jest.useRealTimers();
+  expect((await review())[0]).toBe("front measured");
 });
 
 test("a retake that shows nobody does not cost the measured photo", async () => {
