@@ -15,6 +15,7 @@ import { loadModel } from "./src/device/loadModel";
 import { createPhonePixels } from "./src/device/phonePixels";
 import { picker } from "./src/device/picker";
 import { player } from "./src/device/player";
+import { print } from "./src/device/print";
 import { screen } from "./src/device/screen";
 import { sharing } from "./src/device/sharing";
 import { sounds } from "./src/device/sounds";
@@ -38,6 +39,7 @@ const device = {
   pixels,
   pose: createPose({ pixels, loadModel }),
   player,
+  print,
   screen,
   sharing,
   sounds,

@@ -11,6 +11,7 @@ import { motion } from "./standIns/motion";
 import { openSettings } from "./standIns/openSettings";
 import { photoLibrary } from "./standIns/photoLibrary";
 import { picker } from "./standIns/picker";
+import { print } from "./standIns/print";
 import { screen } from "./standIns/screen";
 import { sharing } from "./standIns/sharing";
 import { pixels } from "./standIns/pixels";
@@ -33,6 +34,7 @@ export default function createDevice() {
     photoLibrary,
     picker,
     player,
+    print,
     screen,
     sharing,
     pixels,

@@ -13,6 +13,7 @@ export const simulation = createStore(() => ({
   addPhotosPermission: "granted",
   sharingUnavailable: false,
   photoLibrary: [],
+  lastReport: null,
   detector: "real",
   buzzes: [],
   played: [],

@@ -5,6 +5,7 @@ import { simulation } from "../simulation";
 import { addSampleVideo } from "../video/tools";
 import { Action, Choice, Degrees, Section, Toggle } from "./controls";
 import PhotoLibrary from "./PhotoLibrary";
+import PrintView from "./PrintView";
 
 const setOpen = (drawerOpen) => simulation.setState({ drawerOpen });
 
@@ -40,6 +41,9 @@ export default function Drawer({ app }) {
             <Toggle name="storageFull" label="Storage full" />
             <Choice name="addPhotosPermission" label="Adding to Photos" options={["granted", "denied"]} />
             <Toggle name="sharingUnavailable" label="Sharing unavailable" />
+          </Section>
+          <Section title="Reports">
+            <PrintView />
           </Section>
           <Section title="Photo library">
             <PhotoLibrary />

@@ -1,0 +1,94 @@
+import { formatSigned } from "../measure/format";
+import { needsReference } from "../measure/kinds";
+import { isLevelled } from "../measure/level";
+import { promptsOf } from "../measure/named/catalog";
+import { NAMED } from "../measure/named/table";
+import { VIEWS } from "../measure/named/views";
+import { overlayEntries } from "../measure/overlay/entries";
+import { fitBox } from "../measure/overlay/viewport";
+import { PRECISION_NOTE } from "../measure/precision";
+import { readingsOf, titleOf } from "../measure/readings";
+import { formatDate, formatDateTime } from "../utils/dates";
+import annotatedPicture from "./annotatedPicture";
+import { html } from "./html";
+import { GAP, roomOn } from "./paper";
+import { facts, heading, note, table } from "./parts";
+import reportHtml from "./reportHtml";
+
+const TABLE = { header: 21, row: 34 };
+// The room that the facts need beside the photo, and under it.
+const BESIDE = { width: 184, height: 270 };
+const UNDER_HEIGHT = 104;
+
+const STYLES = `
+td { height: ${TABLE.row}px; font-size: 13px }
+td b { font-size: 17px; letter-spacing: -0.01em }
+td:last-child { width: 96px }
+.exhibit { display: flex; gap: ${GAP}px 24px }
+.exhibit .picture { flex: none }
+.beside .facts { flex: 1; flex-flow: column nowrap }
+.under { flex-direction: column }
+.under .facts { flex-wrap: nowrap; white-space: nowrap }
+dd b { margin-right: 4px }
+dd p { white-space: nowrap }`;
+
+const LEVEL_SOURCES = { sensor: "by the phone’s sensor", line: "by a line in the photo" };
+
+const levelText = (photo, decimals) =>
+  isLevelled(photo)
+    ? `${formatSigned(photo.levelDeg, decimals)} ${LEVEL_SOURCES[photo.levelSource] ?? ""}`
+    : "None: the photo’s own edges";
+
+function pointList(measurement) {
+  const names = measurement.name ? promptsOf(measurement) : [];
+  return measurement.points.map(({ source, sticker }, index) => {
+    const how = sticker ? "sticker" : source === "pose" ? "detected" : "by hand";
+    return html`<p><b>${index + 1}</b> ${names[index]?.label} <span class="muted">${how}</span></p>`;
+  });
+}
+
+const factsOf = (measurement, photo, decimals) =>
+  facts([
+    ["Captured", formatDateTime(photo.capturedAt)],
+    ["Measured", formatDateTime(measurement.updatedAt)],
+    ["View", VIEWS[measurement.view ?? photo.view]?.title],
+    ["Level correction", needsReference(measurement.kind) && levelText(photo, decimals)],
+    ["Points", pointList(measurement)],
+  ]);
+
+function angleTable({ name }, readings) {
+  const rows = readings.map(({ label, text, plusMinusText }) => [
+    name && readings.length === 1 ? NAMED[name].summary : label,
+    html`<b>${text}</b>`,
+    plusMinusText,
+  ]);
+  return table(["Angle", "Value", "Precision"], rows);
+}
+
+/** The facts stand wherever they leave the photo larger. */
+function arrange(photo, { width, height }) {
+  const beside = fitBox(photo, { x: 0, y: 0, width: width - BESIDE.width - 24, height });
+  const under = fitBox(photo, { x: 0, y: 0, width, height: height - UNDER_HEIGHT - GAP });
+  return under.width > beside.width ? { layout: "under", frame: under } : { layout: "beside", frame: beside };
+}
+
+function measurementPage({ measurement, photo, personName, source }, { width, height }, decimals) {
+  const readings = readingsOf(measurement, photo, decimals);
+  const top = heading(titleOf(measurement), [personName, photo.label, formatDate(photo.capturedAt)], width);
+  const free = height - top.height - TABLE.header - readings.length * TABLE.row - 3 * GAP;
+  const bottom = note(photo.note, { width, height: free - BESIDE.height });
+  const { layout, frame } = arrange(photo, { width, height: free - bottom.height });
+  const picture = annotatedPicture({ source, photo, entries: overlayEntries([measurement]), frame, decimals });
+  return [
+    top.markup,
+    angleTable(measurement, readings),
+    html`<div class="exhibit ${layout}">${picture} ${factsOf(measurement, photo, decimals)}</div>`,
+    bottom.markup,
+  ];
+}
+
+/** One page for each `{ measurement, photo, personName, source }`, where `source` is the photo as a data URI. */
+export default function measurementReport(entries, { paper, decimals }) {
+  const pages = entries.map((entry) => measurementPage(entry, roomOn(paper), decimals));
+  return reportHtml({ title: "Measurement report", paper, pages, footnote: PRECISION_NOTE, styles: STYLES });
+}

@@ -1,0 +1,72 @@
+import { chartMarkup } from "../measure/chart/chartMarkup";
+import { chartShapes, swatchMarks } from "../measure/chart/chartShapes";
+import fitText from "./fitText";
+import { html, trusted } from "./html";
+
+const TITLE_HEIGHT = 34;
+export const CAPTION_HEIGHT = 16;
+
+// The clamp ends the text with an ellipsis if a typeface is wider than was estimated.
+const paragraph = ({ text, size, lines }) =>
+  html`<p class="fitted" dir="auto" style="font-size: ${size}px; -webkit-line-clamp: ${lines}">${text}</p>`;
+
+/** A page's title over a line of `details`, of which the empty are left out. Gives `{ markup, height }`. */
+export function heading(title, details, width) {
+  const text = details.filter(Boolean).join(" · ");
+  const fitted = fitText(text, { width, height: 64, sizes: [15, 11] });
+  return {
+    markup: html`<div>
+      <h1>${title}</h1>
+      ${paragraph(fitted)}
+    </div>`,
+    height: TITLE_HEIGHT + fitted.height,
+  };
+}
+
+/** A user's note in at most `height`. One that is too long for it says so. Gives `{ markup, height }`. */
+export function note(text, { width, height }) {
+  if (!text) return { markup: null, height: 0 };
+  const fitted = fitText(text, { width, height: height - CAPTION_HEIGHT, sizes: [12, 11, 10, 9, 8] });
+  const remark = fitted.shortened && html`<span class="muted">Shortened to fit. The whole note is in the app.</span>`;
+  return {
+    markup: html`<div class="note">
+      <h2>Note ${remark}</h2>
+      ${paragraph(fitted)}
+    </div>`,
+    height: CAPTION_HEIGHT + fitted.height,
+  };
+}
+
+/** `[term, value]` pairs, of which those without a value are left out. */
+export function facts(pairs) {
+  const fact = ([term, value]) =>
+    html`<div>
+      <dt>${term}</dt>
+      <dd>${value}</dd>
+    </div>`;
+  return html`<dl class="facts">${pairs.filter(([, value]) => value).map(fact)}</dl>`;
+}
+
+/** The first `wordColumns` columns stand to the left, and the rest, which hold numbers, to the right. */
+export function table(header, rows, { wordColumns = 1 } = {}) {
+  const kindAt = (column) => (column < wordColumns ? "words" : "number");
+  const row = (cells) =>
+    html`<tr>
+      ${cells.map((cell, column) => html`<td class="${kindAt(column)}">${cell}</td>`)}
+    </tr>`;
+  return html`<table>
+    <tr>
+      ${header.map((cell, column) => html`<th class="${kindAt(column)}">${cell}</th>`)}
+    </tr>
+    ${rows.map(row)}
+  </table>`;
+}
+
+/** Takes what `chartShapes` does, and is scaled to the width of its parent. */
+export function chart(options) {
+  const marks = trusted(chartMarkup(chartShapes(options).marks));
+  return html`<svg class="chart" viewBox="0 0 ${options.width} ${options.height}">${marks}</svg>`;
+}
+
+export const swatch = (series) =>
+  html`<svg class="swatch" viewBox="0 0 24 12">${trusted(chartMarkup(swatchMarks(series)))}</svg>`;

@@ -1,0 +1,26 @@
+import { CancelledError, throwIfCancelled, UserError } from "../utils/errors";
+import { fileName } from "../utils/fileName";
+
+// If the system ends the web view that prints, no answer ever comes.
+export const PRINT_LIMIT_MS = 180000;
+
+/** Prints a document to `{ uri, name }`. Printing cannot be stopped, so a file that comes too late is deleted. */
+export default async function printReport({ print, files }, { html, paper, nameParts, signal }) {
+  throwIfCancelled(signal);
+  const printing = print.toFile(html, paper);
+  let timer;
+  const givenUp = new Promise((_, reject) => {
+    const tooSlow = () => reject(new UserError("The PDF took too long to make. Try again with fewer pages."));
+    timer = setTimeout(tooSlow, PRINT_LIMIT_MS);
+    signal?.addEventListener("abort", () => reject(new CancelledError()));
+  });
+
+  try {
+    const printed = await Promise.race([printing, givenUp]);
+    const name = fileName(nameParts, printed.split(".").pop());
+    return { uri: await files.copyToTemporary(printed, name), name };
+  } finally {
+    clearTimeout(timer);
+    printing.then(files.remove).catch(() => {});
+  }
+}
