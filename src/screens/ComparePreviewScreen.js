@@ -2,13 +2,12 @@ import { useState } from "react";
 import ComparisonSheet from "../components/compare/ComparisonSheet";
 import ImageActions from "../components/images/ImageActions";
 import ImageStage from "../components/images/ImageStage";
+import StageLayout from "../components/stage/StageLayout";
 import Pills from "../components/ui/Pills";
 import StagePage from "../components/ui/StagePage";
-import ToolPanel from "../components/ui/ToolPanel";
 import useFaceSwitch from "../state/faces/useFaceSwitch";
 import useFlattened from "../state/flatten/useFlattened";
 import useSettings from "../state/useSettings";
-import { space } from "../theme";
 import { fileName } from "../utils/fileName";
 
 const CONTENTS = [
@@ -25,7 +24,6 @@ export default function ComparePreviewScreen({ route }) {
   const decimals = useSettings((settings) => settings.decimals);
   const [detailed, setDetailed] = useState(true);
   const [zoomed, setZoomed] = useState(false);
-  const [panelHeight, setPanelHeight] = useState(0);
   const photos = [items.left.photo, items.right.photo];
   const faces = useFaceSwitch(photos);
   const drawn = useFlattened(
@@ -39,8 +37,7 @@ export default function ComparePreviewScreen({ route }) {
 
   return (
     <StagePage title="Compare Preview">
-      <ImageStage {...drawn} label="Comparison image" bottom={panelHeight + space.s} />
-      <ToolPanel onCover={setPanelHeight}>
+      <StageLayout stage={<ImageStage {...drawn} label="Comparison image" />}>
         {(crops?.left || crops?.right) && (
           <Pills label="Framing" options={FRAMINGS} value={zoomed} onChange={setZoomed} />
         )}
@@ -50,7 +47,7 @@ export default function ComparePreviewScreen({ route }) {
           name={fileName(["Stanceline comparison", from, "to", to], "jpg")}
           faces={faces}
         />
-      </ToolPanel>
+      </StageLayout>
     </StagePage>
   );
 }

@@ -14,7 +14,7 @@ export default function CompareScreen({ navigation, route }) {
   const slots = route.params ?? {};
   const [store] = useState(createCompareStore);
   const overlaid = useStore(store, (state) => state.overlaid);
-  const { items, error, detecting } = useCompareItems(slots, overlaid);
+  const { items, error, detecting, lookAgain } = useCompareItems(slots, overlaid);
   const { left, right } = items ?? {};
 
   function swap() {
@@ -41,7 +41,16 @@ export default function CompareScreen({ navigation, route }) {
       {error && (
         <EmptyState onBlack icon="alert-circle" title="Could not open the photos" message={messageFor(error)} />
       )}
-      {items && <CompareView store={store} items={items} detecting={detecting} onPick={pick} onExport={preview} />}
+      {items && (
+        <CompareView
+          store={store}
+          items={items}
+          detecting={detecting}
+          onPick={pick}
+          onOverlay={lookAgain}
+          onExport={preview}
+        />
+      )}
     </StagePage>
   );
 }

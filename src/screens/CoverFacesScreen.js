@@ -13,8 +13,9 @@ export default function CoverFacesScreen({ navigation, route }) {
   const dialogs = useDialogs();
   const { covers, setCovers, endReview } = useStore(useApp().stores.covers);
   const bare = photos.filter(({ uri }) => covers[uri].length === 0);
-  const [photo, setPhoto] = useState(bare[0] ?? photos[0]);
-  const index = photos.indexOf(photo);
+  const firstBare = photos.indexOf(bare[0]);
+  const [index, setIndex] = useState(Math.max(0, firstBare));
+  const photo = photos[index];
   const several = photos.length > 1;
 
   useEffect(() => navigation.addListener("beforeRemove", () => endReview(false)), [navigation, endReview]);
@@ -27,13 +28,13 @@ export default function CoverFacesScreen({ navigation, route }) {
       confirmLabel: "Continue without",
       cancelLabel: "Place a cover",
     };
-    if (bare.length > 0 && !(await dialogs.confirm(question))) return setPhoto(bare[0]);
+    if (bare.length > 0 && !(await dialogs.confirm(question))) return setIndex(firstBare);
     endReview(true);
     return navigation.isFocused() && navigation.goBack();
   }
 
   const turn = (label, icon, to) => (
-    <IconButton key={label} tone="dark" {...{ label, icon }} disabled={!to} onPress={() => setPhoto(to)} />
+    <IconButton key={label} tone="dark" {...{ label, icon }} disabled={!photos[to]} onPress={() => setIndex(to)} />
   );
 
   return (
@@ -41,10 +42,7 @@ export default function CoverFacesScreen({ navigation, route }) {
       title="Cover faces"
       subtitle={several && `Photo ${index + 1} of ${photos.length}`}
       actions={
-        several && [
-          turn("Previous photo", "arrow-back", photos[index - 1]),
-          turn("Next photo", "arrow-forward", photos[index + 1]),
-        ]
+        several && [turn("Previous photo", "arrow-back", index - 1), turn("Next photo", "arrow-forward", index + 1)]
       }
     >
       <CoverEditor

@@ -5,10 +5,12 @@ import Hint from "../ui/Hint";
 import Text from "../ui/Text";
 import MatchRow from "./MatchRow";
 
-const WINDOW_SHARE = 0.27;
+// How much of the window's height the list may take, under the photos and beside them.
+const HEIGHT_SHARE = { under: 0.27, beside: 0.64 };
 
 export default function MatchList({ lines, lit, detecting, onSelect, onChange }) {
-  const { height } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const maxHeight = height * (width > height ? HEIGHT_SHARE.beside : HEIGHT_SHARE.under);
 
   if (lines.length === 0) {
     return (
@@ -31,7 +33,7 @@ export default function MatchList({ lines, lit, detecting, onSelect, onChange })
           </Text>
         ))}
       </View>
-      <ScrollView nestedScrollEnabled persistentScrollbar bounces={false} style={{ maxHeight: height * WINDOW_SHARE }}>
+      <ScrollView nestedScrollEnabled persistentScrollbar bounces={false} style={{ maxHeight }}>
         {detecting && <Hint style={styles.checking}>Checking which body parts these are on…</Hint>}
         {lines.map((line) => (
           <MatchRow

@@ -20,7 +20,7 @@ function CropReporter({ onCrop }) {
 }
 
 /** One side of Compare: a photo with its own zoom, or the button that fills the slot. */
-export default function Pane({ side, item, entries, decimals, bottom, onPick, onTapLine, onCrop }) {
+export default function Pane({ side, item, entries, decimals, onPick, onTapLine, onCrop }) {
   const overlay = useRef(null);
   if (item?.photo.uri) {
     const lit = entries.filter(({ quiet }) => !quiet);
@@ -30,7 +30,7 @@ export default function Pane({ side, item, entries, decimals, bottom, onPick, on
       <PhotoStage
         photo={item.photo}
         label={`${capitalise(side)} photo`}
-        insets={{ bottom }}
+
         onTap={(place) => onTapLine(overlay.current.measurementAt(place))}
       >
         <StageOverlay
@@ -45,7 +45,7 @@ export default function Pane({ side, item, entries, decimals, bottom, onPick, on
     );
   }
   return (
-    <Touchable label={`Choose ${side} photo`} onPress={onPick} style={[styles.empty, { marginBottom: bottom }]}>
+    <Touchable label={`Choose ${side} photo`} onPress={onPick} style={styles.empty}>
       <IconTile round icon={item ? "warning" : "add"} color={item ? colors.amber : colors.white} />
       <Text variant="label" color={colors.white} centered>{`Choose ${side} photo`}</Text>
       <Text variant="caption" color={colors.mutedOnBlack} centered>

@@ -1,13 +1,11 @@
 import { useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { coverAt, coverIndexAt, resized } from "../../measure/faces/covers";
 import { useApp } from "../../state/AppContext";
-import { space } from "../../theme";
 import PhotoStage from "../stage/PhotoStage";
+import StageLayout from "../stage/StageLayout";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Hint from "../ui/Hint";
-import ToolPanel from "../ui/ToolPanel";
 import CoverHandles from "./CoverHandles";
 import Covers from "./Covers";
 
@@ -16,7 +14,6 @@ const SIZE_STEP = 1.2;
 /** One photo with its covers: a tap adds or selects one, and a drag moves it. */
 export default function CoverEditor({ photo, covers, onChange, onDone }) {
   const { haptics } = useApp().device;
-  const [panelHeight, setPanelHeight] = useState(0);
   const [chosen, setChosen] = useState(0);
   const beforeTap = useRef(covers);
   const selected = Math.min(chosen, covers.length - 1);
@@ -38,32 +35,32 @@ export default function CoverEditor({ photo, covers, onChange, onDone }) {
     <Button size="stacked" tone="neutral" {...{ label, icon }} disabled={none} onPress={() => edit(selected, change)} />
   );
 
+  const stage = (
+    <PhotoStage
+      photo={photo}
+      layers={<Covers covers={covers} photo={photo} />}
+      handles={covers.map(({ x, y }, handle) => ({ x, y, handle }))}
+      onTap={tap}
+      onTapTakenBack={() => onChange(beforeTap.current)}
+      onGrab={({ handle }) => setChosen(handle)}
+      onDrag={move}
+      onDrop={move}
+    >
+      <CoverHandles covers={covers} selected={selected} />
+    </PhotoStage>
+  );
+
   return (
-    <View style={StyleSheet.absoluteFill}>
-      <PhotoStage
-        photo={photo}
-        insets={{ bottom: panelHeight + space.s }}
-        layers={<Covers covers={covers} photo={photo} />}
-        handles={covers.map(({ x, y }, handle) => ({ x, y, handle }))}
-        onTap={tap}
-        onTapTakenBack={() => onChange(beforeTap.current)}
-        onGrab={({ handle }) => setChosen(handle)}
-        onDrag={move}
-        onDrop={move}
-      >
-        <CoverHandles covers={covers} selected={selected} />
-      </PhotoStage>
-      <ToolPanel onCover={setPanelHeight}>
-        <Hint tone={none ? "caution" : "editing"}>
-          {none ? "No face found. Tap a face to cover it." : "Drag a cover by its centre. Tap to add another."}
-        </Hint>
-        <ActionRow>
-          {tool("Smaller", "remove", (cover) => resized(cover, 1 / SIZE_STEP))}
-          {tool("Larger", "add", (cover) => resized(cover, SIZE_STEP))}
-          {tool("Remove", "trash", () => [])}
-          <Button size="stacked" label="Done" icon="checkmark" onPress={onDone} />
-        </ActionRow>
-      </ToolPanel>
-    </View>
+    <StageLayout stage={stage}>
+      <Hint tone={none ? "caution" : "editing"}>
+        {none ? "No face found. Tap a face to cover it." : "Drag a cover by its centre. Tap to add another."}
+      </Hint>
+      <ActionRow>
+        {tool("Smaller", "remove", (cover) => resized(cover, 1 / SIZE_STEP))}
+        {tool("Larger", "add", (cover) => resized(cover, SIZE_STEP))}
+        {tool("Remove", "trash", () => [])}
+        <Button size="stacked" label="Done" icon="checkmark" onPress={onDone} />
+      </ActionRow>
+    </StageLayout>
   );
 }

@@ -1,6 +1,11 @@
 import { createContext, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../theme";
+import { UserError } from "../../utils/errors";
+import { toPoints } from "../../utils/toPoints";
+
+// At four bytes each. Android will not draw a bitmap of 100 MB.
+const MAX_PIXELS = 20e6;
 
 export const EaselContext = createContext(null);
 
@@ -16,8 +21,13 @@ export default function Easel({ job: { element, onDrawn, onFailure } }) {
     return () => cancelAnimationFrame(frame);
   }, [laidOut, awaited, onDrawn]);
 
+  function checkSize({ nativeEvent: { layout } }) {
+    if ((layout.width * layout.height) / toPoints(1) ** 2 <= MAX_PIXELS) setLaidOut(true);
+    else onFailure(new UserError("There are too many measurements to fit in one image."));
+  }
+
   return (
-    <View ref={view} testID="easel" collapsable={false} onLayout={() => setLaidOut(true)} style={styles.easel}>
+    <View ref={view} testID="easel" collapsable={false} onLayout={checkSize} style={styles.easel}>
       <EaselContext value={{ setAwaited, onFailure }}>{element}</EaselContext>
     </View>
   );

@@ -4,6 +4,7 @@ import { captures } from "../../../test/phone/viewShot";
 import { flatten } from "../../device/flatten";
 import { AppContext } from "../../state/AppContext";
 import useFlatten from "../../state/flatten/useFlatten";
+import { toPoints } from "../../utils/toPoints";
 import FlatPhoto from "./FlatPhoto";
 import FlattenProvider from "./FlattenProvider";
 
@@ -13,6 +14,10 @@ jest.useFakeTimers();
 
 const all = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+const layOut = (...pixels) =>
+  fireEvent(all("easel")[0], "layout", {
+    nativeEvent: { layout: { width: toPoints(pixels[0]), height: toPoints(pixels[1]) } },
+  });
 const photos = (...uris) => uris.map((uri) => <FlatPhoto key={uri} uri={uri} />);
 
 function setUp() {
@@ -45,7 +50,7 @@ describe.each(["ios", "android"])("on %s", (os) => {
   test("the capture waits for the layout and for every photo, and leaves nothing behind", async () => {
     const { copied, outcomes, start } = setUp();
     await start(photos("file:///a.jpg", "file:///b.jpg"));
-    fireEvent(all("easel")[0], "layout");
+    layOut(2000, 3000);
     fireEvent(all("flat-photo")[0], "display");
     await pass(1000);
     expect(copied).toEqual([]);
@@ -66,8 +71,16 @@ describe.each(["ios", "android"])("on %s", (os) => {
 
     fireEvent(all("flat-photo")[0], "error");
     for (const ms of [0, 0, 20000]) await pass(ms);
-    fireEvent(all("easel")[0], "layout");
+    layOut(2000, 3000);
     await pass(100);
     expect(outcomes).toEqual([/cannot be read/, /missing/, /too long/, /^file:/].map(expect.stringMatching));
+  });
+
+  test("an image too large for memory is refused before it is captured", async () => {
+    const { copied, outcomes, start } = setUp();
+    await start(null);
+    layOut(2000, 10100);
+    await pass(100);
+    expect([copied, outcomes]).toEqual([[], [expect.stringMatching(/too many measurements/)]]);
   });
 });

@@ -6,11 +6,10 @@ import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
 
 /** The very file that would be exported, to zoom into; until there is one, a spinner or the `error`. */
-export default function ImageStage({ image, error, retry, label, bottom }) {
-  if (image)
-    return <PhotoStage photo={image} label={label} insets={{ bottom }} layers={<View style={styles.edge} />} />;
+export default function ImageStage({ image, error, retry, label }) {
+  if (image) return <PhotoStage photo={image} label={label} layers={<View style={styles.edge} />} />;
   return (
-    <View style={[styles.waiting, { paddingBottom: bottom }]}>
+    <View style={styles.waiting}>
       {error ? (
         <EmptyState onBlack icon="alert-circle" title="Could not show the image" message={messageFor(error)}>
           {retry && <Button label="Try again" onPress={retry} />}

@@ -1,12 +1,10 @@
-import { useState } from "react";
 import { titleOf } from "../../measure/readings";
 import useFaceSwitch from "../../state/faces/useFaceSwitch";
 import useFlattened from "../../state/flatten/useFlattened";
 import useSettings from "../../state/useSettings";
-import { space } from "../../theme";
 import { UserError } from "../../utils/errors";
 import { fileName } from "../../utils/fileName";
-import ToolPanel from "../ui/ToolPanel";
+import StageLayout from "../stage/StageLayout";
 import ImageActions from "./ImageActions";
 import ImageDetails from "./ImageDetails";
 import ImageStage from "./ImageStage";
@@ -17,7 +15,6 @@ const MISSING = { error: new UserError("Its file is missing. Restore a backup, o
 export default function ImageViewer({ record }) {
   const { snapshot, cleanUri, label } = record;
   const decimals = useSettings((settings) => settings.decimals);
-  const [panelHeight, setPanelHeight] = useState(0);
   const photo = { ...snapshot, uri: cleanUri };
   const faces = useFaceSwitch([photo]);
   const covers = faces.covers?.[cleanUri];
@@ -30,12 +27,9 @@ export default function ImageViewer({ record }) {
   const name = fileName(["Stanceline", label, titleOf(snapshot), new Date(snapshot.capturedAt)], "jpg");
 
   return (
-    <>
-      <ImageStage {...shown} label="Measurement image" bottom={panelHeight + space.s} />
-      <ToolPanel onCover={setPanelHeight}>
-        <ImageDetails record={record} decimals={decimals} />
-        <ImageActions image={shown.image} name={name} faces={faces} />
-      </ToolPanel>
-    </>
+    <StageLayout stage={<ImageStage {...shown} label="Measurement image" />}>
+      <ImageDetails record={record} decimals={decimals} />
+      <ImageActions image={shown.image} name={name} faces={faces} />
+    </StageLayout>
   );
 }

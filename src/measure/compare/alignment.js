@@ -43,9 +43,15 @@ function byBody(items) {
   return bodies.map((body, side) => ({ ...body[anchor], size: sum(bones, (bone) => bone[side]) }));
 }
 
+/** An item whose landmarks are the detected points of its measurements, for when no pose is at hand. */
+function withMeasuredJoints({ photo, measurements = [] }) {
+  const joints = measurements.flatMap(({ points }) => points).filter(({ landmark }) => landmark);
+  return { photo, landmarks: joints.map((joint) => ({ ...joint, confidence: 1 })) };
+}
+
 const byFrame = (items) => items.map(({ photo }) => ({ ...toPixels({ x: 0.5, y: 0.5 }, photo), size: photo.height }));
 
-const NO_BODY = "A body was not found in each photo, so they are lined up by their edges.";
+const NO_BODY = "No body was found to go by, so the photos are lined up by their edges.";
 const VISIBLE_ROLL_DEG = 0.5;
 
 function rollCaution(...photos) {
@@ -58,7 +64,7 @@ function rollCaution(...photos) {
  * and scaled: turning it would hide a change of lean. `caution` is a sentence for the user, or null.
  */
 export function alignmentOf(left, right) {
-  const found = byBody([left, right]);
+  const found = byBody([left, right]) ?? byBody([left, right].map(withMeasuredJoints));
   const [target, source] = found ?? byFrame([left, right]);
   const scale = target.size / source.size;
   const box = {

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { drawFigure, squatPose } from "../../../dev/figure";
 import { between } from "../../../test/measurements";
 import { distance, lineTilt, midpoint, toPixels } from "../geometry";
+import { analyzePosture } from "../named/proposals";
 import { toOutput } from "../overlay/steps";
 import { alignmentOf } from "./alignment";
 
@@ -43,6 +44,17 @@ test("a lean is never turned away", () => {
 test.each(["right", "front"])("a squat seen from the %s is not enlarged to standing height", (view) => {
   const { box } = alignmentOf(item({ view }), item({ view, pose: squatPose(70) }));
   expect(Math.abs(box.height - 1)).toBeLessThan(0.1);
+});
+
+test("without a pose, the joints of saved measurements serve", () => {
+  const posed = [item({ view: "right" }), item({ view: "right", x: 0.4, scale: 0.7 })];
+  const measured = posed.map(({ photo, landmarks }) => ({
+    photo,
+    measurements: analyzePosture(landmarks, photo).measurements,
+  }));
+  const { box, caution } = alignmentOf(...measured);
+  for (const [key, value] of Object.entries(alignmentOf(...posed).box)) expect(box[key]).toBeCloseTo(value, 3);
+  expect(caution).toBeNull();
 });
 
 test("without a body the frames are lined up, and it says so", () => {

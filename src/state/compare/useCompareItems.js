@@ -1,7 +1,7 @@
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { canMatch } from "../../measure/compare/pairs";
-import { useApp } from "../AppContext";
 import useStored from "../useStored";
+import usePoses from "./usePoses";
 
 const photoOf = ({ width, height, levelDeg, capturedAt }, uri, label) => ({
   ...{ uri, width, height },
@@ -19,25 +19,6 @@ async function readItem(storage, slot) {
     : { personId, photo: photoOf(record, record.uri, label), measurements: await storage.measurements.forMedia(id) };
 }
 
-/** The landmarks of each photo by its URI, found one photo after the other; an empty list where nobody was found. */
-function usePoses(uris) {
-  const { pose } = useApp().device;
-  const [poses, setPoses] = useState({});
-  const next = uris.find((uri) => uri && !poses[uri]);
-
-  useEffect(() => {
-    if (!next) return undefined;
-    const controller = new AbortController();
-    pose
-      .detectPose(next, { signal: controller.signal })
-      .catch(() => [])
-      .then((landmarks) => controller.signal.aborted || setPoses((known) => ({ ...known, [next]: landmarks })));
-    return () => controller.abort();
-  }, [pose, next]);
-
-  return { poses, detecting: Boolean(next) };
-}
-
 const hasUnnamedPair = ([left, right]) =>
   left.measurements.some((one) => !one.name && right.measurements.some((other) => canMatch(one, other)));
 
@@ -52,7 +33,7 @@ export default function useCompareItems(slots, aligned) {
     { keepPrevious: true },
   );
   const needsPoses = data?.every(Boolean) && (aligned || hasUnnamedPair(data));
-  const { poses, detecting } = usePoses(needsPoses ? data.map(({ photo }) => photo.uri) : []);
+  const { poses, ...detection } = usePoses(needsPoses ? data.map(({ photo }) => photo.uri) : []);
 
   const items = useMemo(() => {
     if (!data) return null;
@@ -60,5 +41,5 @@ export default function useCompareItems(slots, aligned) {
     return { left, right };
   }, [data, poses]);
 
-  return { items, error, detecting };
+  return { items, error, ...detection };
 }

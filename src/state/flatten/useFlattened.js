@@ -4,39 +4,36 @@ import { useApp } from "../AppContext";
 import useFlatten from "./useFlatten";
 
 /**
- * An element (or null for none) as an image file, drawn again whenever its props, which must be plain data, change.
- * Gives `{ image: { uri, width, height }, error, retry }`; the file lasts until it is replaced or the caller unmounts.
+ * An element (if any) as an image file, drawn once for each set of its props, which must be plain data. Gives
+ * `{ image: { uri, width, height }, error, retry }`. The files last until the caller unmounts.
  */
 export default function useFlattened(element) {
   const { files } = useApp().device;
   const flatten = useFlatten();
   const [attempt, setAttempt] = useState(0);
-  const [result, setResult] = useState(null);
+  const [started] = useState(() => new Map());
+  const [outcomes, setOutcomes] = useState(() => new Map());
   const key = element ? JSON.stringify([element.props, attempt]) : null;
 
-  const draw = useEffectEvent(async () => {
+  const draw = useEffectEvent(() => {
     const size = {};
-    const uri = await flatten(
-      <View onLayout={({ nativeEvent }) => Object.assign(size, nativeEvent.layout)}>{element}</View>,
+    const measured = <View onLayout={({ nativeEvent }) => Object.assign(size, nativeEvent.layout)}>{element}</View>;
+    return flatten(measured).then(
+      (uri) => ({ image: { uri, width: size.width, height: size.height } }),
+      (error) => ({ error }),
     );
-    return { uri, width: size.width, height: size.height };
   });
 
   useEffect(() => {
-    if (!key) return undefined;
-    let wanted = true;
-    const drawn = draw().then(
-      (image) => ({ key, image }),
-      (error) => ({ key, error }),
-    );
-    drawn.then((outcome) => wanted && setResult(outcome));
-    return () => {
-      wanted = false;
-      setResult(null);
-      drawn.then(({ image }) => image && files.remove(image.uri));
-    };
-  }, [key, files]);
+    if (!key || started.has(key)) return;
+    started.set(key, draw());
+    started.get(key).then((outcome) => setOutcomes((known) => new Map(known).set(key, outcome)));
+  }, [key, started]);
 
-  const { image, error } = result?.key === key ? result : {};
-  return { image, error, retry: () => setAttempt(attempt + 1) };
+  useEffect(
+    () => () => started.forEach((drawing) => drawing.then(({ image }) => image && files.remove(image.uri))),
+    [started, files],
+  );
+
+  return { ...outcomes.get(key), retry: () => setAttempt(attempt + 1) };
 }
