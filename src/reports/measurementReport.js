@@ -15,6 +15,8 @@ import { GAP, roomOn } from "./paper";
 import { facts, heading, note, table } from "./parts";
 import reportHtml from "./reportHtml";
 
+export const MOST_PAGES = 100;
+
 const TABLE = { header: 21, row: 34 };
 // The room that the facts need beside the photo, and under it.
 const BESIDE = { width: 184, height: 270 };
@@ -72,7 +74,7 @@ function arrange(photo, { width, height }) {
   return under.width > beside.width ? { layout: "under", frame: under } : { layout: "beside", frame: beside };
 }
 
-function measurementPage({ measurement, photo, personName, source }, { width, height }, decimals) {
+function measurementPage({ measurement, photo, personName }, source, { width, height }, decimals) {
   const readings = readingsOf(measurement, photo, decimals);
   const top = heading(titleOf(measurement), [personName, photo.label, formatDate(photo.capturedAt)], width);
   const free = height - top.height - TABLE.header - readings.length * TABLE.row - 3 * GAP;
@@ -87,8 +89,8 @@ function measurementPage({ measurement, photo, personName, source }, { width, he
   ];
 }
 
-/** One page for each `{ measurement, photo, personName, source }`, where `source` is the photo as a data URI. */
-export default function measurementReport(entries, { paper, decimals }) {
-  const pages = entries.map((entry) => measurementPage(entry, roomOn(paper), decimals));
+/** One page for each `{ measurement, photo, personName }`. `sources` are their photos, from `embedPhotos`. */
+export default function measurementReport(entries, { sources, paper, decimals }) {
+  const pages = entries.map((entry, index) => measurementPage(entry, sources[index], roomOn(paper), decimals));
   return reportHtml({ title: "Measurement report", paper, pages, footnote: PRECISION_NOTE, styles: STYLES });
 }

@@ -1,12 +1,15 @@
 import { CancelledError, throwIfCancelled, UserError } from "../utils/errors";
 import { fileName } from "../utils/fileName";
 
+// Android's web view drops a document that is over 20 MiB once it is encoded as base64.
+export const MOST_CHARACTERS = 14e6;
 // If the system ends the web view that prints, no answer ever comes.
 export const PRINT_LIMIT_MS = 180000;
 
 /** Prints a document to `{ uri, name }`. Printing cannot be stopped, so a file that comes too late is deleted. */
 export default async function printReport({ print, files }, { html, paper, nameParts, signal }) {
   throwIfCancelled(signal);
+  if (html.length > MOST_CHARACTERS) throw new UserError("This is too much for one PDF. Try again with fewer pages.");
   const printing = print.toFile(html, paper);
   let timer;
   const givenUp = new Promise((_, reject) => {

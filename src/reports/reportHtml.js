@@ -8,14 +8,15 @@ const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; ba
 
 /**
  * A whole document, as a string. Each of `pages` is markup that fills at most `roomOn(paper)`, and gets the masthead,
- * the disclaimer with the `footnote` under it, and its number. `styles` is the report's own CSS.
+ * the disclaimer with the `footnote` under it, and its number. `styles` is the report's own CSS, and a `subject`
+ * tells whose the later pages are.
  */
-export default function reportHtml({ title, paper, pages, footnote, styles = "", date = new Date() }) {
+export default function reportHtml({ title, subject, paper, pages, footnote, styles = "", date = new Date() }) {
   const sheet = (content, index) => html`
     <section class="sheet">
       <header>
-        <span><b>Stanceline</b> ${title}</span>
-        <span>Exported ${formatDate(date)}</span>
+        <span><b>Stanceline</b> ${title} ${index > 0 && subject && `· ${subject}`}</span>
+        <span class="number">Exported ${formatDate(date)}</span>
       </header>
       <main>${content}</main>
       <footer>
@@ -35,5 +36,5 @@ export default function reportHtml({ title, paper, pages, footnote, styles = "",
       <body>
         ${pages.map(sheet)}
       </body>
-    </html>`.text;
+    </html>`.toString();
 }

@@ -20,8 +20,9 @@ body {
   overflow: hidden; page-break-inside: avoid;
 }
 .sheet + .sheet { page-break-before: always }
-.sheet > header, .sheet > footer { display: flex; justify-content: space-between; color: var(--muted) }
+.sheet > header, .sheet > footer { display: flex; justify-content: space-between; gap: 12px; color: var(--muted) }
 .sheet > header { height: ${MASTHEAD_HEIGHT}px; padding-top: 6px; border-top: 2px solid var(--ink); font-size: 11px }
+.sheet > header > :first-child { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
 .sheet > header b { margin-right: 6px; color: var(--ink) }
 .sheet > footer { height: ${FOOTER_HEIGHT}px; align-items: flex-end; font-size: 10px }
 .sheet > footer b { display: block; font-weight: 600; color: var(--ink) }

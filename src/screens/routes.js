@@ -13,6 +13,7 @@ import PeopleScreen from "./PeopleScreen";
 import PersonScreen from "./PersonScreen";
 import SettingsScreen from "./SettingsScreen";
 import VideoViewerScreen from "./VideoViewerScreen";
+import VisitReportScreen from "./VisitReportScreen";
 import VisitReviewScreen from "./VisitReviewScreen";
 import VisitScreen from "./VisitScreen";
 
@@ -37,4 +38,5 @@ export default {
   Licences: { screen: LicencesScreen },
   Visit: { screen: VisitScreen, options: STAGE },
   VisitReview: { screen: VisitReviewScreen },
+  VisitReport: { screen: VisitReportScreen },
 };

@@ -1,3 +1,4 @@
+import embedPhotos from "../../reports/embedPhotos";
 import { paperFor } from "../../reports/paper";
 import printReport from "../../reports/printReport";
 import { fileName } from "../../utils/fileName";
@@ -6,9 +7,6 @@ import useLongTask from "../backup/useLongTask";
 import useCoverFaces from "../faces/useCoverFaces";
 import useSharing from "../sharing/useSharing";
 import useDialogs from "../useDialogs";
-
-// About 170 dots an inch at the largest size that a page shows a photo.
-const PICTURE = { longSide: 1200, quality: 0.8 };
 
 /** Makes a file behind a progress dialog and hands it to the share sheet. `nameParts` are as `fileName` takes them. */
 export default function useReports() {
@@ -26,25 +24,14 @@ export default function useReports() {
       if (file) await shareFile(file);
     })();
 
-  /** A photo as a data URI, since iOS prints no local files; null if its file is lost. */
-  async function embed(photo, covers) {
-    if (!photo.uri) return null;
-    const covered = covers?.[photo.uri]?.length > 0;
-    const { uri } = await (covered ? coveredJpeg(photo, covers, PICTURE) : device.images.toJpeg(photo.uri, PICTURE));
-    try {
-      return `data:image/jpeg;base64,${await device.files.readBase64(uri)}`;
-    } finally {
-      await device.files.remove(uri);
-    }
-  }
-
   return {
     paper,
 
-    /** `compose({ paper, embed, signal, onProgress })` gives the report's HTML. */
+    /** `compose({ paper, embed })` gives the report's HTML. `embed(photos, covers)` gives their data URIs. */
     sharePdf: (nameParts, compose) =>
       share("PDF", async ({ signal, onProgress }) => {
-        const html = await compose({ paper, embed, signal, onProgress });
+        const embed = (photos, covers) => embedPhotos(device, photos, { covers, coveredJpeg, signal, onProgress });
+        const html = await compose({ paper, embed });
         onProgress(undefined, "Laying out the pages");
         return printReport(device, { html, paper, nameParts, signal });
       }),

@@ -1,0 +1,39 @@
+import Papa from "papaparse";
+
+function inspectSheets() {
+  const overflows = (element) =>
+    element.scrollHeight > element.clientHeight + 1 || element.scrollWidth > element.clientWidth + 1;
+  const all = (selector) => [...document.querySelectorAll(selector)];
+  return {
+    texts: all(".sheet").map((sheet) => sheet.textContent.replace(/\s+/g, " ")),
+    clipped: all("main, .fitted, td, dd, figure p")
+      .filter(overflows)
+      .map((element) => `${element.tagName} ${element.textContent.trim().slice(0, 40)}`),
+    sources: all("img").map(({ src }) => src),
+  };
+}
+
+/**
+ * Prints a shared report's HTML with Chromium, as a phone's web view would. Gives the `pdf`, its `pageCount` and paper
+ * `size`, each sheet's text in `texts`, its JPEG `pictures`, and whatever is `clipped`.
+ */
+export async function printed(page, bytes) {
+  const view = await page.context().newPage();
+  await view.emulateMedia({ media: "print" });
+  await view.setContent(bytes.toString());
+  const { sources, ...sheets } = await view.evaluate(inspectSheets);
+  const pdf = await view.pdf({ preferCSSPageSize: true });
+  await view.close();
+
+  const boxes = [...pdf.toString("latin1").matchAll(/\/MediaBox \[0 0 ([\d.]+) ([\d.]+)\]/g)];
+  return {
+    ...sheets,
+    pdf,
+    pageCount: boxes.length,
+    size: boxes[0].slice(1).map((points) => Math.round(points)),
+    pictures: sources.map((source) => Buffer.from(source.split(",")[1], "base64")),
+  };
+}
+
+/** A shared CSV file's rows, as objects by column. */
+export const csvRows = (bytes) => Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true }).data;

@@ -1,0 +1,90 @@
+import { bisector } from "d3-array";
+import { useState } from "react";
+import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
+import { VIEWS } from "../../measure/named/views";
+import { readingsOf, titleOf } from "../../measure/readings";
+import useChecklist from "../../state/export/useChecklist";
+import useSettings from "../../state/useSettings";
+import { colors, radius, scaled, space } from "../../theme";
+import { clamp } from "../../utils/clamp";
+import { formatDateTime } from "../../utils/dates";
+import Thumbnail from "../people/Thumbnail";
+import CheckRow from "./CheckRow";
+import NothingToExport from "./NothingToExport";
+
+// A photo's row is taller than the others, and has the gap between two cards over it.
+const PHOTO_EXTRA = scaled(16) + space.s;
+
+const photoWords = ({ photo, personName }) => ({
+  start: <Thumbnail photo={photo} style={styles.thumbnail} />,
+  title: [personName, photo.label].filter(Boolean).join(" · ") || "Photo",
+  subtitle: [VIEWS[photo.view]?.title, formatDateTime(photo.capturedAt)].filter(Boolean).join(" · "),
+});
+
+function measurementWords({ measurement, photo }, decimals) {
+  const readings = readingsOf(measurement, photo, decimals);
+  const subtitle = readings.length === 1 ? readings[0].text : readings.map(({ valueText }) => valueText).join(" · ");
+  return { title: titleOf(measurement), subtitle, style: styles.ruled };
+}
+
+/** Measurements to tick, on a card for each photo. The photo's own row ticks all of them. */
+export default function Checklist({ listed, selected, onToggle }) {
+  const decimals = useSettings((settings) => settings.decimals);
+  const { height, fontScale } = useWindowDimensions();
+  const rowHeight = scaled(16 + 36 * clamp(fontScale, 1, 2));
+  const screenful = Math.ceil(height / rowHeight);
+  const [focus, setFocus] = useState(0);
+  const { rows, error, entryOf } = useChecklist(listed, focus, screenful);
+  if (error) return <NothingToExport error={error} />;
+
+  const offsetOf = ({ index, photosAbove }) => index * rowHeight + photosAbove * PHOTO_EXTRA;
+  const lengthOf = ({ isPhoto }) => rowHeight + (isPhoto ? PHOTO_EXTRA : 0);
+
+  function follow({ nativeEvent }) {
+    const top = bisector(offsetOf).left(rows, nativeEvent.contentOffset.y);
+    setFocus(top - (top % screenful));
+  }
+
+  function renderRow({ item: row }) {
+    const entry = entryOf(row);
+    const ticked = row.ids.filter((id) => selected.has(id)).length;
+    return (
+      <View style={{ height: lengthOf(row) }}>
+        <View style={[styles.card, row.isPhoto && styles.top, row.last && styles.bottom]}>
+          {entry && (
+            <CheckRow
+              {...(row.isPhoto ? photoWords(entry) : measurementWords(entry, decimals))}
+              checked={ticked > 0 && (ticked === row.ids.length || "mixed")}
+              onPress={() => onToggle(row.ids)}
+            />
+          )}
+        </View>
+      </View>
+    );
+  }
+
+  return (
+    <FlatList
+      testID="checklist"
+      data={rows}
+      renderItem={renderRow}
+      getItemLayout={(_, index) => ({ index, length: lengthOf(rows[index]), offset: offsetOf(rows[index]) })}
+      initialNumToRender={screenful}
+      windowSize={3}
+      onScroll={follow}
+      scrollEventThrottle={50}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.m },
+  card: { flex: 1, backgroundColor: colors.card },
+  top: { marginTop: space.s, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
+  thumbnail: { width: scaled(36) },
+});

@@ -1,0 +1,40 @@
+import { Image } from "expo-image";
+import { StyleSheet, View } from "react-native";
+import { VIEWS } from "../../measure/named/views";
+import { colors, radius, space } from "../../theme";
+import counted from "../../utils/counted";
+import Covers from "../faces/Covers";
+import Text from "../ui/Text";
+
+/** The photos that go into a report, each whole, under the face `covers` that they will have there. */
+export default function ReportViews({ views, covers }) {
+  return (
+    <View style={styles.views}>
+      {views.map(({ view, photo, rows }) => (
+        <View key={photo.id} style={styles.view}>
+          <View style={[styles.picture, { aspectRatio: photo.width / photo.height }]}>
+            <Image
+              accessibilityLabel=""
+              source={photo.thumbnailUri}
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
+            <Covers covers={covers?.[photo.uri]} photo={photo} />
+          </View>
+          <Text variant="small" centered color={colors.ink}>
+            {VIEWS[view].title}
+          </Text>
+          <Text variant="small" centered color={colors.muted}>
+            {counted(rows.length, "angle")}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  views: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", margin: -space.xs / 2 },
+  view: { width: "25%", padding: space.xs / 2 },
+  picture: { marginBottom: space.xs, borderRadius: radius.hint, overflow: "hidden", backgroundColor: colors.fill },
+});

@@ -1,0 +1,50 @@
+import { sum } from "d3-array";
+import useVisitReport from "../../state/export/useVisitReport";
+import useReviewActions from "../../state/visits/useReviewActions";
+import counted from "../../utils/counted";
+import { formatDate } from "../../utils/dates";
+import Button from "../ui/Button";
+import Card from "../ui/Card";
+import Hint from "../ui/Hint";
+import Page from "../ui/Page";
+import Row from "../ui/Row";
+import SwitchRow from "../ui/SwitchRow";
+import Text from "../ui/Text";
+import ReportViews from "./ReportViews";
+
+function summaryOf({ person, views, trends }) {
+  const compared = sum(views, ({ rows }) => rows.filter(({ change }) => change).length);
+  if (compared > 0) return `With the change in ${counted(compared, "angle")} since the last visit, and trend charts.`;
+  if (trends.length > 0) return "With trend charts from earlier photos.";
+  return person
+    ? "Changes and trend charts appear once the same angles are measured at another visit."
+    : "Assign the visit to a person to follow its angles over time.";
+}
+
+export default function VisitReport({ contents, decimals }) {
+  const { visit, person, views } = contents;
+  const { paper, faces, analyzing, share } = useVisitReport(contents, decimals);
+  const { editNote } = useReviewActions({ visit });
+
+  return (
+    <Page
+      title="Visit report"
+      subtitle={[formatDate(visit.startedAt), person?.name].filter(Boolean).join(" · ")}
+      footer={
+        <>
+          {analyzing && <Hint>Waiting for the last photos to be analyzed.</Hint>}
+          <Button label="Share PDF" icon="share-outline" busy={analyzing} onPress={share} />
+        </>
+      }
+    >
+      <Card title="In the report" footer={`One or two ${paper.name} pages.`}>
+        <ReportViews views={views.filter(({ pictured }) => pictured)} covers={faces.covers} />
+        <Text>{summaryOf(contents)}</Text>
+      </Card>
+      <Card rows>
+        <SwitchRow icon="eye-off" title="Cover faces" value={Boolean(faces.covers)} onChange={faces.toggle} />
+        <Row icon="create" title={visit.note ? "Note" : "Add note"} subtitle={visit.note} onPress={editNote} />
+      </Card>
+    </Page>
+  );
+}

@@ -1,0 +1,21 @@
+import chunk from "lodash/chunk";
+import { throwIfCancelled } from "../utils/errors";
+import { csvLines, csvText } from "./csv";
+import { CSV_LAYOUTS } from "./csvLayouts";
+import readEntries from "./readEntries";
+
+// Few enough for the progress bar and Cancel to get their turn.
+const AT_A_TIME = 250;
+
+/** The text of a CSV file of these measurements. `layout` is a key of CSV_LAYOUTS. */
+export default async function measurementsCsv(storage, ids, { layout, decimals, signal, onProgress }) {
+  const { header, rowsOf } = CSV_LAYOUTS[layout];
+  const pieces = [csvText(header)];
+  for (const [index, some] of chunk(ids, AT_A_TIME).entries()) {
+    onProgress?.((index * AT_A_TIME) / ids.length);
+    const entries = await readEntries(storage, some);
+    throwIfCancelled(signal);
+    pieces.push(csvLines(entries.flatMap((entry) => rowsOf(entry, decimals))));
+  }
+  return pieces.join("");
+}

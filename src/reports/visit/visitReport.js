@@ -1,0 +1,51 @@
+import { VIEWS } from "../../measure/named/views";
+import { PRECISION_NOTE } from "../../measure/precision";
+import { formatDateTime } from "../../utils/dates";
+import { GAP, roomOn } from "../paper";
+import { heading, note } from "../parts";
+import reportHtml from "../reportHtml";
+import { BRACKETS_NOTE } from "./changeText";
+import styles from "./styles";
+import trendCharts from "./trendCharts";
+import valueTables from "./valueTables";
+import viewStrip from "./viewStrip";
+
+const STRIP_HEIGHT = { least: 260, most: 420 };
+const NOTE_HEIGHT = 320;
+
+const notesOf = (visit, views) =>
+  [visit.note, ...views.map(({ view, photo }) => photo.note && `${VIEWS[view].title}: ${photo.note}`)]
+    .filter(Boolean)
+    .join("\n");
+
+/**
+ * A visit on one page, or on two where its angles need their own. The note and the charts take the room that they
+ * need first, and the photos get the rest. `sources` are those of the `pictured` views, from `embedPhotos`.
+ */
+export default function visitReport({ visit, person, views, trends }, { sources, paper, decimals }) {
+  const { width, height } = roomOn(paper);
+  const roomAfter = (...blocks) => blocks.reduce((left, block) => left - (block.height && block.height + GAP), height);
+
+  const subject = [person?.name, formatDateTime(visit.startedAt)].filter(Boolean).join(" · ");
+  const top = heading("Visit report", [subject], width);
+  const remarks = note(notesOf(visit, views), { width, height: NOTE_HEIGHT });
+  const charts = trendCharts(trends, { width, height: roomAfter(top, remarks) - STRIP_HEIGHT.least - GAP }, decimals);
+  const values = valueTables(views);
+  const onePage = roomAfter(top, remarks, charts, values) >= STRIP_HEIGHT.least;
+
+  const pictured = views.filter((view) => view.pictured).map((view, index) => ({ ...view, source: sources[index] }));
+  const stripRoom = roomAfter(top, remarks, charts, ...(onePage ? [values] : []));
+  const strip = viewStrip(pictured, { width, height: Math.min(STRIP_HEIGHT.most, stripRoom) }, decimals);
+
+  const table = values.within(onePage ? roomAfter(top, remarks, charts, strip) : height);
+  const first = [top.markup, strip.markup, onePage && table, charts.markup, remarks.markup];
+  const hasChanges = charts.height > 0 || views.some(({ since }) => since);
+  return reportHtml({
+    title: "Visit report",
+    subject,
+    pages: onePage ? [first] : [first, table],
+    footnote: hasChanges ? `${PRECISION_NOTE} ${BRACKETS_NOTE}` : PRECISION_NOTE,
+    paper,
+    styles,
+  });
+}

@@ -1,0 +1,28 @@
+import { groups } from "d3-array";
+import keyBy from "lodash/keyBy";
+import { useMemo } from "react";
+import readEntries from "../../reports/readEntries";
+import useStored from "../useStored";
+
+const rowsOf = (listed) =>
+  groups(listed, ({ mediaId }) => mediaId).flatMap(([mediaId, own], photosAbove) => {
+    const ids = own.map(({ id }) => id);
+    const under = ids.map((id) => ({ key: id, ids: [id], photosAbove: photosAbove + 1, last: id === ids.at(-1) }));
+    return [{ key: mediaId, ids, photosAbove, isPhoto: true }, ...under];
+  });
+
+/**
+ * A row for each photo and for each measurement under it. Only the records around row `focus` are read, so the list
+ * costs the same however long it is. `step` must be more than a screenful.
+ */
+export default function useChecklist(listed, focus, step) {
+  const rows = useMemo(() => rowsOf(listed).map((row, index) => ({ ...row, index })), [listed]);
+  const start = Math.max(0, focus - step);
+  const near = rows.slice(start, start + 3 * step).map(({ ids }) => ids[0]);
+  const { data, error } = useStored(
+    async (storage) => keyBy(await readEntries(storage, near), "measurement.id"),
+    [near],
+    { keepPrevious: true },
+  );
+  return { rows, error, entryOf: ({ ids }) => data?.[ids[0]] };
+}

@@ -1,0 +1,50 @@
+import measurementReport, { MOST_PAGES } from "../../reports/measurementReport";
+import measurementsCsv from "../../reports/measurementsCsv";
+import readEntries from "../../reports/readEntries";
+import { useApp } from "../AppContext";
+import useCoverFaces from "../faces/useCoverFaces";
+import useDialogs from "../useDialogs";
+import useSettings from "../useSettings";
+import useReports from "./useReports";
+
+const tooManyPages = (count) => ({
+  icon: "documents",
+  title: "Too many for one PDF",
+  message: `A PDF holds at most ${MOST_PAGES} measurements, and ${count} are selected. Select fewer, or choose CSV.`,
+});
+
+/** The person's name and the label, where all entries share them. */
+const subjectOf = (entries) =>
+  [({ personName }) => personName, ({ photo }) => photo.label].map((read) =>
+    new Set(entries.map(read)).size === 1 ? read(entries[0]) : null,
+  );
+
+/** Gives `share(ids, { format, layout, coverFaces, person })`. */
+export default function useShareMeasurements() {
+  const { storage } = useApp();
+  const dialogs = useDialogs();
+  const decimals = useSettings((settings) => settings.decimals);
+  const { reviewCovers } = useCoverFaces();
+  const { sharePdf, shareCsv } = useReports();
+
+  async function shareReport(entries, nameParts, coverFaces) {
+    const photos = entries.map(({ photo }) => photo);
+    const covers = coverFaces ? await reviewCovers(photos) : {};
+    if (!covers) return;
+    await sharePdf(nameParts, async ({ paper, embed }) =>
+      measurementReport(entries, { sources: await embed(photos, covers), paper, decimals }),
+    );
+  }
+
+  return async (ids, { format, layout, coverFaces, person }) => {
+    const few = ids.length <= MOST_PAGES;
+    if (format === "PDF" && !few) return dialogs.alert(tooManyPages(ids.length));
+    const words = { busy: `Making the ${format}`, failure: "Could not read the measurements" };
+    const entries = few ? await dialogs.run(words, () => readEntries(storage, ids)) : [];
+    if (!entries) return undefined;
+
+    const named = (contents) => ["Stanceline", ...(few ? subjectOf(entries) : [person?.name]), contents, new Date()];
+    if (format === "PDF") return shareReport(entries, named("report"), coverFaces);
+    return shareCsv(named(layout), (work) => measurementsCsv(storage, ids, { layout, decimals, ...work }));
+  };
+}
