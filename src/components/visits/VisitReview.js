@@ -6,6 +6,7 @@ import useReviewActions from "../../state/visits/useReviewActions";
 import { formatDate } from "../../utils/dates";
 import { openViews } from "../../visits/plan";
 import PersonPickerModal from "../people/PersonPickerModal";
+import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Page from "../ui/Page";
@@ -34,7 +35,18 @@ export default function VisitReview({ visit, person, slots }) {
     <Page
       title="Visit review"
       subtitle={[formatDate(visit.startedAt), person?.name].filter(Boolean).join(" · ")}
-      footer={unfinished && <Button label="Resume visit" icon="camera" onPress={actions.resume} />}
+      footer={
+        <ActionRow>
+          {unfinished && <Button label="Resume visit" icon="camera" onPress={actions.resume} />}
+          <Button
+            label="Visit report"
+            icon="document-text"
+            tone={unfinished ? "neutral" : "action"}
+            disabled={visit.photos.length === 0}
+            onPress={actions.openReport}
+          />
+        </ActionRow>
+      }
     >
       {!person && <Card rows>{personRow}</Card>}
       <View role="group" aria-label="Views" style={styles.tiles}>

@@ -26,6 +26,7 @@ export default function useReviewActions({ visit, slots }) {
     adjust: ({ photo }, measurementId) => navigation.navigate("Measure", { mediaId: photo.id, measurementId }),
     place: ({ photo, toPlace }) => navigation.navigate("Measure", { mediaId: photo.id, place: toPlace }),
     analyze: ({ photo }) => stores.analysis.getState().analyze(photo),
+    openReport: () => navigation.navigate("VisitReport", { visitId }),
     resume: () => navigation.navigate("Visit", { visitId }),
 
     async take({ view }) {
