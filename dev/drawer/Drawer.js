@@ -9,6 +9,12 @@ import PrintView from "./PrintView";
 
 const setOpen = (drawerOpen) => simulation.setState({ drawerOpen });
 
+async function loseDatabase({ device, storage }) {
+  await storage?.close();
+  await device.database.discard();
+  window.location.reload();
+}
+
 export default function Drawer({ app }) {
   const open = useStore(simulation, (state) => state.drawerOpen);
   return (
@@ -39,6 +45,7 @@ export default function Drawer({ app }) {
             <Choice name="cameraPermission" label="Camera permission" options={["granted", "denied"]} />
             <Toggle name="photoAccessDenied" label="Photo access denied" />
             <Toggle name="storageFull" label="Storage full" />
+            <Action label="Lose the database" run={() => loseDatabase(app)} />
             <Choice name="addPhotosPermission" label="Adding to Photos" options={["granted", "denied"]} />
             <Toggle name="sharingUnavailable" label="Sharing unavailable" />
           </Section>

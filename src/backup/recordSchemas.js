@@ -8,7 +8,11 @@ const keyOf = (table) => z.enum(Object.keys(table));
 const id = z.string().check(z.minLength(1));
 // These ids become file names.
 const fileId = z.string().check(z.regex(/^[a-z0-9-]{1,64}$/));
-const time = z.iso.datetime({ precision: 3 });
+// Times are compared as text, so all are brought to one form.
+const time = z.pipe(
+  z.iso.datetime({ offset: true }),
+  z.transform((value) => new Date(value).toISOString()),
+);
 const text = orNull(z.string());
 const count = z.int().check(z.nonnegative());
 const positive = z.int().check(z.positive());
@@ -27,7 +31,12 @@ const measured = {
   reference: orNull(keyOf(REFERENCES)),
   points: z.array(
     z.looseObject({
-      ...{ x: z.number(), y: z.number(), landmark: z.nullish(z.string()) },
+      ...{
+        x: z.number(),
+        y: z.number(),
+        source: z.nullish(z.enum(["manual", "pose"])),
+        landmark: z.nullish(z.string()),
+      },
       ...{ confidence: z.nullish(z.number()), zoom: z.nullish(z.number()), torsoPx: z.nullish(z.number()) },
     }),
   ),

@@ -50,11 +50,12 @@ export const files = {
 
   async remove(place) {
     const file = fileAt(place);
-    // On Android a picked document is the user's own file, behind a content URI.
+    // Behind a content URI is the user's own file.
     if (file.uri.startsWith("file:") && file.exists) file.delete();
   },
 
-  freeBytes: async () => Paths.availableDiskSpace,
+  // iOS gives null when it cannot tell, which must not block every save.
+  freeBytes: async () => Paths.availableDiskSpace ?? Infinity,
 
   async writeTemporary(name, contents) {
     const file = temporaryFile(name);

@@ -1,5 +1,6 @@
 import { File } from "expo-file-system";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
+import { files } from "./files";
 
 function pickedAsset(result) {
   const asset = result?.assets?.[0];
@@ -18,8 +19,11 @@ export const picker = {
   /** What was picked while Android had closed the app behind the picker. */
   pendingMedia: async () => pickedAsset(await getPendingResultAsync()),
 
+  /** A temporary copy of any document. */
   async pickFile() {
     const { result } = await File.pickFileAsync({});
-    return result && { uri: result.uri };
+    if (!result) return null;
+    // iOS has made the copy. On Android, a handle on the original can be closed by the garbage collector in mid-read.
+    return { uri: result.uri.startsWith("file:") ? result.uri : await files.copyToTemporary(result.uri, "picked") };
   },
 };

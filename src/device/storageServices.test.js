@@ -117,6 +117,7 @@ describe.each(["ios", "android"])("on %s", (system) => {
     await files.remove(uri);
 
     expect(await expectWhole(app)).toMatchObject({ media: before.media, files: before.files });
-    expect(disk.entries.has(uri)).toBe(system === "android");
+    expect(disk.entries.has(uri)).toBe(false);
+    expect([...disk.entries.keys()].some((place) => place.startsWith("content:"))).toBe(system === "android");
   });
 });

@@ -1,4 +1,4 @@
-import { searchWords } from "./search";
+import { recordSearch } from "./search";
 import { where } from "./sql";
 
 const PAGE_SIZE = 60;
@@ -13,12 +13,10 @@ const IMAGES = { table: "images", order: ["createdAt", "id"], columns: "createdA
 
 const listOf = ({ type }) => (type === "image" ? IMAGES : MEDIA);
 
-const HAS_WORD = "instr(searchText, ?) OR personId IN (SELECT id FROM people WHERE instr(searchName, ?))";
-
 const matching = ({ type = "photo", personId, search }) => [
   type !== "image" && ["type = ?", type],
   personId && ["personId = ?", personId],
-  ...searchWords(search).map((word) => [HAS_WORD, word, word]),
+  ...recordSearch(search),
 ];
 
 /** The Library's three lists. A filter is `{ type: "photo" | "video" | "image", personId, search }`. */

@@ -46,6 +46,9 @@ test("search ignores case and accents, over labels, notes and people's names", a
   for (const search of ["fuss", "膝", "%"]) expect(await found(search)).toEqual([foot.id]);
   for (const search of ["zoe fuss", "_", "' OR 1=1 --"]) expect(await found(search)).toEqual([]);
 
+  const [, measured] = await storage.measurements.save([rightAngleOn(foot), rightAngleOn(knee)]);
+  expect(await storage.measurements.outline({ search: "zoe" })).toEqual([{ id: measured.id, mediaId: knee.id }]);
+
   await storage.people.update(zoe.id, { name: "Łucja" });
   expect(await found("zoe")).toEqual([]);
   expect(await storage.library.count({ type: "photo", search: "lucja" })).toBe(1);

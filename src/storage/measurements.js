@@ -2,6 +2,7 @@ import keyBy from "lodash/keyBy";
 import { computeAngles, saveProblem } from "../measure/angles";
 import { needsReference } from "../measure/kinds";
 import { UserError } from "../utils/errors";
+import { recordSearch } from "./search";
 import { among, where } from "./sql";
 
 /** A measurement's own fields with fresh angles. Refuses one that is not valid on the photo. */
@@ -16,7 +17,8 @@ export function checkedFields(measurement, photo) {
   };
 }
 
-const matching = ({ ids, personId, visitId }) => [
+const matching = ({ ids, personId, visitId, search }) => [
+  ...recordSearch(search),
   ids && among("m.id", ids),
   personId && ["p.personId = ?", personId],
   visitId && ["p.visitId = ?", visitId],
@@ -29,6 +31,7 @@ const following = ({ measurement, photo }) => [
 ];
 
 const JOINED = "FROM media p JOIN measurements m ON m.mediaId = p.id";
+const NEWEST_FIRST = "ORDER BY p.capturedAt DESC, p.createdAt DESC, p.id DESC, m.createdAt, m.id";
 
 export default function createMeasurements({ database, vault, stamps }) {
   return {
@@ -56,22 +59,21 @@ export default function createMeasurements({ database, vault, stamps }) {
     withPhotos: ({ limit = -1, after, ...filter } = {}) =>
       database.read(async (sql) => {
         const { clause, params } = where([...matching(filter), after && following(after)]);
-        const measurements = await sql.all(
-          `SELECT m.* ${JOINED} ${clause}
-           ORDER BY p.capturedAt DESC, p.createdAt DESC, p.id DESC, m.createdAt, m.id LIMIT ?`,
-          [...params, limit],
-        );
+        const measurements = await sql.all(`SELECT m.* ${JOINED} ${clause} ${NEWEST_FIRST} LIMIT ?`, [
+          ...params,
+          limit,
+        ]);
         const mediaIds = measurements.map(({ mediaId }) => mediaId);
         const photos = await sql.select("media", [among("id", mediaIds)]);
         const byId = keyBy(await Promise.all(photos.map(vault.resolve)), "id");
         return measurements.map((measurement) => ({ measurement, photo: byId[measurement.mediaId] }));
       }),
 
-    /** The ids that `withPhotos` would give, without reading the records. */
-    ids: (filter = {}) =>
+    /** `[{ id, mediaId }]` for what `withPhotos` would give, in its order, without reading the records. */
+    outline: (filter = {}) =>
       database.read(async (sql) => {
         const { clause, params } = where(matching(filter));
-        return (await sql.all(`SELECT m.id ${JOINED} ${clause}`, params)).map(({ id }) => id);
+        return sql.all(`SELECT m.id, m.mediaId ${JOINED} ${clause} ${NEWEST_FIRST}`, params);
       }),
   };
 }

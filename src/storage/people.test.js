@@ -32,7 +32,7 @@ test("deleting a person with their records takes exactly what was counted", asyn
   await storage.people.remove(person.id, { keepRecords: false });
 
   expect([...device.files.disk.entries.keys()].sort()).toEqual([other.uri, other.thumbnailUri].sort());
-  expect(await storage.measurements.ids()).toEqual([]);
+  expect(await storage.measurements.outline()).toEqual([]);
   expect(await storage.visits.list()).toEqual([]);
 });
 
@@ -43,7 +43,7 @@ test("deleting only the person leaves their records with nobody", async () => {
 
   expect(await storage.media.get(photo.id)).toEqual({ ...photo, personId: null, visitId: null });
   expect(await storage.images.get(image.id)).toEqual({ ...image, personId: null });
-  expect(await storage.measurements.ids()).toHaveLength(2);
+  expect(await storage.measurements.outline()).toHaveLength(2);
 });
 
 test("a photo given to another person leaves the visit and takes its saved images along", async () => {

@@ -17,3 +17,8 @@ export const searchWords = (search) =>
     .split(/\s+/)
     .filter(Boolean)
     .slice(0, MAX_WORDS);
+
+const HAS_WORD = "instr(searchText, ?) OR personId IN (SELECT id FROM people WHERE instr(searchName, ?))";
+
+/** Conditions on a photo, video or image: its label, its note or its person's name has each word. */
+export const recordSearch = (search) => searchWords(search).map((word) => [HAS_WORD, word, word]);

@@ -94,6 +94,9 @@ async function attempt({ phone = "used", start, operation }, at, fault) {
   return { outcome, steps, real };
 }
 
+// For these, failing after the work is the same as failing before it.
+const ONLY_READS = /^(all (SELECT|PRAGMA)|read|list|sizeOf|uriOf|freeBytes) /;
+
 const CASES = [
   ...Object.entries(OPERATIONS).map(([name, operation]) => [name, { operation }]),
   ...Object.entries(STARTS),
@@ -108,6 +111,7 @@ describe.each(["failure", "late failure", "stop"])("a %s at any step", (fault) =
     expect(clean.steps.length).toBeGreaterThan(3);
 
     for (const [at, step] of clean.steps.entries()) {
+      if (fault === "late failure" && ONLY_READS.test(step)) continue;
       const { outcome, real } = await attempt(scenario, at, fault);
       const state = await afterRestart(real);
       // What the user was told is true, unless the commit itself was reported wrongly.

@@ -4,7 +4,7 @@ import initSqlJs from "sql.js";
 let loading;
 
 /** The `database` service on real SQLite in memory. Its file outlives a connection, as on a phone. */
-export default function createSqlJsDatabase(fileBytes) {
+export default function createSqlJsDatabase(fileBytes, load = initSqlJs) {
   let live = null;
 
   // An open transaction is lost, as in a crash. sql.js cannot export a file that it could not read.
@@ -20,7 +20,7 @@ export default function createSqlJsDatabase(fileBytes) {
     path: "SQLite/test.db",
 
     async open() {
-      const { Database } = await (loading ??= initSqlJs());
+      const { Database } = await (loading ??= load());
       const connection = new Database(disconnect()?.slice());
       live = connection;
       return {

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import loadBackup from "../../backup/load";
+import { explainIfFull } from "../../storage/space";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 import useLongTask from "./useLongTask";
@@ -13,6 +14,8 @@ export default function useRestore() {
   const dialogs = useDialogs();
   const longTask = useLongTask();
   const [offer, setOffer] = useState(null);
+
+  const pickFile = () => device.picker.pickFile().catch((error) => Promise.reject(explainIfFull(error)));
 
   async function restoreFrom(uri) {
     const open = () => loadBackup().openBackup(app, uri);
@@ -30,10 +33,10 @@ export default function useRestore() {
   }
 
   const restore = longTask(async () => {
-    const file = await dialogs.run({ failure: FAILURE }, () => device.picker.pickFile());
+    const file = await dialogs.run({ failure: FAILURE }, pickFile);
     if (!file) return;
     await restoreFrom(file.uri);
-    // iOS hands over a copy, which would otherwise stay behind with every photo in it.
+    // The picker's copy would otherwise stay behind with every photo in it.
     await device.files.remove(file.uri).catch(() => {});
   });
 
