@@ -31,8 +31,8 @@ async function photograph(video, longSide) {
 async function open(uri) {
   const video = Object.assign(document.createElement("video"), { muted: true, preload: "auto", src: uri });
   await nextEvent(video, "loadeddata");
-  // MediaRecorder's WebM states no length; the browser learns it on reaching the end.
-  if (video.duration === Infinity) await seek(video, Number.MAX_SAFE_INTEGER);
+  // MediaRecorder states no length, and a variable frame rate can overrun the stated one. Reaching the end settles it.
+  await seek(video, Number.MAX_SAFE_INTEGER);
 
   return {
     durationMs: video.duration * 1000,

@@ -1,3 +1,4 @@
+import { drawFigure } from "../figure";
 import { paintFigure } from "../figure/inBrowser";
 import encodeClip from "./encodeClip";
 import { degreesAt, MOVES } from "./exercise";
@@ -10,7 +11,9 @@ async function paintPasser(canvas, [from, to], second) {
   const context = canvas.getContext("2d");
   context.filter = "hue-rotate(150deg)";
   const x = 1.3 - (1.6 * (second - from)) / (to - from);
-  await paintFigure(canvas, { view: "left", pose, x, y: 0.54, scale: 0.8, room: false });
+  const passer = { view: "left", pose, y: 0.54, scale: 0.8, room: false, width: canvas.width, height: canvas.height };
+  // The figure is placed by its feet, but a walker's hips are what move evenly.
+  await paintFigure(canvas, { ...passer, x: x - drawFigure({ ...passer, x: 0 }).points.left_hip.x });
   context.filter = "none";
 }
 

@@ -1,18 +1,28 @@
-import { bisectCenter, range } from "d3-array";
+import { bisectCenter, deviation, mean, pairs, range } from "d3-array";
+import { clamp } from "../utils/clamp";
 
-const WIDTH_MS = 200;
-const NEIGHBOURS = 5;
+const NEIGHBOURS = 6;
 // An average cuts peaks off and a parabola shifts lopsided ones. A quartic follows both.
 const DEGREE = 4;
+
+// In radians of the movement's own rhythm. A wave keeps over 99% of its height.
+const WIDTH = 0.8;
+
+/** How widely to smooth a run of `{ timeMs, value }`: a slow movement can bear more than a quick one. */
+export function widthFor(run) {
+  const speeds = pairs(run, (a, b) => (b.value - a.value) / (b.timeMs - a.timeMs));
+  const msPerRadian = deviation(run, ({ value }) => value) / Math.sqrt(mean(speeds, (speed) => speed ** 2));
+  return clamp(WIDTH * msPerRadian || Infinity, 120, 400);
+}
 
 /**
  * Smooths and interpolates in one step: the value at `timeMs` of a polynomial fitted to the samples on both sides of
  * it, so nothing is delayed. `vectors[i]` is the list of numbers seen at `times[i]`.
  */
-export default function smoothAt(times, vectors, timeMs) {
+export default function smoothAt({ times, vectors, widthMs }, timeMs) {
   const centre = bisectCenter(times, timeMs);
   const near = range(Math.max(0, centre - NEIGHBOURS), Math.min(times.length, centre + NEIGHBOURS + 1));
-  const offsets = near.map((index) => (times[index] - timeMs) / WIDTH_MS);
+  const offsets = near.map((index) => (times[index] - timeMs) / widthMs);
   const weights = offsets.map((offset) => Math.exp(-(offset ** 2) / 2) + 1e-9);
   const dot = (a, b) => weights.reduce((total, weight, at) => total + weight * a[at] * b[at], 0);
 

@@ -3,7 +3,7 @@ import { landmarkNamesOf, proposeMeasurement } from "../measure/named/proposals"
 import { readingsOf } from "../measure/readings";
 import { toLandmarks } from "./body";
 import runsOf from "./runs";
-import smoothAt from "./smoothing";
+import smoothAt, { widthFor } from "./smoothing";
 
 const SPIKE_DEG = 25;
 const ANCHOR_REACH_MS = 1200;
@@ -42,14 +42,19 @@ export default function traceOf(track, choice, video) {
   );
   const runs = runsOf(sightings, Boolean)
     .filter((run) => run.length > 1)
-    .map((run) => ({ ...run[0], times: run.map(({ timeMs }) => timeMs), vectors: run.map(({ vector }) => vector) }));
+    .map((run) => ({
+      measurement: run[0].measurement,
+      times: run.map(({ timeMs }) => timeMs),
+      vectors: run.map(({ vector }) => vector),
+      widthMs: widthFor(run),
+    }));
   const runAt = (timeMs) => runs.find(({ times }) => times[0] <= timeMs && timeMs <= times[times.length - 1]);
 
   // The quick model errs alike on like poses, so what the precise one corrects at an anchor holds nearby too.
   const corrections = sightingsOf(track.anchors, choice, video).flatMap((anchor) => {
     const run = anchor && runAt(anchor.timeMs);
     if (!run) return [];
-    const quick = smoothAt(run.times, run.vectors, anchor.timeMs);
+    const quick = smoothAt(run, anchor.timeMs);
     return { timeMs: anchor.timeMs, shift: anchor.vector.map((value, axis) => value - quick[axis]) };
   });
 
@@ -67,7 +72,7 @@ export default function traceOf(track, choice, video) {
   return function at(timeMs) {
     const run = runAt(timeMs);
     if (!run) return null;
-    const vector = correct(smoothAt(run.times, run.vectors, timeMs), timeMs);
+    const vector = correct(smoothAt(run, timeMs), timeMs);
     const points = run.measurement.points.map((point, n) => ({ ...point, x: vector[2 * n], y: vector[2 * n + 1] }));
     const measurement = { ...run.measurement, points };
     return { measurement, value: valueOf(measurement, choice, video) };

@@ -1,0 +1,57 @@
+import { cumsum, range } from "d3-array";
+import fc from "fast-check";
+import { boxShowing } from "./framing";
+import findRepetitions from "./repetitions";
+import smoothAt from "./smoothing";
+import { endingAt, longestStretch, MAX_STRETCH_MS, startingAt } from "./stretch";
+
+const number = (min, max) => fc.double({ min, max, noNaN: true });
+
+test("smoothing leaves any cubic as it is, so it neither delays nor flattens", () => {
+  const steps = fc.array(fc.integer({ min: 100, max: 300 }), { minLength: 5, maxLength: 12 });
+  const terms = fc.array(number(-5, 5), { minLength: 4, maxLength: 4 });
+  fc.assert(
+    fc.property(steps, terms, number(0, 1), number(120, 400), (gaps, factors, share, widthMs) => {
+      const times = [...cumsum(gaps)];
+      const cubic = (ms) => [factors.reduce((total, factor) => (total * ms) / 1000 + factor, 0)];
+      const timeMs = times[0] + share * (times.at(-1) - times[0]);
+      expect(smoothAt({ times, vectors: times.map(cubic), widthMs }, timeMs)[0]).toBeCloseTo(cubic(timeMs)[0], 4);
+    }),
+  );
+});
+
+test("smoothing damps a flicker", () => {
+  const times = range(0, 4000, 200);
+  const flicker = times.map((_, index) => [index % 2 ? 1 : -1]);
+  expect(Math.abs(smoothAt({ times, vectors: flicker, widthMs: 200 }, 2000)[0])).toBeLessThan(0.5);
+});
+
+test.each([
+  ["squats, one shallow and one with a wobble", [0, 100, 94, 102, 3, 40, 0, 90, 5], [102, 40, 90]],
+  ["a clip that starts and ends inside a squat", [85, 100, 0, 98, 2, 101, 60], [100, 98, 101]],
+  ["a clip that stops just after the bottom", [0, 100, 0, 99, 85], [100, 99]],
+  ["a clip that stops on the way down", [0, 100, 0, 70], [100]],
+  ["a fidget before the first squat", [5, 17, 4, 100, 3], [100]],
+  ["standing up from a chair", [90, 4, 88, 2, 91], [4, 2]],
+  ["extension", [0, -25, 1, -22, 0], [-25, -22]],
+  ["standing still", [2, 6, 1, 7, 3], []],
+])("repetitions in %s", (_, values, extremes) => {
+  expect(findRepetitions(values.map((value) => ({ value }))).peaks.map(({ value }) => value)).toEqual(extremes);
+});
+
+test("however its ends are moved, a stretch stays inside the video and the limit", () => {
+  const moves = fc.array(fc.tuple(fc.constantFrom(startingAt, endingAt), number(0, 1)));
+  fc.assert(
+    fc.property(number(100, 600000), number(0, 1), moves, (durationMs, opened, edits) => {
+      const first = longestStretch(opened * durationMs, durationMs);
+      const { fromMs, toMs } = edits.reduce((last, [move, at]) => move(last, at * durationMs, durationMs), first);
+      expect([0 <= fromMs, fromMs < toMs, toMs <= durationMs, toMs - fromMs <= MAX_STRETCH_MS]).not.toContain(false);
+    }),
+  );
+});
+
+test("closing in on a person keeps the picture's shape and all of them in view", () => {
+  const room = { width: 360, height: 200 };
+  const box = boxShowing({ width: 720, height: 1280 }, room, { x: 0.3, y: 0.7, width: 0.5, height: 0.5 });
+  expect(box).toEqual({ left: 67.5, top: -180, width: 225, height: 400 });
+});

@@ -1,0 +1,140 @@
+import fc from "fast-check";
+import { squatPose } from "../../dev/figure";
+import { THREE_SQUATS } from "../../dev/video/exercise";
+import figureClip from "../../test/figureClip";
+import { oppositeOf } from "../pose/landmarks";
+import { CancelledError } from "../utils/errors";
+import { choicesIn } from "./choices";
+import curveOf from "./curve";
+import { curvesOf, figuresOf, turnText } from "./summary";
+import trackMovement, { NOBODY } from "./trackMovement";
+
+async function analyze(exercise, disturb, options) {
+  const source = figureClip(exercise, disturb);
+  const stretch = { fromMs: 0, toMs: exercise.seconds * 1000 };
+  const made = await trackMovement(source.device, source.clip, source.video, { ...stretch, ...options });
+  const track = JSON.parse(JSON.stringify(made));
+  return { ...source, track, curve: curveOf(track, track.choice, source) };
+}
+
+function expectRepetitions(curve, { repetitions, frameRate }, withinDeg = 1) {
+  expect(curve.repetitions).toHaveLength(repetitions.length);
+  repetitions.forEach(({ at, degrees }, index) => {
+    expect(Math.abs(curve.repetitions[index].frame - at * frameRate)).toBeLessThan(2.01);
+    expect(Math.abs(curve.repetitions[index].value - degrees)).toBeLessThan(withinDeg);
+  });
+}
+
+const during =
+  (from, to, changes) =>
+  ({ second }) =>
+    second >= from && second <= to ? changes : {};
+const swapLegs = (point) =>
+  /hip|knee|ankle|heel$|foot/.test(point.landmark) ? { ...point, landmark: oppositeOf(point.landmark) } : point;
+
+test("any squats are found at their true frame and depth, from few frames, all released", async () => {
+  const tenths = (min, max) => fc.integer({ min, max }).map((value) => value / 10);
+  const squat = fc.record({ out: tenths(6, 12), back: tenths(6, 12), degrees: fc.integer({ min: 50, max: 125 }) });
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(squat, { minLength: 1, maxLength: 3 }),
+      fc.constantFrom("left", "right"),
+      async (squats, view) => {
+        let seconds = 0.3;
+        const repetitions = squats.map((one) => ({ ...one, at: (seconds += one.out + one.back) - one.back }));
+        const exercise = { ...THREE_SQUATS, view, seconds, repetitions };
+        const { track, curve, frames } = await analyze(exercise);
+        expect(track.choice).toMatchObject({ name: "knee_angle", side: view, view });
+        expectRepetitions(curve, exercise);
+        expect(frames.read).toBeLessThanOrEqual(8 * seconds);
+        expect(frames.held).toBe(0);
+      },
+    ),
+    { numRuns: 12 },
+  );
+});
+
+test("the precise model's reading corrects the quick one's at the extremes", async () => {
+  const shallow = ({ pose, options }) =>
+    options.precise ? {} : { figure: { pose: squatPose(0.9 * pose.kneeFlexion) } };
+  expectRepetitions((await analyze(THREE_SQUATS, shallow)).curve, THREE_SQUATS);
+});
+
+test("a stored track gives every other angle, and both sides", async () => {
+  const result = await analyze(THREE_SQUATS);
+  const curves = choicesIn(result.track).map((choice) => curveOf(result.track, choice, result));
+  expect(curves.map(({ coverage }) => coverage)).toEqual(curves.map(() => 1));
+  expect(curves.find(({ choice }) => choice.name === "trunk_lean").maximum.value).toBeCloseTo(115 * 0.37, 0);
+  const both = curvesOf(result.track, result.track.choice, result);
+  expect(both.map((curve) => [curve.choice.side, ...figuresOf(curve, 0)])).toEqual([
+    ["right", "4°", "115°", "111°", "3"],
+    ["left", "4°", "115°", "111°", "3"],
+  ]);
+});
+
+test("an arm raise is about the shoulder", async () => {
+  const { track } = await analyze({ ...THREE_SQUATS, move: "armRaise" });
+  expect(track.choice).toMatchObject({ name: "shoulder_angle", side: "right" });
+});
+
+test.each([
+  ["nobody", null],
+  ["unsure joints", { edit: (point) => ({ ...point, confidence: 0.3 }) }],
+  ["someone in other clothes", { grey: 200, figure: { pose: {} } }],
+  ["someone much nearer", { figure: { scale: 0.9, pose: {} } }],
+  ["the person turned round", { figure: { view: "left" } }],
+])("a stretch with %s is a gap, and its repetition only a bound", async (_, changes) => {
+  const { curve } = await analyze(THREE_SQUATS, during(2.75, 3.3, changes));
+  expect([2700, 3000, 3300].map(curve.at)).toEqual([null, null, null]);
+  expect(curve.repetitions.map((turn) => turnText(turn, 0))).toEqual(["85°", expect.stringMatching(/^≥/), "100°"]);
+});
+
+test("a lone wild frame is no repetition", async () => {
+  const standing = { ...THREE_SQUATS, repetitions: [] };
+  const { curve } = await analyze(standing, during(3, 3, { figure: { pose: { kneeFlexion: 70 } } }));
+  expect(curve.repetitions).toEqual([]);
+  expect(curve.maximum.value).toBeCloseTo(4, 0);
+});
+
+describe("left and right", () => {
+  const lunge = () => ({ hipFlexion: { left: -10, right: 60 }, kneeFlexion: { left: 10, right: 70 } });
+  const stride = (perSecond) => (second) => {
+    const swing = 25 * Math.sin(2 * Math.PI * perSecond * second + 0.4);
+    return { hipFlexion: { left: -swing, right: swing } };
+  };
+
+  test.each([
+    ["flipped for one frame of a lunge", lunge, [2, 2]],
+    ["flipped for two seconds of a lunge", lunge, [2, 4]],
+    ["flipped as a lunge begins", lunge, [0, 0.1]],
+    ["flipped as a lunge ends", lunge, [5.9, 6]],
+    ["flipped in mid-stride", stride(0.8), [1.4, 1.4]],
+    ["crossing in a walk", stride(0.9), []],
+    ["crossing in a run", stride(1.4), []],
+  ])("stay true when %s", async (_, poseAt, [from, to]) => {
+    const result = await analyze(THREE_SQUATS, ({ second }) => ({
+      figure: { pose: poseAt(second) },
+      edit: second >= from && second <= to ? swapLegs : undefined,
+    }));
+    const { at } = curveOf(result.track, { name: "hip_angle", side: "right", view: "right", index: 0 }, result);
+    for (const { timeMs } of result.track.samples) {
+      expect(Math.abs(at(timeMs).value - poseAt(timeMs / 1000).hipFlexion.right)).toBeLessThan(6);
+    }
+  });
+});
+
+test("a clip with nobody in it says so, and one past the limit is refused", async () => {
+  await expect(analyze(THREE_SQUATS, () => null)).rejects.toThrow(NOBODY);
+  await expect(analyze({ ...THREE_SQUATS, seconds: 61 })).rejects.toThrow("at most 60 seconds");
+});
+
+test("the track grows with the progress, and a cancel stops the reading", async () => {
+  const { device, clip, video, frames } = figureClip(THREE_SQUATS);
+  const controller = new AbortController();
+  const sizes = [];
+  const onProgress = (_, trackSoFar) => sizes.push(trackSoFar()?.samples.length) === 4 && controller.abort();
+  const options = { fromMs: 1000, toMs: 6000, signal: controller.signal, onProgress };
+  await expect(trackMovement(device, clip, video, options)).rejects.toThrow(CancelledError);
+  expect(sizes).toEqual([undefined, 2, 3, 4]);
+  expect(frames).toEqual({ read: 6, held: 0 });
+});
