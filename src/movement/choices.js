@@ -10,13 +10,17 @@ const NEARLY_AS_MUCH = 0.5;
 const WOBBLE_DEG = 10;
 const SAMPLES_TO_JUDGE_BY = 60;
 
-/** Every angle that detection can follow in a track: the joints first, and each link of a chain by itself. */
-export const choicesIn = ({ view, square, facing }) =>
-  (square ? [view] : [facing.sagittal, facing.frontal])
-    .flatMap(choicesFor)
+/** Every angle that detection can follow in a view: the joints first, and each link of a chain by itself. */
+const choicesFrom = (view) =>
+  choicesFor(view)
     .filter(({ name }) => isDetectable(name))
     .sort((a, b) => Boolean(b.side) - Boolean(a.side))
     .flatMap((choice) => (NAMED[choice.name].parts ?? [choice]).map((_, index) => ({ ...choice, index })));
+
+/** The angles of both planes, the likelier first: someone filmed at a slant is usually showing a bend. */
+export function choicesIn({ view, square, facing: { sagittal, frontal } }) {
+  return (square && view === frontal ? [frontal, sagittal] : [sagittal, frontal]).flatMap(choicesFrom);
+}
 
 export const isSameChoice = (a, b) => ["name", "side", "index"].every((key) => a[key] === b[key]);
 
@@ -44,7 +48,7 @@ export function betterSeen(track, choice) {
 export function mainChoice(track, video) {
   const stride = Math.ceil(track.samples.length / SAMPLES_TO_JUDGE_BY);
   const samples = track.samples.filter(({ body }) => body).filter((_, index) => index % stride === 0);
-  const choices = choicesIn(track);
+  const choices = track.square ? choicesFrom(track.view) : choicesIn(track);
   const swings = choices.map((choice) => {
     const values = sightingsOf(samples, choice, video).flatMap((sighting) => sighting?.value ?? []);
     if (values.length <= ENOUGH_COVERAGE * samples.length) return 0;

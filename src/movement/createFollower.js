@@ -1,6 +1,9 @@
 import { least } from "d3-array";
 import { toBody } from "./body";
-import { isSamePerson, likenessOf, updatedLikeness } from "./likeness";
+import { isSamePerson, likenessOf, stepsBetween, updatedLikeness } from "./likeness";
+
+const LOOK_BACK_MS = 1500;
+const LEFT_THE_SPOT = 0.5;
 
 /**
  * Stays on one person: the one at `near`, or else the most prominent in the first frame that shows anyone.
@@ -8,20 +11,38 @@ import { isSamePerson, likenessOf, updatedLikeness } from "./likeness";
  */
 export default function createFollower(pose, { near, signal }) {
   const known = [];
+  const knownAt = (timeMs) => least(known, ({ likeness }) => Math.abs(likeness.timeMs - timeMs));
+
+  async function find(picture, timeMs, precise) {
+    const last = knownAt(timeMs);
+
+    async function attempt(start) {
+      const sighting = await pose.trackPose(picture, { ...start, signal });
+      if (!sighting) return null;
+      const likeness = likenessOf(sighting.landmarks, picture, timeMs);
+      if (!last) return { sighting, likeness };
+      if (!isSamePerson(last.likeness, likeness)) return null;
+      return { sighting, likeness: updatedLikeness(last.likeness, likeness) };
+    }
+
+    if (!last) return attempt({ near });
+    if (precise) return attempt({ previous: last.sighting, precise });
+    const { x, y } = last.likeness.hips;
+    const found =
+      (await attempt({ previous: last.sighting })) ??
+      (await attempt({ near: { x: x / picture.width, y: y / picture.height } }));
+
+    // A passer-by in the same kit can carry the model off. If the old spot is still taken, that is our person.
+    const earlier = knownAt(timeMs - LOOK_BACK_MS);
+    const travelled = found ? stepsBetween(earlier.likeness, found.likeness) : 0;
+    if (travelled < LEFT_THE_SPOT) return found;
+    const stayed = await attempt({ previous: earlier.sighting });
+    return stayed && stepsBetween(earlier.likeness, stayed.likeness) < LEFT_THE_SPOT / 2 ? stayed : found;
+  }
 
   return async function follow(picture, timeMs, { precise } = {}) {
-    const last = least(known, ({ likeness }) => Math.abs(likeness.timeMs - timeMs));
-    const lastPlace = last && { x: last.likeness.hips.x / picture.width, y: last.likeness.hips.y / picture.height };
-    const resume = last && { previous: last.sighting, precise };
-    const attempts = !last ? [{ near }] : precise ? [resume] : [resume, { near: lastPlace }];
-
-    for (const attempt of attempts) {
-      const sighting = await pose.trackPose(picture, { ...attempt, signal });
-      const likeness = sighting && likenessOf(sighting.landmarks, picture, timeMs);
-      if (!sighting || (last && !isSamePerson(last.likeness, likeness))) continue;
-      known.push({ sighting, likeness: last ? updatedLikeness(last.likeness, likeness) : likeness });
-      return toBody(sighting.landmarks);
-    }
-    return null;
+    const found = await find(picture, timeMs, precise);
+    if (found) known.push(found);
+    return found && toBody(found.sighting.landmarks);
   };
 }

@@ -10,8 +10,9 @@ const PATCHES = [
   ["knee", "ankle"],
 ];
 const STOPS = [0.15, 0.3, 0.45, 0.6, 0.75];
-const MAX_COLOUR_CHANGE = 45;
-const MAX_SIZE_RATIO = 1.35;
+// An arm that swings off the trunk changes the colours by up to about 50 of 255.
+const MAX_COLOUR_CHANGE = 60;
+const MAX_SIZE_RATIO = 1.4;
 // In torsos: the model's wobble, and a sprinter's speed.
 const MAX_JUMP = 0.5;
 const MAX_SPEED_PER_SECOND = 12;
@@ -32,19 +33,20 @@ function colourAlong(body, [from, to], picture) {
 export function likenessOf(landmarks, picture, timeMs) {
   const body = bodyOf(landmarks, picture);
   const colours = PATCHES.flatMap((patch) => colourAlong(body, patch, picture));
-  return { timeMs, hips: body.mid_hip, size: torsoLength(body), colours };
+  return { timeMs, hips: body.mid_hip, feet: body.mid_ankle, size: torsoLength(body), colours };
 }
 
 export function isSamePerson(known, seen) {
   // A patch outside the picture has no colour, and the mean leaves it out.
   const colourChange = Math.sqrt(mean(seen.colours, (value, index) => (value - known.colours[index]) ** 2) ?? 0);
   const reach = MAX_JUMP + (MAX_SPEED_PER_SECOND * Math.abs(seen.timeMs - known.timeMs)) / 1000;
-  return (
-    colourChange <= MAX_COLOUR_CHANGE &&
-    Math.max(seen.size / known.size, known.size / seen.size) <= MAX_SIZE_RATIO &&
-    distance(known.hips, seen.hips) <= reach * known.size
-  );
+  const sizeChange = Math.log(seen.size / known.size) / Math.log(MAX_SIZE_RATIO);
+  const looksAlike = Math.hypot(colourChange / MAX_COLOUR_CHANGE, sizeChange) <= 1;
+  return looksAlike && distance(known.hips, seen.hips) <= reach * known.size;
 }
+
+/** How far apart two sightings stand across the picture, in torsos. */
+export const stepsBetween = (a, b) => Math.abs(a.feet.x - b.feet.x) / a.size;
 
 /** Follows slow changes of light and distance, but not someone who slides in front. */
 export function updatedLikeness(known, seen) {

@@ -1,9 +1,12 @@
-import { least, sum } from "d3-array";
+import { least, median, range, sum } from "d3-array";
+import { clamp } from "../utils/clamp";
 import { LIMBS, withSidesSwapped } from "./body";
 
-// Both in units of the distance between the limbs. A true flip jolts them by 4, a running stride by under 1.
+// In units of the distance between the limbs, by 4 of which a flip jolts them.
 const SWITCH_COST = 2;
 const OVERRULE_COST = 0.02;
+// A flip must also stand out from the jolts that this clip is full of.
+const USUAL_JOLTS = 3;
 
 /** How each left part lies from its right twin, as one long vector. Swapping the sides negates it. */
 const spreadOf = (body, parts, { width, height }) =>
@@ -12,23 +15,35 @@ const spreadOf = (body, parts, { width, height }) =>
     return left && right ? [(left[0] - right[0]) * width, (left[1] - right[1]) * height] : [0, 0];
   });
 
+const dot = (a, b) => sum(a, (value, axis) => value * b[axis]);
+
+/** A swing obeys next = rhythm × last − earlier. The rhythm is 2 for limbs at rest, and falls with a quicker stride. */
+function rhythmOf(spreads) {
+  const rhythms = spreads
+    .slice(1, -1)
+    .map((last, at) => (dot(spreads[at], last) + dot(spreads[at + 2], last)) / dot(last, last));
+  return clamp(median(rhythms) ?? 2, -2, 2);
+}
+
 /** For each sample 1 or −1 (swapped): the cheapest way through, by Viterbi's algorithm over the last two signs. */
-function smoothestSigns(spreads, times) {
+function smoothestSigns(spreads) {
   const sizes = spreads.map((spread) => Math.hypot(...spread));
+  const rhythm = rhythmOf(spreads);
+  const joltAt = (index, sign, last, earlier) =>
+    Math.hypot(
+      ...spreads[index].map(
+        (value, axis) => sign * value - rhythm * last * spreads[index - 1][axis] + earlier * spreads[index - 2][axis],
+      ),
+    );
+  const usual = median(range(2, spreads.length), (index) => joltAt(index, 1, 1, 1)) ?? 0;
 
   function stepCost(index, sign, { sign: last, before }) {
-    const overrule = sign < 0 ? OVERRULE_COST * sizes[index] : 0;
-    if (index === 0) return overrule;
-    const change = sign === last ? 0 : SWITCH_COST * Math.max(sizes[index], sizes[index - 1]);
-    // The first step has no speed to go by, so it is expected to stay put.
-    const earlier = Math.max(0, index - 2);
-    const pace = index > 1 ? Math.min(1, (times[index] - times[index - 1]) / (times[index - 1] - times[earlier])) : 0;
-    const jolt = spreads[index].map(
-      (value, axis) =>
-        sign * value - (1 + pace) * last * spreads[index - 1][axis] + pace * before.sign * spreads[earlier][axis],
-    );
-    // Nothing follows the last sample to be jolted back, so its jolt counts twice.
-    return overrule + change + Math.hypot(...jolt) * (index === spreads.length - 1 ? 2 : 1);
+    let cost = sign < 0 ? OVERRULE_COST * sizes[index] : 0;
+    if (index > 0 && sign !== last)
+      cost += SWITCH_COST * Math.max(sizes[index], sizes[index - 1]) + USUAL_JOLTS * usual;
+    // A flip at either end has a neighbour on one side only, so that jolt counts twice.
+    const weight = index === 2 || index === spreads.length - 1 ? 2 : 1;
+    return index < 2 ? cost : cost + weight * joltAt(index, sign, last, before.sign);
   }
 
   let paths = [{ sign: 1, cost: 0 }];
@@ -50,13 +65,12 @@ function smoothestSigns(spreads, times) {
 
 /**
  * Undoes the model's left-right flips in an unbroken run of samples. A flip is a jump that no limb could make, whereas
- * legs that cross in a stride keep their speed. Which leg is the left one goes by the majority of frames.
+ * legs that cross in a stride keep their rhythm. Which leg is the left one goes by the majority of frames.
  */
 export function steadySides(run, video) {
-  const times = run.map(({ timeMs }) => timeMs);
   return LIMBS.reduce((samples, parts) => {
     const spreads = samples.map(({ body }) => spreadOf(body, parts, video));
-    const signs = smoothestSigns(spreads, times);
+    const signs = smoothestSigns(spreads);
     return samples.map((sample, index) =>
       signs[index] < 0 ? { ...sample, body: withSidesSwapped(sample.body, parts) } : sample,
     );
@@ -66,7 +80,6 @@ export function steadySides(run, video) {
 /** `body` with left and right named as in `reference`, a sighting of about the same moment. */
 export const withSidesOf = (reference, body, video) =>
   LIMBS.reduce((aligned, parts) => {
-    const wanted = spreadOf(reference, parts, video);
-    const agreement = sum(spreadOf(aligned, parts, video), (value, axis) => value * wanted[axis]);
+    const agreement = dot(spreadOf(aligned, parts, video), spreadOf(reference, parts, video));
     return agreement < 0 ? withSidesSwapped(aligned, parts) : aligned;
   }, body);

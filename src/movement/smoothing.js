@@ -6,7 +6,7 @@ const NEIGHBOURS = 6;
 const DEGREE = 4;
 
 // In radians of the movement's own rhythm. A wave keeps over 99% of its height.
-const WIDTH = 0.8;
+const WIDTH = 0.6;
 
 /** How widely to smooth a run of `{ timeMs, value }`: a slow movement can bear more than a quick one. */
 export function widthFor(run) {

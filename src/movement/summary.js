@@ -41,8 +41,8 @@ export function chartOf({ fromMs, toMs }, curves) {
 }
 
 /** The one thing that a reader most needs to know before trusting a curve, or null. */
-export function cautionFor(track, { coverage }) {
+export function cautionFor(track, { coverage, choice }) {
   if (coverage === 0) return "This angle was not seen clearly. Choose another.";
-  if (!track.square) return NOT_SQUARE;
+  if (!track.square || choice.view !== track.view) return NOT_SQUARE;
   return coverage < 1 ? "Gaps are where the joints were not seen clearly." : null;
 }

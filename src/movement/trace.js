@@ -1,13 +1,11 @@
-import { bisector } from "d3-array";
 import { landmarkNamesOf, proposeMeasurement } from "../measure/named/proposals";
 import { readingsOf } from "../measure/readings";
 import { toLandmarks } from "./body";
+import correctionFrom from "./corrections";
 import runsOf from "./runs";
 import smoothAt, { widthFor } from "./smoothing";
 
 const SPIKE_DEG = 25;
-const ANCHOR_REACH_MS = 1200;
-const byTime = bisector(({ timeMs }) => timeMs);
 
 const bothOf = (name) => (name.startsWith("mid_") ? ["left", "right"].map((side) => name.replace("mid", side)) : name);
 
@@ -50,24 +48,11 @@ export default function traceOf(track, choice, video) {
     }));
   const runAt = (timeMs) => runs.find(({ times }) => times[0] <= timeMs && timeMs <= times[times.length - 1]);
 
-  // The quick model errs alike on like poses, so what the precise one corrects at an anchor holds nearby too.
-  const corrections = sightingsOf(track.anchors, choice, video).flatMap((anchor) => {
-    const run = anchor && runAt(anchor.timeMs);
-    if (!run) return [];
-    const quick = smoothAt(run, anchor.timeMs);
-    return { timeMs: anchor.timeMs, shift: anchor.vector.map((value, axis) => value - quick[axis]) };
-  });
-
-  function correct(vector, timeMs) {
-    const next = byTime.right(corrections, timeMs);
-    const around = corrections.slice(Math.max(0, next - 1), next + 1);
-    const reach = Math.min(ANCHOR_REACH_MS, around.length > 1 ? around[1].timeMs - around[0].timeMs : Infinity);
-    return around.reduce((corrected, anchor) => {
-      // Flat at the anchor, so that a peak there stays where it is.
-      const share = (1 + Math.cos(Math.PI * Math.min(1, Math.abs(timeMs - anchor.timeMs) / reach))) / 2;
-      return corrected.map((value, axis) => value + share * anchor.shift[axis]);
-    }, vector);
-  }
+  const correct = correctionFrom(
+    sightingsOf(track.anchors, choice, video)
+      .filter((anchor) => anchor && runAt(anchor.timeMs))
+      .map(({ timeMs, vector }) => ({ timeMs, quick: smoothAt(runAt(timeMs), timeMs), precise: vector })),
+  );
 
   return function at(timeMs) {
     const run = runAt(timeMs);

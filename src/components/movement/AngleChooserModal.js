@@ -1,4 +1,5 @@
 import { NAMED } from "../../measure/named/table";
+import { VIEWS } from "../../measure/named/views";
 import { choicesIn, choiceTitle, isSameChoice } from "../../movement/choices";
 import MeasurementPicture from "../named/MeasurementPicture";
 import ChooserCard from "../ui/ChooserCard";
@@ -11,7 +12,7 @@ export default function AngleChooserModal({ track, chosen, onChoose, onClose }) 
         <ChooserCard
           key={index}
           title={choiceTitle(choice)}
-          subtitle={NAMED[choice.name].summary}
+          subtitle={`${NAMED[choice.name].summary}. Seen ${VIEWS[choice.view].phrase}`}
           glyph={<MeasurementPicture choice={choice} />}
           selected={isSameChoice(choice, chosen)}
           onPress={() => {
