@@ -5,7 +5,7 @@ async function shoot({ date, view, pose }) {
   const figure = await figurePhoto({ view, pose, width: 450, height: 600 });
   const { measurements } = analyzePosture(figure.landmarks, figure);
   return {
-    bytes: [...figure.file.buffer],
+    bytes: new Uint8Array(figure.file.buffer),
     fields: { view, capturedAt: new Date(`${date}T12:00`).toISOString() },
     measurements,
   };
@@ -15,7 +15,7 @@ async function store({ person, visits, photos }) {
   const { storage } = window.stanceline;
   const { id: personId } = await storage.people.add(person);
   async function addPhoto({ bytes, fields, measurements }, visitId) {
-    const uri = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: "image/jpeg" }));
+    const uri = URL.createObjectURL(new Blob([bytes], { type: "image/jpeg" }));
     const photo = await storage.media.addPhoto({ uri }, { ...fields, personId, visitId });
     await storage.measurements.save(measurements.map((measurement) => ({ ...measurement, mediaId: photo.id })));
   }
