@@ -111,3 +111,15 @@ for (const [answer, photosLeft] of [
     expect(await photoCount(page)).toBe(photosLeft);
   });
 }
+
+test("a finished visit opens its review, and an interrupted one resumes", async ({ app, page }) => {
+  const visits = [ZOE.visits[0], { ...ZOE.visits[1], unfinished: true }];
+  await openPerson(app, { name: "Sam", visits });
+  await expect(app.button("Resume visit")).toBeVisible();
+  await app.tap("Visits");
+  await app.tap("Visit of 1 Oct 2026");
+  await expect(page.getByRole("heading", { name: "Visit review" })).toBeVisible();
+  await app.tap("Back");
+  await app.tap("Resume the visit of 1 Dec 2026");
+  await expect(page.getByRole("heading", { name: "Right side" })).toBeVisible();
+});

@@ -22,7 +22,7 @@ export default function ChartTargets({ dots, labelOf, onPress }) {
     .reverse();
   return (
     <>
-      <Pressable aria-hidden tabIndex={-1} onPress={pressNearest} style={StyleSheet.absoluteFill} />
+      <Pressable testID="plot" aria-hidden tabIndex={-1} onPress={pressNearest} style={StyleSheet.absoluteFill} />
       {named.map(({ x, y, point }, index) => (
         <Touchable
           key={index}
