@@ -5,6 +5,7 @@ import ComparePickerScreen from "./ComparePickerScreen";
 import ComparePreviewScreen from "./ComparePreviewScreen";
 import CompareScreen from "./CompareScreen";
 import CoverFacesScreen from "./CoverFacesScreen";
+import ExportScreen from "./ExportScreen";
 import ImageViewerScreen from "./ImageViewerScreen";
 import LibraryScreen from "./LibraryScreen";
 import MeasureScreen from "./MeasureScreen";
@@ -30,6 +31,7 @@ export default {
   ComparePicker: { screen: ComparePickerScreen },
   ComparePreview: { screen: ComparePreviewScreen, options: STAGE },
   CoverFaces: { screen: CoverFacesScreen, options: STAGE },
+  Export: { screen: ExportScreen },
   People: { screen: PeopleScreen },
   Person: { screen: PersonScreen },
   Settings: { screen: SettingsScreen },
