@@ -24,7 +24,9 @@ export default function LibraryFilters({ filter, person, types, searchable = tru
 
   return (
     <View style={styles.filters}>
-      <Pills label="List" options={lists} value={filter.type} onChange={(type) => onChange({ type })} />
+      {lists.length > 0 && (
+        <Pills label="List" options={lists} value={filter.type} onChange={(type) => onChange({ type })} />
+      )}
       {searchable && (
         <View style={styles.row}>
           <SearchField value={filter.search} onChange={(search) => onChange({ search })} style={styles.search} />

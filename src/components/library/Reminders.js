@@ -8,6 +8,7 @@ import Chip from "../ui/Chip";
 export default function Reminders() {
   const navigation = useNavigation();
   const { data: [visit] = [] } = useStored((storage) => storage.visits.list({ unfinished: true, limit: 1 }));
+  const { data: backupIsDue } = useStored((storage) => storage.backups.isDue());
 
   const reminders = [
     visit?.photos.length > 0 && {
@@ -15,6 +16,12 @@ export default function Reminders() {
       icon: "body",
       tone: "editing",
       onPress: () => navigation.navigate("Visit", { visitId: visit.id }),
+    },
+    backupIsDue && {
+      label: "A month of records has no backup",
+      icon: "archive",
+      tone: "neutral",
+      onPress: () => navigation.navigate("Backup"),
     },
   ].filter(Boolean);
 
