@@ -53,14 +53,26 @@ test("Match pairs by body part, lights a pair on both photos, and follows a chan
   await app.tap("Swap");
   await expect(app.text("6 weeks 2 days earlier")).toBeVisible();
   await expect(matchColumn(page, "difference")).toHaveText(["+11.0°", "–"]);
+
+  await app.tap("Change pair 1");
+  await app.tap("Do not pair");
+  await expect(matchColumn(page, "difference")).toHaveText(["–", "+15.0°"]);
 });
 
-test("tilts against different references do not match", async ({ app }) => {
+test("tilts against different references do not match, and a tapped line shows its values", async ({ app, page }) => {
   const tilt = (reference) => [byHand(RIGHT_ANGLE, { kind: "tilt", reference })];
-  await addPlainPhotos(app, tilt("horizontal"), tilt("vertical"));
+  await addPlainPhotos(
+    app,
+    [...tilt("horizontal"), byHand(RIGHT_ANGLE.map(({ x, y }) => ({ x: 1 - x, y: y + 0.3 })))],
+    tilt("vertical"),
+  );
   await openCompare(app, SLOTS);
   await app.tap("Match");
   await expect(app.text("No matching measurements")).toBeVisible();
+
+  await expect(badges(page, "left")).toHaveCount(3);
+  await measuring(app).tapAt({ x: 0.4, y: 0.9 });
+  await expect(badges(page, "left")).toHaveText([/90\.0°/]);
 });
 
 test("a measurement image compares after its source has gone, and is clean in Photos only", async ({ app, page }) => {

@@ -71,9 +71,9 @@ test("the viewer shows, renames, shares, exports and deletes an image, which car
     await expect(app.text(text)).toBeVisible();
   }
 
-  const expected = { name: "Stanceline Zoë knee Angle 2026-03-02.jpg", bytes };
-  expect(await sharedFile(app)).toEqual(expected);
-  expect(await exportedPhoto(app)).toEqual(expected);
+  for (const file of [await sharedFile(app), await exportedPhoto(app)]) {
+    expect([file.name, file.bytes.equals(bytes)]).toEqual(["Stanceline Zoë knee Angle 2026-03-02.jpg", true]);
+  }
   expect((await sharp(bytes).metadata()).exif).toBeUndefined();
 
   await app.tap("Delete");

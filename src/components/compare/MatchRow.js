@@ -10,6 +10,30 @@ import Touchable from "../ui/Touchable";
 const spoken = ({ label, cells }) =>
   [label, ...cells.flatMap(({ text, note }, index) => [`${COLUMNS[index]} ${text}`, note])].filter(Boolean).join(", ");
 
+const CELL_IDS = ["left", "right", "difference"];
+
+function Values({ label, cells }) {
+  return (
+    <View>
+      {label ? (
+        <Text variant="caption" style={styles.label}>
+          {label}
+        </Text>
+      ) : null}
+      <View style={styles.cells}>
+        {cells.map(({ text, note }, column) => (
+          <View key={column} style={styles.cell}>
+            <Text testID={CELL_IDS[column]} variant={CELL_IDS[column] === "difference" ? "subtitle" : "body"} figures>
+              {text}
+            </Text>
+            {note ? <Text variant="small">{note}</Text> : null}
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 /** One line of the comparison. Pressing it lights the pair on both photos. */
 export default function MatchRow({ line, selected, onSelect, onChange }) {
   const { number, color, title, pair, cautions } = line;
@@ -28,25 +52,8 @@ export default function MatchRow({ line, selected, onSelect, onChange }) {
             {pair ? title : `${title}: not paired`}
           </Text>
         </View>
-        {rows.map(({ label, cells }, row) => (
-          <View key={row} style={styles.cells}>
-            {cells.map(({ text, note }, column) => (
-              <View key={column} style={styles.cell}>
-                <Text
-                  testID={["left", "right", "difference"][column]}
-                  variant={column === 2 ? "subtitle" : "body"}
-                  figures
-                >
-                  {text}
-                </Text>
-                {[column === 0 && label, note].filter(Boolean).map((words) => (
-                  <Text key={words} variant="small">
-                    {words}
-                  </Text>
-                ))}
-              </View>
-            ))}
-          </View>
+        {rows.map((row, index) => (
+          <Values key={index} {...row} />
         ))}
         {cautions.length > 0 && <Hint tone="caution">{cautions.join(" ")}</Hint>}
       </Touchable>
@@ -67,6 +74,7 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.card, borderColor: colors.action },
   body: { paddingHorizontal: space.s, paddingVertical: space.xs, gap: 2 },
   heading: { flexDirection: "row", alignItems: "center", gap: space.s, paddingRight: TARGET },
+  label: { marginTop: 2, paddingTop: 2, borderTopWidth: 1, borderTopColor: colors.hairline },
   cells: { flexDirection: "row", gap: space.s },
   cell: { flex: 1 },
   change: { position: "absolute", right: 0, top: -space.xs },

@@ -40,6 +40,7 @@ export default function useCoverFaces() {
 
     /** A temporary JPEG, `{ uri, width, height }`, in which nothing is left of what the covers hide. */
     async coveredJpeg(photo, covers, { longSide }) {
+      if (photo.uri && !covers[photo.uri]) throw new Error("This photo has not been checked for faces");
       const scale = Math.min(1, longSide / Math.max(photo.width, photo.height));
       const size = { width: Math.round(photo.width * scale), height: Math.round(photo.height * scale) };
       return { uri: await flatten(<SheetPhoto photo={photo} covers={covers[photo.uri]} {...size} />), ...size };
