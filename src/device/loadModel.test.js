@@ -16,7 +16,7 @@ describe.each(["ios", "android"])("the model runner on %s", (platform) => {
   });
 
   test("gives each of several queued runs its own answer", async () => {
-    const models = createModels(loadModel);
+    const models = createModels(loadModel).openSession();
     const runs = [1, 2, 3].map((value) => models.run("heavy", () => Float32Array.of(value, 0, 0)));
     expect((await Promise.all(runs)).map(([output]) => output[0])).toEqual([2, 4, 6]);
   });

@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import { least } from "d3-array";
-import { throwIfCancelled } from "../utils/errors";
+import { CancelledError } from "../utils/errors";
 
 // An interpreter uses one core. At most three work at once, which is the size of fast-tflite's thread pool.
 const INTERPRETERS = ["detector", "full", "heavy", "heavy"];
@@ -21,14 +21,13 @@ export function createModels(loadModel) {
     return lane.loading;
   }
 
-  /** The input is made only when its turn comes, which spreads the pixel work out and skips it after a cancel. */
-  async function run(name, makeInput, signal) {
+  /** The input is made only when its turn comes, which spreads the pixel work out. */
+  async function run(name, makeInput) {
     const lane = least(lanesOf(name), ({ waiting }) => waiting);
     lane.waiting += 1;
     try {
       return await lane.queue.runExclusive(async () => {
         const model = await load(lane);
-        throwIfCancelled(signal);
         return model.run(makeInput());
       });
     } finally {
@@ -36,5 +35,15 @@ export function createModels(loadModel) {
     }
   }
 
-  return { run, startLoading: (name) => lanesOf(name).forEach(load) };
+  /** Runs for one photo. Those still queued after a cancel or `close()` never touch its pixels, which may be freed. */
+  function openSession(signal) {
+    let isOpen = true;
+    const whileOpen = (makeInput) => () => {
+      if (!isOpen || signal?.aborted) throw new CancelledError();
+      return makeInput();
+    };
+    return { run: (name, makeInput) => run(name, whileOpen(makeInput)), close: () => (isOpen = false) };
+  }
+
+  return { openSession, startLoading: (name) => lanesOf(name).forEach(load) };
 }

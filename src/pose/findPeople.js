@@ -13,8 +13,8 @@ const MIN_LOGIT = -1;
 const SAME_FACE_OVERLAP = 0.3;
 
 /** The faces that the detector sees in a region, likeliest first: `{ score, face }` and the body's likely `region`. */
-export async function findPeople({ models, photo, signal }, within) {
-  const [values, logits] = await models.run("detector", () => inputTensor(photo, within, INPUT), signal);
+export async function findPeople({ photo, run }, within) {
+  const [values, logits] = await run("detector", () => inputTensor(photo, within, INPUT));
   const boxes = [];
   logits.forEach((logit, index) => logit >= MIN_LOGIT && boxes.push(readBox(values, index, sigmoid(logit))));
   boxes.sort((a, b) => b.score - a.score);

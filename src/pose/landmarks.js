@@ -1,3 +1,5 @@
+import { oppositeOf } from "../measure/named/body";
+
 export { isSure, oppositeOf, SURE_CONFIDENCE } from "../measure/named/body";
 
 const bothSides = (part) => [`left_${part}`, `right_${part}`];
@@ -26,6 +28,9 @@ export const LANDMARKS = [
   "mouth_right",
   ...BODY_PARTS.flatMap(bothSides),
 ];
+
+/** For each landmark, the index of its twin on the other side. */
+export const OPPOSITE = LANDMARKS.map((name) => LANDMARKS.indexOf(oppositeOf(name)));
 
 /** "left", "right", or null for the nose. */
 export const sideOf = (landmark) => landmark.match(/left|right/)?.[0] ?? null;

@@ -1,4 +1,4 @@
-import { LANDMARKS, oppositeOf } from "./landmarks";
+import { LANDMARKS, OPPOSITE } from "./landmarks";
 import { regionAround, toPhoto } from "./region";
 import { inputTensor, sigmoid } from "./tensors";
 
@@ -6,23 +6,24 @@ const INPUT = { side: 256, low: 0 };
 const POINTS = 39;
 const VALUES_PER_POINT = 5;
 const HEATMAP_SIDE = 64;
-const HEATMAP_REACH = 3;
+const HEATMAP_REACH = 4.5;
+// What the regressed position counts for; a clear peak weighs about a hundred times as much.
+const REGRESSED_WEIGHT = 0.02;
 // Two points after the named landmarks say where the model would rather have looked.
 const [BODY_CENTRE, BODY_TOP] = [33, 34];
-export const OPPOSITE = LANDMARKS.map((name) => LANDMARKS.indexOf(oppositeOf(name)));
 
 /**
  * One pass of a landmark model ("full" or "heavy") over a region. The sighting that it gives has `points`
- * (`{ x, y, depth, visibility, heat }` in photo pixels, ordered as LANDMARKS), `presence` (the model's belief that a
+ * (`{ x, y, visibility, heat }` in photo pixels, ordered as LANDMARKS), `presence` (the model's belief that a
  * person is there) and `region` (where to look next).
  */
-export async function lookAt({ models, photo, signal }, model, region) {
-  const [values, [presence], , heatmap] = await models.run(model, () => inputTensor(photo, region, INPUT), signal);
+export async function lookAt({ photo, run }, model, region) {
+  const [values, [presence], , heatmap] = await run(model, () => inputTensor(photo, region, INPUT));
 
   function pointAt(index) {
     const at = (offset) => values[index * VALUES_PER_POINT + offset];
     const { u, v, heat } = settleOnHeatmap(heatmap, index, at(0) / INPUT.side, at(1) / INPUT.side);
-    return { ...toPhoto(region, u, v), depth: (at(2) / INPUT.side) * region.size, visibility: sigmoid(at(3)), heat };
+    return { ...toPhoto(region, u, v), visibility: sigmoid(at(3)), heat };
   }
 
   return {
@@ -32,22 +33,33 @@ export async function lookAt({ models, photo, signal }, model, region) {
   };
 }
 
-// The regressed position is rough; where the heatmap has a clear peak beside it, the peak's centroid is better.
+// The regressed position is rough, and the heatmap's peak beside it is better. The window fades out and has no
+// threshold, since every hard edge would turn a small change in the photo into a jump of the point.
 function settleOnHeatmap(heatmap, index, u, v) {
-  const span = (fraction) => {
-    const cell = Math.floor(fraction * HEATMAP_SIDE);
-    return [Math.max(0, cell - HEATMAP_REACH), Math.min(HEATMAP_SIDE - 1, cell + HEATMAP_REACH)];
-  };
-  const [[left, right], [top, bottom]] = [span(u), span(v)];
-  let [heat, total, columns, rows] = [0, 0, 0, 0];
-  for (let row = top; row <= bottom; row++) {
-    for (let column = left; column <= right; column++) {
-      const weight = sigmoid(heatmap[(row * HEATMAP_SIDE + column) * POINTS + index]);
-      if (weight > heat) heat = weight;
-      total += weight;
-      columns += weight * column;
-      rows += weight * row;
+  const span = (centre) => [
+    Math.max(0, Math.ceil(centre - HEATMAP_REACH)),
+    Math.min(HEATMAP_SIDE - 1, Math.floor(centre + HEATMAP_REACH)),
+  ];
+
+  function centroidAround(from) {
+    const [x, y] = [from.u * HEATMAP_SIDE, from.v * HEATMAP_SIDE];
+    const [[left, right], [top, bottom]] = [span(x), span(y)];
+    let [heat, total] = [0, REGRESSED_WEIGHT];
+    let [columns, rows] = [total * u * HEATMAP_SIDE, total * v * HEATMAP_SIDE];
+    for (let row = top; row <= bottom; row++) {
+      for (let column = left; column <= right; column++) {
+        const nearness = 1 - ((column - x) * (column - x) + (row - y) * (row - y)) / (HEATMAP_REACH * HEATMAP_REACH);
+        if (nearness <= 0) continue;
+        const cell = sigmoid(heatmap[(row * HEATMAP_SIDE + column) * POINTS + index]);
+        const weight = cell * cell * cell * nearness;
+        if (cell > heat) heat = cell;
+        total += weight;
+        columns += weight * column;
+        rows += weight * row;
+      }
     }
+    return { u: columns / total / HEATMAP_SIDE, v: rows / total / HEATMAP_SIDE, heat };
   }
-  return heat >= 0.5 ? { u: columns / total / HEATMAP_SIDE, v: rows / total / HEATMAP_SIDE, heat } : { u, v, heat };
+
+  return centroidAround(centroidAround({ u, v }));
 }

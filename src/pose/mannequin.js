@@ -1,6 +1,6 @@
 import { max } from "d3-array";
 import { distance } from "../measure/geometry";
-import { isInside, regionAround } from "./region";
+import { regionAround } from "./region";
 import { middleOf, pairOf } from "./sighting";
 
 // BlazePose anchors a body on its face. Where the photo cuts the head off, a crude upper body painted just outside
@@ -31,18 +31,21 @@ const FRONT = [
 export function withMannequin({ x, y, torso, turn = 0, fromBehind = false }) {
   const [cos, sin] = [torso * Math.cos(turn), torso * Math.sin(turn)];
   const backdrop = { matrix: [cos, -sin, x, sin, cos, y, 0, 0, 1], boxes: fromBehind ? BACK : FRONT };
-  return { x, y, turn, size: REGION_TORSOS * torso, backdrop };
+  return { x, y, turn, size: REGION_TORSOS * torso, backdrop, fromBehind };
 }
 
+export const isHeadless = (sighting) => middleOf(sighting, "ear").y < 0;
+
 /** Where to look after a sighting: round its body, with the mannequin if its head is above the photo. */
-export function nextRegion(sighting, photo) {
-  const [hips, shoulders, ears] = ["hip", "shoulder", "ear"].map((part) => middleOf(sighting, part));
-  if (isInside(ears, photo)) return sighting.region;
-  if (isInside(shoulders, photo)) {
-    return withMannequin({ ...hips, torso: distance(hips, shoulders), turn: regionAround(hips, shoulders).turn });
+export function nextRegion(sighting, fromBehind) {
+  if (!isHeadless(sighting)) return sighting.region;
+  const [hips, shoulders] = ["hip", "shoulder"].map((part) => middleOf(sighting, part));
+  if (shoulders.y >= 0) {
+    const { turn } = regionAround(hips, shoulders);
+    return withMannequin({ ...hips, torso: distance(hips, shoulders), turn, fromBehind });
   }
   const [hip, knee, ankle] = ["hip", "knee", "ankle"].map((part) => pairOf(sighting, part));
   const leg = max([0, 1], (side) => distance(hip[side], knee[side]) + distance(knee[side], ankle[side]));
   // However short the legs look, the painted head has to clear the photo's top edge.
-  return withMannequin({ ...hips, torso: Math.max(TORSO_PER_LEG * leg, 0.9 * hips.y) });
+  return withMannequin({ ...hips, torso: Math.max(TORSO_PER_LEG * leg, 0.9 * hips.y), fromBehind });
 }

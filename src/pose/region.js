@@ -13,11 +13,11 @@ export function regionAround(centre, top) {
   return { x: centre.x, y: centre.y, size: SIDE_PER_REACH * Math.hypot(dx, dy), turn: Math.atan2(dx, -dy) };
 }
 
-export const wholePhoto = ({ width, height }, turn = 0) => ({
+export const wholePhoto = ({ width, height }) => ({
   x: width / 2,
   y: height / 2,
   size: Math.max(width, height),
-  turn,
+  turn: 0,
 });
 
 /** Where the point at fractions `u`, `v` of the region lies in the photo. */

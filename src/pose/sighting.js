@@ -1,41 +1,44 @@
 import { mean, sort } from "d3-array";
-import { midpoint } from "../measure/geometry";
-import { LANDMARKS } from "./landmarks";
+import { midpoint, vector } from "../measure/geometry";
+import { LANDMARKS, partOf } from "./landmarks";
 import { isInside } from "./region";
 
 const JOINTS = ["shoulder", "elbow", "wrist", "hip", "knee", "ankle"];
 // In a side view about half of the joints are hidden, and a photo of the legs holds only six.
 const JOINTS_JUDGED = 6;
+// A close-up may show no more than these. Toys and pets have them too, so they count for less.
+const PORTRAIT = { parts: ["eye", "ear", "shoulder"], worth: 0.8 };
+// The model puts the ears on the cheeks, by about this share of the way from the nose.
+const EAR_SHORTFALL = 0.25;
 
 export const pairOf = ({ points }, part) =>
   ["left", "right"].map((side) => points[LANDMARKS.indexOf(`${side}_${part}`)]);
 
 export const middleOf = (sighting, part) => midpoint(...pairOf(sighting, part));
 
-export const jointsOf = (sighting) => JOINTS.flatMap((part) => pairOf(sighting, part));
+const shown = (sighting, parts, photo) =>
+  parts.flatMap((part) => pairOf(sighting, part)).filter((point) => isInside(point, photo));
 
 /** The joints inside the photo that the model saw best. */
-export function clearestJoints(sighting, photo) {
-  const shown = jointsOf(sighting).filter((point) => isInside(point, photo));
-  return sort(shown, ({ heat }) => -heat).slice(0, JOINTS_JUDGED);
-}
+export const clearestJoints = (sighting, photo) =>
+  sort(shown(sighting, JOINTS, photo), ({ heat }) => -heat).slice(0, JOINTS_JUDGED);
 
-/** How clearly a sighting shows a body, from 0 to 1. */
+const heatOf = (points) => (points.length < 4 ? 0 : mean(points, ({ heat }) => heat));
+
+/** How clearly a sighting shows a person, from 0 to 1. */
 export function clarityOf(sighting, photo) {
-  const joints = clearestJoints(sighting, photo);
-  return joints.length < 2
-    ? 0
-    : Math.min(
-        sighting.presence,
-        mean(joints, ({ heat }) => heat),
-      );
+  const portrait = PORTRAIT.worth * heatOf(shown(sighting, PORTRAIT.parts, photo));
+  return sighting.presence * Math.max(heatOf(clearestJoints(sighting, photo)), portrait);
 }
 
 /** A sighting's points as the app knows them: named, in fractions of the photo, and with no confidence outside it. */
-export const toLandmarks = ({ points }, photo) =>
-  points.map((point, index) => ({
-    landmark: LANDMARKS[index],
-    x: point.x / photo.width,
-    y: point.y / photo.height,
-    confidence: isInside(point, photo) ? (point.confidence ?? point.visibility) : 0,
-  }));
+export function toLandmarks(sighting, photo) {
+  const backward = vector(sighting.points[LANDMARKS.indexOf("nose")], middleOf(sighting, "ear"));
+  return LANDMARKS.map((landmark, index) => {
+    const point = sighting.points[index];
+    const shift = partOf(landmark) === "ear" ? EAR_SHORTFALL : 0;
+    const [x, y] = [point.x + shift * backward.x, point.y + shift * backward.y];
+    const confidence = isInside({ x, y }, photo) ? (point.confidence ?? point.visibility) : 0;
+    return { landmark, x: x / photo.width, y: y / photo.height, confidence };
+  });
+}

@@ -10,9 +10,14 @@ const STILL_THERE = 0.4;
 // Past this share of the region, the body was too far off-centre for an exact reading.
 const MOVED = 0.08;
 
+async function findAfresh(scene, near) {
+  const sighting = await locate(scene, near);
+  return sighting && (sighting.isPerson || (await refine(scene, sighting.region)).isPerson) ? sighting : null;
+}
+
 async function catchUp(scene, last) {
   const sighting = await lookAt(scene, "full", last);
-  const next = nextRegion(sighting, scene.photo);
+  const next = nextRegion(sighting, last.fromBehind);
   const hasMoved = distance(next, last) + Math.abs(next.size - last.size) / 4 > MOVED * last.size;
   return hasMoved ? lookAt(scene, "full", next) : sighting;
 }
@@ -23,7 +28,8 @@ async function catchUp(scene, last) {
  */
 export async function track(scene, { previous, near, precise }) {
   const resume = precise ? refine : catchUp;
-  const sighting = await (previous ? resume(scene, previous.region) : locate(scene, near));
+  const sighting = await (previous ? resume(scene, previous.region) : findAfresh(scene, near));
   if (!sighting || clarityOf(sighting, scene.photo) < STILL_THERE) return null;
-  return { landmarks: toLandmarks(sighting, scene.photo), region: nextRegion(sighting, scene.photo) };
+  const region = previous ? nextRegion(sighting, previous.region.fromBehind) : sighting.region;
+  return { landmarks: toLandmarks(sighting, scene.photo), region };
 }

@@ -7,7 +7,7 @@ async function loadSkia() {
   return { ...headless, ...headless.getSkiaExports() };
 }
 
-async function readPhoto(file, longSide) {
+export async function readPhoto(file, longSide) {
   const { data, info } = await sharp(file)
     .autoOrient()
     .resize({ width: longSide, height: longSide, fit: "inside", withoutEnlargement: true })
