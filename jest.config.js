@@ -12,15 +12,30 @@ const TRANSPILED = [
   "exifreader",
 ];
 
-module.exports = {
-  preset: "jest-expo",
+const common = {
   resolver: "react-native-worklets/jest/resolver.js",
-  testMatch: ["**/*.test.js"],
   modulePathIgnorePatterns: ["<rootDir>/dev/dist"],
   moduleNameMapper: { "\\.tflite$": "<rootDir>/test/phone/modelFile.js" },
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.js"],
   transform: { "\\.mjs$": "babel-jest" },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED.join("|")}))`],
+};
+
+const PHONE_ENTRY = "**/test/phoneEntry.test.js";
+const BUNDLES = "**/test/phoneBundles.test.js";
+
+module.exports = {
   testTimeout: 60000,
+  projects: [
+    {
+      ...common,
+      displayName: "unit",
+      preset: "jest-expo",
+      testMatch: ["**/*.test.js", `!${PHONE_ENTRY}`, `!${BUNDLES}`],
+    },
+    { ...common, displayName: "ios", preset: "jest-expo/ios", testMatch: [PHONE_ENTRY] },
+    { ...common, displayName: "android", preset: "jest-expo/android", testMatch: [PHONE_ENTRY] },
+    { ...common, displayName: "bundles", preset: "jest-expo", testMatch: [BUNDLES] },
+  ],
 };

@@ -1,0 +1,144 @@
+// Runs once as iOS and once as Android: the real index.js and phone services, over mocks of the native libraries.
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { registerRootComponent } from "expo";
+import { cloneElement } from "react";
+import "../index";
+import PhotoStage from "../src/components/stage/PhotoStage";
+import routes from "../src/screens/routes";
+import storeVideo from "../src/video/storeVideo";
+import { plainJpeg, rightAngleOn } from "./createTestStorage";
+import { resetDisk } from "./phone/expoFileSystem";
+import { gallery } from "./phone/expoImagePicker";
+import { databases } from "./phone/expoSqlite";
+import { film } from "./phone/expoVideo";
+
+jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
+jest.mock("expo-audio", () => require("./phone/expoAudio"));
+jest.mock("expo-camera", () => require("./phone/expoCamera"));
+jest.mock("expo-crypto", () => require("node:crypto"));
+jest.mock("expo-file-system", () => require("./phone/expoFileSystem"));
+jest.mock("expo-image", () => require("./phone/expoImage"));
+jest.mock("expo-image-manipulator", () => require("./phone/expoImageManipulator"));
+jest.mock("expo-image-picker", () => require("./phone/expoImagePicker"));
+jest.mock("expo-media-library", () => require("./phone/expoMediaLibrary"));
+jest.mock("expo-sensors", () => require("./phone/expoSensors"));
+jest.mock("expo-sqlite", () => require("./phone/expoSqlite"));
+jest.mock("expo-video", () => require("./phone/expoVideo"));
+jest.mock("expo-video-thumbnails", () => require("./phone/expoVideo"));
+jest.mock("react-native-fast-tflite", () => require("./phone/fastTflite").fastTflite);
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+
+const [[Root]] = registerRootComponent.mock.calls;
+const PATIENT = { timeout: 30000 };
+const find = (text) => screen.findAllByText(text, {}, PATIENT);
+const findButton = (name) => screen.findByRole("button", { name }, PATIENT);
+const press = async (name) => fireEvent.press(await findButton(name));
+
+async function launch() {
+  const onStart = jest.fn();
+  render(cloneElement(Root(), { onStart }));
+  await findButton("Import");
+  const { navigation } = screen.UNSAFE_getByType(routes.Library.screen).props;
+  return { ...onStart.mock.lastCall[0], navigation };
+}
+
+// Jest lays nothing out, and a stage draws only once it knows its size.
+function layOut() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 300 } };
+  const views = screen.UNSAFE_root.findAll((node) => node.type === "View" && node.props.onLayout);
+  return act(async () => views.forEach((view) => view.props.onLayout({ nativeEvent, persist() {} })));
+}
+
+let errors;
+beforeEach(() => {
+  resetDisk();
+  databases.clear();
+  errors = [];
+  // Reads of the records settle on their own, outside act().
+  jest
+    .spyOn(console, "error")
+    .mockImplementation((...words) => /not wrapped in act/.test(words[0]) || errors.push(words));
+});
+afterEach(() => expect(errors).toEqual([]));
+
+test("a photo is imported and measured, and its angle is there after a restart", async () => {
+  await launch();
+  await find("No records yet");
+  gallery.choices = [{ bytes: await plainJpeg() }];
+  await press("Import");
+  await findButton("Detect pose");
+  await layOut();
+  for (const { x, y } of rightAngleOn({}).points) {
+    const tap = { x, y, at: { x: x * 300, y: y * 400 }, box: { x: 0, y: 0, width: 300, height: 400 } };
+    await act(async () => screen.UNSAFE_getByType(PhotoStage).props.onTap(tap));
+  }
+  await press("Save measurement");
+  await find(/saved$/);
+  screen.unmount();
+
+  await launch();
+  await press(/^Photo, .* 1 measurement$/);
+  await findButton("Detect pose");
+  await layOut();
+  expect(await screen.findByTestId("reading")).toHaveTextContent(/^90\.0°/);
+}, 180000);
+
+async function addRecords({ device, storage }) {
+  const uri = await device.files.writeTemporary("photo.jpg", await plainJpeg());
+  const person = await storage.people.add({ name: "Ada" });
+  const visit = await storage.visits.add({ personId: person.id });
+  const photo = await storage.media.addPhoto({ uri }, { visitId: visit.id, view: "front" });
+  const [measurement] = await storage.measurements.save([rightAngleOn(photo)]);
+  const image = await storage.images.add({ renderUri: uri, photo, measurement });
+  const video = await storeVideo({ device, storage }, film([100, 100, 100]));
+  return { person, visit, photo, image, video };
+}
+
+test("every screen opens and shows its own words", async () => {
+  const { navigation, ...app } = await launch();
+  const { person, visit, photo, image, video } = await addRecords(app);
+  app.stores.covers.getState().setCovers(photo.uri, []);
+  const pair = { left: { id: photo.id, type: "photo" }, right: { id: image.id, type: "image" } };
+  const screens = {
+    Measure: { params: { mediaId: photo.id }, shows: /90\.0°/ },
+    VideoViewer: { params: { mediaId: video.id }, shows: "Use this frame" },
+    Capture: { shows: "Video" },
+    ImageViewer: { params: { imageId: image.id }, shows: "Export to Photos" },
+    Compare: { params: pair, shows: "Match" },
+    ComparePreview: { through: "Compare", params: pair, button: "Export", shows: "Photos only" },
+    ComparePicker: { params: { side: "left" }, shows: "Ada" },
+    CoverFaces: { params: { photos: [photo] }, shows: "Cover faces" },
+    Export: { shows: "Select all" },
+    People: { shows: "Ada" },
+    Person: { params: { personId: person.id }, shows: "Ada" },
+    Settings: { shows: /decimal/i },
+    Backup: { shows: /unencrypted/ },
+    About: { shows: /diagnosis/ },
+    Licences: { shows: /Apache/ },
+    Visit: { params: { visitId: visit.id }, shows: /Skip/ },
+    VisitReview: { params: { visitId: visit.id }, shows: /Retake/ },
+    VisitReport: { params: { visitId: visit.id }, shows: /Share/ },
+  };
+  expect(["Library", ...Object.keys(screens)].sort()).toEqual(Object.keys(routes).sort());
+
+  for (const [name, { through = name, params, button, shows }] of Object.entries(screens)) {
+    await act(async () => navigation.navigate(through, params));
+    if (button) await press(button);
+    await waitFor(async () => {
+      await layOut();
+      screen.getAllByText(shows);
+    }, PATIENT);
+    await layOut();
+    expect(screen.UNSAFE_queryByType(routes[name].screen)).not.toBeNull();
+    await act(async () => navigation.popToTop());
+  }
+}, 300000);
+
+test("a screen that crashes offers the way back", async () => {
+  const { navigation } = await launch();
+  // Measure cannot render without its parameters.
+  await act(async () => navigation.navigate("Measure"));
+  await press("Back to Library");
+  await find("No records yet");
+  expect(errors.splice(0)).toHaveLength(1);
+});
