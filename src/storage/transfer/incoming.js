@@ -4,7 +4,13 @@ import planMerge from "./planMerge";
 
 /** Merges in a backup's checked records. */
 export default function createIncoming({ device, database, vault }) {
-  const plan = (records) => database.read((sql) => planMerge(sql, vault, records));
+  /** The files that are not here yet, and how many records are added or updated and missing files repaired. */
+  async function plan(records) {
+    const { files: offered, added, updated } = await database.read((sql) => planMerge(sql, records));
+    const uris = await Promise.all(offered.map(({ to }) => vault.uriOf(to)));
+    const files = offered.filter((_, index) => !uris[index]);
+    return { files, added, updated, repaired: files.filter(({ known }) => known).length };
+  }
 
   async function writeFiles(records, source) {
     const { files } = await plan(records);
@@ -14,7 +20,7 @@ export default function createIncoming({ device, database, vault }) {
 
   async function writeRows(sql, records, source) {
     // Planned again, since a record may have been edited while the files were copied.
-    const { rows, added, updated } = await planMerge(sql, vault, records);
+    const { rows, added, updated } = await planMerge(sql, records);
     const { tracks, ...others } = rows;
     if (added > 0 && !(await sql.first("SELECT path FROM files LIMIT 1"))) {
       await sql.put("settings", [{ id: BACKED_UP_UNTIL, value: records.createdAt }]);

@@ -45,11 +45,11 @@ function merged(table, local, record) {
 }
 
 /**
- * What merging `incoming` (records by table) would do: the `rows` to write by table, the `files` to bring in as
- * `{ from, to }`, and how many records are `added` or `updated` and how many missing files are `repaired`.
+ * What merging `incoming` (records by table) would do: the `rows` to write by table, how many are `added` or `updated`,
+ * and where each of its `files` belongs, as `{ from, to, known }` (`known` when its record is already here).
  */
-export default async function planMerge(sql, vault, incoming) {
-  const plan = { rows: {}, files: [], added: 0, updated: 0, repaired: 0 };
+export default async function planMerge(sql, incoming) {
+  const plan = { rows: {}, files: [], added: 0, updated: 0 };
   for (const table of Object.keys(LINKS)) {
     const rows = (plan.rows[table] = []);
     const here = await byId(sql, table, idsIn(incoming[table]), table === "tracks" ? "id, updatedAt" : "*");
@@ -63,9 +63,7 @@ export default async function planMerge(sql, vault, incoming) {
         plan[local ? "updated" : "added"] += 1;
       }
       for (const column of FILE_COLUMNS.filter((name) => record[name] && !incoming.missing.includes(record[name]))) {
-        if (await vault.uriOf(row[column])) continue;
-        plan.files.push({ from: record[column], to: row[column] });
-        if (local) plan.repaired += 1;
+        plan.files.push({ from: record[column], to: row[column], known: Boolean(local) });
       }
     }
   }
