@@ -1,6 +1,6 @@
 import { useMeasure } from "../../state/measure/MeasureContext";
 import { isComplete } from "../../state/measure/sheet";
-import { useEntries, useMovingEntry } from "../../state/measure/useEntries";
+import { useEntries, useDragged } from "../../state/measure/useEntries";
 import useSettings from "../../state/useSettings";
 import StageOverlay from "../stage/StageOverlay";
 import Loupe from "./Loupe";
@@ -10,7 +10,8 @@ export default function EditOverlay({ overlayRef }) {
   const decimals = useSettings((settings) => settings.decimals);
   const entries = useEntries();
   const bright = entries.find(({ quiet }) => !quiet);
-  const moving = useMovingEntry(bright);
+  const dragged = useDragged(bright.measurement);
+  const moving = dragged && { ...bright, measurement: dragged };
   // Other measurements' numbers could hide the spot that is being looked for.
   const quietLabels = isComplete(bright.measurement);
   return (

@@ -1,13 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useDerivedValue,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from "react-native-reanimated";
+import Animated, { useAnimatedStyle, useDerivedValue, withDelay, withTiming } from "react-native-reanimated";
 import Svg, { Path } from "react-native-svg";
 import { circle, handlesOf, toOutput } from "../../measure/overlay/steps";
 import { lineSteps } from "../../measure/overlay/strokes";
@@ -22,6 +15,7 @@ const MAGNIFICATION = 2.5;
 // Long enough that a tap beside a point does not flash the loupe.
 const SHOW_AFTER_MS = 120;
 
+const AT_REST = { x: 0, y: 0, width: RADIUS, height: RADIUS };
 const CENTRE = `M${RADIUS} ${RADIUS}`;
 const CROSSHAIR = [circle(7), "m7 0h8", "m-7 0h-8", "m0 7v8", "m0 -7v-8", circle(0.4)]
   .map((mark) => CENTRE + mark)
@@ -30,25 +24,23 @@ const CROSSHAIR = [circle(7), "m7 0h8", "m-7 0h-8", "m0 7v8", "m0 -7v-8", circle
 /** Shows the spot under a held point enlarged, beside the finger. It runs wholly on the UI thread. */
 function Loupe({ photo, measurement, color }) {
   const { box, drag, frame } = useStage();
-  const centre = useSharedValue({ x: 0, y: 0 });
-  const enlarged = useSharedValue({ x: 0, y: 0, width: 1, height: 1 });
   const held = useDerivedValue(() => drag.get() !== null);
+  // Null at rest, so that a pinch costs the loupe nothing.
+  const spot = useDerivedValue(() => drag.get() && { point: drag.get(), box: box.get() });
 
-  useAnimatedReaction(
-    () => drag.get(),
-    (point) => {
-      if (!point) return;
-      const width = box.get().width * MAGNIFICATION;
-      const height = box.get().height * MAGNIFICATION;
-      enlarged.set({ x: RADIUS - point.x * width, y: RADIUS - point.y * height, width, height });
-      centre.set(loupeCentre(toOutput(point, box.get()), RADIUS, frame));
-    },
-  );
-  const position = useAnimatedStyle(() => ({
-    transform: [{ translateX: centre.get().x - RADIUS }, { translateY: centre.get().y - RADIUS }],
-  }));
+  const enlarged = useDerivedValue(() => {
+    if (!spot.get()) return AT_REST;
+    const { point } = spot.get();
+    const width = spot.get().box.width * MAGNIFICATION;
+    const height = spot.get().box.height * MAGNIFICATION;
+    return { x: RADIUS - point.x * width, y: RADIUS - point.y * height, width, height };
+  });
+  const position = useAnimatedStyle(() => {
+    const { x, y } = spot.get() ? loupeCentre(toOutput(spot.get().point, spot.get().box), RADIUS, frame) : AT_REST;
+    return { transform: [{ translateX: x - RADIUS }, { translateY: y - RADIUS }] };
+  });
   const fade = useAnimatedStyle(() => ({
-    opacity: held.get() ? withDelay(SHOW_AFTER_MS, withTiming(1, { duration: 100 })) : withTiming(0, { duration: 100 }),
+    opacity: held.get() ? withDelay(SHOW_AFTER_MS, withTiming(1, { duration: 100 })) : 0,
   }));
 
   return (

@@ -2,12 +2,17 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import { isSaved } from "../../state/measure/selectors";
-import { useEntries, useMovingEntry } from "../../state/measure/useEntries";
+import { useEntries, useDragged } from "../../state/measure/useEntries";
 import useSettings from "../../state/useSettings";
 import { colors, radius } from "../../theme";
 import Legend from "../stage/Legend";
+import LegendReadings from "../stage/LegendReadings";
 import LegendRow from "../stage/LegendRow";
 import DeleteButton from "./DeleteButton";
+
+function LiveReadings({ measurement, ...rest }) {
+  return <LegendReadings measurement={useDragged(measurement) ?? measurement} {...rest} />;
+}
 
 const LiveRow = memo(function LiveRow({ open, onDelete, ...entry }) {
   const { measurement, quiet } = entry;
@@ -15,11 +20,11 @@ const LiveRow = memo(function LiveRow({ open, onDelete, ...entry }) {
   const photo = useMeasure((state) => state.photo);
   const decimals = useSettings((settings) => settings.decimals);
   const saved = useMeasure((state) => isSaved(state, measurement));
-  const moving = useMovingEntry(entry);
   const started = measurement.points.length > 0;
   return (
     <LegendRow
-      entry={moving ?? entry}
+      entry={entry}
+      Readings={LiveReadings}
       photo={photo}
       decimals={decimals}
       brief={!open}

@@ -1,18 +1,22 @@
-import { G, Rect, Text } from "react-native-svg";
+import { memo } from "react";
+import { Rect, Text } from "react-native-svg";
 import { fonts } from "../../theme";
 
-/** A badge or point number from `overlayShapes`, with its corner at `x` and `y`. */
-export default function LabelShape({ label, x = 0, y = 0 }) {
+const Plate = memo(Rect);
+const Figures = memo(Text);
+
+/** The parts of a badge or point number, from its own corner. */
+export default function LabelShape({ plates, texts }) {
   return (
-    <G transform={`translate(${x} ${y})`}>
-      {label.plates.map((plate, index) => (
-        <Rect key={index} {...plate} />
+    <>
+      {plates.map((plate, index) => (
+        <Plate key={index} {...plate} />
       ))}
-      {label.texts.map(({ text, ...place }, index) => (
-        <Text key={index} {...place} fontFamily={fonts.bold} textAnchor="middle">
+      {texts.map(({ text, ...place }, index) => (
+        <Figures key={index} {...place} fontFamily={fonts.bold} textAnchor="middle">
           {text}
-        </Text>
+        </Figures>
       ))}
-    </G>
+    </>
   );
 }

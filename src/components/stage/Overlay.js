@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { overlayShapes } from "../../measure/overlay/shapes";
-import LabelShape from "./LabelShape";
+import PlacedLabels from "./PlacedLabels";
 
 /**
  * Measurements (`overlayEntries`) over a picture of `width` by `height` that does not zoom: a saved image, a video or
@@ -13,9 +13,7 @@ export default function Overlay({ entries, photo, width, height, style, ...optio
     <View aria-hidden style={[styles.overlay, style]}>
       <Svg width={width} height={height}>
         {shapes.flatMap(({ strokes }) => strokes.map(({ key, d, paint }) => <Path key={key} d={d} {...paint} />))}
-        {shapes.flatMap(({ labels }) =>
-          labels.map((label) => <LabelShape key={label.key} label={label} x={label.x} y={label.y} />),
-        )}
+        <PlacedLabels labels={shapes.flatMap(({ labels }) => labels)} />
       </Svg>
     </View>
   );

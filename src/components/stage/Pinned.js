@@ -3,11 +3,9 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { locate } from "../../measure/overlay/steps";
 import { useStage } from "./StageContext";
 
-/** A view that keeps its size and stays `dx` and `dy` from a place on the photo. A `still` one ignores drags. */
-export default function Pinned({ anchor, dx = 0, dy = 0, still, style, ...rest }) {
-  const stage = useStage();
-  const { box } = stage;
-  const drag = still ? null : stage.drag;
+/** A view that keeps its size and stays `dx` and `dy` from a place on the photo. */
+export default function Pinned({ anchor, dx = 0, dy = 0, style, ...rest }) {
+  const { box, drag } = useStage();
   const { x, y, handle } = anchor;
   const position = useAnimatedStyle(() => {
     const at = locate({ x, y, handle }, box.get(), drag?.get());

@@ -60,7 +60,7 @@ export function fingersMove(state, touches, { box, fit, now }) {
   return { state: { ...state, fingers, mode: "drag" }, drag: { ...handle, x, y }, event };
 }
 
-export function fingersUp(state, touches, { now, cancelled }) {
+export function fingersUp(state, touches, { cancelled }) {
   "worklet";
   const fingers = cancelled ? [] : state.fingers.filter(({ id }) => !touches.some((touch) => touch.id === id));
   if (fingers.length > 0) return { state: { ...state, fingers } };
@@ -71,5 +71,11 @@ export function fingersUp(state, touches, { now, cancelled }) {
   if (lastTap && start.time - lastTap.time < DOUBLE_TAP_MS && gapBetween(start, lastTap) < DOUBLE_TAP_REACH) {
     return { state: NO_TOUCH, drag: null, event: "doubleTap" };
   }
-  return { state: { ...NO_TOUCH, lastTap: { ...start, time: now } }, drag: null, event: "tap" };
+  return { state: { ...NO_TOUCH, lastTap: { ...start, time: Infinity } }, drag: null, event: "tap" };
+}
+
+/** The wait for a second tap runs from the frame after the first, so a slow frame cannot split a double tap. */
+export function tapDrawn(state, now) {
+  "worklet";
+  return state.lastTap ? { ...state, lastTap: { ...state.lastTap, time: now } } : state;
 }

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { toFraction } from "../../measure/overlay/steps";
 import { MAX_ZOOM, movedBox } from "../../measure/overlay/viewport";
-import { fingersDown, fingersMove, fingersUp, NO_TOUCH } from "./touches";
+import { fingersDown, fingersMove, fingersUp, NO_TOUCH, tapDrawn } from "./touches";
 
 const fit = { x: 30, y: 50, width: 300, height: 400 };
 const knee = { x: 0.5, y: 0.5, handle: "knee" };
@@ -22,7 +22,7 @@ function createHand() {
     up: act(fingersUp),
     cancel: act(fingersUp, { cancelled: true }),
     tap: (x, y) => hand.down(x, y).up(x, y),
-    wait: (ms) => Object.assign(hand, { now: hand.now + ms }),
+    wait: (ms) => Object.assign(hand, { state: tapDrawn(hand.state, hand.now), now: hand.now + ms }),
   });
 }
 

@@ -1,7 +1,7 @@
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import { fingersDown, fingersMove, fingersUp, NO_TOUCH } from "./touches";
+import { fingersDown, fingersMove, fingersUp, NO_TOUCH, tapDrawn } from "./touches";
 
 function stageGesture({ touch, box, drag, fit, handles, report }) {
   function advance(step, changedTouches, cancelled) {
@@ -13,6 +13,7 @@ function stageGesture({ touch, box, drag, fit, handles, report }) {
     if (next.box) box.set(next.box);
     if (next.drag !== undefined) drag.set(next.drag);
     const event = next.event ?? (next.state.mode === "drag" ? "drag" : null);
+    if (event === "tap") requestAnimationFrame(() => touch.set(tapDrawn(touch.get(), Date.now())));
     if (event) scheduleOnRN(report, event, { at: before.start, box: box.get(), point: next.drag ?? held });
   }
 

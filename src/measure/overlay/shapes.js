@@ -10,13 +10,15 @@ import { labelWishes } from "./wishes";
 // Labels are placed in this order, so the first get the best places.
 const LABEL_ROLES = ["badge", "point", "number"];
 
+const offset = (from, to) => ({ dx: Math.round(to.x - from.x), dy: Math.round(to.y - from.y) });
+
 function sketch(entry, photo, options) {
   const { measurement, quiet } = entry;
   const { box, scale, decimals } = options;
   const points = handlesOf(measurement);
   const placed = points.map((point) => toOutput(point, box));
   const readings = quiet ? [] : readingsOf(measurement, photo, decimals);
-  const wedges = quiet ? [] : wedgesOf(measurement, photo, placed, readings);
+  const wedges = quiet ? [] : wedgesOf(measurement, photo, points, readings);
   return {
     id: measurement.id,
     quiet,
@@ -50,7 +52,7 @@ export function overlayShapes(entries, photo, options) {
     for (const { wishes, labels } of sketches) {
       for (const wish of wishes) {
         const rect = wish.label.role === role && covers(bounds, wish.from, scale) && place(wish.label, wish);
-        if (rect) labels.push({ ...wish.label, ...rect, dx: rect.x - wish.from.x, dy: rect.y - wish.from.y });
+        if (rect) labels.push({ ...wish.label, ...rect, ...offset(wish.from, rect) });
       }
     }
   }

@@ -1,5 +1,8 @@
-// A path is a list of steps. Each takes the pen to a place on the photo (as fractions) and then draws `then`, which is
-// relative and in output units. So a path follows any zoom while its dots and arcs keep their size.
+// A path is a list of steps. Each takes the pen to a place on the photo (as fractions) and may then draw a mark there,
+// in output units. So a path follows any zoom or drag, on the UI thread, while its dots and arcs keep their size.
+
+const ARC_SHARE_OF_LINE = 0.6;
+const GUIDE_OVERSHOOT = 1.35;
 
 export function toOutput({ x, y }, box) {
   "worklet";
@@ -11,15 +14,37 @@ export function toFraction({ x, y }, box) {
   return { x: (x - box.x) / box.width, y: (y - box.y) / box.height };
 }
 
+/** Where a place is drawn. `drag` ({ handle, x, y }) stands in for the point that is being moved. */
+export function locate(place, box, drag) {
+  "worklet";
+  const ends = [place, place.halfwayTo ?? place].map((end) => (drag && drag.handle === end.handle ? drag : end));
+  return toOutput({ x: (ends[0].x + ends[1].x) / 2, y: (ends[0].y + ends[1].y) / 2 }, box);
+}
+
 function pair(x, y) {
   "worklet";
   return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 
-/** Where a step is drawn. `drag` ({ handle, x, y }) stands in for the point that is being moved. */
-export function locate(step, box, drag) {
+function wedgeMark({ tip, toward, along, axis, guided, mark, size }, box, drag) {
   "worklet";
-  return toOutput(drag && drag.handle === step.handle ? drag : step, box);
+  const side = (from, to) => {
+    const a = locate(from, box, drag);
+    const b = locate(to, box, drag);
+    return { heading: Math.atan2(b.y - a.y, b.x - a.x), length: Math.hypot(b.x - a.x, b.y - a.y) };
+  };
+  const end = side(tip, toward);
+  const start = along
+    ? side(along[0], along[1])
+    : { heading: Math.cos(end.heading - axis) >= 0 ? axis : axis + Math.PI };
+  const radius = Math.min(size, ARC_SHARE_OF_LINE * Math.min(end.length, guided ? Infinity : start.length));
+  const x = Math.cos(start.heading) * radius;
+  const y = Math.sin(start.heading) * radius;
+  if (mark === "guide") return `l${pair(x * GUIDE_OVERSHOOT, y * GUIDE_OVERSHOOT)}`;
+
+  const clockwise = Math.sin(end.heading - start.heading) > 0 ? 1 : 0;
+  const chord = pair(Math.cos(end.heading) * radius - x, Math.sin(end.heading) * radius - y);
+  return `m${pair(x, y)}a${pair(radius, radius)} 0 0 ${clockwise} ${chord}`;
 }
 
 /** SVG path data for a photo that fills `box`. */
@@ -28,7 +53,7 @@ export function pathData(steps, box, drag) {
   let data = "";
   for (const step of steps) {
     const { x, y } = locate(step, box, drag);
-    data += `${step.pen}${pair(x, y)}${step.then}`;
+    data += `${step.pen}${pair(x, y)}${step.wedge ? wedgeMark(step.wedge, box, drag) : step.mark}`;
   }
   return data;
 }
@@ -37,19 +62,13 @@ export function pathData(steps, box, drag) {
 export const handlesOf = ({ id, points }) =>
   points.map(({ x, y }, index) => ({ x, y, index, handle: `${id}/${index}` }));
 
-export const moveTo = ({ x, y, handle }, then = "") => ({ pen: "M", x, y, handle, then });
-export const lineTo = ({ x, y, handle }) => ({ pen: "L", x, y, handle, then: "" });
+export const moveTo = ({ x, y, handle }, mark = "") => ({ pen: "M", x, y, handle, mark });
+export const lineTo = (place) => ({ ...moveTo(place), pen: "L" });
+
+/** `mark` is "arc" or "guide"; `size` is the arc's radius where its lines are long enough. */
+export const atWedge = (wedge, mark, size) => ({ ...moveTo(wedge.tip), wedge: { ...wedge, mark, size } });
 
 export function circle(radius) {
   const half = `a${pair(radius, radius)} 0 1 0 `;
   return `m${pair(-radius, 0)}${half}${pair(2 * radius, 0)}${half}${pair(-2 * radius, 0)}z`;
-}
-
-// Headings and turns are in radians, clockwise from the right.
-export const ray = (heading, length) => `l${pair(Math.cos(heading) * length, Math.sin(heading) * length)}`;
-
-export function arc(heading, turn, radius) {
-  const [x, y] = [Math.cos(heading) * radius, Math.sin(heading) * radius];
-  const end = pair(Math.cos(heading + turn) * radius - x, Math.sin(heading + turn) * radius - y);
-  return `m${pair(x, y)}a${pair(radius, radius)} 0 0 ${turn > 0 ? 1 : 0} ${end}`;
 }

@@ -1,10 +1,9 @@
 import { needsReference, segmentsOf } from "../kinds";
 import { WHITE } from "./palette";
-import { arc, circle, lineTo, moveTo, ray } from "./steps";
+import { atWedge, circle, lineTo, moveTo } from "./steps";
 
 const ARC_RADIUS = 22;
 const GUIDED_ARC_RADIUS = 36;
-const GUIDE_OVERSHOOT = 1.35;
 
 const paint = (stroke, strokeWidth, rest) => ({
   stroke,
@@ -26,13 +25,10 @@ function layersOf({ measurement, color, quiet }, points, wedges, scale) {
     return [{ role: "quiet", steps, paint: paint(color, 1.5 * scale, { fill: color, strokeOpacity: 0.75 }) }];
   }
 
-  const radiusOf = ({ guide, room }) => Math.min((guide ? GUIDED_ARC_RADIUS : ARC_RADIUS) * scale, room * 0.6);
-  const atTip = (wedge, then) => moveTo(points[wedge.pointIndex], then);
-  const arcs = wedges.map((wedge) => atTip(wedge, arc(wedge.heading, wedge.turn, radiusOf(wedge))));
-  const guides = wedges
-    .filter(({ guide }) => guide)
-    .map((wedge) => atTip(wedge, ray(wedge.heading, radiusOf(wedge) * GUIDE_OVERSHOOT)));
-  const vertices = needsReference(measurement.kind) ? [] : wedges.map(({ pointIndex }) => pointIndex);
+  const sizeOf = ({ guided }) => (guided ? GUIDED_ARC_RADIUS : ARC_RADIUS) * scale;
+  const arcs = wedges.map((wedge) => atWedge(wedge, "arc", sizeOf(wedge)));
+  const guides = wedges.filter(({ guided }) => guided).map((wedge) => atWedge(wedge, "guide", sizeOf(wedge)));
+  const vertices = needsReference(measurement.kind) ? [] : wedges.map(({ tip }) => tip.index);
   const dots = points.map((point, index) => moveTo(point, circle((vertices.includes(index) ? 5 : 4) * scale)));
 
   return [

@@ -2,9 +2,10 @@ import { midpoint } from "../geometry";
 import { needsReference, segmentsOf } from "../kinds";
 import { badgeLabel, numberLabel, pointLabel } from "./labels";
 import { covers } from "./placement";
-import { toOutput } from "./steps";
+import { locate } from "./steps";
 
 const REACH = { point: 9, badge: 12, badgePastPoint: 27, badgeBesideLine: 20, number: 18 };
+const HEADING_STEP = Math.PI / 6;
 const [RIGHT, UP, LEFT] = [0, -Math.PI / 2, Math.PI];
 
 // Opposite the lines that meet at a point, where a label hides least.
@@ -16,7 +17,8 @@ function clearHeading(index, placed, segments) {
     sum.x += Math.cos(heading);
     sum.y += Math.sin(heading);
   }
-  return Math.atan2(sum.y, sum.x);
+  // In steps, so that labels hold still during a drag instead of swimming around their points.
+  return Math.round(Math.atan2(sum.y, sum.x) / HEADING_STEP) * HEADING_STEP;
 }
 
 /**
@@ -30,8 +32,8 @@ export function labelWishes(
 ) {
   const { measurement, number, color, quiet } = entry;
   const wish = (label, index, reach, heading, anchor = points[index]) => ({
-    label: { ...label, key: `${number}/${label.role}${index}`, anchor },
-    from: toOutput(anchor, box),
+    label: { ...label, key: `${number}/${label.role}${anchor.halfwayTo ? index + 0.5 : index}`, anchor },
+    from: locate(anchor, box),
     heading: heading ?? clearHeading(index, placed, segmentsOf(measurement)),
     reach: reach * scale,
   });
@@ -41,7 +43,7 @@ export function labelWishes(
     return [wish(numberLabel(number, color, scale), index, REACH.number, points[index].x < middleX ? LEFT : RIGHT)];
   }
 
-  const badges = wedges.map(({ pointIndex: index }, nth) => {
+  const badges = wedges.map(({ tip: { index } }, nth) => {
     const label = badgeLabel(number, readings[nth].valueText, color, scale);
     const [a, b] = [placed[index], placed[index + 1]];
     if (!needsReference(measurement.kind) || !covers(bounds, midpoint(a, b))) {
@@ -49,7 +51,10 @@ export function labelWishes(
     }
     // A tilt belongs to a line and not to a point, so its badge stands beside the line's middle.
     const steep = Math.abs(b.y - a.y) > Math.abs(b.x - a.x);
-    return wish(label, index, REACH.badgeBesideLine, steep ? LEFT : UP, midpoint(points[index], points[index + 1]));
+    return wish(label, index, REACH.badgeBesideLine, steep ? LEFT : UP, {
+      ...points[index],
+      halfwayTo: points[index + 1],
+    });
   });
   const numbers = pointNumbers ? points.map((_, index) => wish(pointLabel(index, scale), index, REACH.point)) : [];
   return [...badges, ...numbers];

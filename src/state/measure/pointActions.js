@@ -1,6 +1,6 @@
 import { clamp } from "../../utils/clamp";
 import { NOTICES } from "./notices";
-import { selected } from "./selectors";
+import { ownsHandle, selected } from "./selectors";
 import { add, change, hasRoom, isComplete, selectedOf, withPoint } from "./sheet";
 
 const setPoint = (sheet, index, point) => change(sheet, sheet.selectedId, withPoint(selectedOf(sheet), index, point));
@@ -27,7 +27,7 @@ export default function pointActions({ get, set, blank, commit }) {
 
     selectPoint: (pointIndex) => set({ pointIndex, notice: null }),
 
-    drag: (index, point) => set({ moving: { index, point } }),
+    drag: (handle, point) => ownsHandle(get(), handle) && set({ moving: { index: handle.index, point } }),
 
     /** The nudge buttons take the hint's place, so they wait until no more points are being asked for. */
     drop(index, point) {

@@ -1,8 +1,12 @@
 import { saveProblem } from "../../measure/angles";
+import { handlesOf } from "../../measure/overlay/steps";
 import { poseOf } from "./fromPose";
 import { hasRoom, selectedOf } from "./sheet";
 
 export const selected = ({ sheet }) => selectedOf(sheet);
+
+/** Undo or a refined pose can take a point away in mid-drag. */
+export const ownsHandle = (state, { handle }) => handlesOf(selected(state)).some((one) => one.handle === handle);
 
 export const isSaved = ({ saved }, measurement) => saved[measurement.id] === measurement;
 

@@ -10,8 +10,8 @@ export function useEntries() {
   return useMemo(() => overlayEntries(measurements, selectedId), [measurements, selectedId]);
 }
 
-/** The entry as it is in mid-drag, or null. Only the selected entry's user renders again with each move. */
-export function useMovingEntry(entry) {
-  const moving = useMeasure((state) => (entry.quiet ? null : state.moving));
-  return moving && { ...entry, measurement: withPoint(entry.measurement, moving.index, moving.point) };
+/** The measurement as it is in mid-drag, or null. Its caller renders with every move, so keep that small. */
+export function useDragged(measurement) {
+  const moving = useMeasure((state) => (state.sheet.selectedId === measurement.id ? state.moving : null));
+  return moving && withPoint(measurement, moving.index, moving.point);
 }

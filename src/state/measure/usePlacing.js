@@ -1,3 +1,4 @@
+import throttle from "lodash/throttle";
 import { useEffect, useMemo, useRef } from "react";
 import { DOUBLE_TAP_MS } from "../../components/stage/touches";
 import { nearestWithin } from "../../measure/overlay/hit";
@@ -6,13 +7,15 @@ import { handlesOf } from "../../measure/overlay/steps";
 import { clamp } from "../../utils/clamp";
 import { useApp } from "../AppContext";
 import { useMeasure, useMeasureStore } from "./MeasureContext";
-import { isSaved, selected } from "./selectors";
+import { isSaved, ownsHandle, selected } from "./selectors";
 import { hasRoom, isComplete } from "./sheet";
 import shownLandmarks from "./shownLandmarks";
 import useOfferedLandmarks from "./useOfferedLandmarks";
 import useStickerSnap from "./useStickerSnap";
 
 const REACH = { landmark: 16, point: 22, edge: 4 };
+// Lines follow a drag every frame; figures that changed faster than this could not be read.
+const FIGURES_EVERY_MS = 60;
 export const LEVEL_LINE_ID = "level";
 
 /** What taps and drags on the photo do, as props for its PhotoStage. `overlay` is a ref to the StageOverlay. */
@@ -22,6 +25,7 @@ export default function usePlacing({ overlay, detection, levelling }) {
   const { actions } = store.getState();
   const landmarks = useOfferedLandmarks();
   const snap = useStickerSnap();
+  const showDragged = useMemo(() => throttle(actions.drag, FIGURES_EVERY_MS), [actions]);
   const takeBack = useRef(null);
   const personTimer = useRef(null);
   useEffect(() => () => clearTimeout(personTimer.current), []);
@@ -82,9 +86,6 @@ export default function usePlacing({ overlay, detection, levelling }) {
     },
   };
 
-  // A refined pose can replace the selected measurement in mid-drag.
-  const isSelected = ({ handle }) => handlesOf(selected(store.getState())).some((one) => one.handle === handle);
-
   return {
     handles,
     onTap(tap) {
@@ -93,12 +94,13 @@ export default function usePlacing({ overlay, detection, levelling }) {
     },
     onTapTakenBack: () => takeBack.current?.(),
     onGrab: () => haptics.medium(),
-    onDrag: (handle, box) => isSelected(handle) && actions.drag(handle.index, byHand(handle, box)),
+    onDrag: (handle, box) => showDragged(handle, byHand(handle, box)),
     onDrop(handle, box) {
+      showDragged.cancel();
       const point = byHand(handle, box);
       const { mode, levelLine } = store.getState();
       if (mode === "level") levelling.setLine(levelLine.map((end, index) => (index === handle.index ? point : end)));
-      if (!isSelected(handle)) return;
+      if (!ownsHandle(store.getState(), handle)) return;
       actions.drop(handle.index, point);
       snap(point);
     },
