@@ -1,3 +1,4 @@
+import { setTimeout as pause } from "node:timers/promises";
 import { expect } from "@playwright/test";
 import sharp from "sharp";
 import { drawFigure } from "../../dev/figure";
@@ -41,10 +42,16 @@ export function measuring(app, pane = 0) {
     });
   }
 
-  /** Moves fingers along `fingersAt(0…1)`, in page points. `beforeLifting` runs while they are still down. */
-  async function stroke(fingersAt, { steps = 6, beforeLifting } = {}) {
+  /**
+   * Moves fingers along `fingersAt(0…1)`, in page points. `beforeLifting` runs while they are still down. With
+   * `everyMs` they keep their pace whether or not the page keeps up, as real ones do.
+   */
+  async function stroke(fingersAt, { steps = 6, everyMs, beforeLifting } = {}) {
     await touch("touchStart", fingersAt(0));
-    for (let step = 1; step <= steps; step += 1) await touch("touchMove", fingersAt(step / steps));
+    for (let step = 1; step <= steps; step += 1) {
+      const handled = touch("touchMove", fingersAt(step / steps));
+      await (everyMs && step < steps ? pause(everyMs) : handled);
+    }
     await beforeLifting?.();
     await touch("touchEnd");
   }
