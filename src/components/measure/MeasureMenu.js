@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { PRECISION_NOTE } from "../../measure/precision";
 import useRecordActions from "../../state/library/useRecordActions";
-import { useMeasure } from "../../state/measure/MeasureContext";
+import { useMeasure, useMeasureStore } from "../../state/measure/MeasureContext";
+import { savable } from "../../state/measure/selectors";
 import useSettings from "../../state/useSettings";
 import { formatDateTime } from "../../utils/dates";
 import Card from "../ui/Card";
@@ -10,11 +12,20 @@ import SwitchRow from "../ui/SwitchRow";
 import Text from "../ui/Text";
 
 /** What is needed too seldom to take room from the photo. */
-export default function MeasureMenu({ onClose }) {
+export default function MeasureMenu({ onSave, onClose }) {
   const photo = useMeasure((state) => state.photo);
   const stickers = useSettings((settings) => settings.stickers);
   const update = useSettings((settings) => settings.update);
   const { rename, editNote } = useRecordActions();
+  const navigation = useNavigation();
+  const store = useMeasureStore();
+  const hasSaved = useMeasure((state) => Object.keys(state.saved).length > 0);
+  const mustSave = useMeasure((state) => savable(state).length > 0);
+
+  async function exportAll() {
+    if (mustSave && !(await onSave())) return;
+    navigation.navigate("Export", { measurementIds: Object.keys(store.getState().saved) });
+  }
 
   const closeAnd = (action) => () => {
     onClose();
@@ -38,6 +49,14 @@ export default function MeasureMenu({ onClose }) {
         />
       </Card>
       <Card rows>
+        {(hasSaved || mustSave) && (
+          <Row
+            icon="share-outline"
+            title={mustSave ? "Save and export" : "Export"}
+            subtitle="A PDF report or CSV file"
+            onPress={closeAnd(exportAll)}
+          />
+        )}
         <Row icon="pencil" title="Rename" onPress={closeAnd(rename)} />
         <Row
           icon="document-text"
