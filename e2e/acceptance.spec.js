@@ -17,6 +17,18 @@ test("2. three taps at a right angle on a photo just taken read 90.0° ±0.5", a
   expect(Math.abs(parseFloat(await readings.textContent()) - 90)).toBeLessThanOrEqual(0.5);
 });
 
+test("3. Consecutive lists two angles for four points, and can be saved only after the fourth", async ({ app }) => {
+  const measure = measuring(app);
+  await measure.openFigure();
+  await app.tap("Consecutive");
+  await measure.tapAt(...RIGHT_ANGLE);
+  await expect(measure.readings).toHaveCount(1);
+  await expect(app.button("Save measurement")).toBeDisabled();
+  await measure.tapAt({ x: 0.9, y: 0.75 });
+  await expect(measure.readings).toHaveText(["90.0°", "135.0°"]);
+  await expect(app.button("Save measurement")).toBeEnabled();
+});
+
 test("4. the guide is green at 2° and amber at 5°, and reads the same", async ({ app, page }) => {
   const guide = page.getByTestId("guide");
   await app.tap("Capture");
@@ -106,4 +118,13 @@ test("10. with the camera denied, Capture explains, offers Open Settings and sti
   await expect(app.button("Open Settings")).toBeVisible();
   await app.importFile((await figurePhoto()).file);
   await expect(measuring(app).photo).toBeVisible();
+});
+
+test("11. on a photo of nobody, Detect pose says so and points can still be placed", async ({ app }) => {
+  const measure = measuring(app);
+  await measure.openFigure({ person: false });
+  await app.tap("Detect pose");
+  await expect(app.text("No pose found — place points manually")).toBeVisible();
+  await measure.tapAt(...RIGHT_ANGLE);
+  await expect(measure.readings).toHaveText("90.0°");
 });
