@@ -7,8 +7,8 @@ const small = { width: 54, height: 96 };
 
 /**
  * An exercise as a clip, with a device whose detector reads the figure's true joints in place of pixels.
- * `disturb({ second, pose, options })` may return `{ figure, grey, edit }` to change what a frame shows, or null for
- * nobody: options for `drawFigure`, the picture's one colour, and a function over the landmarks.
+ * `disturb({ second, pose, options })` may return `{ figure, red, edit }` to change what a frame shows, or null for
+ * nobody: options for `drawFigure`, how red the whole picture is, and a function over the landmarks.
  */
 export default function figureClip(exercise, disturb = () => ({})) {
   const timeline = steadyTimeline(exercise.seconds * 1000, exercise.frameRate);
@@ -20,7 +20,7 @@ export default function figureClip(exercise, disturb = () => ({})) {
     const changes = disturb({ second, pose, options });
     return (
       changes && {
-        grey: 100,
+        red: 100,
         ...changes,
         figure: { ...video, view: exercise.view, scale: 0.6, pose, ...changes.figure },
       }
@@ -36,7 +36,9 @@ export default function figureClip(exercise, disturb = () => ({})) {
     },
   };
   const pixelsOf = (frame) =>
-    Object.assign(new Uint8Array(4 * small.width * small.height).fill(sceneAt(frame, {})?.grey), { frame });
+    Object.assign(new Uint8Array(new Uint32Array(small.width * small.height).fill(sceneAt(frame, {})?.red).buffer), {
+      frame,
+    });
   const device = {
     pixels: { open: async (frame) => ({ ...small, readRect: () => pixelsOf(frame), close() {} }) },
     pose: {

@@ -8,7 +8,7 @@ import { sightingsOf } from "./trace";
 const ENOUGH_COVERAGE = 0.5;
 const NEARLY_AS_MUCH = 0.5;
 const WOBBLE_DEG = 10;
-const SAMPLES_TO_JUDGE_BY = 60;
+export const SAMPLES_TO_JUDGE_BY = 60;
 
 /** Every angle that detection can follow in a view: the joints first, and each link of a chain by itself. */
 const choicesFrom = (view) =>

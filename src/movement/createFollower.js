@@ -1,5 +1,6 @@
 import { least } from "d3-array";
 import { toBody } from "./body";
+import createPalette from "./createPalette";
 import { isSamePerson, likenessOf, stepsBetween, updatedLikeness } from "./likeness";
 
 const LOOK_BACK_MS = 1500;
@@ -10,8 +11,9 @@ const LEFT_THE_SPOT = 0.5;
  * The function that it gives takes frames in any order, and gives their body, or null while they are not seen.
  */
 export default function createFollower(pose, { near, signal }) {
+  const palette = createPalette();
   const known = [];
-  const knownAt = (timeMs) => least(known, ({ likeness }) => Math.abs(likeness.timeMs - timeMs));
+  const knownAt = (timeMs) => least(known, (found) => Math.abs(found.timeMs - timeMs));
 
   async function find(picture, timeMs, precise) {
     const last = knownAt(timeMs);
@@ -19,9 +21,9 @@ export default function createFollower(pose, { near, signal }) {
     async function attempt(start) {
       const sighting = await pose.trackPose(picture, { ...start, signal });
       if (!sighting) return null;
-      const likeness = likenessOf(sighting.landmarks, picture, timeMs);
+      const likeness = likenessOf(sighting.landmarks, picture, palette);
       if (!last) return { sighting, likeness };
-      if (!isSamePerson(last.likeness, likeness)) return null;
+      if (!isSamePerson(last.likeness, likeness, timeMs - last.timeMs)) return null;
       return { sighting, likeness: updatedLikeness(last.likeness, likeness) };
     }
 
@@ -42,7 +44,12 @@ export default function createFollower(pose, { near, signal }) {
 
   return async function follow(picture, timeMs, { precise } = {}) {
     const found = await find(picture, timeMs, precise);
-    if (found) known.push(found);
-    return found && toBody(found.sighting.landmarks);
+    if (!found) return null;
+    const { strange, covered } = found.likeness;
+    palette.learn(found.likeness);
+    if (strange.length > 1) return null;
+    if (covered.length === 0) known.push({ ...found, timeMs });
+    const isCovered = ({ landmark }) => covered.includes(landmark);
+    return toBody(found.sighting.landmarks.map((point) => (isCovered(point) ? { ...point, confidence: 0 } : point)));
   };
 }

@@ -1,56 +1,47 @@
-import { mean, median } from "d3-array";
 import { distance } from "../measure/geometry";
 import { bodyOf, torsoLength } from "../measure/named/body";
-import { isInside } from "../pose/region";
+import { ARMS, LEGS, swatchesOf, TRUNK } from "./createPalette";
 
-// Left and right are pooled, since the model may swap them.
-const PATCHES = [
-  ["shoulder", "hip"],
-  ["hip", "knee"],
-  ["knee", "ankle"],
-];
-const STOPS = [0.15, 0.3, 0.45, 0.6, 0.75];
-// An arm that swings off the trunk changes the colours by up to about 50 of 255.
-const MAX_COLOUR_CHANGE = 60;
-const MAX_SIZE_RATIO = 1.4;
+const MAX_SIZE_RATIO = 1.35;
 // In torsos: the model's wobble, and a sprinter's speed.
 const MAX_JUMP = 0.5;
 const MAX_SPEED_PER_SECOND = 12;
-const MEMORY = 0.9;
+const SIZE_MEMORY = 0.8;
 
-function colourAlong(body, [from, to], picture) {
-  const offsets = ["left", "right"]
-    .flatMap((side) => {
-      const [a, b] = [body[`${side}_${from}`], body[`${side}_${to}`]];
-      return STOPS.map((share) => ({ x: a.x + share * (b.x - a.x), y: a.y + share * (b.y - a.y) }));
-    })
-    .filter((point) => isInside(point, picture))
-    .map(({ x, y }) => 4 * (Math.floor(y) * picture.width + Math.floor(x)));
-  return [0, 1, 2].map((channel) => median(offsets, (offset) => picture.data[offset + channel]));
-}
-
-/** What tells one person from another in an RGBA `picture`: place, size and the colours of trunk, thigh and shin. */
-export function likenessOf(landmarks, picture, timeMs) {
+/**
+ * What tells one person from another in an RGBA `picture`: place, size, and the swatches that are `strange` to the
+ * palette. The joint at the end of a strange thigh or shin is `covered`: the model is sure of a passer-by's leg too.
+ */
+export function likenessOf(landmarks, picture, palette) {
   const body = bodyOf(landmarks, picture);
-  const colours = PATCHES.flatMap((patch) => colourAlong(body, patch, picture));
-  return { timeMs, hips: body.mid_hip, feet: body.mid_ankle, size: torsoLength(body), colours };
+  const [arms, trunk, legs] = [ARMS, TRUNK, LEGS].map((segments) => swatchesOf(body, segments, picture));
+  const judged = [...trunk, ...legs];
+  const strange = judged.filter(palette.isStrange);
+  return {
+    hips: body.mid_hip,
+    feet: body.mid_ankle,
+    size: torsoLength(body),
+    swatches: [...judged, ...arms],
+    strange,
+    isStranger: strange.length >= Math.max(2, judged.length / 2),
+    covered: legs.filter((swatch) => strange.includes(swatch)).map(({ end }) => end),
+  };
 }
 
-export function isSamePerson(known, seen) {
-  // A patch outside the picture has no colour, and the mean leaves it out.
-  const colourChange = Math.sqrt(mean(seen.colours, (value, index) => (value - known.colours[index]) ** 2) ?? 0);
-  const reach = MAX_JUMP + (MAX_SPEED_PER_SECOND * Math.abs(seen.timeMs - known.timeMs)) / 1000;
-  const sizeChange = Math.log(seen.size / known.size) / Math.log(MAX_SIZE_RATIO);
-  const looksAlike = Math.hypot(colourChange / MAX_COLOUR_CHANGE, sizeChange) <= 1;
-  return looksAlike && distance(known.hips, seen.hips) <= reach * known.size;
+export function isSamePerson(known, seen, apartMs) {
+  const reach = MAX_JUMP + (MAX_SPEED_PER_SECOND * Math.abs(apartMs)) / 1000;
+  return (
+    !seen.isStranger &&
+    Math.max(seen.size / known.size, known.size / seen.size) <= MAX_SIZE_RATIO &&
+    distance(known.hips, seen.hips) <= reach * known.size
+  );
 }
 
 /** How far apart two sightings stand across the picture, in torsos. */
 export const stepsBetween = (a, b) => Math.abs(a.feet.x - b.feet.x) / a.size;
 
-/** Follows slow changes of light and distance, but not someone who slides in front. */
-export function updatedLikeness(known, seen) {
-  const blend = (old, fresh) => MEMORY * old + (1 - MEMORY) * fresh || (fresh ?? old);
-  const colours = seen.colours.map((value, index) => blend(known.colours[index], value));
-  return { ...seen, size: blend(known.size, seen.size), colours };
-}
+/** Follows someone who walks nearer, but not someone larger who slides in front. */
+export const updatedLikeness = (known, seen) => ({
+  ...seen,
+  size: SIZE_MEMORY * known.size + (1 - SIZE_MEMORY) * seen.size,
+});

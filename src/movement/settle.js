@@ -1,8 +1,19 @@
 import { mode } from "d3-array";
 import { isSquare, viewsOf } from "../measure/named/orientation";
-import { toLandmarks } from "./body";
+import { LIMBS, toLandmarks, withSidesSwapped } from "./body";
 import runsOf from "./runs";
 import { steadySides } from "./sides";
+
+/** The model sometimes takes a front for a back. Nobody turns round without showing their side on the way. */
+function steadyFront(run, video) {
+  const looks = run.map((sample) => ({ sample, ...viewsOf(toLandmarks(sample.body), video) }));
+  const mistaken = runsOf(looks, ({ plane }) => plane === "frontal").flatMap((stretch) => {
+    const usual = mode(stretch, ({ frontal }) => frontal);
+    return stretch.filter(({ frontal }) => frontal !== usual).map(({ sample }) => sample);
+  });
+  const turned = (sample) => ({ ...sample, body: withSidesSwapped(sample.body, LIMBS.flat()) });
+  return run.map((sample) => (mistaken.includes(sample) ? turned(sample) : sample));
+}
 
 /**
  * Gives raw samples steady sides and, by majority, one `view` for the clip. Someone who is not `square` to the camera
@@ -10,7 +21,7 @@ import { steadySides } from "./sides";
  * be wrong, so those samples become a gap. Null until somebody has been seen twice.
  */
 export default function settle(raw, video) {
-  const steady = runsOf(raw, ({ body }) => body).flatMap((run) => steadySides(run, video));
+  const steady = runsOf(raw, ({ body }) => body).flatMap((run) => steadySides(steadyFront(run, video), video));
   if (steady.length < 2) return null;
   const landmarks = steady.map(({ body }) => toLandmarks(body));
   const looks = landmarks.map((points) => viewsOf(points, video));

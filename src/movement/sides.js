@@ -1,12 +1,13 @@
-import { least, median, range, sum } from "d3-array";
+import { least, mean, median, range, sum } from "d3-array";
 import { clamp } from "../utils/clamp";
 import { LIMBS, withSidesSwapped } from "./body";
 
 // In units of the distance between the limbs, by 4 of which a flip jolts them.
 const SWITCH_COST = 2;
-const OVERRULE_COST = 0.02;
+const OVERRULE_COST = 0.15;
 // A flip must also stand out from the jolts that this clip is full of.
 const USUAL_JOLTS = 3;
+const SIGHT_WEIGHT = 0.2;
 
 /** How each left part lies from its right twin, as one long vector. Swapping the sides negates it. */
 const spreadOf = (body, parts, { width, height }) =>
@@ -14,6 +15,10 @@ const spreadOf = (body, parts, { width, height }) =>
     const [left, right] = [body[`left_${part}`], body[`right_${part}`]];
     return left && right ? [(left[0] - right[0]) * width, (left[1] - right[1]) * height] : [0, 0];
   });
+
+/** How much better the left parts are seen than the right, weighed as pixels. It tells limbs apart where they overlap. */
+const sightOf = (body, parts, { height }) =>
+  SIGHT_WEIGHT * height * (mean(parts, (part) => body[`left_${part}`]?.[2] - body[`right_${part}`]?.[2]) ?? 0);
 
 const dot = (a, b) => sum(a, (value, axis) => value * b[axis]);
 
@@ -26,8 +31,9 @@ function rhythmOf(spreads) {
 }
 
 /** For each sample 1 or −1 (swapped): the cheapest way through, by Viterbi's algorithm over the last two signs. */
-function smoothestSigns(spreads) {
+function smoothestSigns(spreads, sights) {
   const sizes = spreads.map((spread) => Math.hypot(...spread));
+  const usualSight = median(sights);
   const rhythm = rhythmOf(spreads);
   const joltAt = (index, sign, last, earlier) =>
     Math.hypot(
@@ -38,7 +44,8 @@ function smoothestSigns(spreads) {
   const usual = median(range(2, spreads.length), (index) => joltAt(index, 1, 1, 1)) ?? 0;
 
   function stepCost(index, sign, { sign: last, before }) {
-    let cost = sign < 0 ? OVERRULE_COST * sizes[index] : 0;
+    let cost = Math.abs(sign * sights[index] - usualSight);
+    if (sign < 0) cost += OVERRULE_COST * sizes[index];
     if (index > 0 && sign !== last)
       cost += SWITCH_COST * Math.max(sizes[index], sizes[index - 1]) + USUAL_JOLTS * usual;
     // A flip at either end has a neighbour on one side only, so that jolt counts twice.
@@ -70,7 +77,8 @@ function smoothestSigns(spreads) {
 export function steadySides(run, video) {
   return LIMBS.reduce((samples, parts) => {
     const spreads = samples.map(({ body }) => spreadOf(body, parts, video));
-    const signs = smoothestSigns(spreads);
+    const sights = samples.map(({ body }) => sightOf(body, parts, video));
+    const signs = smoothestSigns(spreads, sights);
     return samples.map((sample, index) =>
       signs[index] < 0 ? { ...sample, body: withSidesSwapped(sample.body, parts) } : sample,
     );
@@ -80,6 +88,6 @@ export function steadySides(run, video) {
 /** `body` with left and right named as in `reference`, a sighting of about the same moment. */
 export const withSidesOf = (reference, body, video) =>
   LIMBS.reduce((aligned, parts) => {
-    const agreement = dot(spreadOf(aligned, parts, video), spreadOf(reference, parts, video));
-    return agreement < 0 ? withSidesSwapped(aligned, parts) : aligned;
+    const sidesOf = (one) => [...spreadOf(one, parts, video), sightOf(one, parts, video)];
+    return dot(sidesOf(aligned), sidesOf(reference)) < 0 ? withSidesSwapped(aligned, parts) : aligned;
   }, body);

@@ -82,7 +82,7 @@ test("an arm raise is about the shoulder", async () => {
 test.each([
   ["nobody", null],
   ["unsure joints", { edit: (point) => ({ ...point, confidence: 0.3 }) }],
-  ["someone in other clothes", { grey: 200, figure: { pose: {} } }],
+  ["someone in other clothes", { red: 200, figure: { pose: {} } }],
   ["someone much nearer", { figure: { scale: 0.9, pose: {} } }],
   ["the person turned round", { figure: { view: "left" } }],
 ])("a stretch with %s is a gap, and its repetition only a bound", async (_, changes) => {
@@ -123,6 +123,26 @@ describe("left and right", () => {
       expect(Math.abs(at(timeMs).value - poseAt(timeMs / 1000).hipFlexion.right)).toBeLessThan(2);
     }
   });
+});
+
+test("a front that is taken for a back keeps its sides", async () => {
+  const mirrored = (point) => ({ ...point, landmark: oppositeOf(point.landmark) });
+  const result = await analyze({ ...THREE_SQUATS, view: "front" }, ({ second }) => ({
+    figure: { pose: { shoulderLevel: 5 } },
+    edit: second > 1 && second < 3.5 ? mirrored : undefined,
+  }));
+  const curve = curveOf(result.track, { name: "shoulder_level", side: null, view: "front", index: 0 }, result);
+  expect([curve.coverage, ...figuresOf(curve, 0)]).toEqual([1, "5°", "5°", "0°", "0"]);
+});
+
+test("the near leg stays the sure one through the wobble of two legs that overlap", async () => {
+  const { curve } = await analyze(THREE_SQUATS, ({ second }) => ({
+    edit: (point, index) =>
+      /left/.test(point.landmark)
+        ? { ...point, x: point.x + 0.03 * Math.sin(index * second * 97), confidence: 0.2 }
+        : point,
+  }));
+  expect(curve).toMatchObject({ choice: { side: "right" }, coverage: 1 });
 });
 
 test("a clip with nobody in it says so, and one past the limit is refused", async () => {

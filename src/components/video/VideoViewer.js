@@ -1,6 +1,7 @@
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { cautionFor } from "../../movement/summary";
+import useExportCurves from "../../state/movement/useExportCurves";
 import useMovement from "../../state/movement/useMovement";
 import useKeepFrame from "../../state/video/useKeepFrame";
 import { colors, space } from "../../theme";
@@ -11,12 +12,13 @@ import MovementOverlay from "../movement/MovementOverlay";
 import PersonPicker from "../movement/PersonPicker";
 import ProgressControls from "../movement/ProgressControls";
 import StretchControls from "../movement/StretchControls";
+import StageLayout from "../stage/StageLayout";
+import IconButton from "../ui/IconButton";
 import StagePage from "../ui/StagePage";
 import Text from "../ui/Text";
 import FrameControls from "./FrameControls";
 import VideoMenuButton from "./VideoMenuButton";
 import VideoStage from "./VideoStage";
-import ViewerLayout from "./ViewerLayout";
 
 const CONTROLS = { off: FrameControls, setup: StretchControls, running: ProgressControls, shown: CurveControls };
 
@@ -24,6 +26,7 @@ export default function VideoViewer({ video, playback, storedTrack, ...header })
   const error = useStore(playback.store, (state) => state.error);
   const keepFrame = useKeepFrame(video, playback);
   const movement = useMovement(video, playback, storedTrack);
+  const exportCurves = useExportCurves(video, movement);
   const { mode, track, curves } = movement;
   const Controls = CONTROLS[mode];
   const caution = error ? messageFor(error) : mode === "shown" && cautionFor(track, curves[0]);
@@ -34,6 +37,12 @@ export default function VideoViewer({ video, playback, storedTrack, ...header })
     ) : (
       curves && <MovementOverlay video={video} playback={playback} curve={curves[0]} box={box} />
     );
+  const actions = (
+    <>
+      {mode === "shown" && <IconButton label="Export curve" icon="share-outline" tone="dark" onPress={exportCurves} />}
+      <VideoMenuButton video={video} movement={movement} />
+    </>
+  );
   const stage = (
     <>
       {mode === "shown" && <MovementFigures movement={movement} />}
@@ -49,10 +58,10 @@ export default function VideoViewer({ video, playback, storedTrack, ...header })
   );
 
   return (
-    <StagePage {...header} actions={<VideoMenuButton video={video} movement={movement} />}>
-      <ViewerLayout stage={stage}>
+    <StagePage {...header} actions={actions}>
+      <StageLayout stage={stage} sideWidth={400}>
         <Controls playback={playback} movement={movement} keepFrame={keepFrame} />
-      </ViewerLayout>
+      </StageLayout>
     </StagePage>
   );
 }

@@ -1,5 +1,5 @@
 import { createStore } from "zustand";
-import { mainChoice } from "../../movement/choices";
+import { mainChoice, SAMPLES_TO_JUDGE_BY } from "../../movement/choices";
 import curveOf from "../../movement/curve";
 import { endingAt, longestStretch, startingAt } from "../../movement/stretch";
 import trackMovement from "../../movement/trackMovement";
@@ -23,7 +23,8 @@ export default function createMovementStore({ device, storage, dialogs }, video,
     function onProgress(progress, trackSoFar) {
       if (progress - get().progress < REDRAW_STEP) return;
       const track = trackSoFar();
-      set({ progress, track, choice: track && mainChoice(track, video) });
+      const decided = get().track?.samples.length > SAMPLES_TO_JUDGE_BY;
+      set({ progress, track, choice: decided ? get().choice : track && mainChoice(track, video) });
     }
 
     async function analyze(signal) {

@@ -1,0 +1,25 @@
+import { choiceTitle } from "../movement/choices";
+import { csvText, degreesCell } from "./csv";
+
+const HEADER = ["label", "captured_at", "measurement", "view", "frame", "time_s", "angle_deg", "repetition", "partial"];
+
+/** One row for each point of each curve. A gap has no angle, and a repetition's number stands on its extreme. */
+export default function movementCsv({ video, curves, decimals }) {
+  const rows = curves.flatMap(({ choice, points, repetitions }) =>
+    points.map(({ frame, timeMs, value }) => {
+      const index = repetitions.findIndex((turn) => turn.frame === frame);
+      const repetition = index < 0 ? [null, null] : [index + 1, repetitions[index].partial];
+      const place = [frame + 1, Math.round(timeMs) / 1000];
+      return [
+        video.label,
+        video.capturedAt,
+        choiceTitle(choice),
+        choice.view,
+        ...place,
+        degreesCell(value, decimals),
+        ...repetition,
+      ];
+    }),
+  );
+  return csvText(HEADER, rows);
+}
