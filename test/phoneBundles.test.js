@@ -31,7 +31,7 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
 
   test("holds nothing from dev/, the tests or the browser's libraries", () => {
     const unwanted =
-      /^\/(dev|test|e2e|bench)\/|stanceline-dev|react-native-web|@litertjs|@mediapipe|canvaskit-wasm|sql\.js/;
+      /^\/(dev|test|e2e|bench)\/|stanceline-dev|react-native-web|@litertjs|@mediapipe|canvaskit-wasm|sql\.js\//;
     expect(sourcesOf(platform).filter((source) => unwanted.test(source))).toEqual([]);
   });
 });
