@@ -8,7 +8,7 @@ export const PRECISION_NOTE = "± covers point placement, not viewpoint or day-t
 const STICKER_PX = 1;
 const FINGER_POINTS = 3;
 // In torso lengths, as `npm run bench:precision` fits them. Points of a face err together, which barely turns a line.
-export const DETECTED_SLACK = { face: 0.02, frontal: 0.037, sagittal: 0.091, unnamed: 0.05 };
+export const DETECTED_SLACK = { face: 0.025, frontal: 0.036, sagittal: 0.064, unnamed: 0.042 };
 
 /** The key of DETECTED_SLACK that holds for a measurement. */
 export const slackClassOf = (measurement) =>

@@ -35,7 +35,7 @@ export function signWordsOf(name, index = 0) {
 }
 
 /** A signed value in words: "Knee flexion 118.0°", "Left shoulder lower 2.1°". */
-export function namedText(name, value, decimals, index = 0) {
+function namedText(name, value, decimals, index) {
   const [positive, negative, zero] = wordsOf(name, index);
   const shown = shownValue(value, decimals);
   const words = shown === 0 ? zero : shown > 0 ? positive : negative;
