@@ -4,7 +4,7 @@ import { html, trusted } from "./html";
 
 /**
  * A photo under its measurements, which stay sharp at any zoom. `source` is its data URI, or null for a lost file.
- * Without a `box` the whole photo fills `frame` and shrinks with it; with one, the photo lies there and is cropped.
+ * Without a `box` the whole photo fills `frame`; with one, the photo lies there and is cropped.
  */
 export default function annotatedPicture({ source, photo, entries, frame, box, ...options }) {
   const bounds = { x: 0, y: 0, width: frame.width, height: frame.height };

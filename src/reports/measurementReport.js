@@ -8,6 +8,7 @@ import { overlayEntries } from "../measure/overlay/entries";
 import { fitBox } from "../measure/overlay/viewport";
 import { PRECISION_NOTE } from "../measure/precision";
 import { readingsOf, titleOf } from "../measure/readings";
+import { clamp } from "../utils/clamp";
 import { formatDate, formatDateTime } from "../utils/dates";
 import annotatedPicture from "./annotatedPicture";
 import { html } from "./html";
@@ -21,6 +22,8 @@ const TABLE = { header: 21, row: 34 };
 // The room that the facts need beside the photo, and under it.
 const BESIDE = { width: 184, height: 270 };
 const UNDER_HEIGHT = 104;
+// On a smaller photo, lines and labels shrink too.
+const FULL_SIZE_DIAGONAL = 720;
 
 const STYLES = `
 td { height: ${TABLE.row}px; font-size: 13px }
@@ -45,7 +48,9 @@ function pointList(measurement) {
   const names = measurement.name ? promptsOf(measurement) : [];
   return measurement.points.map(({ source, sticker }, index) => {
     const how = sticker ? "sticker" : source === "pose" ? "detected" : "by hand";
-    return html`<p><b>${index + 1}</b> ${names[index]?.label} <span class="muted">${how}</span></p>`;
+    return html`<p>
+      <b>${index + 1}</b> ${names[index]?.label} <span class="muted">${measurement.name ? `(${how})` : how}</span>
+    </p>`;
   });
 }
 
@@ -80,7 +85,8 @@ function measurementPage({ measurement, photo, personName }, source, { width, he
   const free = height - top.height - TABLE.header - readings.length * TABLE.row - 3 * GAP;
   const bottom = note(photo.note, { width, height: free - BESIDE.height });
   const { layout, frame } = arrange(photo, { width, height: free - bottom.height });
-  const picture = annotatedPicture({ source, photo, entries: overlayEntries([measurement]), frame, decimals });
+  const scale = clamp(Math.hypot(frame.width, frame.height) / FULL_SIZE_DIAGONAL, 0.72, 1);
+  const picture = annotatedPicture({ source, photo, entries: overlayEntries([measurement]), frame, scale, decimals });
   return [
     top.markup,
     angleTable(measurement, readings),

@@ -5,6 +5,8 @@ import { html, trusted } from "./html";
 
 const TITLE_HEIGHT = 34;
 export const CAPTION_HEIGHT = 16;
+// A longer note is set smaller, which leaves the photo more of the page.
+const LONG_NOTE = 700;
 
 // The clamp ends the text with an ellipsis if a typeface is wider than was estimated.
 const paragraph = ({ text, size, lines }) =>
@@ -26,7 +28,8 @@ export function heading(title, details, width) {
 /** A user's note in at most `height`. One that is too long for it says so. Gives `{ markup, height }`. */
 export function note(text, { width, height }) {
   if (!text) return { markup: null, height: 0 };
-  const fitted = fitText(text, { width, height: height - CAPTION_HEIGHT, sizes: [12, 11, 10, 9, 8] });
+  const sizes = text.length > LONG_NOTE ? [10.5, 9, 8] : [12, 10.5, 9, 8];
+  const fitted = fitText(text, { width, height: height - CAPTION_HEIGHT, sizes });
   const remark = fitted.shortened && html`<span class="muted">Shortened to fit. The whole note is in the app.</span>`;
   return {
     markup: html`<div class="note">

@@ -45,7 +45,7 @@ td { height: 22px; border-bottom: 1px solid var(--rule) }
 
 .facts { display: flex; flex-wrap: wrap; gap: 8px 32px }
 .picture { position: relative; overflow: hidden; background: var(--plate) }
-.picture > * { position: absolute; left: 0; top: 0; width: 100%; height: 100%; object-fit: contain }
+.picture > * { position: absolute; left: 0; top: 0; width: 100%; height: 100% }
 .picture p { display: flex; align-items: center; justify-content: center; padding: 12px; text-align: center }
 .chart { display: block; width: 100%; overflow: visible }
 .swatch { flex: none; width: 18px; height: 9px }

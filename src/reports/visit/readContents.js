@@ -1,6 +1,7 @@
-import { sort } from "d3-array";
+import { max, sort } from "d3-array";
 import { overlayEntries } from "../../measure/overlay/entries";
-import { largestChanges } from "../../measure/progress/changes";
+import { combinedPlusMinus } from "../../measure/precision";
+import { changesAt } from "../../measure/progress/changes";
 import { progressCharts } from "../../measure/progress/progressCharts";
 import { readingsOf, titleOf } from "../../measure/readings";
 import changesOf from "../../visits/changesOf";
@@ -25,9 +26,9 @@ function viewOf({ view, photo, measurements, earlier }, decimals) {
   return { view, photo, entries, rows, since };
 }
 
-/** The trends that lead up to these photos, the largest changes first. What came later is no part of their report. */
-function trendsOf(history, photos, decimals) {
-  const own = new Set(photos.map(({ id }) => id));
+/** The trends that lead up to these views and no further, first those whose change is largest against its ±. */
+function trendsOf(history, views, decimals) {
+  const own = new Set(views.map(({ photo }) => photo.id));
   const upToVisit = (series) => ({
     ...series,
     points: series.points.slice(0, series.points.findLastIndex(({ photo }) => own.has(photo.id)) + 1),
@@ -35,22 +36,30 @@ function trendsOf(history, photos, decimals) {
   const charts = progressCharts(history, decimals)
     .map((chart) => ({ ...chart, series: chart.series.map(upToVisit).filter(({ points }) => points.length > 1) }))
     .filter(({ series }) => series.length > 0);
-  const leading = largestChanges(charts, decimals).map(({ chart }) => chart);
-  return [...new Set([...leading, ...sort(charts, ({ part }) => Boolean(part))])];
+  const clarityOf = (series) => {
+    const { difference, from, to } = changesAt(series, series.points.length - 1, decimals).sinceFirst;
+    return Math.abs(difference) / combinedPlusMinus(from, to);
+  };
+  // The links of a chain come last, as two of them repeat other measurements.
+  return sort(
+    charts,
+    ({ part }) => Boolean(part),
+    ({ series }) => -max(series, clarityOf),
+  );
 }
 
 /** What a visit's report holds: `{ visit, person, views, trends }`, with the changes that its review shows. */
+export function contentsOf({ visit, person, slots }, history, decimals) {
+  const taken = slots.filter(({ photo }) => photo);
+  const kept = sort(taken, (slot) => taken.filter(({ view }) => view === slot.view).indexOf(slot)).slice(0, MOST_VIEWS);
+  const views = taken.map((slot) => ({ ...viewOf(slot, decimals), pictured: kept.includes(slot) }));
+  return { visit, person, views, trends: trendsOf(history, views, decimals) };
+}
+
+/** Null once the visit is deleted. */
 export default async function readContents(storage, visitId, decimals) {
   const review = await readReview(storage, visitId);
   if (!review) return null;
-  const { visit, person, slots } = review;
-  const taken = slots.filter(({ photo }) => photo);
-  const kept = sort(taken, (slot) => taken.filter(({ view }) => view === slot.view).indexOf(slot)).slice(0, MOST_VIEWS);
-  const history = person ? await storage.measurements.withPhotos({ personId: person.id }) : [];
-  return {
-    visit,
-    person,
-    views: taken.map((slot) => ({ ...viewOf(slot, decimals), pictured: kept.includes(slot) })),
-    trends: trendsOf(history, visit.photos, decimals),
-  };
+  const history = review.person ? await storage.measurements.withPhotos({ personId: review.person.id }) : [];
+  return contentsOf(review, history, decimals);
 }

@@ -10,7 +10,7 @@ export default `
 .values { display: grid; gap: ${TABLE_GAP}px 20px; align-items: start; font-size: 11px; line-height: 1 }
 .values.columns-2 { grid-template-columns: 1fr 1fr }
 .values.columns-2, .values.tight { font-size: 10px }
-.values > p { grid-column: 1 / -1 }
+.values > p { grid-column: 1 / -1; font-size: 10px }
 .values table { table-layout: fixed }
 .values td { height: var(--row); white-space: nowrap }
 .values b { font-weight: 600 }

@@ -6,7 +6,7 @@ import { chart, swatch } from "../parts";
 import changeText from "./changeText";
 
 export const TRENDS = { across: 3, gap: 20, rowGap: 12, title: 22, plot: 124, key: 13 };
-export const MOST_TRENDS = 2 * TRENDS.across;
+const MOST_TRENDS = 2 * TRENDS.across;
 // Charts are drawn for a screen's 12-point type, which this brings down to that of the tables.
 const SCALE = 0.74;
 

@@ -11,6 +11,7 @@ import changeText from "./changeText";
 export const TABLE_GAP = 10;
 const HEADER_HEIGHT = 21;
 const ROW = { least: 13, easy: 16, most: 22 };
+const SIGN_NOTE = "A + change is toward the right, forward, flexion or valgus, or else a larger angle.";
 
 function tableOf({ view, rows, since }, compared) {
   const line = ({ number, color, title, reading, before, change }) =>
@@ -61,12 +62,13 @@ export default function valueTables(allViews) {
     while (linesOf(shown) > mostLines) shown = keepRows(shown, rowCountOf(shown) - 1);
     const row = clamp(Math.floor((height - frame) / linesOf(shown)), ROW.least, ROW.most);
     const omitted = rowCountOf(allViews) - rowCountOf(shown);
+    const remarks = [
+      compared && SIGN_NOTE,
+      omitted > 0 && html` <b>No room for ${counted(omitted, "more angle")}: see Export in the app.</b>`,
+    ];
     return html`<div class="values columns-${columns} ${row < ROW.easy && "tight"}" style="--row: ${row}px">
       ${shown.map((view) => tableOf(view, compared))}
-      ${
-        omitted > 0 &&
-        html`<p class="muted">No room for ${counted(omitted, "more angle")}. Export in the app has them all.</p>`
-      }
+      <p class="muted">${remarks}</p>
     </div>`;
   }
 

@@ -29,12 +29,16 @@ export default function visitReport({ visit, person, views, trends }, { sources,
   const subject = [person?.name, formatDateTime(visit.startedAt)].filter(Boolean).join(" · ");
   const top = heading("Visit report", [subject], width);
   const remarks = note(notesOf(visit, views), { width, height: NOTE_HEIGHT });
-  const charts = trendCharts(trends, { width, height: roomAfter(top, remarks) - STRIP_HEIGHT.least - GAP }, decimals);
   const values = valueTables(views);
-  const onePage = roomAfter(top, remarks, charts, values) >= STRIP_HEIGHT.least;
+  const spareAfter = (...blocks) => roomAfter(top, remarks, ...blocks) - STRIP_HEIGHT.least;
+  const chartsAfter = (...blocks) => trendCharts(trends, { width, height: spareAfter(...blocks) - GAP }, decimals);
+  // A second row of charts is not worth a second page.
+  const onePage = spareAfter(values) >= 0 && (trends.length === 0 || chartsAfter(values).height > 0);
+  const alsoFirst = onePage ? [values] : [];
+  const charts = chartsAfter(...alsoFirst);
 
   const pictured = views.filter((view) => view.pictured).map((view, index) => ({ ...view, source: sources[index] }));
-  const stripRoom = roomAfter(top, remarks, charts, ...(onePage ? [values] : []));
+  const stripRoom = roomAfter(top, remarks, charts, ...alsoFirst);
   const strip = viewStrip(pictured, { width, height: Math.min(STRIP_HEIGHT.most, stripRoom) }, decimals);
 
   const table = values.within(onePage ? roomAfter(top, remarks, charts, strip) : height);

@@ -1,0 +1,158 @@
+import sharp from "sharp";
+import { DISCLAIMER } from "../src/measure/disclaimer";
+import addPerson from "./support/addPerson";
+import { addMeasuredPhoto, byHand } from "./support/comparing";
+import { expect, test } from "./support/fixtures";
+import { figurePhoto, RIGHT_ANGLE } from "./support/measuring";
+import { near, pixelsOf, plainPhoto, sharedFile } from "./support/pictures";
+import { csvRows, printed } from "./support/reports";
+
+const GREY = [150, 150, 150];
+const box = (page, name) => page.getByRole("checkbox", { name });
+const coverSwitch = (page) => page.getByRole("switch", { name: "Cover faces" });
+const tapAll = async (app, ...buttons) => {
+  for (const button of buttons) await app.tap(button);
+};
+
+async function isCovered(picture, { points: { nose } }) {
+  const { at, width, height } = await pixelsOf(picture);
+  return near([99, 99, 102], 4)(at(nose.x * width, nose.y * height));
+}
+
+test("the list starts empty, follows its filters, and exports only what it shows", async ({ app, page }) => {
+  await app.tap("Export");
+  await expect(app.text("No measurements yet")).toBeVisible();
+
+  await addPerson(page, { name: "Zoë", photos: [{ date: "2026-10-01", view: "front", pose: { shoulderLevel: -3 } }] });
+  await addMeasuredPhoto(page, await plainPhoto(GREY), { label: "Other" }, [byHand(RIGHT_ANGLE)]);
+  await expect(app.button("Share PDF")).toBeDisabled();
+  await box(page, /^Other,/).click();
+  await box(page, /^Zoë,/).click();
+  await box(page, /^Head tilt,/).click();
+  await expect(box(page, /^Zoë,/)).toHaveAttribute("aria-checked", "mixed");
+  await expect(app.text("6 of 7 selected")).toBeVisible();
+
+  await page.getByRole("textbox", { name: "Search" }).fill("nobody");
+  await expect(app.text("No measurements found")).toBeVisible();
+  await page.getByRole("textbox", { name: "Search" }).fill("zoe");
+  await expect(app.text("5 of 6 selected")).toBeVisible();
+  await tapAll(app, "CSV", "Row per angle");
+  const { name, bytes } = await sharedFile(app, "Share CSV");
+  expect(name).toMatch(/^Stanceline Zoë angles \d{4}-\d\d-\d\d\.csv$/);
+  expect(csvRows(bytes).map(({ person }) => person)).toEqual(Array(5).fill("Zoë"));
+  expect(csvRows(bytes)[0]).toMatchObject({ name: "shoulder_level", view: "front", angle_deg: "-3.0" });
+
+  await app.simulate({ sharingUnavailable: true });
+  await app.tap("Share CSV");
+  await expect(app.dialog("Could not share")).toContainText("Sharing is not available");
+});
+
+test.describe("in Germany", () => {
+  test.use({ locale: "de-DE" });
+
+  test("a PDF from Measure is on A4, keeps markup as text and carries no metadata", async ({ app, page }) => {
+    const [label, note] = ["<b>Knee</b> & 膝 🦵", '</p><img src="x"><script>document.body.remove()</script>'];
+    const file = await plainPhoto(GREY, { width: 1600, height: 1200 });
+    file.buffer = await sharp(file.buffer)
+      .withExif({ IFD3: { GPSLatitudeRef: "N", GPSLatitude: "51/1 30/1 0/1" } })
+      .toBuffer();
+    const fields = { label, note, capturedAt: "2026-03-04T12:00:00Z" };
+    await addMeasuredPhoto(page, file, fields, [
+      byHand(RIGHT_ANGLE),
+      byHand(RIGHT_ANGLE, { kind: "tilt", reference: "vertical" }),
+    ]);
+
+    await tapAll(app, /^Photo,/, "More", "Export");
+    const report = await printed(page, (await sharedFile(app, "Share PDF")).bytes);
+    expect(report).toMatchObject({ pageCount: 2, size: [595, 842], clipped: [] });
+    for (const words of [label, note, "90.0°", "4 Mar 2026", DISCLAIMER]) expect(report.texts[0]).toContain(words);
+    expect(report.texts[1]).toContain("Tilt from vertical");
+    expect(report.pictures).toHaveLength(2);
+    expect((await sharp(report.pictures[0]).metadata()).exif).toBeUndefined();
+  });
+});
+
+test("Cover faces is reviewed first, and leaves no face in the PDF", async ({ app, page }) => {
+  await app.simulate({ detector: "fixed" });
+  const figure = await figurePhoto({ view: "front" });
+  await addMeasuredPhoto(page, figure.file, {}, [byHand(RIGHT_ANGLE)]);
+  await tapAll(app, "Export", "Select all");
+  const bare = await printed(page, (await sharedFile(app, "Share PDF")).bytes);
+  expect(await isCovered(bare.pictures[0], figure)).toBe(false);
+
+  await coverSwitch(page).click();
+  await app.tap("Share PDF");
+  await expect(page.getByTestId("cover")).toHaveCount(1);
+  const { pictures } = await printed(page, (await sharedFile(app, "Done")).bytes);
+  expect(pictures).toHaveLength(1);
+  expect(await isCovered(pictures[0], figure)).toBe(true);
+});
+
+test("a long list scrolls to its end, is refused as a PDF and is whole as a CSV", async ({ app, page }) => {
+  const photo = await addMeasuredPhoto(page, await plainPhoto(GREY), {});
+  const many = [...Array(299).fill(byHand(RIGHT_ANGLE)), byHand(RIGHT_ANGLE, { kind: "tilt", reference: "vertical" })];
+  await page.evaluate(
+    (list) => window.stanceline.storage.measurements.save(list),
+    many.map((one) => ({ ...one, mediaId: photo.id })),
+  );
+  await tapAll(app, "Export", "Select all");
+  await page.getByTestId("checklist").evaluate((list) => (list.scrollTop = list.scrollHeight));
+  await expect(box(page, /^Tilt from vertical/)).toBeChecked();
+  expect(await page.getByRole("checkbox").count()).toBeLessThan(80);
+
+  await app.tap("Share PDF");
+  await expect(app.dialog("Too many for one PDF")).toContainText("at most 100 measurements, and 300");
+  await tapAll(app, "OK", "CSV");
+  const rows = csvRows((await sharedFile(app, "Share CSV")).bytes);
+  expect([rows.length, new Set(rows.map((row) => row.record_id)).size]).toEqual([900, 300]);
+});
+
+test("a cancelled or failed PDF shares nothing, and the next one works", async ({ app, page }) => {
+  const shared = [];
+  page.on("download", (download) => shared.push(download));
+  await addMeasuredPhoto(page, await plainPhoto(GREY), {}, [byHand(RIGHT_ANGLE)]);
+  await page.evaluate(() => {
+    const { print } = window.stanceline.device;
+    const { toFile } = print;
+    print.toFile = () => new Promise(() => Object.assign(print, { toFile }));
+  });
+  await tapAll(app, "Export", "Select all", "Share PDF");
+  await expect(app.text("Laying out the pages")).toBeVisible();
+  await app.tap("Cancel");
+
+  await app.simulate({ storageFull: true });
+  await app.tap("Share PDF");
+  await expect(app.dialog("Could not make the PDF")).toContainText(/storage is full/i);
+  await app.tap("OK");
+  await app.simulate({ storageFull: false });
+  await sharedFile(app, "Share PDF");
+  expect(shared).toHaveLength(1);
+});
+
+test("a visit's report has the changes of its review, nothing from later visits, and covered faces", async ({
+  app,
+  page,
+}) => {
+  await app.simulate({ detector: "fixed" });
+  const visit = (date, shoulderLevel) => ({ date, views: ["front"], pose: { shoulderLevel }, note: `Seen ${date}` });
+  await addPerson(page, {
+    name: "Ada",
+    visits: [visit("2026-10-01", 10), visit("2026-11-05", 1), visit("2026-12-03", -6)],
+  });
+  await tapAll(app, "People", /^Ada/, "Visits", /5 Nov 2026/);
+  await expect(page.getByTestId("change")).toHaveCount(6);
+  const changes = await page.getByTestId("change").allTextContents();
+
+  await app.tap("Visit report");
+  await coverSwitch(page).click();
+  await app.tap("Done");
+  await expect(coverSwitch(page)).toBeChecked();
+  const { name, bytes } = await sharedFile(app, "Share PDF");
+  const { texts, pictures, clipped } = await printed(page, bytes);
+  expect(name).toBe("Stanceline Ada visit 2026-11-05.html");
+  expect(clipped).toEqual([]);
+  const expected = [...changes, "Right shoulder lower 1.0°", "-9.0° since 1 Oct 2026", "Seen 2026-11-05", DISCLAIMER];
+  for (const words of expected) expect(texts.join()).toContain(words);
+  expect(texts.join()).not.toContain("-16.0°");
+  expect(await isCovered(pictures[0], await figurePhoto({ view: "front" }))).toBe(true);
+});

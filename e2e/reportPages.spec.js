@@ -1,0 +1,104 @@
+import { measurementAt } from "../test/measurements";
+import { everyNamedOn, notesOf } from "../test/reportContents";
+import measurementReport from "../src/reports/measurementReport";
+import { A4, LETTER } from "../src/reports/paper";
+import { contentsOf } from "../src/reports/visit/readContents";
+import visitReport from "../src/reports/visit/visitReport";
+import { expect, test } from "./support/fixtures";
+import { plainPhoto } from "./support/pictures";
+import { printed } from "./support/reports";
+
+const DATES = ["2026-10-01T12:00:00.000Z", "2026-12-03T12:00:00.000Z"];
+const SHAPES = [
+  { width: 1200, height: 1600 },
+  { width: 1600, height: 1200 },
+  { width: 4000, height: 800 },
+  { width: 600, height: 2400 },
+];
+const LONGEST_NAME = "名".repeat(200);
+
+const greyPicture = async () =>
+  `data:image/jpeg;base64,${(await plainPhoto([150, 150, 150])).buffer.toString("base64")}`;
+const withoutSpace = (text) => text.replace(/[\s¶]/g, "");
+
+async function printMeasurements(page, paper, photos, personName) {
+  // The plumb chain has the longest table and the most points.
+  const chain = { ...everyNamedOn("right").find(({ name }) => name === "plumb_chain"), updatedAt: DATES[1] };
+  const entries = photos.map((photo) => ({
+    measurement: chain,
+    photo: { capturedAt: DATES[0], ...photo },
+    personName,
+  }));
+  const sources = Array(entries.length).fill(await greyPicture());
+  return printed(page, measurementReport(entries, { sources, paper, decimals: 1 }));
+}
+
+/** The last of `visits` four-view visits that hold every named measurement and `plain` others on each photo. */
+async function printVisit(page, paper, { visits, plain = 0, views = ["front", "right", "back", "left"], ...rest }) {
+  const angle = measurementAt([
+    [500, 400],
+    [500, 900],
+    [800, 900],
+  ]);
+  const shots = DATES.slice(0, visits).map((capturedAt, index) =>
+    views.map((view) => ({
+      view,
+      photo: { id: view + index, visitId: index, capturedAt, ...(rest.shape ?? SHAPES[0]) },
+      measurements: [
+        ...everyNamedOn(view, { ankleFlexion: -20, forwardHead: 20 * index }),
+        ...Array(plain).fill(angle),
+      ],
+    })),
+  );
+  const review = {
+    visit: { startedAt: DATES[visits - 1], note: rest.note },
+    person: { name: rest.name ?? "Ada" },
+    slots: shots.at(-1).map((slot, index) => ({ ...slot, earlier: shots.at(-2)?.[index] })),
+  };
+  const history = shots
+    .flat()
+    .flatMap(({ photo, measurements }) => measurements.map((measurement) => ({ measurement, photo })));
+  const sources = Array(views.length).fill(await greyPicture());
+  return printed(page, visitReport(contentsOf(review, history, 1), { sources, paper, decimals: 1 }));
+}
+
+for (const paper of [A4, LETTER]) {
+  test(`on ${paper.name}, a 2,000-character note is printed whole beside any photo, on one page`, async ({ page }) => {
+    const photos = SHAPES.flatMap((shape) => ["", ...Object.values(notesOf(2000))].map((note) => ({ ...shape, note })));
+    const { pageCount, size, texts, clipped } = await printMeasurements(page, paper, photos);
+    expect(clipped).toEqual([]);
+    expect(pageCount).toBe(photos.length);
+    expect(size).toEqual([paper.width, paper.height]);
+    photos.forEach(({ note }, index) => expect(withoutSpace(texts[index])).toContain(withoutSpace(note)));
+  });
+
+  test(`on ${paper.name}, the longest name, label and note add no page`, async ({ page }) => {
+    const photos = SHAPES.slice(0, 2).flatMap((shape) =>
+      Object.values(notesOf(10000)).map((note) => ({ ...shape, note, label: LONGEST_NAME })),
+    );
+    const { pageCount, texts, clipped } = await printMeasurements(page, paper, photos, LONGEST_NAME);
+    expect(clipped).toEqual([]);
+    expect(pageCount).toBe(photos.length);
+    for (const text of texts) expect(text).toContain("Shortened to fit");
+  });
+
+  test(`on ${paper.name}, a visit takes one or two pages however much it holds`, async ({ page }) => {
+    const crowded = { note: notesOf(10000).prose, name: LONGEST_NAME, plain: 50 };
+    const cases = [
+      [{ visits: 2, views: ["front"] }, 1, false],
+      [{ visits: 1, views: ["front", "right"], shape: SHAPES[1] }, 1, false],
+      [{ visits: 1, note: notesOf(2000).japanese }, 2, false],
+      [{ visits: 2, note: notesOf(2000).prose }, 2, false],
+      [{ visits: 1, ...crowded }, 2, true],
+      [{ visits: 2, ...crowded }, 2, true],
+    ];
+    for (const [visit, pages, leavesOut] of cases) {
+      const { pageCount, texts, clipped } = await printVisit(page, paper, visit);
+      expect(clipped).toEqual([]);
+      expect([pageCount, texts.length]).toEqual([pages, pages]);
+      for (const remark of ["No room for", "Shortened to fit"]) expect(texts.join().includes(remark)).toBe(leavesOut);
+      expect(texts.at(-1)).toContain("Right Q angle");
+      expect(texts[0].includes("since 1 Oct 2026")).toBe(visit.visits > 1);
+    }
+  });
+}

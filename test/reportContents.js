@@ -1,0 +1,28 @@
+import { drawFigure } from "../dev/figure";
+import { choicesFor, isDetectable } from "../src/measure/named/catalog";
+import { proposeMeasurement } from "../src/measure/named/proposals";
+import { placedOnFigure } from "./figureMeasurements";
+
+/** Every named measurement that a view allows, on the drawn figure. */
+export function everyNamedOn(view, pose) {
+  const figure = drawFigure({ view, pose });
+  const landmarks = figure.landmarks.map((landmark) => ({ ...landmark, confidence: 1 }));
+  return choicesFor(view).map((choice) =>
+    isDetectable(choice.name) ? proposeMeasurement(choice, landmarks, figure) : placedOnFigure(choice, figure),
+  );
+}
+
+const repeated = (text, length) => text.repeat(Math.ceil(length / text.length)).slice(0, length);
+
+const PROSE =
+  "Stiff in the morning and after long drives, easier by noon. Wall slides (3 × 12) went well; review in May. ";
+
+/** Notes of a given length, in the forms that need the most room. */
+export const notesOf = (length) => ({
+  prose: `${repeated(PROSE, length - 1)}.`,
+  japanese: repeated("朝は首と肩がこわばるが、昼には楽になる。", length),
+  capitals: repeated("WARM UP, MOVE MORE. ", length),
+  unbroken: repeated("W", length),
+  lines: repeated("Squat ×8\n\n", length),
+  emoji: repeated("🦵🏃", length),
+});
