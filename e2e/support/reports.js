@@ -13,6 +13,12 @@ function inspectSheets() {
   };
 }
 
+/** Each page's `[width, height]` in points, for a PDF that Chromium wrote. */
+export const pagesOf = (pdf) =>
+  [...pdf.toString("latin1").matchAll(/\/MediaBox \[0 0 ([\d.]+) ([\d.]+)\]/g)].map((box) =>
+    box.slice(1).map(Math.round),
+  );
+
 /**
  * Prints a shared report's HTML with Chromium, as a phone's web view would. Gives the `pdf`, its `pageCount` and paper
  * `size`, each sheet's text in `texts`, its JPEG `pictures`, and whatever is `clipped`.
@@ -25,12 +31,11 @@ export async function printed(page, bytes) {
   const pdf = await view.pdf({ preferCSSPageSize: true });
   await view.close();
 
-  const boxes = [...pdf.toString("latin1").matchAll(/\/MediaBox \[0 0 ([\d.]+) ([\d.]+)\]/g)];
   return {
     ...sheets,
     pdf,
-    pageCount: boxes.length,
-    size: boxes[0].slice(1).map((points) => Math.round(points)),
+    pageCount: pagesOf(pdf).length,
+    size: pagesOf(pdf)[0],
     pictures: sources.map((source) => Buffer.from(source.split(",")[1], "base64")),
   };
 }

@@ -15,7 +15,7 @@ jest.mock("expo-print", () => require("../../test/phone/expoPrint"));
 
 const printOne = (job) =>
   printReport({ print, files }, { html: "<p>", paper: A4, nameParts: ["Zoë", "visit"], ...job });
-const pdfsOnDisk = () => [...disk.files.keys()].filter((uri) => uri.endsWith(".pdf"));
+const pdfsOnDisk = () => [...disk.entries.keys()].filter((uri) => uri.endsWith(".pdf"));
 
 test.each([
   ["US", "Letter"],
