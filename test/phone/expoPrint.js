@@ -14,7 +14,7 @@ export async function printToFileAsync({ html = "", width = 612, height = 792, t
   const dropped = android && Buffer.byteLength(html) > ANDROID_DOCUMENT_BYTES;
   if ((await printer.outcome) === "nothing") return {};
   return {
-    uri: cacheFile("Print", `${printer.jobs.length}.pdf`, dropped ? "%PDF blank" : "%PDF report"),
+    uri: cacheFile("Print", "pdf", dropped ? "%PDF blank" : "%PDF report"),
     numberOfPages: 1,
   };
 }
