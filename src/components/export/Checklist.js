@@ -17,7 +17,7 @@ const PHOTO_EXTRA = scaled(16) + space.s;
 
 const photoWords = ({ photo, personName }) => ({
   start: <Thumbnail photo={photo} style={styles.thumbnail} />,
-  title: [personName, photo.label].filter(Boolean).join(" · ") || "Photo",
+  title: [photo.label, personName].filter(Boolean).join(" · ") || "Photo",
   subtitle: [VIEWS[photo.view]?.title, formatDateTime(photo.capturedAt)].filter(Boolean).join(" · "),
 });
 

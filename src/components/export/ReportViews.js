@@ -1,6 +1,5 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
-import { VIEWS } from "../../measure/named/views";
 import { colors, radius, space } from "../../theme";
 import counted from "../../utils/counted";
 import Covers from "../faces/Covers";
@@ -10,7 +9,7 @@ import Text from "../ui/Text";
 export default function ReportViews({ views, covers }) {
   return (
     <View style={styles.views}>
-      {views.map(({ view, photo, rows }) => (
+      {views.map(({ title, photo, rows }) => (
         <View key={photo.id} style={styles.view}>
           <View style={[styles.picture, { aspectRatio: photo.width / photo.height }]}>
             <Image
@@ -22,7 +21,7 @@ export default function ReportViews({ views, covers }) {
             <Covers covers={covers?.[photo.uri]} photo={photo} />
           </View>
           <Text variant="small" centered color={colors.ink}>
-            {VIEWS[view].title}
+            {title}
           </Text>
           <Text variant="small" centered color={colors.muted}>
             {counted(rows.length, "angle")}

@@ -1,4 +1,5 @@
 import { max, sort } from "d3-array";
+import { VIEWS } from "../../measure/named/views";
 import { overlayEntries } from "../../measure/overlay/entries";
 import { combinedPlusMinus } from "../../measure/precision";
 import { changesAt } from "../../measure/progress/changes";
@@ -33,8 +34,9 @@ function trendsOf(history, views, decimals) {
     ...series,
     points: series.points.slice(0, series.points.findLastIndex(({ photo }) => own.has(photo.id)) + 1),
   });
+  const hasPast = ({ points }) => points.some(({ photo }) => !own.has(photo.id));
   const charts = progressCharts(history, decimals)
-    .map((chart) => ({ ...chart, series: chart.series.map(upToVisit).filter(({ points }) => points.length > 1) }))
+    .map((chart) => ({ ...chart, series: chart.series.map(upToVisit).filter(hasPast) }))
     .filter(({ series }) => series.length > 0);
   const clarityOf = (series) => {
     const { difference, from, to } = changesAt(series, series.points.length - 1, decimals).sinceFirst;
@@ -51,8 +53,13 @@ function trendsOf(history, views, decimals) {
 /** What a visit's report holds: `{ visit, person, views, trends }`, with the changes that its review shows. */
 export function contentsOf({ visit, person, slots }, history, decimals) {
   const taken = slots.filter(({ photo }) => photo);
-  const kept = sort(taken, (slot) => taken.filter(({ view }) => view === slot.view).indexOf(slot)).slice(0, MOST_VIEWS);
-  const views = taken.map((slot) => ({ ...viewOf(slot, decimals), pictured: kept.includes(slot) }));
+  const rankOf = (slot) => taken.filter(({ view }) => view === slot.view).indexOf(slot);
+  const kept = sort(taken, rankOf).slice(0, MOST_VIEWS);
+  const views = taken.map((slot) => ({
+    ...viewOf(slot, decimals),
+    title: VIEWS[slot.view].title + (rankOf(slot) > 0 ? ` ${rankOf(slot) + 1}` : ""),
+    pictured: kept.includes(slot),
+  }));
   return { visit, person, views, trends: trendsOf(history, views, decimals) };
 }
 

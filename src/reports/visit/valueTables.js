@@ -13,7 +13,7 @@ const HEADER_HEIGHT = 21;
 const ROW = { least: 13, easy: 16, most: 22 };
 const SIGN_NOTE = "A + change is toward the right, forward, flexion or valgus, or else a larger angle.";
 
-function tableOf({ view, rows, since }, compared) {
+function tableOf({ title: viewTitle, rows, since }, compared) {
   const line = ({ number, color, title, reading, before, change }) =>
     html`<tr>
       <td>${title && html`<i class="disc" style="border-color: ${color}">${number}</i>`}${title}</td>
@@ -24,7 +24,7 @@ function tableOf({ view, rows, since }, compared) {
     </tr>`;
   return html`<table>
     <tr>
-      <th class="view">${VIEWS[view].title}</th>
+      <th class="view">${viewTitle}</th>
       <th>${compared ? "This visit" : "Value"}</th>
       <th class="number slack">±</th>
       ${compared && html`<th class="before">${since ? `On ${formatDate(since)}` : "Before"}</th>`}

@@ -1,7 +1,6 @@
 import { extent } from "d3-array";
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
-import { VIEWS } from "../../measure/named/views";
 import { clamp } from "../../utils/clamp";
 import annotatedPicture from "../annotatedPicture";
 import { html } from "../html";
@@ -28,7 +27,7 @@ export default function viewStrip(views, { width, height }, decimals) {
   const cell = { width: (width + STRIP_GAP) / views.length - STRIP_GAP, height: height - CAPTION_HEIGHT };
   const boxes = views.map((view) => boxIn(cell, view));
 
-  function figure({ view, photo, entries, rows, source }, index) {
+  function figure({ title, photo, entries, rows, source }, index) {
     const box = boxes[index];
     const picture = annotatedPicture({
       ...{ source, photo, box, decimals, scale: 0.72, pointNumbers: false },
@@ -37,7 +36,7 @@ export default function viewStrip(views, { width, height }, decimals) {
     });
     const level = isLevelled(photo) && `levelled ${formatSigned(photo.levelDeg, decimals)}`;
     return html`<div>
-      <h2>${VIEWS[view].title} <span class="muted">${level}</span></h2>
+      <h2>${title} <span class="muted">${level}</span></h2>
       ${picture}
     </div>`;
   }

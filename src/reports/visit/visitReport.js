@@ -1,4 +1,3 @@
-import { VIEWS } from "../../measure/named/views";
 import { PRECISION_NOTE } from "../../measure/precision";
 import { formatDateTime } from "../../utils/dates";
 import { GAP, roomOn } from "../paper";
@@ -14,9 +13,7 @@ const STRIP_HEIGHT = { least: 260, most: 420 };
 const NOTE_HEIGHT = 320;
 
 const notesOf = (visit, views) =>
-  [visit.note, ...views.map(({ view, photo }) => photo.note && `${VIEWS[view].title}: ${photo.note}`)]
-    .filter(Boolean)
-    .join("\n");
+  [visit.note, ...views.map(({ title, photo }) => photo.note && `${title}: ${photo.note}`)].filter(Boolean).join("\n");
 
 /**
  * A visit on one page, or on two where its angles need their own. The note and the charts take the room that they
