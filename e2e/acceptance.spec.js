@@ -1,7 +1,17 @@
 import { addMeasuredPhoto, byHand, matchColumn, openCompare } from "./support/comparing";
 import { expect, test } from "./support/fixtures";
 import { figurePhoto, measuring, RIGHT_ANGLE } from "./support/measuring";
-import { exportedPhoto, near, photoLibrary, pixelsOf, plainPhoto, savedImages, saveImage } from "./support/pictures";
+import {
+  exportedPhoto,
+  near,
+  photoLibrary,
+  pixelsOf,
+  plainPhoto,
+  savedImages,
+  saveImage,
+  sharedFile,
+} from "./support/pictures";
+import { csvRows, printed } from "./support/reports";
 
 test("1. a fresh install shows the empty Library and asks for no sign-in", async ({ app, page }) => {
   await expect(app.text("No records yet")).toBeVisible();
@@ -111,6 +121,26 @@ test("8. Photos only exports no text and no angle table", async ({ app }) => {
   expect(count(near(PLAIN_COLORS.After), { x: width - half })).toBe(half * height);
 });
 
+test("9. a CSV of two measurements has a header and rows for both, and reaches the share sheet", async ({ app }) => {
+  const stage = measuring(app);
+  await stage.importPhoto((await figurePhoto()).file);
+  await stage.measureAngle();
+  const [tapped] = await stage.stored();
+  const straight = [0.2, 0.5, 0.8].map((y) => ({ x: 0.5, y }));
+  await addMeasuredPhoto(app.page, await plainPhoto(PLAIN_COLORS.After), { label: "After" }, [byHand(straight)]);
+
+  for (const button of ["Back", "Export", "Select all", "CSV"]) await app.tap(button);
+  const { name, bytes } = await sharedFile(app, "Share CSV");
+  expect(name).toMatch(/^Stanceline .*\.csv$/);
+  expect(bytes.toString().split("\r\n")[0]).toBe(
+    "\uFEFFrecord_id,label,captured_at,kind,reference,point_index,x,y,angle_index,angle_deg",
+  );
+  const rows = csvRows(bytes);
+  expect(rows.map((row) => row.point_index).join("")).toBe("123123");
+  expect(rows[1]).toMatchObject({ label: "After", angle_deg: "180.0" });
+  expect(rows[4]).toMatchObject({ record_id: tapped.id, angle_deg: tapped.angles[0].toFixed(1) });
+});
+
 test("10. with the camera denied, Capture explains, offers Open Settings and still imports", async ({ app, page }) => {
   await app.simulate({ cameraPermission: "denied" });
   await app.tap("Capture");
@@ -127,4 +157,24 @@ test("11. on a photo of nobody, Detect pose says so and points can still be plac
   await expect(app.text("No pose found — place points manually")).toBeVisible();
   await measure.tapAt(...RIGHT_ANGLE);
   await expect(measure.readings).toHaveText("90.0°");
+});
+
+test("12. capture, measure, save and export all work offline", async ({ app, page, context, baseURL }) => {
+  // A phone has the app's own files installed; here the test hands them in past the dead network.
+  await context.route(`${baseURL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+  await context.setOffline(true);
+  expect(await page.evaluate(() => navigator.onLine)).toBe(false);
+
+  for (const button of ["Capture", "Take photo"]) await app.tap(button);
+  await measuring(app).measureAngle();
+  const { snapshot } = await saveImage(app);
+  for (const button of ["Back", "Export", "Select all"]) await app.tap(button);
+  const report = await printed(page, (await sharedFile(app, "Share PDF")).bytes);
+  await app.tap("CSV");
+  const rows = csvRows((await sharedFile(app, "Share CSV")).bytes);
+
+  const angle = snapshot.angles[0].toFixed(1);
+  expect([report.pageCount, report.pictures.length, rows[1].angle_deg]).toEqual([1, 1, angle]);
+  expect(report.texts[0]).toContain(`${angle}°`);
+  await context.unrouteAll({ behavior: "ignoreErrors" });
 });
