@@ -1,3 +1,4 @@
+import { covers, overlaps } from "../src/measure/overlay/placement";
 import { expect, needsSharedData, sharedData, test } from "./support/fixtures";
 import { measuring, RIGHT_ANGLE } from "./support/measuring";
 
@@ -52,6 +53,17 @@ test.describe("on a small phone", () => {
     await expect(measure.readings).toHaveText(["+90.0°", "0.0°"]);
     await measure.save();
     expect(await measure.box()).toEqual(box);
+
+    const labels = await page
+      .getByTestId(/^label-/)
+      .evaluateAll((all) => all.map((one) => one.getBoundingClientRect().toJSON()));
+    const corners = labels.flatMap(({ left, top, right, bottom }) => [
+      { x: left, y: top },
+      { x: right, y: bottom },
+    ]);
+    expect(labels).toHaveLength(5);
+    expect(corners.filter((corner) => !covers(box, corner))).toEqual([]);
+    expect(labels.filter((a) => labels.some((b) => a !== b && overlaps(a, b)))).toEqual([]);
 
     await app.tap("Hide panel");
     await expect(page.getByText(/not a diagnosis/)).toBeInViewport({ ratio: 1 });

@@ -16,10 +16,14 @@ export default function legendRoom({ size, cover, aspect, row, short, proposing,
   const spare = room - size.width * aspect - 2 * space.xs;
   const fitsFreely = spare >= 2 * row;
   const open = toggled ?? (fitsFreely || (proposing && room >= ROOMY_ROWS * row));
-  const listHeight = Math.min(OPEN_ROWS * row, fitsFreely && !proposing && !toggled ? spare : room / 2);
+  const listHeight = Math.min(
+    OPEN_ROWS * row,
+    fitsFreely && !proposing && !toggled ? Math.max(2 * row, spare - TARGET) : room / 2,
+  );
 
   const top = (open ? listHeight : row) + (short ? 2 : 1) * space.xs;
-  const bottom = cover + space.xs;
+  // Where height is left over, the photo also keeps clear of the panel's tab.
+  const bottom = cover + space.xs + clamp(spare - top, 0, TARGET);
   const right = short ? RAIL : 0;
   // Balances the rail as far as that costs the photo nothing.
   const left = clamp(size.width - right - (size.height - top - bottom) / aspect, 0, right);

@@ -52,7 +52,7 @@ export default function LegendReadings({ measurement, photo, decimals, brief }) 
 }
 
 const styles = StyleSheet.create({
-  readings: { flexDirection: "row", flexWrap: "wrap", columnGap: space.m },
+  readings: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s },
   reading: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.xs },
   value: { flexShrink: 1 },
 });

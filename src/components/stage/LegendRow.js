@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     paddingLeft: space.s,
     paddingVertical: 3,
   },
-  words: { flex: 1 },
+  words: { flex: 1, paddingRight: space.xs },
 });

@@ -6,9 +6,8 @@ import { useStage } from "./StageContext";
 /** A view that keeps its size and stays `dx` and `dy` from a place on the photo. */
 export default function Pinned({ anchor, dx = 0, dy = 0, style, ...rest }) {
   const { box, drag } = useStage();
-  const { x, y, handle } = anchor;
   const position = useAnimatedStyle(() => {
-    const at = locate({ x, y, handle }, box.get(), drag?.get());
+    const at = locate(anchor, box.get(), drag.get());
     return { transform: [{ translateX: at.x + dx }, { translateY: at.y + dy }] };
   });
   return <Animated.View style={[styles.pinned, style, position]} {...rest} />;

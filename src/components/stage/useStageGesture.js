@@ -18,8 +18,10 @@ function stageGesture({ touch, box, drag, fit, handles, report }) {
   }
 
   return Gesture.Manual()
-    .onTouchesDown(({ changedTouches }) => {
+    .onTouchesDown(({ changedTouches, allTouches }) => {
       "worklet";
+      // A finger whose lift was never reported must not turn every later touch into a pinch.
+      if (allTouches.length === changedTouches.length) touch.set({ ...NO_TOUCH, lastTap: touch.get().lastTap });
       advance(fingersDown, changedTouches);
     })
     .onTouchesMove(({ changedTouches }, manager) => {

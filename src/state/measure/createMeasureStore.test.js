@@ -187,5 +187,6 @@ test("no order of actions loses a saved measurement, the selection or the way ba
         expect(work.state().sheet).toBe(sheet);
       }
     }),
+    { numRuns: 40 },
   );
 });

@@ -26,7 +26,7 @@ function analysisStep({ ids, warnings, possible }) {
   if (possible === 0) return caution("No measurement has clear points in this view");
   if (warnings.length > 0) return caution(warnings[0]);
   if (ids.length === 0) return editing("Nothing more to propose for this view");
-  return editing(`${ids.length} proposed. Tap one to adjust it, or save all.`);
+  return editing(`${ids.length} proposed. Check the view, then adjust any or save all.`);
 }
 
 function placingStep(state, measurement) {

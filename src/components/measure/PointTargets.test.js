@@ -1,0 +1,40 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
+import { makeMutable } from "react-native-reanimated";
+import { createStore } from "zustand";
+import { AppContext } from "../../state/AppContext";
+import createMeasureStore from "../../state/measure/createMeasureStore";
+import { MeasureContext } from "../../state/measure/MeasureContext";
+import { StageContext } from "../stage/StageContext";
+import Announcer from "./Announcer";
+import PointTargets from "./PointTargets";
+
+test("a screen reader moves a point by one pixel and hears the new angle", () => {
+  const photo = { id: "photo", width: 200, height: 200 };
+  const points = [
+    [0, 0],
+    [0, 0.5],
+    [0.5, 0.5],
+  ].map(([x, y]) => ({ x, y, source: "manual" }));
+  const store = createMeasureStore({ photo, measurements: [{ id: "a", kind: "angle", points }] });
+  const app = { device: {}, stores: { settings: createStore(() => ({ decimals: 1 })) } };
+  const stage = { box: makeMutable({ x: 0, y: 0, width: 200, height: 200 }), drag: makeMutable(null) };
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  render(
+    <AppContext value={app}>
+      <MeasureContext value={store}>
+        <StageContext value={stage}>
+          <PointTargets />
+        </StageContext>
+        <Announcer />
+      </MeasureContext>
+    </AppContext>,
+  );
+  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Angle, 90\.0°/));
+
+  const point = screen.getByRole("button", { name: "Point 1" });
+  const { name } = point.props.accessibilityActions.find(({ label }) => label === "Move right");
+  fireEvent(point, "accessibilityAction", { nativeEvent: { actionName: name } });
+  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Angle, 89\.4°/));
+  expect(point).toBeSelected();
+});
