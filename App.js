@@ -12,11 +12,13 @@ import Navigator from "./src/screens/Navigator";
 import RecoveryScreen from "./src/screens/RecoveryScreen";
 import { AppContext } from "./src/state/AppContext";
 import useStartup from "./src/state/useStartup";
+import { FontScaleContext } from "./src/state/useTextScale";
 
 SplashScreen.preventAutoHideAsync();
 
 export default function App({ device, onStart }) {
   const { app, restart } = useStartup(device);
+  const fontScale = device.screen.useFontScale();
 
   useEffect(() => {
     if (!app) return;
@@ -29,16 +31,18 @@ export default function App({ device, onStart }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <AppContext value={app}>
-          <StatusBar style="dark" />
-          <FlattenProvider>
-            <NavigationContainer documentTitle={{ enabled: false }}>
-              <ModalHost>
-                {app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />}
-                <OpenDialogs />
-              </ModalHost>
-            </NavigationContainer>
-          </FlattenProvider>
-          <Toast />
+          <FontScaleContext value={fontScale}>
+            <StatusBar style="dark" />
+            <FlattenProvider>
+              <NavigationContainer documentTitle={{ enabled: false }}>
+                <ModalHost>
+                  {app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />}
+                  <OpenDialogs />
+                </ModalHost>
+              </NavigationContainer>
+            </FlattenProvider>
+            <Toast />
+          </FontScaleContext>
         </AppContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

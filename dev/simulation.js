@@ -2,6 +2,9 @@ import { createStore } from "zustand";
 
 /** What the stand-ins pretend about the phone. The dev drawer and the browser tests set it. */
 export const simulation = createStore(() => ({
+  textSize: "100%",
+  notch: false,
+  keyboard: false,
   rollDeg: 0,
   pitchDeg: 0,
   cameraPermission: "granted",

@@ -48,6 +48,7 @@ export const tint = (color) => `${color}1F`;
 export const space = { xs: scaled(4), s: scaled(8), m: scaled(12), l: scaled(16), xl: scaled(20), xxl: scaled(24) };
 export const radius = { chip: 6, hint: 8, pill: 9, button: 10, field: 12, tile: 14, card: 20, chooser: 32 };
 export const TARGET = scaled(44);
+export const MAX_TEXT_SCALE = 2;
 export const READING_WIDTH = 720;
 export const FADE_MS = 180;
 

@@ -30,6 +30,11 @@ export default function Drawer({ app }) {
             <Action label="Add a sample person" run={() => addSamplePerson(app)} />
             <Action label="Add a squat video" run={() => addSampleVideo(app)} />
           </Section>
+          <Section title="Screen">
+            <Choice name="textSize" label="Text size" options={["100%", "130%", "160%", "200%"]} />
+            <Toggle name="notch" label="Notch and home bar" />
+            <Toggle name="keyboard" label="Keyboard while typing" />
+          </Section>
           <Section title="Phone tilt">
             <Degrees name="rollDeg" label="Roll" limit={90} />
             <Degrees name="pitchDeg" label="Pitch" limit={90} />

@@ -34,6 +34,7 @@
       }
     </style>
     <link rel="stylesheet" href="/drawer.css" />
+    <link rel="stylesheet" href="/phone.css" />
   </head>
   <body>
     <main id="root"></main>

@@ -1,3 +1,4 @@
+import { useStore } from "zustand";
 import { simulation } from "../simulation";
 
 const hold = (name) => () => {
@@ -5,4 +6,6 @@ const hold = (name) => () => {
   return () => simulation.setState({ [name]: false });
 };
 
-export const screen = { lockPortrait: hold("portraitLocked"), keepAwake: hold("keptAwake") };
+const useFontScale = () => useStore(simulation, ({ textSize }) => parseInt(textSize) / 100);
+
+export const screen = { useFontScale, lockPortrait: hold("portraitLocked"), keepAwake: hold("keptAwake") };

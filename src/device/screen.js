@@ -1,5 +1,6 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { getOrientationLockAsync, lockAsync, OrientationLock } from "expo-screen-orientation";
+import { useWindowDimensions } from "react-native";
 
 let holds = 0;
 
@@ -7,6 +8,8 @@ let holds = 0;
 const carryOn = () => {};
 
 export const screen = {
+  useFontScale: () => useWindowDimensions().fontScale,
+
   lockPortrait() {
     // unlockAsync would allow every orientation, not go back to the app's own.
     const previous = getOrientationLockAsync();

@@ -5,8 +5,8 @@ import { VIEWS } from "../../measure/named/views";
 import { readingsOf, titleOf } from "../../measure/readings";
 import useChecklist from "../../state/export/useChecklist";
 import useSettings from "../../state/useSettings";
+import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space } from "../../theme";
-import { clamp } from "../../utils/clamp";
 import { formatDateTime } from "../../utils/dates";
 import Thumbnail from "../people/Thumbnail";
 import CheckRow from "./CheckRow";
@@ -30,8 +30,8 @@ function measurementWords({ measurement, photo }, decimals) {
 /** Measurements to tick, on a card for each photo. The photo's own row ticks all of them. */
 export default function Checklist({ listed, selected, onToggle }) {
   const decimals = useSettings((settings) => settings.decimals);
-  const { height, fontScale } = useWindowDimensions();
-  const rowHeight = scaled(16 + 36 * clamp(fontScale, 1, 2));
+  const { height } = useWindowDimensions();
+  const rowHeight = scaled(16 + 36 * useTextScale());
   const screenful = Math.ceil(height / rowHeight);
   const [focus, setFocus] = useState(0);
   const { rows, error, entryOf } = useChecklist(listed, focus, screenful);

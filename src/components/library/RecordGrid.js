@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View, VirtualizedList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useRecordWindow from "../../state/library/useRecordWindow";
+import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space } from "../../theme";
 import { messageFor } from "../../utils/errors";
 import EmptyState from "../ui/EmptyState";
@@ -11,10 +12,10 @@ const GAP = space.s;
 const MARGIN = space.m;
 
 function useGrid() {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const room = width - left - right - 2 * MARGIN + GAP;
-  const columns = Math.max(2, Math.floor(room / (scaled(112) * Math.max(1, fontScale))));
+  const columns = Math.max(2, Math.floor(room / (scaled(112) * useTextScale())));
   const tileWidth = room / columns - GAP;
   const tile = { width: tileWidth, height: Math.round((tileWidth * 4) / 3) };
   const rowHeight = tile.height + GAP;

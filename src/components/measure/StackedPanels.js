@@ -1,8 +1,8 @@
 import { useLayoutEffect, useMemo, useState } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useMeasure } from "../../state/measure/MeasureContext";
+import useTextScale from "../../state/useTextScale";
 import { scaled, space, TARGET } from "../../theme";
-import { clamp } from "../../utils/clamp";
 import BackButton from "../ui/BackButton";
 import ToolPanel from "../ui/ToolPanel";
 import DeleteButton from "./DeleteButton";
@@ -15,7 +15,7 @@ import RailButton from "./RailButton";
  * screen has no header: Back shares the legend's row and the header's other controls run down beside the photo.
  */
 export default function StackedPanels({ rail, onInsets, onDelete, children }) {
-  const row = TARGET * clamp(useWindowDimensions().fontScale, 1, 2);
+  const row = TARGET * useTextScale();
   const aspect = useMeasure(({ photo }) => photo.height / photo.width);
   const count = useMeasure(({ sheet }) => sheet.measurements.length);
   const proposing = useMeasure(({ sheet }) => Boolean(sheet.analysis));

@@ -1,7 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { swatchMarks } from "../../measure/chart/chartShapes";
 import { changesAt } from "../../measure/progress/changes";
 import useSettings from "../../state/useSettings";
+import useTextScale from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import ChartMarks from "../chart/ChartMarks";
@@ -45,7 +46,7 @@ function SeriesRow({ title, series, columns }) {
 
 /** A chart's legend: each line's latest value, and its change since the first and the previous one. */
 export default function SeriesTable({ title, series }) {
-  const textScale = Math.min(useWindowDimensions().fontScale, 2);
+  const textScale = useTextScale();
   const columns = {
     latest: { flexGrow: 1, flexBasis: scaled(110) * textScale },
     change: { width: scaled(64) * textScale },

@@ -1,9 +1,11 @@
 import { StyleSheet, TextInput, View } from "react-native";
+import useTextScale from "../../state/useTextScale";
 import { colors, radius, space, TARGET, type } from "../../theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 
 export default function SearchField({ label = "Search", value, onChange, style }) {
+  const fontSize = type.subtitle.fontSize * useTextScale();
   return (
     <View style={[styles.field, style]}>
       <Icon name="search" size={18} color={colors.muted} />
@@ -16,8 +18,8 @@ export default function SearchField({ label = "Search", value, onChange, style }
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
-        style={styles.input}
+        allowFontScaling={false}
+        style={[styles.input, { fontSize }]}
       />
       {value ? (
         <IconButton
@@ -47,7 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     color: colors.ink,
     fontFamily: type.body.fontFamily,
-    fontSize: type.subtitle.fontSize,
     outlineStyle: "solid",
     outlineWidth: 0,
   },

@@ -1,19 +1,35 @@
 import { createContext, useContext } from "react";
 import { StyleSheet, Text as NativeText } from "react-native";
+import useTextScale from "../../state/useTextScale";
 import { colors, type } from "../../theme";
 
 /** Set by Glass: muted grey is too faint on glass over a black photo. */
 export const OnGlassContext = createContext(false);
 
-/** `variant` is a key of the theme's `type`; `figures` keeps digits from shifting as an angle changes. */
-export default function Text({ variant = "body", color, centered, figures, style, ...rest }) {
+/**
+ * `variant` is a key of the theme's `type`; `figures` keeps digits from shifting as an angle changes. It scales itself,
+ * because Android's own scaling is not linear and a layout could not tell how much room to leave.
+ */
+export default function Text({
+  variant = "body",
+  color,
+  centered,
+  figures,
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
+  style,
+  ...rest
+}) {
   const onGlass = useContext(OnGlassContext);
-  const wanted = color ?? type[variant].color;
+  const scale = useTextScale(allowFontScaling ? maxFontSizeMultiplier : 1);
+  const look = type[variant];
+  const wanted = color ?? look.color;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      allowFontScaling={false}
       style={[
-        type[variant],
+        look,
+        scale > 1 && { fontSize: look.fontSize * scale, lineHeight: look.lineHeight * scale },
         { color: onGlass && wanted === colors.muted ? colors.body : wanted },
         centered && styles.centered,
         figures && styles.figures,

@@ -1,8 +1,10 @@
 import { StyleSheet, TextInput, View } from "react-native";
+import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space, type } from "../../theme";
 import Text from "./Text";
 
 export default function TextField({ label, error, multiline, style, ...rest }) {
+  const fontSize = type.subtitle.fontSize * useTextScale();
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="small">
@@ -12,9 +14,9 @@ export default function TextField({ label, error, multiline, style, ...rest }) {
         aria-label={label}
         aria-invalid={Boolean(error)}
         multiline={multiline}
-        maxFontSizeMultiplier={2}
+        allowFontScaling={false}
         placeholderTextColor={colors.muted}
-        style={[styles.input, multiline && styles.multiline, error && styles.invalid]}
+        style={[styles.input, { fontSize }, multiline && styles.multiline, error && styles.invalid]}
         {...rest}
       />
       {error ? (
@@ -37,7 +39,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     color: colors.ink,
     fontFamily: type.body.fontFamily,
-    fontSize: type.subtitle.fontSize,
   },
   multiline: { height: scaled(120), textAlignVertical: "top" },
   invalid: { borderColor: colors.danger },
