@@ -16,7 +16,8 @@ export default function Glass({ corner = radius.card, style, children, ...rest }
 }
 
 const styles = StyleSheet.create({
-  glass: { boxShadow: shadows.glass },
+  // Unisolated, a phone would sort the layers behind whatever the glass floats over.
+  glass: { boxShadow: shadows.glass, isolation: "isolate" },
   layer: { position: "absolute", inset: 0, overflow: "hidden", zIndex: -1 },
   fill: { backgroundColor: colors.glass, borderWidth: 1, borderColor: colors.glassBorder },
 });
