@@ -25,7 +25,8 @@ export default function SliderArea({ insets, onSlide, onRelease, onStep, ...rest
     <GestureDetector gesture={drag}>
       <View
         accessible
-        role="slider"
+        // iOS gives `role="slider"` no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         tabIndex={0}
         accessibilityActions={[{ name: "increment" }, { name: "decrement" }]}
         onAccessibilityAction={({ nativeEvent }) => stepFor(nativeEvent.actionName)}
