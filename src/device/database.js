@@ -7,7 +7,8 @@ export const database = {
   path: `SQLite/${NAME}`,
 
   async open() {
-    const connection = await openDatabaseAsync(NAME);
+    // Android can start the app again in a living process. A shared connection would die with its first holder.
+    const connection = await openDatabaseAsync(NAME, { useNewConnection: true });
     return {
       exec: (script) => connection.execAsync(script),
       run: (sql, params) => connection.runAsync(sql, params),
