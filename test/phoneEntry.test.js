@@ -2,6 +2,7 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { registerRootComponent } from "expo";
 import { cloneElement } from "react";
+import { Keyboard } from "react-native";
 import "../index";
 import PhotoStage from "../src/components/stage/PhotoStage";
 import routes from "../src/screens/routes";
@@ -11,6 +12,7 @@ import { resetDisk } from "./phone/expoFileSystem";
 import { gallery } from "./phone/expoImagePicker";
 import { databases } from "./phone/expoSqlite";
 import { film } from "./phone/expoVideo";
+import nativeFaults from "./phone/nativeViews";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-audio", () => require("./phone/expoAudio"));
@@ -94,7 +96,7 @@ async function addRecords({ device, storage }) {
   return { person, visit, photo, image, video };
 }
 
-test("every screen opens and shows its own words", async () => {
+test("every screen opens, shows its own words and gives native views only what they take", async () => {
   const { navigation, ...app } = await launch();
   const { person, visit, photo, image, video } = await addRecords(app);
   app.stores.covers.getState().setCovers(photo.uri, []);
@@ -121,6 +123,7 @@ test("every screen opens and shows its own words", async () => {
   };
   expect(["Library", ...Object.keys(screens)].sort()).toEqual(Object.keys(routes).sort());
 
+  const faults = new Set(nativeFaults(screen.toJSON()));
   for (const [name, { through = name, params, button, shows }] of Object.entries(screens)) {
     await act(async () => navigation.navigate(through, params));
     if (button) await press(button);
@@ -130,9 +133,19 @@ test("every screen opens and shows its own words", async () => {
     }, PATIENT);
     await layOut();
     expect(screen.UNSAFE_queryByType(routes[name].screen)).not.toBeNull();
+    for (const fault of nativeFaults(screen.toJSON())) faults.add(fault);
     await act(async () => navigation.popToTop());
   }
+  expect([...faults]).toEqual([]);
 }, 300000);
+
+test("a dialog puts away a keyboard that is already up", async () => {
+  const { stores } = await launch();
+  jest.spyOn(Keyboard, "isVisible").mockReturnValueOnce(true);
+  const dismiss = jest.spyOn(Keyboard, "dismiss");
+  await act(async () => void stores.dialogs.getState().actions.alert({ title: "Over a search" }));
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
 
 test("a screen that crashes offers the way back", async () => {
   const { navigation } = await launch();
