@@ -35,7 +35,11 @@ export function temporaryUri(blob, name) {
 
 async function findBlob(place) {
   if (!isUri(place)) return store.get(place);
-  return blobsByUrl.get(place) ?? (await fetch(place)).blob();
+  if (blobsByUrl.has(place)) return blobsByUrl.get(place);
+  const blob = await (await fetch(place)).blob();
+  // Each fetch copies the whole file, and a picked video is read in many small pieces before it is moved or removed.
+  if (blob.type.startsWith("video/")) blobsByUrl.set(place, blob);
+  return blob;
 }
 
 export async function blobAt(place) {

@@ -1,5 +1,7 @@
 // expo-video and expo-video-thumbnails cannot extract frames in a browser. This seeks a hidden <video> instead.
 
+const LAST_FRAME_MS = 33;
+
 function nextEvent(video, name) {
   return new Promise((resolve, reject) => {
     const fail = () => reject(new Error(video.error.message));
@@ -31,11 +33,13 @@ async function photograph(video, longSide) {
 async function open(uri) {
   const video = Object.assign(document.createElement("video"), { muted: true, preload: "auto", src: uri });
   await nextEvent(video, "loadeddata");
-  // MediaRecorder states no length, and a variable frame rate can overrun the stated one. Reaching the end settles it.
+  // MediaRecorder states no length, and a variable frame rate can overrun the stated one. On reaching the end the
+  // browser corrects it, but only to where the last frame starts.
+  const stated = video.duration;
   await seek(video, Number.MAX_SAFE_INTEGER);
 
   return {
-    durationMs: video.duration * 1000,
+    durationMs: video.duration * 1000 + (video.duration === stated ? 0 : LAST_FRAME_MS),
     frameRate: null,
     async grab(timeMs, { longSide = Infinity } = {}) {
       await seek(video, timeMs / 1000);

@@ -41,19 +41,16 @@ function shownStarts(track, movieTimescale) {
   const stored = track.samples.map(({ cts }) => toMs(cts)).sort((a, b) => a - b);
   const edits = track.edts?.elst?.entries ?? [{ media_time: 0, segment_duration: 0 }];
   let editEnd = 0;
-  const starts = edits.flatMap((edit) => {
+  return edits.flatMap((edit) => {
     const editStart = editEnd;
     const length = (edit.segment_duration * 1000) / movieTimescale;
     editEnd += length;
     if (edit.media_time < 0) return [];
     const from = toMs(edit.media_time);
     const until = from + (length || Infinity);
-    return stored
-      .filter((start, index) => start < until && (stored[index + 1] ?? Infinity) > from)
-      .map((start) => editStart + Math.max(0, start - from));
+    // Decoders disagree on whether the frame that a cut falls in is shown, so it is left out.
+    return stored.filter((start) => start >= from && start < until).map((start) => editStart + start - from);
   });
-  // A cut can leave a sliver of a frame, too short to seek to.
-  return starts.filter((start, index) => (starts[index + 1] ?? Infinity) - start >= 2);
 }
 
 /**

@@ -54,7 +54,7 @@ describeWithData("files from an encoder", () => {
     bytes.writeUInt32BE(bytes.readUInt32BE(edit + 4) + 512 * 10.5, edit + 4);
 
     const { startsMs } = await readMp4Index(asFile(bytes));
-    expect(startsMs).toHaveLength(31);
-    expect(startsMs.slice(0, 3).map(Math.round)).toEqual([0, 17, 50]);
+    expect(startsMs).toHaveLength(30);
+    expect(startsMs.slice(0, 3).map(Math.round)).toEqual([17, 50, 83]);
   });
 });
