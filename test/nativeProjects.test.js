@@ -81,6 +81,11 @@ describe("the Android release", () => {
     }
   });
 
+  test("stays light when the phone is dark, so that its navigation buttons can be seen", () => {
+    const strings = release.read("android/app/src/main/res/values/strings.xml");
+    expect(strings).toMatch(/"expo_system_ui_user_interface_style"[^>]*>light</);
+  });
+
   test("gains the network, and nothing else, only as a development build", async () => {
     const development = await prebuild("development", { STANCELINE_DEVELOPMENT: "1" });
     expect(permissionsIn(development.manifest)).toEqual([...ALLOWED, "INTERNET"].sort());
