@@ -2,6 +2,7 @@ import { drawFigure } from "../dev/figure";
 import { capturing } from "./support/capturing";
 import { expect, test } from "./support/fixtures";
 import { figurePhoto, measuring } from "./support/measuring";
+import { sharedFile } from "./support/pictures";
 
 const TITLES = { front: "Front", right: "Right side", back: "Back", left: "Left side" };
 const VIEWS = Object.keys(TITLES);
@@ -59,7 +60,15 @@ async function frontOnly(app) {
   await heading(app, "Visit review").waitFor();
 }
 
-test("from the Library, a first visit takes at most 15 taps and a follow-up at most 12", async ({ app, page }) => {
+async function sharedReport(app) {
+  await app.tap("Visit report");
+  return (await sharedFile(app, "Share PDF")).bytes.toString();
+}
+
+test("from the Library to the shared report, a first visit takes at most 15 taps and a follow-up at most 12", async ({
+  app,
+  page,
+}) => {
   const shoulders = page.getByTestId("visit-measurement").filter({ hasText: "Shoulder level" });
 
   await poseFigure(app, { shoulderLevel: 5 });
@@ -68,6 +77,7 @@ test("from the Library, a first visit takes at most 15 taps and a follow-up at m
     await atEach(app, VIEWS, "Take photo");
     await expectMeasured(app, VIEWS);
     await expect(shoulders).toContainText("Right shoulder lower 5.0°");
+    expect(await sharedReport(app)).toContain("Right shoulder lower 5.0°");
   });
 
   await app.reload();
@@ -79,6 +89,7 @@ test("from the Library, a first visit takes at most 15 taps and a follow-up at m
     await atEach(app, VIEWS, "Take photo");
     await expectMeasured(app, VIEWS);
     await expect(shoulders.getByTestId("change")).toContainText("-3.0°");
+    expect(await sharedReport(app)).toContain("-3.0°");
   });
 
   test.info().annotations.push({ type: "taps", description: `first visit ${first}, follow-up ${followUp}` });
