@@ -1,16 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { differencesOf } from "../../measure/compare/differences";
-import { canMatch } from "../../measure/compare/pairs";
 import { readingsOf, titleOf } from "../../measure/readings";
 import { colors, space, TARGET } from "../../theme";
+import changesOf from "../../visits/changesOf";
 import NumberDisc from "../stage/NumberDisc";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 /** A measurement's angles, and how each has changed since the `earlier` photo of the same view. */
 export default function MeasurementRow({ entry: { measurement, number, color }, photo, earlier, decimals, onPress }) {
-  const before = measurement.name && earlier?.measurements.findLast((other) => canMatch(other, measurement));
-  const changes = before ? differencesOf({ left: before, right: measurement }, earlier.photo, photo, decimals) : [];
+  const changes = changesOf(measurement, photo, earlier, decimals);
   return (
     <Touchable testID="visit-measurement" accessibilityHint="Adjust its points" onPress={onPress} style={styles.row}>
       <NumberDisc number={number} color={color} />

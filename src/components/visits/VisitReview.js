@@ -26,7 +26,7 @@ export default function VisitReview({ visit, person, slots }) {
     <Row
       icon={person ? "person" : "person-add"}
       title={person ? "Person" : "Assign to a person"}
-      subtitle={person?.name ?? "To follow these angles from visit to visit"}
+      subtitle={person?.name ?? "To follow their angles over time"}
       onPress={() => setPickingPerson(true)}
     />
   );

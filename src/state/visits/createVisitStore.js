@@ -8,6 +8,12 @@ import { openViews, photosOf, progressOf } from "../../visits/plan";
 export default function createVisitStore({ storage, stores }) {
   const isUnmeasured = async ({ id }) => (await storage.measurements.forMedia(id)).length === 0;
 
+  async function saveProgress(visit) {
+    const finishedAt = visit.finishedAt ?? (openViews(visit).length === 0 ? new Date().toISOString() : null);
+    if (visit.id) await storage.visits.update(visit.id, { skipped: visit.skipped, finishedAt });
+    return { ...visit, finishedAt };
+  }
+
   return createStore((set, get) => {
     async function startWith(photo) {
       const { personId, skipped } = get().visit;
@@ -30,9 +36,11 @@ export default function createVisitStore({ storage, stores }) {
       /** Opens a stored `visit`, or a new one for `personId`. With a `view`, only that one is taken. */
       async open({ personId = null, visit = { personId, photos: [], skipped: [] }, view }) {
         set({ visit, queue: view ? [view] : openViews(visit) });
-        // The app may have been closed before a photo was measured.
+        if (visit.finishedAt) return;
+        // The app may have been closed straight after a shot.
+        await saveProgress(visit);
         const { findings, analyze } = stores.analysis.getState();
-        for (const photo of visit.photos.filter(({ id, uri }) => uri && !findings[id] && !visit.finishedAt)) {
+        for (const photo of visit.photos.filter(({ id, uri }) => uri && !findings[id])) {
           if (await isUnmeasured(photo)) analyze(photo);
         }
       },
@@ -51,11 +59,9 @@ export default function createVisitStore({ storage, stores }) {
       /** Moves on from the current view, which counts as skipped if it has no photo. */
       async advance() {
         const [view, ...queue] = get().queue;
-        const visit = { ...get().visit };
-        if (progressOf(visit, view) === "open") visit.skipped = [...visit.skipped, view];
-        if (openViews(visit).length === 0) visit.finishedAt ??= new Date().toISOString();
-        if (visit.id) await storage.visits.update(visit.id, { skipped: visit.skipped, finishedAt: visit.finishedAt });
-        set({ visit, queue });
+        const { visit } = get();
+        const skipped = progressOf(visit, view) === "open" ? [...visit.skipped, view] : visit.skipped;
+        set({ visit: await saveProgress({ ...visit, skipped }), queue });
       },
 
       /** Someone who showed the other side is turning the other way round, and will show the asked one later. */

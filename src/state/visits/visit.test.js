@@ -85,15 +85,16 @@ test("a retake that shows nobody does not cost the measured photo", async () => 
   expect((await review()).slice(0, 2)).toEqual(["front measured", "right open"]);
 });
 
-test("resuming measures a photo that the app was closed on", async () => {
+test("resuming measures and finishes a visit that the app was closed on after its last shot", async () => {
   const { storage, addPhoto, analysis, open, review } = await visitShowing("front");
-  const { id } = await storage.visits.add();
+  const { id } = await storage.visits.add({ skipped: ["right", "back", "left"] });
   const photo = await addPhoto({ visitId: id, view: "front" });
   const measured = new Promise((resolve) =>
     analysis.subscribe(({ findings }) => findings[photo.id].usable && resolve()),
   );
   await open({ visit: await storage.visits.get(id) });
   await measured;
+  expect(await storage.visits.list({ unfinished: true })).toEqual([]);
   expect((await review())[0]).toBe("front measured");
 });
 
