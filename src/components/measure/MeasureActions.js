@@ -14,12 +14,13 @@ export default function MeasureActions({ wide, detection, saving, levelling }) {
   const toSave = useMeasure((state) => savable(state).length);
   const finished = useMeasure((state) => !saveProblem(selected(state), state.photo));
   const leave = () => actions.setMode("measure");
-  useAndroidBack(mode === "measure" ? null : leave);
+  const cancel = mode === "level" ? levelling.cancel : leave;
+  useAndroidBack(mode === "measure" ? null : cancel);
 
   if (mode !== "measure") {
     return (
       <ActionRow>
-        <Button label="Cancel" tone="neutral" size="compact" onPress={mode === "level" ? levelling.cancel : leave} />
+        <Button label="Cancel" tone="neutral" size="compact" onPress={cancel} />
         {mode === "level" && <Button label="Done" icon="checkmark" tone="success" size="compact" onPress={leave} />}
       </ActionRow>
     );
