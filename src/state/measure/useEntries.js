@@ -1,6 +1,6 @@
-import { useMemo } from "react";
+import { startTransition, useEffect, useMemo, useState } from "react";
 import { overlayEntries } from "../../measure/overlay/entries";
-import { useMeasure } from "./MeasureContext";
+import { useMeasure, useMeasureStore } from "./MeasureContext";
 import { withPoint } from "./sheet";
 
 /** The photo's measurements, numbered and coloured. They do not change during a drag. */
@@ -10,8 +10,20 @@ export function useEntries() {
   return useMemo(() => overlayEntries(measurements, selectedId), [measurements, selectedId]);
 }
 
-/** The measurement as it is in mid-drag, or null. Its caller renders with every move, so keep that small. */
+/**
+ * The measurement as it is in mid-drag, or null. It arrives as a transition, which a store hook cannot, so that React
+ * draws the new figures between frames and never holds one up.
+ */
 export function useDragged(measurement) {
-  const moving = useMeasure((state) => (state.sheet.selectedId === measurement.id ? state.moving : null));
-  return moving && withPoint(measurement, moving.index, moving.point);
+  const store = useMeasureStore();
+  const [latest, setLatest] = useState(null);
+  useEffect(
+    () =>
+      store.subscribe(({ moving, sheet }, before) => {
+        if (moving === before.moving || (moving ? sheet : before.sheet).selectedId !== measurement.id) return;
+        startTransition(() => setLatest(moving && { measurement, ...moving }));
+      }),
+    [store, measurement],
+  );
+  return latest?.measurement === measurement ? withPoint(measurement, latest.index, latest.point) : null;
 }

@@ -15,7 +15,7 @@ import useStickerSnap from "./useStickerSnap";
 
 const REACH = { landmark: 16, point: 22, edge: 4 };
 // Lines follow a drag every frame; figures that changed faster than this could not be read.
-const FIGURES_EVERY_MS = 60;
+const FIGURES_EVERY_MS = 80;
 export const LEVEL_LINE_ID = "level";
 
 /** What taps and drags on the photo do, as props for its PhotoStage. `overlay` is a ref to the StageOverlay. */
