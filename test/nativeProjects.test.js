@@ -86,6 +86,10 @@ describe("the Android release", () => {
     expect(strings).toMatch(/"expo_system_ui_user_interface_style"[^>]*>light</);
   });
 
+  test("is not mirrored in a right-to-left language", () => {
+    expect(AndroidConfig.Manifest.getMainApplication(release.manifest).$["android:supportsRtl"]).toBe("false");
+  });
+
   test("gains the network, and nothing else, only as a development build", async () => {
     const development = await prebuild("development", { STANCELINE_DEVELOPMENT: "1" });
     expect(permissionsIn(development.manifest)).toEqual([...ALLOWED, "INTERNET"].sort());
