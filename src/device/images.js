@@ -3,10 +3,15 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { UserError } from "../utils/errors";
 
 // expo-image scales while it decodes; the manipulator alone would hold 800 MB for a 200 MP photo.
-const decode = (uri, longSide) =>
-  Image.loadAsync({ uri }, { maxWidth: longSide, maxHeight: longSide }).catch((cause) => {
+async function decode(uri, longSide, hold) {
+  try {
+    const decoded = hold(await Image.loadAsync({ uri }, { maxWidth: longSide, maxHeight: longSide }));
+    // On Android, this is what refuses a GIF.
+    return hold(ImageManipulator.manipulate(decoded));
+  } catch (cause) {
     throw new UserError("This picture could not be opened.", { code: "undecodable", cause });
-  });
+  }
+}
 
 export const images = {
   /** A temporary JPEG of the picture: upright, without metadata, at most `longSide` long and never enlarged. */
@@ -14,7 +19,7 @@ export const images = {
     const held = [];
     const hold = (reference) => held[held.push(reference) - 1];
     try {
-      const context = hold(ImageManipulator.manipulate(hold(await decode(uri, longSide))));
+      const context = await decode(uri, longSide, hold);
       let image = hold(await context.renderAsync());
       // A decoder may treat the bound as a hint.
       if (Math.max(image.width, image.height) > longSide) {

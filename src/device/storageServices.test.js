@@ -83,6 +83,16 @@ describe.each(["ios", "android"])("on %s", (system) => {
     expect(await app.storage.library.count({ type: "photo" })).toBe(system === "android" ? 1 : 0);
   });
 
+  test("a GIF is imported on iOS, and on Android refused by name", async () => {
+    const app = await startApp();
+    const gif = sharp(await plainJpeg()).gif();
+    gallery.choices = [{ bytes: await gif.toBuffer() }];
+
+    const outcome = await app.importMedia().catch((error) => error);
+
+    expect(outcome).toMatchObject(system === "ios" ? { type: "photo" } : { message: expect.stringContaining("GIF") });
+  });
+
   test("a disk that fills under the encoder gives a message and leaves nothing", async () => {
     const app = await startApp();
     gallery.choices = [{ bytes: await plainJpeg() }];

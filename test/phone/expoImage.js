@@ -24,7 +24,7 @@ Image.loadAsync = async ({ uri }, { maxWidth, maxHeight } = {}) => {
   const upright = sharp(Buffer.from(new File(uri).bytesSync())).autoOrient();
   const bitmap = await bitmapOf(upright.resize(maxWidth, maxHeight, { fit: "inside", withoutEnlargement: true }));
   diskCache.add(uri);
-  return reference(bitmap);
+  return reference({ ...bitmap, animated: (await upright.metadata()).format === "gif" });
 };
 Image.clearMemoryCache = async () => true;
 Image.clearDiskCache = async () => diskCache.clear();

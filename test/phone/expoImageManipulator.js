@@ -20,6 +20,7 @@ async function save({ width, height, open }, { format, compress }) {
 export const ImageManipulator = {
   manipulate(source) {
     if (!held.has(source)) throw new Error("Cannot use shared object that was already released");
+    if (source.animated && Platform.OS === "android") throw new Error("The drawable cannot be converted to a bitmap");
     let bitmap = Promise.resolve(source);
     const context = reference({
       resize({ width, height }) {
