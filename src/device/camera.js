@@ -1,6 +1,6 @@
 import { Camera, CameraView } from "expo-camera";
-import { useImperativeHandle, useRef } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useImperativeHandle, useRef, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
 import { UserError } from "../utils/errors";
 
 // Android takes the size limit as a 32-bit integer.
@@ -13,12 +13,24 @@ function fail(cause) {
 // iOS resolves without a file when it could not write one.
 const fileFrom = (capture) => capture.then((file) => (file?.uri ? file : fail()), fail);
 
+// On Android, a view that goes unbinds the camera from every view, also from one that has just taken its place.
+function useLensFree() {
+  const [free, setFree] = useState(Platform.OS !== "android");
+  useEffect(() => {
+    if (free) return undefined;
+    const frame = requestAnimationFrame(() => setFree(true));
+    return () => cancelAnimationFrame(frame);
+  }, [free]);
+  return free;
+}
+
 /**
  * The live picture, filling its parent. `mode` is "photo" (3:4) or "video" (9:16). Mount it anew when `mode` or
  * `facing` changes, since iOS reports readiness once per mount.
  */
 function Preview({ ref, mode, facing, onReady, onError }) {
   const view = useRef(null);
+  const lensFree = useLensFree();
 
   useImperativeHandle(
     ref,
@@ -32,6 +44,7 @@ function Preview({ ref, mode, facing, onReady, onError }) {
     [],
   );
 
+  if (!lensFree) return null;
   return (
     <CameraView
       ref={view}

@@ -1,14 +1,18 @@
-import { render } from "@testing-library/react-native";
+import { act, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { Platform } from "react-native";
 import { lens, resetLens } from "../../test/phone/expoCamera";
 import { camera } from "./camera";
 
 jest.mock("expo-camera", () => require("../../test/phone/expoCamera"));
+jest.useFakeTimers();
+
+const nextFrame = () => act(() => jest.runOnlyPendingTimers());
 
 function mount(props) {
   const [ref, onReady] = [createRef(), jest.fn()];
   render(<camera.Preview ref={ref} mode="photo" facing="back" onReady={onReady} {...props} />);
+  nextFrame();
   expect(onReady).toHaveBeenCalledTimes(1);
   return ref.current;
 }
@@ -23,6 +27,15 @@ describe.each(["ios", "android"])("the camera on %s", (os) => {
     const photo = await mount({ facing }).takePhoto();
     expect(photo).toEqual({ uri: "file:///cache/Camera/photo.jpg", width: 3024, height: 4032 });
     expect(lens.mounted.props).toMatchObject({ ratio: "4:3", responsiveOrientationWhenOrientationLocked: true });
+  });
+
+  test("a preview that replaces another gets the camera", () => {
+    const onReady = jest.fn();
+    mount();
+    screen.rerender(<camera.Preview key="front" mode="photo" facing="front" onReady={onReady} />);
+    nextFrame();
+    expect(onReady).toHaveBeenCalledTimes(1);
+    expect(lens.mounted.props.facing).toBe("front");
   });
 
   test("a photo that could not be written is a failure", async () => {

@@ -24,9 +24,15 @@ export const Camera = {
 };
 
 export class CameraView extends Component {
-  componentDidMount() {
+  // Android can build a view, and bind the camera to it, before the commit that removes the view it replaces.
+  constructor(props) {
+    super(props);
     lens.mounted = this;
-    this.props.onCameraReady();
+  }
+
+  componentDidMount() {
+    if (!isAndroid()) lens.mounted = this;
+    if (lens.mounted) this.props.onCameraReady();
   }
 
   componentWillUnmount() {
