@@ -40,7 +40,7 @@ async function launch() {
   const onStart = jest.fn();
   render(cloneElement(Root(), { onStart }));
   await findButton("Import");
-  const { navigation } = screen.UNSAFE_getByType(routes.Library.screen).props;
+  const { navigation } = screen.UNSAFE_getByType(routes.Library.getComponent()).props;
   return { ...onStart.mock.lastCall[0], navigation };
 }
 
@@ -132,7 +132,7 @@ test("every screen opens, shows its own words and gives native views only what t
       screen.getAllByText(shows);
     }, PATIENT);
     await layOut();
-    expect(screen.UNSAFE_queryByType(routes[name].screen)).not.toBeNull();
+    expect(screen.UNSAFE_queryByType(routes[name].getComponent())).not.toBeNull();
     for (const fault of nativeFaults(screen.toJSON())) faults.add(fault);
     await act(async () => navigation.popToTop());
   }

@@ -15,8 +15,8 @@ export default function Navigator() {
       screenOptions={{ headerShown: false, animation }}
       screenLayout={guarded}
     >
-      {Object.entries(routes).map(([name, { screen, options }]) => (
-        <Stack.Screen key={name} name={name} component={screen} options={options} />
+      {Object.entries(routes).map(([name, route]) => (
+        <Stack.Screen key={name} name={name} {...route} />
       ))}
     </Stack.Navigator>
   );

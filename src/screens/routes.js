@@ -1,44 +1,25 @@
-import AboutScreen from "./AboutScreen";
-import BackupScreen from "./BackupScreen";
-import CaptureScreen from "./CaptureScreen";
-import ComparePickerScreen from "./ComparePickerScreen";
-import ComparePreviewScreen from "./ComparePreviewScreen";
-import CompareScreen from "./CompareScreen";
-import CoverFacesScreen from "./CoverFacesScreen";
-import ExportScreen from "./ExportScreen";
-import ImageViewerScreen from "./ImageViewerScreen";
-import LibraryScreen from "./LibraryScreen";
-import MeasureScreen from "./MeasureScreen";
-import LicencesScreen from "./LicencesScreen";
-import PeopleScreen from "./PeopleScreen";
-import PersonScreen from "./PersonScreen";
-import SettingsScreen from "./SettingsScreen";
-import VideoViewerScreen from "./VideoViewerScreen";
-import VisitReportScreen from "./VisitReportScreen";
-import VisitReviewScreen from "./VisitReviewScreen";
-import VisitScreen from "./VisitScreen";
-
 // On a stage, a drag from the edge moves the photo or a point, not the screen.
 export const STAGE = { gestureEnabled: false };
 
+// A screen's code and libraries are evaluated when it is first opened, not at start-up.
 export default {
-  Library: { screen: LibraryScreen },
-  Measure: { screen: MeasureScreen, options: STAGE },
-  VideoViewer: { screen: VideoViewerScreen, options: STAGE },
-  Capture: { screen: CaptureScreen, options: STAGE },
-  ImageViewer: { screen: ImageViewerScreen, options: STAGE },
-  Compare: { screen: CompareScreen, options: STAGE },
-  ComparePicker: { screen: ComparePickerScreen },
-  ComparePreview: { screen: ComparePreviewScreen, options: STAGE },
-  CoverFaces: { screen: CoverFacesScreen, options: STAGE },
-  Export: { screen: ExportScreen },
-  People: { screen: PeopleScreen },
-  Person: { screen: PersonScreen },
-  Settings: { screen: SettingsScreen },
-  Backup: { screen: BackupScreen },
-  About: { screen: AboutScreen },
-  Licences: { screen: LicencesScreen },
-  Visit: { screen: VisitScreen, options: STAGE },
-  VisitReview: { screen: VisitReviewScreen },
-  VisitReport: { screen: VisitReportScreen },
+  Library: { getComponent: () => require("./LibraryScreen").default },
+  Measure: { getComponent: () => require("./MeasureScreen").default, options: STAGE },
+  VideoViewer: { getComponent: () => require("./VideoViewerScreen").default, options: STAGE },
+  Capture: { getComponent: () => require("./CaptureScreen").default, options: STAGE },
+  ImageViewer: { getComponent: () => require("./ImageViewerScreen").default, options: STAGE },
+  Compare: { getComponent: () => require("./CompareScreen").default, options: STAGE },
+  ComparePicker: { getComponent: () => require("./ComparePickerScreen").default },
+  ComparePreview: { getComponent: () => require("./ComparePreviewScreen").default, options: STAGE },
+  CoverFaces: { getComponent: () => require("./CoverFacesScreen").default, options: STAGE },
+  Export: { getComponent: () => require("./ExportScreen").default },
+  People: { getComponent: () => require("./PeopleScreen").default },
+  Person: { getComponent: () => require("./PersonScreen").default },
+  Settings: { getComponent: () => require("./SettingsScreen").default },
+  Backup: { getComponent: () => require("./BackupScreen").default },
+  About: { getComponent: () => require("./AboutScreen").default },
+  Licences: { getComponent: () => require("./LicencesScreen").default },
+  Visit: { getComponent: () => require("./VisitScreen").default, options: STAGE },
+  VisitReview: { getComponent: () => require("./VisitReviewScreen").default },
+  VisitReport: { getComponent: () => require("./VisitReportScreen").default },
 };

@@ -1,5 +1,3 @@
-import { createFile, MP4BoxBuffer } from "mp4box";
-
 const FIRST_BOXES = ["ftyp", "moov", "mdat", "wide", "free"];
 const INDEX_BOXES = ["ftyp", "moov", "moof"];
 // About an hour of video. A larger index takes too long to unpack on a phone.
@@ -16,6 +14,8 @@ async function readBoxHeader(file, offset) {
 
 /** Hops over the pictures, which may be gigabytes, and parses only the boxes that describe them. */
 async function parseIndexBoxes(file) {
+  // The library is large, so it is kept off the start-up path.
+  const { createFile, MP4BoxBuffer } = require("mp4box");
   const movie = createFile();
   let damaged = false;
   movie.onError = () => (damaged = true);

@@ -1,7 +1,4 @@
 import { parseISO } from "date-fns/parseISO";
-import { createReader } from "exifreader/core";
-import { avif, gif, heic, jpeg, png, tiff, webp } from "exifreader/formats";
-import { exif } from "exifreader/groups";
 import { UserError } from "../../utils/errors";
 import isComplete from "./isComplete";
 
@@ -9,7 +6,8 @@ const MAX_MEGAPIXELS = 250;
 const MAX_MEGABYTES = 200;
 const HEADER_BYTES = 1024 * 1024;
 
-const reader = createReader({ formats: [jpeg, png, heic, avif, webp, gif, tiff], groups: [exif] });
+// The library is large, so it is kept off the start-up path.
+const readTags = (buffer) => require("./tagReader").default.load(buffer);
 
 const refuse = (code, message) => new UserError(message, { code });
 
@@ -33,7 +31,7 @@ export default async function inspectPhoto(files, asset) {
   }
 
   const header = await file.read(0, HEADER_BYTES);
-  const tags = await reader.load(header.slice().buffer).catch(() => {
+  const tags = await readTags(header.slice().buffer).catch(() => {
     throw refuse("notAPhoto", "This file is not a photo that can be opened. Choose a JPEG, HEIC, PNG or WebP image.");
   });
   const sides = { ...tags.gif, ...tags.png, ...tags.file };
