@@ -39,6 +39,14 @@ export default function createBlobStore() {
 
     add: (path, blob) => transact("readwrite", async (paths, blobs) => paths.add(await done(blobs.add(blob)), path)),
 
+    /** Points many paths at one blob, which outlives them. */
+    link: (many, blob) =>
+      transact("readwrite", (paths, blobs) => {
+        const key = `linked ${many[0]}`;
+        blobs.add(blob, key);
+        for (const path of many) paths.add(key, path);
+      }),
+
     rename: (from, to) =>
       transact("readwrite", async (paths) => {
         const key = await done(paths.get(from));
@@ -50,7 +58,7 @@ export default function createBlobStore() {
     remove: (path) =>
       transact("readwrite", async (paths, blobs) => {
         const key = await done(paths.get(path));
-        if (key) blobs.delete(key);
+        if (typeof key === "number") blobs.delete(key);
         paths.delete(path);
       }),
   };

@@ -70,6 +70,9 @@ export const files = {
   copy,
   remove,
 
+  /** Only here, for benchmarks: thousands of files that take the room of one. */
+  link: async (place, paths) => store.link(paths, await blobAt(place)),
+
   async uriOf(path) {
     const blob = urlsByPath.has(path) ? null : await store.get(path);
     if (blob && !urlsByPath.has(path)) urlsByPath.set(path, urlFor(blob));

@@ -22,6 +22,7 @@ export const MIGRATIONS = [
     updatedAt TEXT NOT NULL
   );
   CREATE INDEX visitsByPerson ON visits (personId, startedAt);
+  CREATE INDEX visitsUnfinished ON visits (startedAt) WHERE finishedAt IS NULL;
 
   CREATE TABLE media (
     id TEXT PRIMARY KEY NOT NULL,

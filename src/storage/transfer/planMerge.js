@@ -50,6 +50,7 @@ function merged(table, local, record) {
  */
 export default async function planMerge(sql, incoming) {
   const plan = { rows: {}, files: [], added: 0, updated: 0 };
+  const missing = new Set(incoming.missing);
   for (const table of Object.keys(LINKS)) {
     const rows = (plan.rows[table] = []);
     const here = await byId(sql, table, idsIn(incoming[table]), table === "tracks" ? "id, updatedAt" : "*");
@@ -62,7 +63,7 @@ export default async function planMerge(sql, incoming) {
         rows.push(row);
         plan[local ? "updated" : "added"] += 1;
       }
-      for (const column of FILE_COLUMNS.filter((name) => record[name] && !incoming.missing.includes(record[name]))) {
+      for (const column of FILE_COLUMNS.filter((name) => record[name] && !missing.has(record[name]))) {
         plan.files.push({ from: record[column], to: row[column], known: Boolean(local) });
       }
     }
