@@ -1,5 +1,4 @@
 import { format } from "date-fns/format";
-import { strToU8 } from "fflate";
 
 // File systems allow 255 bytes, and a receiving app may add to the name.
 const MAX_BYTES = 200;
@@ -30,6 +29,6 @@ export function fileName(parts, extension) {
   const cutTo = (length) => tidy(words.map((characters) => characters.slice(0, length).join("")).join(" "));
 
   let length = MAX_PART;
-  while (strToU8(cutTo(length)).length > MAX_BYTES) length -= 1;
+  while (new TextEncoder().encode(cutTo(length)).length > MAX_BYTES) length -= 1;
   return `${cutTo(length) || "Stanceline"}.${extension}`;
 }
