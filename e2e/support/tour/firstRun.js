@@ -1,0 +1,40 @@
+export async function firstRun({ taps, stop, text, importFile }) {
+  await stop("Library, empty", text("No records yet"));
+  await taps("Compare");
+  await stop("Compare, empty", "Choose left photo");
+  await taps("Back", "Export");
+  await stop("Export, empty", text("No measurements yet"));
+  await taps("Back", "People");
+  await stop("People, empty", text("No people yet"));
+  await taps("Back");
+  await importFile({ name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("not a photo") });
+  await stop("Import refused", "OK");
+  await taps("OK");
+}
+
+export async function settings({ taps, stop, dialog }) {
+  await taps("Settings");
+  await stop("Settings", "About");
+  await taps("Help");
+  await dialog("Help", "Distance", "Done");
+  await taps("About");
+  await stop("About", "Licences");
+  await taps("Licences");
+  await stop("Licences", /inter/i);
+  await dialog("Licence", /inter/i, "Done");
+  await taps("Back", "Back", "Back");
+}
+
+export async function recovery({ page, stop, dialog, reload, simulate }) {
+  const screen = await page.evaluate(async () => {
+    const { storage, device, simulation } = window.stanceline;
+    await storage.close();
+    await device.database.discard();
+    const { textSize, notch } = simulation.getState();
+    return { textSize, notch };
+  });
+  await reload();
+  await simulate(screen);
+  await stop("Recovery", "Save my files");
+  await dialog("Rebuild question", "Rebuild the Library");
+}

@@ -1,0 +1,56 @@
+import { firstRun, recovery, settings } from "./firstRun";
+import { backup, exporting, library, people, visits } from "./records";
+import seed from "./seed";
+import { capture, compare, measure, savedImage, video } from "./stages";
+
+/** Each starts and ends at the Library, and may need what an earlier one stored. */
+export const CHAPTERS = {
+  firstRun,
+  settings,
+  capture,
+  seed,
+  measure,
+  savedImage,
+  compare,
+  video,
+  library,
+  people,
+  visits,
+  exporting,
+  backup,
+  recovery,
+};
+
+/** Resolves when nothing in the app has changed for a few frames and no spinner is left. */
+export const settled = (page) =>
+  page.evaluate(async () => {
+    const root = document.getElementById("root");
+    const busy = () => [...root.querySelectorAll("[role=progressbar]")].some((one) => one.checkVisibility());
+    let quietFrames = 0;
+    const observer = new MutationObserver(() => (quietFrames = 0));
+    observer.observe(root, { subtree: true, childList: true, attributes: true });
+    while (quietFrames++ < 5 || busy()) await new Promise(requestAnimationFrame);
+    observer.disconnect();
+  });
+
+/** Walks through every screen, dialog and main state of a fresh install, and awaits `look(name)` at each. */
+export default async function tour(app, look, chapters = Object.values(CHAPTERS)) {
+  async function taps(...names) {
+    for (const name of names) await app.button(name).first().click();
+  }
+  /** `proof` is a locator, or the name of a button, that only this stop shows. */
+  async function stop(name, proof) {
+    await (proof.waitFor ? proof : app.button(proof)).first().waitFor();
+    await settled(app.page);
+    await look(name);
+  }
+  /** Opens a dialog, stops at it and closes it. */
+  async function dialog(name, opener, closer = "Cancel") {
+    await taps(opener);
+    await stop(name, app.page.getByRole("dialog").getByRole("button", { name: closer, exact: true }));
+    await taps(closer);
+  }
+
+  await app.simulate({ detector: "fixed" });
+  for (const chapter of chapters) await chapter({ ...app, taps, stop, dialog });
+}

@@ -1,0 +1,79 @@
+import { sharedFile } from "../pictures";
+import { LONG_NAME } from "./seed";
+
+export async function library({ page, taps, stop, dialog, button, text }) {
+  async function openMenu() {
+    await button(/^Photo, Standing/).hover();
+    await page.mouse.down();
+    await button("Rename").waitFor();
+    await page.mouse.up();
+  }
+
+  await stop("Library", /^Photo, Standing/);
+  await openMenu();
+  await stop("Record menu", "Rename");
+  await dialog("Rename", "Rename");
+  await openMenu();
+  await dialog("Note", "Add note");
+  await openMenu();
+  await taps("Change date");
+  await page.getByLabel("Month").fill("13");
+  await dialog("Change date, refused", "Save");
+  await taps("Select", /^Photo, Standing/);
+  await stop("Library, selecting", text("1 selected"));
+  await taps("Assign to person");
+  await page.getByRole("dialog").getByRole("textbox").fill("Max");
+  await stop("Assign to person", "Add “Max”");
+  await taps("Cancel", "Done");
+  await dialog("Filter by person", "Filter by person", LONG_NAME);
+  await page.getByRole("textbox", { name: "Search" }).fill("elbow");
+  await stop("Library, nothing found", "Show all records");
+  await page.getByRole("textbox", { name: "Search" }).blur();
+  await taps("Show all records");
+}
+
+export async function people({ page, taps, stop, dialog }) {
+  await taps("People");
+  await stop("People", LONG_NAME);
+  await dialog("Add person", "Add person");
+  await taps(LONG_NAME, "Side");
+  await stop("Person", "Start follow-up");
+  const chart = page.getByRole("img", { name: /^Chart of/ }).first();
+  await chart.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await stop("Person, chart", chart);
+  await dialog("Person menu", "More", "Delete person");
+  await stop("Delete person question", "Cancel");
+  await taps("Cancel", "Back", "Back");
+}
+
+export async function visits({ taps, stop }) {
+  await taps("People", LONG_NAME, "Visits");
+  await stop("Person, visits", /^Visit of/);
+  await taps(/^Visit of/);
+  await stop("Visit review", "Adjust");
+  await taps("Visit report");
+  await stop("Visit report", "Share PDF");
+  await taps("Back", "Back", "Start follow-up");
+  await stop("Guided visit", "Show last visit");
+  await taps("Back", "Back", "Back");
+}
+
+export async function exporting({ taps, stop }) {
+  await taps("Export");
+  await stop("Export", "Share PDF");
+  await taps("Select all", "CSV");
+  await stop("Export, CSV", "Share CSV");
+  await taps("Back");
+}
+
+export async function backup(app) {
+  const { taps, stop, importFile } = app;
+  await taps("Settings", "Backup and restore");
+  await stop("Backup", "Whose records");
+  const { name, bytes } = await sharedFile(app, "Back up");
+  await stop("Backup question", "Yes, it is saved");
+  await taps("Yes, it is saved");
+  await importFile({ name, mimeType: "application/zip", buffer: bytes }, "Restore from a backup");
+  await stop("Restore", "OK");
+  await taps("OK", "Back", "Back");
+}
