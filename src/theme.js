@@ -48,8 +48,8 @@ export const tint = (color) => `${color}1F`;
 export const space = { xs: scaled(4), s: scaled(8), m: scaled(12), l: scaled(16), xl: scaled(20), xxl: scaled(24) };
 export const radius = { chip: 6, hint: 8, pill: 9, button: 10, field: 12, tile: 14, card: 20, chooser: 32 };
 export const TARGET = scaled(44);
-export const MAX_TEXT_SCALE = 2;
 export const READING_WIDTH = 720;
+export const SHORT_SCREEN = 720;
 export const FADE_MS = 180;
 
 export const shadows = {
@@ -59,6 +59,9 @@ export const shadows = {
 };
 
 export const fonts = { medium: "Inter_500Medium", semibold: "Inter_600SemiBold", bold: "Inter_700Bold" };
+
+/** How far words follow the system's text size. Bars stop early, as the system's do, to leave the photo its room. */
+export const textScales = { reading: 2, title: 1.5, table: 1.5, bar: 1.3 };
 
 const textStyle = (fontFamily, size, color) => ({
   fontFamily,

@@ -80,7 +80,11 @@ export default function LibraryScreen({ navigation, route }) {
       />
       {selection && <SelectionBar records={[...selection.values()]} onDone={stopSelecting} onCover={setBarHeight} />}
       {!selection && listIsEmpty !== undefined && (
-        <ActionBar actions={listIsEmpty ? tools : [...waysToAdd, ...tools]} onCover={setBarHeight} />
+        <ActionBar
+          actions={listIsEmpty ? tools : [...waysToAdd, ...tools]}
+          searching={Boolean(filter.search)}
+          onCover={setBarHeight}
+        />
       )}
       {menuRecord && <RecordMenu record={menuRecord} onClose={() => setMenuRecord(null)} />}
     </Page>

@@ -1,9 +1,12 @@
 import { createContext, useContext } from "react";
-import { MAX_TEXT_SCALE } from "../theme";
+import { textScales } from "../theme";
 
 export const FontScaleContext = createContext(1);
 
 /** How much the system's text size enlarges words. Text and the layouts around it both follow this one number. */
-export default function useTextScale(most = MAX_TEXT_SCALE) {
+export default function useTextScale(most = textScales.reading) {
   return Math.max(1, Math.min(useContext(FontScaleContext), most));
 }
+
+/** Whether words are so large that decoration must give them its room. */
+export const useHugeText = () => useTextScale() > textScales.table;

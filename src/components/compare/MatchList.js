@@ -1,8 +1,9 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { COLUMNS, WITHIN_NOTE } from "../../measure/compare/table";
-import { space } from "../../theme";
+import { space, textScales } from "../../theme";
 import Hint from "../ui/Hint";
 import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
 import MatchRow from "./MatchRow";
 
 // How much of the window's height the list may take, under the photos and beside them.
@@ -25,35 +26,37 @@ export default function MatchList({ lines, lit, detecting, onSelect, onChange })
     );
   }
   return (
-    <View role="group" aria-label="Matches">
-      <View aria-hidden style={styles.columns}>
-        {COLUMNS.map((column) => (
-          <Text key={column} variant="small" style={styles.column}>
-            {column}
-          </Text>
-        ))}
+    <TextScaleLimit most={textScales.table}>
+      <View role="group" aria-label="Matches">
+        <View aria-hidden style={styles.columns}>
+          {COLUMNS.map((column) => (
+            <Text key={column} variant="small" style={styles.column}>
+              {column}
+            </Text>
+          ))}
+        </View>
+        <ScrollView nestedScrollEnabled persistentScrollbar bounces={false} style={{ maxHeight }}>
+          {detecting && <Hint style={styles.checking}>Checking which body parts these are on…</Hint>}
+          {lines.map((line) => (
+            <MatchRow
+              key={line.number}
+              line={line}
+              selected={line === lit}
+              onSelect={() => onSelect(line.number)}
+              onChange={() => {
+                onSelect(line.number);
+                onChange(line);
+              }}
+            />
+          ))}
+          {lines.some(({ rows }) => rows.some(({ difference }) => difference?.withinPlusMinus)) && (
+            <Text variant="caption" style={styles.none}>
+              {WITHIN_NOTE}
+            </Text>
+          )}
+        </ScrollView>
       </View>
-      <ScrollView nestedScrollEnabled persistentScrollbar bounces={false} style={{ maxHeight }}>
-        {detecting && <Hint style={styles.checking}>Checking which body parts these are on…</Hint>}
-        {lines.map((line) => (
-          <MatchRow
-            key={line.number}
-            line={line}
-            selected={line === lit}
-            onSelect={() => onSelect(line.number)}
-            onChange={() => {
-              onSelect(line.number);
-              onChange(line);
-            }}
-          />
-        ))}
-        {lines.some(({ rows }) => rows.some(({ difference }) => difference?.withinPlusMinus)) && (
-          <Text variant="caption" style={styles.none}>
-            {WITHIN_NOTE}
-          </Text>
-        )}
-      </ScrollView>
-    </View>
+    </TextScaleLimit>
   );
 }
 

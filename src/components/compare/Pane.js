@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { visiblePart } from "../../measure/compare/layout";
-import { colors, radius, space } from "../../theme";
+import { colors, radius, space, textScales } from "../../theme";
 import { capitalise } from "../../utils/capitalise";
 import PhotoStage from "../stage/PhotoStage";
 import { useStage } from "../stage/StageContext";
@@ -48,7 +48,7 @@ export default function Pane({ side, item, entries, decimals, onPick, onTapLine,
     <Touchable label={`Choose ${side} photo`} onPress={onPick} style={styles.empty}>
       <IconTile round icon={item ? "warning" : "add"} color={item ? colors.amber : colors.white} />
       <Text variant="label" color={colors.white} centered>{`Choose ${side} photo`}</Text>
-      <Text variant="caption" color={colors.mutedOnBlack} centered>
+      <Text variant="caption" color={colors.mutedOnBlack} centered maxFontSizeMultiplier={textScales.table}>
         {item ? "This photo’s file is missing" : "or a measurement image"}
       </Text>
     </Touchable>

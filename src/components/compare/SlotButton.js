@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
-import { colors, radius, space, TARGET } from "../../theme";
+import { colors, radius, space, TARGET, textScales } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
 
 /** The date and label of the photo in a slot; pressing it picks another. */
@@ -16,14 +17,16 @@ export default function SlotButton({ side, photo, onPress }) {
       style={styles.button}
     >
       <View style={styles.words}>
-        <Text variant="label" color={colors.white} figures>
-          {date}
-        </Text>
-        {photo.label ? (
-          <Text variant="small" color={colors.mutedOnBlack} numberOfLines={1}>
-            {photo.label}
+        <TextScaleLimit most={textScales.bar}>
+          <Text variant="label" color={colors.white} figures>
+            {date}
           </Text>
-        ) : null}
+          {photo.label ? (
+            <Text variant="small" color={colors.mutedOnBlack} numberOfLines={1}>
+              {photo.label}
+            </Text>
+          ) : null}
+        </TextScaleLimit>
       </View>
       <Icon name="chevron-down" size={14} color={colors.white} />
     </Touchable>

@@ -3,7 +3,8 @@ import { AccessibilityInfo, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { useApp } from "../../state/AppContext";
-import { colors, scaled, space } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { colors, scaled, space, TARGET } from "../../theme";
 import FadeIn from "../ui/FadeIn";
 import Text from "../ui/Text";
 
@@ -12,7 +13,8 @@ const SHOWN_MS = 3000;
 export default function Toast() {
   const { dialogs } = useApp().stores;
   const toast = useStore(dialogs, (state) => state.shownToast);
-  const insets = useSafeAreaInsets();
+  // Under the header and the first row of a legend, whose angle must stay readable.
+  const top = useSafeAreaInsets().top + scaled(68) + TARGET * useTextScale();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -23,7 +25,7 @@ export default function Toast() {
 
   if (!toast) return null;
   return (
-    <FadeIn role="status" style={[styles.toast, { top: insets.top + scaled(64) }]}>
+    <FadeIn role="status" style={[styles.toast, { top }]}>
       <Text variant="label" color={colors.white} centered>
         {toast.text}
       </Text>

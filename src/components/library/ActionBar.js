@@ -1,20 +1,39 @@
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { radius, scaled, space } from "../../theme";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Glass from "../ui/Glass";
 
-/** The Library's floating bar. `actions` are Button props; `onCover` is told how much of the list it hides. */
-export default function ActionBar({ actions, onCover }) {
+const ROOM_TO_SEARCH = scaled(500);
+
+/**
+ * The Library's floating bar. `actions` are Button props; `onCover` is told how much of the list it hides. While
+ * `searching` over a keyboard it leaves the little room there is to the results.
+ */
+export default function ActionBar({ actions, searching, onCover }) {
+  const [room, setRoom] = useState(Infinity);
+  const [height, setHeight] = useState(0);
+  const shown = !searching || room >= ROOM_TO_SEARCH;
+  useEffect(() => {
+    onCover(shown ? height + space.l + space.s : 0);
+  }, [onCover, shown, height]);
+  const measure =
+    (set) =>
+    ({ nativeEvent: { layout } }) =>
+      layout.height && set(layout.height);
+
   return (
-    <View style={styles.dock} onLayout={({ nativeEvent: { layout } }) => layout.height && onCover(layout.height)}>
-      <Glass style={styles.bar}>
-        <ActionRow style={styles.row}>
-          {actions.map((action) => (
-            <Button key={action.label} size="stacked" tone="plain" style={styles.button} {...action} />
-          ))}
-        </ActionRow>
-      </Glass>
+    <View style={styles.dock} onLayout={measure(setRoom)}>
+      {shown && (
+        <Glass style={styles.bar} onLayout={measure(setHeight)}>
+          <ActionRow style={styles.row}>
+            {actions.map((action) => (
+              <Button key={action.label} size="stacked" tone="plain" style={styles.button} {...action} />
+            ))}
+          </ActionRow>
+        </Glass>
+      )}
     </View>
   );
 }
@@ -22,9 +41,8 @@ export default function ActionBar({ actions, onCover }) {
 const styles = StyleSheet.create({
   dock: {
     position: "absolute",
-    left: 0,
-    right: 0,
-    bottom: 0,
+    inset: 0,
+    justifyContent: "flex-end",
     alignItems: "center",
     padding: space.s,
     paddingBottom: space.l,

@@ -41,7 +41,7 @@ export default function LibraryFilters({ filter, person, types, searchable = tru
       )}
       {person && (
         <Chip
-          tone="editing"
+          tone="tinted"
           icon="person"
           endIcon="close"
           label={person.name}

@@ -7,6 +7,7 @@ import { colors, radius, scaled, space } from "../../theme";
 import { messageFor } from "../../utils/errors";
 import EmptyState from "../ui/EmptyState";
 import RecordTile from "./RecordTile";
+import { captionHeight } from "./TileCaption";
 
 const GAP = space.s;
 const MARGIN = space.m;
@@ -15,9 +16,10 @@ function useGrid() {
   const { width, height } = useWindowDimensions();
   const { left, right } = useSafeAreaInsets();
   const room = width - left - right - 2 * MARGIN + GAP;
-  const columns = Math.max(2, Math.floor(room / (scaled(112) * useTextScale())));
+  const textScale = useTextScale();
+  const columns = Math.max(2, Math.floor(room / (scaled(112) * textScale)));
   const tileWidth = room / columns - GAP;
-  const tile = { width: tileWidth, height: Math.round((tileWidth * 4) / 3) };
+  const tile = { width: tileWidth, height: Math.round((tileWidth * 4) / 3) + captionHeight(textScale) };
   const rowHeight = tile.height + GAP;
   return { columns, tile, rowHeight, visibleRows: Math.ceil(height / rowHeight) };
 }

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { RECORD_NOUNS } from "../../state/library/deletionQuestion";
-import { colors, radius, scaled, space } from "../../theme";
+import { colors, radius, scaled, space, textScales } from "../../theme";
 import { capitalise } from "../../utils/capitalise";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
@@ -10,6 +10,7 @@ import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
+import TileCaption from "./TileCaption";
 
 const SCREEN_READER_ACTIONS = [{ name: "longpress", label: "More actions" }];
 
@@ -20,7 +21,7 @@ function spokenName({ type, label, personName, date, measurementCount, missing }
 
 /** `selected` is undefined unless the list is being selected from. */
 export default function RecordTile({ record, size, selected, onPress, onMenu }) {
-  const { type, thumbnailUri, missing, label, personName, note, measurementCount } = record;
+  const { type, thumbnailUri, missing } = record;
   return (
     <Touchable
       label={spokenName(record)}
@@ -29,49 +30,50 @@ export default function RecordTile({ record, size, selected, onPress, onMenu }) 
       onLongPress={() => onMenu(record)}
       accessibilityActions={SCREEN_READER_ACTIONS}
       onAccessibilityAction={() => onMenu(record)}
-      style={[styles.tile, size]}
+      style={size}
     >
-      {thumbnailUri && <Image source={thumbnailUri} cachePolicy="none" accessibilityLabel="" style={styles.picture} />}
-      <View style={styles.marks}>
-        {missing && <Chip tone="caution" icon="warning" label="File missing" />}
-        {type === "video" && <Chip icon="play" label={formatClock(record.durationMs).split(".")[0]} />}
-        {measurementCount > 0 && <Chip icon="analytics" label={String(measurementCount)} />}
-        {note ? <Icon name="document-text" size={14} color={colors.white} style={styles.note} /> : null}
-      </View>
-      <View style={styles.caption}>
-        {[label, personName, formatDate(record.date)].filter(Boolean).map((line, index) => (
-          <Text key={index} variant="small" color={colors.white} numberOfLines={1}>
-            {line}
-          </Text>
-        ))}
-      </View>
-      {selected !== undefined && (
-        <View style={[styles.selection, selected && styles.selected]}>
-          <View style={[styles.tick, selected && styles.ticked]}>
-            {selected && <Icon name="checkmark" size={16} color={colors.white} />}
-          </View>
+      <View style={styles.frame}>
+        {thumbnailUri && (
+          <Image source={thumbnailUri} cachePolicy="none" accessibilityLabel="" style={styles.picture} />
+        )}
+        <View style={styles.marks}>
+          {missing && <Chip tone="caution" icon="warning" label="File missing" />}
+          {type === "video" && <Chip icon="play" label={formatClock(record.durationMs).split(".")[0]} />}
         </View>
-      )}
+        <View style={styles.date}>
+          <Text variant="small" color={colors.white} maxFontSizeMultiplier={textScales.bar}>
+            {formatDate(record.date)}
+          </Text>
+        </View>
+        {selected !== undefined && (
+          <View style={[styles.selection, selected && styles.selected]}>
+            <View style={[styles.tick, selected && styles.ticked]}>
+              {selected && <Icon name="checkmark" size={16} color={colors.white} />}
+            </View>
+          </View>
+        )}
+      </View>
+      <TileCaption record={record} noun={capitalise(type)} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
+  frame: {
+    aspectRatio: 3 / 4,
     justifyContent: "space-between",
-    padding: scaled(6),
+    padding: scaled(5),
     borderRadius: radius.tile,
     backgroundColor: colors.track,
     overflow: "hidden",
   },
   picture: { position: "absolute", inset: 0, pointerEvents: "none" },
   marks: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
-  note: { padding: scaled(5), borderRadius: scaled(12), backgroundColor: colors.legend, overflow: "hidden" },
-  caption: {
+  date: {
     alignSelf: "flex-start",
     maxWidth: "100%",
     paddingHorizontal: scaled(6),
-    paddingVertical: scaled(3),
+    paddingVertical: 1,
     borderRadius: radius.hint,
     backgroundColor: colors.legend,
   },

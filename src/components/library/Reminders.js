@@ -14,7 +14,7 @@ export default function Reminders() {
     visit?.photos.length > 0 && {
       label: "Resume visit",
       icon: "body",
-      tone: "editing",
+      tone: "tinted",
       onPress: () => navigation.navigate("Visit", { visitId: visit.id }),
     },
     backupIsDue && {

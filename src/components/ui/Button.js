@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { colors, radius, scaled, space, TARGET } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { colors, radius, scaled, space, TARGET, textScales } from "../../theme";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -18,17 +19,28 @@ const TEXT_VARIANTS = { large: "subtitle", compact: "label", stacked: "small" };
 /** `size` is "large" on pages and dialogs, "compact" in panels, or "stacked" (icon over words) in crowded rows. */
 export default function Button({ label, icon, tone = "action", size = "large", busy, disabled, style, ...rest }) {
   const { fill, ink } = TONES[tone];
+  const most = size === "large" ? textScales.reading : textScales.bar;
+  const held = useTextScale() > most;
+  const pictured = icon && !(held && size === "compact");
   return (
     <Touchable
       label={label}
       haptic={ink === colors.white ? "medium" : "light"}
       aria-busy={busy}
+      accessibilityShowsLargeContentViewer={held}
+      accessibilityLargeContentTitle={label}
       disabled={disabled || busy}
       style={[styles.button, styles[size], { backgroundColor: fill }, style]}
       {...rest}
     >
-      {busy ? <ActivityIndicator aria-hidden color={ink} /> : icon && <Icon name={icon} size={18} color={ink} />}
-      <Text variant={TEXT_VARIANTS[size]} color={ink} centered style={styles.words}>
+      {busy ? <ActivityIndicator aria-hidden color={ink} /> : pictured && <Icon name={icon} size={18} color={ink} />}
+      <Text
+        variant={TEXT_VARIANTS[size]}
+        color={ink}
+        centered
+        maxFontSizeMultiplier={most}
+        style={[styles.words, size === "stacked" && styles.tracked]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -48,5 +60,6 @@ const styles = StyleSheet.create({
   large: { minHeight: scaled(50), gap: space.s, paddingHorizontal: space.l, borderRadius: radius.tile },
   compact: { gap: scaled(6), paddingHorizontal: scaled(10) },
   stacked: { flexDirection: "column", paddingHorizontal: space.xs },
+  tracked: { letterSpacing: -0.2 },
   words: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors, hintColors, scaled, TARGET } from "../../theme";
+import { colors, hintColors, scaled, TARGET, tint } from "../../theme";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -8,6 +8,7 @@ const TONES = {
   dark: { fill: colors.legend, text: colors.white },
   raised: { fill: colors.fillOnBlack, text: colors.white },
   neutral: { fill: colors.fill, text: colors.ink },
+  tinted: { fill: tint(colors.action), text: colors.actionText },
   action: { fill: colors.action, text: colors.white },
   success: { fill: colors.success, text: colors.white },
   level: { fill: colors.level, text: colors.black },

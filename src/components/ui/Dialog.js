@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useHugeText } from "../../state/useTextScale";
 import { scaled, space } from "../../theme";
 import Glass from "./Glass";
 import IconTile from "./IconTile";
@@ -18,6 +19,7 @@ export default function Dialog({
   children,
   ...layer
 }) {
+  const wordsOnly = useHugeText();
   if (!visible) return null;
   return (
     <ModalLayer {...layer}>
@@ -29,7 +31,7 @@ export default function Dialog({
           contentContainerStyle={styles.content}
         >
           <View style={styles.heading}>
-            {icon && <IconTile round icon={icon} color={color} />}
+            {icon && !wordsOnly && <IconTile round icon={icon} color={color} />}
             <Text role="heading" aria-level={2} variant="title" centered style={styles.words}>
               {title}
             </Text>
@@ -48,10 +50,10 @@ export default function Dialog({
 }
 
 const styles = StyleSheet.create({
-  card: { width: "100%", maxWidth: scaled(340), flexShrink: 1, paddingTop: space.m },
+  card: { width: "100%", maxWidth: scaled(340), flexShrink: 1, paddingTop: space.m, paddingBottom: space.l },
   wide: { maxWidth: scaled(440) },
-  content: { padding: space.l, paddingTop: space.m, gap: space.s },
+  content: { paddingHorizontal: space.l, paddingTop: space.m, paddingBottom: space.s, gap: space.s },
   heading: { alignItems: "center", gap: space.s, paddingHorizontal: space.s, paddingBottom: space.s },
   words: { maxWidth: "100%" },
-  buttons: { padding: space.l, paddingTop: space.xs, gap: space.s },
+  buttons: { paddingHorizontal: space.l, paddingTop: scaled(10), gap: space.s },
 });

@@ -1,14 +1,27 @@
+import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { useHugeText } from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
 import IconTile from "./IconTile";
 import Text from "./Text";
 
+// Over a keyboard there is less height than this, and the words need all of it.
+const ROOM_FOR_ICON = scaled(260);
+
 /** Fills a screen that has nothing to show, or that failed, and says what to do next. Children are its buttons. */
 export default function EmptyState({ icon, color, title, message, onBlack, children }) {
+  const [low, setLow] = useState(false);
+  const cramped = useHugeText() || low;
+  const column = [styles.column, cramped && styles.wide];
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <IconTile round icon={icon} color={color ?? (onBlack ? colors.white : colors.action)} size={72} />
-      <View style={styles.column}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent: { layout } }) => layout.height && setLow(layout.height < ROOM_FOR_ICON)}
+      contentContainerStyle={[styles.content, cramped && styles.tight]}
+    >
+      {!cramped && <IconTile round icon={icon} color={color ?? (onBlack ? colors.white : colors.action)} size={72} />}
+      <View style={column}>
         <Text role="heading" aria-level={2} variant="title" centered color={onBlack ? colors.white : undefined}>
           {title}
         </Text>
@@ -16,12 +29,14 @@ export default function EmptyState({ icon, color, title, message, onBlack, child
           {message}
         </Text>
       </View>
-      {children && <View style={styles.column}>{children}</View>}
+      {children && <View style={column}>{children}</View>}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.xl, padding: space.xxl },
+  tight: { gap: space.m, paddingHorizontal: space.l, paddingVertical: space.s },
   column: { width: "100%", maxWidth: scaled(300), gap: space.s },
+  wide: { maxWidth: scaled(440) },
 });

@@ -1,32 +1,37 @@
 import { StyleSheet, View } from "react-native";
-import { colors, space, TARGET } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { colors, space, TARGET, textScales } from "../../theme";
 import BackButton from "./BackButton";
 import Text from "./Text";
+import TextScaleLimit from "./TextScaleLimit";
 
 /** A screen's top row: Back (unless `back` is false), its title, and `actions` at the right. */
 export default function Header({ title, subtitle, actions, back = true, onBlack }) {
+  const lines = useTextScale() > 1 ? 2 : 1;
   return (
-    <View style={styles.header}>
-      {back && <BackButton onBlack={onBlack} />}
-      <View style={styles.words}>
-        {title ? (
-          <Text
-            role="heading"
-            variant={onBlack ? "subtitle" : "title"}
-            color={onBlack ? colors.white : colors.ink}
-            numberOfLines={1}
-          >
-            {title}
-          </Text>
-        ) : null}
-        {subtitle ? (
-          <Text variant="caption" color={onBlack ? colors.mutedOnBlack : colors.muted} numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
+    <TextScaleLimit most={textScales.bar}>
+      <View style={styles.header}>
+        {back && <BackButton onBlack={onBlack} />}
+        <View style={styles.words}>
+          {title ? (
+            <Text
+              role="heading"
+              variant={onBlack ? "subtitle" : "title"}
+              color={onBlack ? colors.white : colors.ink}
+              numberOfLines={subtitle ? 1 : lines}
+            >
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text variant="caption" color={onBlack ? colors.mutedOnBlack : colors.muted} numberOfLines={lines}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
       </View>
-      {actions}
-    </View>
+    </TextScaleLimit>
   );
 }
 

@@ -7,9 +7,9 @@ import Text from "./Text";
 export default function Hint({ tone = "editing", icon = tone === "caution" && "warning", style, children }) {
   const { text, fill } = hintColors[tone];
   return (
-    <View aria-live="polite" style={[styles.hint, { backgroundColor: fill }, style]}>
+    <View style={[styles.hint, { backgroundColor: fill }, style]}>
       {icon && <Icon name={icon} size={16} color={text} />}
-      <Text variant="caption" color={text} centered={!icon} style={styles.words}>
+      <Text aria-live="polite" variant="caption" color={text} centered={!icon} style={styles.words}>
         {children}
       </Text>
     </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors, radius, shadows, space, TARGET } from "../../theme";
+import { colors, radius, shadows, space, TARGET, textScales } from "../../theme";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -14,6 +14,7 @@ export default function Pills({ label, options, value, onChange, onBlack, disabl
       {options.map((option) => {
         const selected = option.value === value;
         const ink = onBlack && !selected ? colors.white : colors.ink;
+        const pictured = option.icon || option.glyph;
         const glyphInk = (selected && option.color) || ink;
         return (
           <Touchable
@@ -27,7 +28,13 @@ export default function Pills({ label, options, value, onChange, onBlack, disabl
             {selected && <View style={[styles.selection, option.color && { boxShadow: shadows.glow(option.color) }]} />}
             {option.glyph && <View>{option.glyph(glyphInk)}</View>}
             {option.icon && <Icon name={option.icon} color={glyphInk} />}
-            <Text variant={option.icon || option.glyph ? "small" : "label"} color={ink} centered style={styles.words}>
+            <Text
+              variant={pictured ? "small" : "label"}
+              maxFontSizeMultiplier={pictured ? textScales.bar : textScales.table}
+              color={ink}
+              centered
+              style={styles.words}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { useHugeText } from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
@@ -7,11 +8,12 @@ import Touchable from "./Touchable";
 
 /** A line of a card: an icon (or `start`), words, and at its end the children or, if it can be pressed, a chevron. */
 export default function Row({ icon, color, start, title, subtitle, onPress, style, children, ...rest }) {
+  const wordsOnly = useHugeText();
   const Frame = onPress ? Touchable : View;
   const control = onPress && { label: title, accessibilityHint: subtitle || undefined, onPress };
   return (
-    <Frame style={[styles.row, style]} {...control} {...rest}>
-      {icon ? <IconTile icon={icon} color={color} size={34} /> : start}
+    <Frame style={[styles.row, style, wordsOnly && styles.indented]} {...control} {...rest}>
+      {!wordsOnly && (icon ? <IconTile icon={icon} color={color} size={34} /> : start)}
       <View style={styles.words}>
         <Text variant="subtitle">{title}</Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
@@ -30,5 +32,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: scaled(10),
   },
+  indented: { paddingLeft: space.l },
   words: { flex: 1 },
 });

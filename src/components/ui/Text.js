@@ -1,7 +1,8 @@
-import { createContext, useContext } from "react";
-import { StyleSheet, Text as NativeText } from "react-native";
+import { Children, createContext, useContext } from "react";
+import { Platform, StyleSheet, Text as NativeText } from "react-native";
 import useTextScale from "../../state/useTextScale";
-import { colors, type } from "../../theme";
+import { colors, textScales, type } from "../../theme";
+import Announcement from "./Announcement";
 
 /** Set by Glass: muted grey is too faint on glass over a black photo. */
 export const OnGlassContext = createContext(false);
@@ -16,7 +17,7 @@ export default function Text({
   centered,
   figures,
   allowFontScaling = true,
-  maxFontSizeMultiplier,
+  maxFontSizeMultiplier = variant === "title" ? textScales.title : textScales.reading,
   style,
   ...rest
 }) {
@@ -24,7 +25,7 @@ export default function Text({
   const scale = useTextScale(allowFontScaling ? maxFontSizeMultiplier : 1);
   const look = type[variant];
   const wanted = color ?? look.color;
-  return (
+  const text = (
     <NativeText
       allowFontScaling={false}
       style={[
@@ -37,6 +38,14 @@ export default function Text({
       ]}
       {...rest}
     />
+  );
+  const alert = rest.role === "alert";
+  if (Platform.OS !== "ios" || !(alert || rest["aria-live"])) return text;
+  return (
+    <>
+      {text}
+      <Announcement words={Children.toArray(rest.children).join("")} atOnce={alert} />
+    </>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useEffect, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
-import { colors, radius, scaled, space, TARGET } from "../../theme";
+import { colors, radius, scaled, SHORT_SCREEN, space, TARGET, textScales } from "../../theme";
 import Glass from "./Glass";
 import Icon from "./Icon";
+import TextScaleLimit from "./TextScaleLimit";
 import Touchable from "./Touchable";
 
 /**
@@ -33,8 +34,15 @@ export default function ToolPanel({ onCover, gap = space.l, children }) {
       <Animated.View aria-hidden={hidden} inert={hidden} style={[styles.slider, slide]}>
         {/* A covered screen reports no height, which must not move the photo. */}
         <Glass onLayout={({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)}>
-          <ScrollView bounces={false} style={{ maxHeight: windowHeight / 2 }} contentContainerStyle={styles.rows}>
-            {children}
+          <ScrollView
+            persistentScrollbar
+            bounces={false}
+            style={{ maxHeight: windowHeight / 2 }}
+            contentContainerStyle={styles.rows}
+          >
+            <TextScaleLimit most={windowHeight < SHORT_SCREEN ? textScales.table : textScales.reading}>
+              {children}
+            </TextScaleLimit>
           </ScrollView>
         </Glass>
       </Animated.View>

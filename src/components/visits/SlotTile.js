@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
-import { colors, radius, scaled, space } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { colors, radius, scaled, space, textScales } from "../../theme";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -19,10 +20,16 @@ function statusOf({ photo, progress, measurements, toPlace }, finding) {
 
 /** One view of a visit, small, with how it stands. */
 export default function SlotTile({ slot, finding, selected, onPress }) {
+  const twoAcross = useTextScale() > textScales.bar;
   const { title } = VIEWS[slot.view];
   const { words, icon, color } = statusOf(slot, finding);
   return (
-    <Touchable label={`${title}: ${words}`} selected={selected} onPress={onPress} style={styles.tile}>
+    <Touchable
+      label={`${title}: ${words}`}
+      selected={selected}
+      onPress={onPress}
+      style={twoAcross ? styles.half : styles.quarter}
+    >
       <View style={[styles.ring, selected && styles.selected]}>
         <View style={styles.picture}>
           {slot.photo?.thumbnailUri ? (
@@ -53,7 +60,8 @@ export default function SlotTile({ slot, finding, selected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  tile: { width: "25%", maxWidth: scaled(104) },
+  quarter: { width: "25%", maxWidth: scaled(104) },
+  half: { width: "50%", maxWidth: scaled(140), paddingBottom: space.s },
   ring: { padding: 2, borderWidth: 2.5, borderColor: colors.clear, borderRadius: radius.tile + 2, marginBottom: 2 },
   selected: { borderColor: colors.action },
   picture: { aspectRatio: 3 / 4, borderRadius: radius.field, overflow: "hidden", backgroundColor: colors.fill },
