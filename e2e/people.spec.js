@@ -20,6 +20,15 @@ async function openPerson(app, person = ZOE) {
 }
 
 const point = (page, date) => page.getByRole("button", { name: `Shoulder level, ${date}` });
+
+/** Touches the chart beside a point, not on it. */
+async function tapPoint(page, date) {
+  await point(page, date).evaluate((dot) => dot.scrollIntoView({ block: "center" }));
+  await (await point(page, date).elementHandle()).waitForElementState("stable");
+  const { x, y, width, height } = await point(page, date).boundingBox();
+  await page.touchscreen.tap(x + width / 2 - 15, y + height / 2 - 13);
+}
+
 const photoCount = (page) => page.evaluate(() => window.stanceline.storage.library.count({ type: "photo" }));
 
 test("a person is added, renamed, given a note and found again", async ({ app, page }) => {
@@ -58,18 +67,15 @@ test("a chart covers photos inside and outside visits, and leads to them", async
   await expect(app.button("Shoulder level, Since previous: -3.0°, within ±")).toBeVisible();
 
   await test.step("a tap near a point opens its photo", async () => {
-    await point(page, "1 Nov 2026").evaluate((dot) => dot.scrollIntoView({ block: "center" }));
-    await point(page, "1 Nov 2026").tap({ trial: true });
-    const { x, y } = await point(page, "1 Nov 2026").boundingBox();
-    await page.touchscreen.tap(x + 20, y - 8);
+    await tapPoint(page, "1 Nov 2026");
     await expect(measuring(app).readings.first()).toContainText("Right shoulder lower 2.0°");
     await app.tap("Back");
   });
 
   await test.step("two points open Compare, the earlier at the left", async () => {
     await app.tap("Compare two points of Shoulder level");
-    await point(page, "1 Nov 2026").click();
-    await point(page, "1 Oct 2026").click();
+    await tapPoint(page, "1 Nov 2026");
+    await tapPoint(page, "1 Oct 2026");
     await expect(app.text("4 weeks 3 days later")).toBeVisible();
     await app.tap("Back");
   });
@@ -83,7 +89,7 @@ test("a chart covers photos inside and outside visits, and leads to them", async
 
 test("a chart follows a change made while it was covered", async ({ app, page }) => {
   const personId = await openPerson(app);
-  await point(page, "1 Dec 2026").click();
+  await tapPoint(page, "1 Dec 2026");
   await measuring(app).photo.waitFor();
   await page.evaluate(async (id) => {
     const { library, media } = window.stanceline.storage;

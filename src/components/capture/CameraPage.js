@@ -52,7 +52,7 @@ export default function CameraPage({ camera, mode = "photo", header, renderOverl
     const spare = bottom - size.height;
     const underHeader = Math.min(spare, top.height);
     return (
-      <View style={[styles.picture, { top: mode === "photo" ? (spare + underHeader) / 2 : underHeader }]}>
+      <View style={[styles.picture, { top: mode === "photo" ? (spare + underHeader) / 2 : spare }]}>
         <Viewfinder camera={camera} mode={mode} size={size}>
           {renderOverlay?.(size)}
         </Viewfinder>

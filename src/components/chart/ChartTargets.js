@@ -3,12 +3,11 @@ import { dotNear } from "../../measure/chart/chartShapes";
 import { TARGET } from "../../theme";
 import Touchable from "../ui/Touchable";
 
-const DOT = 10;
 const MOST_NAMED_DOTS = 60;
 
 /**
- * Dots lie too close for a full-size target each, so a touch anywhere goes to the nearest one. The newest dots are
- * also named buttons, for screen readers and keyboards.
+ * The newest dots are named buttons, for screen readers and keyboards. Their targets overlap, so a layer over them all
+ * gives a touch to the nearest dot.
  */
 export default function ChartTargets({ dots, labelOf, onPress }) {
   // A phone's press has a location, a browser's click an offset.
@@ -22,20 +21,20 @@ export default function ChartTargets({ dots, labelOf, onPress }) {
     .reverse();
   return (
     <>
-      <Pressable testID="plot" aria-hidden tabIndex={-1} onPress={pressNearest} style={StyleSheet.absoluteFill} />
       {named.map(({ x, y, point }, index) => (
         <Touchable
           key={index}
           label={labelOf(point)}
           haptic={null}
           onPress={() => onPress(point)}
-          style={[styles.dot, { left: x - DOT / 2, top: y - DOT / 2 }]}
+          style={[styles.dot, { left: x - TARGET / 2, top: y - TARGET / 2 }]}
         />
       ))}
+      <Pressable testID="plot" aria-hidden tabIndex={-1} onPress={pressNearest} style={StyleSheet.absoluteFill} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  dot: { position: "absolute", width: DOT, height: DOT, borderRadius: DOT / 2 },
+  dot: { position: "absolute", width: TARGET, height: TARGET, borderRadius: TARGET / 2 },
 });

@@ -67,7 +67,7 @@ function axisMarks({ x, y, plot, width, words }) {
       label(tick.text, inside(tick), plot.bottom + (words.below ? WORDS_HEIGHT : 0) + 17, "middle"),
     ),
     words.above && label(`↑ ${words.above} (+)`, 0, FONT_SIZE + 2, "start"),
-    words.below && label(`↓ ${words.below} (−)`, 0, plot.bottom + WORDS_HEIGHT - 1, "start"),
+    words.below && label(`↓ ${words.below} (−)`, 0, plot.bottom + WORDS_HEIGHT + 2, "start"),
   ];
 }
 
