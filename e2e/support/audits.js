@@ -1,4 +1,4 @@
-import AxeBuilder from "@axe-core/playwright";
+import { AxeBuilder } from "@axe-core/playwright";
 import { pixelsOf } from "./pictures";
 
 // Each audit gives the faults of the screen in front, in words.

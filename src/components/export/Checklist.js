@@ -5,11 +5,10 @@ import { VIEWS } from "../../measure/named/views";
 import { readingsOf, titleOf } from "../../measure/readings";
 import useChecklist from "../../state/export/useChecklist";
 import useSettings from "../../state/useSettings";
-import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space } from "../../theme";
 import { formatDateTime } from "../../utils/dates";
 import Thumbnail from "../people/Thumbnail";
-import CheckRow from "./CheckRow";
+import CheckRow, { useCheckRowHeight } from "./CheckRow";
 import NothingToExport from "./NothingToExport";
 
 // A photo's row is taller than the others, and has the gap between two cards over it.
@@ -31,7 +30,7 @@ function measurementWords({ measurement, photo }, decimals) {
 export default function Checklist({ listed, selected, onToggle }) {
   const decimals = useSettings((settings) => settings.decimals);
   const { height } = useWindowDimensions();
-  const rowHeight = scaled(16 + 36 * useTextScale());
+  const rowHeight = useCheckRowHeight();
   const screenful = Math.ceil(height / rowHeight);
   const [focus, setFocus] = useState(0);
   const { rows, error, entryOf } = useChecklist(listed, focus, screenful);

@@ -1,16 +1,18 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
-import { colors, radius, space } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { colors, radius, space, textScales } from "../../theme";
 import counted from "../../utils/counted";
 import Covers from "../faces/Covers";
 import Text from "../ui/Text";
 
 /** The photos that go into a report, each whole, under the face `covers` that they will have there. */
 export default function ReportViews({ views, covers }) {
+  const width = useTextScale() > textScales.bar ? "50%" : "25%";
   return (
     <View style={styles.views}>
       {views.map(({ title, photo, rows }) => (
-        <View key={photo.id} style={styles.view}>
+        <View key={photo.id} style={[styles.view, { width }]}>
           <View style={[styles.picture, { aspectRatio: photo.width / photo.height }]}>
             <Image
               accessibilityLabel=""
@@ -34,6 +36,6 @@ export default function ReportViews({ views, covers }) {
 
 const styles = StyleSheet.create({
   views: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", margin: -space.xs / 2 },
-  view: { width: "25%", padding: space.xs / 2 },
+  view: { padding: space.xs / 2 },
   picture: { marginBottom: space.xs, borderRadius: radius.hint, overflow: "hidden", backgroundColor: colors.fill },
 });

@@ -5,8 +5,7 @@ import { AccessibilityInfo } from "react-native";
 export default function Announcement({ words, atOnce }) {
   const spoken = useRef(atOnce ? null : words);
   useEffect(() => {
-    if (words && words !== spoken.current)
-      AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+    if (words && words !== spoken.current) AccessibilityInfo.announceForAccessibility(words);
     spoken.current = words;
   }, [words]);
   return null;
