@@ -1,11 +1,12 @@
 import fc from "fast-check";
-import { squatPose } from "../../dev/figure";
+import { drawFigure, squatPose } from "../../dev/figure";
 import { THREE_SQUATS } from "../../dev/video/exercise";
 import figureClip from "../../test/figureClip";
 import { oppositeOf } from "../pose/landmarks";
 import { CancelledError } from "../utils/errors";
 import { choicesIn } from "./choices";
 import curveOf from "./curve";
+import measureFrame from "./measureFrame";
 import { curvesOf, figuresOf, turnText } from "./summary";
 import trackMovement, { NOBODY } from "./trackMovement";
 
@@ -143,6 +144,18 @@ test("the near leg stays the sure one through the wobble of two legs that overla
         : point,
   }));
   expect(curve).toMatchObject({ choice: { side: "right" }, coverage: 1 });
+});
+
+test("a kept frame is measured on the tracked person's own leg, or not at all", async () => {
+  const pose = { hipFlexion: { left: 0, right: 60 }, kneeFlexion: { left: 0, right: 70 } };
+  const { track, video } = await analyze({ ...THREE_SQUATS, seconds: 1 }, () => ({ figure: { pose } }));
+  const figureAt = (x) => drawFigure({ ...video, view: "right", scale: 0.6, pose, x });
+  const measure = (found) =>
+    measureFrame({ detectPose: async () => found }, { ...video, sourceTimeMs: 500 }, track, track.choice);
+
+  const { points } = await measure(figureAt(0.5).landmarks.map(swapLegs));
+  expect(points[1].x).toBeCloseTo(figureAt(0.5).points.right_knee.x, 3);
+  expect([await measure([]), await measure(figureAt(0.1).landmarks)]).toEqual([null, null]);
 });
 
 test("a clip with nobody in it says so, and one past the limit is refused", async () => {
