@@ -1,4 +1,4 @@
-import { recordSearch } from "./search";
+import { imageSearch, recordSearch } from "./search";
 import { where } from "./sql";
 
 const PAGE_SIZE = 60;
@@ -16,7 +16,7 @@ const listOf = ({ type }) => (type === "image" ? IMAGES : MEDIA);
 const matching = ({ type = "photo", personId, search }) => [
   type !== "image" && ["type = ?", type],
   personId && ["personId = ?", personId],
-  ...recordSearch(search),
+  ...(type === "image" ? imageSearch : recordSearch)(search),
 ];
 
 /** The Library's three lists. A filter is `{ type: "photo" | "video" | "image", personId, search }`. */

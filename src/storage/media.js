@@ -1,3 +1,6 @@
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import groupBy from "lodash/groupBy";
 import { fileColumns, pendingPath } from "./paths";
 import writePhoto, { writeThumbnail } from "./photoFile/writePhoto";
 import { cleanFields } from "./records";
@@ -20,6 +23,27 @@ export async function patchMedia(sql, stamps, records, patch) {
     }
     await sql.put("media", [next]);
   }
+}
+
+/**
+ * Patches some photos of a visit. A visit is one person on one day, so it follows a corrected date, and a change of
+ * person unless that would take photos away from somebody.
+ */
+async function patchInVisit(sql, stamps, visit, chosen, patch) {
+  const isChosen = ({ id }) => chosen.some((photo) => photo.id === id);
+  const others = (await sql.select("media", [["visitId = ?", visit.id]])).filter((photo) => !isChosen(photo));
+  const { personId = visit.personId, capturedAt } = patch;
+  const follows = personId === visit.personId ? capturedAt : !visit.personId || others.length === 0;
+  if (!follows || "visitId" in patch) return patchMedia(sql, stamps, chosen, patch);
+
+  const onTheDay = (time) =>
+    capturedAt ? addDays(time, differenceInCalendarDays(capturedAt, time)).toISOString() : time;
+  await sql.put("visits", [stamps.edited(visit, { personId, startedAt: onTheDay(visit.startedAt) })]);
+  const together = { visitId: visit.id, personId };
+  for (const photo of others) {
+    await patchMedia(sql, stamps, [photo], { ...together, capturedAt: onTheDay(photo.capturedAt) });
+  }
+  return patchMedia(sql, stamps, chosen, { ...patch, ...together });
 }
 
 export default function createMedia({ device, database, vault, stamps }) {
@@ -62,9 +86,14 @@ export default function createMedia({ device, database, vault, stamps }) {
       }),
 
     update: (ids, patch) =>
-      database.write(async (sql) =>
-        patchMedia(sql, stamps, await sql.select("media", [among("id", ids)]), cleanFields(patch, EDITABLE)),
-      ),
+      database.write(async (sql) => {
+        const clean = cleanFields(patch, EDITABLE);
+        const records = await sql.select("media", [among("id", ids)]);
+        for (const group of Object.values(groupBy(records, "visitId"))) {
+          const visit = await sql.find("visits", group[0].visitId);
+          await (visit ? patchInVisit(sql, stamps, visit, group, clean) : patchMedia(sql, stamps, group, clean));
+        }
+      }),
 
     /** Deletes records with their measurements, tracks and files. Saved images and frames stay, unlinked. */
     remove: (ids) => vault.remove((sql) => sql.remove("media", among("id", ids))),

@@ -18,6 +18,7 @@ export const MIGRATIONS = [
     skipped TEXT NOT NULL,
     startedAt TEXT NOT NULL,
     finishedAt TEXT,
+    searchText TEXT NOT NULL,
     createdAt TEXT NOT NULL,
     updatedAt TEXT NOT NULL
   );
@@ -51,7 +52,7 @@ export const MIGRATIONS = [
     searchText TEXT NOT NULL
   );
   -- The list indexes carry the filtered columns, so a search reads no table page for a row that it rejects.
-  CREATE INDEX mediaList ON media (type, capturedAt, createdAt, id, personId, searchText);
+  CREATE INDEX mediaList ON media (type, capturedAt, createdAt, id, personId, visitId, searchText);
   CREATE INDEX mediaByPerson ON media (personId, type, capturedAt, createdAt, id);
   CREATE INDEX mediaByVisit ON media (visitId);
   CREATE INDEX mediaBySource ON media (sourceVideoId);

@@ -19,6 +19,11 @@ export const searchWords = (search) =>
     .slice(0, MAX_WORDS);
 
 const HAS_WORD = "instr(searchText, ?) OR personId IN (SELECT id FROM people WHERE instr(searchName, ?))";
+const VISIT_HAS_WORD = "visitId IN (SELECT id FROM visits WHERE instr(searchText, ?))";
 
-/** Conditions on a photo, video or image: its label, its note or its person's name has each word. */
-export const recordSearch = (search) => searchWords(search).map((word) => [HAS_WORD, word, word]);
+/** Conditions on a measurement image: its label, its note or its person's name has each word. */
+export const imageSearch = (search) => searchWords(search).map((word) => [HAS_WORD, word, word]);
+
+/** The same for a photo or video, for which the note of its visit counts too. */
+export const recordSearch = (search) =>
+  searchWords(search).map((word) => [`${HAS_WORD} OR ${VISIT_HAS_WORD}`, word, word, word]);

@@ -21,7 +21,7 @@ function withDay(original, typed) {
 }
 
 /** Corrects the day on which a record was taken, and keeps its time of day. */
-export default function DateModal({ value, save, onClose }) {
+export default function DateModal({ value, ofVisit, save, onClose }) {
   const original = new Date(value);
   const [typed, setTyped] = useState({
     Day: original.getDate(),
@@ -48,7 +48,7 @@ export default function DateModal({ value, save, onClose }) {
   return (
     <Dialog
       title="Change date"
-      message="Lists, charts and reports use this date."
+      message={`${ofVisit ? "The whole visit moves to this day. " : ""}Lists, charts and reports use this date.`}
       buttons={buttons}
       onClose={onClose}
       onBackdrop={null}

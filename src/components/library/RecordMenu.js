@@ -24,7 +24,7 @@ export default function RecordMenu({ record, onClose }) {
   if (step === "assign") return <AssignModal records={[record]} onDone={onClose} onClose={onClose} />;
   if (step === "date") {
     const save = (capturedAt) => actions.update([record], { capturedAt });
-    return <DateModal value={record.date} save={save} onClose={onClose} />;
+    return <DateModal value={record.date} ofVisit={Boolean(record.visitId)} save={save} onClose={onClose} />;
   }
   return (
     <ChooserModal

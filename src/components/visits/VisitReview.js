@@ -5,6 +5,7 @@ import { useApp } from "../../state/AppContext";
 import useReviewActions from "../../state/visits/useReviewActions";
 import { formatDate } from "../../utils/dates";
 import { openViews } from "../../visits/plan";
+import DateModal from "../library/DateModal";
 import PersonPickerModal from "../people/PersonPickerModal";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -19,6 +20,7 @@ export default function VisitReview({ visit, person, slots }) {
   const actions = useReviewActions({ visit, slots });
   const [chosenKey, setChosenKey] = useState(null);
   const [pickingPerson, setPickingPerson] = useState(false);
+  const [changingDate, setChangingDate] = useState(false);
   const chosen = slots.find(({ key }) => key === chosenKey) ?? slots.find(({ photo }) => photo) ?? slots[0];
   const unfinished = !visit.finishedAt && openViews(visit).length > 0;
 
@@ -63,9 +65,25 @@ export default function VisitReview({ visit, person, slots }) {
       <SlotDetails slot={chosen} finding={findings[chosen.photo?.id]} actions={actions} />
       <Card rows>
         <Row icon="create" title={visit.note ? "Note" : "Add note"} subtitle={visit.note} onPress={actions.editNote} />
+        {visit.photos.length > 0 && (
+          <Row
+            icon="calendar"
+            title="Change date"
+            subtitle={formatDate(visit.startedAt)}
+            onPress={() => setChangingDate(true)}
+          />
+        )}
         {person && personRow}
       </Card>
       <Button label="Delete visit" tone="plainDanger" onPress={actions.remove} />
+      {changingDate && (
+        <DateModal
+          ofVisit
+          value={visit.photos[0].capturedAt}
+          save={actions.changeDate}
+          onClose={() => setChangingDate(false)}
+        />
+      )}
       <PersonPickerModal
         visible={pickingPerson}
         canCreate

@@ -24,9 +24,10 @@ export default function createVisitStore({ storage, stores }) {
     }
 
     // A retake that shows nobody, or the other side, must not cost a photo that has measurements.
-    async function retire(photo, { view, usable }) {
-      if (view !== photo.view) return;
-      if (usable || (await isUnmeasured(photo))) await storage.media.remove(photo.id);
+    async function retire(old, retaken, { view, usable }) {
+      if (view !== old.view || !(usable || (await isUnmeasured(old)))) return;
+      await storage.media.update(retaken.id, { label: old.label ?? undefined, note: old.note ?? undefined });
+      await storage.media.remove(old.id);
     }
 
     return {
@@ -52,7 +53,7 @@ export default function createVisitStore({ storage, stores }) {
         if (!photo) return null;
         set({ visit: await storage.visits.get(visit.id ?? (await startWith(photo))) });
         const analysis = stores.analysis.getState().analyze(photo);
-        for (const old of photosOf(visit, queue[0])) await retire(old, await analysis);
+        for (const old of photosOf(visit, queue[0])) await retire(old, photo, await analysis);
         return { analysis };
       },
 

@@ -38,6 +38,8 @@ export default function useReviewActions({ visit, slots }) {
         storage.visits.update(visitId, { personId: person?.id ?? null }),
       ),
 
+    changeDate: (capturedAt) => storage.media.update(visit.photos[0].id, { capturedAt }),
+
     editNote: () =>
       dialogs.prompt({
         title: "Visit note",

@@ -23,7 +23,7 @@ async function visitShowing(...shown) {
   return {
     ...{ storage, addPhoto, analysis, open, advance },
     take: async () => (await fill(addPhoto)).analysis,
-    retake: (view) => open({ visit: session.getState().visit, view }),
+    retake: async (view) => open({ visit: await storage.visits.get(session.getState().visit.id), view }),
     async handsFree() {
       const heard = [];
       const camera = { getState: () => ({ countDown: (seconds, signal, cues) => heard.push(...cues, "go") }) };
@@ -83,6 +83,17 @@ test("a retake that shows nobody does not cost the measured photo", async () => 
   expect((await review()).slice(0, 2)).toEqual(["front taken", "front measured"]);
   await take();
   expect((await review()).slice(0, 2)).toEqual(["front measured", "right open"]);
+});
+
+test("a retake keeps the label and the note of the photo that it replaces", async () => {
+  const { storage, take, retake } = await visitShowing("front", "front");
+  const photos = async () => (await storage.library.page({})).items;
+  const words = { label: "Barefoot", note: "Left heel hurts" };
+  await take();
+  await storage.media.update((await photos())[0].id, words);
+  await retake("front");
+  await take();
+  expect(await photos()).toMatchObject([words]);
 });
 
 test("resuming measures and finishes a visit that the app was closed on after its last shot", async () => {
