@@ -1,7 +1,28 @@
-import { useEffect, useState } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import isEqual from "lodash/isEqual";
+import { use, useEffect, useState } from "react";
 import { useApp } from "./AppContext";
 
 const LOADING = { data: undefined, error: null, loading: true };
+
+/** Calls `read` after each change. A covered screen's changes wait, and cause one call as it comes back into view. */
+function followChanges(storage, navigation, read) {
+  let due = false;
+  function catchUp() {
+    if (due) read();
+    due = false;
+  }
+  const stops = [
+    storage.subscribe(() => {
+      due = true;
+      if (navigation?.isFocused() ?? true) catchUp();
+    }),
+    navigation?.addListener("focus", catchUp),
+    // A swipe back shows the screen before it has the focus.
+    navigation?.addListener("transitionStart", catchUp),
+  ];
+  return () => stops.forEach((stop) => stop?.());
+}
 
 /**
  * The result of `query(storage)`, read again after every change to the records, so that no screen shows stale data.
@@ -9,28 +30,31 @@ const LOADING = { data: undefined, error: null, loading: true };
  */
 export default function useStored(query, deps = [], { keepPrevious } = {}) {
   const { storage } = useApp();
+  const navigation = use(NavigationContext);
   const key = JSON.stringify(deps);
   const [result, setResult] = useState(LOADING);
 
   useEffect(() => {
     let newest = 0;
+    let shown;
     async function read() {
       const turn = ++newest;
-      const settle = (data, error) => turn === newest && setResult({ key, data, error, loading: false });
+      const next = { key, data: undefined, error: null, loading: false };
       try {
-        settle(await query(storage), null);
+        next.data = await query(storage);
       } catch (error) {
-        settle(undefined, error);
+        next.error = error;
       }
+      if (turn === newest && !isEqual(next, shown)) setResult((shown = next));
     }
     read();
-    const unsubscribe = storage.subscribe(read);
+    const stop = followChanges(storage, navigation, read);
     return () => {
       newest += 1;
-      unsubscribe();
+      stop();
     };
     // eslint-disable-next-line react-hooks/exhaustive-deps -- `key` stands for the query.
-  }, [storage, key]);
+  }, [storage, navigation, key]);
 
   if (result.key === key) return result;
   return keepPrevious ? { ...result, loading: true } : LOADING;

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
 import { progressCharts } from "../../measure/progress/progressCharts";
 import useSettings from "../useSettings";
@@ -14,15 +13,10 @@ async function readPerson(storage, personId) {
   return { person, contents, visits, entries };
 }
 
-// A long history is not read again for each save of a visit in front of this screen, but once on coming back.
-const whileCovered = () => new Promise(() => {});
-
 /** A person with the counts of their records, their visits and charts. `person` is undefined until read. */
 export default function usePerson(personId) {
-  const focused = useIsFocused();
   const decimals = useSettings((settings) => settings.decimals);
-  const read = focused ? (storage) => readPerson(storage, personId) : whileCovered;
-  const { data, error } = useStored(read, [personId, focused], { keepPrevious: true });
+  const { data, error } = useStored((storage) => readPerson(storage, personId), [personId]);
   const charts = useMemo(() => progressCharts(data?.entries ?? [], decimals), [data, decimals]);
   return { ...data, charts, error };
 }
