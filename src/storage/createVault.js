@@ -8,10 +8,13 @@ import { among } from "./sql";
 const retriedLater = () => {};
 
 const VACUUM_DUE = "vacuumDue";
+// A vacuum rewrites the whole database. Past this size it would hold up every deletion, so it waits for `scrub`.
+export const QUICK_VACUUM_BYTES = 4e6;
+const SIZE = "SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size";
 
 // secure_delete blanks a deleted row, but not the copies that SQLite left behind when it moved the row between pages.
-async function vacuumIfDue(sql) {
-  if (!(await sql.find("settings", VACUUM_DUE))) return;
+async function vacuumIfDue(sql, mostBytes) {
+  if (!(await sql.find("settings", VACUUM_DUE)) || (await sql.first(SIZE)).bytes > mostBytes) return;
   await sql.exec("VACUUM");
   await sql.remove("settings", ["id = ?", VACUUM_DUE]);
 }
@@ -34,10 +37,12 @@ export default function createVault({ files, images }, database) {
   }
   const settle = (sql) => settlePending(sql).catch(retriedLater);
 
-  async function clearTraces() {
+  const scrub = (mostBytes = Infinity) => database.read((sql) => vacuumIfDue(sql, mostBytes)).catch(retriedLater);
+
+  async function clearTraces(mostBytes) {
     await files.clearTemporary().catch(retriedLater);
     await images.clearCache().catch(retriedLater);
-    await database.read(vacuumIfDue).catch(retriedLater);
+    await scrub(mostBytes);
   }
 
   const uriOf = async (path) => (await files.uriOf(path)) ?? files.uriOf(pendingPath(path));
@@ -64,6 +69,9 @@ export default function createVault({ files, images }, database) {
     uriOf,
     resolve: (record) => resolve(record),
 
+    /** Finishes what deletions in a large database have left for a moment when nobody waits. */
+    scrub: () => scrub(),
+
     async tidy() {
       await database.read(settle);
       await clearTraces();
@@ -88,7 +96,7 @@ export default function createVault({ files, images }, database) {
           }
           await sql.put("settings", [{ id: VACUUM_DUE, value: true }]);
         }, settle);
-        await clearTraces();
+        await clearTraces(QUICK_VACUUM_BYTES);
       }),
   };
 }

@@ -1,4 +1,6 @@
 import fc from "fast-check";
+import { QUICK_VACUUM_BYTES } from "../../src/storage/createVault";
+import openStorage from "../../src/storage/openStorage";
 import createTestStorage from "../createTestStorage";
 import createPractice from "../storage/createPractice";
 
@@ -37,4 +39,29 @@ test("no deleted text is left, however often SQLite has moved the rows between p
     expect(databaseText(device).match(/GONE\d+/)?.[0]).toBeUndefined();
   });
   await fc.assert(property, { numRuns: 5, endOnFailure: true });
+});
+
+describe("a deletion in a large database", () => {
+  async function deleteAna() {
+    const { device, storage, ana, video } = await createPractice();
+    await storage.people.update(ana.id, { name: "Secret name" });
+    await storage.tracks.save(video.id, { frames: "secret".repeat(QUICK_VACUUM_BYTES / 5) });
+    await storage.people.remove(ana.id, { keepRecords: false });
+    return { device, storage };
+  }
+
+  test("blanks its rows without rewriting the file", async () => {
+    const text = databaseText((await deleteAna()).device);
+    expect(text.includes("SECRET")).toBe(false);
+    expect(text.length).toBeGreaterThan(QUICK_VACUUM_BYTES);
+  });
+
+  test.each([
+    ["on leaving the app", ({ storage }) => storage.scrub()],
+    ["at the next start", ({ storage, device }) => storage.close().then(() => openStorage(device))],
+  ])("has it rewritten %s", async (_, later) => {
+    const practice = await deleteAna();
+    await later(practice);
+    expect(databaseText(practice.device).length).toBeLessThan(QUICK_VACUUM_BYTES / 10);
+  });
 });
