@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import ActionBar from "../components/library/ActionBar";
 import EmptyList from "../components/library/EmptyList";
 import LibraryFilters from "../components/library/LibraryFilters";
@@ -26,6 +26,7 @@ export default function LibraryScreen({ navigation, route }) {
   const [barHeight, setBarHeight] = useState(0);
   const { personId } = filter;
   const opens = (screen, params) => () => navigation.navigate(screen, params);
+  const openRecord = useCallback(({ type, id }) => navigation.navigate(...VIEWERS[type](id)), [navigation]);
 
   useEffect(() => {
     if (route.params) setFilter({ personId: route.params.personId, search: "" });
@@ -65,7 +66,7 @@ export default function LibraryScreen({ navigation, route }) {
         filter={filter}
         selection={selection}
         bottomGap={barHeight}
-        onPress={selection ? toggle : ({ type, id }) => navigation.navigate(...VIEWERS[type](id))}
+        onPress={selection ? toggle : openRecord}
         onMenu={selection ? toggle : setMenuRecord}
         empty={
           listIsEmpty !== undefined && (

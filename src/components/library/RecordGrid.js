@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View, VirtualizedList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useRecordWindow from "../../state/library/useRecordWindow";
@@ -31,6 +31,11 @@ export default function RecordGrid({ filter, selection, bottomGap, empty, onPres
   const focus = scroll.filter === filter ? scroll.row * columns : 0;
   const { error, shown, length, recordAt } = useRecordWindow(filter, focus, (visibleRows + 1) * columns);
 
+  // A new search starts at the top, and keeps the tiles that still match.
+  const list = useRef(null);
+  const shownKey = JSON.stringify(shown);
+  useLayoutEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [shownKey]);
+
   if (error) {
     return (
       <EmptyState
@@ -60,7 +65,7 @@ export default function RecordGrid({ filter, selection, bottomGap, empty, onPres
 
   return (
     <VirtualizedList
-      key={JSON.stringify(shown)}
+      ref={list}
       testID="records"
       data={length}
       getItemCount={() => Math.ceil(length / columns)}

@@ -1,4 +1,6 @@
 import { Image } from "expo-image";
+import isEqual from "lodash/isEqual";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { RECORD_NOUNS } from "../../state/library/deletionQuestion";
 import { colors, radius, scaled, space, textScales } from "../../theme";
@@ -20,7 +22,7 @@ function spokenName({ type, label, personName, date, measurementCount, missing }
 }
 
 /** `selected` is undefined unless the list is being selected from. */
-export default function RecordTile({ record, size, selected, onPress, onMenu }) {
+function RecordTile({ record, size, selected, onPress, onMenu }) {
   const { type, thumbnailUri, missing } = record;
   return (
     <Touchable
@@ -57,6 +59,9 @@ export default function RecordTile({ record, size, selected, onPress, onMenu }) 
     </Touchable>
   );
 }
+
+// Each read of the list gives new objects for the same records.
+export default memo(RecordTile, isEqual);
 
 const styles = StyleSheet.create({
   frame: {
