@@ -156,3 +156,20 @@ test("a visit's report has the changes of its review, nothing from later visits,
   expect(texts.join()).not.toContain("-16.0°");
   expect(await isCovered(pictures[0], await figurePhoto({ view: "front" }))).toBe(true);
 });
+
+test("a long list is read as it scrolls, and Select all reaches past what has been read", async ({ app, page }) => {
+  for (const label of ["Oldest", "Middle", "Newest"]) {
+    const photo = await addMeasuredPhoto(page, await plainPhoto(GREY), { label });
+    const many = Array(220).fill({ ...byHand(RIGHT_ANGLE), mediaId: photo.id });
+    await page.evaluate((list) => window.stanceline.storage.measurements.save(list), many);
+  }
+  await tapAll(app, "Export", "CSV", "Select all");
+  await expect(app.text("660 of 660 selected")).toBeVisible();
+  expect(csvRows((await sharedFile(app, "Share CSV")).bytes)).toHaveLength(3 * 660);
+
+  await tapAll(app, "Back", "Export");
+  await expect(app.text("0 of 660 selected")).toBeVisible();
+  const scrollToEnd = () => page.getByTestId("checklist").evaluate((list) => (list.scrollTop = list.scrollHeight));
+  const twoPhotos = await scrollToEnd();
+  await expect.poll(async () => (await scrollToEnd()) / twoPhotos).toBeCloseTo(1.5, 1);
+});

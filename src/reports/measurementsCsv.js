@@ -13,7 +13,7 @@ export default async function measurementsCsv(storage, ids, { layout, decimals, 
   const pieces = [csvText(header)];
   for (const [index, some] of chunk(ids, AT_A_TIME).entries()) {
     onProgress?.((index * AT_A_TIME) / ids.length);
-    const entries = await readEntries(storage, some);
+    const entries = await readEntries(storage, some, { uris: false });
     throwIfCancelled(signal);
     pieces.push(csvLines(entries.flatMap((entry) => rowsOf(entry, decimals))));
   }

@@ -4,24 +4,22 @@ import NothingToExport from "../components/export/NothingToExport";
 import LibraryFilters from "../components/library/LibraryFilters";
 import Button from "../components/ui/Button";
 import Page from "../components/ui/Page";
-import useExportChoices from "../state/export/useExportChoices";
+import useExportChoices, { idsOf } from "../state/export/useExportChoices";
 import useShareMeasurements from "../state/export/useShareMeasurements";
-
-const idsOf = (measurements) => measurements.map(({ id }) => id);
 
 export default function ExportScreen({ route }) {
   const choices = useExportChoices(route.params);
-  const { filter, person, listed, chosen, options, error, setFilter, toggle } = choices;
+  const { filter, person, listed, total, chosen, options, error, setFilter, toggle } = choices;
   const share = useShareMeasurements();
   const any = listed?.length > 0;
   const filtered = Boolean(filter.personId || filter.search);
 
   const selectAll = any && (
     <Button
-      label={chosen.length === listed.length ? "Select none" : "Select all"}
+      label={chosen.length === total ? "Select none" : "Select all"}
       size="compact"
       tone="plain"
-      onPress={() => toggle(idsOf(listed))}
+      onPress={choices.toggleAll}
     />
   );
   const footer = any && (
@@ -39,7 +37,7 @@ export default function ExportScreen({ route }) {
   return (
     <Page
       title="Export"
-      subtitle={any && `${chosen.length} of ${listed.length} selected`}
+      subtitle={any && `${chosen.length} of ${total} selected`}
       scroll={false}
       actions={selectAll}
       footer={footer}
@@ -47,7 +45,15 @@ export default function ExportScreen({ route }) {
       {!filter.ids && listed && (any || filtered || choices.loading) && (
         <LibraryFilters types={[]} filter={filter} person={person} onChange={setFilter} />
       )}
-      {any && <Checklist key={choices.listKey} listed={listed} selected={choices.selected} onToggle={toggle} />}
+      {any && (
+        <Checklist
+          key={choices.listKey}
+          listed={listed}
+          selected={choices.selected}
+          onToggle={toggle}
+          onEndReached={listed.length < total ? choices.listMore : undefined}
+        />
+      )}
       {!any && (listed || error) && (
         <NothingToExport error={error} onShowAll={filtered && (() => setFilter({ personId: undefined, search: "" }))} />
       )}

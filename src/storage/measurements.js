@@ -55,8 +55,11 @@ export default function createMeasurements({ database, vault, stamps }) {
 
     remove: (ids) => database.write(async (sql) => void (await sql.remove("measurements", among("id", ids)))),
 
-    /** `[{ measurement, photo }]`, newest photo first. `after` is the last entry of the page before. */
-    withPhotos: ({ limit = -1, after, ...filter } = {}) =>
+    /**
+     * `[{ measurement, photo }]`, newest photo first. `after` is the last entry of the page before. With `uris` false,
+     * no file is looked for.
+     */
+    withPhotos: ({ limit = -1, after, uris = true, ...filter } = {}) =>
       database.read(async (sql) => {
         const { clause, params } = where([...matching(filter), after && following(after)]);
         const measurements = await sql.all(`SELECT m.* ${JOINED} ${clause} ${NEWEST_FIRST} LIMIT ?`, [
@@ -65,15 +68,23 @@ export default function createMeasurements({ database, vault, stamps }) {
         ]);
         const mediaIds = measurements.map(({ mediaId }) => mediaId);
         const photos = await sql.select("media", [among("id", mediaIds)]);
-        const byId = keyBy(await Promise.all(photos.map(vault.resolve)), "id");
+        const byId = keyBy(uris ? await Promise.all(photos.map(vault.resolve)) : photos, "id");
         return measurements.map((measurement) => ({ measurement, photo: byId[measurement.mediaId] }));
       }),
 
     /** `[{ id, mediaId }]` for what `withPhotos` would give, in its order, without reading the records. */
-    outline: (filter = {}) =>
+    outline: ({ limit = -1, ...filter } = {}) =>
       database.read(async (sql) => {
         const { clause, params } = where(matching(filter));
-        return sql.all(`SELECT m.id, m.mediaId ${JOINED} ${clause} ${NEWEST_FIRST}`, params);
+        return sql.all(`SELECT m.id, m.mediaId ${JOINED} ${clause} ${NEWEST_FIRST} LIMIT ?`, [...params, limit]);
+      }),
+
+    count: (filter = {}) =>
+      database.read(async (sql) => {
+        const { clause, params } = where(matching(filter));
+        // Only photos are measured, so without a filter there is nothing to join.
+        const rows = params.length > 0 ? `${JOINED} ${clause}` : "FROM measurements";
+        return (await sql.first(`SELECT count(*) AS total ${rows}`, params)).total;
       }),
   };
 }

@@ -27,7 +27,7 @@ function measurementWords({ measurement, photo }, decimals) {
 }
 
 /** Measurements to tick, on a card for each photo. The photo's own row ticks all of them. */
-export default function Checklist({ listed, selected, onToggle }) {
+export default function Checklist({ listed, selected, onToggle, onEndReached }) {
   const decimals = useSettings((settings) => settings.decimals);
   const { height } = useWindowDimensions();
   const rowHeight = useCheckRowHeight();
@@ -70,6 +70,8 @@ export default function Checklist({ listed, selected, onToggle }) {
       getItemLayout={(_, index) => ({ index, length: lengthOf(rows[index]), offset: offsetOf(rows[index]) })}
       initialNumToRender={screenful}
       windowSize={3}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={3}
       onScroll={follow}
       scrollEventThrottle={50}
       keyboardShouldPersistTaps="handled"
