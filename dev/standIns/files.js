@@ -6,6 +6,9 @@ const TYPES = { jpg: "image/jpeg", mp4: "video/mp4", webm: "video/webm" };
 // A browser reports a quota that says little about the disk; past the real one, IndexedDB fails by itself.
 const FREE_BYTES = 64e9;
 
+// A phone's URI costs nothing to keep, but a blob URL does, so those asked for longest ago are given up.
+const MOST_URLS = 2000;
+
 const store = createBlobStore();
 // Made when a file is first shown, so that start-up does not depend on how many there are.
 const urlsByPath = new Map();
@@ -25,6 +28,11 @@ function release(url) {
   URL.revokeObjectURL(url.split("#")[0]);
   blobsByUrl.delete(url);
   temporaries.delete(url);
+}
+
+function forgetUrl(path) {
+  if (urlsByPath.has(path)) release(urlsByPath.get(path));
+  urlsByPath.delete(path);
 }
 
 export function temporaryUri(blob, name) {
@@ -61,8 +69,7 @@ async function copy(place, path) {
 async function remove(place) {
   if (isUri(place)) return release(place);
   await store.remove(place);
-  if (urlsByPath.has(place)) release(urlsByPath.get(place));
-  urlsByPath.delete(place);
+  forgetUrl(place);
 }
 
 /** src/device/files.js for a browser: documents persist in IndexedDB, and temporary files are blob URLs. */
@@ -75,8 +82,11 @@ export const files = {
 
   async uriOf(path) {
     const blob = urlsByPath.has(path) ? null : await store.get(path);
-    if (blob && !urlsByPath.has(path)) urlsByPath.set(path, urlFor(blob));
-    return urlsByPath.get(path) ?? null;
+    const url = urlsByPath.get(path) ?? (blob && urlFor(blob));
+    urlsByPath.delete(path);
+    if (url) urlsByPath.set(path, url);
+    if (urlsByPath.size > MOST_URLS) forgetUrl(urlsByPath.keys().next().value);
+    return url ?? null;
   },
 
   sizeOf: async (place) => (await findBlob(place))?.size ?? null,
