@@ -2,9 +2,9 @@ import { createStore } from "zustand";
 import { attitudeOf, watchForLevel } from "../../capture/attitude";
 import { smoothGravity } from "../../capture/smoothGravity";
 import wait from "../../capture/wait";
+import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import { throwIfCancelled, UserError } from "../../utils/errors";
 
-const DOUBLE_TAP_MS = 600;
 // A recording that fills the disk is lost whole, so it is made to end while there is still room to store it.
 const SPARE_BYTES = 150e6;
 const SHORTEST_VIDEO_BYTES = 10e6;
@@ -96,7 +96,7 @@ export default function createCameraStore(device, settings) {
       },
 
       /** The shutter's second press, unless it is only the tail of a double tap. */
-      stop: () => Date.now() - get().phaseStartedAt >= DOUBLE_TAP_MS && get().interrupt(),
+      stop: () => Date.now() - get().phaseStartedAt >= SECOND_TAP_MS && get().interrupt(),
 
       /** `cues` are sounds that take the place of the first beeps. */
       async countDown(seconds, signal, cues = []) {
