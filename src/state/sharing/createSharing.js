@@ -1,3 +1,4 @@
+import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import { UserError } from "../../utils/errors";
 
 const MIME_TYPES = {
@@ -46,9 +47,17 @@ export default function createSharing({ files, sharing, photoLibrary }, dialogs)
     if (wanted) await share(file);
   }
 
+  // An export can be over before the second half of a double tap arrives.
+  let exported = {};
+
   async function exportImage(file) {
+    const at = Date.now();
+    if (exported.uri === file.uri && at - exported.at < SECOND_TAP_MS) return false;
     const added = await dialogs.run({ failure: "Could not export" }, () => addToPhotos(file));
-    if (added) dialogs.toast("Exported to Photos");
+    if (added) {
+      exported = { uri: file.uri, at };
+      dialogs.toast("Exported to Photos");
+    }
     if (added === false) await offerShare(file);
     return Boolean(added);
   }

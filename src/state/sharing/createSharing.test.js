@@ -75,6 +75,18 @@ describe.each(["ios", "android"])("on %s", (os) => {
     expect(dialogs.getState().shownToast.text).toBe("Exported to Photos");
   });
 
+  test("a double tap exports once however quick the export is, and a later tap exports again", async () => {
+    const { exportToPhotos } = setUp();
+    const clock = jest.spyOn(Date, "now");
+    const results = [];
+    for (const now of [0, 200, 2000]) {
+      clock.mockReturnValue(now);
+      results.push(await exportToPhotos(IMAGE));
+    }
+    clock.mockRestore();
+    expect([results, library.assets.length]).toEqual([[true, false, true], 2]);
+  });
+
   test("a refused permission offers Share", async () => {
     Object.assign(library, { allows: false, apiLevel: 29 });
     const { exportToPhotos, nextDialog } = setUp();
