@@ -159,9 +159,8 @@ test("11. on a photo of nobody, Detect pose says so and points can still be plac
   await expect(measure.readings).toHaveText("90.0°");
 });
 
-test("12. capture, measure, save and export all work offline", async ({ app, page, context, baseURL }) => {
-  // A phone has the app's own files installed; here the test hands them in past the dead network.
-  await context.route(`${baseURL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+test("12. capture, measure, save and export all work offline", async ({ app, page, context }) => {
+  await page.waitForLoadState("networkidle");
   await context.setOffline(true);
   expect(await page.evaluate(() => navigator.onLine)).toBe(false);
 
@@ -176,5 +175,4 @@ test("12. capture, measure, save and export all work offline", async ({ app, pag
   const angle = snapshot.angles[0].toFixed(1);
   expect([report.pageCount, report.pictures.length, rows[1].angle_deg]).toEqual([1, 1, angle]);
   expect(report.texts[0]).toContain(`${angle}°`);
-  await context.unrouteAll({ behavior: "ignoreErrors" });
 });

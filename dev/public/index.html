@@ -33,8 +33,8 @@
           0 0 0 7px #55555c;
       }
     </style>
-    <link rel="stylesheet" href="/drawer.css" />
-    <link rel="stylesheet" href="/phone.css" />
+    <link rel="stylesheet" href="/drawer.css" data-html2canvas-ignore />
+    <link rel="stylesheet" href="/phone.css" data-html2canvas-ignore />
   </head>
   <body>
     <main id="root"></main>
