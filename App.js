@@ -38,10 +38,10 @@ export default function App({ device, onStart }) {
                 <ModalHost>
                   {app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />}
                   <OpenDialogs />
+                  <Toast />
                 </ModalHost>
               </NavigationContainer>
             </FlattenProvider>
-            <Toast />
           </FontScaleContext>
         </AppContext>
       </SafeAreaProvider>

@@ -1,11 +1,17 @@
 import { StyleSheet } from "react-native";
 import { DISCLAIMER } from "../../measure/disclaimer";
-import { colors, fonts, space } from "../../theme";
+import { colors, fonts, space, textScales } from "../../theme";
 import Text from "../ui/Text";
 
 export default function Disclaimer() {
   return (
-    <Text variant="small" color={colors.mutedOnBlack} centered style={styles.footer}>
+    <Text
+      variant="small"
+      color={colors.mutedOnBlack}
+      centered
+      maxFontSizeMultiplier={textScales.bar}
+      style={styles.footer}
+    >
       {DISCLAIMER}
     </Text>
   );

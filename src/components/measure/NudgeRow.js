@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { POINTS_OVERLAP, pointsOverlap } from "../../measure/angles";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import { selected } from "../../state/measure/selectors";
+import useTextScale from "../../state/useTextScale";
 import { hintColors, radius, scaled, space, TARGET } from "../../theme";
 import IconButton from "../ui/IconButton";
 import Text from "../ui/Text";
@@ -16,6 +17,7 @@ export default function NudgeRow() {
   const measurement = useMeasure(selected);
   const index = useMeasure((state) => state.pointIndex);
   const overlap = useMeasure((state) => pointsOverlap(selected(state), state.photo));
+  const enlarged = useTextScale() > 1;
   const { text, fill } = hintColors[overlap ? "caution" : "editing"];
 
   return (
@@ -23,12 +25,12 @@ export default function NudgeRow() {
       <Touchable
         label={`Next after point ${index + 1}`}
         onPress={() => actions.selectPoint((index + 1) % measurement.points.length)}
-        style={styles.name}
+        style={[styles.name, enlarged && styles.ownLine]}
       >
         <Text variant="label" color={text}>
           Point {index + 1}
         </Text>
-        <Text variant="small" color={text} numberOfLines={1}>
+        <Text variant="small" color={text} numberOfLines={enlarged ? undefined : 1}>
           {overlap ? POINTS_OVERLAP : (pointName(measurement, index) ?? "1 pixel a tap")}
         </Text>
       </Touchable>
@@ -57,8 +59,18 @@ const styles = StyleSheet.create({
   row: {
     minHeight: scaled(STEP_HEIGHT) + 1,
     flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
     alignItems: "center",
     borderRadius: radius.hint,
   },
-  name: { flex: 1, minHeight: TARGET, justifyContent: "center", paddingLeft: space.s + 2 },
+  name: { flexGrow: 1, flexBasis: 0, minHeight: TARGET, justifyContent: "center", paddingLeft: space.s + 2 },
+  ownLine: {
+    flexBasis: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "baseline",
+    columnGap: space.s,
+  },
 });

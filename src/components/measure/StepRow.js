@@ -5,7 +5,8 @@ import { REFERENCES } from "../../measure/kinds";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import nextStep from "../../state/measure/nextStep";
 import { offersLandmarks, selected } from "../../state/measure/selectors";
-import { scaled, space } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { scaled, space, type } from "../../theme";
 import PointDiagram from "../named/PointDiagram";
 import Hint from "../ui/Hint";
 import IconButton from "../ui/IconButton";
@@ -30,6 +31,11 @@ export default function StepRow() {
   const withControls = useMeasure((state) => state.mode === "measure") && !step.fillsRow;
   const picking = useMeasure(offersLandmarks);
   const detected = useMeasure((state) => state.picking || Boolean(state.sheet.analysis));
+  const textScale = useTextScale();
+  const room = {
+    flexBasis: scaled(120) * textScale,
+    minHeight: scaled(STEP_HEIGHT) + 1 + 2 * type.caption.lineHeight * (textScale - 1),
+  };
   const [listOpen, setListOpen] = useState(false);
   if (listOpen && !picking) setListOpen(false);
 
@@ -37,7 +43,7 @@ export default function StepRow() {
   return (
     <View style={styles.row}>
       {withControls && measurement.name && <PointDiagram measurement={measurement} size={STEP_HEIGHT} />}
-      <Hint tone={step.tone} icon={step.text.length > 44 || isTilt ? null : undefined} style={styles.hint}>
+      <Hint tone={step.tone} icon={step.text.length > 44 || isTilt ? null : undefined} style={[styles.hint, room]}>
         {step.text}
       </Hint>
       {withControls && isTilt && (
@@ -64,5 +70,5 @@ export default function StepRow() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs + 2 },
-  hint: { flexGrow: 1, flexShrink: 1, flexBasis: scaled(120), minHeight: scaled(STEP_HEIGHT) + 1 },
+  hint: { flexGrow: 1, flexShrink: 1 },
 });

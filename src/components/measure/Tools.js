@@ -1,4 +1,4 @@
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import { offersLandmarks } from "../../state/measure/selectors";
 import { scaled, space } from "../../theme";
@@ -8,6 +8,9 @@ import KindPills from "./KindPills";
 import MeasureActions from "./MeasureActions";
 import NudgeRow from "./NudgeRow";
 import StepRow from "./StepRow";
+
+// Room for the chosen pill's glow, which the scroller would cut off.
+const GLOW = scaled(6);
 
 /** The panel's three rows. Their content changes with the work, but their height does not, so the photo holds still. */
 export default function Tools(props) {
@@ -21,13 +24,14 @@ export default function Tools(props) {
   return (
     <>
       <View style={styles.row}>
-        <View style={styles.pills}>
+        {/* Under large text the pills scroll, since more rows of them would shrink the photo. */}
+        <ScrollView horizontal bounces={false} style={styles.pills} contentContainerStyle={styles.strip}>
           {view && measuring ? (
             <ViewPills value={view} onChange={actions.correctView} style={styles.views} />
           ) : (
             <KindPills disabled={!measuring} />
           )}
-        </View>
+        </ScrollView>
         <IconButton
           label="Undo"
           icon="arrow-undo"
@@ -53,5 +57,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
   // Their heads are taller than the kinds' glyphs, and borrow from the padding.
   views: { marginVertical: -scaled(3) },
-  pills: { flex: 1, marginRight: space.xs },
+  strip: { flexGrow: 1, flexDirection: "column", paddingVertical: GLOW, paddingLeft: GLOW },
+  pills: { flex: 1, marginVertical: -GLOW, marginLeft: -GLOW, marginRight: space.xs },
 });

@@ -5,6 +5,7 @@ import useDetection from "../../state/measure/useDetection";
 import useLeaveGuard from "../../state/measure/useLeaveGuard";
 import useLevelling from "../../state/measure/useLevelling";
 import useSaving from "../../state/measure/useSaving";
+import { SHORT_SCREEN } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import IconButton from "../ui/IconButton";
 import StagePage from "../ui/StagePage";
@@ -18,7 +19,6 @@ import StackedPanels from "./StackedPanels";
 import Tools from "./Tools";
 
 const WIDE_FROM = 700;
-const SHORT_BELOW = 720;
 
 /** The Measure screen once its photo is loaded. */
 export default function Workspace() {
@@ -26,7 +26,7 @@ export default function Workspace() {
   const wide = width >= WIDE_FROM && width > height;
   const photo = useMeasure((state) => state.photo);
   // An upright photo on a short screen needs the header's height and leaves a margin for its controls.
-  const short = !wide && height < SHORT_BELOW && photo.height > 1.1 * photo.width;
+  const short = !wide && height < SHORT_SCREEN && photo.height > 1.1 * photo.width;
   const [menuOpen, setMenuOpen] = useState(false);
   const [insets, setInsets] = useState(null);
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { colors, hintColors, scaled, TARGET, tint } from "../../theme";
+import { colors, hintColors, scaled, TARGET, textScales, tint } from "../../theme";
 import Icon from "./Icon";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -24,7 +24,7 @@ export default function Chip({ label, icon, endIcon, tone = "dark", onPress, sty
     <Frame style={[styles.frame, onPress && styles.target, style]} {...(onPress && { label, onPress })} {...rest}>
       <View style={[styles.chip, { backgroundColor: fill }]}>
         {icon && <Icon name={icon} size={13} color={text} />}
-        <Text variant="small" color={text} figures style={styles.words}>
+        <Text variant="small" color={text} figures maxFontSizeMultiplier={textScales.table} style={styles.words}>
           {label}
         </Text>
         {endIcon && <Icon name={endIcon} size={13} color={text} />}

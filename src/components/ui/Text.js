@@ -39,12 +39,12 @@ export default function Text({
       {...rest}
     />
   );
-  const alert = rest.role === "alert";
-  if (Platform.OS !== "ios" || !(alert || rest["aria-live"])) return text;
+  const atOnce = rest.role === "alert" || rest.role === "status";
+  if (Platform.OS !== "ios" || !(atOnce || rest["aria-live"])) return text;
   return (
     <>
       {text}
-      <Announcement words={Children.toArray(rest.children).join("")} atOnce={alert} />
+      <Announcement words={Children.toArray(rest.children).join("")} atOnce={atOnce} />
     </>
   );
 }
