@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet } from "react-native";
+import bodyColumn from "../../measure/compare/bodyColumn";
 import { visiblePart } from "../../measure/compare/layout";
 import { colors, radius, space, textScales } from "../../theme";
 import { capitalise } from "../../utils/capitalise";
@@ -30,7 +31,7 @@ export default function Pane({ side, item, entries, decimals, onPick, onTapLine,
       <PhotoStage
         photo={item.photo}
         label={`${capitalise(side)} photo`}
-
+        column={bodyColumn(item.measurements)}
         onTap={(place) => onTapLine(overlay.current.measurementAt(place))}
       >
         <StageOverlay

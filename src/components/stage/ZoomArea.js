@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { toFraction } from "../../measure/overlay/steps";
-import { fitBox } from "../../measure/overlay/viewport";
+import { columnBox, fitBox } from "../../measure/overlay/viewport";
 import EmptyState from "../ui/EmptyState";
 import { StageContext } from "./StageContext";
 import StagePhoto from "./StagePhoto";
@@ -13,12 +13,23 @@ import useZoom from "./useZoom";
 const NO_HANDLES = [];
 
 /** The inside of a PhotoStage, once its size is known. */
-export default function ZoomArea({ photo, frame, label = "Photo", handles = NO_HANDLES, layers, children, ...on }) {
+export default function ZoomArea({
+  photo,
+  frame,
+  column,
+  label = "Photo",
+  handles = NO_HANDLES,
+  layers,
+  children,
+  ...on
+}) {
   const { width, height } = photo;
   const fit = useMemo(() => fitBox({ width, height }, frame), [width, height, frame]);
+  const [firstColumn] = useState(column);
+  const opening = useMemo(() => (firstColumn ? columnBox(fit, frame, firstColumn) : fit), [fit, frame, firstColumn]);
   const [shown, setShown] = useState(false);
   const [unreadable, setUnreadable] = useState(false);
-  const { box, settled, settle, toggleZoom, onWheel } = useZoom(fit, shown);
+  const { box, settled, settle, toggleZoom, onWheel } = useZoom(fit, opening, shown);
   const drag = useSharedValue(null);
 
   function report(event, { at, box: boxNow, point }) {

@@ -8,11 +8,12 @@ const WHEEL_RATE = 0.0025;
 const WHEEL_REST_MS = 120;
 const ORIGIN = { x: 0, y: 0 };
 
-/** Where the photo is on its stage: `box` each frame, and `settled` between gestures. */
-export default function useZoom(fit, photoShown) {
-  const box = useSharedValue(fit);
-  const [zoomed, setZoomed] = useState(null);
-  const settled = useMemo(() => (zoomed ? movedBox(zoomed, fit, ORIGIN, ORIGIN, 1) : fit), [zoomed, fit]);
+/** Where the photo is on its stage: `box` each frame, and `settled` between gestures. Until the first, it is at `opening`. */
+export default function useZoom(fit, opening, photoShown) {
+  const box = useSharedValue(opening);
+  const [zoomed, setZoomed] = useState(undefined);
+  const resting = zoomed === undefined ? opening : fit;
+  const settled = useMemo(() => (zoomed ? movedBox(zoomed, fit, ORIGIN, ORIGIN, 1) : resting), [zoomed, fit, resting]);
   const wheelTimer = useRef(null);
 
   const followFit = useEffectEvent(() => box.set(photoShown ? withTiming(settled, GLIDE) : settled));

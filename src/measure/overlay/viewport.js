@@ -39,6 +39,14 @@ export function movedBox(box, fit, from, to, factor) {
   };
 }
 
+/** The box that closes in on a `column` ({ x, width }, in fractions, x at its middle) and keeps the photo's full height. */
+export function columnBox(fit, frame, column) {
+  const zoom = Math.min(frame.height / fit.height, frame.width / (fit.width * column.width));
+  const middle = { x: fit.x + fit.width / 2, y: fit.y + fit.height / 2 };
+  const half = Math.min(0.5, frame.width / (2 * zoom * fit.width));
+  return movedBox(fit, fit, { ...middle, x: fit.x + clamp(column.x, half, 1 - half) * fit.width }, middle, zoom);
+}
+
 /** Where a loupe goes: above the finger, swinging round it toward the middle as the top edge comes near. */
 export function loupeCentre(finger, radius, frame) {
   "worklet";
