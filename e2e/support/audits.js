@@ -1,5 +1,5 @@
 import { AxeBuilder } from "@axe-core/playwright";
-import { pixelsOf } from "./pictures";
+import { near, pixelsOf } from "./pictures";
 
 // Each audit gives the faults of the screen in front, in words.
 
@@ -52,7 +52,9 @@ export const clippedWords = (page, ownTexts) =>
       if (!parentElement.checkVisibility() || parentElement.closest("svg, [inert], [data-testid=announcement]"))
         continue;
       if (mayBeShortened.some((own) => data.includes(own))) continue;
-      for (const { 0: word, index } of data.matchAll(/[\p{L}\d.°]+/gu)) {
+      for (const { 0: word, index } of data.matchAll(/\S*\/\S*|[\p{L}\d.°]+/gu)) {
+        // An address is longer than any line.
+        if (word.includes("/")) continue;
         const range = new Range();
         range.setStart(texts.currentNode, index);
         range.setEnd(texts.currentNode, index + word.length);
@@ -76,12 +78,22 @@ function contrast(...colors) {
 
 function listTexts(elements) {
   const hasWords = ({ nodeType, data }) => nodeType === Node.TEXT_NODE && /[\p{L}\d]/u.test(data);
+  function shownPart(element) {
+    let { left, top, right, bottom } = element.getBoundingClientRect();
+    for (let frame = element; frame; frame = frame.parentElement) {
+      if (getComputedStyle(frame).overflow === "visible") continue;
+      const box = frame.getBoundingClientRect();
+      [left, top] = [Math.max(left, box.left), Math.max(top, box.top)];
+      [right, bottom] = [Math.min(right, box.right), Math.min(bottom, box.bottom)];
+    }
+    return { left, top, right, bottom };
+  }
   return elements
     .filter((one) => [...one.childNodes].some(hasWords) && one.checkVisibility() && !one.closest("[inert]"))
     .map((one) => ({
       words: one.textContent,
       color: getComputedStyle(one)[one instanceof SVGElement ? "fill" : "color"].match(/\d+/g).slice(0, 3).map(Number),
-      ...one.getBoundingClientRect().toJSON(),
+      ...shownPart(one),
     }));
 }
 
@@ -93,13 +105,16 @@ export async function contrasts(page) {
   const painted = async (color) =>
     pixelsOf(await page.screenshot({ style: `#root * { color: ${color} !important } #root text { fill: ${color} }` }));
   const texts = await page.locator("#root *").evaluateAll(listTexts);
+  const shown = await pixelsOf(await page.screenshot());
   const [letters, ground] = [await painted("magenta"), await painted("transparent")];
   return texts.flatMap(({ words, color, left, top, right, bottom }) => {
     let ratio = Infinity;
-    for (let y = Math.max(0, top); y < Math.min(bottom, ground.height); y += 1) {
-      for (let x = Math.max(0, left); x < Math.min(right, ground.width); x += 1) {
+    for (let y = top; y < bottom; y += 1) {
+      for (let x = left; x < right; x += 1) {
         const [r, g, b] = letters.at(x, y);
-        if (Math.min(r, b) - g > 200) ratio = Math.min(ratio, contrast(color, ground.at(x, y)));
+        // Another text's letters may lie where this one is covered.
+        const isOwnLetter = Math.min(r, b) - g > 200 && near(color, 56)(shown.at(x, y));
+        if (isOwnLetter) ratio = Math.min(ratio, contrast(color, ground.at(x, y)));
       }
     }
     return ratio < Infinity ? { words, ratio } : [];

@@ -1,4 +1,4 @@
-export async function firstRun({ taps, stop, text, importFile }) {
+export async function firstRun({ page, taps, stop, text, importFile }) {
   await stop("Library, empty", text("No records yet"));
   await taps("Compare");
   await stop("Compare, empty", "Choose left photo");
@@ -10,6 +10,17 @@ export async function firstRun({ taps, stop, text, importFile }) {
   await importFile({ name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("not a photo") });
   await stop("Import refused", "OK");
   await taps("OK");
+  // Real work ends too soon to be looked at.
+  await page.evaluate(() => {
+    const halfDone = ({ signal, onProgress }) =>
+      new Promise((resolve) => {
+        onProgress(0.5);
+        signal.addEventListener("abort", resolve);
+      });
+    window.stanceline.stores.dialogs.getState().actions.run({ busy: "Making the backup", cancellable: true }, halfDone);
+  });
+  await stop("Progress", "Cancel");
+  await taps("Cancel");
 }
 
 export async function settings({ taps, stop, dialog }) {

@@ -25,7 +25,8 @@ export const CHAPTERS = {
 export const settled = (page) =>
   page.evaluate(async () => {
     const root = document.getElementById("root");
-    const busy = () => [...root.querySelectorAll("[role=progressbar]")].some((one) => one.checkVisibility());
+    const busy = () =>
+      [...root.querySelectorAll("[role=progressbar]:not([aria-valuenow])")].some((one) => one.checkVisibility());
     let quietFrames = 0;
     const observer = new MutationObserver(() => (quietFrames = 0));
     observer.observe(root, { subtree: true, childList: true, attributes: true });

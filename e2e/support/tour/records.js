@@ -21,6 +21,7 @@ export async function library({ page, taps, stop, dialog, button, text }) {
   await dialog("Change date, refused", "Save");
   await taps("Select", /^Photo, Standing/);
   await stop("Library, selecting", text("1 selected"));
+  await dialog("Delete records question", "Delete");
   await taps("Assign to person");
   await page.getByRole("dialog").getByRole("textbox").fill("Max");
   await stop("Assign to person", "Add “Max”");
@@ -46,11 +47,12 @@ export async function people({ page, taps, stop, dialog }) {
   await taps("Cancel", "Back", "Back");
 }
 
-export async function visits({ taps, stop }) {
+export async function visits({ taps, stop, dialog }) {
   await taps("People", LONG_NAME, "Visits");
   await stop("Person, visits", /^Visit of/);
   await taps(/^Visit of/);
   await stop("Visit review", "Adjust");
+  await dialog("Retake question", "Retake");
   await taps("Visit report");
   await stop("Visit report", "Share PDF");
   await taps("Back", "Back", "Start follow-up");

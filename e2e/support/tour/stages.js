@@ -25,6 +25,7 @@ export async function measure(app) {
   const { tapAt } = measuring(app);
   await taps(/^Photo, Standing/);
   await stop("Measure, new", text("No points yet"));
+  await dialog("View chooser", "Named measurement");
   await tapAt(...KNEE);
   await stop("Measure, angle", text(/unsaved/));
   await button("Point 2").press("Enter");
@@ -47,9 +48,11 @@ export async function measure(app) {
   await dialog("Leave question", "Back", "Discard");
 }
 
-export async function savedImage({ page, taps, stop, dialog }) {
+export async function savedImage({ page, taps, stop, dialog, simulate }) {
   await taps("Measurement images", /^Measurement image,/);
   await stop("Image Viewer", "Export to Photos");
+  await simulate({ addPhotosPermission: "denied" });
+  await dialog("No permission to add photos", "Export to Photos");
   await page.getByRole("switch", { name: "Cover faces" }).click();
   await stop("Cover faces", "Larger");
   await taps("Remove");
