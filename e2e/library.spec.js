@@ -75,7 +75,7 @@ test("records are assigned together, then found by person or by words without ac
   await tiles(app).filter({ hasText: "First" }).click();
   await tiles(app).filter({ hasText: "Third" }).click();
   await app.tap("Assign to person");
-  await page.getByRole("textbox").fill("Zoë Müller");
+  await page.getByRole("dialog").getByRole("textbox").fill("Zoë Müller");
   await app.tap("Add “Zoë Müller”");
   await expect(tiles(app).filter({ hasText: "Zoë Müller" })).toHaveCount(2);
 
