@@ -1,6 +1,10 @@
+import throttle from "lodash/throttle";
 import { createStore } from "zustand";
 import { colors } from "../theme";
 import { CancelledError, messageFor } from "../utils/errors";
+
+// Drawing progress takes the thread from the work itself.
+const PROGRESS_EVERY_MS = 250;
 
 /** Dialogs as promises. One that is dismissed gives undefined. */
 export default function createDialogStore() {
@@ -54,13 +58,14 @@ export default function createDialogStore() {
         dialog.update({ title: "Cancelling", onCancel: undefined });
       };
       const dialog = busy ? show("busy", { title: busy, onCancel: cancellable ? cancel : undefined }) : null;
-      const onProgress = (progress, message) => dialog?.update({ progress, message });
+      const onProgress = throttle((progress, message) => dialog?.update({ progress, message }), PROGRESS_EVERY_MS);
       try {
         return await task({ signal: controller.signal, onProgress });
       } catch (error) {
         if (!(error instanceof CancelledError)) showError(failure, error);
         return undefined;
       } finally {
+        onProgress.cancel();
         dialog?.close();
       }
     }
