@@ -69,5 +69,5 @@ export default function MeasureActions({ wide, detection, saving, levelling }) {
 }
 
 const styles = StyleSheet.create({
-  button: { paddingHorizontal: 0 },
+  button: { paddingHorizontal: 2 },
 });

@@ -1,13 +1,13 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { readingsOf } from "../../measure/readings";
-import { colors, space } from "../../theme";
+import { colors, space, textScales } from "../../theme";
 import counted from "../../utils/counted";
 import Text from "../ui/Text";
 
 const Aside = memo(function Aside({ children }) {
   return (
-    <Text variant="small" color={colors.mutedOnBlack} figures>
+    <Text variant="small" color={colors.mutedOnBlack} figures maxFontSizeMultiplier={textScales.bar}>
       {children}
     </Text>
   );
@@ -17,7 +17,14 @@ const Reading = memo(function Reading({ place, value, plusMinus, variant }) {
   return (
     <View style={styles.reading}>
       {place && <Aside>{place}</Aside>}
-      <Text testID="reading" variant={variant} color={colors.white} figures style={styles.value}>
+      <Text
+        testID="reading"
+        variant={variant}
+        color={colors.white}
+        figures
+        maxFontSizeMultiplier={variant === "label" ? textScales.table : textScales.reading}
+        style={styles.value}
+      >
         {value}
       </Text>
       <Aside>{plusMinus}</Aside>

@@ -1,8 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { spokenReadings } from "../../measure/overlay/spoken";
 import { titleOf } from "../../measure/readings";
-import { colors, radius, space, TARGET } from "../../theme";
+import { colors, radius, space, TARGET, textScales } from "../../theme";
 import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
 import LegendReadings from "./LegendReadings";
 import NumberDisc from "./NumberDisc";
@@ -27,10 +28,12 @@ export default function LegendRow({
       <Frame style={[styles.main, brief && styles.untouchable]} {...(onPress && { label, selected, onPress })}>
         <NumberDisc number={number} color={color} />
         <View style={styles.words}>
-          <Text variant="small" color={colors.mutedOnBlack}>
-            {titleOf(measurement)}
-            {note ? <Text variant="small" color={colors.amber}>{` · ${note}`}</Text> : null}
-          </Text>
+          <TextScaleLimit most={textScales.bar}>
+            <Text variant="small" color={colors.mutedOnBlack}>
+              {titleOf(measurement)}
+              {note ? <Text variant="small" color={colors.amber}>{` · ${note}`}</Text> : null}
+            </Text>
+          </TextScaleLimit>
           <Readings measurement={measurement} photo={photo} decimals={decimals} brief={brief} />
         </View>
       </Frame>

@@ -6,7 +6,7 @@ import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 import { useMeasureStore } from "./MeasureContext";
 
-const SOURCES = { sensor: "the phone's tilt at capture", line: "a line marked on the photo" };
+const SOURCES = { sensor: "the phone’s tilt at capture", line: "a line marked on the photo" };
 
 /** Sets, changes and removes the photo's level correction. */
 export default function useLevelling() {
@@ -50,7 +50,7 @@ export default function useLevelling() {
         photo.levelSource !== "sensor" && {
           value: () => keep(sensor),
           icon: "phone-portrait",
-          title: "Use the phone's tilt",
+          title: "Use the phone’s tilt",
           subtitle: `${formatSigned(sensor.levelDeg, 1)} at capture`,
         },
       isLevelled(photo) && {
@@ -58,12 +58,12 @@ export default function useLevelling() {
         icon: "close",
         color: colors.danger,
         title: "Remove correction",
-        subtitle: "Measure against the photo's edges",
+        subtitle: "Measure against the photo’s edges",
       },
     ].filter(Boolean);
     const message = isLevelled(photo)
       ? `Tilts are corrected by ${formatSigned(photo.levelDeg, 1)}, from ${SOURCES[photo.levelSource]}.`
-      : "Tilts are measured against the photo's edges.";
+      : "Tilts are measured against the photo’s edges.";
     const chosen = options.length === 1 ? start : await dialogs.choose({ title: "True level", message, options });
     chosen?.();
   }
