@@ -190,3 +190,22 @@ test("a follow-up prompts for the points that were placed by hand", async ({ app
   await expectMeasured(app, ["front"]);
   await expect(page.getByTestId("visit-measurement").last()).toContainText("Right pelvis lower");
 });
+
+test("a view and a date that are corrected afterwards move the photo and the visit", async ({ app, page }) => {
+  const shoulders = page.getByTestId("visit-measurement").filter({ hasText: "Shoulder level" });
+  await poseFigure(app, { shoulderLevel: 5 });
+  await app.tap("Visit");
+  await frontOnly(app);
+  await expect(shoulders).toContainText("Right shoulder lower 5.0°");
+
+  for (const button of ["Adjust", "Analyze posture", "Back view"]) await app.tap(button);
+  await measuring(app).save();
+  await app.tap("Back");
+  await expectMeasured(app, ["back"]);
+  await expect(shoulders).toContainText("Left shoulder lower 5.0°");
+
+  await app.tap(/^Change date/);
+  await page.getByRole("textbox", { name: "Year" }).fill("2020");
+  await app.tap("Save");
+  expect(await sharedReport(app)).toMatch(/ 2020, \d/);
+});

@@ -4,7 +4,7 @@ import StagePage from "../components/ui/StagePage";
 import MeasureProvider from "../state/measure/MeasureProvider";
 import useStored from "../state/useStored";
 
-/** Opens on `measurementId`, or asks for the points of each of `place` ({ name, side, view }) in turn. */
+/** Opens on `measurementId`, or asks for the points of each measurement in `place` in turn. */
 export default function MeasureScreen({ route }) {
   const { mediaId, measurementId, place } = route.params;
   const { data, error, loading } = useStored(

@@ -26,5 +26,7 @@ export default function analyzeView(landmarks, photo, earlier) {
   const before = earlier[view]?.measurements ?? [];
   const repeated = repeatMeasurements(before, analysis.landmarks, photo);
   const measurements = before.some(({ name }) => name) ? repeated : [...analysis.measurements, ...repeated];
-  return { view, usable: true, measurements, warnings: analysis.warnings };
+  const doubt =
+    seen !== view && `This may be taken ${VIEWS[seen].phrase}. If so, correct the view under Adjust, Analyze.`;
+  return { view, usable: true, measurements, warnings: [doubt, ...analysis.warnings].filter(Boolean) };
 }

@@ -6,10 +6,15 @@ import { choicesFor, identityOf, isDetectable } from "../measure/named/catalog";
 import { proposeMeasurement } from "../measure/named/proposals";
 import { readingsOf } from "../measure/readings";
 import analyzeView from "./analyzeView";
-import { stillToPlace } from "./followUp";
+import changesOf from "./changesOf";
+import { stillToCheck, stillToPlace } from "./followUp";
 import { quarterTurns, VISIT_VIEWS } from "./plan";
 
 const photoFor = (view) => ({ width: 1200, height: 1600, view });
+const viewWith = (list) => ({
+  photo: photoFor(),
+  measurements: list.map((one, id) => (one.id ? one : { ...one, id })),
+});
 const textsOf = ({ measurements }) => measurements.map((one) => readingsOf(one, photoFor(), 0)[0].text);
 
 test("someone who turned the other way is measured as they stand, with the right sign", () => {
@@ -44,7 +49,7 @@ test.each(VISIT_VIEWS)("a follow-up from the %s repeats what was detected and as
       ];
       const { measurements } = analyzeView(figure.landmarks, photo, { [view]: { measurements: earlier } });
       expect(measurements.map(identityOf)).toEqual(detected.map(identityOf));
-      expect(stillToPlace(earlier, measurements)).toEqual(byHand);
+      expect(stillToPlace(viewWith(earlier), viewWith(measurements))).toMatchObject(byHand);
     }),
     { numRuns: 25 },
   );
@@ -55,7 +60,9 @@ test("a measurement whose points are unsure this time is asked for, not guessed"
   const { measurements: earlier } = analyzeView(landmarks, photoFor("front"), {});
   const earHidden = landmarks.map((point) => (point.landmark === "left_ear" ? { ...point, confidence: 0.2 } : point));
   const { measurements } = analyzeView(earHidden, photoFor("front"), { front: { measurements: earlier } });
-  expect(stillToPlace(earlier, measurements)).toEqual([{ name: "head_tilt", side: null, view: "front" }]);
+  expect(stillToPlace(viewWith(earlier), viewWith(measurements))).toMatchObject([
+    { name: "head_tilt", side: null, view: "front" },
+  ]);
 });
 
 test("a plain angle on landmarks is repeated on the same landmarks", () => {
@@ -64,6 +71,42 @@ test("a plain angle on landmarks is repeated on the same landmarks", () => {
   const now = drawFigure({ pose: { shoulderAbduction: 40 } });
   const { measurements } = analyzeView(now.landmarks, photo, { front: { measurements: [plain] } });
   expect(measurements.at(-1).points).toMatchObject(names.map((name) => now.points[name]));
+});
+
+test("a back in the place of the front is measured as asked, with a warning", () => {
+  const { view, warnings } = analyzeView(drawFigure({ view: "back" }).landmarks, photoFor("front"), {});
+  expect([view, warnings]).toEqual(["front", [expect.stringContaining("from the back")]]);
+});
+
+test("plain angles placed by hand are asked for again, and each changes against the one on the same joint", () => {
+  function anglesOn(pose) {
+    const { points } = drawFigure({ view: "right", pose });
+    const angle = (...parts) => ({
+      id: parts[1],
+      kind: "angle",
+      reference: null,
+      points: parts.map((part) => ({ ...points[`right_${part}`], source: "manual" })),
+    });
+    return [angle("shoulder", "elbow", "wrist"), angle("hip", "knee", "ankle")];
+  }
+  const earlier = viewWith(anglesOn({ kneeFlexion: 10 }));
+  const [elbow, knee] = anglesOn({ kneeFlexion: 4 });
+
+  expect(stillToPlace(earlier, viewWith([]))).toHaveLength(2);
+  expect(stillToPlace(earlier, viewWith([knee]))).toMatchObject([
+    { kind: "angle", points: [], earlier: { points: earlier.measurements[0].points } },
+  ]);
+  expect(stillToPlace(earlier, viewWith([knee, elbow]))).toEqual([]);
+  expect(changesOf(knee, { ...viewWith([knee, elbow]), earlier }, 1)[0].difference.text).toBe("+6.0°");
+});
+
+test("a detected point that was corrected last time is named until it is corrected again", () => {
+  const choice = { name: "knee_angle", side: "right", view: "right" };
+  const detected = proposeMeasurement(choice, drawFigure(choice).landmarks, photoFor());
+  const [hip, { x, y }, ankle] = detected.points;
+  const corrected = viewWith([{ ...detected, points: [hip, { x, y, source: "manual" }, ankle] }]);
+  expect(stillToCheck(corrected, viewWith([detected]))).toEqual(["Right knee"]);
+  expect(stillToCheck(corrected, corrected)).toEqual([]);
 });
 
 test("turns are counted the short way round", () => {

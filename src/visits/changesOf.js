@@ -1,8 +1,17 @@
 import { differencesOf } from "../measure/compare/differences";
 import { canMatch } from "../measure/compare/pairs";
+import { needsReference } from "../measure/kinds";
+import { pairsBetween } from "./followUp";
 
-/** A named measurement against the same one on the `earlier` photo of its view, as `differencesOf` gives it, or []. */
-export default function changesOf(measurement, photo, earlier, decimals) {
-  const before = measurement.name && earlier?.measurements.findLast((other) => canMatch(other, measurement));
-  return before ? differencesOf({ left: before, right: measurement }, earlier.photo, photo, decimals) : [];
+function pairOf(right, { earlier, ...current }) {
+  if (right.name) return { left: earlier.measurements.findLast((other) => canMatch(other, right)), right };
+  // A plain tilt changes in two ways, in the picture and levelled, and only Compare has room for both.
+  if (needsReference(right.kind)) return null;
+  return pairsBetween(earlier, current).find((pair) => pair.right === right && !pair.doubtful);
+}
+
+/** A measurement of a review's slot against the same one at the earlier visit, as `differencesOf` gives it, or []. */
+export default function changesOf(measurement, slot, decimals) {
+  const pair = slot.earlier && pairOf(measurement, slot);
+  return pair?.left ? differencesOf(pair, slot.earlier.photo, slot.photo, decimals) : [];
 }

@@ -7,7 +7,9 @@ export default async function earlierViews(storage, { personId, startedAt }) {
   const earlier = {};
   for (const view of VISIT_VIEWS) {
     const photo = visits.map((visit) => photosOf(visit, view).pop()).find(Boolean);
-    if (photo) earlier[view] = { photo, measurements: await storage.measurements.forMedia(photo.id) };
+    if (!photo) continue;
+    const measurements = await storage.measurements.forMedia(photo.id);
+    earlier[view] = { photo, measurements: measurements.filter((one) => !one.view || one.view === view) };
   }
   return earlier;
 }

@@ -1,7 +1,8 @@
 import uniqBy from "lodash/uniqBy";
 import { saveProblem } from "../measure/angles";
-import { detectedPoints, isSure } from "../measure/named/body";
-import { identityOf } from "../measure/named/catalog";
+import { canMatch, matchItems } from "../measure/compare/pairs";
+import { detectedPoints, isSure, withMeasuredJoints } from "../measure/named/body";
+import { identityOf, namedMeasurement, promptsOf } from "../measure/named/catalog";
 import { proposeMeasurement } from "../measure/named/proposals";
 
 const isDetected = ({ source }) => source === "pose";
@@ -30,10 +31,37 @@ export function repeatMeasurements(earlier, landmarks, photo) {
   ].filter(Boolean);
 }
 
-/** The earlier named measurements that the new photo still lacks, as `{ name, side, view }`. */
+// Below, `earlier` and `current` are a view at two visits, each as `{ photo, measurements }`.
+
+export const pairsBetween = (earlier, current) => matchItems(...[earlier, current].map(withMeasuredJoints)).pairs;
+
+/** The earlier measurements that the new photo still lacks, without points. A plain one has its `earlier` ones to show. */
 export function stillToPlace(earlier, current) {
-  const present = new Set(current.map(identityOf));
-  return namedAmong(earlier)
-    .filter((measurement) => !present.has(identityOf(measurement)))
-    .map(({ name, side, view }) => ({ name, side, view }));
+  const paired = pairsBetween(earlier, current).flatMap(({ left, right }) => [left, right]);
+  const isSingle = (measurement) => !paired.includes(measurement);
+  const lackedBy = (others) => (measurement) => !others.some((other) => canMatch(other, measurement));
+  const named = namedAmong(earlier.measurements).filter(lackedBy(current.measurements));
+  const plain = earlier.measurements
+    .filter((measurement) => !measurement.name && isSingle(measurement))
+    .filter(lackedBy(current.measurements.filter(isSingle)));
+  return [
+    ...named.map(namedMeasurement),
+    ...plain.map(({ kind, reference, points }) => ({
+      kind,
+      reference,
+      points: [],
+      earlier: { photo: earlier.photo, points },
+    })),
+  ];
+}
+
+/** The labels of the points that were corrected by hand last time, and now lie where detection put them. */
+export function stillToCheck(earlier, current) {
+  const labels = pairsBetween(earlier, current)
+    .filter(({ left }) => left.name)
+    .flatMap(({ left, right }) =>
+      promptsOf(right).filter((_, index) => !isDetected(left.points[index]) && isDetected(right.points[index])),
+    )
+    .map(({ label }) => label);
+  return [...new Set(labels)];
 }

@@ -1,5 +1,5 @@
 import earlierViews from "./earlierViews";
-import { stillToPlace } from "./followUp";
+import { stillToCheck, stillToPlace } from "./followUp";
 import { photosOf, progressOf, VISIT_VIEWS } from "./plan";
 
 /** A visit as its review shows it: a slot for each photo, and for each view that has none. Null once it is deleted. */
@@ -10,8 +10,10 @@ export default async function readReview(storage, visitId) {
 
   async function slotOf(view, photo) {
     const measurements = photo ? await storage.measurements.forMedia(photo.id) : [];
-    const toPlace = photo ? stillToPlace(earlier[view]?.measurements ?? [], measurements) : [];
-    return { view, photo, measurements, toPlace, earlier: earlier[view], progress: progressOf(visit, view) };
+    const [toPlace, toCheck] = [stillToPlace, stillToCheck].map((list) =>
+      photo && earlier[view] ? list(earlier[view], { photo, measurements }) : [],
+    );
+    return { view, photo, measurements, toPlace, toCheck, earlier: earlier[view], progress: progressOf(visit, view) };
   }
 
   const slots = VISIT_VIEWS.flatMap((view) => {

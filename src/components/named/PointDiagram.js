@@ -2,10 +2,13 @@ import { View } from "react-native";
 import { promptsOf } from "../../measure/named/catalog";
 import { VIEWS } from "../../measure/named/views";
 import IconTile from "../ui/IconTile";
+import EarlierPoint from "./EarlierPoint";
 import MeasurementPicture from "./MeasurementPicture";
 
-/** Where on the body a named measurement's point belongs; the next one to place, unless `index` says another. */
+/** Where on the body a measurement's point belongs; the next one to place, unless `index` says another. */
 export default function PointDiagram({ measurement, index = measurement.points.length, size = 72 }) {
+  if (!measurement.name)
+    return measurement.earlier && <EarlierPoint {...measurement.earlier} index={index} size={size} />;
   const prompt = promptsOf(measurement)[index];
   if (!prompt) return null;
   return (

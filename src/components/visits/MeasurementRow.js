@@ -6,15 +6,15 @@ import NumberDisc from "../stage/NumberDisc";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-/** A measurement's angles, and how each has changed since the `earlier` photo of the same view. */
-export default function MeasurementRow({ entry: { measurement, number, color }, photo, earlier, decimals, onPress }) {
-  const changes = changesOf(measurement, photo, earlier, decimals);
+/** A measurement's angles, and how each has changed since the earlier photo of the same view. */
+export default function MeasurementRow({ entry: { measurement, number, color }, slot, decimals, onPress }) {
+  const changes = changesOf(measurement, slot, decimals);
   return (
     <Touchable testID="visit-measurement" accessibilityHint="Adjust its points" onPress={onPress} style={styles.row}>
       <NumberDisc number={number} color={color} />
       <View style={styles.words}>
         <Text variant="caption">{titleOf(measurement)}</Text>
-        {readingsOf(measurement, photo, decimals).map(({ text, plusMinusText }, index) => {
+        {readingsOf(measurement, slot.photo, decimals).map(({ text, plusMinusText }, index) => {
           const change = changes[index]?.difference;
           return (
             <View key={index} style={styles.reading}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { namedTitle } from "../../measure/named/catalog";
 import { VIEWS } from "../../measure/named/views";
 import { overlayEntries } from "../../measure/overlay/entries";
+import { titleOf } from "../../measure/readings";
 import useSettings from "../../state/useSettings";
 import { space } from "../../theme";
 import { formatDate } from "../../utils/dates";
@@ -19,7 +19,7 @@ const changeNote = ({ photo }) =>
 /** The chosen view of a review: what it still needs, its photo and its angles. */
 export default function SlotDetails({ slot, finding, actions }) {
   const decimals = useSettings((settings) => settings.decimals);
-  const { view, photo, measurements, toPlace, earlier } = slot;
+  const { view, photo, measurements, toPlace, toCheck, earlier } = slot;
 
   if (!photo?.uri) {
     return (
@@ -48,7 +48,7 @@ export default function SlotDetails({ slot, finding, actions }) {
         )}
         {!pending && toPlace.length > 0 && (
           <>
-            <Hint tone="placing">{`Still to place, as last time: ${toPlace.map(namedTitle).join(", ")}`}</Hint>
+            <Hint tone="placing">{`Still to place, as last time: ${toPlace.map(titleOf).join(", ")}`}</Hint>
             <Button
               size="compact"
               tone="success"
@@ -58,6 +58,7 @@ export default function SlotDetails({ slot, finding, actions }) {
             />
           </>
         )}
+        {toCheck.length > 0 && <Hint>{`Placed by hand last time, so check under Adjust: ${toCheck.join(", ")}`}</Hint>}
         <ActionRow>
           <Button {...small} label="Adjust" icon="move" busy={pending} onPress={() => actions.adjust(slot)} />
           <Button {...small} label="Retake" icon="camera" onPress={() => actions.take(slot)} />
@@ -67,7 +68,7 @@ export default function SlotDetails({ slot, finding, actions }) {
       {entries.map((entry) => (
         <MeasurementRow
           key={entry.measurement.id}
-          {...{ entry, photo, earlier, decimals }}
+          {...{ entry, slot, decimals }}
           onPress={() => actions.adjust(slot, entry.measurement.id)}
         />
       ))}

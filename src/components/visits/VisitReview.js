@@ -15,6 +15,12 @@ import Row from "../ui/Row";
 import SlotDetails from "./SlotDetails";
 import SlotTile from "./SlotTile";
 
+// What was found for one view no longer holds once the user has corrected the view.
+function findingFor({ photo, view }, findings) {
+  const finding = findings[photo?.id];
+  return (finding?.view ?? view) === view ? finding : undefined;
+}
+
 export default function VisitReview({ visit, person, slots }) {
   const findings = useStore(useApp().stores.analysis, (state) => state.findings);
   const actions = useReviewActions({ visit, slots });
@@ -56,13 +62,13 @@ export default function VisitReview({ visit, person, slots }) {
           <SlotTile
             key={slot.key}
             slot={slot}
-            finding={findings[slot.photo?.id]}
+            finding={findingFor(slot, findings)}
             selected={slot === chosen}
             onPress={() => setChosenKey(slot.key)}
           />
         ))}
       </View>
-      <SlotDetails slot={chosen} finding={findings[chosen.photo?.id]} actions={actions} />
+      <SlotDetails slot={chosen} finding={findingFor(chosen, findings)} actions={actions} />
       <Card rows>
         <Row icon="create" title={visit.note ? "Note" : "Add note"} subtitle={visit.note} onPress={actions.editNote} />
         {visit.photos.length > 0 && (

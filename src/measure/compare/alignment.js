@@ -2,7 +2,7 @@ import { greatest, sum } from "d3-array";
 import { formatAngle } from "../format";
 import { distance, toPixels } from "../geometry";
 import { isLevelled } from "../level";
-import { bodyOf, isSure } from "../named/body";
+import { bodyOf, isSure, withMeasuredJoints } from "../named/body";
 
 // Bones keep their length as a person bends, where standing height would shrink and scale a slouch away.
 const BONES = [
@@ -41,12 +41,6 @@ function byBody(items) {
   if (!bones?.length) return null;
   const anchor = ANCHORS.find(seen);
   return bodies.map((body, side) => ({ ...body[anchor], size: sum(bones, (bone) => bone[side]) }));
-}
-
-/** An item whose landmarks are the detected points of its measurements, for when no pose is at hand. */
-function withMeasuredJoints({ photo, measurements = [] }) {
-  const joints = measurements.flatMap(({ points }) => points).filter(({ landmark }) => landmark);
-  return { photo, landmarks: joints.map((joint) => ({ ...joint, confidence: 1 })) };
 }
 
 const byFrame = (items) => items.map(({ photo }) => ({ ...toPixels({ x: 0.5, y: 0.5 }, photo), size: photo.height }));

@@ -51,3 +51,9 @@ export function detectedPoints(names, landmarks, photo) {
 }
 
 export const detectedPoint = (name, landmarks, photo) => detectedPoints([name], landmarks, photo)[0];
+
+/** A photo's measurements with their detected points as its `landmarks`, for when no pose is at hand. */
+export function withMeasuredJoints({ photo, measurements = [] }) {
+  const joints = measurements.flatMap(({ points }) => points).filter(({ landmark }) => landmark);
+  return { photo, measurements, landmarks: joints.map((joint) => ({ ...joint, confidence: 1 })) };
+}

@@ -11,10 +11,11 @@ import readReview from "../../visits/readReview";
 // A visit has more than four photos only where a view was corrected afterwards.
 const MOST_VIEWS = 6;
 
-function viewOf({ view, photo, measurements, earlier }, decimals) {
+function viewOf(slot, decimals) {
+  const { view, photo, measurements, earlier } = slot;
   const entries = overlayEntries(measurements);
   const rows = entries.flatMap(({ measurement, number, color }) => {
-    const changes = changesOf(measurement, photo, earlier, decimals);
+    const changes = changesOf(measurement, slot, decimals);
     return readingsOf(measurement, photo, decimals).map((reading, index) => ({
       ...(index === 0 && { number, color, title: titleOf(measurement) }),
       named: Boolean(measurement.name),

@@ -1,14 +1,16 @@
 import keyBy from "lodash/keyBy";
 import { createStore } from "zustand";
 import { needsReference } from "../../measure/kinds";
+import { agreedView } from "../../measure/named/catalog";
 import { planeOf } from "../../measure/named/views";
 import measurementActions from "./measurementActions";
 import pointActions from "./pointActions";
 import poseActions from "./poseActions";
 import { withSelection } from "./sheet";
 
-/** The work in progress on one photo. `prompts` are named measurements ({ name, side, view }) to ask for in turn. */
+/** The work in progress on one photo. `prompts` are measurements without points, to ask for in turn. */
 export default function createMeasureStore({ photo, measurements, selectedId, prompts = [], createId }) {
+  const view = agreedView(measurements) ?? photo.view;
   const store = createStore((set, get) => {
     const create = (fields) => ({ name: null, side: null, view: null, ...fields, id: createId(), mediaId: photo.id });
     function blank() {
@@ -26,7 +28,7 @@ export default function createMeasureStore({ photo, measurements, selectedId, pr
       photo,
       saved: keyBy(measurements, "id"),
       // Models mistake a back for a front, so there the photo's own view is trusted. Which way someone faces, they see.
-      sheet: { measurements, selectedId, analysis: null, chosenView: planeOf(photo) === "frontal" ? photo.view : null },
+      sheet: { measurements, selectedId, analysis: null, chosenView: planeOf({ view }) === "frontal" ? view : null },
       past: [],
       future: [],
       prompts,

@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { drawFigure } from "../../../dev/figure";
 import { KINDS } from "../../measure/kinds";
+import { identityOf, namedMeasurement } from "../../measure/named/catalog";
 import { readingsOf } from "../../measure/readings";
 import { LANDMARKS } from "../../pose/landmarks";
 import createMeasureStore from "./createMeasureStore";
@@ -125,6 +126,43 @@ test("correcting the view swaps left and right, and analysing again repeats noth
   expect(nextStep(work.state()).text).toBe("Nothing more to propose for this view");
 });
 
+test.each([
+  ["back", front],
+  ["left", side],
+])("correcting the view to %s after saving gives what correcting it before would have", (view, landmarks) => {
+  const [before, after] = [open(), open()];
+  for (const work of [before, after]) work.analyze(landmarks);
+  after.save();
+  after.analyze(landmarks);
+  for (const work of [before, after]) work.correctView(view);
+
+  const byIdentity = (work) => Object.fromEntries(work.all().map((one) => [identityOf(one), [one.view, one.points]]));
+  expect(byIdentity(after)).toEqual(byIdentity(before));
+  expect(savable(after.state()).map(({ id }) => id)).toEqual(Object.keys(after.state().saved));
+});
+
+test("a corrected view holds when the photo is opened again, and leaves another person's measurements alone", () => {
+  const first = open();
+  first.analyze(shifted(front, -0.25));
+  first.correctView("back");
+  const work = open({ measurements: first.all().map((one) => ({ ...one, id: `saved ${one.id}` })) });
+  work.analyze(shifted(front, -0.25));
+  expect(work.state().sheet.analysis.view).toBe("back");
+
+  work.analyze(shifted(detect({ view: "back" }), 0.25), { anotherPerson: true });
+  work.correctView("front");
+  expect(unsaved(work.state()).map(({ id }) => id)).toEqual(work.state().sheet.analysis.ids);
+});
+
+test("a snap to a sticker leaves the prompt for the next point in view", () => {
+  const work = open();
+  work.startNamed({ name: "pelvic_tilt", view: "right" });
+  const tap = at(0.4, 0.5);
+  work.place(tap);
+  work.snap(tap, { x: 0.41, y: 0.5 });
+  expect(nextStep(work.state()).text).toMatch(/^Tap the right ASIS/);
+});
+
 test("detection fills a joint angle but never a bony point", () => {
   const work = open();
   work.startNamed({ name: "craniovertebral_angle", view: "right" });
@@ -138,7 +176,7 @@ test("detection fills a joint angle but never a bony point", () => {
 
 test("prompted measurements follow one another as each is saved or skipped", () => {
   const names = ["craniovertebral_angle", "thoracic_curve", "pelvic_tilt"];
-  const work = open({ prompts: names.map((name) => ({ name, side: null, view: "right" })) });
+  const work = open({ prompts: names.map((name) => namedMeasurement({ name, view: "right" })) });
   expect(nextStep(work.state()).text).toMatch(/^Tap the C7/);
   work.placeAngle();
   work.save();

@@ -1,8 +1,9 @@
 import { distance, toPixels } from "../../measure/geometry";
 import { detectedPoint } from "../../measure/named/body";
-import { identityOf } from "../../measure/named/catalog";
+import { identityOf, turnedRound } from "../../measure/named/catalog";
 import { analyzePosture, proposeMeasurement } from "../../measure/named/proposals";
 import { NAMED } from "../../measure/named/table";
+import { VIEWS } from "../../measure/named/views";
 import { change, select, selectedOf } from "./sheet";
 
 // How a detected pose changes a sheet.
@@ -21,28 +22,26 @@ export function fillSelected(sheet, pose, photo) {
   return proposal ? change(sheet, selected.id, { points: keepManual(proposal.points, selected.points) }) : sheet;
 }
 
-/** Corrects the view, also of measurements that were placed by hand under the wrong one: it decides their signs. */
-export function withView(sheet, view) {
+const isClose = (point, detected, photo) =>
+  distance(toPixels(point, photo), toPixels(detected, photo)) < detected.torsoPx / 2;
+
+/** Corrects the view, also of what was measured on that person under the wrong one: it decides the signs and sides. */
+export function withView(sheet, view, found, photo) {
   const { ids, view: wrong } = sheet.analysis;
-  const follows = (one) =>
-    one.view === wrong &&
-    view !== wrong &&
-    !ids.includes(one.id) &&
-    NAMED[one.name].views.includes(view) &&
-    one.points.every(isManual);
-  return {
-    ...sheet,
-    chosenView: view,
-    measurements: sheet.measurements.map((one) => (follows(one) ? { ...one, view } : one)),
-  };
+  const isOnBody = (point) => isManual(point) || found.some((landmark) => isClose(landmark, point, photo));
+  function corrected(one) {
+    if (one.view !== wrong || view === wrong || ids.includes(one.id) || !NAMED[one.name].views.includes(view))
+      return one;
+    if (one.points.every(isManual)) return { ...one, view };
+    return view === VIEWS[wrong].opposite && one.points.every(isOnBody) ? turnedRound(one) : one;
+  }
+  return { ...sheet, chosenView: view, measurements: sheet.measurements.map(corrected) };
 }
 
 // The same measurement of another person in the photo is no repeat.
-function repeats(proposal, measurement, photo) {
-  const [first] = proposal.points;
-  const isClose = (point) => distance(toPixels(point, photo), toPixels(first, photo)) < first.torsoPx / 2;
-  return identityOf(measurement) === identityOf(proposal) && measurement.points.some(isClose);
-}
+const repeats = (proposal, measurement, photo) =>
+  identityOf(measurement) === identityOf(proposal) &&
+  measurement.points.some((point) => isClose(point, proposal.points[0], photo));
 
 export const withoutProposals = (sheet) => ({
   ...sheet,

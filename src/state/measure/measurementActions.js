@@ -12,7 +12,7 @@ export default function measurementActions({ get, set, create, blank, show, comm
     const waiting = !saved[promptedId] && sheet.measurements.some(({ id }) => id === promptedId);
     const patch = { saved, past: [], future: [], picking: false };
     if (waiting) return show(sheet, patch);
-    const next = prompts.length > 0 ? create(namedMeasurement(prompts[0])) : null;
+    const next = prompts.length > 0 ? create(prompts[0]) : null;
     return show(next ? add(sheet, next) : sheet, { ...patch, prompts: prompts.slice(1), promptedId: next?.id ?? null });
   }
 

@@ -2,7 +2,7 @@ import { POINTS_OVERLAP, pointsOverlap } from "../../measure/angles";
 import { KINDS } from "../../measure/kinds";
 import { levelLineProblem } from "../../measure/level";
 import { promptsOf } from "../../measure/named/catalog";
-import { isSaved, offersLandmarks, selected } from "./selectors";
+import { isSaved, offersLandmarks, selected, unsaved } from "./selectors";
 import { hasRoom, isComplete } from "./sheet";
 
 const placing = (text) => ({ tone: "placing", text });
@@ -22,18 +22,21 @@ function levelStep({ levelLine, photo }) {
   return problem ? caution(problem) : editing("Levelled. Drag either end to fine-tune.");
 }
 
-function analysisStep({ ids, warnings, possible }) {
+function analysisStep(state) {
+  const { ids, warnings, possible } = state.sheet.analysis;
   if (possible === 0) return caution("No measurement has clear points in this view");
   if (warnings.length > 0) return caution(warnings[0]);
-  if (ids.length === 0) return editing("Nothing more to propose for this view");
+  if (ids.length === 0)
+    return editing(unsaved(state).length > 0 ? "Check the view, then save" : "Nothing more to propose for this view");
   return editing(`${ids.length} proposed. Check the view, then adjust any or save all.`);
 }
 
 function placingStep(state, measurement) {
-  const { name, kind, points } = measurement;
+  const { name, kind, points, earlier } = measurement;
   const { minPoints, maxPoints } = KINDS[kind];
   const next = points.length + 1;
   if (name) return placing(promptsOf(measurement)[points.length].text);
+  if (next <= earlier?.points.length) return placing(`Tap point ${next} of ${earlier.points.length}, as last time`);
   if (isComplete(measurement)) return placing(`Save, or tap to add point ${next}`);
   const count = `point ${next} of ${minPoints === maxPoints ? minPoints : `${minPoints}–${maxPoints}`}`;
   if (offersLandmarks(state)) return placing(`Tap a landmark for ${count}`);
@@ -48,8 +51,10 @@ export default function nextStep(state) {
   if (mode === "person") return placing("Tap the person to measure");
   if (detecting && !detecting.refining) return editing("Finding the pose…");
   if (pointsOverlap(measurement, photo)) return caution(POINTS_OVERLAP);
-  if (notice) return notice;
-  if (sheet.analysis && !offersLandmarks(state)) return analysisStep(sheet.analysis);
+  // The ring shows a snap, so the prompt for the next point need not give way.
+  const isPrompting = Boolean(measurement.name || measurement.earlier) && hasRoom(measurement);
+  if (notice && !(isPrompting && "snappedIndex" in notice)) return notice;
+  if (sheet.analysis && !offersLandmarks(state) && !isPrompting) return analysisStep(state);
   if (isSaved(state, measurement)) return editing("Saved. Tap the photo to start another.");
   return hasRoom(measurement) ? placingStep(state, measurement) : editing("Drag a point to adjust it, then save");
 }

@@ -50,7 +50,7 @@ export default function poseActions({ get, set, create, blank, show, commit }) {
       });
     },
 
-    correctView: (view) => commit(proposed(withView(get().sheet, view), get().found)),
+    correctView: (view) => commit(proposed(withView(get().sheet, view, get().found, get().photo), get().found)),
 
     hideLandmarks: () => set({ picking: false }),
 

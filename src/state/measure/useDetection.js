@@ -27,7 +27,8 @@ export default function useDetection() {
     if (signal.aborted) return;
     if (shown) actions.refine(landmarks);
     else onFirst(landmarks);
-    store.setState({ detecting: null, ...(landmarks.length === 0 && { notice: NOTICES.noPose, picking: false }) });
+    const miss = anotherPerson && !shown ? { notice: NOTICES.nobodyThere } : { notice: NOTICES.noPose, picking: false };
+    store.setState({ detecting: null, ...(landmarks.length === 0 && miss) });
     if (landmarks.length === 0) latest.current.near = undefined;
   }
 

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { AccessibilityInfo } from "react-native";
+import { agreedView } from "../../measure/named/catalog";
 import { titleOf } from "../../measure/readings";
 import counted from "../../utils/counted";
 import { useApp } from "../AppContext";
@@ -25,6 +26,13 @@ export default function useSaving(detection) {
     update({ precisionExplained: true });
   }
 
+  /** A visit files a photo under its view, so that follows a correction. */
+  async function refile() {
+    const { photo, saved } = store.getState();
+    const view = agreedView(Object.values(saved));
+    if (photo.view && view && view !== photo.view) await storage.media.update(photo.id, { view });
+  }
+
   /** Saves every finished measurement, and says whether that worked. */
   async function save() {
     setBusy(true);
@@ -34,6 +42,7 @@ export default function useSaving(detection) {
       const sent = savable(store.getState());
       if (sent.length === 0) return false;
       actions.markSaved(sent, await storage.measurements.save(sent));
+      await refile();
       device.haptics.success();
       AccessibilityInfo.announceForAccessibility(`${counted(sent.length, "measurement")} saved`);
       explainPrecisionOnce();
