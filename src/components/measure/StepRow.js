@@ -42,7 +42,7 @@ export default function StepRow() {
   const isTilt = measurement.kind === "tilt" && !measurement.name;
   return (
     <View style={styles.row}>
-      {withControls && measurement.name && <PointDiagram measurement={measurement} size={STEP_HEIGHT} />}
+      {withControls && <PointDiagram measurement={measurement} size={STEP_HEIGHT} />}
       <Hint tone={step.tone} icon={step.text.length > 44 || isTilt ? null : undefined} style={[styles.hint, room]}>
         {step.text}
       </Hint>
