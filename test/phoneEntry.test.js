@@ -30,6 +30,9 @@ jest.mock("expo-video-thumbnails", () => require("./phone/expoVideo"));
 jest.mock("react-native-fast-tflite", () => require("./phone/fastTflite").fastTflite);
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
+// With a cold cache, compiling a screen at its first use can outlast the wait for it.
+for (const route of Object.values(routes)) route.getComponent();
+
 const [[Root]] = registerRootComponent.mock.calls;
 const PATIENT = { timeout: 30000 };
 const find = (text) => screen.findAllByText(text, {}, PATIENT);
