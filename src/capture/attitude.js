@@ -1,3 +1,5 @@
+import { toDegrees } from "../measure/geometry";
+
 // Gravity is { x, y, z } in g, pointing at the ground: x to the screen's right, y to its top, z out of it.
 
 const LEVEL_LIMIT_DEG = 3;
@@ -6,7 +8,6 @@ const PORTRAIT_LIMIT_DEG = 45;
 // Past this pitch too little of gravity lies in the screen's plane for roll to be trusted.
 const FLAT_LIMIT_DEG = 30;
 
-const toDegrees = (radians) => (radians * 180) / Math.PI;
 // Limits are judged to the tenth that is shown, so a guide reading 3.0° is never amber.
 const exceeds = (degrees, limit) => Math.abs(degrees) >= limit + 0.05;
 

@@ -1,5 +1,5 @@
 // On a stage, a drag from the edge moves the photo or a point, not the screen.
-export const STAGE = { gestureEnabled: false };
+const STAGE = { gestureEnabled: false };
 
 // A screen's code and libraries are evaluated when it is first opened, not at start-up.
 export default {
