@@ -5,7 +5,8 @@ import { throwIfCancelled } from "../utils/errors";
 const { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter } = zipJs;
 
 // A phone has neither workers nor a native deflate stream, and every platform should run the code that a phone runs.
-configure({ useWebWorkers: false, useCompressionStream: false });
+// Each chunk costs two file calls, and the default is a quarter of this.
+configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: 256 * 1024 });
 
 const BREATH_MS = 50;
 
