@@ -6,7 +6,7 @@ import { clarityOf, middleOf, pairOf } from "./sighting";
 import { startsAnywhere, startsNear } from "./starts";
 
 // The clarity at which a quick sighting is worth a second look, worth a careful one, and surely a person.
-const [PROMISING, PLAUSIBLE, CLEAR] = [0.35, 0.54, 0.73];
+const [PROMISING, PLAUSIBLE, CLEAR] = [0.35, 0.54, 0.75];
 const SECOND_LOOKS = 2;
 // A body whose region is smaller than this share of the photo's height may be a bystander.
 const PROMINENT = 0.65;

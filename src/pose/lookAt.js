@@ -7,6 +7,8 @@ const POINTS = 39;
 const VALUES_PER_POINT = 5;
 const HEATMAP_SIDE = 64;
 const HEATMAP_REACH = 4.5;
+// Most cells are colder than this, and weigh too little to be worth the arithmetic.
+const COLD_LOGIT = -3;
 // What the regressed position counts for; a clear peak weighs about a hundred times as much.
 const REGRESSED_WEIGHT = 0.02;
 // Two points after the named landmarks say where the model would rather have looked.
@@ -48,9 +50,11 @@ function settleOnHeatmap(heatmap, index, u, v) {
     let [columns, rows] = [total * u * HEATMAP_SIDE, total * v * HEATMAP_SIDE];
     for (let row = top; row <= bottom; row++) {
       for (let column = left; column <= right; column++) {
+        const logit = heatmap[(row * HEATMAP_SIDE + column) * POINTS + index];
+        if (logit < COLD_LOGIT) continue;
         const nearness = 1 - ((column - x) * (column - x) + (row - y) * (row - y)) / (HEATMAP_REACH * HEATMAP_REACH);
         if (nearness <= 0) continue;
-        const cell = sigmoid(heatmap[(row * HEATMAP_SIDE + column) * POINTS + index]);
+        const cell = sigmoid(logit);
         const weight = cell * cell * cell * nearness;
         if (cell > heat) heat = cell;
         total += weight;

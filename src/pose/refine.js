@@ -1,9 +1,9 @@
-import { median, sum } from "d3-array";
+import { mean, median, sum } from "d3-array";
 import { toRadians } from "../measure/geometry";
 import { throwIfCancelled } from "../utils/errors";
 import { combine } from "./combine";
 import { lookAt } from "./lookAt";
-import { clarityOf, clearestJoints } from "./sighting";
+import { clarityOf, evidenceOf, portraitOf } from "./sighting";
 
 // A model's error changes with every crop, so the mean over many is steady. Each view is also taken mirrored, which
 // makes a mirrored photo give mirrored points. The two models run side by side and finish at about the same time.
@@ -16,15 +16,22 @@ const VIEWS = [
   { model: "full", weight: 1, scale: 0.97, degrees: -20 },
 ].flatMap((view) => [view, { ...view, degrees: -view.degrees, mirrored: true }]);
 
-const MIN_CLARITY = 0.62;
-const MAX_SPREAD_TORSOS = 0.08;
+// Between these two certainties a body needs a second opinion.
+const [LIKELY, CERTAIN] = [0.565, 0.73];
 
 /** A body that the models only imagine has weak peaks, or moves with the crop. */
 function conclude(views, photo) {
   const body = combine(views);
   const clarity = sum(views, (view) => view.weight * clarityOf(view, photo)) / sum(views, ({ weight }) => weight);
-  const spread = median(clearestJoints(body, photo), (joint) => joint.spread);
-  return { ...body, clarity, spread, isPerson: clarity >= MIN_CLARITY && !(spread > MAX_SPREAD_TORSOS) };
+  const certainty = clarity - median(evidenceOf(body, photo).points, ({ spread }) => spread);
+  return { ...body, certainty, isPerson: certainty >= CERTAIN };
+}
+
+/** A toy or a pet has a poor face, and a body that only the mannequin suggested fades without it. */
+async function secondOpinion(scene, { backdrop, ...region }, body) {
+  if (!backdrop) return portraitOf(body, scene.photo).heat;
+  const unaided = await Promise.all([false, true].map((mirrored) => lookAt(scene, "heavy", { ...region, mirrored })));
+  return mean(unaided, (sighting) => clarityOf(sighting, scene.photo));
 }
 
 /**
@@ -45,8 +52,8 @@ export async function refine(scene, region, onProgress) {
   const outcomes = await Promise.allSettled(VIEWS.map(look));
   throwIfCancelled(scene.signal);
   if (done.length === 0) throw outcomes[0].reason;
-  return conclude(
-    outcomes.flatMap(({ value }) => value ?? []),
-    scene.photo,
-  );
+  const views = outcomes.flatMap(({ value }) => value ?? []);
+  const body = conclude(views, scene.photo);
+  if (body.isPerson || !(body.certainty >= LIKELY)) return body;
+  return { ...body, isPerson: mean([body.certainty, await secondOpinion(scene, region, body)]) >= LIKELY };
 }

@@ -1,4 +1,4 @@
-import { mean, sort } from "d3-array";
+import { greatest, mean, sort } from "d3-array";
 import { midpoint, vector } from "../measure/geometry";
 import { LANDMARKS, partOf } from "./landmarks";
 import { isInside } from "./region";
@@ -16,20 +16,23 @@ export const pairOf = ({ points }, part) =>
 
 export const middleOf = (sighting, part) => midpoint(...pairOf(sighting, part));
 
+const heatOf = ({ heat }) => heat;
+
 const shown = (sighting, parts, photo) =>
   parts.flatMap((part) => pairOf(sighting, part)).filter((point) => isInside(point, photo));
 
-/** The joints inside the photo that the model saw best. */
-export const clearestJoints = (sighting, photo) =>
-  sort(shown(sighting, JOINTS, photo), ({ heat }) => -heat).slice(0, JOINTS_JUDGED);
+const judged = (points, worth) => ({ points, heat: points.length < 4 ? 0 : worth * mean(points, heatOf) });
 
-const heatOf = (points) => (points.length < 4 ? 0 : mean(points, ({ heat }) => heat));
+export const portraitOf = (sighting, photo) => judged(shown(sighting, PORTRAIT.parts, photo), PORTRAIT.worth);
+
+/** The `points` inside the photo that speak best for a person being there, and their `heat`. */
+export function evidenceOf(sighting, photo) {
+  const joints = sort(shown(sighting, JOINTS, photo), heatOf).slice(-JOINTS_JUDGED);
+  return greatest([judged(joints, 1), portraitOf(sighting, photo)], heatOf);
+}
 
 /** How clearly a sighting shows a person, from 0 to 1. */
-export function clarityOf(sighting, photo) {
-  const portrait = PORTRAIT.worth * heatOf(shown(sighting, PORTRAIT.parts, photo));
-  return sighting.presence * Math.max(heatOf(clearestJoints(sighting, photo)), portrait);
-}
+export const clarityOf = (sighting, photo) => sighting.presence * evidenceOf(sighting, photo).heat;
 
 /** A sighting's points as the app knows them: named, in fractions of the photo, and with no confidence outside it. */
 export function toLandmarks(sighting, photo) {
