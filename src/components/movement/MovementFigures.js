@@ -5,16 +5,20 @@ import { SIDES } from "../../measure/named/views";
 import { axisTitle, choiceTitle } from "../../movement/choices";
 import { FIGURE_NAMES, figuresOf } from "../../movement/summary";
 import useSettings from "../../state/useSettings";
-import { colors, radius, scaled, space, TARGET } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { colors, radius, scaled, space, TARGET, textScales } from "../../theme";
 import ChartMarks from "../chart/ChartMarks";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
 import AngleChooserModal from "./AngleChooserModal";
 
 const HEADINGS = ["Min", "Max", "Range", "Reps"];
 
 function Line({ cells, variant, color, children }) {
+  const textScale = useTextScale();
+  const widthOf = (index) => scaled(11 + (index === HEADINGS.length - 1 ? 28 : 45) * textScale);
   return (
     <View style={styles.line}>
       <View style={styles.lead}>{children}</View>
@@ -26,7 +30,7 @@ function Line({ cells, variant, color, children }) {
           figures
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[styles.cell, index === HEADINGS.length - 1 && styles.count]}
+          style={[styles.cell, { width: widthOf(index) }]}
         >
           {cell}
         </Text>
@@ -44,23 +48,33 @@ export default function MovementFigures({ movement: { track, curves, choice, cho
     return `${choiceTitle(curve.choice)}: ${figures.join(", ")}`;
   });
 
+  const enlarged = useTextScale() > 1;
+  const title = (
+    <>
+      <Text variant="label" color={colors.white} style={styles.title}>
+        {axisTitle(choice)}
+      </Text>
+      <Icon name="chevron-down" size={14} color={colors.white} />
+    </>
+  );
+
   return (
     <View style={styles.dock}>
       <Touchable label={["Choose angle", ...spoken].join(". ")} onPress={() => setChoosing(true)} style={styles.card}>
-        <Line cells={HEADINGS} variant="small" color={colors.mutedOnBlack}>
-          <Text variant="label" color={colors.white} style={styles.title}>
-            {axisTitle(choice)}
-          </Text>
-          <Icon name="chevron-down" size={14} color={colors.white} />
-        </Line>
-        {curves.map((curve) => (
-          <Line key={curve.color} cells={figuresOf(curve, decimals)} variant="label" color={colors.white}>
-            <ChartMarks marks={swatchMarks(curve)} width={24} height={12} />
-            <Text variant="small" color={colors.mutedOnBlack}>
-              {SIDES[curve.choice.side]}
-            </Text>
+        <TextScaleLimit most={textScales.bar}>
+          {enlarged && <View style={styles.line}>{title}</View>}
+          <Line cells={HEADINGS} variant="small" color={colors.mutedOnBlack}>
+            {!enlarged && title}
           </Line>
-        ))}
+          {curves.map((curve) => (
+            <Line key={curve.color} cells={figuresOf(curve, decimals)} variant="label" color={colors.white}>
+              <ChartMarks marks={swatchMarks(curve)} width={24} height={12} />
+              <Text variant="small" color={colors.mutedOnBlack}>
+                {SIDES[curve.choice.side]}
+              </Text>
+            </Line>
+          ))}
+        </TextScaleLimit>
       </Touchable>
       {choosing && (
         <AngleChooserModal track={track} chosen={choice} onChoose={choose} onClose={() => setChoosing(false)} />
@@ -87,6 +101,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   lead: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.xs },
   title: { flexShrink: 1 },
-  cell: { width: "17.5%", textAlign: "right" },
-  count: { width: "12%" },
+  cell: { textAlign: "right" },
 });

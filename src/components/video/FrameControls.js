@@ -10,7 +10,7 @@ export default function FrameControls({ playback, movement, keepFrame }) {
       <TimeBar playback={playback} />
       <Transport playback={playback} />
       <ActionRow>
-        <Button label={label} icon="pulse" tone="dark" size="stacked" onPress={onPress} />
+        <Button label={label} icon="pulse" tone="neutral" size="stacked" onPress={onPress} />
         <Button label="Use this frame" icon="scan" size="stacked" onPress={() => keepFrame()} />
       </ActionRow>
     </>

@@ -9,7 +9,7 @@ import { degreeAxis, LETTER_WIDTH, xAxis } from "./axes";
 export const PLOT_INSETS = { left: 44, right: 12, top: 8, bottom: 22 };
 
 const FONT_SIZE = 12;
-const WORDS_HEIGHT = 18;
+const WORDS_HEIGHT = 21;
 
 const path = (d, paint) => ({
   tag: "path",
@@ -67,7 +67,7 @@ function axisMarks({ x, y, plot, width, words }) {
       label(tick.text, inside(tick), plot.bottom + (words.below ? WORDS_HEIGHT : 0) + 17, "middle"),
     ),
     words.above && label(`↑ ${words.above} (+)`, 0, FONT_SIZE + 2, "start"),
-    words.below && label(`↓ ${words.below} (−)`, 0, plot.bottom + WORDS_HEIGHT + 2, "start"),
+    words.below && label(`↓ ${words.below} (−)`, 0, plot.bottom + WORDS_HEIGHT - 2, "start"),
   ];
 }
 
