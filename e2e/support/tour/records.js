@@ -52,7 +52,7 @@ export async function visits({ taps, stop, dialog }) {
   await stop("Person, visits", /^Visit of/);
   await taps(/^Visit of/);
   await stop("Visit review", "Adjust");
-  await dialog("Retake question", "Retake");
+  await dialog("Delete visit question", "Delete visit");
   await taps("Visit report");
   await stop("Visit report", "Share PDF");
   await taps("Back", "Back", "Start follow-up");
