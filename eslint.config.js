@@ -35,7 +35,14 @@ const TESTS = ["**/*.test.js", "test/**"];
 module.exports = defineConfig([
   globalIgnores(["dev/dist", "dev/public/vendor", "dist", "android", "ios", "**/.expo", "test-results"]),
   expo,
-  { rules: { "no-unused-vars": ["error", { ignoreRestSiblings: true }], "prefer-const": "error" } },
+  {
+    rules: {
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+      "prefer-const": "error",
+      "import/named": "error",
+      "import/default": "error",
+    },
+  },
   {
     files: ["src/**", "App.js", "index.js"],
     ignores: TESTS,

@@ -1,3 +1,5 @@
+import { toRadians } from "../measure/geometry";
+
 // Short side over long side of what the camera saves.
 const SHAPES = { photo: 3 / 4, video: 9 / 16 };
 
@@ -19,8 +21,8 @@ export function gridLines({ width, height }) {
 export function crossLines({ width, height }, turnDeg = 0) {
   const reach = Math.hypot(width, height) / 2;
   return [turnDeg, turnDeg + 90].map((degrees) => {
-    const dx = reach * Math.cos((degrees * Math.PI) / 180);
-    const dy = reach * Math.sin((degrees * Math.PI) / 180);
+    const dx = reach * Math.cos(toRadians(degrees));
+    const dy = reach * Math.sin(toRadians(degrees));
     return { x1: width / 2 - dx, y1: height / 2 - dy, x2: width / 2 + dx, y2: height / 2 + dy };
   });
 }
