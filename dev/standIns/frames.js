@@ -16,6 +16,20 @@ function seek(video, seconds) {
   return nextEvent(video, "seeked");
 }
 
+// Chromium caches every video frame that is drawn directly, by the hundreds of megabytes, but not a copy of one.
+async function drawFrame(video, context, width, height) {
+  const frame = new VideoFrame(video);
+  const { rotation, visibleRect } = frame;
+  const copy = new ImageData(visibleRect.width, visibleRect.height);
+  await frame.copyTo(copy.data, { format: "RGBA" }).finally(() => frame.close());
+  const bitmap = await createImageBitmap(copy);
+  const [across, down] = rotation % 180 ? [height, width] : [width, height];
+  context.translate(width / 2, height / 2);
+  context.rotate((rotation * Math.PI) / 180);
+  context.drawImage(bitmap, -across / 2, -down / 2, across, down);
+  bitmap.close();
+}
+
 async function photograph(video, longSide) {
   const scale = Math.min(1, longSide / Math.max(video.videoWidth, video.videoHeight));
   const width = Math.round(video.videoWidth * scale);
@@ -23,10 +37,11 @@ async function photograph(video, longSide) {
   const canvas = Object.assign(document.createElement("canvas"), { width, height });
   const context = canvas.getContext("2d", { alpha: false, willReadFrequently: true });
   context.imageSmoothingQuality = "medium";
-  context.drawImage(video, 0, 0, width, height);
+  await drawFrame(video, context, width, height);
   // toBlob waits for the page to fall idle, which can take a second.
-  const jpeg = await (await fetch(canvas.toDataURL("image/jpeg", 0.95))).blob();
-  const uri = URL.createObjectURL(jpeg);
+  const text = atob(canvas.toDataURL("image/jpeg", 0.95).split(",")[1]);
+  const jpeg = new Uint8Array(text.length).map((_, index) => text.charCodeAt(index));
+  const uri = URL.createObjectURL(new Blob([jpeg], { type: "image/jpeg" }));
   return { uri, width, height, release: () => URL.revokeObjectURL(uri) };
 }
 
