@@ -3,6 +3,10 @@ const INDEX_BOXES = ["ftyp", "moov", "moof"];
 // About an hour of video. A larger index takes too long to unpack on a phone.
 const MAX_INDEX_BYTES = 3 * 1024 * 1024;
 
+const CLOCK_START_MS = Date.UTC(1904, 0);
+// A file with no date has a zero there, counted from 1904 or from 1970.
+const EARLIEST_DATE_MS = Date.UTC(1990, 0);
+
 async function readBoxHeader(file, offset) {
   const bytes = await file.read(offset, Math.min(16, file.size - offset));
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
@@ -53,9 +57,14 @@ function shownStarts(track, movieTimescale) {
   });
 }
 
+function recordedAt({ creation_time: seconds }) {
+  const timeMs = CLOCK_START_MS + seconds * 1000;
+  return timeMs > EARLIEST_DATE_MS && timeMs < Date.now() ? new Date(timeMs).toISOString() : undefined;
+}
+
 /**
- * What an MP4 or QuickTime file says of its picture: `{ damaged, codec, startsMs }`, the codec null where it has none.
- * Null for any other format. `file` is `{ size, read(offset, length) }`.
+ * What an MP4 or QuickTime file says of its picture: `{ damaged, codec, startsMs, recordedAt }`, the codec null where it
+ * has none. Null for any other format. `file` is `{ size, read(offset, length) }`.
  */
 export async function readMp4Index(file) {
   const parsed = await parseIndexBoxes(file);
@@ -64,5 +73,6 @@ export async function readMp4Index(file) {
   const track = movie.moov?.traks.find(({ mdia }) => mdia.hdlr.handler === "vide");
   if (!track) return { damaged, codec: null, startsMs: [] };
   const [{ type: codec }] = track.mdia.minf.stbl.stsd.entries;
-  return { damaged, codec, startsMs: shownStarts(track, movie.moov.mvhd.timescale) };
+  const { mvhd } = movie.moov;
+  return { damaged, codec, startsMs: shownStarts(track, mvhd.timescale), recordedAt: recordedAt(mvhd) };
 }

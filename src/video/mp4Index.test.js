@@ -33,6 +33,16 @@ test("6 GB of pictures before the index are never read", async () => {
   expect(read.mock.calls.reduce((total, [, length]) => total + length, 0)).toBeLessThan(2000);
 });
 
+test.each([
+  ["2025-03-04T10:00:00.000Z", "2025-03-04T10:00:00.000Z"],
+  ["1970-01-01T00:00:00.000Z", undefined],
+  [new Date(Date.now() + 1e9).toISOString().slice(0, 10), undefined],
+])("a file dated %s was recorded at %s", async (written, expected) => {
+  const bytes = Buffer.from(blankMp4([40, 40]).bytes);
+  bytes.writeUInt32BE((Date.parse(written) - Date.UTC(1904, 0)) / 1000, bytes.indexOf("mvhd") + 8);
+  expect((await readMp4Index(asFile(bytes))).recordedAt).toBe(expected);
+});
+
 test("any cut is survived, and other formats are left to the phone", async () => {
   const { bytes } = blankMp4([40, 40, 40], { frameBytes: 500 });
   expect(await readMp4Index(asFile(bytes.subarray(0, 100)))).toMatchObject({ damaged: true, codec: null });

@@ -27,6 +27,7 @@ export default async function openClip({ files, frames }, uri) {
   let closed = false;
   return {
     timeline,
+    recordedAt: index?.recordedAt,
     grab: (frame, options) =>
       decoder.runExclusive(() => {
         if (closed) throw new CancelledError();

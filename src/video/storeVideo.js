@@ -5,7 +5,11 @@ async function probe(device, uri) {
   try {
     // A file that was cut short still opens, and fails only at its end.
     (await clip.grab(clip.timeline.last)).release();
-    return { poster: await clip.poster(), durationMs: Math.round(clip.timeline.durationMs) };
+    return {
+      poster: await clip.poster(),
+      durationMs: Math.round(clip.timeline.durationMs),
+      capturedAt: clip.recordedAt,
+    };
   } finally {
     await clip.close();
   }
@@ -17,10 +21,10 @@ async function probe(device, uri) {
  */
 export default async function storeVideo({ device, storage }, uri, fields) {
   try {
-    const { poster, durationMs } = await probe(device, uri);
+    const { poster, durationMs, capturedAt } = await probe(device, uri);
     // The size that players report ignores rotation; an extracted frame is upright.
     const video = { uri, posterUri: poster.uri, width: poster.width, height: poster.height, durationMs };
-    return await storage.media.addVideo(video, fields).finally(poster.release);
+    return await storage.media.addVideo(video, { capturedAt, ...fields }).finally(poster.release);
   } catch (error) {
     await device.files.remove(uri);
     throw error;
