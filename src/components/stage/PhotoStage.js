@@ -12,7 +12,8 @@ const MIN_SIDE = 40;
  * - `layers` lie on the photo and zoom with it; lay them out in percentages.
  * - `onTap({ x, y, at, box })` gives fractions of the photo at once. Where that turns out to be half of a double tap,
  *   `onTapTakenBack` follows.
- * - `handles` ({ x, y, handle }) can be dragged: `onGrab`, `onDrag` and `onDrop` get the handle where it now is, and the box.
+ * - `handles` ({ x, y, handle }) can be dragged: `onGrab`, `onDrag` and `onDrop` get the handle where it now is, and
+ *   the box. Where the drag turns out to be the start of a pinch, `onDragTakenBack` comes in place of `onDrop`.
  */
 export default function PhotoStage({ insets, style, ...rest }) {
   const [size, setSize] = useState(null);

@@ -42,6 +42,7 @@ export default function ZoomArea({
     if (event === "grab") on.onGrab?.(point, boxNow);
     if (event === "grab" || event === "drag") on.onDrag?.(point, boxNow);
     if (event === "drop") on.onDrop?.(point, boxNow);
+    if (event === "putBack") on.onDragTakenBack?.();
   }
 
   const gesture = useStageGesture({ box, drag, fit, handles, report });

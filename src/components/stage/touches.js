@@ -4,7 +4,8 @@ import { clamp } from "../../utils/clamp";
 
 // What the fingers on a stage mean. The stock pan and pinch swallow the movement that activates them, which would let
 // the photo or a point slip from under the finger, so this follows the fingers' positions.
-// Each step gives { state } and what changed: `box`, `drag`, or `event` ("grab", "drop", "tap", "doubleTap", "rest").
+// Each step gives { state } and what changed: `box`, `drag`, or `event` ("grab", "drop", "putBack", "tap", "doubleTap",
+// "rest").
 
 const GRAB_REACH = 26;
 const SLOP = { point: 4, photo: 9 };
@@ -30,7 +31,9 @@ export function fingersDown(state, touches, { box, handles, now }) {
   "worklet";
   const fingers = state.fingers.filter(({ id }) => !touches.some((touch) => touch.id === id)).concat(touches);
   if (fingers.length > 1) {
-    return { state: { ...state, fingers, mode: "view" }, drag: null, event: state.mode === "drag" ? "drop" : null };
+    // A pinch's first finger can land on a point and slide before the second is down.
+    const event = state.mode === "drag" ? (now - state.start.time < HOLD_MS ? "putBack" : "drop") : null;
+    return { state: { ...state, fingers, mode: "view" }, drag: null, event };
   }
   const start = { x: touches[0].x, y: touches[0].y, time: now };
   const handle = nearestWithin(handles, box, start, GRAB_REACH);

@@ -60,6 +60,12 @@ test("a pinch that starts on a point leaves it alone, and a cancelled touch is n
   expect(createHand().down(60, 90).cancel(60, 90).events).toEqual(["rest"]);
 });
 
+test("a second finger puts back a point that the first has only just caught, but ends a real drag", () => {
+  const slide = () => createHand().down(180, 250).move(165, 250);
+  expect(slide().wait(60).down(220, 250, 1).events).toEqual(["grab", "putBack"]);
+  expect(slide().wait(900).down(220, 250, 1).events).toEqual(["grab", "drop"]);
+});
+
 test("no gesture loses the photo or bends it", () => {
   const place = fc.record({ x: fc.integer({ min: -2000, max: 2000 }), y: fc.integer({ min: -2000, max: 2000 }) });
   fc.assert(

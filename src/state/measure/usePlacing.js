@@ -95,6 +95,10 @@ export default function usePlacing({ overlay, detection, levelling }) {
     onTapTakenBack: () => takeBack.current?.(),
     onGrab: () => haptics.medium(),
     onDrag: (handle, box) => showDragged(handle, byHand(handle, box)),
+    onDragTakenBack() {
+      showDragged.cancel();
+      store.setState({ moving: null });
+    },
     onDrop(handle, box) {
       showDragged.cancel();
       const point = byHand(handle, box);
