@@ -23,7 +23,7 @@ export default function CompareView({ store, items, detecting, onPick, onOverlay
   const choosePartner = useChoosePartner(store, items, decimals);
 
   const ready = SLOTS.every((side) => items[side]?.photo.uri);
-  const alignment = ready && overlaid ? alignmentOf(items.left, items.right) : null;
+  const alignment = ready && overlaid ? alignmentOf(items.left, items.right, decimals) : null;
   const listing = ready && matching && !overlaid;
   const matches = useMemo(
     () => (listing ? comparisonOf(items, choices, decimals).filter((line) => line.pair || line.pairable) : []),

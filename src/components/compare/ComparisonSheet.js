@@ -59,7 +59,7 @@ function SideBySide({ items, crops, covers, lines, decimals }) {
 /** The exported comparison: side by side, or overlaid where there is a `blend`. Only a `detailed` one has any marks. */
 export default function ComparisonSheet({ items, choices, blend, crops = {}, covers = {}, detailed, decimals }) {
   const lines = detailed ? comparisonOf(items, choices, decimals) : undefined;
-  const alignment = blend && alignmentOf(items.left, items.right);
+  const alignment = blend && alignmentOf(items.left, items.right, decimals);
   const picture = (
     <View style={styles.picture}>
       {blend ? (

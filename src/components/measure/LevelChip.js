@@ -1,6 +1,7 @@
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
 import { useMeasure } from "../../state/measure/MeasureContext";
+import useSettings from "../../state/useSettings";
 import { colors } from "../../theme";
 import Chip from "../ui/Chip";
 import RailButton from "./RailButton";
@@ -8,7 +9,8 @@ import RailButton from "./RailButton";
 /** The level correction in force, if any. */
 export default function LevelChip({ inRail, onPress }) {
   const photo = useMeasure((state) => state.photo);
-  const correction = isLevelled(photo) ? formatSigned(photo.levelDeg, 1) : null;
+  const decimals = useSettings((settings) => settings.decimals);
+  const correction = isLevelled(photo) ? formatSigned(photo.levelDeg, decimals) : null;
   const control = { label: correction ? `Level ${correction}` : "Set level", icon: "git-commit", onPress };
   if (!inRail) return <Chip tone={correction ? "level" : "raised"} {...control} />;
   return (

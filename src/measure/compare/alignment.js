@@ -48,16 +48,18 @@ const byFrame = (items) => items.map(({ photo }) => ({ ...toPixels({ x: 0.5, y: 
 const NO_BODY = "No body was found to go by, so the photos are lined up by their edges.";
 const VISIBLE_ROLL_DEG = 0.5;
 
-function rollCaution(...photos) {
+function rollCaution(photos, decimals) {
   const roll = photos.every(isLevelled) ? Math.abs(photos[0].levelDeg - photos[1].levelDeg) : 0;
-  return roll < VISIBLE_ROLL_DEG ? null : `The camera’s tilt differs by ${formatAngle(roll, 1)} between these photos.`;
+  return roll < VISIBLE_ROLL_DEG
+    ? null
+    : `The camera’s tilt differs by ${formatAngle(roll, decimals)} between these photos.`;
 }
 
 /**
  * Where the right photo goes, as a `box` in fractions of the left one, for the two bodies to coincide. It is only moved
  * and scaled: turning it would hide a change of lean. `caution` is a sentence for the user, or null.
  */
-export function alignmentOf(left, right) {
+export function alignmentOf(left, right, decimals) {
   const found = byBody([left, right]) ?? byBody([left, right].map(withMeasuredJoints));
   const [target, source] = found ?? byFrame([left, right]);
   const scale = target.size / source.size;
@@ -67,5 +69,5 @@ export function alignmentOf(left, right) {
     width: (right.photo.width * scale) / left.photo.width,
     height: (right.photo.height * scale) / left.photo.height,
   };
-  return { box, caution: found ? rollCaution(left.photo, right.photo) : NO_BODY };
+  return { box, caution: found ? rollCaution([left.photo, right.photo], decimals) : NO_BODY };
 }

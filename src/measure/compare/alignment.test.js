@@ -64,6 +64,7 @@ test("without a body the frames are lined up, and it says so", () => {
 });
 
 test("it says when the camera was tilted differently", () => {
-  expect(alignmentOf(item({}, -1.5), item({}, 1)).caution).toMatch(/differs by 2\.5°/);
+  expect(alignmentOf(item({}, -1.5), item({}, 1), 1).caution).toMatch(/differs by 2\.5°/);
+  expect(alignmentOf(item({}, -1.5), item({}, 1), 0).caution).toMatch(/differs by 3°/);
   expect(alignmentOf(item({}, 0.9), item({}, 1)).caution).toBeNull();
 });

@@ -4,6 +4,7 @@ import { isLevelled, levelFromLine, levelFromRoll, levelLineProblem, NO_LEVEL } 
 import { colors } from "../../theme";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
+import useSettings from "../useSettings";
 import { useMeasureStore } from "./MeasureContext";
 
 const SOURCES = { sensor: "the phone’s tilt at capture", line: "a line marked on the photo" };
@@ -13,6 +14,7 @@ export default function useLevelling() {
   const { storage } = useApp();
   const dialogs = useDialogs();
   const store = useMeasureStore();
+  const decimals = useSettings((settings) => settings.decimals);
   const before = useRef(NO_LEVEL);
 
   const keep = (level) =>
@@ -51,7 +53,7 @@ export default function useLevelling() {
           value: () => keep(sensor),
           icon: "phone-portrait",
           title: "Use the phone’s tilt",
-          subtitle: `${formatSigned(sensor.levelDeg, 1)} at capture`,
+          subtitle: `${formatSigned(sensor.levelDeg, decimals)} at capture`,
         },
       isLevelled(photo) && {
         value: () => keep(NO_LEVEL),
@@ -62,7 +64,7 @@ export default function useLevelling() {
       },
     ].filter(Boolean);
     const message = isLevelled(photo)
-      ? `Tilts are corrected by ${formatSigned(photo.levelDeg, 1)}, from ${SOURCES[photo.levelSource]}.`
+      ? `Tilts are corrected by ${formatSigned(photo.levelDeg, decimals)}, from ${SOURCES[photo.levelSource]}.`
       : "Tilts are measured against the photo’s edges.";
     const chosen = options.length === 1 ? start : await dialogs.choose({ title: "True level", message, options });
     chosen?.();
