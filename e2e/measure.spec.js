@@ -232,6 +232,27 @@ test("points can be placed while a slow detector runs out its time", async ({ ap
   await expect(app.text("1 point placed")).toBeVisible();
 });
 
+test("Save does not wait for a detector that has found nothing yet", async ({ app, page }) => {
+  const measure = measuring(app);
+  await measure.openFigure();
+  await page.evaluate(() => void (window.stanceline.device.pose.detectPose = () => new Promise(() => {})));
+  await app.tap("Detect pose");
+  await measure.measureAngle();
+  expect(await measure.stored()).toHaveLength(1);
+  await expect(app.button("Save measurement")).toContainText("Save measurement");
+});
+
+test("with no decimals, no angle in Measure has any", async ({ app, page }) => {
+  await app.simulate({ rollDeg: 2.4 });
+  for (const button of ["Settings", "0 decimals", "Back", "Capture"]) await app.tap(button);
+  await app.text("+2°").waitFor();
+  await app.tap("Take photo");
+  await measuring(app).measureAngle();
+  await app.tap("Level +2°");
+  await expect(app.dialog("True level")).toContainText("corrected by +2°");
+  await expect(page.locator("#root")).not.toContainText(/\.\d°/);
+});
+
 test("a photo whose file is gone says so and still lists its angles", async ({ app, page }) => {
   const measure = measuring(app);
   await measure.openFigure();

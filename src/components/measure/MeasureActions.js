@@ -1,11 +1,15 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { saveProblem } from "../../measure/angles";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import { savable, selected } from "../../state/measure/selectors";
 import useAndroidBack from "../../state/useAndroidBack";
+import useTextScale from "../../state/useTextScale";
 import { isTablet } from "../../theme";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
+
+// A narrower row, or one under large text, has room only for "Save"; the whole name is still spoken.
+const WHOLE_NAME_FROM = 375;
 
 export default function MeasureActions({ wide, detection, saving, levelling }) {
   const actions = useMeasureActions();
@@ -13,6 +17,7 @@ export default function MeasureActions({ wide, detection, saving, levelling }) {
   const detecting = useMeasure((state) => state.detecting?.purpose);
   const toSave = useMeasure((state) => savable(state).length);
   const finished = useMeasure((state) => !saveProblem(selected(state), state.photo));
+  const cramped = useWindowDimensions().width / useTextScale() < WHOLE_NAME_FROM;
   const leave = () => actions.setMode("measure");
   const cancel = mode === "level" ? levelling.cancel : leave;
   useAndroidBack(mode === "measure" ? null : cancel);
@@ -26,41 +31,38 @@ export default function MeasureActions({ wide, detection, saving, levelling }) {
     );
   }
 
-  // A phone's row has room for only part of each name; the whole is still spoken.
-  const button = (name, short, props) => (
+  const button = (label, props) => (
     <Button
       key={props.icon}
-      label={wide || isTablet ? name : short}
-      aria-label={name}
+      label={label}
       size="stacked"
-      style={styles.button}
+      style={[styles.button, !wide && !cramped && styles.fitted]}
       {...props}
     />
   );
   const finding = [
-    button("Detect pose", "Detect pose", {
-      icon: "scan",
-      busy: detecting === "offer",
-      onPress: detection.detectPose,
+    button("Detect pose", { icon: "scan", busy: detecting === "offer", onPress: detection.detectPose }),
+    button(wide || isTablet ? "Analyze posture" : "Analyze", {
+      "aria-label": "Analyze posture",
+      icon: "body",
+      busy: detecting === "analyze",
+      onPress: detection.analyze,
     }),
-    button("Analyze posture", "Analyze", { icon: "body", busy: detecting === "analyze", onPress: detection.analyze }),
   ];
-  const saveNames =
-    toSave > 1 ? [`Save all ${toSave} measurements`, `Save all ${toSave}`] : ["Save measurement", "Save"];
   const keeping = [
-    button("Save image", "Save image", {
+    button("Save image", {
       icon: "image",
       tone: "neutral",
       disabled: !finished || saving.busy,
       onPress: saving.saveImage,
     }),
-    button(...saveNames, {
+    button(toSave > 1 ? `Save all ${toSave}` : cramped ? "Save" : "Save measurement", {
+      "aria-label": toSave > 1 ? `Save all ${toSave} measurements` : "Save measurement",
       icon: "checkmark-circle",
       tone: "success",
       busy: saving.busy,
       disabled: toSave === 0,
       onPress: saving.save,
-      ...(toSave > 1 && { label: saveNames[1] }),
     }),
   ];
 
@@ -70,4 +72,5 @@ export default function MeasureActions({ wide, detection, saving, levelling }) {
 
 const styles = StyleSheet.create({
   button: { paddingHorizontal: 2 },
+  fitted: { flexBasis: "auto" },
 });

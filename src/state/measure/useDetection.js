@@ -44,6 +44,7 @@ export default function useDetection() {
     detectPose: () => start("offer"),
     analyze: () => start("analyze"),
     choosePerson: (near) => start(latest.current.purpose, near),
-    settled: () => latest.current.done,
+    /** Waits for landmarks that are showing to be refined. A search that has shown none moves no point. */
+    settled: () => store.getState().detecting?.refining && latest.current.done,
   };
 }
