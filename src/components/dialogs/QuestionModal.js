@@ -8,8 +8,13 @@ export default function QuestionModal({ buttons, onAnswer, ...dialog }) {
   // A destructive answer can open right under the finger that asked, where a double tap would give it unread.
   const [armed, setArmed] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setArmed(true), SECOND_TAP_MS);
-    return () => clearTimeout(timer);
+    // Counted from the first frame, since a tap can be held up as long as that frame is.
+    let timer;
+    const frame = requestAnimationFrame(() => (timer = setTimeout(() => setArmed(true), SECOND_TAP_MS)));
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
   }, []);
 
   const answers = buttons.map(({ value, ...button }) => (

@@ -26,7 +26,7 @@ test("the second half of a double tap cannot give a destructive answer", () => {
 
   press("Delete");
   press("Keep");
-  act(() => jest.advanceTimersByTime(SECOND_TAP_MS));
+  act(() => jest.advanceTimersByTime(2 * SECOND_TAP_MS));
   press("Delete");
   expect(onAnswer.mock.calls).toEqual([["keep"], ["delete"]]);
 });
