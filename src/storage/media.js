@@ -9,6 +9,7 @@ import { among } from "./sql";
 
 const EDITABLE = ["label", "note", "capturedAt", "personId", "visitId", "view", "levelDeg", "levelSource"];
 const AT_CAPTURE = [...EDITABLE, "camera", "deviceRollDeg", "overlaysBaked", "sourceVideoId", "sourceTimeMs"];
+const HOLDS_NOTHING = "note IS NULL AND NOT EXISTS (SELECT 1 FROM media WHERE visitId = visits.id)";
 
 /** Applies a patch to media records, and keeps each one's person, visit and saved images in agreement. */
 export async function patchMedia(sql, stamps, records, patch) {
@@ -96,6 +97,15 @@ export default function createMedia({ device, database, vault, stamps }) {
       }),
 
     /** Deletes records with their measurements, tracks and files. Saved images and frames stay, unlinked. */
-    remove: (ids) => vault.remove((sql) => sql.remove("media", among("id", ids))),
+    remove: (ids) =>
+      vault.remove(async (sql) => {
+        const removed = await sql.remove("media", among("id", ids));
+        const [theirs, visitIds] = among(
+          "id",
+          removed.map(({ visitId }) => visitId),
+        );
+        await sql.remove("visits", [`${theirs} AND ${HOLDS_NOTHING}`, visitIds]);
+        return removed;
+      }),
   };
 }

@@ -104,3 +104,14 @@ test("a visit's note finds its photos", async () => {
   expect(await storage.measurements.outline({ search: "epaule" })).toHaveLength(2);
   expect(await storage.library.count({ type: "image", search: "epaule" })).toBe(0);
 });
+
+test("a visit goes with its last photo, unless it has a note", async () => {
+  const { storage, addPhoto, visit, photo } = await withClient();
+  const noted = await storage.visits.add({ note: "Sore after running" });
+  const others = [await addPhoto({ visitId: visit.id }), await addPhoto({ visitId: noted.id })];
+
+  await storage.media.remove(others.map(({ id }) => id));
+  expect(await storage.visits.list()).toHaveLength(2);
+  await storage.media.remove(photo.id);
+  expect(await storage.visits.list()).toEqual([noted]);
+});
