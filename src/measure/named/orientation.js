@@ -10,7 +10,8 @@ const TOES_AHEAD = 0.35;
 
 const FRONTAL_BREADTH = 0.55;
 const SQUARE_BREADTH = 0.75;
-const SQUARE_DEG = 20;
+// On real bodies the nose and toes show less of a turn than the breadth does, so their limit is the lower one.
+const SQUARE_DEG = { sagittal: 20, frontal: 17 };
 const UPRIGHT_DEG = 45;
 
 const SPINES = [
@@ -84,9 +85,9 @@ const turnDeg = (share) => toDegrees(Math.asin(Math.min(Math.abs(share), 1)));
 export function isSquare(landmarks, photo, view) {
   const body = bodyOf(landmarks, photo);
   const breadth = Math.abs(breadthOf(body));
-  if (VIEWS[view].plane === "sagittal") return turnDeg(breadth) <= SQUARE_DEG;
+  if (VIEWS[view].plane === "sagittal") return turnDeg(breadth) <= SQUARE_DEG.sagittal;
   // Breadth hardly changes over the first 30° and varies with build, but the nose and toes swing aside at once.
-  return breadth >= SQUARE_BREADTH && turnDeg(mean(Object.values(pointingOf(body))) ?? 0) <= SQUARE_DEG;
+  return breadth >= SQUARE_BREADTH && turnDeg(mean(Object.values(pointingOf(body))) ?? 0) <= SQUARE_DEG.frontal;
 }
 
 export function isUpright(landmarks, photo) {

@@ -90,6 +90,7 @@ test("correcting front to back moves each finding to the other side", () => {
 
 test.each([
   [10, []],
+  [20, [NOT_SQUARE]],
   [30, [NOT_SQUARE]],
   [45, [NOT_SQUARE]],
   [60, [NOT_SQUARE]],
