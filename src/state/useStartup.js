@@ -4,7 +4,6 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
-import { AppState } from "react-native";
 import openStorage from "../storage/openStorage";
 import createDialogStore from "./createDialogStore";
 import createStores from "./createStores";
@@ -29,11 +28,6 @@ export default function useStartup(device) {
     // The app still works in the system's font.
     Promise.allSettled([openRecords(device), fonts]).then(([records]) => setApp(records.value));
   }, [device, attempt]);
-
-  useEffect(() => {
-    const leaving = AppState.addEventListener("change", (state) => state === "background" && app?.storage?.scrub());
-    return () => leaving.remove();
-  }, [app]);
 
   return { app, restart: () => setAttempt(attempt + 1) };
 }

@@ -8,13 +8,10 @@ import { among } from "./sql";
 const retriedLater = () => {};
 
 const VACUUM_DUE = "vacuumDue";
-// A vacuum rewrites the whole database. Past this size it would hold up every deletion, so it waits for `scrub`.
-export const QUICK_VACUUM_BYTES = 4e6;
-const SIZE = "SELECT page_count * page_size AS bytes FROM pragma_page_count, pragma_page_size";
 
 // secure_delete blanks a deleted row, but not the copies that SQLite left behind when it moved the row between pages.
-async function vacuumIfDue(sql, mostBytes) {
-  if (!(await sql.find("settings", VACUUM_DUE)) || (await sql.first(SIZE)).bytes > mostBytes) return;
+async function vacuumIfDue(sql) {
+  if (!(await sql.find("settings", VACUUM_DUE))) return;
   await sql.exec("VACUUM");
   await sql.remove("settings", ["id = ?", VACUUM_DUE]);
 }
@@ -37,12 +34,10 @@ export default function createVault({ files, images }, database) {
   }
   const settle = (sql) => settlePending(sql).catch(retriedLater);
 
-  const scrub = (mostBytes = Infinity) => database.read((sql) => vacuumIfDue(sql, mostBytes)).catch(retriedLater);
-
-  async function clearTraces(mostBytes) {
+  async function clearTraces() {
     await files.clearTemporary().catch(retriedLater);
     await images.clearCache().catch(retriedLater);
-    await scrub(mostBytes);
+    await database.read(vacuumIfDue).catch(retriedLater);
   }
 
   const uriOf = async (path) => (await files.uriOf(path)) ?? files.uriOf(pendingPath(path));
@@ -69,9 +64,6 @@ export default function createVault({ files, images }, database) {
     uriOf,
     resolve: (record) => resolve(record),
 
-    /** Finishes what deletions in a large database have left for a moment when nobody waits. */
-    scrub: () => scrub(),
-
     async tidy() {
       await database.read(settle);
       await clearTraces();
@@ -96,7 +88,7 @@ export default function createVault({ files, images }, database) {
           }
           await sql.put("settings", [{ id: VACUUM_DUE, value: true }]);
         }, settle);
-        await clearTraces(QUICK_VACUUM_BYTES);
+        await clearTraces();
       }),
   };
 }

@@ -53,7 +53,7 @@ export default function createMeasurements({ database, vault, stamps }) {
         return saved;
       }),
 
-    remove: (ids) => database.write(async (sql) => void (await sql.remove("measurements", among("id", ids)))),
+    remove: (ids) => vault.remove((sql) => sql.remove("measurements", among("id", ids))),
 
     /**
      * `[{ measurement, photo }]`, newest photo first. `after` is the last entry of the page before. With `uris` false,

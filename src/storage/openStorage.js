@@ -48,7 +48,6 @@ export default async function openStorage(device) {
     backups: createBackups(parts),
     outgoing: createOutgoing(parts),
     incoming: createIncoming(parts),
-    scrub: vault.scrub,
     subscribe: database.subscribe,
     close: database.close,
   };

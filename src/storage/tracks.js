@@ -8,7 +8,5 @@ export default function createTracks({ database, stamps }) {
         const { id } = await sql.require("media", mediaId);
         await sql.put("tracks", [{ ...stamps.created(id), track }]);
       }),
-
-    remove: (mediaId) => database.write(async (sql) => void (await sql.remove("tracks", ["id = ?", mediaId]))),
   };
 }

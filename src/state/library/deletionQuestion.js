@@ -4,7 +4,7 @@ export const RECORD_NOUNS = { photo: "photo", video: "video", image: "measuremen
 
 const WHAT_STAYS = {
   photo: "Saved measurement images stay.",
-  video: "Photos taken from video frames stay.",
+  video: "Photos taken from video frames and saved measurement images stay.",
   image: "The source photo and its measurements stay.",
 };
 
