@@ -123,6 +123,26 @@ test("cancelling a backup or a restore leaves nothing", async () => {
   expect(await other.storage.people.list()).toEqual([]);
 });
 
+test("a restore that is cancelled while only rows are left to write changes nothing", async () => {
+  const practice = await createPractice();
+  const [zip] = await backUp(practice);
+  await practice.storage.measurements.remove(practice.measurement.id);
+  const before = await dumpStorage(practice);
+
+  await expect(restoreZip(practice, zip, cancelledAtOnce())).rejects.toThrow(CancelledError);
+
+  expect(await dumpStorage(practice)).toEqual(before);
+});
+
+test("the zip that one backup left behind does not take the room of the next", async () => {
+  const practice = await createPractice();
+  const { files } = practice.device;
+  await (await planBackup(practice)).parts[0]();
+  files.disk.capacity -= (await files.freeBytes()) - 20e6;
+
+  expect(await backUp(practice)).not.toEqual([]);
+});
+
 test("a nearly full phone gets smaller parts, and a full one is refused before anything is written", async () => {
   const practice = await createPractice();
   const { files } = practice.device;

@@ -38,7 +38,8 @@ export default async function openBackup({ device, storage }, uri) {
         onBytes = createMeter(sumBy(names, sizeOf), progress);
       },
       extract: (name) => extract(name, onBytes),
-      readTrack: (id) => readJson(trackEntry(id)),
+      readTrack: (id) => onBytes(0).then(() => readJson(trackEntry(id))),
+      finish: () => onBytes(0),
     });
   }
 

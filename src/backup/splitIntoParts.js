@@ -20,6 +20,8 @@ const sizeOf = (items) => ({
  * written one at a time, so a nearly full phone gets smaller ones; it is refused if one family cannot fit.
  */
 export default async function splitIntoParts(files, items, limits = LIMITS) {
+  // The last zip of an earlier backup may still be taking the room.
+  if (sizeOf(items).bytes + OVERHEAD_BYTES > (await roomLeft(files))) await files.clearTemporary();
   const room = await roomLeft(files);
   const parts = [{ items: [], bytes: OVERHEAD_BYTES, characters: 0 }];
   for (const family of Object.values(groupBy(items, "family"))) {

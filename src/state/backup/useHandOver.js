@@ -33,9 +33,9 @@ export default function useHandOver() {
       let answer = file && "again";
       while (answer === "again")
         answer = (await shareFile(file)) && (await dialogs.ask(savedQuestion(what, file, isLast)));
+      // A lone saved zip stays a while, since the receiving app may still be reading it. Parts can take all the room.
+      if (file && (answer !== "saved" || parts.length > 1)) await files.remove(file.uri).catch(() => {});
       if (answer !== "saved") return false;
-      // The next part needs the room. The last stays a while, since the receiving app may still be reading it.
-      if (!isLast) await files.remove(file.uri).catch(() => {});
     }
     return true;
   };

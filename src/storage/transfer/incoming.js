@@ -29,6 +29,7 @@ export default function createIncoming({ device, database, vault }) {
     await sql.exec("PRAGMA defer_foreign_keys = ON");
     for (const [table, list] of Object.entries(others)) await sql.put(table, list);
     for (const track of tracks) await sql.put("tracks", [{ ...track, track: await source.readTrack(track.id) }]);
+    await source.finish();
     return { added, updated };
   }
 
@@ -37,7 +38,8 @@ export default function createIncoming({ device, database, vault }) {
 
     /**
      * All or nothing. `source.prepare(names)` is told which files are needed and may refuse, `source.extract(name)`
-     * gives one as a temporary file, and `source.readTrack(id)` gives a video's track.
+     * gives one as a temporary file, `source.readTrack(id)` gives a video's track, and `source.finish()` is the last
+     * chance to refuse.
      */
     merge: (records, source) =>
       vault.add(
