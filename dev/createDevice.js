@@ -1,7 +1,7 @@
-import { database } from "../src/device/database";
 import { ids } from "../src/device/ids";
 import { player } from "../src/device/player";
 import { camera } from "./standIns/camera";
+import { database } from "./standIns/database";
 import { files } from "./standIns/files";
 import { flatten } from "./standIns/flatten";
 import { frames } from "./standIns/frames";

@@ -171,24 +171,18 @@ test("one photo holds several measurements, chosen by their lines and deleted af
   expect(await measure.stored()).toMatchObject([{ angles: [180] }]);
 });
 
-test("leaving asks first, and a failed save loses nothing", async ({ app, page }) => {
+test("leaving asks first, and a failed save loses nothing", async ({ app }) => {
   const measure = measuring(app);
   await measure.openFigure();
   await measure.tapAt(...RIGHT_ANGLE);
   await app.tap("Back");
   await app.tap("Keep editing");
 
-  await page.evaluate(() => {
-    const { measurements } = window.stanceline.storage;
-    const { save } = measurements;
-    measurements.save = () => {
-      measurements.save = save;
-      return Promise.reject(new Error("disk I/O error"));
-    };
-  });
+  await app.simulate({ storageFull: true });
   await app.tap("Back");
   await app.tap("Save and leave");
-  await expect(app.dialog("Could not save the measurement")).toBeVisible();
+  await expect(app.dialog("Could not save the measurement")).toContainText("Storage is full");
+  await app.simulate({ storageFull: false });
   await app.tap("OK");
   await expect(measure.readings).toHaveText("90.0°");
 
