@@ -7,7 +7,7 @@ const TYPES = { jpg: "image/jpeg", mp4: "video/mp4", webm: "video/webm" };
 const FREE_BYTES = 64e9;
 
 // A phone's URI costs nothing to keep, but a blob URL does, so those asked for longest ago are given up.
-const MOST_URLS = 2000;
+const MOST_URLS = 1200;
 
 const store = createBlobStore();
 // Made when a file is first shown, so that start-up does not depend on how many there are.
