@@ -1,5 +1,7 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import "@shopify/react-native-skia/jestSetup";
+// Loading Skia here keeps its first, slow transform out of the tests' time limit.
+import "@shopify/react-native-skia";
 import sharp from "sharp";
 import { createPhonePixels } from "./phonePixels";
 

@@ -1,6 +1,7 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 // The real models and Skia, on the drawn figure, whose joints are known.
 import "@shopify/react-native-skia/jestSetup";
+import * as skia from "@shopify/react-native-skia";
 import { max } from "d3-array";
 import sharp from "sharp";
 import { loadModel } from "../../dev/cli/node/loadModel";
@@ -20,7 +21,7 @@ jest.mock("./timeLimit", () => ({
   withTimeLimit: (detect) => (uri, options) => detect(uri, { onFirst() {}, onBetter() {}, ...options }),
 }));
 
-const pixels = createPixels({ loadSkia: () => require("@shopify/react-native-skia"), readPhoto });
+const pixels = createPixels({ loadSkia: () => skia, readPhoto });
 const pose = createPose({ pixels, loadModel });
 const LEGS = ["hip", "knee", "ankle"].flatMap((part) => [`left_${part}`, `right_${part}`]);
 

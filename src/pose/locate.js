@@ -1,8 +1,8 @@
 import { greatest, least, min, sort } from "d3-array";
 import { distance, midpoint, toPixels } from "../measure/geometry";
 import { lookAt } from "./lookAt";
-import { isHeadless, nextRegion } from "./mannequin";
-import { clarityOf, middleOf, pairOf } from "./sighting";
+import { nextRegion } from "./mannequin";
+import { clarityOf, isHeadless, middleOf, pairOf } from "./sighting";
 import { startsAnywhere, startsNear } from "./starts";
 
 // The clarity at which a quick sighting is worth a second look, worth a careful one, and surely a person.

@@ -1,7 +1,7 @@
 import { max } from "d3-array";
 import { distance } from "../measure/geometry";
 import { regionAround } from "./region";
-import { middleOf, pairOf } from "./sighting";
+import { isHeadless, middleOf, pairOf } from "./sighting";
 
 // BlazePose anchors a body on its face. Where the photo cuts the head off, a crude upper body painted just outside
 // the photo gives it that anchor. Nothing painted is ever offered, since it lies outside the photo.
@@ -33,8 +33,6 @@ export function withMannequin({ x, y, torso, turn = 0, fromBehind = false }) {
   const backdrop = { matrix: [cos, -sin, x, sin, cos, y, 0, 0, 1], boxes: fromBehind ? BACK : FRONT };
   return { x, y, turn, size: REGION_TORSOS * torso, backdrop, fromBehind };
 }
-
-export const isHeadless = (sighting) => middleOf(sighting, "ear").y < 0;
 
 /** Where to look after a sighting: round its body, with the mannequin if its head is above the photo. */
 export function nextRegion(sighting, fromBehind) {

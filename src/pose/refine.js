@@ -1,9 +1,9 @@
-import { mean, median, sum } from "d3-array";
+import { median, sum } from "d3-array";
 import { toRadians } from "../measure/geometry";
 import { throwIfCancelled } from "../utils/errors";
 import { combine } from "./combine";
 import { lookAt } from "./lookAt";
-import { clarityOf, evidenceOf, portraitOf } from "./sighting";
+import { clarityOf, evidenceOf, isHeadless, portraitOf } from "./sighting";
 
 // A model's error changes with every crop, so the mean over many is steady. Each view is also taken mirrored, which
 // makes a mirrored photo give mirrored points. The two models run side by side and finish at about the same time.
@@ -16,22 +16,17 @@ const VIEWS = [
   { model: "full", weight: 1, scale: 0.97, degrees: -20 },
 ].flatMap((view) => [view, { ...view, degrees: -view.degrees, mirrored: true }]);
 
-// Between these two certainties a body needs a second opinion.
-const [LIKELY, CERTAIN] = [0.565, 0.73];
+const [LIKELY, CERTAIN] = [0.53, 0.73];
+// Short of certain, a body with its head in the photo must have a fair face too, which a toy or a pet has not.
+const FAIR_FACE = 0.48;
 
 /** A body that the models only imagine has weak peaks, or moves with the crop. */
 function conclude(views, photo) {
   const body = combine(views);
   const clarity = sum(views, (view) => view.weight * clarityOf(view, photo)) / sum(views, ({ weight }) => weight);
   const certainty = clarity - median(evidenceOf(body, photo).points, ({ spread }) => spread);
-  return { ...body, certainty, isPerson: certainty >= CERTAIN };
-}
-
-/** A toy or a pet has a poor face, and a body that only the mannequin suggested fades without it. */
-async function secondOpinion(scene, { backdrop, ...region }, body) {
-  if (!backdrop) return portraitOf(body, scene.photo).heat;
-  const unaided = await Promise.all([false, true].map((mirrored) => lookAt(scene, "heavy", { ...region, mirrored })));
-  return mean(unaided, (sighting) => clarityOf(sighting, scene.photo));
+  const needed = isHeadless(body) || portraitOf(body, photo).heat >= FAIR_FACE ? LIKELY : CERTAIN;
+  return { ...body, certainty, isPerson: certainty >= needed };
 }
 
 /**
@@ -53,7 +48,5 @@ export async function refine(scene, region, onProgress) {
   throwIfCancelled(scene.signal);
   if (done.length === 0) throw outcomes[0].reason;
   const views = outcomes.flatMap(({ value }) => value ?? []);
-  const body = conclude(views, scene.photo);
-  if (body.isPerson || !(body.certainty >= LIKELY)) return body;
-  return { ...body, isPerson: mean([body.certainty, await secondOpinion(scene, region, body)]) >= LIKELY };
+  return conclude(views, scene.photo);
 }

@@ -3,7 +3,7 @@ import { midpoint, vector } from "../measure/geometry";
 import { LANDMARKS, partOf } from "./landmarks";
 import { isInside } from "./region";
 
-const JOINTS = ["shoulder", "elbow", "wrist", "hip", "knee", "ankle"];
+const JOINTS = ["elbow", "wrist", "hip", "knee", "ankle"];
 // In a side view about half of the joints are hidden, and a photo of the legs holds only six.
 const JOINTS_JUDGED = 6;
 // A close-up may show no more than these. Toys and pets have them too, so they count for less.
@@ -16,6 +16,8 @@ export const pairOf = ({ points }, part) =>
 
 export const middleOf = (sighting, part) => midpoint(...pairOf(sighting, part));
 
+export const isHeadless = (sighting) => middleOf(sighting, "ear").y < 0;
+
 const heatOf = ({ heat }) => heat;
 
 const shown = (sighting, parts, photo) =>
@@ -27,7 +29,9 @@ export const portraitOf = (sighting, photo) => judged(shown(sighting, PORTRAIT.p
 
 /** The `points` inside the photo that speak best for a person being there, and their `heat`. */
 export function evidenceOf(sighting, photo) {
-  const joints = sort(shown(sighting, JOINTS, photo), heatOf).slice(-JOINTS_JUDGED);
+  // The model sees shoulders under the mannequin's head whatever the photo shows.
+  const parts = isHeadless(sighting) ? JOINTS : ["shoulder", ...JOINTS];
+  const joints = sort(shown(sighting, parts, photo), heatOf).slice(-JOINTS_JUDGED);
   return greatest([judged(joints, 1), portraitOf(sighting, photo)], heatOf);
 }
 
