@@ -52,7 +52,7 @@ test("a label, a note and a corrected date are kept, and the list follows the da
   await expect(page.getByRole("textbox", { name: "Note" })).toHaveValue("Barefoot");
 });
 
-test("deleting asks first, says what goes and what stays, and takes the measurements", async ({ app }) => {
+test("deleting asks first, says what goes and what stays, and works on a full phone", async ({ app }) => {
   const measure = measuring(app);
   await measure.importPhoto((await figurePhoto()).file);
   await measure.measureAngle();
@@ -63,6 +63,7 @@ test("deleting asks first, says what goes and what stays, and takes the measurem
   await app.tap("Cancel");
   expect(await measure.stored()).toHaveLength(1);
 
+  await app.simulate({ storageFull: true });
   await fromMenu(app, tiles(app), "Delete");
   await app.tap("Delete");
   await expect(app.text("No records yet")).toBeVisible();

@@ -1,7 +1,10 @@
 import { database as phoneDatabase } from "../../src/device/database";
 import { simulation } from "../simulation";
 
-/** The real SQLite, which takes no new or changed row while the dev drawer says that storage is full. */
+// Settings still fit, since a deletion writes one and must work on a full phone.
+const SAVES_RECORD = /^INSERT INTO (?!settings )/;
+
+/** The real SQLite, which takes no new or changed record while the dev drawer says that storage is full. */
 export const database = {
   ...phoneDatabase,
 
@@ -10,7 +13,7 @@ export const database = {
     return {
       ...connection,
       async run(sql, params) {
-        if (simulation.getState().storageFull && sql.startsWith("INSERT")) throw new Error("database or disk is full");
+        if (simulation.getState().storageFull && SAVES_RECORD.test(sql)) throw new Error("database or disk is full");
         return connection.run(sql, params);
       },
     };
