@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import groupBy from "lodash/groupBy";
+import pick from "lodash/pick";
 import { fileColumns, pendingPath } from "./paths";
 import writePhoto, { writeThumbnail } from "./photoFile/writePhoto";
 import { cleanFields } from "./records";
@@ -11,7 +12,16 @@ const EDITABLE = ["label", "note", "capturedAt", "personId", "visitId", "view", 
 const AT_CAPTURE = [...EDITABLE, "camera", "deviceRollDeg", "overlaysBaked", "sourceVideoId", "sourceTimeMs"];
 const HOLDS_NOTHING = "note IS NULL AND NOT EXISTS (SELECT 1 FROM media WHERE visitId = visits.id)";
 
-/** Applies a patch to media records, and keeps each one's person, visit and saved images in agreement. */
+/** A frame shows whoever its video shows, on that day. One that was given a person or date of its own keeps it. */
+async function patchFrames(sql, stamps, video, next) {
+  const changed = ["personId", "capturedAt"].filter((key) => next[key] !== video[key]);
+  for (const frame of await sql.select("media", [["sourceVideoId = ?", video.id]])) {
+    const inherited = changed.filter((key) => frame[key] === video[key]);
+    if (inherited.length > 0) await patchMedia(sql, stamps, [frame], pick(next, inherited));
+  }
+}
+
+/** Applies a patch to media records, and keeps each one's person, visit, frames and saved images in agreement. */
 export async function patchMedia(sql, stamps, records, patch) {
   const visit = patch.visitId ? await sql.require("visits", patch.visitId) : null;
   for (const record of records) {
@@ -23,6 +33,7 @@ export async function patchMedia(sql, stamps, records, patch) {
       await sql.put("images", moved);
     }
     await sql.put("media", [next]);
+    if (record.type === "video") await patchFrames(sql, stamps, record, next);
   }
 }
 

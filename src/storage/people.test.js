@@ -115,3 +115,19 @@ test("a visit goes with its last photo, unless it has a note", async () => {
   await storage.media.remove(photo.id);
   expect(await storage.visits.list()).toEqual([noted]);
 });
+
+test("frames follow their video to a person and a date, unless they have their own", async () => {
+  const { storage, addPhoto, addVideo } = await createTestStorage();
+  const [ana, ben] = [await storage.people.add({ name: "Ana" }), await storage.people.add({ name: "Ben" })];
+  const { id: sourceVideoId, capturedAt } = await addVideo();
+  const frame = await addPhoto({ sourceVideoId, capturedAt });
+  const bensFrame = await addPhoto({ sourceVideoId, capturedAt, personId: ben.id });
+  const lastYear = "2026-03-01T10:00:00.000Z";
+
+  await storage.media.update(sourceVideoId, { personId: ana.id, capturedAt: lastYear });
+
+  expect(await storage.media.get(frame.id)).toMatchObject({ personId: ana.id, capturedAt: lastYear });
+  await storage.people.remove(ana.id, { keepRecords: false });
+  expect(await storage.media.get(frame.id)).toBeNull();
+  expect(await storage.media.get(bensFrame.id)).toMatchObject({ personId: ben.id, capturedAt: lastYear });
+});
