@@ -9,14 +9,16 @@ import Dialog from "../ui/Dialog";
 import Hint from "../ui/Hint";
 import Text from "../ui/Text";
 
-const linesOf = ({ names, visits, photos, videos, measurements, images }) =>
+const linesOf = ({ names, visits, photos, videos, tracks, measurements, images, settings }) =>
   [
     names.length === 1 ? ["Person", names[0]] : ["People", names.length],
     ["Visits", visits],
     ["Photos", photos],
     ["Videos", videos],
+    ["Movement analyses", tracks],
     ["Measurements", measurements],
     ["Measurement images", images],
+    ["Settings", settings],
   ].filter(([, value]) => value);
 
 const effectOf = ({ added, updated, repaired, bytes }) =>
