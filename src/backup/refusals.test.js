@@ -76,6 +76,17 @@ test("any changed byte or cut is refused in the user's words, or makes no differ
   );
 });
 
+test("damage in a backup that was zipped again, compressed, is refused in the user's words too", async () => {
+  const compressed = withEntries(() => {});
+  await fc.assert(
+    fc.asyncProperty(fc.noBias(fc.nat(compressed.length - 1)), async (index) => {
+      const error = await outcomeOf(compressed.map((byte, at) => (at === index ? ~byte : byte)));
+      if (error) expect(error).toMatchObject({ name: "UserError" });
+    }),
+    { numRuns: 60, endOnFailure: true },
+  );
+});
+
 test("more data than there is room for is refused before any is written", async () => {
   const app = await createTestStorage();
   app.device.files.disk.capacity = 20e6 + zip.length + 5000;

@@ -1,12 +1,18 @@
 import * as zipJs from "@zip.js/zip.js/index-native.js";
 import { explainIfFull } from "../storage/space";
 import { throwIfCancelled } from "../utils/errors";
+import InflateStream, { CANNOT_INFLATE } from "./InflateStream";
 
 const { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter } = zipJs;
 
 // A phone has neither workers nor a native deflate stream, and every platform should run the code that a phone runs.
 // Each chunk costs two file calls, and the default is a quarter of this.
-configure({ useWebWorkers: false, useCompressionStream: false, chunkSize: 256 * 1024 });
+configure({
+  useWebWorkers: false,
+  useCompressionStream: false,
+  DecompressionStreamZlib: InflateStream,
+  chunkSize: 256 * 1024,
+});
 
 const BREATH_MS = 50;
 
@@ -72,4 +78,5 @@ export const readZip = (files, uri, size) =>
   new ZipReader(fileReader(files, uri, size), { checkSignature: true, preventClose: true }).getEntries();
 
 /** Whether the zip is at fault, as opposed to the disk or a cancellation. The library exports each of its messages. */
-export const isZipError = (error) => error instanceof RangeError || Object.values(zipJs).includes(error.message);
+export const isZipError = (error) =>
+  error instanceof RangeError || [...Object.values(zipJs), CANNOT_INFLATE].includes(error.message);
