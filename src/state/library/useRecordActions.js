@@ -11,6 +11,13 @@ export default function useRecordActions() {
   const update = (records, patch) => tableOf(records).update(idsOf(records), patch);
   const succeeds = async (words, task) => Boolean(await dialogs.run(words, () => task().then(() => true)));
 
+  // A list catches up as it comes back into view, so a photo pressed at once can carry an old count.
+  async function recounted(records) {
+    if (records.length > 1) return records;
+    const measurements = await storage.measurements.forMedia(records[0].id).catch(() => null);
+    return measurements ? [{ ...records[0], measurementCount: measurements.length }] : records;
+  }
+
   return {
     update,
 
@@ -36,7 +43,7 @@ export default function useRecordActions() {
 
     /** Asks first. Gives whether the records were deleted. */
     remove: async (records) =>
-      (await dialogs.confirm(deletionQuestion(records))) &&
+      (await dialogs.confirm(deletionQuestion(await recounted(records)))) &&
       succeeds({ busy: "Deleting", failure: "Could not delete" }, () => tableOf(records).remove(idsOf(records))),
   };
 }
