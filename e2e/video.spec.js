@@ -1,3 +1,4 @@
+import { integer, sample } from "fast-check";
 import sharp from "sharp";
 import blankMp4 from "../test/blankMp4";
 import { expect, needsSharedData, sharedData, test } from "./support/fixtures";
@@ -51,7 +52,7 @@ async function saveFrame(app) {
 test.describe("numbered clips", () => {
   needsSharedData();
 
-  for (const name of COUNTERS) {
+  for (const [seed, name] of COUNTERS.entries()) {
     test(`${name}: the saved frame is the one on screen, and a step is one frame`, async ({ app }) => {
       await app.importFile(sharedData("video", name));
       await expectOnScreen(app, 0);
@@ -59,8 +60,9 @@ test.describe("numbered clips", () => {
       const first = { number: 0, width: 320, height: 480, sourceTimeMs: 0, sourceVideoId: expect.any(String) };
       expect(await saveFrame(app)).toMatchObject(first);
 
+      const random = sample(integer({ min: 10, max: 90 }), { seed, numRuns: 2, unbiased: true });
       // A quarter of the way in, the variable clip drops from 60 to 20 frames a second.
-      for (const share of [0.275, 0.71]) {
+      for (const share of [0.275, ...random.map((percent) => percent / 100)]) {
         const frame = await scrubTo(app, share);
         await expectOnScreen(app, frame);
         await app.tap("Next frame");

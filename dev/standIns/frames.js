@@ -1,6 +1,7 @@
 // expo-video and expo-video-thumbnails cannot extract frames in a browser. This seeks a hidden <video> instead.
 
 const LAST_FRAME_MS = 33;
+const LATE_FRAME_MS = 1000;
 
 function nextEvent(video, name) {
   return new Promise((resolve, reject) => {
@@ -11,9 +12,26 @@ function nextEvent(video, name) {
   });
 }
 
+function shownSpan(video) {
+  const frame = new VideoFrame(video);
+  const span = { start: frame.timestamp / 1e6, end: (frame.timestamp + frame.duration) / 1e6 };
+  frame.close();
+  return span;
+}
+
 function seek(video, seconds) {
   video.currentTime = seconds;
   return nextEvent(video, "seeked");
+}
+
+// On a busy machine "seeked" comes before the new frame does. No new one comes where a frame outlasts its stated length.
+async function showFrameAt(video, seconds) {
+  const before = shownSpan(video);
+  await seek(video, seconds);
+  const deadline = performance.now() + LATE_FRAME_MS;
+  const isStale = ({ start, end }) => start === before.start && (seconds < start || seconds >= end);
+  while (isStale(shownSpan(video)) && performance.now() < deadline)
+    await new Promise((resume) => setTimeout(resume, 4));
 }
 
 // Chromium caches every video frame that is drawn directly, by the hundreds of megabytes, but not a copy of one.
@@ -39,10 +57,7 @@ async function photograph(video, longSide) {
   context.imageSmoothingQuality = "medium";
   await drawFrame(video, context, width, height);
   // toBlob waits for the page to fall idle, which can take a second.
-  const text = atob(canvas.toDataURL("image/jpeg", 0.95).split(",")[1]);
-  const jpeg = new Uint8Array(text.length).map((_, index) => text.charCodeAt(index));
-  const uri = URL.createObjectURL(new Blob([jpeg], { type: "image/jpeg" }));
-  return { uri, width, height, release: () => URL.revokeObjectURL(uri) };
+  return { uri: canvas.toDataURL("image/jpeg", 0.95), width, height, release() {} };
 }
 
 async function open(uri) {
@@ -57,7 +72,7 @@ async function open(uri) {
     durationMs: video.duration * 1000 + (video.duration === stated ? 0 : LAST_FRAME_MS),
     frameRate: null,
     async grab(timeMs, { longSide = Infinity } = {}) {
-      await seek(video, timeMs / 1000);
+      await showFrameAt(video, timeMs / 1000);
       return photograph(video, longSide);
     },
     close() {
