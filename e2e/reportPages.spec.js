@@ -47,7 +47,7 @@ async function printVisit(page, paper, { visits, plain = 0, views = ["front", "r
       measurements: [
         ...everyNamedOn(view, { ankleFlexion: -20, forwardHead: 20 * index }),
         ...Array(plain).fill(angle),
-      ],
+      ].map((measurement, nth) => ({ ...measurement, id: `${view}${index}-${nth}` })),
     })),
   );
   const review = {
