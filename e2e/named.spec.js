@@ -110,7 +110,7 @@ test("with Stickers on, a point snaps to a sticker, one undo takes that back, an
   await page.getByRole("switch", { name: "Stickers" }).click();
   await app.tap("Done");
   await measure.tapAt(beside);
-  await expect(app.text("Moved to the sticker's centre")).toBeVisible();
+  await expect(app.text("Moved to the sticker’s centre")).toBeVisible();
   await expect.poll(pixelsOff).toBeLessThan(1);
   await app.tap("Undo");
   await expect.poll(pixelsOff).toBeCloseTo(16, 0);

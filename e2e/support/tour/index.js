@@ -4,7 +4,7 @@ import seed from "./seed";
 import { capture, compare, measure, savedImage, video } from "./stages";
 
 /** Each starts and ends at the Library, and may need what an earlier one stored. */
-export const CHAPTERS = {
+const CHAPTERS = {
   firstRun,
   settings,
   capture,

@@ -3,7 +3,7 @@ import { useContext, useLayoutEffect, useState } from "react";
 import { UserError } from "../../utils/errors";
 import { EaselContext } from "./Easel";
 
-const unreadable = () => new UserError("The photo's file is missing or cannot be read.");
+const unreadable = () => new UserError("The photo’s file is missing or cannot be read.");
 
 /** A photo inside a flattened element; the capture waits for it. Give it a `style` with the photo's own shape. */
 export default function FlatPhoto({ uri, style }) {

@@ -7,7 +7,7 @@ export const BODY_POINTS = {
   shoulder: {
     noun: "shoulder",
     detected: true,
-    where: { frontal: "the joint's centre, below the bony tip", sagittal: "the middle of its rounded cap" },
+    where: { frontal: "the joint’s centre, below the bony tip", sagittal: "the middle of its rounded cap" },
   },
   elbow: { noun: "elbow", detected: true, where: "the bony knob on its side" },
   wrist: { noun: "wrist", detected: true, where: "its middle, at the crease" },
@@ -33,9 +33,9 @@ export const BODY_POINTS = {
   heel: { noun: "heel", detected: true, where: "its back, just above the sole" },
   foot_index: { noun: "toes", detected: true, where: "their tip, just above the sole" },
 
-  tragus: { noun: "tragus", where: "the flap in front of the ear's opening" },
+  tragus: { noun: "tragus", where: "the flap in front of the ear’s opening" },
   c7: { noun: "C7 vertebra", midline: true, where: "the bump at the base of the neck" },
-  thoracic_apex: { noun: "curve's apex", midline: true, where: "where the upper spine stands out most" },
+  thoracic_apex: { noun: "curve’s apex", midline: true, where: "where the upper spine stands out most" },
   t12: { noun: "T12 vertebra", midline: true, where: "on the spine, where the lowest rib joins" },
   asis: { noun: "ASIS", where: "the bony point at the front of the pelvis" },
   psis: { noun: "PSIS", where: "the dimple at the back of the pelvis" },
@@ -43,6 +43,6 @@ export const BODY_POINTS = {
   tibial_tuberosity: { noun: "tibial tuberosity", where: "the bump below the kneecap" },
   calf: { noun: "calf", where: "its midline, just below the muscle" },
   achilles: { noun: "Achilles tendon", where: "its midline, above the ankle bones" },
-  heel_top: { noun: "heel's top", where: "its midline, where the tendon joins" },
-  heel_base: { noun: "heel's base", where: "its midline, just above the floor" },
+  heel_top: { noun: "heel’s top", where: "its midline, where the tendon joins" },
+  heel_base: { noun: "heel’s base", where: "its midline, just above the floor" },
 };

@@ -56,7 +56,7 @@ export function agreedView(measurements) {
 
 /** Why a measurement does not fit its row of the table, in words for the user, or null. */
 export function namingProblem({ name, side, view, kind, reference, points }) {
-  if (!Object.keys(NAMED).includes(name)) return "This measurement's name is not known";
+  if (!Object.keys(NAMED).includes(name)) return "This measurement’s name is not known";
   const row = NAMED[name];
   if (!row.views.includes(view)) return `${row.title} cannot be measured in this view`;
   if (row.sided && !Object.keys(SIDES).includes(side)) return "Choose left or right";

@@ -53,7 +53,7 @@ export const NAMED = {
   knee_alignment: {
     ...JOINT,
     title: "Knee alignment",
-    summary: "Knee inside (valgus) or outside (varus) the leg's line",
+    summary: "Knee inside (valgus) or outside (varus) the leg’s line",
     views: FRONTAL,
     points: ["hip", "knee", "ankle"],
     proposedUpTo: 45,
@@ -175,7 +175,7 @@ export const NAMED = {
     ...JOINT,
     kind: "twoLines",
     title: "Rearfoot angle",
-    summary: "The heel's midline against the calf's",
+    summary: "The heel’s midline against the calf’s",
     views: ["back"],
     points: ["calf", "achilles", "heel_top", "heel_base"],
     words: ["Rearfoot valgus #", "Rearfoot varus #", "Rearfoot in line #"],

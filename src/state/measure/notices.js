@@ -7,6 +7,6 @@ export const NOTICES = {
   unsure: { tone: "caution", text: "These points were not detected clearly. Place them by hand." },
   bony: { tone: "caution", text: "Detection cannot find bony points. Tap them as the diagram shows." },
   otherView: { tone: "caution", text: "The photo seems to show another view. Check the points." },
-  snapped: { tone: "editing", text: "Moved to the sticker's centre" },
+  snapped: { tone: "editing", text: "Moved to the sticker’s centre" },
   precision: { tone: "editing", text: `Saved. ${PRECISION_NOTE}`, fillsRow: true },
 };

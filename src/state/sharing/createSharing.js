@@ -41,7 +41,7 @@ export default function createSharing({ files, sharing, photoLibrary }, dialogs)
     const wanted = await dialogs.confirm({
       icon: "images",
       title: "No permission to add photos",
-      message: "Allow Stanceline to add to your photo library in the system's settings, or share the image instead.",
+      message: "Allow Stanceline to add to your photo library in the system’s settings, or share the image instead.",
       confirmLabel: "Share",
     });
     if (wanted) await share(file);
