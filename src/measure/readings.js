@@ -1,3 +1,4 @@
+import { capitalise } from "../utils/capitalise";
 import { computeAngles } from "./angles";
 import { formatAngle, formatPlusMinus, formatSigned, shownValue } from "./format";
 import { toPixels } from "./geometry";
@@ -50,3 +51,6 @@ export function readingsOf(measurement, photo, decimals) {
       : plainReading(angles[index], form === "tilt", photo, decimals)),
   }));
 }
+
+/** What a named reading's sign means: its text without the number. */
+export const wordsOf = ({ text }) => capitalise(text.replace(/\s?[\d.]+°/, "").trim());

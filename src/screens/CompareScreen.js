@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useStore } from "zustand";
 import CompareView from "../components/compare/CompareView";
-import EmptyState from "../components/ui/EmptyState";
+import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";
 import { timeBetween } from "../measure/compare/timeBetween";
 import createCompareStore from "../state/compare/createCompareStore";
 import useCompareItems from "../state/compare/useCompareItems";
-import { messageFor } from "../utils/errors";
 
 /** Its params are the two slots: `left` and `right`, each `{ id, type: "photo" | "image" }` or absent. */
 export default function CompareScreen({ navigation, route }) {
@@ -38,9 +37,7 @@ export default function CompareScreen({ navigation, route }) {
       subtitle={left && right && timeBetween(left.photo.capturedAt, right.photo.capturedAt)}
       actions={<IconButton tone="dark" label="Swap" icon="swap-horizontal" disabled={!left && !right} onPress={swap} />}
     >
-      {error && (
-        <EmptyState onBlack icon="alert-circle" title="Could not open the photos" message={messageFor(error)} />
-      )}
+      {error && <ErrorState onBlack title="Could not open the photos" error={error} />}
       {items && (
         <CompareView
           store={store}

@@ -1,12 +1,11 @@
 import PersonHistory from "../components/people/PersonHistory";
 import Button from "../components/ui/Button";
-import EmptyState from "../components/ui/EmptyState";
+import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import Page from "../components/ui/Page";
 import usePerson from "../state/people/usePerson";
 import usePersonMenu from "../state/people/usePersonMenu";
 import { nextVisitLabel, personSummary } from "../state/people/wording";
-import { colors } from "../theme";
 import { messageFor } from "../utils/errors";
 
 export default function PersonScreen({ navigation, route }) {
@@ -16,13 +15,7 @@ export default function PersonScreen({ navigation, route }) {
 
   if (!person) {
     const cause = error ? messageFor(error) : person === null && "They have been deleted.";
-    return (
-      <Page scroll={false}>
-        {cause && (
-          <EmptyState icon="alert-circle" color={colors.danger} title="Could not open this person" message={cause} />
-        )}
-      </Page>
-    );
+    return <Page scroll={false}>{cause && <ErrorState title="Could not open this person" message={cause} />}</Page>;
   }
 
   const opens = (screen) => () => navigation.navigate(screen, { personId });

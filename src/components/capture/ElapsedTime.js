@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, space, TARGET } from "../../theme";
-import formatClock from "../../video/formatClock";
+import { formatDuration } from "../../video/formatClock";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 
@@ -16,7 +16,7 @@ export default function ElapsedTime({ since }) {
     <View style={styles.capsule}>
       <Icon name="ellipse" size={12} color={colors.danger} />
       <Text role="timer" variant="title" color={colors.white} figures>
-        {formatClock(seconds * 1000).split(".")[0]}
+        {formatDuration(seconds * 1000)}
       </Text>
       <Icon name="mic-off" size={16} color={colors.mutedOnBlack} />
     </View>

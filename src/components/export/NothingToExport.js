@@ -1,13 +1,12 @@
-import { colors } from "../../theme";
-import { messageFor } from "../../utils/errors";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
+import ErrorState from "../ui/ErrorState";
 
 /** In place of the checklist: an `error`, a filter that hides everything (`onShowAll`), or no measurements at all. */
 export default function NothingToExport({ error, onShowAll }) {
   if (error) {
     const title = "Could not read the measurements";
-    return <EmptyState icon="alert-circle" color={colors.danger} title={title} message={messageFor(error)} />;
+    return <ErrorState title={title} error={error} />;
   }
   if (onShowAll) {
     return (

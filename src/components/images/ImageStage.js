@@ -1,9 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { colors } from "../../theme";
-import { messageFor } from "../../utils/errors";
 import PhotoStage from "../stage/PhotoStage";
 import Button from "../ui/Button";
-import EmptyState from "../ui/EmptyState";
+import ErrorState from "../ui/ErrorState";
 
 /** The very file that would be exported, to zoom into; until there is one, a spinner or the `error`. */
 export default function ImageStage({ image, error, retry, label }) {
@@ -11,9 +10,9 @@ export default function ImageStage({ image, error, retry, label }) {
   return (
     <View style={styles.waiting}>
       {error ? (
-        <EmptyState onBlack icon="alert-circle" title="Could not show the image" message={messageFor(error)}>
+        <ErrorState onBlack title="Could not show the image" error={error}>
           {retry && <Button label="Try again" onPress={retry} />}
-        </EmptyState>
+        </ErrorState>
       ) : (
         <ActivityIndicator aria-label="Drawing the image" size="large" color={colors.white} />
       )}

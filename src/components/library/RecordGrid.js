@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import useRecordWindow from "../../state/library/useRecordWindow";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space } from "../../theme";
-import { messageFor } from "../../utils/errors";
-import EmptyState from "../ui/EmptyState";
+import ErrorState from "../ui/ErrorState";
 import RecordTile from "./RecordTile";
 import { captionHeight } from "./TileCaption";
 
@@ -37,14 +36,7 @@ export default function RecordGrid({ filter, selection, bottomGap, empty, onPres
   useLayoutEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [shownKey]);
 
   if (error) {
-    return (
-      <EmptyState
-        icon="alert-circle"
-        color={colors.danger}
-        title="Could not read the list"
-        message={messageFor(error)}
-      />
-    );
+    return <ErrorState title="Could not read the list" error={error} />;
   }
   if (!shown) return null;
   if (length === 0) return <View style={[styles.empty, { paddingBottom: bottomGap }]}>{empty}</View>;

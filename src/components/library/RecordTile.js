@@ -7,7 +7,7 @@ import { colors, radius, scaled, space, textScales } from "../../theme";
 import { capitalise } from "../../utils/capitalise";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
-import formatClock from "../../video/formatClock";
+import { formatDuration } from "../../video/formatClock";
 import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
@@ -40,7 +40,7 @@ function RecordTile({ record, size, selected, onPress, onMenu }) {
         )}
         <View style={styles.marks}>
           {missing && <Chip tone="caution" icon="warning" label="File missing" />}
-          {type === "video" && <Chip icon="play" label={formatClock(record.durationMs).split(".")[0]} />}
+          {type === "video" && <Chip icon="play" label={formatDuration(record.durationMs)} />}
         </View>
         <View style={styles.date}>
           <Text variant="small" color={colors.white} maxFontSizeMultiplier={textScales.bar}>

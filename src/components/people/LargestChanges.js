@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { formatAngle } from "../../measure/format";
 import { largestChanges } from "../../measure/progress/changes";
+import { wordsOf } from "../../measure/readings";
 import useSettings from "../../state/useSettings";
 import { scaled, space } from "../../theme";
 import Card from "../ui/Card";
@@ -9,7 +10,6 @@ import ChangeButton from "./ChangeButton";
 
 const MOST_SHOWN = 3;
 
-const wordsOf = ({ text }) => text.replace(/[\d.]+°/, "");
 const fromTo = ({ from, to }) =>
   `${from.text} → ${wordsOf(from) === wordsOf(to) ? to.valueText.replace("-", "") : to.text}`;
 

@@ -1,22 +1,15 @@
 import { FlatList, StyleSheet } from "react-native";
 import usePeople from "../../state/people/usePeople";
-import { colors, space } from "../../theme";
-import { messageFor } from "../../utils/errors";
+import { space } from "../../theme";
 import EmptyState from "../ui/EmptyState";
+import ErrorState from "../ui/ErrorState";
 import SearchField from "../ui/SearchField";
 import PersonCard from "./PersonCard";
 
 export default function PeopleList({ onPress }) {
   const { people, isEveryone, error, search, setSearch } = usePeople();
   if (error) {
-    return (
-      <EmptyState
-        icon="alert-circle"
-        color={colors.danger}
-        title="Could not read the people"
-        message={messageFor(error)}
-      />
-    );
+    return <ErrorState title="Could not read the people" error={error} />;
   }
   if (!people) return null;
   if (isEveryone && people.length === 0) {

@@ -1,13 +1,10 @@
-import { capitalise } from "../../utils/capitalise";
 import { PRECISION_NOTE } from "../precision";
+import { wordsOf } from "../readings";
 
 export const COLUMNS = ["Left", "Right", "Right − left"];
 export const WITHIN_NOTE = `A difference within its ± may be no real change. ${PRECISION_NOTE}`;
 
 const ABSENT = { text: "–" };
-
-/** What a named reading's sign means: its text without the number. */
-const wordsOf = ({ text }) => capitalise(text.replace(/\s?[\d.]+°/, "").trim());
 
 const differenceCell = (difference) =>
   difference

@@ -1,3 +1,4 @@
+import { distance } from "../geometry";
 import { colourField } from "./colourField";
 import { depthOf } from "./ellipse";
 import { stickerLikeness } from "./likeness";
@@ -42,7 +43,7 @@ function stickersNear(photo, tap, step) {
  * numbers are its pixels.
  */
 export default function snapToSticker(photo, tap) {
-  const gapTo = (sticker) => Math.hypot(sticker.x - tap.x, sticker.y - tap.y) - sticker.radius;
+  const gapTo = (sticker) => distance(tap, sticker) - sticker.radius;
   // Of two certain stickers the nearer wins, but a doubtful mole beside the tap does not beat a certain sticker.
   const rank = (sticker) => Math.min(sticker.likeness, CERTAIN) - (2 * gapTo(sticker)) / REACH;
 
