@@ -3,13 +3,13 @@ const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 const workletCalls = require("./scripts/workletCallsRule");
 
-// Imports run downward: a folder may import its own layer and the ones below it.
-const LAYERS = [
-  ["screens"],
-  ["components", "state"],
-  ["storage", "backup", "reports", "pose", "movement"],
-  ["measure", "capture", "video", "visits", "utils"],
+// The rules of the field, on plain data. They know neither React nor Expo.
+const RULES = [
+  ...["body", "capture", "change", "charts", "compare", "diagram", "faces", "measure", "model", "overlay"],
+  ...["stickers", "utils", "video", "viewpoint", "visits"],
 ];
+// Imports run downward: a folder may import its own layer and the ones below it.
+const LAYERS = [["screens"], ["components", "state"], ["storage", "backup", "reports", "pose", "movement"], RULES];
 const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
 const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({
@@ -55,7 +55,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["src/{measure,capture,video,visits}/**"],
+    files: [`src/{${RULES}}/**`],
     ignores: TESTS,
     rules: { "no-restricted-imports": ["error", { patterns: ["react", "react-*", "expo", "expo-*"] }] },
   },

@@ -1,4 +1,4 @@
-import { covers, overlaps } from "../src/measure/overlay/placement";
+import { covers, overlaps } from "../src/overlay/placement";
 import { expect, needsSharedData, sharedData, test } from "./support/fixtures";
 import { measuring, RIGHT_ANGLE } from "./support/measuring";
 

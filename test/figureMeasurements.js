@@ -1,5 +1,5 @@
 import { bodyPointsOf, namedMeasurement } from "../src/measure/named/catalog";
-import { landmarksByName } from "../src/measure/named/body";
+import { landmarksByName } from "../src/body/landmarks";
 
 /** A named measurement as a perfect hand would place it on the drawn figure. */
 export function placedOnFigure(choice, figure) {

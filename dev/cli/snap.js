@@ -1,6 +1,6 @@
 // npm run -s snap -- PHOTO X,Y …: prints where the app's sticker snap moves each tap, in pixels, as JSON.
 import path from "node:path";
-import snapToSticker from "../../src/measure/sticker/snapToSticker";
+import snapToSticker from "../../src/stickers/snapToSticker";
 import { pixels } from "./node/pixels";
 
 const USAGE = "Usage: npm run -s snap -- PHOTO X,Y …";

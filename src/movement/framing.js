@@ -1,5 +1,5 @@
 import { extent } from "d3-array";
-import { fitBox } from "../measure/overlay/viewport";
+import { fitBox } from "../overlay/viewport";
 import { clamp } from "../utils/clamp";
 
 // Landmarks stop at the ears and wrists; the margin holds the rest of the head and the hands.

@@ -1,5 +1,5 @@
 import { distance } from "../measure/geometry";
-import { bodyOf, torsoLength } from "../measure/named/body";
+import { bodyOf, torsoLength } from "../body/landmarks";
 import { ARMS, LEGS, swatchesOf, TRUNK } from "./createPalette";
 
 const MAX_SIZE_RATIO = 1.35;

@@ -1,5 +1,5 @@
 import { distance, toPixels } from "../measure/geometry";
-import { landmarksByName } from "../measure/named/body";
+import { landmarksByName } from "../body/landmarks";
 import { proposeMeasurement } from "../measure/named/proposals";
 import { bodyNear, toBody, toLandmarks } from "./body";
 import { withSidesOf } from "./sides";

@@ -1,7 +1,7 @@
 import { formatAngle, shownDifference } from "../measure/format";
 import { namedMeasurement } from "../measure/named/catalog";
 import { NOT_SQUARE } from "../measure/named/proposals";
-import { overlayEntries } from "../measure/overlay/entries";
+import { overlayEntries } from "../overlay/entries";
 import { isWellSeen, otherSideOf } from "./choices";
 import curveOf from "./curve";
 

@@ -12,7 +12,7 @@ import describeWithData from "../../test/describeWithData";
 import { sharedData } from "../../test/sharedData";
 import { createPixels } from "../device/pixels";
 import { distance, toPixels, vertexAngle } from "../measure/geometry";
-import { landmarksByName } from "../measure/named/body";
+import { landmarksByName } from "../body/landmarks";
 import { createPose } from "./createPose";
 import { isSure } from "./landmarks";
 

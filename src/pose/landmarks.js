@@ -1,6 +1,6 @@
-import { oppositeOf } from "../measure/named/body";
+import { oppositeOf } from "../body/landmarks";
 
-export { isSure, oppositeOf, SURE_CONFIDENCE } from "../measure/named/body";
+export { isSure, oppositeOf, SURE_CONFIDENCE } from "../body/landmarks";
 
 const bothSides = (part) => [`left_${part}`, `right_${part}`];
 const eye = (side) => [`${side}_eye_inner`, `${side}_eye`, `${side}_eye_outer`];

@@ -1,5 +1,5 @@
-import { overlayMarkup } from "../measure/overlay/markup";
-import { overlayShapes } from "../measure/overlay/shapes";
+import { overlayMarkup } from "../overlay/markup";
+import { overlayShapes } from "../overlay/shapes";
 import { html, trusted } from "./html";
 
 /**

@@ -1,5 +1,5 @@
-import { chartMarkup } from "../measure/chart/chartMarkup";
-import { chartShapes, swatchMarks } from "../measure/chart/chartShapes";
+import { chartMarkup } from "../charts/chartMarkup";
+import { chartShapes, swatchMarks } from "../charts/chartShapes";
 import fitText from "./fitText";
 import { html, trusted } from "./html";
 

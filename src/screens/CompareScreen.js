@@ -4,7 +4,7 @@ import CompareView from "../components/compare/CompareView";
 import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";
-import { timeBetween } from "../measure/compare/timeBetween";
+import { timeBetween } from "../compare/timeBetween";
 import createCompareStore from "../state/compare/createCompareStore";
 import useCompareItems from "../state/compare/useCompareItems";
 

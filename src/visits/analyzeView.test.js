@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { drawFigure } from "../../dev/figure";
 import { placedOnFigure } from "../../test/figureMeasurements";
-import { detectedPoints } from "../measure/named/body";
+import { detectedPoints } from "../body/landmarks";
 import { choicesFor, identityOf, isDetectable } from "../measure/named/catalog";
 import { proposeMeasurement } from "../measure/named/proposals";
 import { readingsOf } from "../measure/readings";

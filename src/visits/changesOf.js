@@ -1,5 +1,5 @@
-import { differencesOf } from "../measure/compare/differences";
-import { canMatch } from "../measure/compare/pairs";
+import { differencesOf } from "../compare/differences";
+import { canMatch } from "../compare/pairs";
 import { needsReference } from "../measure/kinds";
 import { pairsBetween } from "./followUp";
 

@@ -1,7 +1,7 @@
 import uniqBy from "lodash/uniqBy";
 import { saveProblem } from "../measure/angles";
-import { canMatch, matchItems } from "../measure/compare/pairs";
-import { detectedPoints, isSure, withMeasuredJoints } from "../measure/named/body";
+import { canMatch, matchItems } from "../compare/pairs";
+import { detectedPoints, isSure, withMeasuredJoints } from "../body/landmarks";
 import { identityOf, namedMeasurement, promptsOf } from "../measure/named/catalog";
 import { proposeMeasurement } from "../measure/named/proposals";
 

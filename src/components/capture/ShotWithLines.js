@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { guideStatus } from "../../capture/attitude";
 import { crossLines, gridLines } from "../../capture/framing";
-import { toPoints } from "../../utils/toPoints";
+import { toPoints } from "../flatten/toPoints";
 import FlatPhoto from "../flatten/FlatPhoto";
 import GuideLines from "./GuideLines";
 

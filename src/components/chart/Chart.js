@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { chartShapes } from "../../measure/chart/chartShapes";
+import { chartShapes } from "../../charts/chartShapes";
 import { colors } from "../../theme";
 import ChartMarks from "./ChartMarks";
 import ChartTargets from "./ChartTargets";

@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from "react-native";
-import { dotNear } from "../../measure/chart/chartShapes";
+import { dotNear } from "../../charts/chartShapes";
 import { TARGET } from "../../theme";
 import Touchable from "../ui/Touchable";
 

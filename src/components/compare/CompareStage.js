@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { entriesOn, SLOTS } from "../../measure/compare/comparison";
-import { overlayEntries } from "../../measure/overlay/entries";
+import { entriesOn, SLOTS } from "../../compare/comparison";
+import { overlayEntries } from "../../overlay/entries";
 import { space } from "../../theme";
 import BlendStage from "./BlendStage";
 import Pane from "./Pane";

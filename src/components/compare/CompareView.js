@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { alignmentOf } from "../../measure/compare/alignment";
-import { comparisonOf, SLOTS } from "../../measure/compare/comparison";
+import { alignmentOf } from "../../compare/alignment";
+import { comparisonOf, SLOTS } from "../../compare/comparison";
 import useChoosePartner from "../../state/compare/useChoosePartner";
 import useSettings from "../../state/useSettings";
 import StageLayout from "../stage/StageLayout";

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { COLUMNS, WITHIN_NOTE } from "../../measure/compare/table";
+import { COLUMNS, WITHIN_NOTE } from "../../compare/table";
 import { space, textScales } from "../../theme";
 import Hint from "../ui/Hint";
 import Text from "../ui/Text";

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { COLUMNS, tableRowsOf } from "../../measure/compare/table";
+import { COLUMNS, tableRowsOf } from "../../compare/table";
 import { colors, radius, space, TARGET } from "../../theme";
 import NumberDisc from "../stage/NumberDisc";
 import Hint from "../ui/Hint";

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet } from "react-native";
-import bodyColumn from "../../measure/compare/bodyColumn";
-import { visiblePart } from "../../measure/compare/layout";
+import bodyColumn from "../../compare/bodyColumn";
+import { visiblePart } from "../../compare/layout";
 import { colors, radius, space, textScales } from "../../theme";
 import { capitalise } from "../../utils/capitalise";
 import PhotoStage from "../stage/PhotoStage";

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { COLUMNS, tableRowsOf, WITHIN_NOTE } from "../../measure/compare/table";
+import { COLUMNS, tableRowsOf, WITHIN_NOTE } from "../../compare/table";
 import { colors } from "../../theme";
-import { toPoints } from "../../utils/toPoints";
+import { toPoints } from "../flatten/toPoints";
 import SheetText from "../images/SheetText";
 
 function Line({ line }) {

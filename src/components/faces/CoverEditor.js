@@ -1,5 +1,5 @@
 import { useRef, useState } from "react";
-import { coverAt, coverIndexAt, resized } from "../../measure/faces/covers";
+import { coverAt, coverIndexAt, resized } from "../../faces/covers";
 import { useApp } from "../../state/AppContext";
 import PhotoStage from "../stage/PhotoStage";
 import StageLayout from "../stage/StageLayout";

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { coverBox } from "../../measure/faces/covers";
+import { coverBox } from "../../faces/covers";
 import { colors } from "../../theme";
 import { percentBox } from "../../utils/percentBox";
 

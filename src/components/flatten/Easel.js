@@ -2,7 +2,7 @@ import { createContext, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../theme";
 import { UserError } from "../../utils/errors";
-import { toPoints } from "../../utils/toPoints";
+import { toPoints } from "./toPoints";
 
 // At four bytes each. Android will not draw a bitmap of 100 MB.
 const MAX_PIXELS = 20e6;

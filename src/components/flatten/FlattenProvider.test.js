@@ -4,7 +4,7 @@ import { captures } from "../../../test/phone/viewShot";
 import { flatten } from "../../device/flatten";
 import { AppContext } from "../../state/AppContext";
 import useFlatten from "../../state/flatten/useFlatten";
-import { toPoints } from "../../utils/toPoints";
+import { toPoints } from "./toPoints";
 import FlatPhoto from "./FlatPhoto";
 import FlattenProvider from "./FlattenProvider";
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { toPoints } from "../../utils/toPoints";
+import { toPoints } from "../flatten/toPoints";
 import Covers from "../faces/Covers";
 import FlatPhoto from "../flatten/FlatPhoto";
 import Overlay from "../stage/Overlay";

@@ -1,5 +1,5 @@
 import { colors, fonts } from "../../theme";
-import { toPoints } from "../../utils/toPoints";
+import { toPoints } from "../flatten/toPoints";
 
 // Exported images are designed in their own pixels, so they look the same from every device.
 export const SHEET_PIXELS = 2000;

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { spokenReadings } from "../../measure/overlay/spoken";
+import { spokenReadings } from "../../overlay/spoken";
 import { useMeasure } from "../../state/measure/MeasureContext";
 import { selected } from "../../state/measure/selectors";
 import { isComplete } from "../../state/measure/sheet";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { KINDS } from "../../measure/kinds";
-import { ANGLE_COLORS, LINE_COLORS } from "../../measure/overlay/palette";
+import { ANGLE_COLORS, LINE_COLORS } from "../../overlay/palette";
 import { useMeasure, useMeasureStore } from "../../state/measure/MeasureContext";
 import { knownView, selected } from "../../state/measure/selectors";
 import NamedChooserModal from "../named/NamedChooserModal";

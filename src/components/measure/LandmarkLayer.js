@@ -1,7 +1,7 @@
 import keyBy from "lodash/keyBy";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { circle, lineTo, moveTo } from "../../measure/overlay/steps";
+import { circle, lineTo, moveTo } from "../../overlay/steps";
 import { isSure } from "../../pose/landmarks";
 import shownLandmarks from "../../state/measure/shownLandmarks";
 import useOfferedLandmarks from "../../state/measure/useOfferedLandmarks";

@@ -1,5 +1,5 @@
-import { handlesOf } from "../../measure/overlay/steps";
-import { strokesOf } from "../../measure/overlay/strokes";
+import { handlesOf } from "../../overlay/steps";
+import { strokesOf } from "../../overlay/strokes";
 import { useMeasure } from "../../state/measure/MeasureContext";
 import { LEVEL_LINE_ID } from "../../state/measure/usePlacing";
 import { colors } from "../../theme";

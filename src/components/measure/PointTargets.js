@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { handlesOf } from "../../measure/overlay/steps";
+import { handlesOf } from "../../overlay/steps";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import { selected } from "../../state/measure/selectors";
 import { colors, scaled, shadows, TARGET } from "../../theme";

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { overlayEntries } from "../../measure/overlay/entries";
+import { overlayEntries } from "../../overlay/entries";
 import useSettings from "../../state/useSettings";
 import { scaled, space } from "../../theme";
 import { messageFor } from "../../utils/errors";

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
-import { PLOT_INSETS } from "../../measure/chart/chartShapes";
+import { PLOT_INSETS } from "../../charts/chartShapes";
 import { choiceTitle } from "../../movement/choices";
 import { chartOf } from "../../movement/summary";
 import { colors } from "../../theme";

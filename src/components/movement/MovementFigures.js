@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { swatchMarks } from "../../measure/chart/chartShapes";
+import { swatchMarks } from "../../charts/chartShapes";
 import { SIDES } from "../../measure/named/views";
 import { axisTitle, choiceTitle } from "../../movement/choices";
 import { FIGURE_NAMES, figuresOf } from "../../movement/summary";

@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { overlayEntries } from "../../measure/overlay/entries";
+import { overlayEntries } from "../../overlay/entries";
 import useSettings from "../../state/useSettings";
 import Overlay from "../stage/Overlay";
 

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import Svg, { G, Path } from "react-native-svg";
-import { bodyDrawing } from "../../measure/diagram/bodyDrawing";
+import { bodyDrawing } from "../../diagram/bodyDrawing";
 import { colors, scaled } from "../../theme";
 
 /** A square `frame` (its centre and side, in centimetres) of the drawn body. Children are drawn over it. */

@@ -1,5 +1,5 @@
 import { Circle, G, Path } from "react-native-svg";
-import { spotsOf, windowOn } from "../../measure/diagram/bodyDrawing";
+import { spotsOf, windowOn } from "../../diagram/bodyDrawing";
 import { segmentsOf } from "../../measure/kinds";
 import { NAMED } from "../../measure/named/table";
 import { colors } from "../../theme";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { formatAngle } from "../../measure/format";
-import { largestChanges } from "../../measure/progress/changes";
+import { largestChanges } from "../../change/changes";
 import { wordsOf } from "../../measure/readings";
 import useSettings from "../../state/useSettings";
 import { scaled, space } from "../../theme";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { swatchMarks } from "../../measure/chart/chartShapes";
-import { changesAt } from "../../measure/progress/changes";
+import { swatchMarks } from "../../charts/chartShapes";
+import { changesAt } from "../../change/changes";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
-import { thenAndNow } from "../../measure/progress/thenAndNow";
+import { thenAndNow } from "../../change/thenAndNow";
 import usePhotoLinks from "../../state/people/usePhotoLinks";
 import { colors, radius, space } from "../../theme";
 import { formatDate } from "../../utils/dates";

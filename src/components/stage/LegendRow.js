@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { spokenReadings } from "../../measure/overlay/spoken";
+import { spokenReadings } from "../../overlay/spoken";
 import { titleOf } from "../../measure/readings";
 import { colors, radius, space, TARGET, textScales } from "../../theme";
 import Text from "../ui/Text";

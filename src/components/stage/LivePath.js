@@ -2,7 +2,7 @@ import isEqual from "lodash/isEqual";
 import { memo } from "react";
 import Animated, { useAnimatedProps } from "react-native-reanimated";
 import { G, Path } from "react-native-svg";
-import { pathData } from "../../measure/overlay/steps";
+import { pathData } from "../../overlay/steps";
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 

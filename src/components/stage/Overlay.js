@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { overlayShapes } from "../../measure/overlay/shapes";
+import { overlayShapes } from "../../overlay/shapes";
 import PlacedLabels from "./PlacedLabels";
 
 /**

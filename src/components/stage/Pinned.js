@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import { locate } from "../../measure/overlay/steps";
+import { locate } from "../../overlay/steps";
 import { useStage } from "./StageContext";
 
 /** A view that keeps its size and stays `dx` and `dy` from a place on the photo. */

@@ -1,10 +1,10 @@
 import groupBy from "lodash/groupBy";
 import { useImperativeHandle, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { measurementAt } from "../../measure/overlay/hit";
-import { overlayShapes } from "../../measure/overlay/shapes";
-import { toOutput } from "../../measure/overlay/steps";
-import { intersection } from "../../measure/overlay/viewport";
+import { measurementAt } from "../../overlay/hit";
+import { overlayShapes } from "../../overlay/shapes";
+import { toOutput } from "../../overlay/steps";
+import { intersection } from "../../overlay/viewport";
 import LiveLabel from "./LiveLabel";
 import LiveStrokes from "./LiveStrokes";
 import RestingLabels from "./RestingLabels";

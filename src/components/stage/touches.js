@@ -1,5 +1,5 @@
-import { nearestWithin } from "../../measure/overlay/hit";
-import { movedBox } from "../../measure/overlay/viewport";
+import { nearestWithin } from "../../overlay/hit";
+import { movedBox } from "../../overlay/viewport";
 import { clamp } from "../../utils/clamp";
 
 // What the fingers on a stage mean. The stock pan and pinch swallow the movement that activates them, which would let

@@ -1,6 +1,6 @@
 import fc from "fast-check";
-import { toFraction } from "../../measure/overlay/steps";
-import { MAX_ZOOM, movedBox } from "../../measure/overlay/viewport";
+import { toFraction } from "../../overlay/steps";
+import { MAX_ZOOM, movedBox } from "../../overlay/viewport";
 import { fingersDown, fingersMove, fingersUp, NO_TOUCH, tapDrawn } from "./touches";
 
 const fit = { x: 30, y: 50, width: 300, height: 400 };

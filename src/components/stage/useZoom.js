@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useRef, useState } from "react";
 import { useSharedValue, withTiming } from "react-native-reanimated";
-import { isZoomed, movedBox } from "../../measure/overlay/viewport";
+import { isZoomed, movedBox } from "../../overlay/viewport";
 
 const DOUBLE_TAP_ZOOM = 3;
 const GLIDE = { duration: 220 };

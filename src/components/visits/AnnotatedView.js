@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
-import { fitBox } from "../../measure/overlay/viewport";
+import { fitBox } from "../../overlay/viewport";
 import { colors } from "../../theme";
 import Overlay from "../stage/Overlay";
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
-import { overlayEntries } from "../../measure/overlay/entries";
+import { overlayEntries } from "../../overlay/entries";
 import { titleOf } from "../../measure/readings";
 import useSettings from "../../state/useSettings";
 import { space } from "../../theme";

@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
-import { bodyDrawing } from "../../measure/diagram/bodyDrawing";
+import { bodyDrawing } from "../../diagram/bodyDrawing";
 import { colors } from "../../theme";
 
 // In the drawing's centimetres: a body of 170 with room above the head and below the feet.

@@ -1,5 +1,5 @@
 import { capitalise } from "../../utils/capitalise";
-import { oppositeOf } from "./body";
+import { oppositeOf } from "../../body/landmarks";
 import { BODY_POINTS } from "./bodyPoints";
 import { NAMED } from "./table";
 import { planeOf, SIDES, VIEWS } from "./views";

@@ -1,6 +1,6 @@
 import { mean, sum } from "d3-array";
 import { AXES, distance, toDegrees, turnBetween, vector } from "../geometry";
-import { bodyOf, torsoLength } from "./body";
+import { bodyOf, torsoLength } from "../../body/landmarks";
 import { SIDES, VIEWS } from "./views";
 
 // Seen square-on, in torsos: the width between paired landmarks, and how far the nose and toes point ahead.

@@ -1,6 +1,6 @@
 import { saveProblem } from "../angles";
 import { readingsOf } from "../readings";
-import { detectedPoints, isSure, oppositeOf } from "./body";
+import { detectedPoints, isSure, oppositeOf } from "../../body/landmarks";
 import { bodyPointsOf, choicesFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
 import { NAMED } from "./table";

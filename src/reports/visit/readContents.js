@@ -1,9 +1,9 @@
 import { max, sort } from "d3-array";
 import { VIEWS } from "../../measure/named/views";
-import { overlayEntries } from "../../measure/overlay/entries";
+import { overlayEntries } from "../../overlay/entries";
 import { combinedPlusMinus } from "../../measure/precision";
-import { changesAt } from "../../measure/progress/changes";
-import { progressCharts } from "../../measure/progress/progressCharts";
+import { changesAt } from "../../change/changes";
+import { progressCharts } from "../../change/progressCharts";
 import { readingsOf, titleOf } from "../../measure/readings";
 import changesOf from "../../visits/changesOf";
 import readReview from "../../visits/readReview";

@@ -1,5 +1,5 @@
 import { max } from "d3-array";
-import { changesAt } from "../../measure/progress/changes";
+import { changesAt } from "../../change/changes";
 import { formatDate } from "../../utils/dates";
 import { html } from "../html";
 import { chart, swatch } from "../parts";

@@ -1,5 +1,5 @@
 import { createStore } from "zustand";
-import { swappedChoices, withChoice } from "../../measure/compare/pairs";
+import { swappedChoices, withChoice } from "../../compare/pairs";
 
 /** What the user has set on one Compare screen. None of it is kept. */
 export default function createCompareStore() {

@@ -1,5 +1,5 @@
-import { titleOn } from "../../measure/compare/comparison";
-import { possiblePairs } from "../../measure/compare/pairs";
+import { titleOn } from "../../compare/comparison";
+import { possiblePairs } from "../../compare/pairs";
 import { readingsOf } from "../../measure/readings";
 import { colors } from "../../theme";
 import useDialogs from "../useDialogs";

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { canMatch } from "../../measure/compare/pairs";
+import { canMatch } from "../../compare/pairs";
 import useStored from "../useStored";
 import usePoses from "./usePoses";
 

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import SheetPhoto from "../../components/images/SheetPhoto";
-import { proposeCovers } from "../../measure/faces/covers";
+import { proposeCovers } from "../../faces/covers";
 import { throwIfCancelled } from "../../utils/errors";
 import { useApp } from "../AppContext";
 import useFlatten from "../flatten/useFlatten";

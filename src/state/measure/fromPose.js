@@ -1,5 +1,5 @@
 import { distance, toPixels } from "../../measure/geometry";
-import { detectedPoint } from "../../measure/named/body";
+import { detectedPoint } from "../../body/landmarks";
 import { identityOf, turnedRound } from "../../measure/named/catalog";
 import { analyzePosture, proposeMeasurement } from "../../measure/named/proposals";
 import { NAMED } from "../../measure/named/table";

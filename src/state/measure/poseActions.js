@@ -1,4 +1,4 @@
-import { detectedPoint } from "../../measure/named/body";
+import { detectedPoint } from "../../body/landmarks";
 import { isDetectable } from "../../measure/named/catalog";
 import { fillSelected, follow, poseOf, propose, withoutProposals, withView } from "./fromPose";
 import { NOTICES } from "./notices";

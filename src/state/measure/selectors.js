@@ -1,5 +1,5 @@
 import { saveProblem } from "../../measure/angles";
-import { handlesOf } from "../../measure/overlay/steps";
+import { handlesOf } from "../../overlay/steps";
 import { poseOf } from "./fromPose";
 import { hasRoom, selectedOf } from "./sheet";
 

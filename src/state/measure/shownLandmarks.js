@@ -1,5 +1,5 @@
-import { nearestWithin } from "../../measure/overlay/hit";
-import { toOutput } from "../../measure/overlay/steps";
+import { nearestWithin } from "../../overlay/hit";
+import { toOutput } from "../../overlay/steps";
 
 const SPACING = 15;
 

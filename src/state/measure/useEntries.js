@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useMemo, useState } from "react";
-import { overlayEntries } from "../../measure/overlay/entries";
+import { overlayEntries } from "../../overlay/entries";
 import { useMeasure, useMeasureStore } from "./MeasureContext";
 import { withPoint } from "./sheet";
 

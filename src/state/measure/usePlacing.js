@@ -1,9 +1,9 @@
 import throttle from "lodash/throttle";
 import { useEffect, useMemo, useRef } from "react";
 import { DOUBLE_TAP_MS } from "../../components/stage/touches";
-import { nearestWithin } from "../../measure/overlay/hit";
-import { covers } from "../../measure/overlay/placement";
-import { handlesOf } from "../../measure/overlay/steps";
+import { nearestWithin } from "../../overlay/hit";
+import { covers } from "../../overlay/placement";
+import { handlesOf } from "../../overlay/steps";
 import { clamp } from "../../utils/clamp";
 import { useApp } from "../AppContext";
 import { useMeasure, useMeasureStore } from "./MeasureContext";

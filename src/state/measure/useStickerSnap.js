@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { toPixels } from "../../measure/geometry";
-import snapToSticker from "../../measure/sticker/snapToSticker";
+import snapToSticker from "../../stickers/snapToSticker";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 import useSettings from "../useSettings";

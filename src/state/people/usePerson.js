@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { progressCharts } from "../../measure/progress/progressCharts";
+import { progressCharts } from "../../change/progressCharts";
 import useSettings from "../useSettings";
 import useStored from "../useStored";
 

@@ -1,0 +1,60 @@
+import { mean } from "d3-array";
+import { segmentsOf } from "../measure/kinds";
+import { readingsOf } from "../measure/readings";
+import { covers, createPlacer } from "./placement";
+import { handlesOf, pathData, toOutput } from "./steps";
+import { strokesOf } from "./strokes";
+import { wedgesOf } from "./wedges";
+import { labelWishes } from "./wishes";
+
+// Labels are placed in this order, so the first get the best places.
+const LABEL_ROLES = ["badge", "point", "number"];
+
+const offset = (from, to) => ({ dx: Math.round(to.x - from.x), dy: Math.round(to.y - from.y) });
+
+function sketch(entry, photo, options) {
+  const { measurement, quiet } = entry;
+  const { box, scale, decimals } = options;
+  const points = handlesOf(measurement);
+  const placed = points.map((point) => toOutput(point, box));
+  const readings = quiet ? [] : readingsOf(measurement, photo, decimals);
+  const wedges = quiet ? [] : wedgesOf(measurement, photo, points, readings);
+  return {
+    id: measurement.id,
+    quiet,
+    points: placed,
+    lines: segmentsOf(measurement).map((ends) => ends.map((index) => placed[index])),
+    strokes: strokesOf(entry, points, wedges, scale).map((stroke) => ({ ...stroke, d: pathData(stroke.steps, box) })),
+    labels: [],
+    wishes: labelWishes(entry, { points, placed, readings, wedges }, options),
+  };
+}
+
+/**
+ * Turns `overlayEntries` into plain shapes: one { id, strokes, labels } for each measurement with points, quiet ones
+ * first. Draw every stroke (`d`, `paint`), then every label (`plates` and `texts`, moved to its `x` and `y`).
+ *
+ * - `box`: the rectangle that the whole photo fills in the output
+ * - `scale`: output units per point of line width and type size
+ * - `bounds`: the part of `box` that labels must stay in; `taken`: rectangles that they must avoid
+ */
+export function overlayShapes(entries, photo, options) {
+  const { scale = 1, decimals = 1, pointNumbers = true, taken } = options;
+  const box = { x: 0, y: 0, ...options.box };
+  const bounds = options.bounds ?? box;
+  const middleX = mean(entries.flatMap(({ measurement }) => measurement.points.map(({ x }) => x)));
+  const sketches = [...entries.filter(({ quiet }) => quiet), ...entries.filter(({ quiet }) => !quiet)]
+    .filter(({ measurement }) => measurement.points.length > 0)
+    .map((entry) => sketch(entry, photo, { box, bounds, scale, decimals, pointNumbers, middleX }));
+
+  const place = createPlacer({ bounds, marks: sketches, scale, taken });
+  for (const role of LABEL_ROLES) {
+    for (const { wishes, labels } of sketches) {
+      for (const wish of wishes) {
+        const rect = wish.label.role === role && covers(bounds, wish.from, scale) && place(wish.label, wish);
+        if (rect) labels.push({ ...wish.label, ...rect, ...offset(wish.from, rect) });
+      }
+    }
+  }
+  return sketches.map(({ wishes, ...shape }) => shape);
+}

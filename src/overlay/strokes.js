@@ -1,0 +1,48 @@
+import { needsReference, segmentsOf } from "../measure/kinds";
+import { WHITE } from "./palette";
+import { atWedge, circle, lineTo, moveTo } from "./steps";
+
+const ARC_RADIUS = 22;
+const GUIDED_ARC_RADIUS = 36;
+
+const paint = (stroke, strokeWidth, rest) => ({
+  stroke,
+  strokeWidth,
+  fill: "none",
+  strokeLinecap: "round",
+  strokeLinejoin: "round",
+  ...rest,
+});
+
+export const lineSteps = (measurement, points) =>
+  segmentsOf(measurement).flatMap(([from, to]) => [moveTo(points[from]), lineTo(points[to])]);
+
+function layersOf({ measurement, color, quiet }, points, wedges, scale) {
+  const lines = lineSteps(measurement, points);
+  // A quiet measurement is a single path, so that many of them cost little to redraw during a pinch.
+  if (quiet) {
+    const steps = [...lines, ...points.map((point) => moveTo(point, circle(1.75 * scale)))];
+    return [{ role: "quiet", steps, paint: paint(color, 1.5 * scale, { fill: color, strokeOpacity: 0.75 }) }];
+  }
+
+  const sizeOf = ({ guided }) => (guided ? GUIDED_ARC_RADIUS : ARC_RADIUS) * scale;
+  const arcs = wedges.map((wedge) => atWedge(wedge, "arc", sizeOf(wedge)));
+  const guides = wedges.filter(({ guided }) => guided).map((wedge) => atWedge(wedge, "guide", sizeOf(wedge)));
+  const vertices = needsReference(measurement.kind) ? [] : wedges.map(({ tip }) => tip.index);
+  const dots = points.map((point, index) => moveTo(point, circle((vertices.includes(index) ? 5 : 4) * scale)));
+
+  return [
+    { role: "outerHalo", steps: lines, paint: paint(color, 12 * scale, { strokeOpacity: 0.15 }) },
+    { role: "innerHalo", steps: lines, paint: paint(color, 8 * scale, { strokeOpacity: 0.25 }) },
+    { role: "guide", steps: guides, paint: paint(color, 1.5 * scale, { strokeDasharray: [2 * scale, 4 * scale] }) },
+    { role: "line", steps: lines, paint: paint(color, 2.5 * scale) },
+    { role: "arc", steps: arcs, paint: paint(color, 2 * scale) },
+    { role: "dot", steps: dots, paint: paint(WHITE, 1.5 * scale, { fill: color }) },
+  ];
+}
+
+/** One measurement's paths, bottom first, as { key, role, steps, paint }. `paint` holds SVG attributes. */
+export const strokesOf = (entry, points, wedges, scale) =>
+  layersOf(entry, points, wedges, scale)
+    .filter(({ steps }) => steps.length > 0)
+    .map((stroke) => ({ ...stroke, key: `${entry.number}/${stroke.role}` }));
