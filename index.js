@@ -7,7 +7,7 @@ import { flatten } from "./src/device/flatten";
 import { frames } from "./src/device/frames";
 import { haptics } from "./src/device/haptics";
 import { ids } from "./src/device/ids";
-import { images } from "./src/device/images";
+import { resizer } from "./src/device/resizer";
 import { motion } from "./src/device/motion";
 import { openSettings } from "./src/device/openSettings";
 import { photoLibrary } from "./src/device/photoLibrary";
@@ -21,7 +21,7 @@ import { sharing } from "./src/device/sharing";
 import { sounds } from "./src/device/sounds";
 import { createPose } from "./src/pose/createPose";
 
-const pixels = createPhonePixels({ files, images });
+const pixels = createPhonePixels({ files, resizer });
 
 const device = {
   camera,
@@ -31,7 +31,7 @@ const device = {
   frames,
   haptics,
   ids,
-  images,
+  resizer,
   motion,
   openSettings,
   photoLibrary,

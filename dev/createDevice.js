@@ -6,7 +6,7 @@ import { files } from "./standIns/files";
 import { flatten } from "./standIns/flatten";
 import { frames } from "./standIns/frames";
 import { haptics } from "./standIns/haptics";
-import { images } from "./standIns/images";
+import { resizer } from "./standIns/resizer";
 import { motion } from "./standIns/motion";
 import { openSettings } from "./standIns/openSettings";
 import { photoLibrary } from "./standIns/photoLibrary";
@@ -28,7 +28,7 @@ export default function createDevice() {
     frames,
     haptics,
     ids,
-    images,
+    resizer,
     motion,
     openSettings,
     photoLibrary,

@@ -2,12 +2,12 @@ import { randomUUID } from "node:crypto";
 import sharp from "sharp";
 import openStorage from "../src/storage/openStorage";
 import createMemoryFiles from "./storage/memoryFiles";
-import createSharpImages from "./storage/sharpImages";
+import createSharpResizer from "./storage/sharpResizer";
 import createSqlJsDatabase from "./storage/sqlJsDatabase";
 
 /** The services that storage needs: real SQLite, real JPEGs, and files in memory. */
 export function createTestDevice({ files = createMemoryFiles(), database = createSqlJsDatabase() } = {}) {
-  return { files, database, images: createSharpImages(files), ids: { create: randomUUID } };
+  return { files, database, resizer: createSharpResizer(files), ids: { create: randomUUID } };
 }
 
 export const plainJpeg = ({ width = 300, height = 400, background = "gray" } = {}) =>

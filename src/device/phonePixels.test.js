@@ -17,8 +17,8 @@ const png = (width, height, pixels) =>
 
 function createPhone(stored) {
   const files = { read: async (uri) => new Uint8Array(await stored[uri]), remove: jest.fn() };
-  const images = { toJpeg: jest.fn(async () => ({ uri: "copy" })) };
-  return { files, images, pixels: createPhonePixels({ files, images }) };
+  const resizer = { toJpeg: jest.fn(async () => ({ uri: "copy" })) };
+  return { files, resizer, pixels: createPhonePixels({ files, resizer }) };
 }
 
 test("reads exact pixels, and black beyond the photo", async () => {
@@ -46,8 +46,8 @@ test("paints a backdrop beside the photo, never over it", async () => {
 });
 
 test("leaves no shrunken copy behind, even one that cannot be decoded", async () => {
-  const { files, images, pixels } = createPhone({ copy: Buffer.from("not a picture") });
+  const { files, resizer, pixels } = createPhone({ copy: Buffer.from("not a picture") });
   await expect(pixels.open("photo", { longSide: 100 })).rejects.toThrow("could not be decoded");
-  expect(images.toJpeg).toHaveBeenCalledWith("photo", expect.objectContaining({ longSide: 100 }));
+  expect(resizer.toJpeg).toHaveBeenCalledWith("photo", expect.objectContaining({ longSide: 100 }));
   expect(files.remove.mock.calls).toEqual([["copy"]]);
 });

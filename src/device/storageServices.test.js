@@ -15,7 +15,7 @@ import createImporter from "../state/library/createImporter";
 import { database } from "./database";
 import { files } from "./files";
 import { ids } from "./ids";
-import { images } from "./images";
+import { resizer } from "./resizer";
 import { picker } from "./picker";
 
 jest.mock("expo-crypto", () => require("node:crypto"));
@@ -26,7 +26,7 @@ jest.mock("expo-image-picker", () => require("../../test/phone/expoImagePicker")
 jest.mock("expo-sqlite", () => require("../../test/phone/expoSqlite"));
 
 async function startApp() {
-  const app = await createTestStorage({ database, files, ids, images, picker });
+  const app = await createTestStorage({ database, files, ids, resizer, picker });
   const dialogs = { run: (_, task) => task(), confirm: jest.fn(async () => true) };
   const navigation = { navigate: jest.fn() };
   return { ...app, dialogs, navigation, ...createImporter({ ...app, dialogs, navigation }) };

@@ -10,7 +10,7 @@ import storeFrame from "../video/storeFrame";
 import storeVideo from "../video/storeVideo";
 import { files } from "./files";
 import { frames } from "./frames";
-import { images } from "./images";
+import { resizer } from "./resizer";
 import { player } from "./player";
 
 jest.mock("expo-crypto", () => require("node:crypto"));
@@ -23,7 +23,7 @@ jest.mock("expo-video-thumbnails", () => require("../../test/phone/expoVideo"));
 // 240, then 60, then 20 frames a second.
 const LENGTHS = [240, 60, 20].flatMap((rate) => Array(12).fill(1000 / rate));
 const cached = () => [...disk.entries.keys()].filter((uri) => /cache/i.test(uri));
-const startApp = () => createTestStorage({ ...createTestDevice({ files }), images, frames, player });
+const startApp = () => createTestStorage({ ...createTestDevice({ files }), resizer, frames, player });
 
 async function openViewer() {
   const app = await startApp();

@@ -32,7 +32,7 @@ export default async function embedPhotos(device, photos, { covers, coveredJpeg,
     if (!photo.uri || sources.has(photo.uri)) continue;
     onProgress?.(index / photos.length, `Picture ${index + 1} of ${photos.length}`);
     const makeJpeg = (size) =>
-      covers?.[photo.uri]?.length > 0 ? coveredJpeg(photo, covers, size) : device.images.toJpeg(photo.uri, size);
+      covers?.[photo.uri]?.length > 0 ? coveredJpeg(photo, covers, size) : device.resizer.toJpeg(photo.uri, size);
     sources.set(photo.uri, await dataUriOf(device, makeJpeg, PHOTO_CHARACTERS / photos.length).catch(nullIfDamaged));
   }
   return photos.map(({ uri }) => sources.get(uri) ?? null);

@@ -20,7 +20,7 @@ async function vacuumIfDue(sql) {
  * Keeps files and rows in step. A file that is being added or deleted waits in the pending folder, and one rule
  * settles it after a commit, a rollback or a crash: it goes to the media folder if a row names it, and else is deleted.
  */
-export default function createVault({ files, images }, database) {
+export default function createVault({ files, resizer }, database) {
   const turn = new Mutex();
 
   async function settlePending(sql) {
@@ -36,7 +36,7 @@ export default function createVault({ files, images }, database) {
 
   async function clearTraces() {
     await files.clearTemporary().catch(retriedLater);
-    await images.clearCache().catch(retriedLater);
+    await resizer.clearCache().catch(retriedLater);
     await database.read(vacuumIfDue).catch(retriedLater);
   }
 

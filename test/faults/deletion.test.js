@@ -11,7 +11,7 @@ test("a deleted record leaves no file, cached or temporary copy, track or text",
   await storage.people.update(ana.id, { name: "Secret name" });
   await storage.tracks.save(video.id, { frames: Array(2000).fill("secret track") });
   await device.files.copyToTemporary(photo.uri, "shared.jpg");
-  const clearCache = jest.spyOn(device.images, "clearCache");
+  const clearCache = jest.spyOn(device.resizer, "clearCache");
 
   await storage.people.remove(ana.id, { keepRecords: false });
 

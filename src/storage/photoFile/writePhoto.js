@@ -7,8 +7,8 @@ import isComplete from "./isComplete";
 const PHOTO = { longSide: 3000, quality: 0.9 };
 const THUMBNAIL = { longSide: 480, quality: 0.8 };
 
-async function writeJpeg({ files, images }, sourceUri, options, path) {
-  const { uri, width, height } = await images.toJpeg(sourceUri, options);
+async function writeJpeg({ files, resizer }, sourceUri, options, path) {
+  const { uri, width, height } = await resizer.toJpeg(sourceUri, options);
   try {
     const file = await openFile(files, uri);
     // Android's encoder reports success even when the disk filled up under it.

@@ -2,7 +2,7 @@ import sharp from "sharp";
 import { UserError } from "../../src/utils/errors";
 
 /** The `images` service in Node. */
-export default function createSharpImages(files) {
+export default function createSharpResizer(files) {
   return {
     async toJpeg(uri, { longSide, quality }) {
       const { data, info } = await sharp(Buffer.from(await files.read(uri)))

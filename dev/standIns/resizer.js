@@ -3,7 +3,7 @@ import { blobAt, temporaryUri } from "./files";
 
 // expo-image-manipulator's web build resamples in JavaScript and encodes a full-size PNG on the way, which takes
 // many seconds for a phone's photo. A canvas does the same work natively, as a phone does.
-export const images = {
+export const resizer = {
   async toJpeg(uri, { longSide, quality }) {
     const bitmap = await createImageBitmap(await blobAt(uri)).catch((cause) => {
       throw new UserError("This picture could not be opened.", { code: "undecodable", cause });

@@ -13,7 +13,7 @@ async function decode(uri, longSide, hold) {
   }
 }
 
-export const images = {
+export const resizer = {
   /** A temporary JPEG of the picture: upright, without metadata, at most `longSide` long and never enlarged. */
   async toJpeg(uri, { longSide, quality }) {
     const held = [];
