@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { createVideoPlayer } from "expo-video";
 import { getThumbnailAsync } from "expo-video-thumbnails";
 import { Platform } from "react-native";
+import withDeadline from "../utils/withDeadline";
 
 const QUALITY = 0.95;
 const LOAD_LIMIT_MS = 20000;
@@ -19,19 +20,17 @@ const asFrame = ({ uri, width, height }) => ({
 });
 
 function untilLoaded(player) {
-  let subscription, timer;
-  return new Promise((resolve, reject) => {
+  let subscription;
+  const loaded = new Promise((resolve, reject) => {
     const check = ({ status, error }) => {
       if (status === "readyToPlay") resolve();
       if (status === "error") reject(new Error(error?.message));
     };
-    timer = setTimeout(() => reject(new Error("The video did not load.")), LOAD_LIMIT_MS);
     subscription = player.addListener("statusChange", check);
     check({ status: player.status });
-  }).finally(() => {
-    clearTimeout(timer);
-    subscription.remove();
   });
+  const onLate = () => Promise.reject(new Error("The video did not load."));
+  return withDeadline(loaded, { ms: LOAD_LIMIT_MS, onLate }).finally(() => subscription.remove());
 }
 
 async function grabWithPlayer(player, timeMs, longSide) {

@@ -1,5 +1,6 @@
-import { CancelledError, throwIfCancelled, UserError } from "../utils/errors";
+import { throwIfCancelled, UserError } from "../utils/errors";
 import { fileName } from "../utils/fileName";
+import withDeadline from "../utils/withDeadline";
 
 // Android's web view drops a document that is over 20 MiB once it is encoded as base64.
 export const MOST_CHARACTERS = 14e6;
@@ -11,19 +12,13 @@ export default async function printReport({ print, files }, { html, paper, nameP
   throwIfCancelled(signal);
   if (html.length > MOST_CHARACTERS) throw new UserError("This is too much for one PDF. Try again with fewer pages.");
   const printing = print.toFile(html, paper);
-  let timer;
-  const givenUp = new Promise((_, reject) => {
-    const tooSlow = () => reject(new UserError("The PDF took too long to make. Try again with fewer pages."));
-    timer = setTimeout(tooSlow, PRINT_LIMIT_MS);
-    signal?.addEventListener("abort", () => reject(new CancelledError()));
-  });
+  const onLate = () => Promise.reject(new UserError("The PDF took too long to make. Try again with fewer pages."));
 
   try {
-    const printed = await Promise.race([printing, givenUp]);
+    const printed = await withDeadline(printing, { ms: PRINT_LIMIT_MS, onLate, signal });
     const name = fileName(nameParts, printed.split(".").pop());
     return { uri: await files.copyToTemporary(printed, name), name };
   } finally {
-    clearTimeout(timer);
     printing.then(files.remove).catch(() => {});
   }
 }

@@ -2,6 +2,7 @@ import { Mutex } from "async-mutex";
 import { createStore } from "zustand";
 import { explainIfFull, requireRoom } from "../../storage/space";
 import { UserError } from "../../utils/errors";
+import withDeadline from "../../utils/withDeadline";
 
 const DRAW_LIMIT_MS = 20000;
 
@@ -12,12 +13,9 @@ export default function createFlattenStore({ flatten, files }) {
 
   return createStore((set) => {
     function draw(element) {
-      let timer;
-      return new Promise((onDrawn, onFailure) => {
-        const giveUp = () => onFailure(new UserError("Drawing the image took too long. Please try again."));
-        timer = setTimeout(giveUp, DRAW_LIMIT_MS);
-        set({ job: { id: ++lastId, element, onDrawn, onFailure } });
-      }).finally(() => clearTimeout(timer));
+      const drawn = new Promise((onDrawn, onFailure) => set({ job: { id: ++lastId, element, onDrawn, onFailure } }));
+      const onLate = () => Promise.reject(new UserError("Drawing the image took too long. Please try again."));
+      return withDeadline(drawn, { ms: DRAW_LIMIT_MS, onLate });
     }
 
     // The library picks a folder of its own; in ours, the file goes whenever temporary files are cleared.
