@@ -19,7 +19,7 @@ import { print } from "./src/device/print";
 import { screen } from "./src/device/screen";
 import { sharing } from "./src/device/sharing";
 import { sounds } from "./src/device/sounds";
-import { createPose } from "./src/pose/createPose";
+import { createPose } from "./src/pose/blazePose/createPose";
 
 const pixels = createPhonePixels({ files, resizer });
 

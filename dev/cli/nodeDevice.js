@@ -1,4 +1,4 @@
-import { createPose } from "../../src/pose/createPose";
+import { createPose } from "../../src/pose/blazePose/createPose";
 import { loadModel } from "./node/loadModel";
 import { pixels } from "./node/pixels";
 

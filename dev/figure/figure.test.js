@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import sharp from "sharp";
-import { LANDMARKS } from "../../src/pose/landmarks";
+import { LANDMARKS } from "../../src/pose/blazePose/landmarks";
 import { drawFigure, squatPose } from "./index";
 
 const SQUARE = { width: 500, height: 500 };

@@ -1,6 +1,6 @@
-import { createPose } from "../../src/pose/createPose";
-import { LANDMARKS } from "../../src/pose/landmarks";
-import { withTimeLimit } from "../../src/pose/timeLimit";
+import { createPose } from "../../src/pose/blazePose/createPose";
+import { LANDMARKS } from "../../src/pose/blazePose/landmarks";
+import { withTimeLimit } from "../../src/pose/detect";
 import { drawFigure } from "../figure";
 import { simulation } from "../simulation";
 import { loadModel } from "./loadModel";

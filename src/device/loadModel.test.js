@@ -1,6 +1,6 @@
 import { Asset } from "expo-asset";
 import { bundledAsset } from "../../test/phone/fastTflite";
-import { createModels } from "../pose/createModels";
+import { createModels } from "../pose/blazePose/createModels";
 import { loadModel } from "./loadModel";
 
 jest.mock("react-native-fast-tflite", () => require("../../test/phone/fastTflite").fastTflite);

@@ -1,11 +1,10 @@
 import { least, max, mean } from "d3-array";
 import { clamp } from "../utils/clamp";
 import { distance, toPixels } from "../measure/geometry";
-import { bodyOf, torsoLength } from "../body/landmarks";
+import { bodyOf, isOnFace, torsoLength } from "../body/landmarks";
 
 // A cover is a disc `{ x, y, radius }`: its centre in fractions of the photo, its radius as a share of the long side.
 
-const FACE_LANDMARK = /nose|eye|ear|mouth/;
 // Radii that reach past the chin and the hairline: in torsos, in the reach of the face's landmarks, and in face boxes.
 const HEAD = { torsos: 0.3, reaches: 1.7, faceBoxes: 0.45 };
 // Below this confidence, a face on the measured person's own limb is a hand, a knee or a shoe.
@@ -17,7 +16,7 @@ const apart = (a, b, photo) => distance(toPixels(a, photo), toPixels(b, photo)) 
 const onPhoto = (cover) => ({ ...cover, x: clamp(cover.x, 0, 1), y: clamp(cover.y, 0, 1) });
 
 function headCover(landmarks, photo) {
-  const face = landmarks.filter(({ landmark }) => FACE_LANDMARK.test(landmark));
+  const face = landmarks.filter(({ landmark }) => isOnFace(landmark));
   if (face.length === 0) return null;
   const centre = { x: mean(face, ({ x }) => x), y: mean(face, ({ y }) => y) };
   const reach = max(face, (point) => apart(centre, point, photo));

@@ -6,6 +6,8 @@ export const toRadians = (degrees) => (degrees * Math.PI) / 180;
 /** Points are stored as fractions of the photo, which bend angles unless the photo is square. */
 export const toPixels = (point, photo) => ({ x: point.x * photo.width, y: point.y * photo.height });
 
+export const isInside = ({ x, y }, { width, height }) => x >= 0 && x <= width && y >= 0 && y <= height;
+
 export const distance = (a, b) => Math.hypot(b.x - a.x, b.y - a.y);
 export const midpoint = (a, b) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 export const vector = (from, to) => ({ x: to.x - from.x, y: to.y - from.y });

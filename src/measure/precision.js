@@ -1,3 +1,4 @@
+import { isOnFace } from "../body/landmarks";
 import { distance, toDegrees, toPixels } from "./geometry";
 import { angleSpans, KINDS } from "./kinds";
 import { planeOf } from "./named/views";
@@ -12,7 +13,7 @@ export const DETECTED_SLACK = { face: 0.025, frontal: 0.036, sagittal: 0.064, un
 
 /** The key of DETECTED_SLACK that holds for a measurement. */
 export const slackClassOf = (measurement) =>
-  measurement.points.every(({ source, landmark }) => source === "pose" && /ear|eye|nose|mouth/.test(landmark))
+  measurement.points.every(({ source, landmark }) => source === "pose" && landmark && isOnFace(landmark))
     ? "face"
     : (planeOf(measurement) ?? "unnamed");
 

@@ -1,16 +1,16 @@
 import { least } from "d3-array";
-import { LANDMARKS, oppositeOf, partOf } from "../pose/landmarks";
+import { oppositeOf, partOf } from "../body/landmarks";
+import { JOINTS, jointsOf } from "../body/parts";
 
 // A "body" is one frame's landmarks as they are stored: `{ left_knee: [x, y, confidence], … }`, in fractions.
 
 /** The parts whose left and right the model confuses together. */
-export const LIMBS = [["hip", "knee", "ankle", "heel", "foot_index"], ["shoulder", "elbow", "wrist"], ["ear"]];
-const KEPT = LANDMARKS.filter((name) => name === "nose" || LIMBS.flat().includes(partOf(name)));
+export const LIMBS = ["leg", "arm", "head"].map(jointsOf);
 
 const rounded = (value) => Math.round(value * 1e4) / 1e4;
 
 export function toBody(landmarks) {
-  const kept = landmarks.filter(({ landmark }) => KEPT.includes(landmark));
+  const kept = landmarks.filter(({ landmark }) => landmark === "nose" || JOINTS.includes(partOf(landmark)));
   return Object.fromEntries(kept.map(({ landmark, x, y, confidence }) => [landmark, [x, y, confidence].map(rounded)]));
 }
 

@@ -1,19 +1,13 @@
 import { least, median, range, sum } from "d3-array";
-import { isSure, partOf } from "../pose/landmarks";
-import { isInside } from "../pose/region";
+import { isSure, partOf } from "../body/landmarks";
+import { BONES } from "../body/parts";
+import { isInside } from "../measure/geometry";
 
-const onBothSides = (segments) =>
-  ["left", "right"].flatMap((side) => segments.map((ends) => ends.map((part) => `${side}_${part}`)));
+const endsOf = (...bones) => bones.flat().map(({ ends }) => ends);
 // Arms are too thin to judge by, but lend their colours, as they lie over the trunk and thighs.
-export const ARMS = onBothSides([
-  ["shoulder", "elbow"],
-  ["elbow", "wrist"],
-]);
-export const TRUNK = [["mid_shoulder", "mid_hip"]];
-export const LEGS = onBothSides([
-  ["hip", "knee"],
-  ["knee", "ankle"],
-]);
+export const ARMS = endsOf(BONES.upperArm, BONES.forearm);
+export const TRUNK = endsOf(BONES.trunk);
+export const LEGS = endsOf(BONES.thigh, BONES.shin);
 
 // By the joint that a segment ends in: whose colours it may show. The trunk may show any.
 const LENDERS = { knee: ["knee", "ankle", "wrist"], ankle: ["ankle"] };

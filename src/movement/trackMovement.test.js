@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { drawFigure, squatPose } from "../../dev/figure";
 import { THREE_SQUATS } from "../../dev/video/exercise";
 import figureClip from "../../test/figureClip";
-import { oppositeOf } from "../pose/landmarks";
+import { oppositeOf } from "../body/landmarks";
 import { CancelledError } from "../utils/errors";
 import { choicesIn } from "./choices";
 import curveOf from "./curve";

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { KINDS } from "../../measure/kinds";
-import { displayNameOf, isSure } from "../../pose/landmarks";
+import { displayNameOf, isSure } from "../../body/landmarks";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import { selected } from "../../state/measure/selectors";
 import useOfferedLandmarks from "../../state/measure/useOfferedLandmarks";

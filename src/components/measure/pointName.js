@@ -1,5 +1,5 @@
 import { promptsOf } from "../../measure/named/catalog";
-import { displayNameOf } from "../../pose/landmarks";
+import { displayNameOf } from "../../body/landmarks";
 
 /** What a point stands on ("Left knee"), or null for a plain one placed by hand. */
 export default function pointName(measurement, index) {

@@ -1,6 +1,6 @@
 import { capitalise } from "../../utils/capitalise";
 import { oppositeOf } from "../../body/landmarks";
-import { BODY_POINTS } from "./bodyPoints";
+import { PARTS } from "../../body/parts";
 import { NAMED } from "./table";
 import { planeOf, SIDES, VIEWS } from "./views";
 
@@ -11,13 +11,13 @@ export function bodyPointsOf({ name, side, view }) {
   const { points } = NAMED[name];
   return (points[view] ?? points).map((key) => {
     const [, ownSide, part] = key.match(/^(?:(left|right|mid)_)?(.+)$/);
-    return { part, side: BODY_POINTS[part].midline ? null : (ownSide ?? side ?? view) };
+    return { part, side: PARTS[part].midline ? null : (ownSide ?? side ?? view) };
   });
 }
 
 /** Whether the pose model has every point of the measurement. */
 export const isDetectable = (name) =>
-  bodyPointsOf({ name, view: NAMED[name].views[0] }).every(({ part }) => BODY_POINTS[part].detected);
+  bodyPointsOf({ name, view: NAMED[name].views[0] }).every(({ part }) => PARTS[part].detected);
 
 export const namesFor = (view) => Object.keys(NAMED).filter((name) => NAMED[name].views.includes(view));
 
@@ -77,7 +77,7 @@ export function namedTitle({ name, side }) {
 /** For each point, its `label` ("Right knee") and the `text` that asks for it. Left and right are the person's. */
 export function promptsOf(choice) {
   return bodyPointsOf(choice).map(({ part, side }) => {
-    const { noun, where } = BODY_POINTS[part];
+    const { noun, where } = PARTS[part];
     if (side === "mid") return { label: `Mid-${noun}s`, text: `Tap halfway between the ${noun} joints` };
     const point = side ? `${side} ${noun}` : noun;
     return {

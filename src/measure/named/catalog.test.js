@@ -1,9 +1,10 @@
 import { drawFigure } from "../../../dev/figure";
 import { placedOnFigure } from "../../../test/figureMeasurements";
-import { LANDMARKS } from "../../pose/landmarks";
+import { LANDMARKS } from "../../pose/blazePose/landmarks";
 import { saveProblem } from "../angles";
 import { titleOf } from "../readings";
-import { BODY_POINTS } from "./bodyPoints";
+import { partOf } from "../../body/landmarks";
+import { PARTS } from "../../body/parts";
 import { choicesFor, identityOf, isDetectable, promptsOf } from "./catalog";
 import { NAMED } from "./table";
 import { VIEWS } from "./views";
@@ -31,8 +32,8 @@ test("bony points are never taken from the model", () => {
     "q_angle",
     "rearfoot_angle",
   ]);
-  for (const [part, { detected = false }] of Object.entries(BODY_POINTS)) {
-    expect(LANDMARKS.includes(`left_${part}`)).toBe(detected);
+  for (const [part, { detected = false }] of Object.entries(PARTS)) {
+    expect(LANDMARKS.map(partOf).includes(part)).toBe(detected);
   }
 });
 

@@ -1,7 +1,7 @@
 // Every named measurement is one row.
 //   kind, reference  its shape (../kinds.js)
 //   views            where it can be measured
-//   points           keys of bodyPoints.js, in placing order. Without left_, right_ or mid_, the measured side is meant
+//   points           keys of PARTS, in placing order. Without left_, right_ or mid_, the measured side is meant
 //   sided            whether a body has a left and a right one
 //   positive         the turn that counts as positive, on the right limb, seen from the back or from the right
 //   zero             the clockwise turn from the first line to the second in the neutral position (0: in line)

@@ -3,7 +3,7 @@ import { drawFigure } from "../../../dev/figure";
 import { KINDS } from "../../measure/kinds";
 import { identityOf, namedMeasurement } from "../../measure/named/catalog";
 import { readingsOf } from "../../measure/readings";
-import { LANDMARKS } from "../../pose/landmarks";
+import { LANDMARKS } from "../../pose/blazePose/landmarks";
 import createMeasureStore from "./createMeasureStore";
 import nextStep from "./nextStep";
 import { offersLandmarks, savable, selected, unsaved } from "./selectors";

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { offerOrder } from "../../pose/offerOrder";
+import { offerOrder } from "../../body/landmarks";
 import { poseOf } from "./fromPose";
 import { useMeasure } from "./MeasureContext";
 import { offersLandmarks } from "./selectors";

@@ -1,7 +1,7 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand";
 import { identityOf } from "../../measure/named/catalog";
-import { TIME_LIMIT_MS } from "../../pose/timeLimit";
+import { TIME_LIMIT_MS } from "../../pose/detect";
 import { messageFor } from "../../utils/errors";
 import analyzeView from "../../visits/analyzeView";
 import earlierViews from "../../visits/earlierViews";

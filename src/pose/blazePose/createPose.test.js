@@ -4,20 +4,19 @@ import "@shopify/react-native-skia/jestSetup";
 import * as skia from "@shopify/react-native-skia";
 import { max } from "d3-array";
 import sharp from "sharp";
-import { loadModel } from "../../dev/cli/node/loadModel";
-import { readPhoto } from "../../dev/cli/node/pixels";
-import { drawFigure } from "../../dev/figure";
-import { squatPose } from "../../dev/figure/pose";
-import describeWithData from "../../test/describeWithData";
-import { sharedData } from "../../test/sharedData";
-import { createPixels } from "../device/pixels";
-import { distance, toPixels, vertexAngle } from "../measure/geometry";
-import { landmarksByName } from "../body/landmarks";
+import { loadModel } from "../../../dev/cli/node/loadModel";
+import { readPhoto } from "../../../dev/cli/node/pixels";
+import { drawFigure } from "../../../dev/figure";
+import { squatPose } from "../../../dev/figure/pose";
+import describeWithData from "../../../test/describeWithData";
+import { sharedData } from "../../../test/sharedData";
+import { createPixels } from "../../device/pixels";
+import { distance, toPixels, vertexAngle } from "../../measure/geometry";
+import { isSure, landmarksByName } from "../../body/landmarks";
 import { createPose } from "./createPose";
-import { isSure } from "./landmarks";
 
 // A busy machine must not run into the 10 s limit.
-jest.mock("./timeLimit", () => ({
+jest.mock("../detect", () => ({
   withTimeLimit: (detect) => (uri, options) => detect(uri, { onFirst() {}, onBetter() {}, ...options }),
 }));
 

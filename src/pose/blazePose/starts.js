@@ -1,7 +1,7 @@
 // Where to look for a person, as rounds in order of promise. A round gives the regions of bodies whose `faces` the
 // detector saw, best first, or `guesses` that need no detector.
 import { sort } from "d3-array";
-import { distance } from "../measure/geometry";
+import { distance } from "../../measure/geometry";
 import { findPeople } from "./findPeople";
 import { withMannequin } from "./mannequin";
 import { tiles, wholePhoto } from "./region";

@@ -3,7 +3,7 @@ import { findFaces } from "./findFaces";
 import { locate } from "./locate";
 import { refine } from "./refine";
 import { toLandmarks } from "./sighting";
-import { withTimeLimit } from "./timeLimit";
+import { withTimeLimit } from "../detect";
 import { track } from "./track";
 
 // The models see 256 pixels, so a person a quarter of the photo high loses nothing at this size.

@@ -1,4 +1,4 @@
-import { distance } from "../measure/geometry";
+import { distance } from "../../measure/geometry";
 import { locate } from "./locate";
 import { lookAt } from "./lookAt";
 import { nextRegion } from "./mannequin";

@@ -1,12 +1,12 @@
-import { displayNameOf, LANDMARKS } from "./landmarks";
-import { offerOrder } from "./offerOrder";
+import { displayNameOf, offerOrder } from "./landmarks";
+import { LANDMARKS } from "../pose/blazePose/landmarks";
 
 const all = LANDMARKS.map((landmark) => ({ landmark }));
 const names = (points) => points.map(({ landmark }) => displayNameOf(landmark));
 
 test("a side view lists the near side's joints first, from head to toe", () => {
   const offered = offerOrder(all, "right");
-  const near = ["ear", "shoulder", "elbow", "wrist", "hip", "knee", "ankle", "heel", "toe"];
+  const near = ["ear", "shoulder", "elbow", "wrist", "hip", "knee", "ankle", "heel", "toes"];
   expect(names(offered.slice(0, 10))).toEqual([...near.map((part) => `Right ${part}`), "Left ear"]);
   for (const { landmark, far } of offered) expect(far).toBe(landmark.includes("left"));
 });

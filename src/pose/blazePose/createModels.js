@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import { least } from "d3-array";
-import { CancelledError } from "../utils/errors";
+import { CancelledError } from "../../utils/errors";
 
 // An interpreter uses one core. At most three work at once, which is the size of fast-tflite's thread pool.
 const INTERPRETERS = ["detector", "full", "heavy", "heavy"];

@@ -1,7 +1,7 @@
 import { greatest, mean, sort } from "d3-array";
-import { midpoint, vector } from "../measure/geometry";
-import { LANDMARKS, partOf } from "./landmarks";
-import { isInside } from "./region";
+import { isInside, midpoint, vector } from "../../measure/geometry";
+import { partOf } from "../../body/landmarks";
+import { LANDMARKS, PIPELINES } from "./landmarks";
 
 const JOINTS = ["elbow", "wrist", "hip", "knee", "ankle"];
 // In a side view about half of the joints are hidden, and a photo of the legs holds only six.
@@ -46,6 +46,12 @@ export function toLandmarks(sighting, photo) {
     const shift = partOf(landmark) === "ear" ? EAR_SHORTFALL : 0;
     const [x, y] = [point.x + shift * backward.x, point.y + shift * backward.y];
     const confidence = isInside({ x, y }, photo) ? (point.confidence ?? point.visibility) : 0;
-    return { landmark, x: x / photo.width, y: y / photo.height, confidence };
+    return {
+      landmark,
+      x: x / photo.width,
+      y: y / photo.height,
+      confidence,
+      pipeline: sighting.pipeline ?? PIPELINES.quick,
+    };
   });
 }

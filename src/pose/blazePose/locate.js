@@ -1,5 +1,5 @@
 import { greatest, least, min, sort } from "d3-array";
-import { distance, midpoint, toPixels } from "../measure/geometry";
+import { distance, midpoint, toPixels } from "../../measure/geometry";
 import { lookAt } from "./lookAt";
 import { nextRegion } from "./mannequin";
 import { clarityOf, isHeadless, middleOf, pairOf } from "./sighting";

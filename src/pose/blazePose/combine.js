@@ -1,6 +1,6 @@
 import { median, sum } from "d3-array";
-import { distance } from "../measure/geometry";
-import { landmarksByName, torsoLength } from "../body/landmarks";
+import { distance } from "../../measure/geometry";
+import { landmarksByName, torsoLength } from "../../body/landmarks";
 import { LANDMARKS, OPPOSITE } from "./landmarks";
 
 const FIRST_OF_LEGS = LANDMARKS.indexOf("left_hip");

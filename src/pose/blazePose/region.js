@@ -37,8 +37,6 @@ export function cropMatrix({ x, y, size, turn, mirrored }, side) {
   return [...row(flip * cos, flip * sin), ...row(-sin, cos), 0, 0, 1];
 }
 
-export const isInside = ({ x, y }, { width, height }) => x >= 0 && x <= width && y >= 0 && y <= height;
-
 /** Overlapping upright squares of `size` that cover the photo. */
 export function tiles({ width, height }, size) {
   function centres(length) {

@@ -1,8 +1,8 @@
 import { sort } from "d3-array";
-import { distance } from "../measure/geometry";
+import { distance, isInside } from "../../measure/geometry";
 import { findPeople } from "./findPeople";
 import { lookAt } from "./lookAt";
-import { isInside, tiles, wholePhoto } from "./region";
+import { tiles, wholePhoto } from "./region";
 import { middleOf } from "./sighting";
 
 // The detector sees 224 pixels, so a bystander's face shows only in a closer look.

@@ -1,4 +1,4 @@
-import { CancelledError } from "../utils/errors";
+import { CancelledError } from "../../utils/errors";
 import { createModels } from "./createModels";
 
 /** Interpreters that note the most runs that each has had at once. */

@@ -1,8 +1,9 @@
 import fc from "fast-check";
-import { drawFigure } from "../../dev/figure";
-import { distance, toPixels } from "../measure/geometry";
+import { drawFigure } from "../../../dev/figure";
+import { distance, toPixels } from "../../measure/geometry";
 import { combine } from "./combine";
-import { isSure, LANDMARKS, oppositeOf } from "./landmarks";
+import { isSure, oppositeOf } from "../../body/landmarks";
+import { LANDMARKS } from "./landmarks";
 
 const figure = drawFigure({ view: "front" });
 const truth = (name) => toPixels(figure.points[name], figure);

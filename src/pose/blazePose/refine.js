@@ -1,7 +1,8 @@
 import { median, sum } from "d3-array";
-import { toRadians } from "../measure/geometry";
-import { throwIfCancelled } from "../utils/errors";
+import { toRadians } from "../../measure/geometry";
+import { throwIfCancelled } from "../../utils/errors";
 import { combine } from "./combine";
+import { PIPELINES } from "./landmarks";
 import { lookAt } from "./lookAt";
 import { clarityOf, evidenceOf, isHeadless, portraitOf } from "./sighting";
 
@@ -48,5 +49,5 @@ export async function refine(scene, region, onProgress) {
   throwIfCancelled(scene.signal);
   if (done.length === 0) throw outcomes[0].reason;
   const views = outcomes.flatMap(({ value }) => value ?? []);
-  return conclude(views, scene.photo);
+  return { ...conclude(views, scene.photo), ...(views.length === VIEWS.length && { pipeline: PIPELINES.refined }) };
 }

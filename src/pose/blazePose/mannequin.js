@@ -1,5 +1,5 @@
 import { max } from "d3-array";
-import { distance } from "../measure/geometry";
+import { distance } from "../../measure/geometry";
 import { regionAround } from "./region";
 import { isHeadless, middleOf, pairOf } from "./sighting";
 
