@@ -17,14 +17,21 @@ const TONES = {
 };
 
 /** A small capsule of status. With `onPress` it sits inside a full-size target. */
-export default function Chip({ label, icon, endIcon, tone = "dark", onPress, style, ...rest }) {
+export default function Chip({ label, icon, endIcon, tone = "dark", lines, onPress, style, ...rest }) {
   const { fill, text } = TONES[tone];
   const Frame = onPress ? Touchable : View;
   return (
     <Frame style={[styles.frame, onPress && styles.target, style]} {...(onPress && { label, onPress })} {...rest}>
       <View style={[styles.chip, { backgroundColor: fill }]}>
         {icon && <Icon name={icon} size={13} color={text} />}
-        <Text variant="small" color={text} figures maxFontSizeMultiplier={textScales.table} style={styles.words}>
+        <Text
+          variant="small"
+          color={text}
+          figures
+          numberOfLines={lines}
+          maxFontSizeMultiplier={textScales.table}
+          style={styles.words}
+        >
           {label}
         </Text>
         {endIcon && <Icon name={endIcon} size={13} color={text} />}

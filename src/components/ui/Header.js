@@ -5,8 +5,8 @@ import BackButton from "./BackButton";
 import Text from "./Text";
 import TextScaleLimit from "./TextScaleLimit";
 
-/** A screen's top row: Back (unless `back` is false), its title, and `actions` at the right. */
-export default function Header({ title, subtitle, actions, back = true, onBlack }) {
+/** A screen's top row: Back (unless `back` is false), its title, a `chip` before the subtitle, and `actions`. */
+export default function Header({ title, subtitle, chip, actions, back = true, onBlack }) {
   const lines = useTextScale() > 1 ? 2 : 1;
   return (
     <TextScaleLimit most={textScales.bar}>
@@ -23,11 +23,19 @@ export default function Header({ title, subtitle, actions, back = true, onBlack 
               {title}
             </Text>
           ) : null}
-          {subtitle ? (
-            <Text variant="caption" color={onBlack ? colors.mutedOnBlack : colors.muted} numberOfLines={lines}>
-              {subtitle}
-            </Text>
-          ) : null}
+          <View style={styles.details}>
+            {chip}
+            {subtitle ? (
+              <Text
+                variant="caption"
+                color={onBlack ? colors.mutedOnBlack : colors.muted}
+                numberOfLines={lines}
+                style={styles.subtitle}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
         </View>
         {actions}
       </View>
@@ -45,4 +53,6 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   words: { flex: 1, minHeight: TARGET, justifyContent: "center", paddingLeft: space.xs, pointerEvents: "none" },
+  details: { flexDirection: "row", alignItems: "center", gap: space.xs + 2 },
+  subtitle: { flexShrink: 1 },
 });
