@@ -24,7 +24,7 @@ export default function LibraryFilters({ filter, person, types, searchable = tru
 
   return (
     <View style={styles.filters}>
-      {lists.length > 0 && (
+      {lists.length > 1 && (
         <Pills label="List" options={lists} value={filter.type} onChange={(type) => onChange({ type })} />
       )}
       {searchable && (

@@ -1,0 +1,38 @@
+import { useLayoutEffect } from "react";
+import useImport from "../../state/library/useImport";
+import useLibrary from "../../state/library/useLibrary";
+import Page from "../ui/Page";
+import EmptyList from "./EmptyList";
+import LibraryFilters from "./LibraryFilters";
+import RecordGrid from "./RecordGrid";
+
+/** A page for choosing one record of the given `types`. It opens on the records of `personId`, if there is one. */
+export default function RecordPicker({ title, types, personId, onChoose }) {
+  const { filter, person, listIsEmpty, setFilter } = useLibrary();
+  const { importMedia } = useImport();
+
+  useLayoutEffect(() => {
+    if (personId) setFilter({ personId });
+  }, [personId, setFilter]);
+
+  async function importAndChoose() {
+    const record = await importMedia({ photosOnly: true, open: false });
+    if (record) onChoose(record);
+  }
+
+  const empty = listIsEmpty !== undefined && (
+    <EmptyList
+      type={filter.type}
+      filtered={!listIsEmpty}
+      actions={[{ label: "Import", icon: "images", tone: "action", onPress: importAndChoose }]}
+      onShowAll={() => setFilter({ personId: undefined, search: "" })}
+    />
+  );
+
+  return (
+    <Page wide scroll={false} title={title}>
+      <LibraryFilters types={types} filter={filter} person={person} onChange={setFilter} />
+      <RecordGrid filter={filter} empty={empty} onPress={onChoose} onMenu={onChoose} />
+    </Page>
+  );
+}
