@@ -9,20 +9,16 @@ import { formatDate } from "../utils/dates";
 export default function ImageViewerScreen({ navigation, route }) {
   const { imageId } = route.params;
   const { data, error } = useStored((storage) => storage.images.get(imageId), [imageId]);
-  const { rename, editNote, remove } = useRecordActions();
+  const { textOptions, remove } = useRecordActions();
   if (!data) return <StagePage title="Measurement image">{error && <ImageStage error={error} />}</StagePage>;
 
   const record = { ...data, type: "image" };
   const deleteAndLeave = async () => (await remove([record])) && navigation.goBack();
   const actions = (
     <>
-      <IconButton tone="dark" label="Rename" icon="pencil" onPress={() => rename(record)} />
-      <IconButton
-        tone="dark"
-        label={record.note ? "Edit note" : "Add note"}
-        icon="document-text-outline"
-        onPress={() => editNote(record)}
-      />
+      {textOptions(record).map(({ icon, title, value }) => (
+        <IconButton key={icon} tone="dark" label={title} icon={`${icon}-outline`} onPress={value} />
+      ))}
       <IconButton tone="dark" label="Delete" icon="trash-outline" onPress={deleteAndLeave} />
     </>
   );

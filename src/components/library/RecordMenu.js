@@ -37,12 +37,9 @@ export default function RecordMenu({ record, onClose }) {
           {record.note}
         </Text>
       )}
-      <ChooserCard icon="pencil" title="Rename" onPress={closeAnd(actions.rename)} />
-      <ChooserCard
-        icon="document-text"
-        title={record.note ? "Edit note" : "Add note"}
-        onPress={closeAnd(actions.editNote)}
-      />
+      {actions.textOptions(record).map(({ value, ...card }) => (
+        <ChooserCard key={card.icon} {...card} onPress={closeAnd(value)} />
+      ))}
       <ChooserCard icon="person" title="Assign to person" onPress={() => setStep("assign")} />
       {record.type !== "image" && <ChooserCard icon="calendar" title="Change date" onPress={() => setStep("date")} />}
       {record.visitId && (

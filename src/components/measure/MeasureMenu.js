@@ -16,7 +16,7 @@ export default function MeasureMenu({ onSave, onClose }) {
   const photo = useMeasure((state) => state.photo);
   const stickers = useSettings((settings) => settings.stickers);
   const update = useSettings((settings) => settings.update);
-  const { rename, editNote } = useRecordActions();
+  const { textOptions } = useRecordActions();
   const navigation = useNavigation();
   const store = useMeasureStore();
   const hasSaved = useMeasure((state) => Object.keys(state.saved).length > 0);
@@ -39,6 +39,7 @@ export default function MeasureMenu({ onSave, onClose }) {
       closeLabel="Done"
       onClose={onClose}
     >
+      {photo.note && <Text centered>{photo.note}</Text>}
       <Card rows>
         <SwitchRow
           icon="radio-button-on"
@@ -57,13 +58,9 @@ export default function MeasureMenu({ onSave, onClose }) {
             onPress={closeAnd(exportAll)}
           />
         )}
-        <Row icon="pencil" title="Rename" onPress={closeAnd(rename)} />
-        <Row
-          icon="document-text"
-          title={photo.note ? "Edit note" : "Add note"}
-          subtitle={photo.note}
-          onPress={closeAnd(editNote)}
-        />
+        {textOptions(photo).map(({ value, ...row }) => (
+          <Row key={row.icon} {...row} onPress={closeAnd(value)} />
+        ))}
       </Card>
       <Text variant="caption" centered>
         {PRECISION_NOTE}

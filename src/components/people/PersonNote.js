@@ -6,13 +6,13 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 export default function PersonNote({ person }) {
-  const { editNote } = usePersonActions();
+  const [, noteOption] = usePersonActions().textOptions(person);
   if (!person.note) return null;
   return (
     <Touchable
       label={`Note: ${person.note}`}
       accessibilityHint="Edits the note"
-      onPress={() => editNote(person)}
+      onPress={noteOption.value}
       style={styles.card}
     >
       <Text numberOfLines={3} style={styles.words}>

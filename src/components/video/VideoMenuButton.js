@@ -7,7 +7,7 @@ import IconButton from "../ui/IconButton";
 export default function VideoMenuButton({ video, movement }) {
   const navigation = useNavigation();
   const { choose } = useDialogs();
-  const { rename, editNote, remove } = useRecordActions();
+  const { textOptions, remove } = useRecordActions();
 
   async function openMenu() {
     const forCurve = [
@@ -17,8 +17,7 @@ export default function VideoMenuButton({ video, movement }) {
     const leave = (deleted) => deleted && navigation.goBack();
     const options = [
       ...(movement.mode === "shown" ? forCurve : []),
-      { title: "Rename", icon: "pencil", value: () => rename(video) },
-      { title: video.note ? "Edit note" : "Add note", icon: "document-text", value: () => editNote(video) },
+      ...textOptions(video),
       { title: "Delete", icon: "trash", color: colors.danger, value: () => remove([video]).then(leave) },
     ];
     (await choose({ title: video.label || "Video", options }))?.();

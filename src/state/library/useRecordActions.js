@@ -1,4 +1,5 @@
 import { useApp } from "../AppContext";
+import { noteOption, renameOption } from "../textOptions";
 import useDialogs from "../useDialogs";
 import deletionQuestion from "./deletionQuestion";
 
@@ -21,22 +22,11 @@ export default function useRecordActions() {
   return {
     update,
 
-    rename: (record) =>
-      dialogs.prompt({
-        title: "Rename",
-        label: "Label",
-        value: record.label,
-        save: (label) => update([record], { label }),
-      }),
-
-    editNote: (record) =>
-      dialogs.prompt({
-        title: record.note ? "Edit note" : "Add note",
-        label: "Note",
-        value: record.note,
-        multiline: true,
-        save: (note) => update([record], { note }),
-      }),
+    /** The menu options Rename and Add note. */
+    textOptions: (record) => [
+      renameOption(dialogs, { value: record.label, save: (label) => update([record], { label }) }),
+      noteOption(dialogs, { value: record.note, save: (note) => update([record], { note }) }),
+    ],
 
     assign: (records, personId) =>
       succeeds({ busy: "Assigning", failure: "Could not assign" }, () => update(records, { personId })),

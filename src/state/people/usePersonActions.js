@@ -1,4 +1,5 @@
 import { useApp } from "../AppContext";
+import { noteOption, renameOption } from "../textOptions";
 import useDialogs from "../useDialogs";
 import { personDeletionQuestion } from "./wording";
 
@@ -17,17 +18,11 @@ export default function usePersonActions() {
       return person;
     },
 
-    rename: ({ id, name: value }) =>
-      dialogs.prompt({ ...NAME_FIELD, title: "Rename", value, save: (name) => people.update(id, { name }) }),
-
-    editNote: ({ id, note: value }) =>
-      dialogs.prompt({
-        title: value ? "Edit note" : "Add note",
-        label: "Note",
-        value,
-        multiline: true,
-        save: (note) => people.update(id, { note }),
-      }),
+    /** The menu options Rename and Add note. */
+    textOptions: (person) => [
+      renameOption(dialogs, { ...NAME_FIELD, value: person.name, save: (name) => people.update(person.id, { name }) }),
+      noteOption(dialogs, { value: person.note, save: (note) => people.update(person.id, { note }) }),
+    ],
 
     /** Asks first. Gives whether the person was deleted. */
     async remove(person, contents) {

@@ -20,8 +20,7 @@ export default function usePersonMenu(person, contents) {
         { icon: "camera", title: "Take a photo", value: () => navigation.navigate("Capture", fields) },
         { icon: "images", title: "Import a photo or video", value: () => importMedia({ fields }) },
         { icon: "grid", title: "Show in Library", value: () => navigation.popTo("Library", fields) },
-        { icon: "pencil", title: "Rename", value: () => actions.rename(person) },
-        { icon: "document-text", title: person.note ? "Edit note" : "Add note", value: () => actions.editNote(person) },
+        ...actions.textOptions(person),
         { icon: "trash", color: colors.danger, title: "Delete person", value: remove },
       ],
     });
