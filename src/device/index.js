@@ -1,0 +1,45 @@
+import { createPose } from "../pose/blazePose/createPose";
+import { camera } from "./camera";
+import { database } from "./database";
+import { files } from "./files";
+import { flatten } from "./flatten";
+import { frames } from "./frames";
+import { haptics } from "./haptics";
+import { ids } from "./ids";
+import { loadModel } from "./loadModel";
+import { motion } from "./motion";
+import { openSettings } from "./openSettings";
+import { createPhonePixels } from "./phonePixels";
+import { photoLibrary } from "./photoLibrary";
+import { picker } from "./picker";
+import { player } from "./player";
+import { print } from "./print";
+import { resizer } from "./resizer";
+import { screen } from "./screen";
+import { sharing } from "./sharing";
+import { sounds } from "./sounds";
+
+const pixels = createPhonePixels({ files, resizer });
+
+/** The phone's services. */
+export const device = {
+  camera,
+  database,
+  files,
+  flatten,
+  frames,
+  haptics,
+  ids,
+  motion,
+  openSettings,
+  photoLibrary,
+  picker,
+  pixels,
+  player,
+  pose: createPose({ pixels, loadModel }),
+  print,
+  resizer,
+  screen,
+  sharing,
+  sounds,
+};
