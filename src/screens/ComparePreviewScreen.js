@@ -1,5 +1,4 @@
 import { useState } from "react";
-import ComparisonSheet from "../components/compare/ComparisonSheet";
 import ImageActions from "../components/images/ImageActions";
 import ImageStage from "../components/images/ImageStage";
 import StageLayout from "../components/stage/StageLayout";
@@ -26,13 +25,11 @@ export default function ComparePreviewScreen({ route }) {
   const [zoomed, setZoomed] = useState(false);
   const photos = [items.left.photo, items.right.photo];
   const faces = useFaceSwitch(photos);
-  const drawn = useFlattened(
-    <ComparisonSheet
-      {...{ items, choices, blend, detailed, decimals }}
-      crops={zoomed ? crops : undefined}
-      covers={faces.covers}
-    />,
-  );
+  const drawn = useFlattened("comparison", {
+    ...{ items, choices, blend, detailed, decimals },
+    crops: zoomed ? crops : undefined,
+    covers: faces.covers,
+  });
   const [from, to] = photos.map(({ capturedAt }) => new Date(capturedAt));
 
   return (

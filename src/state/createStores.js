@@ -1,5 +1,6 @@
 import createSettingsStore from "./createSettingsStore";
 import createCoverStore from "./faces/createCoverStore";
+import createFlattenStore from "./flatten/createFlattenStore";
 import createAnalysisStore from "./visits/createAnalysisStore";
 
 /** The stores that live as long as the app. A screen's own state is created by that screen. */
@@ -8,6 +9,7 @@ export default async function createStores({ device, storage }, dialogs) {
     dialogs,
     analysis: createAnalysisStore({ device, storage }),
     covers: createCoverStore(),
+    flatten: createFlattenStore(device),
     settings: await createSettingsStore(storage, dialogs.getState().actions),
   };
 }

@@ -1,7 +1,8 @@
-import { createContext, useEffect, useRef, useState } from "react";
+import { createContext, createElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors } from "../../theme";
 import { UserError } from "../../utils/errors";
+import renders from "./renders";
 import { toPoints } from "./toPoints";
 
 // At four bytes each. Android will not draw a bitmap of 100 MB.
@@ -9,20 +10,22 @@ const MAX_PIXELS = 20e6;
 
 export const EaselContext = createContext(null);
 
-/** Mounts a job's element, and hands back its view once it is laid out and every FlatPhoto in it is on display. */
-export default function Easel({ job: { element, onDrawn, onFailure } }) {
+/** Mounts a job's render, and hands back its view once it is laid out and every FlatPhoto in it is on display. */
+export default function Easel({ job: { name, props, onDrawn, onFailure } }) {
   const view = useRef(null);
-  const [laidOut, setLaidOut] = useState(false);
+  const [element] = useState(() => createElement(renders[name](), props));
+  const [size, setSize] = useState(null);
   const [awaited, setAwaited] = useState(0);
 
   useEffect(() => {
-    if (!laidOut || awaited > 0) return undefined;
-    const frame = requestAnimationFrame(() => onDrawn(view.current));
+    if (!size || awaited > 0) return undefined;
+    const frame = requestAnimationFrame(() => onDrawn({ view: view.current, ...size }));
     return () => cancelAnimationFrame(frame);
-  }, [laidOut, awaited, onDrawn]);
+  }, [size, awaited, onDrawn]);
 
   function checkSize({ nativeEvent: { layout } }) {
-    if ((layout.width * layout.height) / toPoints(1) ** 2 <= MAX_PIXELS) setLaidOut(true);
+    const [width, height] = [layout.width, layout.height].map((points) => Math.round(points / toPoints(1)));
+    if (width * height <= MAX_PIXELS) setSize({ width, height });
     else onFailure(new UserError("There are too many measurements to fit in one image."));
   }
 

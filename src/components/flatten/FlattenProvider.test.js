@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { captures } from "../../../test/phone/viewShot";
 import { flatten } from "../../device/flatten";
 import { AppContext } from "../../state/AppContext";
+import createFlattenStore from "../../state/flatten/createFlattenStore";
 import useFlatten from "../../state/flatten/useFlatten";
 import { toPoints } from "./toPoints";
 import FlatPhoto from "./FlatPhoto";
@@ -10,6 +11,7 @@ import FlattenProvider from "./FlattenProvider";
 
 jest.mock("react-native-view-shot", () => require("../../../test/phone/viewShot"));
 jest.mock("expo-image", () => ({ Image: require("react-native").View }));
+jest.mock("./renders", () => ({ view: () => require("react-native").View }));
 jest.useFakeTimers();
 
 const all = (testID) => screen.queryAllByTestId(testID, { includeHiddenElements: true });
@@ -26,7 +28,8 @@ function setUp() {
     copied.push({ uri, options: [...captures.values()][0] });
     return `file:///cache/${copied.length}.jpg`;
   }
-  const app = { device: { flatten, files: { copyToTemporary, freeBytes: async () => 1e9 } } };
+  const files = { copyToTemporary, freeBytes: async () => 1e9 };
+  const app = { stores: { flatten: createFlattenStore({ flatten, files }) } };
   const wrapper = ({ children }) => (
     <AppContext value={app}>
       <FlattenProvider>{children}</FlattenProvider>
@@ -34,8 +37,8 @@ function setUp() {
   );
   const { result } = renderHook(useFlatten, { wrapper });
   const outcomes = [];
-  async function start(element) {
-    const outcome = result.current(element).catch(({ message }) => message);
+  async function start(children) {
+    const outcome = result.current("view", { children }).catch(({ message }) => message);
     outcome.then((value) => outcomes.push(value));
     await pass(0);
   }
@@ -57,7 +60,7 @@ describe.each(["ios", "android"])("on %s", (os) => {
 
     fireEvent(all("flat-photo")[1], "display");
     await pass(100);
-    expect(outcomes).toEqual(["file:///cache/1.jpg"]);
+    expect(outcomes).toEqual([{ uri: "file:///cache/1.jpg", width: 2000, height: 3000 }]);
     expect(copied[0].uri).toMatch(/^file:\/\/\/\w.*\.jpg$/);
     expect(copied[0].options).not.toHaveProperty("width");
     expect([captures.size, all("easel").length]).toEqual([0, 0]);
@@ -73,7 +76,8 @@ describe.each(["ios", "android"])("on %s", (os) => {
     for (const ms of [0, 0, 20000]) await pass(ms);
     layOut(2000, 3000);
     await pass(100);
-    expect(outcomes).toEqual([/cannot be read/, /missing/, /too long/, /^file:/].map(expect.stringMatching));
+    const told = outcomes.map((outcome) => outcome.uri ?? outcome);
+    expect(told).toEqual([/cannot be read/, /missing/, /too long/, /^file:/].map(expect.stringMatching));
   });
 
   test("an image too large for memory is refused before it is captured", async () => {

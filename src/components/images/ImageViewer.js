@@ -8,7 +8,6 @@ import StageLayout from "../stage/StageLayout";
 import ImageActions from "./ImageActions";
 import ImageDetails from "./ImageDetails";
 import ImageStage from "./ImageStage";
-import MeasurementSheet from "./MeasurementSheet";
 
 const MISSING = { error: new UserError("Its file is missing. Restore a backup, or delete this record.") };
 
@@ -19,9 +18,7 @@ export default function ImageViewer({ record }) {
   const faces = useFaceSwitch([photo]);
   const covers = faces.covers?.[cleanUri];
   // The saved file never changes, so a covered copy is drawn afresh from the clean photo.
-  const covered = useFlattened(
-    covers && <MeasurementSheet photo={photo} measurement={snapshot} decimals={decimals} covers={covers} />,
-  );
+  const covered = useFlattened("measurement", covers && { photo, measurement: snapshot, decimals, covers });
   const saved = record.missing ? MISSING : { image: record };
   const shown = covers ? covered : saved;
   const name = fileName(["Stanceline", label, titleOf(snapshot), new Date(snapshot.capturedAt)], "jpg");

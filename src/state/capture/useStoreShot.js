@@ -1,4 +1,3 @@
-import ShotWithLines from "../../components/capture/ShotWithLines";
 import { isLevelled, levelFromRoll } from "../../measure/level";
 import { useApp } from "../AppContext";
 import useFlatten from "../flatten/useFlatten";
@@ -15,7 +14,7 @@ export default function useStoreShot() {
     const record = { ...fields, ...level, overlaysBaked, ...moreFields };
     let linedUri;
     try {
-      if (overlaysBaked.grid || overlaysBaked.guide) linedUri = await flatten(<ShotWithLines {...file} {...record} />);
+      if (overlaysBaked.grid || overlaysBaked.guide) linedUri = (await flatten("shot", { ...file, ...record })).uri;
       return await storage.media.addPhoto(linedUri ? { uri: linedUri } : file, record);
     } finally {
       await Promise.allSettled([file.uri, linedUri].filter(Boolean).map((uri) => device.files.remove(uri)));

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import SheetPhoto from "../../components/images/SheetPhoto";
 import { proposeCovers } from "../../faces/covers";
 import { throwIfCancelled } from "../../utils/errors";
 import { useApp } from "../AppContext";
@@ -43,7 +42,7 @@ export default function useCoverFaces() {
       if (photo.uri && !covers[photo.uri]) throw new Error("This photo has not been checked for faces");
       const scale = Math.min(1, longSide / Math.max(photo.width, photo.height));
       const size = { width: Math.round(photo.width * scale), height: Math.round(photo.height * scale) };
-      return { uri: await flatten(<SheetPhoto photo={photo} covers={covers[photo.uri]} {...size} />), ...size };
+      return flatten("photo", { photo, covers: covers[photo.uri], ...size });
     },
   };
 }

@@ -6,14 +6,17 @@ import withDeadline from "../../utils/withDeadline";
 
 const DRAW_LIMIT_MS = 20000;
 
-/** Flattens one element at a time, since each holds full-size photos in memory. `job` is the one to draw now. */
+/**
+ * `await flatten(name, props)` draws a render (components/flatten/renders.js) out of sight and gives a temporary JPEG,
+ * `{ uri, width, height }`, which the caller removes. Each holds full-size photos in memory, so they take turns as `job`.
+ */
 export default function createFlattenStore({ flatten, files }) {
   const queue = new Mutex();
   let lastId = 0;
 
   return createStore((set) => {
-    function draw(element) {
-      const drawn = new Promise((onDrawn, onFailure) => set({ job: { id: ++lastId, element, onDrawn, onFailure } }));
+    function draw(render) {
+      const drawn = new Promise((onDrawn, onFailure) => set({ job: { id: ++lastId, ...render, onDrawn, onFailure } }));
       const onLate = () => Promise.reject(new UserError("Drawing the image took too long. Please try again."));
       return withDeadline(drawn, { ms: DRAW_LIMIT_MS, onLate });
     }
@@ -27,11 +30,12 @@ export default function createFlattenStore({ flatten, files }) {
       }
     }
 
-    async function run(element) {
+    async function run(render) {
       try {
         // Android reports a capture that a full disk cut short as a success.
         await requireRoom(files);
-        return await keep(await flatten.capture(await draw(element)));
+        const { view, ...size } = await draw(render);
+        return { uri: await keep(await flatten.capture(view)), ...size };
       } catch (error) {
         throw explainIfFull(error);
       } finally {
@@ -39,6 +43,6 @@ export default function createFlattenStore({ flatten, files }) {
       }
     }
 
-    return { job: null, flatten: (element) => queue.runExclusive(() => run(element)) };
+    return { job: null, flatten: (name, props) => queue.runExclusive(() => run({ name, props })) };
   });
 }

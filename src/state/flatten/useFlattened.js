@@ -1,28 +1,25 @@
 import { useEffect, useEffectEvent, useState } from "react";
-import { View } from "react-native";
 import { useApp } from "../AppContext";
 import useFlatten from "./useFlatten";
 
 /**
- * An element (if any) as an image file, drawn once for each set of its props, which must be plain data. Gives
+ * A render as an image file, drawn once for each set of `props` (if any), which must be plain data. Gives
  * `{ image: { uri, width, height }, error, retry }`. The files last until the caller unmounts.
  */
-export default function useFlattened(element) {
+export default function useFlattened(name, props) {
   const { files } = useApp().device;
   const flatten = useFlatten();
   const [attempt, setAttempt] = useState(0);
   const [started] = useState(() => new Map());
   const [outcomes, setOutcomes] = useState(() => new Map());
-  const key = element ? JSON.stringify([element.props, attempt]) : null;
+  const key = props ? JSON.stringify([name, props, attempt]) : null;
 
-  const draw = useEffectEvent(() => {
-    const size = {};
-    const measured = <View onLayout={({ nativeEvent }) => Object.assign(size, nativeEvent.layout)}>{element}</View>;
-    return flatten(measured).then(
-      (uri) => ({ image: { uri, width: size.width, height: size.height } }),
+  const draw = useEffectEvent(() =>
+    flatten(name, props).then(
+      (image) => ({ image }),
       (error) => ({ error }),
-    );
-  });
+    ),
+  );
 
   useEffect(() => {
     if (!key || started.has(key)) return;

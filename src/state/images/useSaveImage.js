@@ -1,4 +1,3 @@
-import MeasurementSheet from "../../components/images/MeasurementSheet";
 import { saveProblem } from "../../measure/angles";
 import { UserError } from "../../utils/errors";
 import { useApp } from "../AppContext";
@@ -16,7 +15,7 @@ export default function useSaveImage() {
   async function save(photo, measurement) {
     const problem = saveProblem(measurement, photo);
     if (problem) throw new UserError(problem);
-    const renderUri = await flatten(<MeasurementSheet photo={photo} measurement={measurement} decimals={decimals} />);
+    const { uri: renderUri } = await flatten("measurement", { photo, measurement, decimals });
     try {
       const image = await storage.images.add({ renderUri, photo, measurement });
       dialogs.toast("Image saved in the app");
