@@ -6,7 +6,7 @@ import { Keyboard } from "react-native";
 import "../index";
 import PhotoStage from "../src/components/stage/PhotoStage";
 import routes from "../src/screens/routes";
-import storeVideo from "../src/video/storeVideo";
+import storeVideo from "../src/state/video/storeVideo";
 import { plainJpeg, rightAngleOn } from "./createTestStorage";
 import { resetDisk } from "./phone/expoFileSystem";
 import { gallery } from "./phone/expoImagePicker";

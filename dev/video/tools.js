@@ -1,4 +1,4 @@
-import storeVideo from "../../src/video/storeVideo";
+import storeVideo from "../../src/state/video/storeVideo";
 import { temporaryUri } from "../standIns/files";
 import { THREE_SQUATS } from "./exercise";
 import filmExercise from "./filmExercise";

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import storeVideo from "../../video/storeVideo";
+import storeVideo from "../video/storeVideo";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 import useImport from "../library/useImport";

@@ -1,6 +1,6 @@
 import { explainIfFull, requireRoom } from "../../storage/space";
 import { UserError } from "../../utils/errors";
-import storeVideo from "../../video/storeVideo";
+import storeVideo from "../video/storeVideo";
 
 // A picker takes a moment to cover the button that opened it.
 const OPENING_MS = 1000;

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
 import measureFrame from "../../movement/measureFrame";
-import storeFrame from "../../video/storeFrame";
+import { storeFrame } from "./storeVideo";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 

@@ -1,4 +1,4 @@
-import openClip from "./openClip";
+import openClip from "../../video/openClip";
 
 async function probe(device, uri) {
   const clip = await openClip(device, uri);
@@ -29,4 +29,11 @@ export default async function storeVideo({ device, storage }, uri, fields) {
     await device.files.remove(uri);
     throw error;
   }
+}
+
+/** Keeps an extracted frame as a photo of its own, which outlives the video. A frame has no level correction. */
+export function storeFrame(storage, video, { picture, timeMs }, { view } = {}) {
+  const { id, capturedAt, label, personId, camera } = video;
+  const fields = { sourceVideoId: id, sourceTimeMs: Math.round(timeMs), capturedAt, label, personId, camera, view };
+  return storage.media.addPhoto({ uri: picture.uri }, fields);
 }
