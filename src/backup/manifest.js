@@ -1,7 +1,7 @@
 import mapValues from "lodash/mapValues";
 import * as z from "zod/mini";
 import { computeAngles, saveProblem } from "../measure/angles";
-import { filesOf } from "../storage/schema";
+import { filesOf } from "../model/records";
 import { HEADER, RECORDS } from "./recordSchemas";
 import { altered, foreign, newer, outside } from "./refusals";
 

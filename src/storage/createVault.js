@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
+import { filesOf } from "../model/records";
 import { mediaPath, PENDING_FOLDER, pendingPath } from "./paths";
-import { filesOf } from "./schema";
 import { explainIfFull } from "./space";
 import { among } from "./sql";
 

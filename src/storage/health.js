@@ -1,3 +1,4 @@
+import { TABLES } from "../model/records";
 import { UserError } from "../utils/errors";
 import { PENDING_FOLDER, pendingPath } from "./paths";
 
@@ -5,9 +6,7 @@ const DAMAGED = /disk image is malformed|malformed database|not a database|no su
 const NOTICE = pendingPath("damage-seen");
 
 // Reads one path through every table, which takes the same time however many records there are.
-const PROBE = `SELECT ${["people", "visits", "media", "measurements", "images", "tracks", "settings"].map(
-  (table) => `(SELECT max(rowid) FROM ${table}) AS ${table}`,
-)}`;
+const PROBE = `SELECT ${Object.keys(TABLES).map((table) => `(SELECT max(rowid) FROM ${table}) AS ${table}`)}`;
 
 const damaged = (cause) =>
   new UserError("The list of your records is damaged. Close Stanceline and open it again to save your files.", {

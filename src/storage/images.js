@@ -1,15 +1,11 @@
+import { valuesOf } from "../model/fields";
+import { IMAGE, PHOTO_SNAPSHOT } from "../model/records";
 import { UserError } from "../utils/errors";
 import { checkedFields } from "./measurements";
 import { fileColumns, pendingPath } from "./paths";
 import writePhoto from "./photoFile/writePhoto";
-import { cleanFields } from "./records";
+import { cleanPatch } from "./records";
 import { among } from "./sql";
-
-/** Serves as both the measurement and its photo wherever src/measure asks for the two. */
-function snapshotOf(measurement, photo) {
-  const { label = null, capturedAt, width, height, levelDeg = null, levelSource = null } = photo;
-  return { ...checkedFields(measurement, photo), label, capturedAt, width, height, levelDeg, levelSource };
-}
 
 /** Measurement images: a render, a snapshot and a clean copy of the photo, none of which ever changes. */
 export default function createImages({ device, database, vault, stamps }) {
@@ -26,7 +22,7 @@ export default function createImages({ device, database, vault, stamps }) {
 
     async add({ renderUri, photo, measurement }) {
       const id = device.ids.create();
-      const snapshot = snapshotOf(measurement, photo);
+      const snapshot = { ...checkedFields(measurement, photo), ...valuesOf(PHOTO_SNAPSHOT, photo) };
       return vault.addRecord(
         "images",
         () => writeFiles(id, renderUri, photo),
@@ -47,7 +43,7 @@ export default function createImages({ device, database, vault, stamps }) {
 
     update: (ids, patch) =>
       database.write(async (sql) => {
-        const fields = cleanFields(patch, ["label", "note", "personId"]);
+        const fields = cleanPatch(IMAGE, patch);
         const edited = (await sql.select("images", [among("id", ids)])).map((image) => stamps.edited(image, fields));
         await sql.put("images", edited);
       }),

@@ -1,6 +1,8 @@
 import keyBy from "lodash/keyBy";
 import { computeAngles, saveProblem } from "../measure/angles";
 import { needsReference } from "../measure/kinds";
+import { valuesOf } from "../model/fields";
+import { MEASURED } from "../model/records";
 import { UserError } from "../utils/errors";
 import { recordSearch } from "./search";
 import { among, where } from "./sql";
@@ -9,10 +11,9 @@ import { among, where } from "./sql";
 export function checkedFields(measurement, photo) {
   const problem = saveProblem(measurement, photo);
   if (problem) throw new UserError(problem, { code: "invalidMeasurement" });
-  const { kind, reference, points, name = null, side = null, view = null } = measurement;
   return {
-    ...{ kind, points, name, side, view },
-    reference: needsReference(kind) ? reference : null,
+    ...valuesOf(MEASURED, measurement),
+    reference: needsReference(measurement.kind) ? measurement.reference : null,
     angles: computeAngles(measurement, photo),
   };
 }

@@ -1,9 +1,9 @@
+import { valuesOf } from "../model/fields";
+import { PERSON } from "../model/records";
 import { UserError } from "../utils/errors";
-import { cleanFields } from "./records";
+import { cleanNew, cleanPatch } from "./records";
 import { searchWords } from "./search";
 import { where } from "./sql";
-
-const EDITABLE = ["name", "note"];
 
 const COUNTS = `
   (SELECT count(*) FROM media WHERE personId = people.id AND type = 'photo') AS photoCount,
@@ -33,11 +33,11 @@ export default function createPeople({ database, vault, stamps }) {
       }),
 
     add: (fields) =>
-      database.write((sql) => putPerson(sql, { note: null, ...cleanFields(fields, EDITABLE), ...stamps.created() })),
+      database.write((sql) => putPerson(sql, valuesOf(PERSON, { ...cleanNew(PERSON, fields), ...stamps.created() }))),
 
     update: (id, patch) =>
       database.write(async (sql) =>
-        putPerson(sql, stamps.edited(await sql.require("people", id), cleanFields(patch, EDITABLE))),
+        putPerson(sql, stamps.edited(await sql.require("people", id), cleanPatch(PERSON, patch))),
       ),
 
     /** What deleting the person with their records would take. */

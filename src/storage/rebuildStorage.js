@@ -34,7 +34,7 @@ async function recordFor(device, { name, id, type }) {
   const now = new Date().toISOString();
   return {
     ...{ id, type, ...columns, bytes: sum(await Promise.all(sizes)), width, height },
-    ...{ overlaysBaked: { grid: false, guide: false }, capturedAt: now, createdAt: now, updatedAt: NEVER_EDITED },
+    ...{ capturedAt: now, undated: true, createdAt: now, updatedAt: NEVER_EDITED },
   };
 }
 

@@ -1,12 +1,10 @@
+import { fieldsMarked } from "../model/fields";
 import { UserError } from "../utils/errors";
 
-const TEXT_LIMITS = { name: 200, label: 200, note: 10000 };
-const DATES = ["capturedAt", "startedAt", "finishedAt"];
-
-function cleanText(key, value) {
+function cleanText(value, key, { max }) {
   // SQLite's text functions stop at a NUL.
   const text = value.replaceAll("\0", "").trim();
-  if (text.length > TEXT_LIMITS[key]) throw new UserError(`A ${key} can have at most ${TEXT_LIMITS[key]} characters.`);
+  if (text.length > max) throw new UserError(`A ${key} can have at most ${max} characters.`);
   return text || null;
 }
 
@@ -17,18 +15,24 @@ function cleanDate(value) {
   return date.toISOString();
 }
 
-/** The given `keys` of a caller's fields, as they are stored: text trimmed (null when empty) and dates in UTC. */
-export function cleanFields(fields, keys) {
-  const clean = {};
-  for (const key of keys) {
-    const value = fields[key];
+const CLEANERS = { text: cleanText, time: cleanDate };
+
+/** Those of a caller's values that are among `fields`, as stored: text trimmed (null when empty) and dates in UTC. */
+function clean(fields, values) {
+  const cleaned = {};
+  for (const [key, field] of Object.entries(fields)) {
+    const value = values[key];
     if (value === undefined) continue;
-    if (value !== null && key in TEXT_LIMITS) clean[key] = cleanText(key, value);
-    else if (value !== null && DATES.includes(key)) clean[key] = cleanDate(value);
-    else clean[key] = value;
+    cleaned[key] = value !== null && field.type in CLEANERS ? CLEANERS[field.type](value, key, field) : value;
   }
-  return clean;
+  return cleaned;
 }
+
+/** What a caller may say about a new record of the model's table `fields`. */
+export const cleanNew = (fields, values) => clean(fieldsMarked(fields, "given", "editable"), values);
+
+/** What a caller may change about one. */
+export const cleanPatch = (fields, values) => clean(fieldsMarked(fields, "editable"), values);
 
 /** Gives records their ids and times. Times always advance, since lists and restores are ordered by them. */
 export function createStamps(ids) {

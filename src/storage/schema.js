@@ -1,4 +1,7 @@
-/** One script per schema version. Add a script to change the schema; those not yet applied run in one transaction. */
+/**
+ * One script a schema version, for the fields that src/model declares. Those not yet applied run in one transaction.
+ * A script that has been released is never edited.
+ */
 export const MIGRATIONS = [
   `
   CREATE TABLE people (
@@ -109,12 +112,12 @@ export const MIGRATIONS = [
     SELECT fileUri FROM media UNION ALL SELECT thumbnailFile FROM media UNION ALL
     SELECT fileUri FROM images UNION ALL SELECT thumbnailFile FROM images UNION ALL SELECT cleanFile FROM images;
   `,
+  `
+  ALTER TABLE media ADD turnDeg INTEGER NOT NULL DEFAULT 0 CHECK (turnDeg IN (0, 90, 180, 270));
+  ALTER TABLE media ADD pitchDeg REAL;
+  ALTER TABLE media ADD fovDeg REAL;
+  ALTER TABLE media ADD undated INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE media ADD analysis TEXT;
+  ALTER TABLE measurements ADD viewpoint TEXT;
+  `,
 ];
-
-/** Columns that hold JSON text. */
-export const JSON_COLUMNS = new Set(["skipped", "overlaysBaked", "points", "angles", "snapshot", "track", "value"]);
-
-/** Columns that hold the relative path of a file that the row owns. */
-export const FILE_COLUMNS = ["fileUri", "thumbnailFile", "cleanFile"];
-
-export const filesOf = (row) => FILE_COLUMNS.map((column) => row[column]).filter(Boolean);

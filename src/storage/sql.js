@@ -1,6 +1,7 @@
 import chunk from "lodash/chunk";
+import { isJson } from "../model/fields";
+import { TABLES } from "../model/records";
 import { UserError } from "../utils/errors";
-import { JSON_COLUMNS } from "./schema";
 import { SEARCH_COLUMNS } from "./search";
 
 const ROWS_PER_STATEMENT = 100;
@@ -20,18 +21,26 @@ export function where(conditions) {
   };
 }
 
+// A query's rows do not say which table a column is from, so a name has one type in all of them.
+const FIELDS = Object.assign({}, ...Object.values(TABLES));
+const columnsWhere = (test) => new Set(Object.keys(FIELDS).filter((column) => test(FIELDS[column])));
+const JSON_COLUMNS = columnsWhere(isJson);
+const BOOLEAN_COLUMNS = columnsWhere(({ type }) => type === "boolean");
+
 function decode(row) {
   const record = {};
   for (const [column, value] of Object.entries(row)) {
     if (column in SEARCH_COLUMNS) continue;
-    record[column] = JSON_COLUMNS.has(column) ? JSON.parse(value) : value;
+    if (JSON_COLUMNS.has(column)) record[column] = JSON.parse(value);
+    else record[column] = BOOLEAN_COLUMNS.has(column) ? Boolean(value) : value;
   }
   return record;
 }
 
-function encode(record, column) {
+function encode(table, record, column) {
   if (column in SEARCH_COLUMNS) return SEARCH_COLUMNS[column](record);
-  const value = record[column] ?? null;
+  const value = record[column] ?? TABLES[table][column].default ?? null;
+  if (BOOLEAN_COLUMNS.has(column)) return Number(value);
   return value !== null && JSON_COLUMNS.has(column) ? JSON.stringify(value) : value;
 }
 
@@ -72,7 +81,7 @@ export function createSql(connection) {
       for (const batch of chunk(records, ROWS_PER_STATEMENT)) {
         await connection.run(
           `INSERT INTO ${table} VALUES ${batch.map(() => marks)} ON CONFLICT (id) DO UPDATE SET ${updates}`,
-          batch.flatMap((record) => columns.map((column) => encode(record, column))),
+          batch.flatMap((record) => columns.map((column) => encode(table, record, column))),
         );
       }
     },

@@ -1,9 +1,9 @@
 import groupBy from "lodash/groupBy";
-import { patchMedia } from "./media";
-import { cleanFields } from "./records";
+import { valuesOf } from "../model/fields";
+import { VISIT } from "../model/records";
+import { cleanNew, cleanPatch } from "./records";
 import { among } from "./sql";
-
-const EDITABLE = ["personId", "note", "skipped", "startedAt", "finishedAt"];
+import { patchMedia } from "./visitRules";
 
 export default function createVisits({ database, vault, stamps }) {
   const read = (conditions, limit = -1) =>
@@ -25,8 +25,7 @@ export default function createVisits({ database, vault, stamps }) {
     add: (fields = {}) =>
       database.write(async (sql) => {
         const created = stamps.created();
-        const blank = { personId: null, note: null, skipped: [], startedAt: created.createdAt, finishedAt: null };
-        const visit = { ...blank, ...cleanFields(fields, EDITABLE), ...created };
+        const visit = valuesOf(VISIT, { startedAt: created.createdAt, ...cleanNew(VISIT, fields), ...created });
         await sql.put("visits", [visit]);
         return { ...visit, photos: [] };
       }),
@@ -35,7 +34,7 @@ export default function createVisits({ database, vault, stamps }) {
     update: (id, patch) =>
       database.write(async (sql) => {
         const before = await sql.require("visits", id);
-        const visit = stamps.edited(before, cleanFields(patch, EDITABLE));
+        const visit = stamps.edited(before, cleanPatch(VISIT, patch));
         await sql.put("visits", [visit]);
         if (visit.personId === before.personId) return;
         const photos = await sql.select("media", [["visitId = ?", id]]);

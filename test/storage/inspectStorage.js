@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { filesOf } from "../../src/storage/schema";
+import { filesOf } from "../../src/model/records";
 
 const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
 

@@ -1,7 +1,7 @@
 import isEqual from "lodash/isEqual";
 import pick from "lodash/pick";
+import { FILE_FIELDS } from "../../model/records";
 import { fileColumns } from "../paths";
-import { FILE_COLUMNS } from "../schema";
 import { among, where } from "../sql";
 
 /** The tables in an order that satisfies their links, each with the tables that its columns point to. */
@@ -16,7 +16,7 @@ const LINKS = {
 };
 
 // These describe files and parents that are already here, and no edit changes them.
-const FIXED = [...FILE_COLUMNS, "type", "bytes", "mediaId", "snapshot"];
+const FIXED = [...FILE_FIELDS, "type", "bytes", "mediaId", "snapshot"];
 
 async function byId(sql, table, ids, columns) {
   const { clause, params } = where([among("id", ids)]);
@@ -63,7 +63,7 @@ export default async function planMerge(sql, incoming) {
         rows.push(row);
         plan[local ? "updated" : "added"] += 1;
       }
-      for (const column of FILE_COLUMNS.filter((name) => record[name] && !missing.has(record[name]))) {
+      for (const column of FILE_FIELDS.filter((name) => record[name] && !missing.has(record[name]))) {
         plan.files.push({ from: record[column], to: row[column], known: Boolean(local) });
       }
     }

@@ -1,0 +1,12 @@
+/** One point of a measurement. A field that does not apply to it is left out. */
+export const POINT = {
+  x: { type: "number", min: 0, max: 1, required: true, means: "From the left, as a fraction of the photo's width" },
+  y: { type: "number", min: 0, max: 1, required: true, means: "From the top, as a fraction of its height" },
+  source: { type: "text", oneOf: ["manual", "pose"], means: "Whether a finger or detection placed it" },
+  landmark: { type: "text", max: 100, means: "The detected landmark that it is, such as left_knee" },
+  confidence: { type: "number", min: 0, max: 1, means: "How sure detection was" },
+  torsoPx: { type: "number", min: 0, means: "The length of the detected torso, by which its error scales" },
+  pipeline: { type: "text", max: 100, means: "How it was detected. Points stored in database 1 have none" },
+  zoom: { type: "number", min: 0.001, means: "Screen points a photo pixel when a finger placed it" },
+  sticker: { type: "boolean", means: "It snapped to the centre of a sticker" },
+};

@@ -1,0 +1,171 @@
+import { KINDS, REFERENCES } from "../measure/kinds";
+import { SIDES, VIEWS } from "../measure/named/views";
+import { fieldsMarked } from "./fields";
+import { POINT } from "./point";
+import { TRACK } from "./track";
+
+// fields.js explains the keys. A new field is one line here and one column in storage/schema.js.
+
+const keyOf = (table) => ({ type: "text", oneOf: Object.keys(table) });
+const file = (means) => ({ type: "text", required: true, file: true, means });
+
+const id = { type: "id", required: true, means: "The same on every phone that holds the record" };
+const updatedAt = { type: "time", required: true, means: "When it was last saved" };
+const label = { type: "text", max: 200, editable: true, means: "What the user calls it" };
+const note = { type: "text", max: 10000, editable: true, means: "What the user wrote about it" };
+const personId = { type: "id", link: "people", editable: true, means: "Whose it is" };
+
+const STAMPS = { id, createdAt: { type: "time", required: true, means: "When it was first saved" }, updatedAt };
+
+const PICTURE = {
+  fileUri: file("The picture or video itself"),
+  thumbnailFile: file("A small JPEG of it"),
+  bytes: { type: "integer", min: 0, required: true, means: "The size of all its files" },
+  width: { type: "integer", min: 1, required: true, snapshot: true, means: "In pixels" },
+  height: { type: "integer", min: 1, required: true, snapshot: true, means: "In pixels" },
+};
+
+export const PERSON = {
+  ...STAMPS,
+  name: { type: "text", max: 200, required: true, editable: true, means: "Any name. Two people may share one" },
+  note,
+};
+
+export const VISIT = {
+  ...STAMPS,
+  personId,
+  note,
+  skipped: { type: "list", of: keyOf(VIEWS), default: [], editable: true, means: "The views left out on purpose" },
+  startedAt: { type: "time", required: true, editable: true, means: "The visit's date" },
+  finishedAt: { type: "time", editable: true, means: "Null while the visit can be resumed" },
+};
+
+/** A photo or a video. */
+export const MEDIA = {
+  ...STAMPS,
+  ...PICTURE,
+  type: { type: "text", oneOf: ["photo", "video"], required: true, means: "Which of the two it is" },
+  label: { ...label, snapshot: true },
+  note,
+  personId,
+  capturedAt: { type: "time", required: true, editable: true, snapshot: true, means: "When it was taken" },
+  undated: {
+    type: "boolean",
+    default: false,
+    given: true,
+    snapshot: true,
+    means: "capturedAt is only the time of import. Setting a date clears it",
+  },
+
+  visitId: { type: "id", link: "visits", editable: true, means: "The visit in which it fills a view" },
+  view: { ...keyOf(VIEWS), editable: true, means: "The side of the body that the camera sees" },
+  analysis: { type: "json", editable: true, means: "How measuring a visit's photo ended: { outcome, doubts }" },
+
+  camera: { type: "text", oneOf: ["back", "front"], given: true, means: "Which camera took it. Null if imported" },
+  deviceRollDeg: { type: "number", min: -180, max: 180, given: true, means: "The phone's roll at the shutter" },
+  pitchDeg: {
+    type: "number",
+    min: -90,
+    max: 90,
+    given: true,
+    snapshot: true,
+    means: "That camera's pitch at the shutter. Negative looks down",
+  },
+  fovDeg: {
+    type: "number",
+    min: 0,
+    max: 180,
+    given: true,
+    snapshot: true,
+    means: "Field of view across the long side",
+  },
+  overlaysBaked: {
+    type: "object",
+    fields: { grid: { type: "boolean", required: true }, guide: { type: "boolean", required: true } },
+    default: { grid: false, guide: false },
+    given: true,
+    means: "What the camera drew into the photo",
+  },
+  levelDeg: {
+    type: "number",
+    min: -45,
+    max: 45,
+    editable: true,
+    snapshot: true,
+    means: "Added to a tilt in the picture, gives the tilt in the world",
+  },
+  levelSource: { type: "text", oneOf: ["sensor", "line"], editable: true, snapshot: true, means: "What gave levelDeg" },
+
+  durationMs: { type: "integer", min: 0, means: "A video's length" },
+  turnDeg: {
+    type: "integer",
+    oneOf: [0, 90, 180, 270],
+    default: 0,
+    editable: true,
+    means: "The clockwise turn that makes a video upright",
+  },
+  sourceVideoId: { type: "id", link: "media", given: true, means: "The video of which the photo is a frame" },
+  sourceTimeMs: { type: "number", min: 0, given: true, means: "When that frame starts" },
+};
+
+/** What a measurement says, apart from where and when it is stored. */
+export const MEASURED = {
+  kind: { ...keyOf(KINDS), required: true, means: "How its points make angles" },
+  reference: { ...keyOf(REFERENCES), means: "What a tilt is measured against" },
+  points: { type: "list", of: { type: "object", fields: POINT }, required: true, means: "In the order placed" },
+  angles: { type: "list", of: { type: "number" }, required: true, means: "The plain angles in the picture" },
+  name: { type: "text", max: 100, means: "Its key in the table of named measurements. Null for a plain one" },
+  side: { ...keyOf(SIDES), means: "The side of the body that a named one is on" },
+  view: { ...keyOf(VIEWS), means: "The view from which a named one takes its sign" },
+  viewpoint: {
+    type: "json",
+    means: "Where the camera stood. Without it the measurement is read in the picture's plane",
+  },
+};
+
+export const MEASUREMENT = {
+  ...STAMPS,
+  mediaId: { type: "id", link: "media", required: true, means: "The photo that it is on" },
+  ...MEASURED,
+};
+
+/** What is needed of a photo to read the measurements on it. */
+export const PHOTO_SNAPSHOT = fieldsMarked(MEDIA, "snapshot");
+
+/** Serves as both the measurement and its photo wherever src/measure asks for the two. */
+export const SNAPSHOT = { ...MEASURED, ...PHOTO_SNAPSHOT };
+
+/** A saved measurement image. */
+export const IMAGE = {
+  ...STAMPS,
+  ...PICTURE,
+  cleanFile: file("A copy of the photo, without lines"),
+  label,
+  note,
+  personId,
+  sourceMediaId: { type: "id", link: "media", means: "The photo that it was made from" },
+  sourceMeasurementId: { type: "id", link: "measurements", means: "The measurement that it shows" },
+  snapshot: { type: "object", fields: SNAPSHOT, required: true, means: "Both, as they were when it was saved" },
+};
+
+/** The database's tables, each after those that it links to. */
+export const TABLES = {
+  people: PERSON,
+  visits: VISIT,
+  media: MEDIA,
+  measurements: MEASUREMENT,
+  images: IMAGE,
+  tracks: {
+    id: { ...id, link: "media", means: "The id of its video" },
+    updatedAt,
+    track: { type: "object", fields: TRACK, required: true, means: "The movement in that video" },
+  },
+  settings: {
+    id: { type: "id", required: true, means: "A key of settings.js" },
+    value: { type: "json", means: "As declared there" },
+  },
+};
+
+export const FILE_FIELDS = Object.keys(fieldsMarked({ ...MEDIA, ...IMAGE }, "file"));
+
+export const filesOf = (record) => FILE_FIELDS.map((key) => record[key]).filter(Boolean);

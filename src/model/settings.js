@@ -1,0 +1,22 @@
+const portableSwitch = (initially, means) => ({ type: "boolean", default: initially, portable: true, means });
+
+/** Those that are not `portable` are about one phone. */
+export const SETTINGS = {
+  gridShow: portableSwitch(true, "The camera shows the grid"),
+  gridSave: portableSwitch(false, "The grid is drawn into the photo"),
+  guideShow: portableSwitch(true, "The camera shows the upright guide"),
+  guideSave: portableSwitch(false, "The guide is drawn into the photo"),
+  stickers: portableSwitch(false, "A placed point snaps to a sticker beside it"),
+  decimals: { type: "integer", oneOf: [0, 1], default: 1, portable: true, means: "Decimal places of an angle" },
+  csvLayout: { type: "text", max: 100, default: "points", portable: true, means: "The CSV layout chosen last" },
+  csvDialect: { type: "text", max: 100, portable: true, means: "The CSV separators chosen last" },
+  cameraFacing: { type: "text", oneOf: ["back", "front"], default: "back", means: "The camera used last" },
+  timerSeconds: { type: "integer", min: 0, default: 0, means: "The shutter's delay" },
+};
+
+/** What storage notes for itself, in the same table. */
+export const BOOKKEEPING = {
+  lastBackup: { type: "json", means: "When the last backup was made, and what it covered" },
+  backedUpUntil: { type: "time", means: "Records added before this are in a backup of everyone" },
+  vacuumDue: { type: "boolean", means: "The database has not been compacted since a deletion" },
+};
