@@ -1,22 +1,16 @@
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 import { previewSize } from "../../capture/framing";
+import useLayoutSize from "../../state/useLayoutSize";
 import { colors, space } from "../../theme";
 import Header from "../ui/Header";
 import StagePage from "../ui/StagePage";
 import CameraUnavailable from "./CameraUnavailable";
 import ShutterRow from "./ShutterRow";
 import Viewfinder from "./Viewfinder";
-
-function useMeasured() {
-  const [size, setSize] = useState(null);
-  // A covered screen reports no size.
-  return [size, ({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)];
-}
 
 /**
  * A camera screen: the viewfinder, a `header` (Header props) above it, and the children over the shutter.
@@ -27,9 +21,9 @@ export default function CameraPage({ camera, mode = "photo", header, renderOverl
   const failed = useStore(camera, (state) => state.status === "failed");
   const focused = useIsFocused();
   const { width, height } = useWindowDimensions();
-  const [page, measurePage] = useMeasured();
-  const [top, measureTop] = useMeasured();
-  const [controls, measureControls] = useMeasured();
+  const [page, measurePage] = useLayoutSize();
+  const [top, measureTop] = useLayoutSize();
+  const [controls, measureControls] = useLayoutSize();
 
   if (permission !== "granted" || failed) {
     return (

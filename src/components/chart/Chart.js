@@ -1,6 +1,7 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { chartShapes } from "../../charts/chartShapes";
+import useLayoutSize from "../../state/useLayoutSize";
 import { colors } from "../../theme";
 import ChartMarks from "./ChartMarks";
 import ChartTargets from "./ChartTargets";
@@ -13,15 +14,15 @@ const RING = 20;
  */
 export default function Chart({ label, height, cursor, labelOf, onPressPoint, ...chart }) {
   const { series, axis, domain, markers, signWords } = chart;
-  const [width, setWidth] = useState(0);
+  const [size, onLayout] = useLayoutSize();
+  const width = size?.width;
   const shapes = useMemo(
     () => (width ? chartShapes({ series, axis, domain, markers, signWords, width, height }) : null),
     [series, axis, domain, markers, signWords, width, height],
   );
   const marked = shapes?.dots.find(({ point }) => point === cursor);
   return (
-    // A covered screen reports no width, which must not empty the chart.
-    <View style={{ height }} onLayout={({ nativeEvent: { layout } }) => layout.width && setWidth(layout.width)}>
+    <View style={{ height }} onLayout={onLayout}>
       {shapes && (
         <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
           <ChartMarks marks={shapes.marks} width={width} height={height} />

@@ -2,10 +2,9 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { space, TARGET } from "../../theme";
 import { clamp } from "../../utils/clamp";
-import SliderArea from "../slider/SliderArea";
-import SliderTrack, { KNOB, TRACK_INSETS } from "../slider/SliderTrack";
 import Hint from "../ui/Hint";
 import Pills from "../ui/Pills";
+import Slider, { KNOB, SliderTrack, TRACK_INSETS } from "../ui/Slider";
 
 const STYLES = [
   { value: "fade", label: "Fade" },
@@ -22,7 +21,7 @@ export default function BlendControls({ store, caution, detecting }) {
       </Hint>
       <View style={styles.row}>
         <Pills label="Blend" options={STYLES} value={blend.style} onChange={(style) => setBlend({ style })} />
-        <SliderArea
+        <Slider
           aria-label={blend.style === "fade" ? "Fade to the right photo" : "Wipe position"}
           aria-valuemin={0}
           aria-valuemax={100}
@@ -33,7 +32,7 @@ export default function BlendControls({ store, caution, detecting }) {
           style={styles.slider}
         >
           <SliderTrack share={blend.amount} />
-        </SliderArea>
+        </Slider>
       </View>
     </>
   );

@@ -1,5 +1,6 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import useLayoutSize from "../../state/useLayoutSize";
 import { radius, scaled, space } from "../../theme";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -12,21 +13,18 @@ const ROOM_TO_SEARCH = scaled(500);
  * `searching` over a keyboard it leaves the little room there is to the results.
  */
 export default function ActionBar({ actions, searching, onCover }) {
-  const [room, setRoom] = useState(Infinity);
-  const [height, setHeight] = useState(0);
-  const shown = !searching || room >= ROOM_TO_SEARCH;
+  const [room, onRoomLayout] = useLayoutSize();
+  const [bar, onBarLayout] = useLayoutSize();
+  const height = bar?.height ?? 0;
+  const shown = !(searching && room?.height < ROOM_TO_SEARCH);
   useEffect(() => {
     onCover(shown ? height + space.l + space.s : 0);
   }, [onCover, shown, height]);
-  const measure =
-    (set) =>
-    ({ nativeEvent: { layout } }) =>
-      layout.height && set(layout.height);
 
   return (
-    <View style={styles.dock} onLayout={measure(setRoom)}>
+    <View style={styles.dock} onLayout={onRoomLayout}>
       {shown && (
-        <Glass style={styles.bar} onLayout={measure(setHeight)}>
+        <Glass style={styles.bar} onLayout={onBarLayout}>
           <ActionRow style={styles.row}>
             {actions.map((action) => (
               <Button key={action.label} size="stacked" tone="plain" style={styles.button} {...action} />

@@ -1,6 +1,7 @@
 import { useLayoutEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useMeasure } from "../../state/measure/MeasureContext";
+import useLayoutSize from "../../state/useLayoutSize";
 import useTextScale from "../../state/useTextScale";
 import { scaled, space, TARGET } from "../../theme";
 import BackButton from "../ui/BackButton";
@@ -19,7 +20,7 @@ export default function StackedPanels({ rail, onInsets, onDelete, children }) {
   const aspect = useMeasure(({ photo }) => photo.height / photo.width);
   const count = useMeasure(({ sheet }) => sheet.measurements.length);
   const proposing = useMeasure(({ sheet }) => Boolean(sheet.analysis));
-  const [size, setSize] = useState(null);
+  const [size, onLayout] = useLayoutSize();
   const [cover, setCover] = useState(null);
   const [toggled, setToggled] = useState(null);
 
@@ -33,7 +34,7 @@ export default function StackedPanels({ rail, onInsets, onDelete, children }) {
   }, [onInsets, insets]);
 
   return (
-    <View style={styles.layer} onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
+    <View style={styles.layer} onLayout={onLayout}>
       <View style={[styles.top, short && styles.topOfScreen]}>
         {short && <BackButton onBlack />}
         <MeasureLegend

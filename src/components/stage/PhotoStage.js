@@ -1,5 +1,6 @@
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import useLayoutSize from "../../state/useLayoutSize";
 import ZoomArea from "./ZoomArea";
 
 const MIN_SIDE = 40;
@@ -16,7 +17,7 @@ const MIN_SIDE = 40;
  *   the box. Where the drag turns out to be the start of a pinch, `onDragTakenBack` comes in place of `onDrop`.
  */
 export default function PhotoStage({ insets, style, ...rest }) {
-  const [size, setSize] = useState(null);
+  const [size, onLayout] = useLayoutSize();
   const { top = 0, right = 0, bottom = 0, left = 0 } = insets ?? {};
   const { width, height } = size ?? {};
   const frame = useMemo(
@@ -28,9 +29,6 @@ export default function PhotoStage({ insets, style, ...rest }) {
     }),
     [width, height, top, right, bottom, left],
   );
-
-  // A covered screen reports no size, which must not lose the zoom.
-  const onLayout = ({ nativeEvent: { layout } }) => layout.width > 0 && layout.height > 0 && setSize(layout);
 
   return (
     <View style={[styles.stage, style]} onLayout={onLayout}>

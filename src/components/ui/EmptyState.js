@@ -1,5 +1,5 @@
-import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import useLayoutSize from "../../state/useLayoutSize";
 import { useHugeText } from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
 import IconTile from "./IconTile";
@@ -10,14 +10,14 @@ const ROOM_FOR_ICON = scaled(260);
 
 /** Fills a screen that has nothing to show, or that failed, and says what to do next. Children are its buttons. */
 export default function EmptyState({ icon, color, title, message, onBlack, children }) {
-  const [low, setLow] = useState(false);
-  const cramped = useHugeText() || low;
+  const [size, onLayout] = useLayoutSize();
+  const cramped = useHugeText() || size?.height < ROOM_FOR_ICON;
   const column = [styles.column, cramped && styles.wide];
   return (
     <ScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent: { layout } }) => layout.height && setLow(layout.height < ROOM_FOR_ICON)}
+      onLayout={onLayout}
       contentContainerStyle={[styles.content, cramped && styles.tight]}
     >
       {!cramped && <IconTile round icon={icon} color={color ?? (onBlack ? colors.white : colors.action)} size={72} />}

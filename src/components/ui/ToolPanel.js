@@ -1,6 +1,7 @@
 import { useEffect, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import useLayoutSize from "../../state/useLayoutSize";
 import { colors, radius, scaled, SHORT_SCREEN, space, TARGET, textScales } from "../../theme";
 import Glass from "./Glass";
 import Icon from "./Icon";
@@ -14,11 +15,11 @@ import Touchable from "./Touchable";
 export default function ToolPanel({ onCover, gap = space.l, children }) {
   const { width, height: windowHeight } = useWindowDimensions();
   const [hidden, setHidden] = useState(false);
-  const [height, setHeight] = useState(null);
+  const [size, onLayout] = useLayoutSize();
 
   useEffect(() => {
-    if (height !== null) onCover?.(hidden ? 0 : height + gap);
-  }, [onCover, hidden, height, gap]);
+    if (size) onCover?.(hidden ? 0 : size.height + gap);
+  }, [onCover, hidden, size, gap]);
 
   const slide = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(hidden ? width : 0, { duration: 240 }) }],
@@ -32,8 +33,7 @@ export default function ToolPanel({ onCover, gap = space.l, children }) {
         </View>
       </Touchable>
       <Animated.View aria-hidden={hidden} inert={hidden} style={[styles.slider, slide]}>
-        {/* A covered screen reports no height, which must not move the photo. */}
-        <Glass onLayout={({ nativeEvent: { layout } }) => layout.height && setHeight(layout.height)}>
+        <Glass onLayout={onLayout}>
           <ScrollView
             persistentScrollbar
             bounces={false}

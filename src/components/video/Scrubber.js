@@ -1,13 +1,13 @@
 import { useStore } from "zustand";
 import formatClock from "../../video/formatClock";
-import SliderArea from "../slider/SliderArea";
+import Slider from "../ui/Slider";
 
 /** Makes its children, which draw `fromMs` to `toMs` between the two `insets`, move the video under a finger. */
 export default function Scrubber({ playback, fromMs, toMs, ...area }) {
   const { timeline } = playback.clip;
   const frame = useStore(playback.store, (state) => state.frame);
   return (
-    <SliderArea
+    <Slider
       aria-label="Video position"
       aria-valuemin={1}
       aria-valuemax={timeline.last + 1}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { colors, radius, scaled, TARGET, tint } from "../../theme";
 import formatClock from "../../video/formatClock";
-import SliderTrack, { KNOB, TRACK_INSETS } from "../slider/SliderTrack";
+import { KNOB, SliderTrack, TRACK_INSETS } from "../ui/Slider";
 import Text from "../ui/Text";
 import Scrubber from "./Scrubber";
 

@@ -1,9 +1,10 @@
 import { Image } from "expo-image";
-import { useMemo, useState } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { boxShowing, reachOf } from "../../movement/framing";
 import { useApp } from "../../state/AppContext";
+import useLayoutSize from "../../state/useLayoutSize";
 
 /**
  * The player, covered at rest by the extracted frame. `children(box)` lies exactly over the picture.
@@ -12,17 +13,12 @@ import { useApp } from "../../state/AppContext";
 export default function VideoStage({ video, playback, track, children }) {
   const { PlayerView } = useApp().device.player;
   const still = useStore(playback.store, (state) => state.still);
-  const [room, setRoom] = useState(null);
+  const [room, onLayout] = useLayoutSize();
   const reach = useMemo(() => track && reachOf(track), [track]);
   const box = room && boxShowing(video, room, reach);
 
   return (
-    // A covered screen reports no size.
-    <View
-      testID="video"
-      style={styles.stage}
-      onLayout={({ nativeEvent: { layout } }) => layout.height && setRoom(layout)}
-    >
+    <View testID="video" style={styles.stage} onLayout={onLayout}>
       <View style={[styles.layer, box]}>
         <PlayerView opened={playback.player} style={styles.layer} />
         {still && (
