@@ -4,27 +4,30 @@
 //   detected  detection proposes it; the others are palpated and placed by hand
 //   limb      for the main joints, the chain that they belong to, in order from the trunk
 //   face      it is part of the face
+//   out       how far it lies to the side of the midline, in statures, on someone who stands
 //   where     how to find it, for the parts that named measurements use; it may differ by view or plane
 export const PARTS = {
   nose: { noun: "nose", detected: true, midline: true, face: true },
   eye_inner: { noun: "inner eye", detected: true, face: true },
   eye: { noun: "eye", detected: true, face: true },
   eye_outer: { noun: "outer eye", detected: true, face: true },
-  ear: { noun: "ear", detected: true, limb: "head", face: true, where: "level with its opening" },
+  ear: { noun: "ear", out: 0.04, detected: true, limb: "head", face: true, where: "level with its opening" },
   mouth: { noun: "mouth corner", detected: true, face: true },
   shoulder: {
     noun: "shoulder",
+    out: 0.105,
     detected: true,
     limb: "arm",
     where: { frontal: "the joint’s centre, below the bony tip", sagittal: "the middle of its rounded cap" },
   },
-  elbow: { noun: "elbow", detected: true, limb: "arm", where: "the bony knob on its side" },
-  wrist: { noun: "wrist", detected: true, limb: "arm", where: "its middle, at the crease" },
+  elbow: { noun: "elbow", out: 0.13, detected: true, limb: "arm", where: "the bony knob on its side" },
+  wrist: { noun: "wrist", out: 0.14, detected: true, limb: "arm", where: "its middle, at the crease" },
   pinky: { noun: "little finger", detected: true },
   index: { noun: "index finger", detected: true },
   thumb: { noun: "thumb", detected: true },
   hip: {
     noun: "hip",
+    out: 0.05,
     detected: true,
     limb: "leg",
     where: {
@@ -35,25 +38,27 @@ export const PARTS = {
   },
   knee: {
     noun: "knee",
+    out: 0.055,
     detected: true,
     limb: "leg",
     where: { frontal: "halfway across the joint", sagittal: "the knob just above the joint line" },
   },
   ankle: {
     noun: "ankle",
+    out: 0.06,
     detected: true,
     limb: "leg",
     where: { frontal: "halfway between the ankle bones", sagittal: "the centre of the ankle bone" },
   },
-  heel: { noun: "heel", detected: true, limb: "leg", where: "its back, just above the sole" },
-  foot_index: { noun: "toes", detected: true, limb: "leg", where: "their tip, just above the sole" },
+  heel: { noun: "heel", out: 0.06, detected: true, limb: "leg", where: "its back, just above the sole" },
+  foot_index: { noun: "toes", out: 0.07, detected: true, limb: "leg", where: "their tip, just above the sole" },
 
-  tragus: { noun: "tragus", where: "the flap in front of the ear’s opening" },
+  tragus: { noun: "tragus", out: 0.04, where: "the flap in front of the ear’s opening" },
   c7: { noun: "C7 vertebra", midline: true, where: "the bump at the base of the neck" },
   thoracic_apex: { noun: "curve’s apex", midline: true, where: "where the upper spine stands out most" },
   t12: { noun: "T12 vertebra", midline: true, where: "on the spine, where the lowest rib joins" },
-  asis: { noun: "ASIS", where: "the bony point at the front of the pelvis" },
-  psis: { noun: "PSIS", where: "the dimple at the back of the pelvis" },
+  asis: { noun: "ASIS", out: 0.07, where: "the bony point at the front of the pelvis" },
+  psis: { noun: "PSIS", out: 0.025, where: "the dimple at the back of the pelvis" },
   patella: { noun: "kneecap", where: "its centre" },
   tibial_tuberosity: { noun: "tibial tuberosity", where: "the bump below the kneecap" },
   calf: { noun: "calf", where: "its midline, just below the muscle" },
