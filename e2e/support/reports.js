@@ -1,11 +1,11 @@
 import Papa from "papaparse";
 
-function inspectSheets() {
+function inspectPages() {
   const overflows = (element) =>
     element.scrollHeight > element.clientHeight + 1 || element.scrollWidth > element.clientWidth + 1;
   const all = (selector) => [...document.querySelectorAll(selector)];
   return {
-    texts: all(".sheet").map((sheet) => sheet.textContent.replace(/\s+/g, " ")),
+    texts: all(".page").map((one) => one.textContent.replace(/\s+/g, " ")),
     clipped: all("main, .fitted, td, dd, figure p")
       .filter(overflows)
       .map((element) => `${element.tagName} ${element.textContent.trim().slice(0, 40)}`),
@@ -21,18 +21,18 @@ export const pagesOf = (pdf) =>
 
 /**
  * Prints a shared report's HTML with Chromium, as a phone's web view would. Gives the `pdf`, its `pageCount` and paper
- * `size`, each sheet's text in `texts`, its JPEG `pictures`, and whatever is `clipped`.
+ * `size`, each page's text in `texts`, its JPEG `pictures`, and whatever is `clipped`.
  */
 export async function printed(page, bytes) {
   const view = await page.context().newPage();
   await view.emulateMedia({ media: "print" });
   await view.setContent(bytes.toString());
-  const { sources, ...sheets } = await view.evaluate(inspectSheets);
+  const { sources, ...found } = await view.evaluate(inspectPages);
   const pdf = await view.pdf({ preferCSSPageSize: true });
   await view.close();
 
   return {
-    ...sheets,
+    ...found,
     pdf,
     pageCount: pagesOf(pdf).length,
     size: pagesOf(pdf)[0],

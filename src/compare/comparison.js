@@ -27,9 +27,9 @@ export function titleOn({ photo, landmarks = [] }, measurement) {
  * `left` measurement, a `right` one or both (then also their `pair`), one number and colour for the two photos, and
  * `rows` as `differencesOf` gives them. `pairable` marks a left one that has no partner but could have.
  */
-export function comparisonOf(items, choices, decimals) {
+export function comparisonOf(items, pairings, decimals) {
   const { left, right } = items;
-  const { pairs, unpaired } = matchItems(left, right, choices);
+  const { pairs, unpaired } = matchItems(left, right, pairings);
 
   function alone(side, measurement) {
     const rows = readingsOf(measurement, items[side].photo, decimals).map((reading) => ({ [side]: reading }));

@@ -2,7 +2,7 @@ import { drawFigure } from "../../dev/figure";
 import { PHOTO } from "../../test/measurements";
 import { proposeMeasurement } from "../measure/named/proposals";
 import { comparisonOf, entriesOn } from "./comparison";
-import { swappedChoices } from "./pairs";
+import { swappedPairings } from "./pairs";
 import { tableRowsOf } from "./table";
 
 const plain = (joints, fields) => (figure) => ({
@@ -22,7 +22,7 @@ function item(makers, { view = "right", levelDeg = null, pose } = {}) {
   return { photo: { ...PHOTO, levelDeg }, landmarks: figure.landmarks, measurements };
 }
 
-const compare = (left, right, choices = {}) => comparisonOf({ left, right }, choices, 1);
+const compare = (left, right, pairings = {}) => comparisonOf({ left, right }, pairings, 1);
 const cautions = (left, right) => compare(left, right)[0].cautions;
 
 test("a pair has one number and colour on both photos, and what has no partner is still listed", () => {
@@ -58,7 +58,7 @@ test("each plain tilt has its levelled value under it", () => {
 
 test("swapping keeps the pairs that the user chose", () => {
   const [left, right] = [item({ a: KNEE }), item({ b: KNEE, c: ELBOW })];
-  const [pair] = compare(right, left, swappedChoices({ a: { rightId: "c" } })).filter((line) => line.pair);
+  const [pair] = compare(right, left, swappedPairings({ a: { rightId: "c" } })).filter((line) => line.pair);
   expect([pair.left.id, pair.right.id]).toEqual(["c", "a"]);
 });
 

@@ -25,9 +25,9 @@ function pairOf(left, right, gapBetween, order) {
 }
 
 /** Every pair that the rule allows, the likeliest first. */
-export function possiblePairs(left, right, choices = {}) {
+export function possiblePairs(left, right, pairings = {}) {
   const gapBetween = bodyGapBetween(left, right);
-  const orderOf = (a, b) => (choices[a.id]?.rightId === b.id ? choices[a.id].reversed : undefined);
+  const orderOf = (a, b) => (pairings[a.id]?.rightId === b.id ? pairings[a.id].reversed : undefined);
   const allowed = cross(left.measurements, right.measurements).filter(([a, b]) => canMatch(a, b));
   return sort(
     allowed.map(([a, b]) => pairOf(a, b, gapBetween, orderOf(a, b))),
@@ -37,20 +37,20 @@ export function possiblePairs(left, right, choices = {}) {
 
 /**
  * Pairs measurements one to one, in the left item's order. `unpaired` are the left ones that could have a partner but
- * have none. `choices` holds the user's own, by left id: `{ rightId, reversed }`, with a null `rightId` for no partner.
+ * have none. `pairings` holds the user's own, by left id: `{ rightId, reversed }`, with a null `rightId` for no partner.
  */
-export function matchItems(left, right, choices = {}) {
-  const possible = possiblePairs(left, right, choices);
+export function matchItems(left, right, pairings = {}) {
+  const possible = possiblePairs(left, right, pairings);
   const pairs = [];
   const take = (wanted) => {
     for (const pair of possible.filter(wanted)) {
       if (!pairs.some((taken) => taken.left === pair.left || taken.right === pair.right)) pairs.push(pair);
     }
   };
-  const isOpen = (pair) => [pair.left, pair.right].every(({ id }) => choices[id]?.rightId !== null);
+  const isOpen = (pair) => [pair.left, pair.right].every(({ id }) => pairings[id]?.rightId !== null);
   const hasSureRival = (pair) => possible.some((other) => !other.doubtful && canMatch(other.left, pair.left));
 
-  take((pair) => choices[pair.left.id]?.rightId === pair.right.id);
+  take((pair) => pairings[pair.left.id]?.rightId === pair.right.id);
   take((pair) => isOpen(pair) && !pair.doubtful);
   // Where nothing of a kind lines up, the body may have been misjudged, so the closest pairs are shown with a caution.
   take((pair) => isOpen(pair) && !hasSureRival(pair));
@@ -62,16 +62,16 @@ export function matchItems(left, right, choices = {}) {
   };
 }
 
-/** The choices after the user picks a partner, who leaves any other pair that the user had put it in. */
-export function withChoice(choices, leftId, choice) {
-  const others = Object.entries(choices).filter(([, { rightId }]) => rightId === null || rightId !== choice.rightId);
-  return { ...Object.fromEntries(others), [leftId]: choice };
+/** The pairings after the user picks a partner, who leaves any other pair that the user had put it in. */
+export function withPairing(pairings, leftId, pairing) {
+  const others = Object.entries(pairings).filter(([, { rightId }]) => rightId === null || rightId !== pairing.rightId);
+  return { ...Object.fromEntries(others), [leftId]: pairing };
 }
 
-/** The same choices for the two items the other way round. */
-export const swappedChoices = (choices) =>
+/** The same pairings for the two items the other way round. */
+export const swappedPairings = (pairings) =>
   Object.fromEntries(
-    Object.entries(choices).map(([leftId, choice]) =>
-      choice.rightId === null ? [leftId, choice] : [choice.rightId, { ...choice, rightId: leftId }],
+    Object.entries(pairings).map(([leftId, pairing]) =>
+      pairing.rightId === null ? [leftId, pairing] : [pairing.rightId, { ...pairing, rightId: leftId }],
     ),
   );

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { drawFigure, squatPose } from "../../dev/figure";
 import { measurementAt, PHOTO, separatePixels } from "../../test/measurements";
-import { canMatch, matchItems, withChoice } from "./pairs";
+import { canMatch, matchItems, withPairing } from "./pairs";
 
 const KNEE = ["right_hip", "right_knee", "right_ankle"];
 const OTHER_KNEE = ["left_hip", "left_knee", "left_ankle"];
@@ -46,8 +46,8 @@ describe("the rule", () => {
 });
 
 describe.each([true, false])("with a detected pose: %s", (detected) => {
-  const match = (left, right, choices) =>
-    matchItems(item(left, {}, { detected }), item(right, { x: 0.54 }, { detected }), choices);
+  const match = (left, right, pairings) =>
+    matchItems(item(left, {}, { detected }), item(right, { x: 0.54 }, { detected }), pairings);
 
   test("pairs by body part, not by the order of saving", () => {
     const found = match({ knee: KNEE, elbow: ELBOW, hip: HIP }, { hip: HIP, knee: KNEE, elbow: ELBOW });
@@ -68,14 +68,14 @@ describe.each([true, false])("with a detected pose: %s", (detected) => {
     expect(summary(match({ knee: KNEE }, { knee: [...KNEE].reverse() }))).toEqual(["knee=knee reversed"]);
   });
 
-  test("follows the user's choices", () => {
+  test("follows the user's pairings", () => {
     const both = { knee: KNEE, elbow: ELBOW };
-    let choices = withChoice({}, "knee", { rightId: "elbow", reversed: false });
-    expect(summary(match(both, both, choices))).toEqual(["knee=elbow doubtful"]);
-    choices = withChoice(choices, "elbow", { rightId: "elbow", reversed: true });
-    expect(summary(match(both, both, choices))).toEqual(["knee=knee", "elbow=elbow reversed doubtful"]);
-    choices = withChoice(choices, "elbow", { rightId: null });
-    expect(summary(match(both, both, choices))).toEqual(["knee=knee"]);
+    let pairings = withPairing({}, "knee", { rightId: "elbow", reversed: false });
+    expect(summary(match(both, both, pairings))).toEqual(["knee=elbow doubtful"]);
+    pairings = withPairing(pairings, "elbow", { rightId: "elbow", reversed: true });
+    expect(summary(match(both, both, pairings))).toEqual(["knee=knee", "elbow=elbow reversed doubtful"]);
+    pairings = withPairing(pairings, "elbow", { rightId: null });
+    expect(summary(match(both, both, pairings))).toEqual(["knee=knee"]);
   });
 });
 

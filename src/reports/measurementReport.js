@@ -96,7 +96,7 @@ function measurementPage({ measurement, photo, personName }, source, { width, he
 }
 
 /** One page for each `{ measurement, photo, personName }`. `sources` are their photos, from `embedPhotos`. */
-export default function measurementReport(entries, { sources, paper, decimals }) {
-  const pages = entries.map((entry, index) => measurementPage(entry, sources[index], roomOn(paper), decimals));
+export default function measurementReport(measured, { sources, paper, decimals }) {
+  const pages = measured.map((one, index) => measurementPage(one, sources[index], roomOn(paper), decimals));
   return reportHtml({ title: "Measurement report", paper, pages, footnote: PRECISION_NOTE, styles: STYLES });
 }

@@ -13,7 +13,7 @@ export const FOOTER_HEIGHT = 44;
 /** The space between the blocks of a page. */
 export const GAP = 16;
 
-// A sheet as tall as the paper can spill a blank page through rounding.
+// A page as tall as the paper can spill a blank one through rounding.
 const SPARE_HEIGHT = 8;
 const toPixels = (points) => Math.floor((points * 96) / 72);
 

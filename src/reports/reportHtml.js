@@ -12,8 +12,8 @@ const POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'; ba
  * tells whose the later pages are.
  */
 export default function reportHtml({ title, subject, paper, pages, footnote, styles = "", date = new Date() }) {
-  const sheet = (content, index) => html`
-    <section class="sheet">
+  const page = (content, index) => html`
+    <section class="page">
       <header>
         <span><b>Stanceline</b> ${title} ${index > 0 && subject && `· ${subject}`}</span>
         <span class="number">Exported ${formatDate(date)}</span>
@@ -34,7 +34,7 @@ export default function reportHtml({ title, subject, paper, pages, footnote, sty
         ${trusted(`<style>${baseStyles(paper)}${styles}</style>`)}
       </head>
       <body>
-        ${pages.map(sheet)}
+        ${pages.map(page)}
       </body>
     </html>`.toString();
 }

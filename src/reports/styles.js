@@ -1,8 +1,8 @@
 import { FOOTER_HEIGHT, GAP, MARGIN, MASTHEAD_HEIGHT, roomOn } from "./paper";
 
 /**
- * What every report shares. Margins are the sheet's own padding, since iOS and Android take page margins in different
- * ways, and a sheet has a fixed size, so that nothing on it can add a page.
+ * What every report shares. Margins are the page's own padding, since iOS and Android take page margins in different
+ * ways, and a page has a fixed size, so that nothing on it can add another.
  */
 export function baseStyles(paper) {
   const { width, height } = roomOn(paper);
@@ -15,17 +15,17 @@ body {
   font: 12px/1.4 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
   font-variant-numeric: tabular-nums; color: var(--ink); overflow-wrap: anywhere;
 }
-.sheet {
+.page {
   width: ${width + 2 * MARGIN.side}px; padding: ${MARGIN.top}px ${MARGIN.side}px ${MARGIN.bottom}px;
   overflow: hidden; page-break-inside: avoid;
 }
-.sheet + .sheet { page-break-before: always }
-.sheet > header, .sheet > footer { display: flex; justify-content: space-between; gap: 12px; color: var(--muted) }
-.sheet > header { height: ${MASTHEAD_HEIGHT}px; padding-top: 6px; border-top: 2px solid var(--ink); font-size: 11px }
-.sheet > header > :first-child { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
-.sheet > header b { margin-right: 6px; color: var(--ink) }
-.sheet > footer { height: ${FOOTER_HEIGHT}px; align-items: flex-end; font-size: 10px }
-.sheet > footer b { display: block; font-weight: 600; color: var(--ink) }
+.page + .page { page-break-before: always }
+.page > header, .page > footer { display: flex; justify-content: space-between; gap: 12px; color: var(--muted) }
+.page > header { height: ${MASTHEAD_HEIGHT}px; padding-top: 6px; border-top: 2px solid var(--ink); font-size: 11px }
+.page > header > :first-child { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+.page > header b { margin-right: 6px; color: var(--ink) }
+.page > footer { height: ${FOOTER_HEIGHT}px; align-items: flex-end; font-size: 10px }
+.page > footer b { display: block; font-weight: 600; color: var(--ink) }
 main { height: ${height}px; display: flex; flex-direction: column; gap: ${GAP}px; overflow: hidden }
 main > * { flex: none }
 
@@ -50,5 +50,5 @@ td { height: 22px; border-bottom: 1px solid var(--rule) }
 .chart { display: block; width: 100%; overflow: visible }
 .swatch { flex: none; width: 18px; height: 9px }
 
-@media screen { body { background: var(--rule) } .sheet { margin: 16px auto; background: white } }`;
+@media screen { body { background: var(--rule) } .page { margin: 16px auto; background: white } }`;
 }

@@ -19,14 +19,14 @@ const FRAMINGS = [
 ];
 
 export default function ComparePreviewScreen({ route }) {
-  const { items, choices, blend, crops } = route.params;
+  const { items, pairings, blend, crops } = route.params;
   const decimals = useSettings((settings) => settings.decimals);
   const [detailed, setDetailed] = useState(true);
   const [zoomed, setZoomed] = useState(false);
   const photos = [items.left.photo, items.right.photo];
   const faces = useFaceSwitch(photos);
   const drawn = useFlattened("comparison", {
-    ...{ items, choices, blend, detailed, decimals },
+    ...{ items, pairings, blend, detailed, decimals },
     crops: zoomed ? crops : undefined,
     covers: faces.covers,
   });

@@ -27,8 +27,8 @@ export default function CompareScreen({ navigation, route }) {
   }
 
   function preview() {
-    const { choices, blend, crops } = store.getState();
-    navigation.navigate("ComparePreview", { items, choices, ...(overlaid ? { blend } : { crops }) });
+    const { pairings, blend, crops } = store.getState();
+    navigation.navigate("ComparePreview", { items, pairings, ...(overlaid ? { blend } : { crops }) });
   }
 
   return (

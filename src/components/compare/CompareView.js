@@ -14,9 +14,9 @@ import MatchList from "./MatchList";
 
 /** The Compare screen once its slots are loaded. */
 export default function CompareView({ store, items, detecting, onPick, onOverlay, onExport }) {
-  const [matching, overlaid, choices, selected] = useStore(
+  const [matching, overlaid, pairings, selected] = useStore(
     store,
-    useShallow((state) => [state.matching, state.overlaid, state.choices, state.selected]),
+    useShallow((state) => [state.matching, state.overlaid, state.pairings, state.selected]),
   );
   const { toggleMatching, setOverlaid, select } = store.getState();
   const decimals = useSettings((settings) => settings.decimals);
@@ -26,8 +26,8 @@ export default function CompareView({ store, items, detecting, onPick, onOverlay
   const alignment = ready && overlaid ? alignmentOf(items.left, items.right, decimals) : null;
   const listing = ready && matching && !overlaid;
   const matches = useMemo(
-    () => (listing ? comparisonOf(items, choices, decimals).filter((line) => line.pair || line.pairable) : []),
-    [listing, items, choices, decimals],
+    () => (listing ? comparisonOf(items, pairings, decimals).filter((line) => line.pair || line.pairable) : []),
+    [listing, items, pairings, decimals],
   );
   const lit = matches.find(({ number }) => number === selected) ?? matches.find(({ pair }) => pair);
 

@@ -33,7 +33,7 @@ export default function Checklist({ listed, selected, onToggle, onEndReached }) 
   const rowHeight = useCheckRowHeight();
   const screenful = Math.ceil(height / rowHeight);
   const [focus, setFocus] = useState(0);
-  const { rows, error, entryOf } = useChecklist(listed, focus, screenful);
+  const { rows, error, measuredOf } = useChecklist(listed, focus, screenful);
   if (error) return <NothingToExport error={error} />;
 
   const offsetOf = ({ index, photosAbove }) => index * rowHeight + photosAbove * PHOTO_EXTRA;
@@ -45,14 +45,14 @@ export default function Checklist({ listed, selected, onToggle, onEndReached }) 
   }
 
   function renderRow({ item: row }) {
-    const entry = entryOf(row);
+    const measured = measuredOf(row);
     const ticked = row.ids.filter((id) => selected.has(id)).length;
     return (
       <View style={{ height: lengthOf(row) }}>
         <View style={[styles.card, row.isPhoto && styles.top, row.last && styles.bottom]}>
-          {entry && (
+          {measured && (
             <CheckRow
-              {...(row.isPhoto ? photoWords(entry) : measurementWords(entry, decimals))}
+              {...(row.isPhoto ? photoWords(measured) : measurementWords(measured, decimals))}
               checked={ticked > 0 && (ticked === row.ids.length || "mixed")}
               onPress={() => onToggle(row.ids)}
             />

@@ -1,8 +1,8 @@
 // What can be flattened, by name. Each sizes itself with `toPoints`, shows photos with FlatPhoto, and is evaluated at
 // its first use.
 export default {
-  comparison: () => require("../compare/ComparisonSheet").default,
-  measurement: () => require("../images/MeasurementSheet").default,
-  photo: () => require("../images/SheetPhoto").default,
+  comparison: () => require("../compare/ComparisonRender").default,
+  measurement: () => require("../images/MeasurementRender").default,
+  photo: () => require("../images/RenderPhoto").default,
   shot: () => require("../capture/ShotWithLines").default,
 };

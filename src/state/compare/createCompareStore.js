@@ -1,11 +1,11 @@
 import { createStore } from "zustand";
-import { swappedChoices, withChoice } from "../../compare/pairs";
+import { swappedPairings, withPairing } from "../../compare/pairs";
 
 /** What the user has set on one Compare screen. None of it is kept. */
 export default function createCompareStore() {
   return createStore((set) => ({
     matching: false,
-    choices: {},
+    pairings: {},
     /** The number of the highlighted line; the first pair while null. */
     selected: null,
     overlaid: false,
@@ -16,8 +16,8 @@ export default function createCompareStore() {
 
     toggleMatching: () => set(({ matching, overlaid }) => ({ matching: overlaid || !matching, overlaid: false })),
     select: (selected) => set({ selected }),
-    choose: (leftId, choice) => set(({ choices }) => ({ choices: withChoice(choices, leftId, choice) })),
-    swap: () => set(({ choices }) => ({ choices: swappedChoices(choices), selected: null })),
+    choose: (leftId, pairing) => set(({ pairings }) => ({ pairings: withPairing(pairings, leftId, pairing) })),
+    swap: () => set(({ pairings }) => ({ pairings: swappedPairings(pairings), selected: null })),
     setOverlaid: (overlaid) => set({ overlaid }),
     setBlend: (patch) => set(({ blend }) => ({ blend: { ...blend, ...patch } })),
     setCrop: (side, crop) => set(({ crops }) => ({ crops: { ...crops, [side]: crop } })),

@@ -39,7 +39,7 @@ export default function useChoosePartner(store, items, decimals) {
     ].filter(Boolean);
 
     const message = `${describe(items.left, line.left)}. Choose its partner on the right photo.`;
-    const choice = await dialogs.choose({ title: "Change pair", message, options });
-    if (choice) store.getState().choose(line.left.id, choice);
+    const pairing = await dialogs.choose({ title: "Change pair", message, options });
+    if (pairing) store.getState().choose(line.left.id, pairing);
   };
 }

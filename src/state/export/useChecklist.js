@@ -1,7 +1,7 @@
 import { groups } from "d3-array";
 import keyBy from "lodash/keyBy";
 import { useMemo } from "react";
-import readEntries from "../../reports/readEntries";
+import readMeasured from "../../reports/readMeasured";
 import useStored from "../useStored";
 
 const rowsOf = (listed) =>
@@ -20,9 +20,9 @@ export default function useChecklist(listed, focus, step) {
   const start = Math.max(0, focus - step);
   const near = rows.slice(start, start + 3 * step).map(({ ids }) => ids[0]);
   const { data, error } = useStored(
-    async (storage) => keyBy(await readEntries(storage, near), "measurement.id"),
+    async (storage) => keyBy(await readMeasured(storage, near), "measurement.id"),
     [near],
     { keepPrevious: true },
   );
-  return { rows, error, entryOf: ({ ids }) => data?.[ids[0]] };
+  return { rows, error, measuredOf: ({ ids }) => data?.[ids[0]] };
 }

@@ -1,6 +1,6 @@
 import measurementReport, { MOST_PAGES } from "../../reports/measurementReport";
 import measurementsCsv from "../../reports/measurementsCsv";
-import readEntries from "../../reports/readEntries";
+import readMeasured from "../../reports/readMeasured";
 import { useApp } from "../AppContext";
 import useCoverFaces from "../faces/useCoverFaces";
 import useDialogs from "../useDialogs";
@@ -13,10 +13,10 @@ const tooManyPages = (count) => ({
   message: `A PDF holds at most ${MOST_PAGES} measurements, and ${count} are selected. Select fewer, or choose CSV.`,
 });
 
-/** The person's name and the label, where all entries share them. */
-const subjectOf = (entries) =>
+/** The person's name and the label, where all measured share them. */
+const subjectOf = (measured) =>
   [({ personName }) => personName, ({ photo }) => photo.label].map((read) =>
-    new Set(entries.map(read)).size === 1 ? read(entries[0]) : null,
+    new Set(measured.map(read)).size === 1 ? read(measured[0]) : null,
   );
 
 /** Gives `share(ids, { format, layout, coverFaces, person })`. */
@@ -27,12 +27,12 @@ export default function useShareMeasurements() {
   const { reviewCovers } = useCoverFaces();
   const { sharePdf, shareCsv } = useReports();
 
-  async function shareReport(entries, nameParts, coverFaces) {
-    const photos = entries.map(({ photo }) => photo);
+  async function shareReport(measured, nameParts, coverFaces) {
+    const photos = measured.map(({ photo }) => photo);
     const covers = coverFaces ? await reviewCovers(photos) : {};
     if (!covers) return;
     await sharePdf(nameParts, async ({ paper, embed }) =>
-      measurementReport(entries, { sources: await embed(photos, covers), paper, decimals }),
+      measurementReport(measured, { sources: await embed(photos, covers), paper, decimals }),
     );
   }
 
@@ -40,11 +40,11 @@ export default function useShareMeasurements() {
     const few = ids.length <= MOST_PAGES;
     if (format === "PDF" && !few) return dialogs.alert(tooManyPages(ids.length));
     const words = { busy: `Making the ${format}`, failure: "Could not read the measurements" };
-    const entries = few ? await dialogs.run(words, () => readEntries(storage, ids)) : [];
-    if (!entries) return undefined;
+    const measured = few ? await dialogs.run(words, () => readMeasured(storage, ids)) : [];
+    if (!measured) return undefined;
 
-    const named = (contents) => ["Stanceline", ...(few ? subjectOf(entries) : [person?.name]), contents, new Date()];
-    if (format === "PDF") return shareReport(entries, named("report"), coverFaces);
+    const named = (contents) => ["Stanceline", ...(few ? subjectOf(measured) : [person?.name]), contents, new Date()];
+    if (format === "PDF") return shareReport(measured, named("report"), coverFaces);
     return shareCsv(named(layout), (work) => measurementsCsv(storage, ids, { layout, decimals, ...work }));
   };
 }

@@ -10,22 +10,21 @@ import { percentBox } from "../../utils/percentBox";
 import { toPoints } from "../flatten/toPoints";
 import Covers from "../faces/Covers";
 import FlatPhoto from "../flatten/FlatPhoto";
-import { MARGIN, SHEET_PIXELS } from "../images/sheet";
-import SheetPhoto from "../images/SheetPhoto";
-import SheetText from "../images/SheetText";
+import RenderPhoto, { RENDER_PIXELS } from "../images/RenderPhoto";
+import RenderText, { MARGIN } from "../images/RenderText";
 import BlendLayer from "./BlendLayer";
-import SheetTable from "./SheetTable";
+import RenderTable from "./RenderTable";
 
 const GAP = 8;
 // Pixels for each point of line width and type size, the same on both photos.
 const MARK_SCALE = { usual: 2.4, crowded: 1.9 };
-const SQUARE = { x: 0, y: 0, width: SHEET_PIXELS, height: SHEET_PIXELS };
+const SQUARE = { x: 0, y: 0, width: RENDER_PIXELS, height: RENDER_PIXELS };
 
 function Blended({ items: { left, right }, box, blend, covers }) {
   const { width, height } = fitBox(left.photo, SQUARE);
   // Both photos' covers go over the blend, where no fading can let a face through.
   return (
-    <SheetPhoto photo={left.photo} width={Math.ceil(width)} height={Math.ceil(height)}>
+    <RenderPhoto photo={left.photo} width={Math.ceil(width)} height={Math.ceil(height)}>
       <BlendLayer box={box} blend={blend}>
         <FlatPhoto uri={right.photo.uri} style={StyleSheet.absoluteFill} />
       </BlendLayer>
@@ -33,16 +32,16 @@ function Blended({ items: { left, right }, box, blend, covers }) {
       <View style={percentBox(box)}>
         <Covers covers={covers[right.photo.uri]} photo={right.photo} />
       </View>
-    </SheetPhoto>
+    </RenderPhoto>
   );
 }
 
 function SideBySide({ items, crops, covers, lines, decimals }) {
   const photos = SLOTS.map((side) => items[side].photo);
-  const sizes = sideBySide(photos, [crops.left, crops.right], { longSide: SHEET_PIXELS, gap: GAP });
+  const sizes = sideBySide(photos, [crops.left, crops.right], { longSide: RENDER_PIXELS, gap: GAP });
   const crowded = lines?.length > 2;
   return SLOTS.map((side, index) => (
-    <SheetPhoto
+    <RenderPhoto
       key={side}
       photo={photos[index]}
       {...sizes[index]}
@@ -57,8 +56,8 @@ function SideBySide({ items, crops, covers, lines, decimals }) {
 }
 
 /** The exported comparison: side by side, or overlaid where there is a `blend`. Only a `detailed` one has any marks. */
-export default function ComparisonSheet({ items, choices, blend, crops = {}, covers = {}, detailed, decimals }) {
-  const lines = detailed ? comparisonOf(items, choices, decimals) : undefined;
+export default function ComparisonRender({ items, pairings, blend, crops = {}, covers = {}, detailed, decimals }) {
+  const lines = detailed ? comparisonOf(items, pairings, decimals) : undefined;
   const alignment = blend && alignmentOf(items.left, items.right, decimals);
   const picture = (
     <View style={styles.picture}>
@@ -77,34 +76,34 @@ export default function ComparisonSheet({ items, choices, blend, crops = {}, cov
     `${formatDateTime(right.capturedAt)} · ${timeBetween(left.capturedAt, right.capturedAt)}`,
   ];
   return (
-    <View style={styles.sheet}>
+    <View style={styles.render}>
       <View style={styles.band}>
-        <SheetText variant="title">Comparison</SheetText>
+        <RenderText variant="title">Comparison</RenderText>
         <View style={styles.captions}>
           {[left, right].map(({ label }, index) => (
             <View key={index} style={styles.caption}>
-              <SheetText variant="value" numberOfLines={2} style={{ textAlign: SLOTS[index] }}>
+              <RenderText variant="value" numberOfLines={2} style={{ textAlign: SLOTS[index] }}>
                 {label || ["Left", "Right"][index]}
-              </SheetText>
-              <SheetText variant="label" style={{ textAlign: SLOTS[index] }}>
+              </RenderText>
+              <RenderText variant="label" style={{ textAlign: SLOTS[index] }}>
                 {dates[index]}
-              </SheetText>
+              </RenderText>
             </View>
           ))}
         </View>
       </View>
       {picture}
       <View style={styles.band}>
-        {alignment?.caution && <SheetText variant="caution">{alignment.caution}</SheetText>}
-        {lines.length > 0 && <SheetTable lines={lines} />}
-        <SheetText variant="note">{DISCLAIMER}</SheetText>
+        {alignment?.caution && <RenderText variant="caution">{alignment.caution}</RenderText>}
+        {lines.length > 0 && <RenderTable lines={lines} />}
+        <RenderText variant="note">{DISCLAIMER}</RenderText>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { width: toPoints(SHEET_PIXELS) },
+  render: { width: toPoints(RENDER_PIXELS) },
   picture: { flexDirection: "row", justifyContent: "center", gap: toPoints(GAP) },
   band: { padding: MARGIN, gap: toPoints(14) },
   captions: { flexDirection: "row", gap: MARGIN },

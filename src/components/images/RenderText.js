@@ -1,8 +1,7 @@
+import { Text } from "react-native";
 import { colors, fonts } from "../../theme";
 import { toPoints } from "../flatten/toPoints";
 
-// Exported images are designed in their own pixels, so they look the same from every device.
-export const SHEET_PIXELS = 2000;
 export const MARGIN = toPoints(40);
 
 const lettering = (fontFamily, size, color) => ({
@@ -12,10 +11,15 @@ const lettering = (fontFamily, size, color) => ({
   color,
 });
 
-export const sheetType = {
+const VARIANTS = {
   title: lettering(fonts.bold, 44, colors.white),
   value: lettering(fonts.semibold, 36, colors.white),
   label: lettering(fonts.medium, 32, colors.mutedOnBlack),
   note: lettering(fonts.medium, 26, colors.mutedOnBlack),
   caution: lettering(fonts.medium, 28, colors.amber),
 };
+
+/** Words on an exported image, which do not follow the device's text size. */
+export default function RenderText({ variant, style, ...rest }) {
+  return <Text allowFontScaling={false} style={[VARIANTS[variant], style]} {...rest} />;
+}

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { COLUMNS, tableRowsOf, WITHIN_NOTE } from "../../compare/table";
 import { colors } from "../../theme";
 import { toPoints } from "../flatten/toPoints";
-import SheetText from "../images/SheetText";
+import RenderText from "../images/RenderText";
 
 function Line({ line }) {
   return (
@@ -10,52 +10,52 @@ function Line({ line }) {
       <View style={styles.row}>
         <View style={styles.name}>
           <View style={[styles.swatch, { backgroundColor: line.color }]} />
-          <SheetText variant="value" style={styles.fill}>{`${line.number}. ${line.title}`}</SheetText>
+          <RenderText variant="value" style={styles.fill}>{`${line.number}. ${line.title}`}</RenderText>
         </View>
         <View style={styles.values}>
           {tableRowsOf(line).map(({ label, cells }, row) => (
             <View key={row} style={styles.row}>
-              <SheetText variant="label" style={styles.label}>
+              <RenderText variant="label" style={styles.label}>
                 {label}
-              </SheetText>
+              </RenderText>
               {cells.map(({ text, note }, column) => (
                 <View key={column} style={styles.fill}>
-                  <SheetText variant="value">{text}</SheetText>
-                  {note ? <SheetText variant="note">{note}</SheetText> : null}
+                  <RenderText variant="value">{text}</RenderText>
+                  {note ? <RenderText variant="note">{note}</RenderText> : null}
                 </View>
               ))}
             </View>
           ))}
         </View>
       </View>
-      {line.cautions.length > 0 && <SheetText variant="caution">{line.cautions.join(" ")}</SheetText>}
+      {line.cautions.length > 0 && <RenderText variant="caution">{line.cautions.join(" ")}</RenderText>}
     </View>
   );
 }
 
 /** The angle table of an exported comparison. */
-export default function SheetTable({ lines }) {
+export default function RenderTable({ lines }) {
   return (
     <View>
       <View style={[styles.line, styles.row]}>
-        <SheetText variant="label" style={styles.name}>
+        <RenderText variant="label" style={styles.name}>
           Measurement
-        </SheetText>
+        </RenderText>
         <View style={[styles.values, styles.row]}>
           <View style={styles.label} />
           {COLUMNS.map((column) => (
-            <SheetText key={column} variant="label" style={styles.fill}>
+            <RenderText key={column} variant="label" style={styles.fill}>
               {column}
-            </SheetText>
+            </RenderText>
           ))}
         </View>
       </View>
       {lines.map((line) => (
         <Line key={line.number} line={line} />
       ))}
-      <SheetText variant="note" style={styles.footnote}>
+      <RenderText variant="note" style={styles.footnote}>
         {lines.some(({ pair }) => pair) ? WITHIN_NOTE : "No matching measurements."}
-      </SheetText>
+      </RenderText>
     </View>
   );
 }

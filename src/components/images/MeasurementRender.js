@@ -8,16 +8,15 @@ import { fitBox } from "../../overlay/viewport";
 import { readingsOf, titleOf } from "../../measure/readings";
 import { formatDateTime } from "../../utils/dates";
 import { toPoints } from "../flatten/toPoints";
-import { MARGIN, SHEET_PIXELS } from "./sheet";
-import SheetPhoto from "./SheetPhoto";
-import SheetText from "./SheetText";
+import RenderPhoto, { RENDER_PIXELS } from "./RenderPhoto";
+import RenderText, { MARGIN } from "./RenderText";
 
 // The caption stands under the photo, where it hides nothing, and needs some width however narrow the photo is.
 const CAPTION = { usualHeight: 260, leastWidth: 960 };
-const FRAME = { x: 0, y: 0, width: SHEET_PIXELS, height: SHEET_PIXELS - CAPTION.usualHeight };
+const FRAME = { x: 0, y: 0, width: RENDER_PIXELS, height: RENDER_PIXELS - CAPTION.usualHeight };
 
 /** A measurement image: the whole photo with one measurement on it, over a title and the legend. */
-export default function MeasurementSheet({ photo, measurement, decimals, covers }) {
+export default function MeasurementRender({ photo, measurement, decimals, covers }) {
   const fit = fitBox(photo, FRAME);
   const [width, height] = [fit.width, fit.height].map(Math.ceil);
   const entries = overlayEntries([measurement]);
@@ -30,31 +29,31 @@ export default function MeasurementSheet({ photo, measurement, decimals, covers 
   ];
 
   return (
-    <View style={[styles.sheet, { width: toPoints(Math.max(width, CAPTION.leastWidth)) }]}>
-      <SheetPhoto {...{ photo, width, height, covers, entries, decimals }} />
+    <View style={[styles.render, { width: toPoints(Math.max(width, CAPTION.leastWidth)) }]}>
+      <RenderPhoto {...{ photo, width, height, covers, entries, decimals }} />
       <View style={styles.caption}>
         <View>
-          <SheetText variant="title" numberOfLines={2}>
+          <RenderText variant="title" numberOfLines={2}>
             {photo.label || titleOf(measurement)}
-          </SheetText>
-          <SheetText variant="label">{facts.filter(Boolean).join(" · ")}</SheetText>
+          </RenderText>
+          <RenderText variant="label">{facts.filter(Boolean).join(" · ")}</RenderText>
         </View>
         {readings.map(({ label, text, plusMinusText }) => (
           <View key={label} style={styles.reading}>
             <View style={[styles.swatch, { backgroundColor: entries[0].color }]} />
-            {readings.length > 1 && <SheetText variant="label">{label}</SheetText>}
-            <SheetText variant="value">{text}</SheetText>
-            <SheetText variant="label">{plusMinusText}</SheetText>
+            {readings.length > 1 && <RenderText variant="label">{label}</RenderText>}
+            <RenderText variant="value">{text}</RenderText>
+            <RenderText variant="label">{plusMinusText}</RenderText>
           </View>
         ))}
-        <SheetText variant="note">{DISCLAIMER}</SheetText>
+        <RenderText variant="note">{DISCLAIMER}</RenderText>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { alignItems: "center" },
+  render: { alignItems: "center" },
   caption: { alignSelf: "stretch", paddingHorizontal: MARGIN, paddingVertical: toPoints(26), gap: toPoints(10) },
   reading: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: toPoints(18) },
   swatch: { width: toPoints(44), height: toPoints(14), borderRadius: toPoints(7) },
