@@ -1,16 +1,9 @@
-import { UserError } from "../utils/errors";
+import { CancelledError, isDiskFull, STORAGE_FULL, UserError } from "../utils/errors";
 
 // Kept free so that the database can still commit, and a deletion is still possible, after a large save.
 const RESERVE_BYTES = 20e6;
 
-// How SQLite, Android and iOS word it.
-const FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space/i;
-
-const storageFull = (cause) =>
-  new UserError("Storage is full, so nothing was saved. Free some space on this device and try again.", {
-    code: "storageFull",
-    cause,
-  });
+const storageFull = (cause) => new UserError(STORAGE_FULL, { code: "storageFull", cause });
 
 export const roomLeft = async (files) => Math.max(0, (await files.freeBytes()) - RESERVE_BYTES);
 
@@ -19,5 +12,14 @@ export async function requireRoom(files, bytes = 1) {
 }
 
 /** Gives a system's "disk full" error in the user's words, and any other error as it is. */
-export const explainIfFull = (error) =>
-  !(error instanceof UserError) && FULL.test(error?.message) ? storageFull(error) : error;
+export const explainIfFull = (error) => (isDiskFull(error) ? storageFull(error) : error);
+
+/** Runs `write`. Printing and the photo library fail without saying why, so after a failure the disk is asked. */
+export async function blamingFullDisk(files, write) {
+  try {
+    return await write();
+  } catch (error) {
+    if (!(error instanceof UserError || error instanceof CancelledError)) await requireRoom(files);
+    throw error;
+  }
+}

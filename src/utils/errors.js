@@ -20,6 +20,15 @@ export function throwIfCancelled(signal) {
   if (signal?.aborted) throw new CancelledError();
 }
 
+export const STORAGE_FULL = "Storage is full, so nothing was saved. Free some space on this device and try again.";
+
+// How SQLite, Android and iOS word it.
+const DISK_FULL = /disk is full|SQLITE_FULL|ENOSPC|no space left|enough space|out of space/i;
+
+export const isDiskFull = (error) => !(error instanceof UserError) && DISK_FULL.test(error?.message);
+
 /** What to tell the user about any failure. An unforeseen one keeps its own words, which help in a fault report. */
-export const messageFor = (error) =>
-  error instanceof UserError ? error.message : `Something went wrong. Please try again. (${error?.message ?? error})`;
+export function messageFor(error) {
+  if (error instanceof UserError) return error.message;
+  return isDiskFull(error) ? STORAGE_FULL : `Something went wrong. Please try again. (${error?.message ?? error})`;
+}

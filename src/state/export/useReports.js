@@ -1,7 +1,7 @@
 import embedPhotos from "../../reports/embedPhotos";
 import { paperFor } from "../../reports/paper";
 import printReport from "../../reports/printReport";
-import { explainIfFull } from "../../storage/space";
+import { blamingFullDisk } from "../../storage/space";
 import { fileName } from "../../utils/fileName";
 import { useApp } from "../AppContext";
 import useLongTask from "../backup/useLongTask";
@@ -21,9 +21,7 @@ export default function useReports() {
   const share = (format, make) =>
     asLongTask(async () => {
       const words = { busy: `Making the ${format}`, failure: `Could not make the ${format}`, cancellable: true };
-      const file = await dialogs.run(words, (work) =>
-        make(work).catch((error) => Promise.reject(explainIfFull(error))),
-      );
+      const file = await dialogs.run(words, (work) => blamingFullDisk(device.files, () => make(work)));
       if (file) await shareFile(file);
     })();
 

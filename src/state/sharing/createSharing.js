@@ -1,3 +1,4 @@
+import { blamingFullDisk } from "../../storage/space";
 import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import { UserError } from "../../utils/errors";
 
@@ -19,8 +20,10 @@ export default function createSharing({ files, sharing, photoLibrary }, dialogs)
   const named = ({ uri, name }) =>
     decodeURIComponent(uri).endsWith(`/${name}`) ? uri : files.copyToTemporary(uri, name);
 
+  const attempt = (failure, write) => dialogs.run({ failure }, () => blamingFullDisk(files, write));
+
   async function share(file) {
-    const opened = await dialogs.run({ failure: "Could not share" }, async () => {
+    const opened = await attempt("Could not share", async () => {
       if (!(await sharing.isAvailable())) throw new UserError("Sharing is not available on this device.");
       await sharing.share(await named(file), mimeTypeOf(file.name));
       return true;
@@ -53,7 +56,7 @@ export default function createSharing({ files, sharing, photoLibrary }, dialogs)
   async function exportImage(file) {
     const at = Date.now();
     if (exported.uri === file.uri && at - exported.at < SECOND_TAP_MS) return false;
-    const added = await dialogs.run({ failure: "Could not export" }, () => addToPhotos(file));
+    const added = await attempt("Could not export", () => addToPhotos(file));
     if (added) {
       exported = { uri: file.uri, at };
       dialogs.toast("Exported to Photos");

@@ -67,6 +67,22 @@ describe.each(["ios", "android"])("on %s", (os) => {
     expect(sheets).toEqual([]);
   });
 
+  test("full storage is named, whether or not the system says so", async () => {
+    const failing = (message) => () => Promise.reject(new Error(message));
+    const files = { copyToTemporary: async () => COPY, remove: async () => {}, freeBytes: async () => 0 };
+    const noCopy = { files: { copyToTemporary: failing("write failed: ENOSPC"), freeBytes: async () => 1e9 } };
+    const noReason = { files, photoLibrary: { add: failing("Unable to create an asset") } };
+    for (const [way, changes] of [
+      ["shareFile", noCopy],
+      ["exportToPhotos", noCopy],
+      ["exportToPhotos", noReason],
+    ]) {
+      const { nextDialog, ...ways } = setUp(changes);
+      expect(await ways[way](IMAGE)).toBe(false);
+      expect((await nextDialog()).message).toMatch(/^Storage is full/);
+    }
+  });
+
   test("exporting adds one photo, never asks to read the library, and leaves no copy", async () => {
     const { exportToPhotos, copies, dialogs } = setUp();
     await Promise.all([exportToPhotos(IMAGE), exportToPhotos(IMAGE)]);
