@@ -44,7 +44,7 @@ export default function Drawer({ app }) {
             <Choice name="figureView" label="Figure" options={["front", "right", "back", "left", "nobody"]} />
           </Section>
           <Section title="Pose detection">
-            <Choice name="detector" label="Detector" options={["real", "fixed", "empty", "slow"]} />
+            <Choice name="detector" label="Detector" options={["real", "fixed", "empty", "slow", "failing"]} />
           </Section>
           <Section title="Permissions and failures">
             <Choice name="cameraPermission" label="Camera permission" options={["granted", "denied"]} />

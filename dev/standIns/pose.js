@@ -15,18 +15,24 @@ const fixedLandmarks = () =>
     .landmarks.filter(({ landmark }) => LANDMARKS.includes(landmark))
     .map((point) => ({ ...point, confidence: UNSURE.includes(point.landmark) ? 0.3 : 0.95 }));
 
+const failToLoad = () => Promise.reject(new Error("the model did not load"));
+
 const FAKES = {
   fixed: withTimeLimit(async () => fixedLandmarks()),
   empty: withTimeLimit(async () => []),
   slow: withTimeLimit(() => new Promise((resolve) => setTimeout(() => resolve(fixedLandmarks()), SLOW_MS))),
+  failing: withTimeLimit(failToLoad),
 };
 
 const chosenFake = () => FAKES[simulation.getState().detector];
+const unlessFailing = (call) => (source, options) =>
+  chosenFake() === FAKES.failing ? failToLoad() : call(source, options);
 const real = createPose({ pixels, loadModel });
 
 /** The real pose service, unless the dev drawer has chosen a fake detector. */
 export const pose = {
   ...real,
   detectPose: (uri, options) => (chosenFake() ?? real.detectPose)(uri, options),
-  detectFaces: async (uri, options) => (chosenFake() ? [] : real.detectFaces(uri, options)),
+  trackPose: unlessFailing(real.trackPose),
+  detectFaces: unlessFailing(async (uri, options) => (chosenFake() ? [] : real.detectFaces(uri, options))),
 };

@@ -1,3 +1,5 @@
+import { clamp } from "../utils/clamp";
+
 // Plane geometry in photo pixels: x to the right, y downward, degrees, clockwise positive.
 
 export const toDegrees = (radians) => (radians * 180) / Math.PI;
@@ -11,6 +13,12 @@ export const isInside = ({ x, y }, { width, height }) => x >= 0 && x <= width &&
 export const distance = (a, b) => Math.hypot(b.x - a.x, b.y - a.y);
 export const midpoint = (a, b) => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 export const vector = (from, to) => ({ x: to.x - from.x, y: to.y - from.y });
+
+export function distanceToSegment(point, [a, b]) {
+  const { x, y } = vector(a, b);
+  const along = clamp(((point.x - a.x) * x + (point.y - a.y) * y) / (x * x + y * y || 1), 0, 1);
+  return distance(point, { x: a.x + along * x, y: a.y + along * y });
+}
 
 /** Into (−period/2, period/2], and never −0. */
 export const wrap = (degrees, period) => degrees - period * Math.ceil(degrees / period - 0.5) + 0;

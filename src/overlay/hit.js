@@ -1,5 +1,4 @@
-import { clamp } from "../utils/clamp";
-import { distance } from "../measure/geometry";
+import { distance, distanceToSegment } from "../measure/geometry";
 import { covers } from "./placement";
 import { toOutput } from "./steps";
 
@@ -22,19 +21,13 @@ export function nearestWithin(places, box, at, reach) {
   return nearest;
 }
 
-function distanceToLine(at, [a, b]) {
-  const [dx, dy] = [b.x - a.x, b.y - a.y];
-  const along = clamp(((at.x - a.x) * dx + (at.y - a.y) * dy) / (dx * dx + dy * dy || 1), 0, 1);
-  return distance(at, { x: a.x + along * dx, y: a.y + along * dy });
-}
-
 /** The id of the measurement in `shapes` whose label or line lies under `at`, or null. */
 export function measurementAt(shapes, at) {
   let best = { id: null, gap: LINE_REACH };
   for (const { id, labels, lines, points } of shapes) {
     const gap = Math.min(
       ...labels.filter((label) => covers(label, at, LABEL_REACH)).map((label) => (covers(label, at) ? 0 : LABEL_REACH)),
-      ...lines.map((line) => distanceToLine(at, line)),
+      ...lines.map((line) => distanceToSegment(at, line)),
       ...points.map((point) => distance(at, point)),
     );
     if (gap <= best.gap) best = { id, gap };

@@ -6,6 +6,9 @@ import { MEASURED } from "../model/records";
 import { UserError } from "../utils/errors";
 import { recordSearch } from "./search";
 import { among, where } from "./sql";
+import { patchWithVisits } from "./visitRules";
+
+const VIEWS_DIFFER = "This photo has been measured in another view meanwhile. Check the view, then save again.";
 
 /** A measurement's own fields with fresh angles. Refuses one that is not valid on the photo. */
 export function checkedFields(measurement, photo) {
@@ -17,6 +20,21 @@ export function checkedFields(measurement, photo) {
     angles: computeAngles(measurement, photo),
   };
 }
+
+/** Saves measurements inside the caller's transaction, and gives them back with their ids and angles. */
+export async function putMeasurements(sql, stamps, measurements) {
+  const saved = [];
+  for (const measurement of measurements) {
+    const photo = await sql.require("media", measurement.mediaId);
+    const fields = { mediaId: photo.id, ...checkedFields(measurement, photo) };
+    const before = await sql.find("measurements", measurement.id);
+    saved.push(before ? stamps.edited(before, fields) : { ...stamps.created(measurement.id), ...fields });
+  }
+  await sql.put("measurements", saved);
+  return saved;
+}
+
+const onPhoto = (sql, mediaId) => sql.select("measurements", [["mediaId = ?", mediaId]], "ORDER BY createdAt, id");
 
 const matching = ({ ids, personId, visitId, search }) => [
   ...recordSearch(search),
@@ -37,22 +55,31 @@ const NEWEST_FIRST = "ORDER BY p.capturedAt DESC, p.createdAt DESC, p.id DESC, m
 export default function createMeasurements({ database, vault, stamps }) {
   return {
     /** In the order in which they were first saved. */
-    forMedia: (mediaId) =>
-      database.read((sql) => sql.select("measurements", [["mediaId = ?", mediaId]], "ORDER BY createdAt, id")),
+    forMedia: (mediaId) => database.read((sql) => onPhoto(sql, mediaId)),
 
     /** Saves all or none, and gives them back with their ids and angles. */
-    save: (measurements) =>
-      database.write(async (sql) => {
-        const saved = [];
-        for (const measurement of measurements) {
-          const photo = await sql.require("media", measurement.mediaId);
-          const fields = { mediaId: photo.id, ...checkedFields(measurement, photo) };
-          const before = await sql.find("measurements", measurement.id);
-          saved.push(before ? stamps.edited(before, fields) : { ...stamps.created(measurement.id), ...fields });
+    save: (measurements) => database.write((sql) => putMeasurements(sql, stamps, measurements)),
+
+    /**
+     * Saves some of a photo's measurements, removes others by id, and sets its `view` if one is given, all or nothing.
+     * Gives the `photo` and its `measurements` as they then are.
+     */
+    async revise(mediaId, { save = [], remove = [], view }) {
+      let revised;
+      async function write(sql) {
+        const removed = await sql.remove("measurements", among("id", remove));
+        await putMeasurements(sql, stamps, save);
+        const measurements = await onPhoto(sql, mediaId);
+        if (view !== undefined) {
+          if (measurements.some((one) => one.name && one.view !== view)) throw new UserError(VIEWS_DIFFER);
+          await patchWithVisits(sql, stamps, [await sql.require("media", mediaId)], { view });
         }
-        await sql.put("measurements", saved);
-        return saved;
-      }),
+        revised = { photo: await sql.require("media", mediaId), measurements };
+        return removed;
+      }
+      await (remove.length > 0 ? vault.remove(write) : database.write(write));
+      return revised;
+    },
 
     remove: (ids) => vault.remove((sql) => sql.remove("measurements", among("id", ids))),
 

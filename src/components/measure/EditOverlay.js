@@ -3,7 +3,7 @@ import { isComplete } from "../../state/measure/sheet";
 import { useEntries, useDragged } from "../../state/measure/useEntries";
 import useSettings from "../../state/useSettings";
 import StageOverlay from "../stage/StageOverlay";
-import Loupe from "./Loupe";
+import Loupe from "../stage/Loupe";
 
 export default function EditOverlay({ overlayRef }) {
   const photo = useMeasure((state) => state.photo);

@@ -5,7 +5,7 @@ import { LEVEL_LINE_ID } from "../../state/measure/usePlacing";
 import { colors } from "../../theme";
 import LiveStrokes from "../stage/LiveStrokes";
 import { STAGE_SCALE, useStage } from "../stage/StageContext";
-import Loupe from "./Loupe";
+import Loupe from "../stage/Loupe";
 
 /** The line along a door frame that levels the photo. */
 export default function LevelOverlay() {

@@ -4,10 +4,10 @@ import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContex
 import { selected } from "../../state/measure/selectors";
 import useTextScale from "../../state/useTextScale";
 import { hintColors, radius, scaled, space, TARGET } from "../../theme";
+import NudgePad from "../stage/NudgePad";
 import IconButton from "../ui/IconButton";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import { NUDGES } from "./nudges";
 import pointName from "./pointName";
 import { STEP_HEIGHT } from "./StepRow";
 
@@ -34,16 +34,7 @@ export default function NudgeRow() {
           {overlap ? POINTS_OVERLAP : (pointName(measurement, index) ?? "1 pixel a tap")}
         </Text>
       </Touchable>
-      {NUDGES.map(({ name, label, icon, dx, dy }) => (
-        <IconButton
-          key={name}
-          label={label}
-          icon={icon}
-          tone="plain"
-          color={text}
-          onPress={() => actions.nudge(index, dx, dy)}
-        />
-      ))}
+      <NudgePad color={text} onNudge={(dx, dy) => actions.nudge(index, dx, dy)} />
       <IconButton
         label="Done nudging"
         icon="checkmark-circle"

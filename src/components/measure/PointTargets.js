@@ -3,10 +3,10 @@ import { handlesOf } from "../../overlay/steps";
 import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
 import { selected } from "../../state/measure/selectors";
 import { colors, scaled, shadows, TARGET } from "../../theme";
+import { NUDGES } from "../stage/NudgePad";
 import Pinned from "../stage/Pinned";
 import FadeIn from "../ui/FadeIn";
 import Touchable from "../ui/Touchable";
-import { NUDGES } from "./nudges";
 import pointName from "./pointName";
 
 const ACTIONS = NUDGES.map(({ name, label }) => ({ name, label }));

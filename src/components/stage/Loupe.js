@@ -6,9 +6,9 @@ import { circle, handlesOf, toOutput } from "../../overlay/steps";
 import { lineSteps } from "../../overlay/strokes";
 import { loupeCentre } from "../../overlay/viewport";
 import { colors, scaled, shadows } from "../../theme";
-import LivePath from "../stage/LivePath";
-import { useStage } from "../stage/StageContext";
-import StagePhoto from "../stage/StagePhoto";
+import LivePath from "./LivePath";
+import { useStage } from "./StageContext";
+import StagePhoto from "./StagePhoto";
 
 const RADIUS = scaled(56);
 const MAGNIFICATION = 2.5;

@@ -1,6 +1,0 @@
-export const NUDGES = [
-  { name: "left", label: "Move left", icon: "arrow-back", dx: -1, dy: 0 },
-  { name: "up", label: "Move up", icon: "arrow-up", dx: 0, dy: -1 },
-  { name: "down", label: "Move down", icon: "arrow-down", dx: 0, dy: 1 },
-  { name: "right", label: "Move right", icon: "arrow-forward", dx: 1, dy: 0 },
-];
