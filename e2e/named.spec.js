@@ -60,7 +60,7 @@ test("a named measurement is placed by hand, with a prompt and a diagram for eac
     await expect(page.getByRole("img", { name: `Left ${part}, from the left` })).toBeVisible();
     await measure.tapAt(points[`left_${part}`]);
   }
-  await expect(measure.readings).toHaveText("6.0° hyperextension");
+  await expect(measure.readings).toHaveText("Knee hyperextension 6.0°");
   await measure.save();
   expect(await measure.stored()).toMatchObject([
     { name: "knee_angle", side: "left", angles: [expect.closeTo(174, 1)] },

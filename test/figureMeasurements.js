@@ -1,13 +1,13 @@
 import { bodyPointsOf, namedMeasurement } from "../src/measure/named/catalog";
 import { landmarksByName } from "../src/body/landmarks";
 
-/** A named measurement as a perfect hand would place it on the drawn figure. */
-export function placedOnFigure(choice, figure) {
+/** A named measurement on stickers at the drawn figure's true points. */
+export function placedOnFigure(naming, figure) {
   const byName = landmarksByName(figure.landmarks);
-  const measurement = namedMeasurement(choice);
+  const measurement = namedMeasurement(naming);
   const points = bodyPointsOf(measurement).map(({ part, side }) => {
     const { x, y } = byName[side ? `${side}_${part.replace("tragus", "ear")}` : part];
-    return { x, y, source: "manual" };
+    return { x, y, source: "manual", sticker: true };
   });
   return { ...measurement, points };
 }

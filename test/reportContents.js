@@ -1,5 +1,5 @@
 import { drawFigure } from "../dev/figure";
-import { choicesFor, isDetectable } from "../src/measure/named/catalog";
+import { namingsFor, isDetectable } from "../src/measure/named/catalog";
 import { proposeMeasurement } from "../src/measure/named/proposals";
 import { placedOnFigure } from "./figureMeasurements";
 
@@ -7,8 +7,8 @@ import { placedOnFigure } from "./figureMeasurements";
 export function everyNamedOn(view, pose) {
   const figure = drawFigure({ view, pose });
   const landmarks = figure.landmarks.map((landmark) => ({ ...landmark, confidence: 1 }));
-  return choicesFor(view).map((choice) =>
-    isDetectable(choice.name) ? proposeMeasurement(choice, landmarks, figure) : placedOnFigure(choice, figure),
+  return namingsFor(view).map((naming) =>
+    isDetectable(naming.name) ? proposeMeasurement(naming, landmarks, figure) : placedOnFigure(naming, figure),
   );
 }
 

@@ -5,7 +5,7 @@ import { signWordsOf } from "../measure/named/signed";
 import { NAMED } from "../measure/named/table";
 import { planeOf, SIDES, VIEWS } from "../measure/named/views";
 import { LINE_COLORS } from "../overlay/palette";
-import { readingsOf } from "../measure/readings";
+import { shownReadings } from "../measure/readings";
 
 const LOOKS = {
   left: { color: LINE_COLORS[0], symbol: "circle" },
@@ -40,7 +40,7 @@ function seriesOf(points) {
 
 function chartsOf(name, entries, decimals) {
   const { title, parts = [{}] } = NAMED[name];
-  const readings = entries.map(({ measurement, photo }) => readingsOf(measurement, photo, decimals));
+  const readings = entries.map(({ measurement, photo }) => shownReadings(measurement, photo, decimals));
   return parts.map(({ label = null }, index) => ({
     key: `${name} ${index}`,
     name,

@@ -62,10 +62,10 @@ test("of two on one photo, the one saved last stands", () => {
 });
 
 test("changes are differences of the shown values, marked when within the ±", () => {
-  const [{ series }] = progressCharts([knee(1, "left", 90.04), knee(8, "left", 117.5), knee(9, "left", 118.06)], 1);
+  const [{ series }] = progressCharts([knee(1, "left", 90.04), knee(8, "left", 117.9), knee(9, "left", 118.06)], 1);
   expect(changesAt(series[0], 2, 1)).toMatchObject({
     sinceFirst: { text: "+28.1°", within: false, from: { photo: { id: "1 left" } } },
-    sincePrevious: { text: "+0.6°", within: true },
+    sincePrevious: { text: "+0.2°", within: true },
   });
   expect(changesAt(series[0], 0, 1)).toEqual({ sinceFirst: null, sincePrevious: null });
 });
@@ -75,7 +75,7 @@ test("the largest changes leave out what the ± explains and what another chart 
     ["head_position", "trunk_lean", "plumb_chain"].map((name) => entry(day, { name, view: "left" }, pose));
   const entries = [
     ...visit(1, { forwardHead: 30 }),
-    ...visit(8, { forwardHead: 10, trunkLean: 1 }),
+    ...visit(8, { forwardHead: 10, trunkLean: 0.1 }),
     knee(1, "left", 90),
     knee(8, "left", 130),
   ];

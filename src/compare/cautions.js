@@ -1,4 +1,4 @@
-import { angleSpans, needsReference } from "../measure/kinds";
+import { spansOf, needsReference } from "../measure/kinds";
 import { isLevelled } from "../measure/level";
 import { isSquare, viewOf } from "../measure/named/orientation";
 import { VIEWS } from "../measure/named/views";
@@ -26,9 +26,7 @@ export function cautionsOf(pair, left, right) {
   const isTilt = needsReference(pair.left.kind);
   return [
     pair.doubtful && "These points seem to lie on different parts of the body.",
-    pair.reversed &&
-      angleSpans(pair.left).length > 1 &&
-      "Tapped in opposite orders, so the right one is read backward.",
+    pair.reversed && spansOf(pair.left).length > 1 && "Tapped in opposite orders, so the right one is read backward.",
     // A named measurement allows for the view, and takes in the level, by itself.
     (pair.left.name ? levelCaution : viewCaution)(isTilt, [left, right]),
   ].filter(Boolean);

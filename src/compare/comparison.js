@@ -1,8 +1,8 @@
 import { least } from "d3-array";
 import { distance, toPixels } from "../measure/geometry";
 import { bodyOf, torsoLength } from "../body/landmarks";
-import { overlayEntries } from "../overlay/entries";
-import { readingsOf, titleOf } from "../measure/readings";
+import { annotationsOf } from "../overlay/annotations";
+import { shownReadings, titleOf } from "../measure/readings";
 import { cautionsOf } from "./cautions";
 import { differencesOf } from "./differences";
 import { matchItems, SAME_PART_GAP } from "./pairs";
@@ -32,7 +32,7 @@ export function comparisonOf(items, pairings, decimals) {
   const { pairs, unpaired } = matchItems(left, right, pairings);
 
   function alone(side, measurement) {
-    const rows = readingsOf(measurement, items[side].photo, decimals).map((reading) => ({ [side]: reading }));
+    const rows = shownReadings(measurement, items[side].photo, decimals).map((reading) => ({ [side]: reading }));
     const pairable = side === "left" && unpaired.includes(measurement);
     return { [side]: measurement, title: titleOn(items[side], measurement), rows, cautions: [], pairable };
   }
@@ -53,7 +53,7 @@ export function comparisonOf(items, pairings, decimals) {
     }),
     ...right.measurements.filter((one) => !pairs.some((pair) => pair.right === one)).map((one) => alone("right", one)),
   ];
-  const marks = overlayEntries(lines.map((line) => line.left ?? line.right));
+  const marks = annotationsOf(lines.map((line) => line.left ?? line.right));
   return lines.map((line, index) => ({ ...line, number: marks[index].number, color: marks[index].color }));
 }
 

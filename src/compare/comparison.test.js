@@ -44,8 +44,8 @@ test("named values keep their sign and words, seen from either side", () => {
     item(shoulders, { view: "back", pose: { shoulderLevel: -0.5 } }),
   );
   expect(tableRowsOf(line)[0].cells).toEqual([
-    { text: expect.stringMatching(/^\+?1\.0°$/), note: "Right shoulder lower" },
-    { text: "-0.5°", note: "Left shoulder lower" },
+    { text: expect.stringMatching(/^\+?1\.0°$/), note: "No clear shoulder drop" },
+    { text: "-0.5°", note: "No clear shoulder drop" },
     { text: "-1.5°", note: expect.stringMatching(/^within ±\d/) },
   ]);
 });

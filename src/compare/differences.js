@@ -1,6 +1,6 @@
 import { formatPlusMinus, formatSigned, shownDifference } from "../measure/format";
 import { combinedPlusMinus, isWithinPlusMinus } from "../measure/precision";
-import { readingsOf } from "../measure/readings";
+import { shownReadings } from "../measure/readings";
 
 function changeOf(field, left, right, decimals) {
   if (left[field] === null || right[field] === null) return null;
@@ -18,9 +18,9 @@ function changeOf(field, left, right, decimals) {
  * shown. A plain Tilt on two levelled photos has a `levelledDifference` as well.
  */
 export function differencesOf(pair, leftPhoto, rightPhoto, decimals) {
-  const rights = readingsOf(pair.right, rightPhoto, decimals);
+  const rights = shownReadings(pair.right, rightPhoto, decimals);
   if (pair.reversed) rights.reverse();
-  return readingsOf(pair.left, leftPhoto, decimals).map((left, index) => ({
+  return shownReadings(pair.left, leftPhoto, decimals).map((left, index) => ({
     left,
     right: rights[index],
     difference: changeOf("value", left, rights[index], decimals),

@@ -1,5 +1,4 @@
 import { PRECISION_NOTE } from "../measure/precision";
-import { wordsOf } from "../measure/readings";
 
 export const COLUMNS = ["Left", "Right", "Right − left"];
 export const WITHIN_NOTE = `A difference within its ± may be no real change. ${PRECISION_NOTE}`;
@@ -13,8 +12,7 @@ const differenceCell = (difference) =>
 
 /** A line of `comparisonOf` as rows of words: a `label` where it needs one, and a `{ text, note }` for each column. */
 export function tableRowsOf(line) {
-  const named = Boolean((line.left ?? line.right).name);
-  const valueCell = (reading) => (reading ? { text: reading.valueText, note: named && wordsOf(reading) } : ABSENT);
+  const valueCell = (reading) => (reading ? { text: reading.valueText, note: reading.direction } : ABSENT);
   const levelledCell = (reading) => (reading?.levelledText ? { text: reading.levelledText } : ABSENT);
 
   return line.rows.flatMap(({ left, right, difference, levelledDifference }) => {

@@ -1,33 +1,21 @@
-import { distance, lineTilt, toPixels, turnBetween, vector, vertexAngle } from "./geometry";
-import { angleSpans, KINDS, needsReference, REFERENCES, segmentsOf } from "./kinds";
+import { distance, toPixels } from "./geometry";
+import { bySpan, contextOf, formOf, KINDS, needsReference, REFERENCES, segmentsOf } from "./kinds";
 import { namingProblem } from "./named/catalog";
 
 export const POINTS_OVERLAP = "Points overlap";
 const MIN_SEPARATION_PX = 2;
 
-const FORMULAS = {
-  vertex: ([a, b, c]) => vertexAngle(a, b, c),
-  tilt: ([a, b], reference) => lineTilt(a, b, reference),
-  between: ([a, b, c, d]) => Math.abs(turnBetween(vector(a, b), vector(c, d))),
-};
-
-/** The plain geometric angles in the picture, at full precision, for as many points as are placed. */
+/** The plain values in the picture, at full precision, for as many points as are placed. */
 export function computeAngles(measurement, photo) {
   const pixels = measurement.points.map((point) => toPixels(point, photo));
-  const formula = FORMULAS[KINDS[measurement.kind].form];
-  return angleSpans(measurement).map((span) =>
-    formula(
-      span.map((index) => pixels[index]),
-      measurement.reference,
-    ),
-  );
+  return bySpan(measurement, pixels).map((own) => formOf(measurement).plainOf(own, contextOf(measurement, photo)));
 }
 
 export function pointsOverlap(measurement, photo) {
   const pixels = measurement.points.map((point) => toPixels(point, photo));
   const touch = (a, b) => distance(a, b) < MIN_SEPARATION_PX;
   // Two separate lines may share an end.
-  if (KINDS[measurement.kind].form === "between") {
+  if (formOf(measurement).separateLines) {
     return segmentsOf(measurement).some(([from, to]) => touch(pixels[from], pixels[to]));
   }
   return pixels.some((a, index) => pixels.slice(index + 1).some((b) => touch(a, b)));

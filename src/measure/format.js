@@ -1,5 +1,7 @@
 import { wrapTilt } from "./geometry";
 
+export const DEGREES = { id: "deg", suffix: "°", leastRange: 6 };
+
 /** Rounds halves away from zero, so that mirrored values stay mirrored. Never −0. */
 export function roundAngle(value, decimals) {
   const scale = 10 ** decimals;
@@ -10,19 +12,25 @@ export function roundAngle(value, decimals) {
 export const shownValue = (value, decimals, wraps) =>
   wraps ? roundAngle(wrapTilt(roundAngle(value, decimals)), decimals) : roundAngle(value, decimals);
 
+/** Later − earlier of the values as shown, so that the sum works on screen. Tilts take the short way round. */
+export const shownDifference = (earlier, later, decimals, wraps) =>
+  shownValue(roundAngle(later, decimals) - roundAngle(earlier, decimals), decimals, wraps);
+
+/** A ± as it is shown. Never 0, which would claim more than is known. */
+export const shownPlusMinus = (value, decimals) => roundAngle(Math.max(value, 10 ** -decimals), decimals);
+
 /** "118.0", "-5.7": a plain number, as a spreadsheet reads it. */
 export const formatNumber = (value, decimals) => roundAngle(value, decimals).toFixed(decimals);
 
-/** "118.0°", "-5.7°" */
-export const formatAngle = (value, decimals) => `${formatNumber(value, decimals)}°`;
+/** "118.0°", "-5.7 cm" */
+export const formatValue = (value, decimals, unit) => formatNumber(value, decimals) + unit.suffix;
+
+export const formatAngle = (value, decimals) => formatValue(value, decimals, DEGREES);
 
 /** "+2.0°", "-2.0°", "0.0°": for tilts and differences. */
-export const formatSigned = (value, decimals) =>
-  `${roundAngle(value, decimals) > 0 ? "+" : ""}${formatAngle(value, decimals)}`;
+export const formatSigned = (value, decimals, unit = DEGREES) =>
+  `${roundAngle(value, decimals) > 0 ? "+" : ""}${formatValue(value, decimals, unit)}`;
 
-/** "±1.2°". Never "±0°", which would claim more than is known. */
-export const formatPlusMinus = (value, decimals) => `±${formatAngle(Math.max(value, 10 ** -decimals), decimals)}`;
-
-/** Right − left of the values as shown, so that the sum works on screen. Tilts take the short way round. */
-export const shownDifference = (left, right, decimals, wraps) =>
-  shownValue(roundAngle(right, decimals) - roundAngle(left, decimals), decimals, wraps);
+/** "±1.2°" */
+export const formatPlusMinus = (value, decimals, unit = DEGREES) =>
+  `±${formatValue(shownPlusMinus(value, decimals), decimals, unit)}`;

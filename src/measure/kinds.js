@@ -1,17 +1,19 @@
-/** The shapes that a measurement can have. `form` says how its points make angles. */
-export const KINDS = {
-  angle: { title: "Angle", minPoints: 3, maxPoints: 3, form: "vertex" },
-  consecutive: { title: "Consecutive", minPoints: 4, maxPoints: 5, form: "vertex" },
-  tilt: { title: "Tilt", minPoints: 3, maxPoints: 5, form: "tilt" },
-  line: { title: "Line", minPoints: 2, maxPoints: 2, form: "tilt" },
-  twoLines: { title: "Two lines", minPoints: 4, maxPoints: 4, form: "between" },
-};
+import FORMS from "./forms";
+import { NAMED } from "./named/table";
+
+/** The shapes that a measurement can have, each with its `form`. */
+export const KINDS = Object.fromEntries(
+  FORMS.flatMap((form) => Object.entries(form.kinds).map(([kind, fields]) => [kind, { ...fields, form }])),
+);
 
 export const REFERENCES = { horizontal: "Horizontal", vertical: "Vertical" };
 
-export const needsReference = (kind) => KINDS[kind].form === "tilt";
+export const formOf = ({ kind }) => KINDS[kind].form;
 
-const POINTS_PER_ANGLE = { tilt: 2, vertex: 3, between: 4 };
+export const needsReference = (kind) => Boolean(KINDS[kind].form.needsReference);
+
+/** What a form's functions take beside their points. */
+export const contextOf = (measurement, photo) => ({ measurement, photo, row: NAMED[measurement.name] });
 
 function runs(count, length, step = 1) {
   const found = [];
@@ -21,8 +23,12 @@ function runs(count, length, step = 1) {
   return found;
 }
 
-/** For each angle that the points placed so far give, the indices of the points that make it. */
-export const angleSpans = ({ kind, points }) => runs(points.length, POINTS_PER_ANGLE[KINDS[kind].form]);
+/** For each value that the points placed so far give, the indices of the points that make it. */
+export const spansOf = (measurement) => runs(measurement.points.length, formOf(measurement).pointsPerValue);
+
+/** For each of those values, its own share of `places`, which stand for the measurement's points. */
+export const bySpan = (measurement, places) => spansOf(measurement).map((span) => span.map((index) => places[index]));
 
 /** The index pairs that are joined by a line. */
-export const segmentsOf = ({ kind, points }) => runs(points.length, 2, KINDS[kind].form === "between" ? 2 : 1);
+export const segmentsOf = (measurement) =>
+  runs(measurement.points.length, 2, formOf(measurement).separateLines ? 2 : 1);

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { between, measurementAt, PHOTO, turned } from "../../test/measurements";
 import { levelFromLine, levelFromRoll, levelledTilt, levelLineProblem, NO_LEVEL } from "./level";
-import { readingsOf } from "./readings";
+import { shownReadings } from "./readings";
 
 const UPRIGHT = [
   { x: 0.3, y: 0.2 },
@@ -50,8 +50,8 @@ test("a levelled tilt is wrapped again", () => {
 test("a plain Tilt keeps its value, with the levelled one beside it", () => {
   const pixels = [200, 600, 1000].map((x) => [x, 480 + x / 10]);
   const tilt = measurementAt(pixels, { kind: "tilt", reference: "horizontal" });
-  expect(readingsOf(tilt, PHOTO, 1)[0]).toMatchObject({ text: "+5.7°", levelled: null, wraps: true });
-  expect(readingsOf(tilt, { ...PHOTO, levelDeg: -2 }, 1)[1]).toMatchObject({
+  expect(shownReadings(tilt, PHOTO, 1)[0]).toMatchObject({ text: "+5.7°", levelled: null, wraps: true });
+  expect(shownReadings(tilt, { ...PHOTO, levelDeg: -2 }, 1)[1]).toMatchObject({
     label: "Points 2–3",
     pointIndex: 1,
     value: expect.closeTo(5.71),

@@ -1,6 +1,6 @@
 import { isOnFace } from "../body/landmarks";
-import { distance, toDegrees, toPixels } from "./geometry";
-import { angleSpans, KINDS } from "./kinds";
+import { toPixels } from "./geometry";
+import { bySpan, contextOf, formOf } from "./kinds";
 import { planeOf } from "./named/views";
 
 export const PRECISION_NOTE = "± covers point placement, not viewpoint or day-to-day variation.";
@@ -28,26 +28,21 @@ function slackPx(point, photo, detectedSlack) {
   return Math.hypot(STICKER_PX, FINGER_POINTS / (point.zoom ?? USUAL_PHOTO_POINTS / longSide));
 }
 
-const length = (a, b) => Math.max(distance(a, b), 1);
-const lineLeverage = (a, b) => [1 / length(a, b), 1 / length(a, b)];
-
-// The radians that an angle turns by for each pixel that each of its points moves.
-const LEVERAGE = {
-  tilt: ([a, b]) => lineLeverage(a, b),
-  vertex: ([a, b, c]) => [1 / length(a, b), distance(a, c) / (length(a, b) * length(b, c)), 1 / length(b, c)],
-  between: ([a, b, c, d]) => [...lineLeverage(a, b), ...lineLeverage(c, d)],
-};
-
-/** Each angle's ± in degrees, from how its points were placed and how long its lines are. */
-export function plusMinusOf(measurement, photo) {
-  const leverageOf = LEVERAGE[KINDS[measurement.kind].form];
-  const detectedSlack = DETECTED_SLACK[slackClassOf(measurement)];
-  return angleSpans(measurement).map((span) => {
-    const points = span.map((index) => measurement.points[index]);
-    const leverage = leverageOf(points.map((point) => toPixels(point, photo)));
-    const turns = points.map((point, index) => slackPx(point, photo, detectedSlack) * leverage[index]);
-    return toDegrees(Math.atan(Math.hypot(...turns)));
+/** For each value, what it does to it that each point may be off by its `slacks`, in pixels. */
+export function spreadOf(measurement, photo, slacks) {
+  const form = formOf(measurement);
+  const pixels = measurement.points.map((point, index) => ({ ...toPixels(point, photo), slack: slacks[index] }));
+  return bySpan(measurement, pixels).map((own) => {
+    const leverage = form.leverageOf(own, contextOf(measurement, photo));
+    return form.plusMinusOf(Math.hypot(...own.map(({ slack }, index) => slack * leverage[index])));
   });
+}
+
+/** Each value's ±, from how its points were placed and how long its lines are. */
+export function plusMinusOf(measurement, photo) {
+  const detectedSlack = DETECTED_SLACK[slackClassOf(measurement)];
+  const slacks = measurement.points.map((point) => slackPx(point, photo, detectedSlack));
+  return spreadOf(measurement, photo, slacks);
 }
 
 /** The ± of a difference between two readings, whose errors are independent. */

@@ -1,5 +1,5 @@
 import { greatest, max, mean, quantile } from "d3-array";
-import { choicesFor, isDetectable, isFarLimb, namedTitle } from "../measure/named/catalog";
+import { namingsFor, isDetectable, isFarLimb, namedTitle } from "../measure/named/catalog";
 import { landmarkNamesOf } from "../measure/named/proposals";
 import { signWordsOf } from "../measure/named/signed";
 import { NAMED } from "../measure/named/table";
@@ -12,7 +12,7 @@ export const SAMPLES_TO_JUDGE_BY = 60;
 
 /** Every angle that detection can follow in a view: the joints first, and each link of a chain by itself. */
 const choicesFrom = (view) =>
-  choicesFor(view)
+  namingsFor(view)
     .filter(({ name }) => isDetectable(name))
     .sort((a, b) => Boolean(b.side) - Boolean(a.side))
     .flatMap((choice) => (NAMED[choice.name].parts ?? [choice]).map((_, index) => ({ ...choice, index })));

@@ -1,7 +1,7 @@
 import { formatAngle, shownDifference } from "../measure/format";
 import { namedMeasurement } from "../measure/named/catalog";
 import { NOT_SQUARE } from "../measure/named/proposals";
-import { overlayEntries } from "../overlay/entries";
+import { annotationsOf } from "../overlay/annotations";
 import { isWellSeen, otherSideOf } from "./choices";
 import curveOf from "./curve";
 
@@ -9,7 +9,7 @@ import curveOf from "./curve";
 export function curvesOf(track, choice, source) {
   const other = choice.side && curveOf(track, otherSideOf(choice), source);
   const curves = [curveOf(track, choice, source), ...(other && isWellSeen(other) ? [other] : [])];
-  const entries = overlayEntries(curves.map((curve) => namedMeasurement(curve.choice)));
+  const entries = annotationsOf(curves.map((curve) => namedMeasurement(curve.choice)));
   return curves.map((curve, index) => ({ ...curve, color: entries[index].color, dashed: index > 0 }));
 }
 

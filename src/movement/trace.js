@@ -9,7 +9,7 @@ const SPIKE_DEG = 25;
 
 const bothOf = (name) => (name.startsWith("mid_") ? ["left", "right"].map((side) => name.replace("mid", side)) : name);
 
-const valueOf = (measurement, choice, video) => readingsOf(measurement, video, 1)[choice.index].value;
+const valueOf = (measurement, choice, video) => readingsOf(measurement, video)[choice.index].value;
 
 /** The choice as each sample shows it, unsmoothed; null where the model was unsure. */
 export function sightingsOf(samples, choice, video) {

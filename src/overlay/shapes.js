@@ -1,10 +1,10 @@
 import { mean } from "d3-array";
 import { segmentsOf } from "../measure/kinds";
-import { readingsOf } from "../measure/readings";
+import { shownReadings } from "../measure/readings";
+import { marksOf } from "./marks";
 import { covers, createPlacer } from "./placement";
 import { handlesOf, pathData, toOutput } from "./steps";
 import { strokesOf } from "./strokes";
-import { wedgesOf } from "./wedges";
 import { labelWishes } from "./wishes";
 
 // Labels are placed in this order, so the first get the best places.
@@ -12,40 +12,43 @@ const LABEL_ROLES = ["badge", "point", "number"];
 
 const offset = (from, to) => ({ dx: Math.round(to.x - from.x), dy: Math.round(to.y - from.y) });
 
-function sketch(entry, photo, options) {
-  const { measurement, quiet } = entry;
+function sketch(annotation, photo, options) {
+  const { measurement, quiet } = annotation;
   const { box, scale, decimals } = options;
   const points = handlesOf(measurement);
   const placed = points.map((point) => toOutput(point, box));
-  const readings = quiet ? [] : readingsOf(measurement, photo, decimals);
-  const wedges = quiet ? [] : wedgesOf(measurement, photo, points, readings);
+  const readings = quiet ? [] : shownReadings(measurement, photo, decimals);
+  const marks = quiet ? [] : marksOf(measurement, photo, points, readings);
   return {
     id: measurement.id,
     quiet,
     points: placed,
     lines: segmentsOf(measurement).map((ends) => ends.map((index) => placed[index])),
-    strokes: strokesOf(entry, points, wedges, scale).map((stroke) => ({ ...stroke, d: pathData(stroke.steps, box) })),
+    strokes: strokesOf(annotation, points, marks, scale).map((stroke) => ({
+      ...stroke,
+      d: pathData(stroke.steps, box),
+    })),
     labels: [],
-    wishes: labelWishes(entry, { points, placed, readings, wedges }, options),
+    wishes: labelWishes(annotation, { points, placed, readings, marks }, options),
   };
 }
 
 /**
- * Turns `overlayEntries` into plain shapes: one { id, strokes, labels } for each measurement with points, quiet ones
+ * Turns `annotationsOf` into plain shapes: one { id, strokes, labels } for each measurement with points, quiet ones
  * first. Draw every stroke (`d`, `paint`), then every label (`plates` and `texts`, moved to its `x` and `y`).
  *
  * - `box`: the rectangle that the whole photo fills in the output
  * - `scale`: output units per point of line width and type size
  * - `bounds`: the part of `box` that labels must stay in; `taken`: rectangles that they must avoid
  */
-export function overlayShapes(entries, photo, options) {
+export function overlayShapes(annotations, photo, options) {
   const { scale = 1, decimals = 1, pointNumbers = true, taken } = options;
   const box = { x: 0, y: 0, ...options.box };
   const bounds = options.bounds ?? box;
-  const middleX = mean(entries.flatMap(({ measurement }) => measurement.points.map(({ x }) => x)));
-  const sketches = [...entries.filter(({ quiet }) => quiet), ...entries.filter(({ quiet }) => !quiet)]
+  const middleX = mean(annotations.flatMap(({ measurement }) => measurement.points.map(({ x }) => x)));
+  const sketches = [...annotations.filter(({ quiet }) => quiet), ...annotations.filter(({ quiet }) => !quiet)]
     .filter(({ measurement }) => measurement.points.length > 0)
-    .map((entry) => sketch(entry, photo, { box, bounds, scale, decimals, pointNumbers, middleX }));
+    .map((annotation) => sketch(annotation, photo, { box, bounds, scale, decimals, pointNumbers, middleX }));
 
   const place = createPlacer({ bounds, marks: sketches, scale, taken });
   for (const role of LABEL_ROLES) {

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { overlayEntries } from "./entries";
+import { annotationsOf } from "./annotations";
 import { measurementAt } from "./hit";
 import { overlayMarkup } from "./markup";
 import { ANGLE_COLORS, LINE_COLORS } from "./palette";
@@ -24,7 +24,7 @@ const anyMeasurement = fc
   );
 
 test("a bright measurement shows its value and numbers its points; a quiet one shows only its number", () => {
-  const [quiet, bright] = overlayShapes(overlayEntries([square, { ...square, id: "b" }], "a"), photo, { box });
+  const [quiet, bright] = overlayShapes(annotationsOf([square, { ...square, id: "b" }], "a"), photo, { box });
   expect(words(bright)).toEqual(["1 90.0°", "1", "2", "3"]);
   expect(strokeOf(bright, "line").d).toBe("M60 80L60 200M60 200L240 200");
   expect(strokeOf(bright, "arc").d).toBe("M60 200m0 -22a22 22 0 0 1 22 22");
@@ -36,12 +36,12 @@ test("every measurement keeps a label, inside the photo and clear of all others,
   const measurements = fc.array(anyMeasurement, { minLength: 1, maxLength: 20, size: "max" });
   fc.assert(
     fc.property(measurements, fc.constantFrom(1, 1.2, 5), (list, scale) => {
-      const entries = overlayEntries(
+      const annotations = annotationsOf(
         list.map((one, id) => ({ ...one, id })),
         0,
       );
       const size = { width: 300 * scale, height: 400 * scale };
-      const shapes = overlayShapes(entries, photo, { box: size, scale });
+      const shapes = overlayShapes(annotations, photo, { box: size, scale });
       const labels = shapes.flatMap((shape) => shape.labels);
       const outside = ({ x, y, width, height }) => x < 0 || y < 0 || x + width > size.width || y + height > size.height;
       expect(shapes.filter((shape) => shape.labels.length === 0)).toEqual([]);
@@ -53,7 +53,7 @@ test("every measurement keeps a label, inside the photo and clear of all others,
 });
 
 test("zooming moves dots without enlarging them, and a drag moves only its own point", () => {
-  const [shape] = overlayShapes(overlayEntries([square]), photo, { box });
+  const [shape] = overlayShapes(annotationsOf([square]), photo, { box });
   const zoomed = { x: -100, y: -100, width: 3000, height: 4000 };
   expect(pathData(strokeOf(shape, "dot").steps, zoomed)).toMatch(/^M500 700m-4 0a4 4 /);
   const drag = { handle: "a/2", x: 1, y: 1 };
@@ -62,7 +62,7 @@ test("zooming moves dots without enlarging them, and a drag moves only its own p
 
 test("a tap finds the measurement whose line or label is under it", () => {
   const other = { id: "b", kind: "line", reference: "horizontal", points: [at(0.1, 0.9), at(0.6, 0.9)] };
-  const shapes = overlayShapes(overlayEntries([square, other], "a"), photo, { box });
+  const shapes = overlayShapes(annotationsOf([square, other], "a"), photo, { box });
   const [number] = shapes[0].labels;
   expect(measurementAt(shapes, { x: 150, y: 206 })).toBe("a");
   expect(measurementAt(shapes, { x: number.x + number.width - 1, y: number.y + 1 })).toBe("b");

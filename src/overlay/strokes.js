@@ -1,4 +1,4 @@
-import { needsReference, segmentsOf } from "../measure/kinds";
+import { formOf, segmentsOf } from "../measure/kinds";
 import { WHITE } from "./palette";
 import { atWedge, circle, lineTo, moveTo } from "./steps";
 
@@ -17,7 +17,7 @@ const paint = (stroke, strokeWidth, rest) => ({
 export const lineSteps = (measurement, points) =>
   segmentsOf(measurement).flatMap(([from, to]) => [moveTo(points[from]), lineTo(points[to])]);
 
-function layersOf({ measurement, color, quiet }, points, wedges, scale) {
+function layersOf({ measurement, color, quiet }, points, marks, scale) {
   const lines = lineSteps(measurement, points);
   // A quiet measurement is a single path, so that many of them cost little to redraw during a pinch.
   if (quiet) {
@@ -26,9 +26,10 @@ function layersOf({ measurement, color, quiet }, points, wedges, scale) {
   }
 
   const sizeOf = ({ guided }) => (guided ? GUIDED_ARC_RADIUS : ARC_RADIUS) * scale;
+  const wedges = marks.filter(({ toward }) => toward);
   const arcs = wedges.map((wedge) => atWedge(wedge, "arc", sizeOf(wedge)));
   const guides = wedges.filter(({ guided }) => guided).map((wedge) => atWedge(wedge, "guide", sizeOf(wedge)));
-  const vertices = needsReference(measurement.kind) ? [] : wedges.map(({ tip }) => tip.index);
+  const vertices = formOf(measurement).onLine ? [] : marks.map(({ tip }) => tip.index);
   const dots = points.map((point, index) => moveTo(point, circle((vertices.includes(index) ? 5 : 4) * scale)));
 
   return [
@@ -42,7 +43,7 @@ function layersOf({ measurement, color, quiet }, points, wedges, scale) {
 }
 
 /** One measurement's paths, bottom first, as { key, role, steps, paint }. `paint` holds SVG attributes. */
-export const strokesOf = (entry, points, wedges, scale) =>
-  layersOf(entry, points, wedges, scale)
+export const strokesOf = (annotation, points, marks, scale) =>
+  layersOf(annotation, points, marks, scale)
     .filter(({ steps }) => steps.length > 0)
-    .map((stroke) => ({ ...stroke, key: `${entry.number}/${stroke.role}` }));
+    .map((stroke) => ({ ...stroke, key: `${annotation.number}/${stroke.role}` }));

@@ -1,5 +1,5 @@
 import { midpoint } from "../measure/geometry";
-import { needsReference, segmentsOf } from "../measure/kinds";
+import { formOf, segmentsOf } from "../measure/kinds";
 import { badgeLabel, numberLabel, pointLabel } from "./labels";
 import { covers } from "./placement";
 import { locate } from "./steps";
@@ -26,11 +26,11 @@ function clearHeading(index, placed, segments) {
  * `middleX` is the middle of everything measured, which is usually the body; quiet numbers stand away from it.
  */
 export function labelWishes(
-  entry,
-  { points, placed, readings, wedges },
+  annotation,
+  { points, placed, readings, marks },
   { box, bounds, scale, pointNumbers, middleX },
 ) {
-  const { measurement, number, color, quiet } = entry;
+  const { measurement, number, color, quiet } = annotation;
   const wish = (label, index, reach, heading, anchor = points[index]) => ({
     label: { ...label, key: `${number}/${label.role}${anchor.halfwayTo ? index + 0.5 : index}`, anchor },
     from: locate(anchor, box),
@@ -43,13 +43,13 @@ export function labelWishes(
     return [wish(numberLabel(number, color, scale), index, REACH.number, points[index].x < middleX ? LEFT : RIGHT)];
   }
 
-  const badges = wedges.map(({ tip: { index } }, nth) => {
+  const badges = marks.map(({ tip: { index } }, nth) => {
     const label = badgeLabel(number, readings[nth].valueText, color, scale);
     const [a, b] = [placed[index], placed[index + 1]];
-    if (!needsReference(measurement.kind) || !covers(bounds, midpoint(a, b))) {
+    if (!formOf(measurement).onLine || !covers(bounds, midpoint(a, b))) {
       return wish(label, index, pointNumbers ? REACH.badgePastPoint : REACH.badge);
     }
-    // A tilt belongs to a line and not to a point, so its badge stands beside the line's middle.
+    // The value belongs to a line and not to a point, so its badge stands beside the line's middle.
     const steep = Math.abs(b.y - a.y) > Math.abs(b.x - a.x);
     return wish(label, index, REACH.badgeBesideLine, steep ? LEFT : UP, {
       ...points[index],

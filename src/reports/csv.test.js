@@ -48,7 +48,13 @@ test("a named angle is geometric by point, and signed, named and with its ± by 
   expect(anglesIn(rowsOf("points", knee))[1]).toBe("2 1 175.0");
   expect(rowsOf("angles", knee)).toMatchObject([
     {
-      ...{ title: "Left knee angle", name: "knee_angle", side: "left", view: "left", reading: "5.0° hyperextension" },
+      ...{
+        title: "Left knee angle",
+        name: "knee_angle",
+        side: "left",
+        view: "left",
+        reading: "No clear knee bend -5.0°",
+      },
       ...{ angle_deg: "-5.0", geometric_deg: "175.0", level_correction_deg: "" },
       plus_minus_deg: expect.stringMatching(/^\d+\.\d$/),
     },

@@ -1,6 +1,6 @@
 import { shownValue } from "../measure/format";
 import { needsReference } from "../measure/kinds";
-import { readingsOf, titleOf } from "../measure/readings";
+import { shownReadings, titleOf } from "../measure/readings";
 import { degreesCell } from "./csv";
 
 const shownCell = (value, decimals, wraps) =>
@@ -8,7 +8,7 @@ const shownCell = (value, decimals, wraps) =>
 
 function pointRows({ measurement, photo }, decimals) {
   const { id, kind, reference, points } = measurement;
-  const readings = readingsOf(measurement, photo, decimals);
+  const readings = shownReadings(measurement, photo, decimals);
   return points.map(({ x, y }, index) => {
     const at = readings.findIndex(({ pointIndex }) => pointIndex === index);
     const angle = at < 0 ? [null, null] : [at + 1, shownCell(readings[at].geometric, decimals, needsReference(kind))];
@@ -18,7 +18,7 @@ function pointRows({ measurement, photo }, decimals) {
 
 function angleRows({ measurement, photo, personName }, decimals) {
   const { id, kind, reference, name, side, view } = measurement;
-  return readingsOf(measurement, photo, decimals).map((reading, index) => [
+  return shownReadings(measurement, photo, decimals).map((reading, index) => [
     ...[id, personName, photo.label, photo.capturedAt, titleOf(measurement), name, side, view ?? photo.view],
     ...[kind, reference, index + 1, reading.text],
     shownCell(reading.value, decimals, reading.wraps),

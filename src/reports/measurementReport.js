@@ -4,10 +4,10 @@ import { isLevelled } from "../measure/level";
 import { promptsOf } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
 import { VIEWS } from "../measure/named/views";
-import { overlayEntries } from "../overlay/entries";
+import { annotationsOf } from "../overlay/annotations";
 import { fitBox } from "../overlay/viewport";
 import { PRECISION_NOTE } from "../measure/precision";
-import { readingsOf, titleOf } from "../measure/readings";
+import { shownReadings, titleOf } from "../measure/readings";
 import { clamp } from "../utils/clamp";
 import { formatDate, formatDateTime } from "../utils/dates";
 import annotatedPicture from "./annotatedPicture";
@@ -80,13 +80,13 @@ function arrange(photo, { width, height }) {
 }
 
 function measurementPage({ measurement, photo, personName }, source, { width, height }, decimals) {
-  const readings = readingsOf(measurement, photo, decimals);
+  const readings = shownReadings(measurement, photo, decimals);
   const top = heading(titleOf(measurement), [personName, photo.label, formatDate(photo.capturedAt)], width);
   const free = height - top.height - TABLE.header - readings.length * TABLE.row - 3 * GAP;
   const bottom = note(photo.note, { width, height: free - BESIDE.height });
   const { layout, frame } = arrange(photo, { width, height: free - bottom.height });
   const scale = clamp(Math.hypot(frame.width, frame.height) / FULL_SIZE_DIAGONAL, 0.72, 1);
-  const picture = annotatedPicture({ source, photo, entries: overlayEntries([measurement]), frame, scale, decimals });
+  const picture = annotatedPicture({ source, photo, entries: annotationsOf([measurement]), frame, scale, decimals });
   return [
     top.markup,
     angleTable(measurement, readings),

@@ -2,9 +2,9 @@ import fc from "fast-check";
 import { drawFigure } from "../../dev/figure";
 import { placedOnFigure } from "../../test/figureMeasurements";
 import { detectedPoints } from "../body/landmarks";
-import { choicesFor, identityOf, isDetectable } from "../measure/named/catalog";
+import { namingsFor, identityOf, isDetectable } from "../measure/named/catalog";
 import { proposeMeasurement } from "../measure/named/proposals";
-import { readingsOf } from "../measure/readings";
+import { shownReadings } from "../measure/readings";
 import analyzeView from "./analyzeView";
 import changesOf from "./changesOf";
 import { stillToCheck, stillToPlace } from "./followUp";
@@ -15,7 +15,7 @@ const viewWith = (list) => ({
   photo: photoFor(),
   measurements: list.map((one, id) => (one.id ? one : { ...one, id })),
 });
-const textsOf = ({ measurements }) => measurements.map((one) => readingsOf(one, photoFor(), 0)[0].text);
+const textsOf = ({ measurements }) => measurements.map((one) => shownReadings(one, photoFor(), 0)[0].text);
 
 test("someone who turned the other way is measured as they stand, with the right sign", () => {
   const { landmarks } = drawFigure({ view: "left", pose: { trunkLean: 6 } });
@@ -38,7 +38,7 @@ test("someone who did not turn, and an empty room, get a reason and no angles", 
 test.each(VISIT_VIEWS)("a follow-up from the %s repeats what was detected and asks for the rest", (view) => {
   const figure = drawFigure({ view });
   const photo = photoFor(view);
-  const choices = fc.subarray(choicesFor(view), { minLength: 1 });
+  const choices = fc.subarray(namingsFor(view), { minLength: 1 });
   fc.assert(
     fc.property(choices, fc.func(fc.boolean()), (chosen, coin) => {
       const detected = chosen.filter((choice) => isDetectable(choice.name) && coin(choice));

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { entriesOn, SLOTS } from "../../compare/comparison";
-import { overlayEntries } from "../../overlay/entries";
+import { annotationsOf } from "../../overlay/annotations";
 import { space } from "../../theme";
 import BlendStage from "./BlendStage";
 import Pane from "./Pane";
@@ -12,7 +12,7 @@ const MOST_BRIGHT = 2;
 
 function ownEntries(measurements = [], tappedId) {
   const tapped = measurements.some(({ id }) => id === tappedId);
-  return overlayEntries(measurements, tapped || measurements.length > MOST_BRIGHT ? tappedId : undefined);
+  return annotationsOf(measurements, tapped || measurements.length > MOST_BRIGHT ? tappedId : undefined);
 }
 
 /** The two slots: side by side, showing the `lit` line if there is one, or overlaid by an `alignment`. */

@@ -2,7 +2,7 @@ import { bisector } from "d3-array";
 import { useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
-import { readingsOf, titleOf } from "../../measure/readings";
+import { shownReadings, titleOf } from "../../measure/readings";
 import useChecklist from "../../state/export/useChecklist";
 import useSettings from "../../state/useSettings";
 import { colors, radius, scaled, space } from "../../theme";
@@ -21,7 +21,7 @@ const photoWords = ({ photo, personName }) => ({
 });
 
 function measurementWords({ measurement, photo }, decimals) {
-  const readings = readingsOf(measurement, photo, decimals);
+  const readings = shownReadings(measurement, photo, decimals);
   const subtitle = readings.length === 1 ? readings[0].text : readings.map(({ valueText }) => valueText).join(" · ");
   return { title: titleOf(measurement), subtitle, style: styles.ruled };
 }

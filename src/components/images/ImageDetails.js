@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
-import { readingsOf, titleOf } from "../../measure/readings";
+import { shownReadings, titleOf } from "../../measure/readings";
 import { space } from "../../theme";
 import { formatDateTime } from "../../utils/dates";
 import Text from "../ui/Text";
@@ -7,7 +7,7 @@ import Text from "../ui/Text";
 /** What a measurement image held when it was saved, and its note. */
 export default function ImageDetails({ record: { snapshot, note }, decimals }) {
   const { height } = useWindowDimensions();
-  const readings = readingsOf(snapshot, snapshot, decimals);
+  const readings = shownReadings(snapshot, snapshot, decimals);
   return (
     <ScrollView
       role="group"

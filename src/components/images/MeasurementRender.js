@@ -3,9 +3,9 @@ import { DISCLAIMER } from "../../measure/disclaimer";
 import { formatSigned } from "../../measure/format";
 import { needsReference } from "../../measure/kinds";
 import { isLevelled } from "../../measure/level";
-import { overlayEntries } from "../../overlay/entries";
+import { annotationsOf } from "../../overlay/annotations";
 import { fitBox } from "../../overlay/viewport";
-import { readingsOf, titleOf } from "../../measure/readings";
+import { shownReadings, titleOf } from "../../measure/readings";
 import { formatDateTime } from "../../utils/dates";
 import { toPoints } from "../flatten/toPoints";
 import RenderPhoto, { RENDER_PIXELS } from "./RenderPhoto";
@@ -19,8 +19,8 @@ const FRAME = { x: 0, y: 0, width: RENDER_PIXELS, height: RENDER_PIXELS - CAPTIO
 export default function MeasurementRender({ photo, measurement, decimals, covers }) {
   const fit = fitBox(photo, FRAME);
   const [width, height] = [fit.width, fit.height].map(Math.ceil);
-  const entries = overlayEntries([measurement]);
-  const readings = readingsOf(measurement, photo, decimals);
+  const entries = annotationsOf([measurement]);
+  const readings = shownReadings(measurement, photo, decimals);
   const levelled = needsReference(measurement.kind) && isLevelled(photo);
   const facts = [
     photo.label && titleOf(measurement),

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { overlayEntries } from "../../overlay/entries";
+import { annotationsOf } from "../../overlay/annotations";
 import useSettings from "../../state/useSettings";
 import { scaled, space } from "../../theme";
 import { messageFor } from "../../utils/errors";
@@ -25,7 +25,7 @@ export default function UnavailablePhoto({ error, photo, measurements = [] }) {
     <StagePage title={photo?.label || "Measure"} footer={<Disclaimer />}>
       <EmptyState onBlack icon="image-outline" {...wordsFor(error, photo)} />
       {measurements.length > 0 && (
-        <Legend entries={overlayEntries(measurements)} photo={photo} decimals={decimals} style={styles.legend} />
+        <Legend entries={annotationsOf(measurements)} photo={photo} decimals={decimals} style={styles.legend} />
       )}
     </StagePage>
   );

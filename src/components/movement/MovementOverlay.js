@@ -1,5 +1,5 @@
 import { useStore } from "zustand";
-import { overlayEntries } from "../../overlay/entries";
+import { annotationsOf } from "../../overlay/annotations";
 import useSettings from "../../state/useSettings";
 import Overlay from "../stage/Overlay";
 
@@ -9,7 +9,7 @@ export default function MovementOverlay({ video, playback, curve, box }) {
   const decimals = useSettings((settings) => settings.decimals);
   const seen = curve.at(playback.clip.timeline.startOf(frame));
   if (!seen) return null;
-  const entries = overlayEntries([seen.measurement]);
+  const entries = annotationsOf([seen.measurement]);
   return (
     <Overlay
       entries={entries}

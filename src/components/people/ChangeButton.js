@@ -1,12 +1,12 @@
 import { StyleSheet } from "react-native";
-import usePhotoLinks from "../../state/people/usePhotoLinks";
+import useChangeLinks from "../../state/change/useChangeLinks";
 import { colors, hintColors, radius, space, TARGET, tint } from "../../theme";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 /** A change between two points, which opens their photos in Compare. One that the ± cannot explain stands out. */
 export default function ChangeButton({ name, change: { from, to, text, within }, style }) {
-  const { compare } = usePhotoLinks();
+  const { compare } = useChangeLinks();
   return (
     <Touchable
       label={`${name}: ${text}${within ? ", within ±" : ""}`}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { formatAngle } from "../../measure/format";
 import { largestChanges } from "../../change/changes";
-import { wordsOf } from "../../measure/readings";
 import useSettings from "../../state/useSettings";
 import { scaled, space } from "../../theme";
 import Card from "../ui/Card";
@@ -10,8 +9,7 @@ import ChangeButton from "./ChangeButton";
 
 const MOST_SHOWN = 3;
 
-const fromTo = ({ from, to }) =>
-  `${from.text} → ${wordsOf(from) === wordsOf(to) ? to.valueText.replace("-", "") : to.text}`;
+const fromTo = ({ from, to }) => `${from.text} → ${from.direction === to.direction ? to.sizeText : to.text}`;
 
 /** What has changed, before any chart is read. It says by how much, and never whether that is good. */
 export default function LargestChanges({ charts }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
 import { thenAndNow } from "../../change/thenAndNow";
-import usePhotoLinks from "../../state/people/usePhotoLinks";
+import useChangeLinks from "../../state/change/useChangeLinks";
 import { colors, radius, space } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import Icon from "../ui/Icon";
@@ -11,7 +11,7 @@ import Thumbnail from "./Thumbnail";
 
 /** The first and latest photo of each view in the charts, one tap from Compare. */
 export default function ThenAndNow({ charts }) {
-  const { compare } = usePhotoLinks();
+  const { compare } = useChangeLinks();
   const pairs = thenAndNow(charts);
   if (pairs.length === 0) return null;
   const alone = pairs.length === 1;

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { readingsOf } from "../../measure/readings";
+import { shownReadings } from "../../measure/readings";
 import { colors, space, textScales } from "../../theme";
 import counted from "../../utils/counted";
 import Text from "../ui/Text";
@@ -35,7 +35,7 @@ const Reading = memo(function Reading({ place, value, plusMinus, variant }) {
 /** A measurement's angles with their ±. When `brief`, a named chain gives figures in place of its phrases. */
 export default function LegendReadings({ measurement, photo, decimals, brief }) {
   const { name, points } = measurement;
-  const readings = readingsOf(measurement, photo, decimals);
+  const readings = shownReadings(measurement, photo, decimals);
   const alone = readings.length === 1;
   const inWords = Boolean(name) && (alone || !brief);
   return (

@@ -8,7 +8,7 @@ import Touchable from "../ui/Touchable";
 import LegendReadings from "./LegendReadings";
 import NumberDisc from "./NumberDisc";
 
-/** One of `overlayEntries`: its number, title and angles. `children` are controls at its end. */
+/** One of `annotationsOf`: its number, title and angles. `children` are controls at its end. */
 export default function LegendRow({
   entry,
   photo,

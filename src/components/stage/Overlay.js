@@ -4,7 +4,7 @@ import { overlayShapes } from "../../overlay/shapes";
 import PlacedLabels from "./PlacedLabels";
 
 /**
- * Measurements (`overlayEntries`) over a picture of `width` by `height` that does not zoom: a saved image, a video or
+ * Measurements (`annotationsOf`) over a picture of `width` by `height` that does not zoom: a saved image, a video or
  * a preview. The other props (`scale`, `decimals`, `pointNumbers`) are the options of `overlayShapes`.
  */
 export default function Overlay({ entries, photo, width, height, style, ...options }) {

@@ -26,7 +26,7 @@ const reanchored = (labels, resting) =>
   labels.map((label) => ({ ...label, anchor: (resting.find(({ key }) => key === label.key) ?? label).anchor }));
 
 /**
- * Measurements (`overlayEntries`) on a PhotoStage. `moving` is the bright entry as it is in mid-drag: only it is laid
+ * Measurements (`annotationsOf`) on a PhotoStage. `moving` is the bright entry as it is in mid-drag: only it is laid
  * out again. The `ref` answers `measurementAt({ x, y })`.
  */
 export default function StageOverlay({ entries, moving, photo, decimals, pointNumbers, quietLabels = true, ref }) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { readingsOf, titleOf } from "../../measure/readings";
+import { shownReadings, titleOf } from "../../measure/readings";
 import { colors, space, TARGET } from "../../theme";
 import changesOf from "../../visits/changesOf";
 import NumberDisc from "../stage/NumberDisc";
@@ -14,7 +14,7 @@ export default function MeasurementRow({ entry: { measurement, number, color }, 
       <NumberDisc number={number} color={color} />
       <View style={styles.words}>
         <Text variant="caption">{titleOf(measurement)}</Text>
-        {readingsOf(measurement, slot.photo, decimals).map(({ text, plusMinusText }, index) => {
+        {shownReadings(measurement, slot.photo, decimals).map(({ text, plusMinusText }, index) => {
           const change = changes[index]?.difference;
           return (
             <View key={index} style={styles.reading}>

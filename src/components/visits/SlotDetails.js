@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
-import { overlayEntries } from "../../overlay/entries";
+import { annotationsOf } from "../../overlay/annotations";
 import { titleOf } from "../../measure/readings";
 import useSettings from "../../state/useSettings";
 import { space } from "../../theme";
@@ -32,7 +32,7 @@ export default function SlotDetails({ slot, finding, actions }) {
     );
   }
 
-  const entries = overlayEntries(measurements);
+  const entries = annotationsOf(measurements);
   const pending = finding?.pending;
   const small = { size: "compact", tone: "neutral" };
   return (

@@ -4,9 +4,9 @@ import { PARTS } from "../../body/parts";
 import { NAMED } from "./table";
 import { planeOf, SIDES, VIEWS } from "./views";
 
-// A "choice" is `{ name, side, view }`: which measurement, on which limb, seen from where. A measurement is one too.
+// A "naming" is `{ name, side, view }`: which measurement, on which limb, seen from where. A measurement is one too.
 
-/** The body points of a choice in placing order, as `{ part, side }`; `side` is left, right, mid or null. */
+/** The body points of a naming in placing order, as `{ part, side }`; `side` is left, right, mid or null. */
 export function bodyPointsOf({ name, side, view }) {
   const { points } = NAMED[name];
   return (points[view] ?? points).map((key) => {
@@ -21,15 +21,15 @@ export const isDetectable = (name) =>
 
 export const namesFor = (view) => Object.keys(NAMED).filter((name) => NAMED[name].views.includes(view));
 
-/** Every choice that a view allows, a near limb before the far one. */
-export function choicesFor(view) {
+/** Every naming that a view allows, a near limb before the far one. */
+export function namingsFor(view) {
   const sides = view === "right" ? ["right", "left"] : ["left", "right"];
   return namesFor(view).flatMap((name) => (NAMED[name].sided ? sides : [null]).map((side) => ({ name, side, view })));
 }
 
 export const isFarLimb = ({ side, view }) => side === VIEWS[view].opposite;
 
-/** A choice as a measurement with no points yet. */
+/** A naming as a measurement with no points yet. */
 export function namedMeasurement({ name, side, view }) {
   const { kind, reference, sided } = NAMED[name];
   return { kind, reference, points: [], name, side: sided ? side : null, view };
@@ -68,21 +68,24 @@ export function namingProblem({ name, side, view, kind, reference, points }) {
 export const identityOf = (measurement) =>
   measurement.name ? [measurement.name, measurement.side ?? "", planeOf(measurement)].join(":") : null;
 
-/** "Right knee angle", but "Right Q angle". */
-export function namedTitle({ name, side }) {
-  const { title } = NAMED[name];
-  return side ? `${SIDES[side]} ${title.replace(/^[A-Z](?=[a-z])/, (letter) => letter.toLowerCase())}` : title;
-}
+/** "Head tilt", "Right knee angle" */
+export const namedTitle = ({ name, side }) => NAMED[name].titles?.[side] ?? NAMED[name].title;
+
+/** The title of one value in a list of them all: "Right knee angle", "Plumb chain, knee to hip". */
+export const valueTitle = ({ name, side, index }) =>
+  NAMED[name].parts?.[index].title ?? NAMED[name].listedAs ?? namedTitle({ name, side });
+
+const POINT_PHRASES = {
+  left: (noun, where) => ({ label: `Left ${noun}`, text: `Tap the left ${noun}: ${where}` }),
+  right: (noun, where) => ({ label: `Right ${noun}`, text: `Tap the right ${noun}: ${where}` }),
+  mid: (noun) => ({ label: `Mid-${noun}s`, text: `Tap halfway between the ${noun} joints` }),
+  midline: (noun, where) => ({ label: capitalise(noun), text: `Tap the ${noun}: ${where}` }),
+};
 
 /** For each point, its `label` ("Right knee") and the `text` that asks for it. Left and right are the person's. */
-export function promptsOf(choice) {
-  return bodyPointsOf(choice).map(({ part, side }) => {
+export function promptsOf(naming) {
+  return bodyPointsOf(naming).map(({ part, side }) => {
     const { noun, where } = PARTS[part];
-    if (side === "mid") return { label: `Mid-${noun}s`, text: `Tap halfway between the ${noun} joints` };
-    const point = side ? `${side} ${noun}` : noun;
-    return {
-      label: capitalise(point),
-      text: `Tap the ${point}: ${where[choice.view] ?? where[planeOf(choice)] ?? where}`,
-    };
+    return POINT_PHRASES[side ?? "midline"](noun, where[naming.view] ?? where[planeOf(naming)] ?? where);
   });
 }

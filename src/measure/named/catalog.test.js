@@ -5,17 +5,17 @@ import { saveProblem } from "../angles";
 import { titleOf } from "../readings";
 import { partOf } from "../../body/landmarks";
 import { PARTS } from "../../body/parts";
-import { choicesFor, identityOf, isDetectable, promptsOf } from "./catalog";
+import { namingsFor, identityOf, isDetectable, promptsOf } from "./catalog";
 import { NAMED } from "./table";
 import { VIEWS } from "./views";
 
 test.each(Object.keys(VIEWS))(
-  "every choice from the %s can be placed by hand, with its own prompt for each point",
+  "every naming from the %s can be placed by hand, with its own prompt for each point",
   (view) => {
     const figure = drawFigure({ view });
-    for (const choice of choicesFor(view)) {
-      const measurement = placedOnFigure(choice, figure);
-      const texts = promptsOf(choice).map(({ text }) => text);
+    for (const naming of namingsFor(view)) {
+      const measurement = placedOnFigure(naming, figure);
+      const texts = promptsOf(naming).map(({ text }) => text);
       expect(saveProblem(measurement, figure)).toBeNull();
       expect(new Set(texts).size).toBe(measurement.points.length);
       expect(texts.join()).not.toMatch(/undefined|null|object|(front|back) (ear|hip|shoulder)/);

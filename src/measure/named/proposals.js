@@ -1,7 +1,7 @@
 import { saveProblem } from "../angles";
 import { readingsOf } from "../readings";
 import { detectedPoints, isSure, oppositeOf } from "../../body/landmarks";
-import { bodyPointsOf, choicesFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
+import { bodyPointsOf, namingsFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
 import { NAMED } from "./table";
 import { VIEWS } from "./views";
@@ -23,7 +23,7 @@ export function proposeMeasurement(choice, landmarks, photo) {
 
 function suitsPose(measurement, photo) {
   const { proposedUpTo = Infinity } = NAMED[measurement.name];
-  return readingsOf(measurement, photo, 0).every(({ value }) => Math.abs(value) <= proposedUpTo);
+  return readingsOf(measurement, photo).every(({ value }) => Math.abs(value) <= proposedUpTo);
 }
 
 const swapSides = (landmarks) => landmarks.map((point) => ({ ...point, landmark: oppositeOf(point.landmark) }));
@@ -37,7 +37,7 @@ export function analyzePosture(found, photo, { view: chosenView } = {}) {
   const view = chosenView ?? detectedView;
   const landmarks = view === VIEWS[detectedView].opposite ? swapSides(found) : found;
   const upright = isUpright(landmarks, photo);
-  const measurements = choicesFor(view)
+  const measurements = namingsFor(view)
     .filter((choice) => !isFarLimb(choice) && (upright || !NAMED[choice.name].reference))
     .map((choice) => proposeMeasurement(choice, landmarks, photo))
     .filter((measurement) => measurement && suitsPose(measurement, photo));

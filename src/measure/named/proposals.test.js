@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { drawFigure, squatPose } from "../../../dev/figure";
 import { between } from "../../../test/measurements";
-import { readingsOf, titleOf } from "../readings";
+import { readingsOf, shownReading, titleOf } from "../readings";
 import { viewOf } from "./orientation";
 import { analyzePosture, NOT_SQUARE, NOT_UPRIGHT, proposeMeasurement } from "./proposals";
 import { VIEWS } from "./views";
@@ -9,7 +9,8 @@ import { VIEWS } from "./views";
 function analyze(options, change = (landmarks) => landmarks, correction) {
   const figure = drawFigure(options);
   const analysis = analyzePosture(change(figure.landmarks), figure, correction);
-  const texts = analysis.measurements.map((each) => [titleOf(each), readingsOf(each, figure, 0)[0].text]);
+  const exactText = (each) => shownReading({ ...readingsOf(each, figure)[0], plusMinus: 0 }, 0).text;
+  const texts = analysis.measurements.map((each) => [titleOf(each), exactText(each)]);
   return { ...analysis, texts: Object.fromEntries(texts), titles: analysis.measurements.map(titleOf) };
 }
 

@@ -1,15 +1,17 @@
 // Every named measurement is one row.
 //   kind, reference  its shape (../kinds.js)
+//   listedAs         its title in a list of both planes, where another has the same one
 //   views            where it can be measured
 //   points           keys of PARTS, in placing order. Without left_, right_ or mid_, the measured side is meant
-//   sided            whether a body has a left and a right one
+//   sided            whether a body has a left and a right one, which then have their `titles`
 //   positive         the turn that counts as positive, on the right limb, seen from the back or from the right
 //   zero             the clockwise turn from the first line to the second in the neutral position (0: in line)
 //   from             the lowest value, where the range is not centred on zero
 //   hingeLimit       the furthest that a hinge can bend backward; beyond it the limb is flexed and rotated
 //   proposedUpTo     larger values are not proposed, as they come from a pose that the measurement is not meant for
-//   words            for a positive, a negative and a zero value, which stands at the #
-//   parts            label and words for each angle, where there are several
+//   words            what stands before a value that is `positive`, `negative`, `zero`, or `unclear` as it lies inside
+//                    its own ±; and what stands after the size of a change that is a `rise` or a `fall`
+//   parts            label, title and words for each value, where there are several
 
 const FRONTAL = ["front", "back"];
 const SAGITTAL = ["right", "left"];
@@ -20,58 +22,109 @@ const LEVEL = { kind: "line", reference: "horizontal", views: FRONTAL, positive:
 const LEAN = { kind: "line", reference: "vertical", views: SAGITTAL, positive: CLOCKWISE };
 const JOINT = { kind: "angle", reference: null, views: SAGITTAL, positive: ANTICLOCKWISE, sided: true };
 
+const SIDEWAYS = { rise: "further right", fall: "further left" };
+const DROPS = { rise: "lower on the right", fall: "lower on the left" };
+const FORE_AND_AFT = { rise: "further forward", fall: "further back" };
+const BENDS = { rise: "more flexed", fall: "more extended" };
+const GROWS = { rise: "larger", fall: "smaller" };
+
 export const NAMED = {
   head_tilt: {
     ...LEVEL,
     title: "Head tilt",
     summary: "Ear to ear, from horizontal",
     points: ["right_ear", "left_ear"],
-    words: ["Head tilted right #", "Head tilted left #", "Head level #"],
+    words: {
+      positive: "Head tilted right",
+      negative: "Head tilted left",
+      zero: "Head level",
+      unclear: "No clear head tilt",
+      ...SIDEWAYS,
+    },
   },
   shoulder_level: {
     ...LEVEL,
     title: "Shoulder level",
     summary: "Shoulder to shoulder, from horizontal",
     points: ["right_shoulder", "left_shoulder"],
-    words: ["Right shoulder lower #", "Left shoulder lower #", "Shoulders level #"],
+    words: {
+      positive: "Right shoulder lower",
+      negative: "Left shoulder lower",
+      zero: "Shoulders level",
+      unclear: "No clear shoulder drop",
+      ...DROPS,
+    },
   },
   hip_level: {
     ...LEVEL,
     title: "Hip level",
     summary: "Hip joint to hip joint, from horizontal",
     points: ["right_hip", "left_hip"],
-    words: ["Right hip lower #", "Left hip lower #", "Hips level #"],
+    words: {
+      positive: "Right hip lower",
+      negative: "Left hip lower",
+      zero: "Hips level",
+      unclear: "No clear hip drop",
+      ...DROPS,
+    },
   },
   trunk_side_lean: {
     ...LEAN,
     title: "Trunk lean",
+    listedAs: "Trunk side lean",
     summary: "Mid-hips to mid-shoulders, from vertical",
     views: FRONTAL,
     points: ["mid_hip", "mid_shoulder"],
-    words: ["Trunk leans right #", "Trunk leans left #", "Trunk upright #"],
+    words: {
+      positive: "Trunk leans right",
+      negative: "Trunk leans left",
+      zero: "Trunk upright",
+      unclear: "No clear side lean",
+      ...SIDEWAYS,
+    },
   },
   knee_alignment: {
     ...JOINT,
     title: "Knee alignment",
+    titles: { left: "Left knee alignment", right: "Right knee alignment" },
     summary: "Knee inside (valgus) or outside (varus) the leg’s line",
     views: FRONTAL,
     points: ["hip", "knee", "ankle"],
     proposedUpTo: 45,
-    words: ["Knee valgus #", "Knee varus #", "Knee in line #"],
+    words: {
+      positive: "Knee valgus",
+      negative: "Knee varus",
+      zero: "Knee in line",
+      unclear: "No clear knee deviation",
+      rise: "further inward",
+      fall: "further outward",
+    },
   },
   head_position: {
     ...LEAN,
     title: "Head position",
     summary: "Shoulder to ear, from vertical",
     points: ["shoulder", "ear"],
-    words: ["Head forward #", "Head back #", "Head over shoulder #"],
+    words: {
+      positive: "Head forward",
+      negative: "Head back",
+      zero: "Head over shoulder",
+      unclear: "No clear head shift",
+      ...FORE_AND_AFT,
+    },
   },
   trunk_lean: {
     ...LEAN,
     title: "Trunk lean",
     summary: "Hip to shoulder, from vertical",
     points: ["hip", "shoulder"],
-    words: ["Trunk leans forward #", "Trunk leans back #", "Trunk upright #"],
+    words: {
+      positive: "Trunk leans forward",
+      negative: "Trunk leans back",
+      zero: "Trunk upright",
+      unclear: "No clear trunk lean",
+      ...FORE_AND_AFT,
+    },
   },
   plumb_chain: {
     ...LEAN,
@@ -81,54 +134,130 @@ export const NAMED = {
     points: ["ankle", "knee", "hip", "shoulder", "ear"],
     proposedUpTo: 50,
     parts: [
-      { label: "Ankle to knee", words: ["Knee ahead of ankle #", "Knee behind ankle #", "Knee over ankle #"] },
-      { label: "Knee to hip", words: ["Hip ahead of knee #", "Hip behind knee #", "Hip over knee #"] },
-      { label: "Hip to shoulder", words: ["Shoulder ahead of hip #", "Shoulder behind hip #", "Shoulder over hip #"] },
-      { label: "Shoulder to ear", words: ["Ear ahead of shoulder #", "Ear behind shoulder #", "Ear over shoulder #"] },
+      {
+        label: "Ankle to knee",
+        title: "Plumb chain, ankle to knee",
+        words: {
+          positive: "Knee ahead of ankle",
+          negative: "Knee behind ankle",
+          zero: "Knee over ankle",
+          unclear: "No clear knee shift",
+          ...FORE_AND_AFT,
+        },
+      },
+      {
+        label: "Knee to hip",
+        title: "Plumb chain, knee to hip",
+        words: {
+          positive: "Hip ahead of knee",
+          negative: "Hip behind knee",
+          zero: "Hip over knee",
+          unclear: "No clear hip shift",
+          ...FORE_AND_AFT,
+        },
+      },
+      {
+        label: "Hip to shoulder",
+        title: "Plumb chain, hip to shoulder",
+        words: {
+          positive: "Shoulder ahead of hip",
+          negative: "Shoulder behind hip",
+          zero: "Shoulder over hip",
+          unclear: "No clear shoulder shift",
+          ...FORE_AND_AFT,
+        },
+      },
+      {
+        label: "Shoulder to ear",
+        title: "Plumb chain, shoulder to ear",
+        words: {
+          positive: "Ear ahead of shoulder",
+          negative: "Ear behind shoulder",
+          zero: "Ear over shoulder",
+          unclear: "No clear ear shift",
+          ...FORE_AND_AFT,
+        },
+      },
     ],
   },
   knee_angle: {
     ...JOINT,
     title: "Knee angle",
+    titles: { left: "Left knee angle", right: "Right knee angle" },
     summary: "Flexion or hyperextension",
     points: ["hip", "knee", "ankle"],
     positive: CLOCKWISE,
     hingeLimit: 45,
-    words: ["Knee flexion #", "# hyperextension", "Knee straight #"],
+    words: {
+      positive: "Knee flexion",
+      negative: "Knee hyperextension",
+      zero: "Knee straight",
+      unclear: "No clear knee bend",
+      ...BENDS,
+    },
   },
   hip_angle: {
     ...JOINT,
     title: "Hip angle",
+    titles: { left: "Left hip angle", right: "Right hip angle" },
     summary: "Flexion or extension of the thigh on the trunk",
     points: ["shoulder", "hip", "knee"],
     from: -150,
-    words: ["Hip flexion #", "Hip extension #", "Hip neutral #"],
+    words: {
+      positive: "Hip flexion",
+      negative: "Hip extension",
+      zero: "Hip neutral",
+      unclear: "No clear hip bend",
+      ...BENDS,
+    },
   },
   shoulder_angle: {
     ...JOINT,
     title: "Shoulder angle",
+    titles: { left: "Left shoulder angle", right: "Right shoulder angle" },
     summary: "Flexion or extension of the arm on the trunk",
     points: ["hip", "shoulder", "elbow"],
     zero: 180,
     from: -120,
-    words: ["Shoulder flexion #", "Shoulder extension #", "Shoulder neutral #"],
+    words: {
+      positive: "Shoulder flexion",
+      negative: "Shoulder extension",
+      zero: "Shoulder neutral",
+      unclear: "No clear arm lift",
+      ...BENDS,
+    },
   },
   elbow_angle: {
     ...JOINT,
     title: "Elbow angle",
+    titles: { left: "Left elbow angle", right: "Right elbow angle" },
     summary: "Flexion or hyperextension",
     points: ["shoulder", "elbow", "wrist"],
     hingeLimit: 30,
-    words: ["Elbow flexion #", "# hyperextension", "Elbow straight #"],
+    words: {
+      positive: "Elbow flexion",
+      negative: "Elbow hyperextension",
+      zero: "Elbow straight",
+      unclear: "No clear elbow bend",
+      ...BENDS,
+    },
   },
   ankle_angle: {
     ...JOINT,
     kind: "twoLines",
     title: "Ankle angle",
+    titles: { left: "Left ankle angle", right: "Right ankle angle" },
     summary: "Dorsiflexion or plantar flexion",
     points: ["knee", "ankle", "heel", "foot_index"],
     zero: -90,
-    words: ["Ankle dorsiflexion #", "Ankle plantar flexion #", "Ankle neutral #"],
+    words: {
+      positive: "Ankle dorsiflexion",
+      negative: "Ankle plantar flexion",
+      zero: "Ankle neutral",
+      unclear: "No clear ankle bend",
+      rise: "more dorsiflexed",
+      fall: "more plantar flexed",
+    },
   },
   craniovertebral_angle: {
     ...LEVEL,
@@ -138,7 +267,13 @@ export const NAMED = {
     points: ["c7", "tragus"],
     positive: ANTICLOCKWISE,
     from: -45,
-    words: ["Craniovertebral angle #", "Ear below C7 #", "Ear level with C7 #"],
+    words: {
+      positive: "Craniovertebral angle",
+      negative: "Ear below C7",
+      zero: "Ear level with C7",
+      unclear: "Craniovertebral angle",
+      ...GROWS,
+    },
   },
   thoracic_curve: {
     ...JOINT,
@@ -146,7 +281,14 @@ export const NAMED = {
     summary: "The bend of the upper back, from C7 to T12",
     points: ["c7", "thoracic_apex", "t12"],
     sided: false,
-    words: ["Thoracic curve #", "Thoracic curve reversed #", "Upper back straight #"],
+    words: {
+      positive: "Thoracic curve",
+      negative: "Thoracic curve reversed",
+      zero: "Upper back straight",
+      unclear: "No clear thoracic curve",
+      rise: "more curved",
+      fall: "less curved",
+    },
   },
   pelvic_tilt: {
     ...LEVEL,
@@ -154,30 +296,52 @@ export const NAMED = {
     summary: "PSIS to ASIS, from horizontal",
     views: SAGITTAL,
     points: ["psis", "asis"],
-    words: ["Anterior pelvic tilt #", "Posterior pelvic tilt #", "ASIS level with PSIS #"],
+    words: {
+      positive: "Anterior pelvic tilt",
+      negative: "Posterior pelvic tilt",
+      zero: "ASIS level with PSIS",
+      unclear: "No clear pelvic tilt",
+      rise: "more anterior",
+      fall: "more posterior",
+    },
   },
   pelvic_level: {
     ...LEVEL,
     title: "Pelvic level",
     summary: "Both ASIS or both PSIS, from horizontal",
     points: { front: ["right_asis", "left_asis"], back: ["right_psis", "left_psis"] },
-    words: ["Right pelvis lower #", "Left pelvis lower #", "Pelvis level #"],
+    words: {
+      positive: "Right pelvis lower",
+      negative: "Left pelvis lower",
+      zero: "Pelvis level",
+      unclear: "No clear pelvic drop",
+      ...DROPS,
+    },
   },
   q_angle: {
     ...JOINT,
     title: "Q angle",
+    titles: { left: "Left Q angle", right: "Right Q angle" },
     summary: "ASIS, kneecap and tibial tuberosity",
     views: ["front"],
     points: ["asis", "patella", "tibial_tuberosity"],
-    words: ["Q angle #", "Q angle reversed #", "Q angle #"],
+    words: { positive: "Q angle", negative: "Q angle reversed", zero: "Q angle", unclear: "Q angle", ...GROWS },
   },
   rearfoot_angle: {
     ...JOINT,
     kind: "twoLines",
     title: "Rearfoot angle",
+    titles: { left: "Left rearfoot angle", right: "Right rearfoot angle" },
     summary: "The heel’s midline against the calf’s",
     views: ["back"],
     points: ["calf", "achilles", "heel_top", "heel_base"],
-    words: ["Rearfoot valgus #", "Rearfoot varus #", "Rearfoot in line #"],
+    words: {
+      positive: "Rearfoot valgus",
+      negative: "Rearfoot varus",
+      zero: "Rearfoot in line",
+      unclear: "No clear heel tilt",
+      rise: "more everted",
+      fall: "more inverted",
+    },
   },
 };

@@ -1,10 +1,10 @@
 import { max, sort } from "d3-array";
 import { VIEWS } from "../../measure/named/views";
-import { overlayEntries } from "../../overlay/entries";
+import { annotationsOf } from "../../overlay/annotations";
 import { combinedPlusMinus } from "../../measure/precision";
 import { changesAt } from "../../change/changes";
 import { progressCharts } from "../../change/progressCharts";
-import { readingsOf, titleOf } from "../../measure/readings";
+import { shownReadings, titleOf } from "../../measure/readings";
 import changesOf from "../../visits/changesOf";
 import readReview from "../../visits/readReview";
 
@@ -13,10 +13,10 @@ const MOST_VIEWS = 6;
 
 function viewOf(slot, decimals) {
   const { view, photo, measurements, earlier } = slot;
-  const entries = overlayEntries(measurements);
+  const entries = annotationsOf(measurements);
   const rows = entries.flatMap(({ measurement, number, color }) => {
     const changes = changesOf(measurement, slot, decimals);
-    return readingsOf(measurement, photo, decimals).map((reading, index) => ({
+    return shownReadings(measurement, photo, decimals).map((reading, index) => ({
       ...(index === 0 && { number, color, title: titleOf(measurement) }),
       named: Boolean(measurement.name),
       reading,

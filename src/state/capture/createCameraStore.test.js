@@ -97,7 +97,7 @@ describe.each(["back", "front"])("the figure shot with the %s camera", (cameraFa
     ["trunk_lean", "left"],
   ])("gives the same levelled %s from the %s at −3°, 0° and +3°", async (name, view) => {
     const valueOn = (figure, level) =>
-      readingsOf(placedOnFigure({ name, side: null, view }, figure), { ...figure, ...level }, 1)[0].value;
+      readingsOf(placedOnFigure({ name, side: null, view }, figure), { ...figure, ...level })[0].value;
     const truth = valueOn(drawFigure({ view, pose }));
 
     for (const rollDeg of [-3, 0, 3]) {

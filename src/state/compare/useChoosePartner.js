@@ -1,6 +1,6 @@
 import { titleOn } from "../../compare/comparison";
 import { possiblePairs } from "../../compare/pairs";
-import { readingsOf } from "../../measure/readings";
+import { shownReadings } from "../../measure/readings";
 import { colors } from "../../theme";
 import useDialogs from "../useDialogs";
 
@@ -9,7 +9,7 @@ export default function useChoosePartner(store, items, decimals) {
   const dialogs = useDialogs();
 
   function describe(item, measurement) {
-    const values = readingsOf(measurement, item.photo, decimals).map(({ valueText }) => valueText);
+    const values = shownReadings(measurement, item.photo, decimals).map(({ valueText }) => valueText);
     return `${titleOn(item, measurement)}: ${values.join(", ")}`;
   }
 

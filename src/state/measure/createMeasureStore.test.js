@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { drawFigure } from "../../../dev/figure";
 import { KINDS } from "../../measure/kinds";
 import { identityOf, namedMeasurement } from "../../measure/named/catalog";
-import { readingsOf } from "../../measure/readings";
+import { shownReadings } from "../../measure/readings";
 import { LANDMARKS } from "../../pose/blazePose/landmarks";
 import createMeasureStore from "./createMeasureStore";
 import nextStep from "./nextStep";
@@ -111,7 +111,7 @@ test("proposals go when the closer look finds nobody, and another person inherit
 test("correcting the view swaps left and right, and analysing again repeats nothing that is saved", () => {
   const work = open();
   const shoulders = () =>
-    readingsOf(
+    shownReadings(
       work.all().find(({ name }) => name === "shoulder_level"),
       photo,
       0,

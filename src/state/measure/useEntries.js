@@ -1,5 +1,5 @@
 import { startTransition, useEffect, useMemo, useState } from "react";
-import { overlayEntries } from "../../overlay/entries";
+import { annotationsOf } from "../../overlay/annotations";
 import { useMeasure, useMeasureStore } from "./MeasureContext";
 import { withPoint } from "./sheet";
 
@@ -7,7 +7,7 @@ import { withPoint } from "./sheet";
 export function useEntries() {
   const measurements = useMeasure((state) => state.sheet.measurements);
   const selectedId = useMeasure((state) => state.sheet.selectedId);
-  return useMemo(() => overlayEntries(measurements, selectedId), [measurements, selectedId]);
+  return useMemo(() => annotationsOf(measurements, selectedId), [measurements, selectedId]);
 }
 
 /**

@@ -1,13 +1,13 @@
 import { useState } from "react";
 import { useApp } from "../AppContext";
-import usePhotoLinks from "./usePhotoLinks";
+import useChangeLinks from "../change/useChangeLinks";
 
 const NOT_PICKING = { picking: false, first: null };
 
 /** A tap on a chart's point opens its photo. While `picking`, two taps open Compare instead. */
 export default function usePointPicking() {
   const { haptics } = useApp().device;
-  const links = usePhotoLinks();
+  const links = useChangeLinks();
   const [{ picking, first }, setState] = useState(NOT_PICKING);
 
   function press(point) {

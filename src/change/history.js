@@ -1,0 +1,46 @@
+import { groups } from "d3-array";
+import { isSameDay } from "date-fns/isSameDay";
+import { isSameMethod } from "../measure/method";
+import { changeBetween } from "./changeBetween";
+import { countedValues } from "./values";
+
+/** One person's `[{ measurement, photo }]` as a list of values for each named thing, oldest first. */
+export const historyOf = (measured) => groups(countedValues(measured), ({ key }) => key).map(([, values]) => values);
+
+/** Whether the last day before had shown the same change already, and nothing has gone back since. */
+function hasHeld({ earlier, later, difference }, alike, decimals) {
+  const witness = alike.findLast(({ at }) => !isSameDay(at, later.at));
+  const moves = (from, to, way) => {
+    const change = changeBetween(from, to, decimals);
+    return change.verdict === "changed" && Math.sign(change.difference) === way * Math.sign(difference);
+  };
+  return Boolean(witness) && moves(earlier, later, 1) && moves(earlier, witness, 1) && !moves(witness, later, -1);
+}
+
+/**
+ * The `value` at `index` of one thing's values, with its change `sinceFirst` and `sincePrevious`; both are null for
+ * the first. Values of another method are passed over, unless there is nothing else to set it beside.
+ */
+export function changesAt(values, index, decimals) {
+  const value = values[index];
+  const alike = values.slice(0, index).filter((earlier) => isSameMethod(earlier, value));
+  const since = (earlier = values[index - 1]) => (earlier ? changeBetween(earlier, value, decimals) : null);
+  const sinceFirst = since(alike[0]);
+  return {
+    value,
+    sinceFirst: sinceFirst && hasHeld(sinceFirst, alike, decimals) ? { ...sinceFirst, verdict: "held" } : sinceFirst,
+    sincePrevious: since(alike.at(-1)),
+  };
+}
+
+export const latestChanges = (values, decimals) => changesAt(values, values.length - 1, decimals);
+
+/** A history as it stood at a visit: only the things that it measured, and nothing after it. */
+export const historyUpTo = (history, visitId) =>
+  history
+    .map((values) => values.slice(0, values.findIndex((value) => value.visitId === visitId) + 1))
+    .filter((values) => values.length > 0);
+
+/** Each value of a visit with its changes, as `changesAt` gives them. `measured` is all that its person has. */
+export const visitChanges = (measured, visitId, decimals) =>
+  historyUpTo(historyOf(measured), visitId).map((values) => latestChanges(values, decimals));

@@ -1,0 +1,61 @@
+import { formatPlusMinus, formatSigned, formatValue } from "../measure/format";
+import { methodGapOf } from "../measure/method";
+import { signWordsOf } from "../measure/named/signed";
+import { shownReading } from "../measure/readings";
+import { hasChanged } from "./changeBetween";
+
+// Photos can show a change, but never that there was none, so nothing here may read as "stable".
+export const VERDICTS = {
+  held: "Changed, and held",
+  changed: "Changed",
+  tooSmall: "Too small to tell from these photos",
+  otherMethod: "Measured differently",
+};
+
+export const CHANGE_NOTE =
+  "The ± of a change assumes like clothing, and leaves out how a person’s stance varies from day to day.";
+
+export const VIEWS_DISAGREE = "The two views disagree, which widens the ±";
+
+const METHOD_GAPS = {
+  hand: "One was placed by hand and the other detected",
+  points: "Not the same points were placed by hand",
+  pipeline: "Detected by different versions of the app",
+  viewpoint: "Only one is corrected for where the camera stood",
+};
+
+function moveText({ later: { name, index, unit }, difference }, decimals) {
+  if (!name) return formatSigned(difference, decimals, unit);
+  const { rise, fall } = signWordsOf(name, index);
+  return `${formatValue(Math.abs(difference), decimals, unit)} ${difference > 0 ? rise : fall}`;
+}
+
+/**
+ * A change with its words, and with `earlier` and `later` as `shownReading` gives them.
+ *
+ * - `verdictText`, and the `detail` behind it: "14.0° further back (±5.0°)", "1.2° apart, within ±5.0°"
+ * - `fromTo`: "Head forward 20.0° → 6.0°"; `spoken`: all three, for screen readers
+ * - `differenceText` ("-14.0°") and `plusMinusText`; both are null between two methods
+ * - `moveText`: "14.0° further back", or null unless the person has changed
+ */
+export function shownChange(change, decimals) {
+  const { verdict, difference } = change;
+  const [earlier, later] = [change.earlier, change.later].map((value) => shownReading(value, decimals));
+  const alike = verdict !== "otherMethod";
+  const plusMinusText = alike ? formatPlusMinus(change.plusMinus, decimals, later.unit) : null;
+  const move = hasChanged(change) ? moveText(change, decimals) : null;
+  const detail = !alike
+    ? METHOD_GAPS[methodGapOf(earlier.method, later.method)]
+    : move
+      ? `${move} (${plusMinusText})`
+      : `${formatValue(Math.abs(difference), decimals, later.unit)} apart, within ${plusMinusText}`;
+  return {
+    ...change,
+    ...{ earlier, later, detail, plusMinusText },
+    verdictText: VERDICTS[verdict],
+    differenceText: alike ? formatSigned(difference, decimals, later.unit) : null,
+    moveText: move,
+    fromTo: `${earlier.text} → ${later.name && earlier.direction === later.direction ? later.sizeText : later.text}`,
+    spoken: `${VERDICTS[verdict]}: ${detail}. From ${earlier.text} to ${later.text}`,
+  };
+}

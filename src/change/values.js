@@ -1,0 +1,105 @@
+import { groups, mean, min, sort } from "d3-array";
+import { methodKey, shareByHand } from "../measure/method";
+import { identityOf, valueTitle } from "../measure/named/catalog";
+import { NAMED } from "../measure/named/table";
+import { planeOf, VIEWS } from "../measure/named/views";
+import { readingsOf } from "../measure/readings";
+import { isViewInDoubt } from "../visits/doubts";
+import { combineViews } from "./noise";
+
+// The one rule for what counts. Something "measured" is a `{ measurement, photo }`.
+
+const NAME_ORDER = Object.keys(NAMED);
+const VIEW_ORDER = Object.keys(VIEWS);
+
+// A photo without a date has no place in time, and a wrong view swaps left and right.
+const canCount = ({ measurement, photo }) =>
+  measurement.name && !photo.undated && !isViewInDoubt(photo) && (!photo.visitId || measurement.view === photo.view);
+
+const dayOf = ({ id, personId, capturedAt }) => (personId ? `${personId} ${new Date(capturedAt).toDateString()}` : id);
+
+/** A photo's visit or, outside visits, its person's day. */
+const occasionOf = (photo) => photo.visitId ?? dayOf(photo);
+
+/** On the day of a visit, other photos add only what the visit lacks: one that it replaced is no second occasion. */
+function besideVisits(measured) {
+  const thingOf = ({ measurement, photo }) => `${dayOf(photo)} ${identityOf(measurement)}`;
+  const inVisits = new Set(measured.filter(({ photo }) => photo.visitId).map(thingOf));
+  return measured.filter((one) => one.photo.visitId || !inVisits.has(thingOf(one)));
+}
+
+const lastOfEach = (list, keyOf) => [...new Map(list.map((one) => [keyOf(one), one])).values()];
+
+/** Of one occasion: on a photo, the measurement saved last for its identity; and of a view, the latest photo with it. */
+function latestAmong(measured) {
+  const inOrder = sort(
+    measured,
+    ({ photo }) => photo.capturedAt,
+    ({ photo }) => photo.id,
+    ({ measurement }) => measurement.updatedAt,
+    ({ measurement }) => measurement.createdAt,
+    ({ measurement }) => measurement.id,
+  );
+  const onPhotos = new Set(lastOfEach(inOrder, ({ measurement, photo }) => `${identityOf(measurement)} ${photo.id}`));
+  return lastOfEach(
+    inOrder.filter((one) => onPhotos.has(one)),
+    ({ measurement }) => `${identityOf(measurement)} ${measurement.view}`,
+  );
+}
+
+/** Views that were measured differently are not averaged. Hand work counts before detection, and then the newer. */
+function combined(views) {
+  const lead = sort(
+    views,
+    ({ reading }) => shareByHand(reading.method),
+    ({ reading }) => reading.method.corrected,
+    ({ measurement }) => measurement.updatedAt,
+  ).at(-1).reading;
+  const sources = views.filter(({ reading }) => methodKey(reading.method) === methodKey(lead.method));
+  const readings = sources.map(({ reading }) => reading);
+  const { kind, name, side, index, unit, wraps, method } = lead;
+  const { value, noise, disagree } = combineViews(readings);
+  return {
+    ...{ kind, name, side, index, unit, wraps, method, value, noise, disagree, sources },
+    title: valueTitle(lead),
+    plane: planeOf(lead),
+    // Much of a value's own error is the same from either side, so a second view does not narrow it.
+    plusMinus: Math.max(
+      mean(readings, ({ plusMinus }) => plusMinus),
+      disagree ? noise : 0,
+    ),
+    setAside: views.filter((view) => !sources.includes(view)),
+  };
+}
+
+function valuesOn(occasion, measured) {
+  const at = min(measured, ({ photo }) => Date.parse(photo.capturedAt));
+  const visitId = measured[0].photo.visitId ?? null;
+  const read = sort(latestAmong(measured), ({ measurement }) => VIEW_ORDER.indexOf(measurement.view)).flatMap(
+    ({ measurement, photo }) => readingsOf(measurement, photo).map((reading) => ({ measurement, photo, reading })),
+  );
+  return groups(read, ({ reading }) => `${identityOf(reading)}:${reading.index}`).map(([key, views]) => ({
+    ...{ key, occasion, visitId, at },
+    ...combined(views),
+  }));
+}
+
+/**
+ * One value for each named thing and occasion, in the table's order and then oldest first. It can be shown and compared
+ * like a reading, and also has:
+ *
+ * - `key`, equal for values of the same thing, with its `title` and `plane`
+ * - `occasion`, its `visitId` or null, and the time that it began `at`
+ * - `sources`: the one or two `{ measurement, photo, reading }` behind it, and whether they `disagree`
+ * - `setAside`: an opposite view that is left out, as it was measured by another method
+ */
+export function countedValues(measured) {
+  const counting = besideVisits(measured.filter(canCount));
+  return sort(
+    groups(counting, ({ photo }) => occasionOf(photo)).flatMap(([occasion, own]) => valuesOn(occasion, own)),
+    ({ name }) => NAME_ORDER.indexOf(name),
+    ({ key }) => key,
+    ({ at }) => at,
+    ({ occasion }) => occasion,
+  );
+}

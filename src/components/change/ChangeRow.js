@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+import { shownChange, VIEWS_DISAGREE } from "../../change/phrases";
+import { shownReading } from "../../measure/readings";
+import useChangeLinks from "../../state/change/useChangeLinks";
+import useSettings from "../../state/useSettings";
+import { colors, space, TARGET } from "../../theme";
+import { formatDate } from "../../utils/dates";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
+import Verdict from "./Verdict";
+
+/**
+ * One of `countedValues` as a row of a card, beside the earlier value of its `change` if it has one. A press opens
+ * their photos. The earlier date is left out where it is the `since` that a heading gives. `start` leads the title.
+ */
+export default function ChangeRow({ value, change, title = value.title, since, start, onPress, style, ...rest }) {
+  const decimals = useSettings((settings) => settings.decimals);
+  const links = useChangeLinks();
+  const { text, plusMinusText } = shownReading(value, decimals);
+  const shown = change && shownChange(change, decimals);
+  const date = change && formatDate(change.earlier.at);
+  const caution = value.disagree && VIEWS_DISAGREE;
+  const spoken = shown ? `${title}, since ${date}. ${shown.spoken}` : `${title}. ${text} ${plusMinusText}`;
+  const [{ photo, measurement }] = value.sources;
+  return (
+    <View testID="change-row" {...rest}>
+      <Touchable
+        label={caution ? `${spoken}. ${caution}` : spoken}
+        accessibilityHint={onPress ? undefined : change ? "Compares the two photos" : "Opens its photo"}
+        onPress={onPress ?? (() => (change ? links.compareValues(change) : links.open(photo, measurement)))}
+        style={[styles.row, style]}
+      >
+        <View style={styles.heading}>
+          {start}
+          <Text variant="caption" style={styles.title}>
+            {date && date !== since ? `${title} · since ${date}` : title}
+          </Text>
+        </View>
+        <Text testID="values" variant="label" figures>
+          {shown ? shown.fromTo : text}
+          {!shown && <Text variant="caption">{` ${plusMinusText}`}</Text>}
+        </Text>
+        {shown && <Verdict change={shown} />}
+        {caution && (
+          <Text variant="caption" color={colors.caution}>
+            {caution}
+          </Text>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TARGET, gap: space.xs, paddingHorizontal: space.l, paddingVertical: space.m },
+  heading: { flexDirection: "row", alignItems: "center", gap: space.s },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import { photoPairs } from "../../change/photoPairs";
+
+/** The ways from a value, or from a change between two, to the photos behind it. */
+export default function useChangeLinks() {
+  const navigation = useNavigation();
+
+  /** The earlier photo goes left, so that a difference is the change over time. */
+  function compare(a, b, measurementId) {
+    const [left, right] = (a.capturedAt <= b.capturedAt ? [a, b] : [b, a]).map(({ id }) => ({ id, type: "photo" }));
+    navigation.navigate("Compare", { left, right, measurementId });
+  }
+
+  return {
+    open: (photo, measurement) => navigation.navigate("Measure", { mediaId: photo.id, measurementId: measurement.id }),
+
+    compare,
+
+    compareValues({ earlier, later }) {
+      const [[then, now]] = photoPairs(earlier, later);
+      compare(then.photo, now.photo, now.measurement.id);
+    },
+  };
+}
