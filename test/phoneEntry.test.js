@@ -102,7 +102,7 @@ async function addRecords({ device, storage }) {
 test("every screen opens, shows its own words and gives native views only what they take", async () => {
   const { navigation, ...app } = await launch();
   const { person, visit, photo, image, video } = await addRecords(app);
-  app.stores.covers.getState().setCovers(photo.uri, []);
+  app.stores.covers.getState().setDraft(photo, []);
   const pair = { left: { id: photo.id, type: "photo" }, right: { id: image.id, type: "image" } };
   const screens = {
     Measure: { params: { mediaId: photo.id }, shows: /90\.0°/ },

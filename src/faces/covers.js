@@ -43,6 +43,12 @@ export const coverAt = ({ x, y }, radius = RADIUS.usual) => onPhoto({ x, y, radi
 export const coverIndexAt = (covers, point, photo) =>
   covers.findLastIndex((cover) => apart(cover, point, photo) <= cover.radius);
 
+/** The covers, and those of the `proposals` that are not under one of them. */
+export const withProposals = (covers, proposals, photo) => [
+  ...covers,
+  ...proposals.filter((proposal) => coverIndexAt(covers, proposal, photo) < 0),
+];
+
 export const resized = (cover, factor) => ({
   ...cover,
   radius: clamp(cover.radius * factor, RADIUS.least, RADIUS.most),

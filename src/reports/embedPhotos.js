@@ -19,20 +19,29 @@ async function dataUriOf({ files }, makeJpeg, mostCharacters) {
   }
 }
 
+/** Nothing is left in it of what the covers hide. */
+function coveredJpeg(flatten, photo, covers, { longSide }) {
+  const scale = Math.min(1, longSide / Math.max(photo.width, photo.height));
+  const [width, height] = [photo.width, photo.height].map((side) => Math.round(side * scale));
+  return flatten("photo", { photo, covers, width, height });
+}
+
 const nullIfDamaged = (error) => (error.code === "undecodable" ? null : Promise.reject(error));
 
 /**
  * Each of `photos` as a data URI, since iOS prints no local files, or null where the file is lost. They are encoded
- * afresh, so nothing but pixels leaves. `coveredJpeg` draws those that have `covers`.
+ * afresh, so nothing but pixels leaves. `flatten` draws those that have `covers`, by id.
  */
-export default async function embedPhotos(device, photos, { covers, coveredJpeg, signal, onProgress }) {
+export default async function embedPhotos(device, photos, { covers, flatten, signal, onProgress }) {
   const sources = new Map();
   for (const [index, photo] of photos.entries()) {
     throwIfCancelled(signal);
     if (!photo.uri || sources.has(photo.uri)) continue;
     onProgress?.(index / photos.length, `Picture ${index + 1} of ${photos.length}`);
     const makeJpeg = (size) =>
-      covers?.[photo.uri]?.length > 0 ? coveredJpeg(photo, covers, size) : device.resizer.toJpeg(photo.uri, size);
+      covers?.[photo.id]?.length > 0
+        ? coveredJpeg(flatten, photo, covers[photo.id], size)
+        : device.resizer.toJpeg(photo.uri, size);
     sources.set(photo.uri, await dataUriOf(device, makeJpeg, PHOTO_CHARACTERS / photos.length).catch(nullIfDamaged));
   }
   return photos.map(({ uri }) => sources.get(uri) ?? null);

@@ -14,12 +14,12 @@ test("100 pages of pure noise stay within the budget", async () => {
 
 test("a lost or damaged photo leaves a gap, but a cover that cannot be drawn stops the report", async () => {
   const device = createTestDevice();
-  const good = { uri: await device.files.writeTemporary("good.jpg", await plainJpeg()) };
+  const good = { id: "good", uri: await device.files.writeTemporary("good.jpg", await plainJpeg()) };
   const damaged = { uri: await device.files.writeTemporary("damaged.jpg", "no picture") };
   const jpeg = expect.stringMatching(/^data:image\/jpeg;base64,\/9j\//);
   expect(await embedPhotos(device, [{ uri: null }, damaged, good], {})).toEqual([null, null, jpeg]);
 
-  const failing = { covers: { [good.uri]: [{}] }, coveredJpeg: () => Promise.reject(new Error("No memory")) };
+  const failing = { covers: { good: [{}] }, flatten: () => Promise.reject(new Error("No memory")) };
   await expect(embedPhotos(device, [good], failing)).rejects.toThrow("No memory");
   await expect(embedPhotos(device, [good], { signal: { aborted: true } })).rejects.toThrow(CancelledError);
 });

@@ -4,7 +4,7 @@ import ImageStage from "../components/images/ImageStage";
 import StageLayout from "../components/stage/StageLayout";
 import Pills from "../components/ui/Pills";
 import StagePage from "../components/ui/StagePage";
-import useFaceSwitch from "../state/faces/useFaceSwitch";
+import useCoverFaces from "../state/faces/useCoverFaces";
 import useFlattened from "../state/flatten/useFlattened";
 import useSettings from "../state/useSettings";
 import { fileName } from "../utils/fileName";
@@ -24,7 +24,7 @@ export default function ComparePreviewScreen({ route }) {
   const [detailed, setDetailed] = useState(true);
   const [zoomed, setZoomed] = useState(false);
   const photos = [items.left.photo, items.right.photo];
-  const faces = useFaceSwitch(photos);
+  const faces = useCoverFaces(photos);
   const drawn = useFlattened("comparison", {
     ...{ items, pairings, blend, detailed, decimals },
     crops: zoomed ? crops : undefined,

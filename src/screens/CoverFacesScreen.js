@@ -4,23 +4,29 @@ import CoverEditor from "../components/faces/CoverEditor";
 import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";
 import { useApp } from "../state/AppContext";
+import { SEARCHING } from "../state/faces/useCoverFaces";
 import useDialogs from "../state/useDialogs";
 import counted from "../utils/counted";
 
-/** Opened by useCoverFaces, which waits for its answer. */
+/** Opened by useCoverReview, which waits for its answer. */
 export default function CoverFacesScreen({ navigation, route }) {
-  const { photos } = route.params;
+  const [photos] = useState(route.params.photos);
   const dialogs = useDialogs();
-  const { covers, setCovers, endReview } = useStore(useApp().stores.covers);
-  const bare = photos.filter(({ uri }) => covers[uri].length === 0);
-  const firstBare = photos.indexOf(bare[0]);
-  const [index, setIndex] = useState(Math.max(0, firstBare));
-  const photo = photos[index];
+  const { drafts, setDraft, search, endReview } = useStore(useApp().stores.covers);
+  const isBare = ({ id }) => drafts[id].covers.length === 0;
+  const isUnsearched = ({ id }) => Boolean(drafts[id].cause);
+  const [seen, setSeen] = useState([photos.find((one) => isBare(one) || isUnsearched(one)) ?? photos[0]]);
+  const show = (next) => setSeen([...seen, next]);
+  const photo = seen.at(-1);
+  const index = photos.indexOf(photo);
   const several = photos.length > 1;
 
   useEffect(() => navigation.addListener("beforeRemove", () => endReview(false)), [navigation, endReview]);
 
   async function finish() {
+    const unseen = photos.find((one) => isUnsearched(one) && !seen.includes(one));
+    if (unseen) return show(unseen);
+    const bare = photos.filter(isBare);
     const question = {
       icon: "eye",
       title: several ? `No cover on ${counted(bare.length, "photo")}` : "No cover on this photo",
@@ -28,13 +34,13 @@ export default function CoverFacesScreen({ navigation, route }) {
       confirmLabel: "Continue without",
       cancelLabel: "Place a cover",
     };
-    if (bare.length > 0 && !(await dialogs.confirm(question))) return setIndex(firstBare);
+    if (bare.length > 0 && !(await dialogs.confirm(question))) return show(bare[0]);
     endReview(true);
     return navigation.isFocused() && navigation.goBack();
   }
 
   const turn = (label, icon, to) => (
-    <IconButton key={label} tone="dark" {...{ label, icon }} disabled={!photos[to]} onPress={() => setIndex(to)} />
+    <IconButton key={label} tone="dark" {...{ label, icon }} disabled={!photos[to]} onPress={() => show(photos[to])} />
   );
 
   return (
@@ -46,10 +52,11 @@ export default function CoverFacesScreen({ navigation, route }) {
       }
     >
       <CoverEditor
-        key={photo.uri}
+        key={photo.id}
         photo={photo}
-        covers={covers[photo.uri]}
-        onChange={(list) => setCovers(photo.uri, list)}
+        draft={drafts[photo.id]}
+        onChange={(covers) => setDraft(photo, covers)}
+        onSearch={() => dialogs.run(SEARCHING, (work) => search(photo, work))}
         onDone={finish}
       />
     </StagePage>

@@ -8,7 +8,7 @@ export default async function createStores({ device, storage }, dialogs) {
   return {
     dialogs,
     analysis: createAnalysisStore({ device, storage }),
-    covers: createCoverStore(),
+    covers: createCoverStore(device),
     flatten: createFlattenStore(device),
     settings: await createSettingsStore(storage, dialogs.getState().actions),
   };

@@ -20,7 +20,7 @@ export default function ReportViews({ views, covers }) {
               cachePolicy="none"
               style={StyleSheet.absoluteFill}
             />
-            <Covers covers={covers?.[photo.uri]} photo={photo} />
+            <Covers covers={covers[photo.id]} photo={photo} />
           </View>
           <Text variant="small" centered color={colors.ink}>
             {title}

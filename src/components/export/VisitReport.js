@@ -42,7 +42,13 @@ export default function VisitReport({ contents, decimals }) {
         <Text>{summaryOf(contents)}</Text>
       </Card>
       <Card rows>
-        <SwitchRow icon="eye-off" title="Cover faces" value={Boolean(faces.covers)} onChange={faces.toggle} />
+        <SwitchRow
+          icon="eye-off"
+          title="Cover faces"
+          subtitle={faces.caution}
+          value={faces.on}
+          onChange={faces.toggle}
+        />
         <Row icon="create" title={visit.note ? "Note" : "Add note"} subtitle={visit.note} onPress={editNote} />
       </Card>
     </Page>

@@ -1,5 +1,5 @@
 import { titleOf } from "../../measure/readings";
-import useFaceSwitch from "../../state/faces/useFaceSwitch";
+import useCoverFaces from "../../state/faces/useCoverFaces";
 import useFlattened from "../../state/flatten/useFlattened";
 import useSettings from "../../state/useSettings";
 import { UserError } from "../../utils/errors";
@@ -12,11 +12,11 @@ import ImageStage from "./ImageStage";
 const MISSING = { error: new UserError("Its file is missing. Restore a backup, or delete this record.") };
 
 export default function ImageViewer({ record }) {
-  const { snapshot, cleanUri, label } = record;
+  const { id, snapshot, cleanUri, label } = record;
   const decimals = useSettings((settings) => settings.decimals);
-  const photo = { ...snapshot, uri: cleanUri };
-  const faces = useFaceSwitch([photo]);
-  const covers = faces.covers?.[cleanUri];
+  const photo = { ...snapshot, id, uri: cleanUri };
+  const faces = useCoverFaces([photo]);
+  const covers = faces.covers[id];
   // The saved file never changes, so a covered copy is drawn afresh from the clean photo.
   const covered = useFlattened("measurement", covers && { photo, measurement: snapshot, decimals, covers });
   const saved = record.missing ? MISSING : { image: record };

@@ -1,11 +1,13 @@
 import { useMemo } from "react";
 import { canMatch } from "../../compare/pairs";
+import { valuesOf } from "../../model/fields";
+import { PHOTO_SNAPSHOT } from "../../model/records";
 import useStored from "../useStored";
 import usePoses from "./usePoses";
 
-const photoOf = ({ width, height, levelDeg, capturedAt }, uri, label) => ({
-  ...{ uri, width, height },
-  ...{ levelDeg, capturedAt, label },
+const photoOf = (source, { id, label, personId }, uri) => ({
+  ...valuesOf(PHOTO_SNAPSHOT, source),
+  ...{ id, label, personId, uri },
 });
 
 // A measurement image is compared as its clean photo and its snapshot, so that its lines can be lit or left out.
@@ -13,10 +15,10 @@ async function readItem(storage, slot) {
   const isImage = slot?.type === "image";
   const record = slot && (await (isImage ? storage.images : storage.media).get(slot.id));
   if (!record) return null;
-  const { id, personId, label, snapshot } = record;
+  const { id, personId, snapshot } = record;
   return isImage
-    ? { personId, photo: photoOf(snapshot, record.cleanUri, label), measurements: [{ ...snapshot, id }] }
-    : { personId, photo: photoOf(record, record.uri, label), measurements: await storage.measurements.forMedia(id) };
+    ? { personId, photo: photoOf(snapshot, record, record.cleanUri), measurements: [{ ...snapshot, id }] }
+    : { personId, photo: photoOf(record, record, record.uri), measurements: await storage.measurements.forMedia(id) };
 }
 
 const hasUnnamedPair = ([left, right]) =>

@@ -5,7 +5,7 @@ import { blamingFullDisk } from "../../storage/space";
 import { fileName } from "../../utils/fileName";
 import { useApp } from "../AppContext";
 import useLongTask from "../backup/useLongTask";
-import useCoverFaces from "../faces/useCoverFaces";
+import useFlatten from "../flatten/useFlatten";
 import useSharing from "../sharing/useSharing";
 import useDialogs from "../useDialogs";
 
@@ -14,7 +14,7 @@ export default function useReports() {
   const { device } = useApp();
   const dialogs = useDialogs();
   const { shareFile } = useSharing();
-  const { coveredJpeg } = useCoverFaces();
+  const flatten = useFlatten();
   const asLongTask = useLongTask();
   const paper = paperFor(device.print.region());
 
@@ -31,7 +31,7 @@ export default function useReports() {
     /** `compose({ paper, embed })` gives the report's HTML. `embed(photos, covers)` gives their data URIs. */
     sharePdf: (nameParts, compose) =>
       share("PDF", async ({ signal, onProgress }) => {
-        const embed = (photos, covers) => embedPhotos(device, photos, { covers, coveredJpeg, signal, onProgress });
+        const embed = (photos, covers) => embedPhotos(device, photos, { covers, flatten, signal, onProgress });
         const html = await compose({ paper, embed });
         onProgress(undefined, "Laying out the pages");
         return printReport(device, { html, paper, nameParts, signal });

@@ -2,7 +2,7 @@ import measurementReport, { MOST_PAGES } from "../../reports/measurementReport";
 import measurementsCsv from "../../reports/measurementsCsv";
 import readMeasured from "../../reports/readMeasured";
 import { useApp } from "../AppContext";
-import useCoverFaces from "../faces/useCoverFaces";
+import { useCoverReview } from "../faces/useCoverFaces";
 import useDialogs from "../useDialogs";
 import useSettings from "../useSettings";
 import useReports from "./useReports";
@@ -24,7 +24,7 @@ export default function useShareMeasurements() {
   const { storage } = useApp();
   const dialogs = useDialogs();
   const decimals = useSettings((settings) => settings.decimals);
-  const { reviewCovers } = useCoverFaces();
+  const reviewCovers = useCoverReview();
   const { sharePdf, shareCsv } = useReports();
 
   async function shareReport(measured, nameParts, coverFaces) {

@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 import visitReport from "../../reports/visit/visitReport";
 import { useApp } from "../AppContext";
-import useFaceSwitch from "../faces/useFaceSwitch";
+import useCoverFaces from "../faces/useCoverFaces";
 import useReports from "./useReports";
 
 /** Sharing a visit's report, whose `contents` are from `readContents`. */
@@ -9,7 +9,7 @@ export default function useVisitReport(contents, decimals) {
   const { visit, person, views } = contents;
   const { paper, sharePdf } = useReports();
   const photos = views.filter(({ pictured }) => pictured).map(({ photo }) => photo);
-  const faces = useFaceSwitch(photos.filter(({ uri }) => uri));
+  const faces = useCoverFaces(photos);
   const analyzing = useStore(useApp().stores.analysis, ({ findings }) =>
     photos.some(({ id }) => findings[id]?.pending),
   );

@@ -1,48 +1,52 @@
 import { useNavigation } from "@react-navigation/native";
-import { proposeCovers } from "../../faces/covers";
-import { throwIfCancelled } from "../../utils/errors";
+import { useStore } from "zustand";
 import { useApp } from "../AppContext";
-import useFlatten from "../flatten/useFlatten";
 import useDialogs from "../useDialogs";
+import { coversOf } from "./createCoverStore";
 
-/** A photo here is `{ uri, width, height }`, and `covers` maps each photo's URI to its list. */
-export default function useCoverFaces() {
-  const { device, stores } = useApp();
+export const SEARCHING = { busy: "Finding faces", failure: "Could not look for faces", cancellable: true };
+
+/** Each photo once. One whose file is lost shows no face. */
+function coverable(photos) {
+  const byId = new Map(photos.map(({ id, uri, width, height }) => [id, { id, uri, width, height }]));
+  return [...byId.values()].filter(({ uri }) => uri);
+}
+
+/** `await review(photos)` finds the faces and has the user check them. Gives their covers, or undefined after Back. */
+export function useCoverReview() {
+  const store = useApp().stores.covers;
   const navigation = useNavigation();
   const dialogs = useDialogs();
-  const flatten = useFlatten();
 
-  async function propose(photos, { signal, onProgress }) {
-    for (const [index, photo] of photos.entries()) {
-      if (stores.covers.getState().covers[photo.uri]?.length) continue;
-      if (photos.length > 1) onProgress(index / photos.length);
-      // Where detection fails, the review says that no face was found and the user places the cover.
-      const landmarks = await device.pose.detectPose(photo.uri, { signal }).catch(() => []);
-      const faces = await device.pose.detectFaces(photo.uri, { signal }).catch(() => []);
-      throwIfCancelled(signal);
-      stores.covers.getState().setCovers(photo.uri, proposeCovers({ landmarks, faces }, photo));
-    }
-    return true;
-  }
+  return async function review(all) {
+    const photos = coverable(all);
+    if (photos.length === 0) return {};
+    const { prepareReview, awaitReview } = store.getState();
+    if (!(await dialogs.run(SEARCHING, (work) => prepareReview(photos, work).then(() => true)))) return undefined;
+    navigation.navigate("CoverFaces", { photos });
+    return (await awaitReview(photos)) ? coversOf(store.getState(), photos) : undefined;
+  };
+}
+
+/**
+ * "Cover faces" as a switch, which is `on` once all these photos are approved. `covers` holds those of any that are,
+ * and `caution` says where the switch alone would mislead.
+ */
+export default function useCoverFaces(all) {
+  const review = useCoverReview();
+  const store = useApp().stores.covers;
+  const approved = useStore(store, (state) => state.approved);
+  const photos = coverable(all);
+  const covers = coversOf({ approved }, photos);
+  const possible = photos.length > 0;
+  const on = possible && photos.every(({ id }) => covers[id]);
+  const bare = photos.filter(({ id }) => !covers[id]?.length).length;
+  const whichBare =
+    photos.length > 1 ? `No cover on ${bare} of the ${photos.length} photos.` : "No cover on this photo.";
 
   return {
-    /** Finds the faces and lets the user check them. Gives the `covers`, or undefined if the user backs out. */
-    async reviewCovers(all) {
-      const byUri = new Map(all.map(({ uri, width, height }) => [uri, { uri, width, height }]));
-      const photos = [...byUri.values()].filter(({ uri }) => uri);
-      if (photos.length === 0) return {};
-      const words = { busy: "Finding faces", failure: "Could not look for faces", cancellable: true };
-      if (!(await dialogs.run(words, (work) => propose(photos, work)))) return undefined;
-      navigation.navigate("CoverFaces", { photos });
-      return stores.covers.getState().awaitReview();
-    },
-
-    /** A temporary JPEG, `{ uri, width, height }`, in which nothing is left of what the covers hide. */
-    async coveredJpeg(photo, covers, { longSide }) {
-      if (photo.uri && !covers[photo.uri]) throw new Error("This photo has not been checked for faces");
-      const scale = Math.min(1, longSide / Math.max(photo.width, photo.height));
-      const size = { width: Math.round(photo.width * scale), height: Math.round(photo.height * scale) };
-      return flatten("photo", { photo, covers: covers[photo.uri], ...size });
-    },
+    ...{ on, possible, covers },
+    caution: bare > 0 && (on || bare < photos.length) ? whichBare : null,
+    toggle: () => (on ? store.getState().switchOff(photos) : review(photos)),
   };
 }
