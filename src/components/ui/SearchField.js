@@ -1,25 +1,22 @@
-import { StyleSheet, TextInput, View } from "react-native";
-import useTextScale from "../../state/useTextScale";
-import { colors, radius, space, TARGET, type } from "../../theme";
+import { StyleSheet, View } from "react-native";
+import { colors, radius, space, TARGET } from "../../theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
+import { Input } from "./TextField";
 
 export default function SearchField({ label = "Search", value, onChange, style }) {
-  const fontSize = type.subtitle.fontSize * useTextScale();
   return (
     <View style={[styles.field, style]}>
       <Icon name="search" size={18} color={colors.muted} />
-      <TextInput
+      <Input
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChange}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
-        allowFontScaling={false}
-        style={[styles.input, { fontSize }]}
+        style={styles.input}
       />
       {value ? (
         <IconButton
@@ -47,8 +44,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: TARGET,
     paddingHorizontal: space.s,
-    color: colors.ink,
-    fontFamily: type.body.fontFamily,
     outlineStyle: "solid",
     outlineWidth: 0,
   },

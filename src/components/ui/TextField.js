@@ -1,22 +1,46 @@
+import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space, type } from "../../theme";
 import Text from "./Text";
 
-export default function TextField({ label, error, multiline, style, ...rest }) {
+/**
+ * The bare input of every field. It holds what was typed itself, and takes `value` only when that changes: a dialog's
+ * props arrive one commit late, and React Native would meanwhile write the old text back over each keystroke.
+ */
+export function Input({ value, onChangeText, style, ...rest }) {
   const fontSize = type.subtitle.fontSize * useTextScale();
+  const [{ given, text }, setHeld] = useState({ given: value, text: value });
+  if (value !== given) setHeld({ given: value, text: value });
+
+  function change(typed) {
+    setHeld({ given: value, text: typed });
+    onChangeText(typed);
+  }
+
+  return (
+    <TextInput
+      value={text}
+      onChangeText={change}
+      allowFontScaling={false}
+      placeholderTextColor={colors.muted}
+      style={[styles.words, { fontSize }, style]}
+      {...rest}
+    />
+  );
+}
+
+export default function TextField({ label, error, multiline, style, ...rest }) {
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="small">
         {label}
       </Text>
-      <TextInput
+      <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
         multiline={multiline}
-        allowFontScaling={false}
-        placeholderTextColor={colors.muted}
-        style={[styles.input, { fontSize }, multiline && styles.multiline, error && styles.invalid]}
+        style={[styles.input, multiline && styles.multiline, error && styles.invalid]}
         {...rest}
       />
       {error ? (
@@ -29,6 +53,7 @@ export default function TextField({ label, error, multiline, style, ...rest }) {
 }
 
 const styles = StyleSheet.create({
+  words: { color: colors.ink, fontFamily: type.body.fontFamily },
   field: { gap: space.xs },
   input: {
     minHeight: scaled(46),
@@ -37,8 +62,6 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.track,
     backgroundColor: colors.card,
-    color: colors.ink,
-    fontFamily: type.body.fontFamily,
   },
   multiline: { height: scaled(120), textAlignVertical: "top" },
   invalid: { borderColor: colors.danger },
