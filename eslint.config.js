@@ -30,6 +30,21 @@ const BROWSER_ONLY = [
   ...["OffscreenCanvas", "createImageBitmap", "WebAssembly", "crypto"],
 ];
 const NETWORK = ["fetch", "XMLHttpRequest", "WebSocket"];
+// Each of these works in a browser and fails on a phone, so the UI kit does it once.
+const KIT_ONLY = [
+  {
+    selector: "ImportDeclaration[source.value=/^react-native/] > ImportSpecifier[imported.name='TextInput']",
+    message: "Use ui/TextField: in a dialog, a bare TextInput has each keystroke undone and redone.",
+  },
+  {
+    selector: "JSXOpeningElement[name.name!='Text'] > JSXAttribute[name.name='aria-live']",
+    message: "Put aria-live on ui/Text: VoiceOver has no live regions.",
+  },
+  {
+    selector: "JSXAttribute[name.name='accessibilityLiveRegion']",
+    message: "Put aria-live on ui/Text: VoiceOver has no live regions.",
+  },
+];
 const TESTS = ["**/*.test.js", "test/**"];
 
 module.exports = defineConfig([
@@ -53,6 +68,11 @@ module.exports = defineConfig([
       "no-restricted-globals": ["error", ...BROWSER_ONLY, ...NETWORK],
       "no-restricted-properties": ["error", { property: "toSorted", message: "Hermes lacks it." }],
     },
+  },
+  {
+    files: ["src/**"],
+    ignores: [...TESTS, "src/components/ui/{Text,TextField}.js"],
+    rules: { "no-restricted-syntax": ["error", ...KIT_ONLY] },
   },
   {
     files: [`src/{${RULES}}/**`],

@@ -33,7 +33,7 @@ export default function RollReading({ camera, status }) {
           {words}
         </Text>
       </View>
-      {lean && <Chip aria-live="polite" icon="swap-vertical" label={lean} />}
+      {lean && <Chip live icon="swap-vertical" label={lean} />}
     </View>
   );
 }

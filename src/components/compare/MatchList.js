@@ -15,8 +15,8 @@ export default function MatchList({ lines, lit, detecting, onSelect, onChange })
 
   if (lines.length === 0) {
     return (
-      <View aria-live="polite" style={styles.none}>
-        <Text variant="subtitle" centered>
+      <View style={styles.none}>
+        <Text aria-live="polite" spokenAtOnce variant="subtitle" centered>
           No matching measurements
         </Text>
         <Text variant="caption" centered>

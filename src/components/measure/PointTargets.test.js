@@ -19,7 +19,7 @@ test("a screen reader moves a point by one pixel and hears the new angle", () =>
   const store = createMeasureStore({ photo, measurements: [{ id: "a", kind: "angle", points }] });
   const app = { device: {}, stores: { settings: createStore(() => ({ decimals: 1 })) } };
   const stage = { box: makeMutable({ x: 0, y: 0, width: 200, height: 200 }), drag: makeMutable(null) };
-  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibility");
+  const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
   render(
     <AppContext value={app}>
       <MeasureContext value={store}>
@@ -30,11 +30,11 @@ test("a screen reader moves a point by one pixel and hears the new angle", () =>
       </MeasureContext>
     </AppContext>,
   );
-  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Angle, 90\.0°/));
+  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Angle, 90\.0°/), { queue: true });
 
   const point = screen.getByRole("button", { name: "Point 1" });
   const { name } = point.props.accessibilityActions.find(({ label }) => label === "Move right");
   fireEvent(point, "accessibilityAction", { nativeEvent: { actionName: name } });
-  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Angle, 89\.4°/));
+  expect(announce).toHaveBeenLastCalledWith(expect.stringMatching(/^Angle, 89\.4°/), { queue: true });
   expect(point).toBeSelected();
 });

@@ -16,8 +16,8 @@ const TONES = {
   ...hintColors,
 };
 
-/** A small capsule of status. With `onPress` it sits inside a full-size target. */
-export default function Chip({ label, icon, endIcon, tone = "dark", lines, onPress, style, ...rest }) {
+/** A small capsule of status. With `onPress` it sits inside a full-size target; a `live` one is spoken. */
+export default function Chip({ label, icon, endIcon, tone = "dark", lines, live, onPress, style, ...rest }) {
   const { fill, text } = TONES[tone];
   const Frame = onPress ? Touchable : View;
   return (
@@ -25,6 +25,7 @@ export default function Chip({ label, icon, endIcon, tone = "dark", lines, onPre
       <View style={[styles.chip, { backgroundColor: fill }]}>
         {icon && <Icon name={icon} size={13} color={text} />}
         <Text
+          {...(live && { "aria-live": "polite", spokenAtOnce: true })}
           variant="small"
           color={text}
           figures

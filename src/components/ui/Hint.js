@@ -9,7 +9,14 @@ export default function Hint({ tone = "editing", icon = tone === "caution" && "w
   return (
     <View style={[styles.hint, { backgroundColor: fill }, style]}>
       {icon && <Icon name={icon} size={16} color={text} />}
-      <Text aria-live="polite" variant="caption" color={text} centered={!icon} style={styles.words}>
+      <Text
+        aria-live="polite"
+        spokenAtOnce={tone === "caution"}
+        variant="caption"
+        color={text}
+        centered={!icon}
+        style={styles.words}
+      >
         {children}
       </Text>
     </View>

@@ -1,15 +1,41 @@
-import { Children, createContext, useContext } from "react";
-import { Platform, StyleSheet, Text as NativeText } from "react-native";
+import { NavigationContext } from "@react-navigation/native";
+import { Children, createContext, useContext, useEffect, useRef } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, Text as NativeText } from "react-native";
 import useTextScale from "../../state/useTextScale";
 import { colors, textScales, type } from "../../theme";
-import Announcement from "./Announcement";
+
+const LIVE_ROLES = { alert: "assertive", status: "polite" };
 
 /** Set by Glass: muted grey is too faint on glass over a black photo. */
 export const OnGlassContext = createContext(false);
 
+const wordsOf = (children) =>
+  Children.toArray(children)
+    .map((child) => (child.props ? wordsOf(child.props.children) : child))
+    .join("");
+
+/** Says what a live region leaves unsaid: iOS has none, and Android's is silent about the words that it appears with. */
+function Announcement({ words, urgent, atOnce }) {
+  const screen = useContext(NavigationContext);
+  const last = useRef(atOnce ? null : words);
+
+  useEffect(() => {
+    const unsaid = Platform.OS === "ios" ? words !== last.current : Platform.OS === "android" && last.current === null;
+    last.current = words;
+    if (!unsaid || !words || screen?.isFocused() === false) return;
+    // Unqueued, a new hint would cut off the angle that changed with it.
+    AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: !urgent });
+  }, [words, urgent, screen]);
+
+  return null;
+}
+
 /**
  * `variant` is a key of the theme's `type`; `figures` keeps digits from shifting as an angle changes. It scales itself,
  * because Android's own scaling is not linear and a layout could not tell how much room to leave.
+ *
+ * With `aria-live`, screen readers speak its words when they change, and with `spokenAtOnce` also as they appear. An
+ * alert, a status and assertive words do both.
  */
 export default function Text({
   variant = "body",
@@ -18,6 +44,9 @@ export default function Text({
   figures,
   allowFontScaling = true,
   maxFontSizeMultiplier = variant === "title" ? textScales.title : textScales.reading,
+  role,
+  "aria-live": live = LIVE_ROLES[role],
+  spokenAtOnce = live === "assertive" || role in LIVE_ROLES,
   style,
   ...rest
 }) {
@@ -27,6 +56,9 @@ export default function Text({
   const wanted = color ?? look.color;
   const text = (
     <NativeText
+      role={role}
+      // React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={live}
       allowFontScaling={false}
       style={[
         look,
@@ -39,12 +71,11 @@ export default function Text({
       {...rest}
     />
   );
-  const atOnce = rest.role === "alert" || rest.role === "status";
-  if (Platform.OS !== "ios" || !(atOnce || rest["aria-live"])) return text;
+  if (!live) return text;
   return (
     <>
       {text}
-      <Announcement words={Children.toArray(rest.children).join("")} atOnce={atOnce} />
+      <Announcement words={wordsOf(rest.children)} urgent={live === "assertive"} atOnce={spokenAtOnce} />
     </>
   );
 }
