@@ -11,7 +11,7 @@ const AT_A_TIME = 250;
 export default async function measurementsCsv(storage, ids, { layout, decimals, signal, onProgress }) {
   const { header, rowsOf } = CSV_LAYOUTS[layout];
   const pieces = [csvText(header)];
-  for (const [index, some] of chunk(ids, AT_A_TIME).measured()) {
+  for (const [index, some] of chunk(ids, AT_A_TIME).entries()) {
     onProgress?.((index * AT_A_TIME) / ids.length);
     const measured = await readMeasured(storage, some, { uris: false });
     throwIfCancelled(signal);
