@@ -13,10 +13,11 @@ export default function createMedia({ device, database, vault, stamps }) {
     return vault.addRecord(
       "media",
       () => writeFiles(id),
-      async (sql, { takenAt, ...written }) => {
+      async (sql, { takenAt, fovDeg, ...written }) => {
         const record = { ...given, ...written, ...stamps.created(id) };
         record.capturedAt ??= takenAt ?? record.createdAt;
         record.undated &&= !takenAt;
+        record.fovDeg ??= fovDeg;
         record.overlaysBaked = { ...MEDIA.overlaysBaked.default, ...record.overlaysBaked };
         // A link to something that was deleted meanwhile is dropped, so that the photo itself is kept.
         record.personId = (await sql.find("people", record.personId))?.id;
@@ -34,14 +35,14 @@ export default function createMedia({ device, database, vault, stamps }) {
       add(fields, async (id) => ({ type: "photo", ...(await writePhoto(device, asset, fileColumns(id, "photo"))) })),
 
     /** Moves the video at `uri` into storage, so that even a large one is never read or held twice. */
-    addVideo: ({ uri, posterUri, width, height, durationMs }, fields = {}) =>
+    addVideo: ({ uri, posterUri, width, height, durationMs, takenAt }, fields = {}) =>
       add(fields, async (id) => {
         await requireRoom(device.files);
         const columns = fileColumns(id, "video", uri);
         const thumbnail = await writeThumbnail(device, posterUri, columns);
         const bytes = thumbnail.bytes + (await device.files.sizeOf(uri));
         await device.files.move(uri, pendingPath(columns.fileUri));
-        return { type: "video", ...columns, bytes, width, height, durationMs: Math.round(durationMs) };
+        return { type: "video", ...columns, bytes, width, height, durationMs: Math.round(durationMs), takenAt };
       }),
 
     update: (ids, patch) =>

@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import { openFile } from "../utils/binaryFile";
 import { CancelledError } from "../utils/errors";
 import { readMp4Index } from "./mp4Index";
 import { createTimeline, steadyTimeline } from "./timeline";
@@ -9,15 +10,14 @@ import unplayable from "./unplayable";
  * `{ uri, width, height, release() }`, and `close()`. Failures are UserErrors that name the cause.
  */
 export default async function openClip({ files, frames }, uri) {
-  const size = await files.sizeOf(uri);
-  const read = (offset, length) => files.read(uri, offset, length);
+  const file = await openFile(files, uri);
   // The phone may well play a file whose index we cannot follow.
-  const index = await readMp4Index({ size, read }).catch(() => null);
+  const index = await readMp4Index(file).catch(() => null);
   const refuse = async (cause) => {
-    throw unplayable({ size, index, freeBytes: await files.freeBytes() }, cause);
+    throw unplayable({ size: file.size, index, freeBytes: await files.freeBytes() }, cause);
   };
 
-  if (index && !index.codec && !index.damaged) await refuse();
+  if (index && !index.codec) await refuse();
   const reader = await frames.open(uri).catch(refuse);
   const { durationMs, frameRate } = reader;
   const startsMs = index?.startsMs.filter((start) => start < durationMs);

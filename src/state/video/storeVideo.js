@@ -8,7 +8,7 @@ async function probe(device, uri) {
     return {
       poster: await clip.poster(),
       durationMs: Math.round(clip.timeline.durationMs),
-      capturedAt: clip.recordedAt,
+      takenAt: clip.recordedAt,
     };
   } finally {
     await clip.close();
@@ -21,10 +21,10 @@ async function probe(device, uri) {
  */
 export default async function storeVideo({ device, storage }, uri, fields) {
   try {
-    const { poster, durationMs, capturedAt } = await probe(device, uri);
+    const { poster, durationMs, takenAt } = await probe(device, uri);
     // The size that players report ignores rotation; an extracted frame is upright.
-    const video = { uri, posterUri: poster.uri, width: poster.width, height: poster.height, durationMs };
-    return await storage.media.addVideo(video, { capturedAt, ...fields }).finally(poster.release);
+    const video = { uri, posterUri: poster.uri, width: poster.width, height: poster.height, durationMs, takenAt };
+    return await storage.media.addVideo(video, fields).finally(poster.release);
   } catch (error) {
     await device.files.remove(uri);
     throw error;
@@ -33,7 +33,8 @@ export default async function storeVideo({ device, storage }, uri, fields) {
 
 /** Keeps an extracted frame as a photo of its own, which outlives the video. A frame has no level correction. */
 export function storeFrame(storage, video, { picture, timeMs }, { view } = {}) {
-  const { id, capturedAt, label, personId, camera } = video;
-  const fields = { sourceVideoId: id, sourceTimeMs: Math.round(timeMs), capturedAt, label, personId, camera, view };
+  const { id, capturedAt, undated, label, personId, camera } = video;
+  const source = { sourceVideoId: id, sourceTimeMs: Math.round(timeMs) };
+  const fields = { ...source, capturedAt, undated, label, personId, camera, view };
   return storage.media.addPhoto({ uri: picture.uri }, fields);
 }

@@ -1,13 +1,12 @@
 // Decoders draw a cut-off photo with a grey lower part and report no error, so its ending is checked here.
+import { dataViewOf, readBoxes } from "../../utils/binaryFile";
 
 const CHUNK_BYTES = 64 * 1024;
 const JPEG_SCAN_START = 0xda;
 const JPEG_END = [0xff, 0xd9];
 const PNG_END = [0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82];
 const GIF_END = 0x3b;
-const MEDIA_DATA_BOX = 0x6d646174;
-
-const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+const HEIF_PARTS = ["meta", "mdat"];
 
 // From the end, since the marker is last unless the camera appended a motion clip or its own notes.
 async function hasMarker({ read, size }, marker, from) {
@@ -31,15 +30,10 @@ async function jpeg(file) {
   return false;
 }
 
-async function heif({ read, size }) {
-  for (let at = 0; at + 16 <= size;) {
-    const box = viewOf(await read(at, 16));
-    const length = box.getUint32(0) === 1 ? box.getUint32(8) * 2 ** 32 + box.getUint32(12) : box.getUint32(0);
-    if (box.getUint32(4) === MEDIA_DATA_BOX) return at + length <= size;
-    if (length < 8) break;
-    at += length;
-  }
-  return false;
+// Only these boxes must be whole: some phones append notes of their own that are no box at all.
+async function heif(file) {
+  const boxes = (await readBoxes(file)).filter(({ type }) => HEIF_PARTS.includes(type));
+  return HEIF_PARTS.every((part) => boxes.some(({ type }) => type === part)) && !boxes.some(({ cut }) => cut);
 }
 
 const CHECKS = {
@@ -48,10 +42,10 @@ const CHECKS = {
   avif: heif,
   png: (file) => hasMarker(file, PNG_END, 0),
   gif: async ({ read, size }) => (await read(size - 1, 1))[0] === GIF_END,
-  webp: async ({ read, size }) => viewOf(await read(4, 4)).getUint32(0, true) + 8 <= size,
+  webp: async ({ read, size }) => dataViewOf(await read(4, 4)).getUint32(0, true) + 8 <= size,
 };
 
-/** `file` is `{ size, read(offset, length) }`. A format with no marked ending counts as complete. */
+/** A format with no marked ending counts as complete. */
 export default async function isComplete(format, file) {
   return CHECKS[format]?.(file) ?? true;
 }
