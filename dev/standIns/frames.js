@@ -37,12 +37,13 @@ async function showFrameAt(video, seconds) {
 // Chromium caches every video frame that is drawn directly, by the hundreds of megabytes, but not a copy of one.
 async function drawFrame(video, context, width, height) {
   const frame = new VideoFrame(video);
-  const { rotation, visibleRect } = frame;
+  const { rotation, flip, visibleRect } = frame;
   const copy = new ImageData(visibleRect.width, visibleRect.height);
   await frame.copyTo(copy.data, { format: "RGBA" }).finally(() => frame.close());
   const bitmap = await createImageBitmap(copy);
   const [across, down] = rotation % 180 ? [height, width] : [width, height];
   context.translate(width / 2, height / 2);
+  if (flip) context.scale(-1, 1);
   context.rotate((rotation * Math.PI) / 180);
   context.drawImage(bitmap, -across / 2, -down / 2, across, down);
   bitmap.close();
