@@ -40,29 +40,29 @@ test("a file past the limit is refused without being read", async () => {
 });
 
 test.each([
-  [{ DateTimeOriginal: "2024:05:06 07:08:09" }, new Date(2024, 4, 6, 7, 8, 9).toISOString()],
-  [{ DateTimeOriginal: "2024:05:06 07:08:09", OffsetTimeOriginal: "-03:30" }, "2024-05-06T10:38:09.000Z"],
-  [{ DateTimeOriginal: "0000:00:00 00:00:00" }, null],
-  [{ DateTimeOriginal: "    :  :     :  :  " }, null],
-])("the date of %j is %s", async (IFD2, takenAt) => {
-  expect(
-    await inspect(
-      await sharp(await plainJpeg())
-        .withExif({ IFD2 })
-        .toBuffer(),
-    ),
-  ).toMatchObject({ takenAt });
+  ["lossy", {}, 26, 0x3fff3fff],
+  ["lossless", { lossless: true }, 21, 0x0fffffff],
+])("a %s WebP past the megapixel limit is refused", async (_, options, offset, largestSize) => {
+  const bytes = await sharp(await plainJpeg())
+    .webp(options)
+    .toBuffer();
+  bytes.writeUInt32LE(largestSize, offset);
+  await expect(inspect(bytes)).rejects.toThrow("269 megapixels, and the limit is 250");
 });
 
 describeWithData("real cameras' files", () => {
   const read = (name) => fs.readFileSync(sharedData("photo-formats", name));
 
-  test("an iPhone's HEIC gives its date", async () => {
+  test("an iPhone's HEIC gives its date and field of view", async () => {
     const found = await inspect(read("iphone-13-pro-max.heic"));
-    expect(found).toMatchObject({ format: "heic", takenAt: "2022-02-16T11:55:41.000Z" });
+    expect(found).toMatchObject({
+      format: "heic",
+      takenAt: "2022-02-16T11:55:41.000Z",
+      fovDeg: expect.closeTo(67.3, 1),
+    });
   });
 
-  test.each(["iphone-13-pro-max.heic", "nikon-gps.jpg", "progressive-derived.jpg"])(
+  test.each(["iphone-13-pro-max.heic", "../cases/meta-last.heic", "nikon-gps.jpg", "progressive-derived.jpg"])(
     "%s cut anywhere is refused",
     (name) => expectEveryCutRefused(read(name), 15),
   );

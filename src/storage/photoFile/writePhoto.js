@@ -1,7 +1,8 @@
+import { openFile } from "../../utils/binaryFile";
 import { UserError } from "../../utils/errors";
 import { pendingPath } from "../paths";
 import { explainIfFull, requireRoom } from "../space";
-import inspectPhoto, { openFile } from "./inspectPhoto";
+import inspectPhoto from "./inspectPhoto";
 import isComplete from "./isComplete";
 
 const PHOTO = { longSide: 3000, quality: 0.9 };
@@ -35,11 +36,11 @@ const undecodable = (format, cause) =>
 /** Writes a pending photo (upright, bounded, without metadata) and its thumbnail, and gives their columns. */
 export default async function writePhoto(device, asset, columns) {
   await requireRoom(device.files);
-  const { format, takenAt } = await inspectPhoto(device.files, asset);
+  const { format, takenAt, fovDeg } = await inspectPhoto(device.files, asset);
   const { fileUri } = columns;
   const photo = await writeJpeg(device, asset.uri, PHOTO, fileUri).catch((error) => {
     throw error.code === "undecodable" ? undecodable(format, error) : explainIfFull(error);
   });
   const thumbnail = await writeThumbnail(device, await device.files.uriOf(pendingPath(fileUri)), columns);
-  return { ...columns, ...photo, takenAt, bytes: photo.bytes + thumbnail.bytes };
+  return { ...columns, ...photo, takenAt, fovDeg, bytes: photo.bytes + thumbnail.bytes };
 }
