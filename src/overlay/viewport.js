@@ -47,6 +47,13 @@ export function columnBox(fit, frame, column) {
   return movedBox(fit, fit, { ...middle, x: fit.x + clamp(column.x, half, 1 - half) * fit.width }, middle, zoom);
 }
 
+/** The box that fills the frame with a `focus` ({ x, y, width, height }, in fractions, x and y at its middle). */
+export function focusBox(fit, frame, focus) {
+  const zoom = Math.min(frame.width / (fit.width * focus.width), frame.height / (fit.height * focus.height));
+  const middle = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
+  return movedBox(fit, fit, { x: fit.x + focus.x * fit.width, y: fit.y + focus.y * fit.height }, middle, zoom);
+}
+
 /** Where a loupe goes: above the finger, swinging round it toward the middle as the top edge comes near. */
 export function loupeCentre(finger, radius, frame) {
   "worklet";

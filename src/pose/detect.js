@@ -1,5 +1,9 @@
 import { CancelledError, throwIfCancelled } from "../utils/errors";
 import withDeadline from "../utils/withDeadline";
+import { PIPELINES } from "./blazePose/landmarks";
+
+/** The `pipeline` of the landmarks of a detection that ran to its end. */
+export const PIPELINE = PIPELINES.refined;
 
 // The answer is due within 10 s; the rest is for a late timer and for drawing it.
 export const TIME_LIMIT_MS = 9700;

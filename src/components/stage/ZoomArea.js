@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
 import { toFraction } from "../../overlay/steps";
-import { columnBox, fitBox } from "../../overlay/viewport";
+import { columnBox, fitBox, focusBox } from "../../overlay/viewport";
 import EmptyState from "../ui/EmptyState";
 import { StageContext } from "./StageContext";
 import StagePhoto from "./StagePhoto";
@@ -17,6 +17,7 @@ export default function ZoomArea({
   photo,
   frame,
   column,
+  focus,
   label = "Photo",
   handles = NO_HANDLES,
   layers,
@@ -26,10 +27,13 @@ export default function ZoomArea({
   const { width, height } = photo;
   const fit = useMemo(() => fitBox({ width, height }, frame), [width, height, frame]);
   const [firstColumn] = useState(column);
-  const opening = useMemo(() => (firstColumn ? columnBox(fit, frame, firstColumn) : fit), [fit, frame, firstColumn]);
+  const opening = useMemo(() => {
+    if (focus) return focusBox(fit, frame, focus);
+    return firstColumn ? columnBox(fit, frame, firstColumn) : fit;
+  }, [fit, frame, firstColumn, focus]);
   const [shown, setShown] = useState(false);
   const [unreadable, setUnreadable] = useState(false);
-  const { box, settled, settle, toggleZoom, onWheel } = useZoom(fit, opening, shown);
+  const { box, settled, settle, toggleZoom, onWheel } = useZoom(fit, opening, shown, focus);
   const drag = useSharedValue(null);
 
   function report(event, { at, box: boxNow, point }) {

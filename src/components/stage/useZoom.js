@@ -8,10 +8,14 @@ const WHEEL_RATE = 0.0025;
 const WHEEL_REST_MS = 120;
 const ORIGIN = { x: 0, y: 0 };
 
-/** Where the photo is on its stage: `box` each frame, and `settled` between gestures. Until the first, it is at `opening`. */
-export default function useZoom(fit, opening, photoShown) {
+/**
+ * Where the photo is on its stage: `box` each frame, and `settled` between gestures. It is at `opening` until the first
+ * of them, and again with each new `focus`.
+ */
+export default function useZoom(fit, opening, photoShown, focus) {
   const box = useSharedValue(opening);
-  const [zoomed, setZoomed] = useState(undefined);
+  const [moved, setMoved] = useState({});
+  const zoomed = moved.focus === focus ? moved.box : undefined;
   const resting = zoomed === undefined ? opening : fit;
   const settled = useMemo(() => (zoomed ? movedBox(zoomed, fit, ORIGIN, ORIGIN, 1) : resting), [zoomed, fit, resting]);
   const wheelTimer = useRef(null);
@@ -19,10 +23,10 @@ export default function useZoom(fit, opening, photoShown) {
   const followFit = useEffectEvent(() => box.set(photoShown ? withTiming(settled, GLIDE) : settled));
   useLayoutEffect(() => {
     followFit();
-  }, [fit]);
+  }, [fit, focus]);
   useEffect(() => () => clearTimeout(wheelTimer.current), []);
 
-  const settle = (at) => setZoomed(at.width > fit.width ? at : null);
+  const settle = (at) => setMoved({ focus, box: at.width > fit.width ? at : null });
 
   function toggleZoom(at) {
     const target = isZoomed(box.get(), fit) ? fit : movedBox(fit, fit, at, at, DOUBLE_TAP_ZOOM);

@@ -6,9 +6,9 @@ export default function useChangeLinks() {
   const navigation = useNavigation();
 
   /** The earlier photo goes left, so that a difference is the change over time. */
-  function compare(a, b, measurementId) {
+  function compare(a, b, measurementIds) {
     const [left, right] = (a.capturedAt <= b.capturedAt ? [a, b] : [b, a]).map(({ id }) => ({ id, type: "photo" }));
-    navigation.navigate("Compare", { left, right, measurementId });
+    navigation.navigate("Compare", { left, right, measurementIds });
   }
 
   return {
@@ -18,7 +18,7 @@ export default function useChangeLinks() {
 
     compareValues({ earlier, later }) {
       const [[then, now]] = photoPairs(earlier, later);
-      compare(then.photo, now.photo, now.measurement.id);
+      compare(then.photo, now.photo, [then.measurement.id, now.measurement.id]);
     },
   };
 }

@@ -1,0 +1,49 @@
+import { groups } from "d3-array";
+import { bodyOf, detectedPoint, isSure, torsoLength } from "../body/landmarks";
+import { saveProblem } from "../measure/angles";
+import { distance, toPixels } from "../measure/geometry";
+import { HAND, placedBy } from "../measure/method";
+
+// In torsos. A landmark that lands further than this from where it was is on another limb, or on someone else.
+const SAME_JOINT = 0.25;
+
+/**
+ * A named measurement with a new analysis's `viewpoint` and, for its detected points, its `landmarks`. Points placed
+ * by hand stay. Null where the analysis is not sure of the same joints.
+ */
+export function detectAgain(measurement, { landmarks, viewpoint }, photo) {
+  const reach = SAME_JOINT * torsoLength(bodyOf(landmarks, photo));
+  const points = measurement.points.map((point) => {
+    if (placedBy(point) === HAND) return point;
+    const found = detectedPoint(point.landmark, landmarks, photo);
+    return isSure(found) && distance(toPixels(found, photo), toPixels(point, photo)) <= reach ? found : null;
+  });
+  const again = { ...measurement, points, viewpoint };
+  return points.every(Boolean) && !saveProblem(again, photo) ? again : null;
+}
+
+/** Of one thing's sources, those that an analysis by `pipeline` would make more like the others. */
+function outdatedAmong(sources, pipeline) {
+  const pipelinesOf = ({ reading }) => reading.method.placedBy.filter((way) => way !== HAND);
+  const isCorrected = ({ reading }) => reading.method.corrected;
+  const pipelinesDiffer = new Set(sources.flatMap(pipelinesOf)).size > 1;
+  const someCorrected = sources.some(isCorrected);
+  return sources.filter((source) => {
+    const own = pipelinesOf(source);
+    // What this pipeline detected has been looked at already, and its photo gave no viewpoint.
+    const isCurrent = own.length > 0 && own.every((way) => way === pipeline);
+    return !isCurrent && ((pipelinesDiffer && own.length > 0) || (someCorrected && !isCorrected(source)));
+  });
+}
+
+/** What stands between a `historyOf` and one method, as `[{ photo, measurements }]`. */
+export function outdatedPhotos(history, pipeline) {
+  const outdated = history
+    .map((values) => values.flatMap(({ sources, setAside }) => [...sources, ...setAside]))
+    .flatMap((sources) => outdatedAmong(sources, pipeline))
+    .filter(({ photo }) => photo.uri);
+  return groups(outdated, ({ photo }) => photo.id).map(([, own]) => ({
+    photo: own[0].photo,
+    measurements: [...new Set(own.map(({ measurement }) => measurement))],
+  }));
+}

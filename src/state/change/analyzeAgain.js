@@ -1,0 +1,41 @@
+import { mean } from "d3-array";
+import { detectAgain } from "../../change/detectAgain";
+import { methodKey, methodsOf } from "../../measure/method";
+import { analyzePosture } from "../../measure/named/proposals";
+import detect from "../../pose/detect";
+
+const NOT_FOUND = "The same joints were not found again, or the body is not whole in the photo.";
+const TOO_SLOW = "Detection ran out of time.";
+
+const methodText = (measurement) => methodsOf(measurement).map(methodKey).join(" ");
+
+/** Gives why some of the photo's measurements stay as they were, or null. */
+async function analyzeOne({ pose, storage }, { photo, measurements }, signal) {
+  const points = measurements.flatMap((measurement) => measurement.points);
+  const near = { x: mean(points, ({ x }) => x), y: mean(points, ({ y }) => y) };
+  const { outcome, landmarks, rough, cause } = await detect(pose, photo.uri, { near, signal });
+  if (rough) return TOO_SLOW;
+  if (outcome !== "found") return cause ?? NOT_FOUND;
+
+  const ids = measurements.map(({ id }) => id);
+  const stored = (await storage.measurements.forMedia(photo.id)).filter(({ id }) => ids.includes(id));
+  const renewed = stored.flatMap((measurement) => {
+    const again = detectAgain(measurement, analyzePosture(landmarks, photo, { view: measurement.view }), photo);
+    return again && methodText(again) !== methodText(measurement) ? again : [];
+  });
+  if (renewed.length > 0) await storage.measurements.save(renewed);
+  return renewed.length < stored.length ? NOT_FOUND : null;
+}
+
+/**
+ * Analyzes `outdatedPhotos` again and saves each as it is done, so that a cancel keeps what was finished. Gives the
+ * cause for each photo that was left behind.
+ */
+export default async function analyzeAgain(services, outdated, { signal, onProgress } = {}) {
+  const causes = [];
+  for (const [index, one] of outdated.entries()) {
+    onProgress?.(index / outdated.length, `Photo ${index + 1} of ${outdated.length}`);
+    causes.push(await analyzeOne(services, one, signal));
+  }
+  return causes.filter(Boolean);
+}
