@@ -105,6 +105,8 @@ describe("the iOS release", () => {
     expect(keys).toEqual([
       "NSCameraUsageDescription",
       "NSMicrophoneUsageDescription",
+      // expo-sensors links the pedometer and altimeter, and the App Store asks for a text for whatever is linked.
+      "NSMotionUsageDescription",
       "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
@@ -127,11 +129,37 @@ describe("the iOS release", () => {
     expect(privacy.NSPrivacyAccessedAPITypes).toHaveLength(4);
   });
 
+  test("starts React Native from a scene, without which iOS 27 stops it at launch", () => {
+    const { UISceneConfigurations } = readPlist("Info.plist").UIApplicationSceneManifest;
+    const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const sceneDelegate = release.read("node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift");
+    expect(sceneDelegate).toContain(`@objc(${UISceneDelegateClassName})`);
+
+    const appDelegate = release.read("ios/Stanceline/AppDelegate.swift");
+    expect(appDelegate).toMatch(/class AppDelegate:.*ExpoReactNativeFactoryProvider/);
+    expect(appDelegate).not.toContain("startReactNative");
+  });
+
   test("marks its documents as excluded from backup before the app starts", () => {
     expect(release.read("ios/Stanceline/AppDelegate.swift")).toMatch(
-      /\.documentDirectory[^]*isExcludedFromBackup = true[^]*startReactNative/,
+      /\.documentDirectory[^]*isExcludedFromBackup = true[^]*ExpoReactNativeFactory\(/,
     );
   });
+});
+
+test("both releases carry the one build number that app.json states", () => {
+  const { buildNumber } = JSON.parse(release.read("app.json")).expo.ios;
+  expect(plist.parse(release.read("ios/Stanceline/Info.plist")).CFBundleVersion).toBe(buildNumber);
+  expect(release.read("android/app/build.gradle")).toContain(`versionCode ${buildNumber}\n`);
+});
+
+// Expo's own choice, 4.5.1, erases by age: a photo goes back to an older zoom, or a dialog turns invisible.
+test("Reanimated forgets a finished value only once React has it", () => {
+  const updates = "node_modules/react-native-reanimated/Common/cpp/reanimated/Fabric/updates";
+  const registry = release.read(`${updates}/AnimatedPropsRegistry.cpp`);
+  expect(registry).toMatch(/if \(syncedTags_\.contains\(viewTag\)\) \{[^}]*updatesRegistry_\.erase/);
+  expect(registry).not.toContain("removeUpdatesOlderThanTimestamp");
+  expect(JSON.parse(release.read("package.json")).expo.install.exclude).toContain("react-native-reanimated");
 });
 
 test("neither release updates over the air", () => {
