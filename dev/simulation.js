@@ -9,6 +9,7 @@ export const simulation = createStore(() => ({
   pitchDeg: 0,
   cameraPermission: "granted",
   cameraSource: "figure",
+  lens: "26 mm",
   figureView: "front",
   figurePose: { shoulderLevel: 2, hipLevel: -1, headTilt: 2, forwardHead: 8, trunkLean: 2 },
   photoAccessDenied: false,

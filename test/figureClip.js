@@ -45,7 +45,8 @@ export default function figureClip(exercise, disturb = () => ({})) {
       async trackPose({ data }, options) {
         const scene = sceneAt(data.frame, options);
         if (!scene) return null;
-        const { landmarks } = drawFigure(scene.figure);
+        const pipeline = options.precise ? "precise" : "quick";
+        const landmarks = drawFigure(scene.figure).landmarks.map((point) => ({ ...point, pipeline }));
         return { landmarks: scene.edit ? landmarks.map(scene.edit) : landmarks };
       },
     },

@@ -41,6 +41,7 @@ export default function Drawer({ app }) {
           </Section>
           <Section title="Camera">
             <Choice name="cameraSource" label="Source" options={["figure", "webcam"]} />
+            <Choice name="lens" label="Lens" options={["23 mm", "26 mm", "52 mm", "unknown"]} />
             <Choice name="figureView" label="Figure" options={["front", "right", "back", "left", "nobody"]} />
           </Section>
           <Section title="Pose detection">

@@ -60,8 +60,7 @@ function needRoom() {
   if (simulation.getState().storageFull) throw new Error("ENOSPC (No space left on device)");
 }
 
-async function copy(place, path) {
-  needRoom();
+async function add(place, path) {
   const blob = await blobAt(place);
   await store.add(path, new Blob([blob], { type: blob.type || TYPES[path.split(".").pop()] }));
 }
@@ -74,8 +73,12 @@ async function remove(place) {
 
 /** src/device/files.js for a browser: documents persist in IndexedDB, and temporary files are blob URLs. */
 export const files = {
-  copy,
   remove,
+
+  async copy(place, path) {
+    needRoom();
+    await add(place, path);
+  },
 
   /** Only here, for benchmarks: thousands of files that take the room of one. */
   link: async (place, paths) => store.link(paths, await blobAt(place)),
@@ -104,8 +107,9 @@ export const files = {
     return reader.result.split(",").pop();
   },
 
+  // On a phone this is a rename, which needs no room.
   async move(place, path) {
-    if (isUri(place)) return copy(place, path).then(() => release(place));
+    if (isUri(place)) return add(place, path).then(() => release(place));
     await store.rename(place, path);
     if (urlsByPath.has(place)) urlsByPath.set(path, urlsByPath.get(place));
     urlsByPath.delete(place);
@@ -114,7 +118,8 @@ export const files = {
   freeBytes: async () => (simulation.getState().storageFull ? 0 : FREE_BYTES),
 
   async writeTemporary(name, contents) {
-    needRoom();
+    // Where the camera's picture fitted, so did the note that is written before it.
+    if (name !== "shot.json") needRoom();
     return temporaryUri(new Blob([contents]), name);
   },
 

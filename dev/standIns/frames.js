@@ -1,4 +1,5 @@
 // expo-video and expo-video-thumbnails cannot extract frames in a browser. This seeks a hidden <video> instead.
+import { turnedSize } from "../../src/video/turn";
 
 const LAST_FRAME_MS = 33;
 const LATE_FRAME_MS = 1000;
@@ -35,28 +36,29 @@ async function showFrameAt(video, seconds) {
 }
 
 // Chromium caches every video frame that is drawn directly, by the hundreds of megabytes, but not a copy of one.
-async function drawFrame(video, context, width, height) {
+async function drawFrame(video, context, { width, height }, turnDeg) {
   const frame = new VideoFrame(video);
   const { rotation, flip, visibleRect } = frame;
   const copy = new ImageData(visibleRect.width, visibleRect.height);
   await frame.copyTo(copy.data, { format: "RGBA" }).finally(() => frame.close());
   const bitmap = await createImageBitmap(copy);
-  const [across, down] = rotation % 180 ? [height, width] : [width, height];
+  const [across, down] = (rotation + turnDeg) % 180 ? [height, width] : [width, height];
   context.translate(width / 2, height / 2);
+  context.rotate((turnDeg * Math.PI) / 180);
   if (flip) context.scale(-1, 1);
   context.rotate((rotation * Math.PI) / 180);
   context.drawImage(bitmap, -across / 2, -down / 2, across, down);
   bitmap.close();
 }
 
-async function photograph(video, longSide) {
+async function photograph(video, longSide, turnDeg) {
   const scale = Math.min(1, longSide / Math.max(video.videoWidth, video.videoHeight));
-  const width = Math.round(video.videoWidth * scale);
-  const height = Math.round(video.videoHeight * scale);
+  const shrunk = { width: Math.round(video.videoWidth * scale), height: Math.round(video.videoHeight * scale) };
+  const { width, height } = turnedSize(shrunk, turnDeg);
   const canvas = Object.assign(document.createElement("canvas"), { width, height });
   const context = canvas.getContext("2d", { alpha: false, willReadFrequently: true });
   context.imageSmoothingQuality = "medium";
-  await drawFrame(video, context, width, height);
+  await drawFrame(video, context, { width, height }, turnDeg);
   // toBlob waits for the page to fall idle, which can take a second.
   return { uri: canvas.toDataURL("image/jpeg", 0.95), width, height, release() {} };
 }
@@ -72,9 +74,9 @@ async function open(uri) {
   return {
     durationMs: video.duration * 1000 + (video.duration === stated ? 0 : LAST_FRAME_MS),
     frameRate: null,
-    async grab(timeMs, { longSide = Infinity } = {}) {
+    async grab(timeMs, { longSide = Infinity, turnDeg = 0 } = {}) {
       await showFrameAt(video, timeMs / 1000);
-      return photograph(video, longSide);
+      return photograph(video, longSide, turnDeg);
     },
     close() {
       video.removeAttribute("src");

@@ -7,17 +7,22 @@ const LEAN_LIMIT_DEG = 5;
 const PORTRAIT_LIMIT_DEG = 45;
 // Past this pitch too little of gravity lies in the screen's plane for roll to be trusted.
 const FLAT_LIMIT_DEG = 30;
+// Up to this one it still tells which edge is up. Android turns photos by the same limit.
+const QUARTER_LIMIT_DEG = 63;
 
 // Limits are judged to the tenth that is shown, so a guide reading 3.0° is never amber.
 const exceeds = (degrees, limit) => Math.abs(degrees) >= limit + 0.05;
 
 /**
  * How the phone is held. Roll is clockwise as seen facing the screen, and null when the phone lies flat.
- * Pitch is positive when the screen turns toward the ceiling.
+ * Pitch is positive when the screen turns toward the ceiling. `quarterDeg` is the nearest quarter turn of roll, and stays
+ * as it was `before` while the phone points at the floor or the ceiling.
  */
-export function attitudeOf({ x, y, z }) {
+export function attitudeOf({ x, y, z }, before) {
   const pitchDeg = toDegrees(Math.atan2(-z, Math.hypot(x, y)));
-  return { rollDeg: exceeds(pitchDeg, FLAT_LIMIT_DEG) ? null : toDegrees(Math.atan2(x, -y)), pitchDeg };
+  const rollDeg = toDegrees(Math.atan2(x, -y));
+  const quarterDeg = exceeds(pitchDeg, QUARTER_LIMIT_DEG) ? (before?.quarterDeg ?? 0) : 90 * Math.round(rollDeg / 90);
+  return { rollDeg: exceeds(pitchDeg, FLAT_LIMIT_DEG) ? null : rollDeg, pitchDeg, quarterDeg };
 }
 
 /** "level", "tilted" or "notUpright". */

@@ -1,4 +1,6 @@
 import { Camera, CameraView } from "expo-camera";
+import { Directory, Paths } from "expo-file-system";
+import { DeviceMotion } from "expo-sensors";
 import { useEffect, useImperativeHandle, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { UserError } from "../utils/errors";
@@ -11,7 +13,7 @@ function fail(cause) {
 }
 
 // iOS resolves without a file when it could not write one.
-const fileFrom = (capture) => capture.then((file) => (file?.uri ? file : fail()), fail);
+const fileFrom = (capture) => capture.then((file) => (file?.uri ? { uri: file.uri } : fail()), fail);
 
 // On Android, a view that goes unbinds the camera from every view, also from one that has just taken its place.
 function useLensFree() {
@@ -24,6 +26,21 @@ function useLensFree() {
   return free;
 }
 
+// iOS turns a recording to how the phone is held. Android turns it only to how the screen lay as the view was mounted,
+// and a tablet's portrait screen may lie a quarter turn from its sensor. DeviceMotion alone reports that turn.
+function useUprightAt(mode) {
+  const rollDeg = useRef(null);
+  useEffect(() => {
+    if (Platform.OS !== "android" || mode !== "video") return undefined;
+    const subscription = DeviceMotion.addListener(({ orientation }) => {
+      rollDeg.current = -orientation;
+      subscription.remove();
+    });
+    return () => subscription.remove();
+  }, [mode]);
+  return rollDeg;
+}
+
 /**
  * The live picture, filling its parent. `mode` is "photo" (3:4) or "video" (9:16). Mount it anew when `mode` or
  * `facing` changes, since iOS reports readiness once per mount.
@@ -31,17 +48,19 @@ function useLensFree() {
 function Preview({ ref, mode, facing, onReady, onError }) {
   const view = useRef(null);
   const lensFree = useLensFree();
+  const uprightAt = useUprightAt(mode);
 
   useImperativeHandle(
     ref,
     () => ({
-      // With `exif` or `skipProcessing`, Android would hand back unrotated pixels.
-      takePhoto: () => fileFrom(view.current.takePictureAsync({ quality: 0.95, imageType: "jpg" })),
+      // Only with `exif` does the file name its lens. Android then leaves the turn to a tag and reports the unturned size.
+      takePhoto: () => fileFrom(view.current.takePictureAsync({ quality: 0.95, imageType: "jpg", exif: true })),
       record: ({ maxBytes }) =>
         fileFrom(view.current.recordAsync({ maxFileSize: Math.floor(Math.min(maxBytes, LARGEST_LIMIT_BYTES)) })),
       stopRecording: () => view.current?.stopRecording(),
+      uprightAtDeg: () => uprightAt.current,
     }),
-    [],
+    [uprightAt],
   );
 
   if (!lensFree) return null;
@@ -73,4 +92,10 @@ export const camera = {
   Preview,
   getPermission: async () => permissionOf(await Camera.getCameraPermissionsAsync()),
   requestPermission: async () => permissionOf(await Camera.requestCameraPermissionsAsync()),
+
+  /** The URIs of the files that the camera has written and nobody has moved. */
+  async listFiles() {
+    const folder = new Directory(Paths.cache, "Camera");
+    return folder.exists ? folder.list().map(({ uri }) => uri) : [];
+  },
 };

@@ -1,10 +1,12 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 import { Platform } from "react-native";
-import { lens, resetLens } from "../../test/phone/expoCamera";
+import { lens, resetLens, whiteCornerIn } from "../../test/phone/expoCamera";
 import { camera } from "./camera";
 
 jest.mock("expo-camera", () => require("../../test/phone/expoCamera"));
+jest.mock("expo-file-system", () => require("../../test/phone/expoFileSystem"));
+jest.mock("expo-sensors", () => require("../../test/phone/expoSensors"));
 jest.useFakeTimers();
 
 const nextFrame = () => act(() => jest.runOnlyPendingTimers());
@@ -25,7 +27,8 @@ describe.each(["ios", "android"])("the camera on %s", (os) => {
 
   test.each(["back", "front"])("the %s photo is upright, unmirrored and previewed in its own shape", async (facing) => {
     const photo = await mount({ facing }).takePhoto();
-    expect(photo).toEqual({ uri: "file:///cache/Camera/photo.jpg", width: 3024, height: 4032 });
+    expect(await whiteCornerIn(photo.uri)).toBe("top left");
+    expect(await camera.listFiles()).toContain(photo.uri);
     expect(lens.mounted.props).toMatchObject({ ratio: "4:3", responsiveOrientationWhenOrientationLocked: true });
   });
 
@@ -47,7 +50,7 @@ describe.each(["ios", "android"])("the camera on %s", (os) => {
     const preview = mount({ mode: "video" });
     const recording = preview.record({ maxBytes: 200e9 });
     preview.stopRecording();
-    expect((await recording).uri).toMatch(/video\.(mov|mp4)$/);
+    expect((await recording).uri).toMatch(/\.(mov|mp4)$/);
     expect(lens.mounted.props).toMatchObject({ ratio: "16:9", videoStabilizationMode: "off" });
   });
 

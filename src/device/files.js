@@ -3,9 +3,9 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 const OWN_TEMPORARY = "Outgoing";
 
-// What our libraries leave in the cache. The rest of it (fonts, models) is in use while the app runs.
+// What our libraries leave in the cache. The rest of it is in use (fonts, models) or not yet stored (the camera's files).
 const TEMPORARY = new RegExp(
-  `^(${OWN_TEMPORARY}|Camera|ImagePicker|ImageManipulator|VideoThumbnails|Print|ReactNative-snapshot-image.*)$`,
+  `^(${OWN_TEMPORARY}|ImagePicker|ImageManipulator|VideoThumbnails|Print|ReactNative-snapshot-image.*)$`,
 );
 
 const fileAt = (place) => (place.includes("://") ? new File(place) : new File(Paths.document, place));

@@ -33,12 +33,13 @@ function untilLoaded(player) {
   return withDeadline(loaded, { ms: LOAD_LIMIT_MS, onLate }).finally(() => subscription.remove());
 }
 
-async function grabWithPlayer(player, timeMs, longSide) {
+async function grabWithPlayer(player, timeMs, { longSide, turnDeg }) {
   const bounds = longSide ? { maxWidth: longSide, maxHeight: longSide } : undefined;
   const [thumbnail] = await player.generateThumbnailsAsync([timeMs / 1000], bounds);
   let context, image;
   try {
     context = ImageManipulator.manipulate(thumbnail);
+    if (turnDeg) context.rotate(turnDeg);
     image = await context.renderAsync();
     return await image.saveAsync({ format: SaveFormat.JPEG, compress: QUALITY });
   } finally {
@@ -58,12 +59,12 @@ async function open(uri) {
   return {
     durationMs: player.duration * 1000,
     frameRate: player.videoTrack?.frameRate ?? null,
-    // expo-video-thumbnails cannot shrink a frame, and on Android it gives the nearest keyframe instead.
-    grab: async (timeMs, { longSide } = {}) =>
+    // expo-video-thumbnails cannot shrink or turn a frame, and on Android it gives the nearest keyframe instead.
+    grab: async (timeMs, { longSide, turnDeg } = {}) =>
       asFrame(
-        Platform.OS === "ios" && !longSide
+        Platform.OS === "ios" && !longSide && !turnDeg
           ? await getThumbnailAsync(uri, { time: Math.round(timeMs), quality: QUALITY })
-          : await grabWithPlayer(player, timeMs, longSide),
+          : await grabWithPlayer(player, timeMs, { longSide, turnDeg }),
       ),
     close: () => player.release(),
   };

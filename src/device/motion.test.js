@@ -26,7 +26,10 @@ test.each([
   expect(listener).toHaveBeenCalledTimes(1);
   const [gravity] = listener.mock.lastCall;
   expect(gravity.timeMs).toBe(2500);
-  expect(attitudeOf(gravity)).toEqual({ rollDeg: expect.closeTo(rollDeg, 1), pitchDeg: expect.closeTo(pitchDeg, 1) });
+  expect(attitudeOf(gravity)).toMatchObject({
+    rollDeg: expect.closeTo(rollDeg, 1),
+    pitchDeg: expect.closeTo(pitchDeg, 1),
+  });
   expect(Accelerometer.setUpdateInterval).toHaveBeenCalledWith(33);
 });
 

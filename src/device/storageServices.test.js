@@ -106,7 +106,7 @@ describe.each(["ios", "android"])("on %s", (system) => {
   test("a deletion clears the libraries' copies, and leaves the fonts and models", async () => {
     const app = await startApp();
     const photo = await app.addPhoto();
-    for (const folder of ["Camera", "ImagePicker", "Print", "VideoThumbnails"]) cacheFile(folder, "jpg", "copy");
+    for (const folder of ["ImagePicker", "Print", "VideoThumbnails"]) cacheFile(folder, "jpg", "copy");
     const model = cacheFile("ExponentAsset", "tflite", "model");
 
     await app.storage.media.remove(photo.id);

@@ -1,6 +1,8 @@
 import { least } from "d3-array";
+import mapValues from "lodash/mapValues";
 import { oppositeOf, partOf } from "../body/landmarks";
 import { JOINTS, jointsOf } from "../body/parts";
+import { turnedPoint } from "../video/turn";
 
 // A "body" is one frame's landmarks as they are stored: `{ left_knee: [x, y, confidence], … }`, in fractions.
 
@@ -23,6 +25,17 @@ export const toLandmarks = (body, names = Object.keys(body)) =>
 /** The body in a track that is nearest in time. */
 export const bodyNear = ({ samples }, timeMs) =>
   least(samples, (sample) => (sample.body ? Math.abs(sample.timeMs - timeMs) : Infinity)).body;
+
+/** A track on its video turned by `turnDeg`. It is stored as it lies on the file, so that Rotate leaves it true. */
+export function turnedTrack(track, turnDeg) {
+  if (!turnDeg) return track;
+  function turned([across, down, confidence]) {
+    const { x, y } = turnedPoint({ x: across, y: down }, turnDeg);
+    return [x, y, confidence].map(rounded);
+  }
+  const turnAll = (samples) => samples.map(({ timeMs, body }) => ({ timeMs, body: body && mapValues(body, turned) }));
+  return { ...track, samples: turnAll(track.samples), anchors: turnAll(track.anchors) };
+}
 
 export function withSidesSwapped(body, parts) {
   const names = Object.keys(body);

@@ -8,11 +8,13 @@ const LEFT_THE_SPOT = 0.5;
 
 /**
  * Stays on one person: the one at `near`, or else the most prominent in the first frame that shows anyone.
- * The function that it gives takes frames in any order, and gives their body, or null while they are not seen.
+ * `follow` takes frames in any order, and gives their body, or null while they are not seen. `pipeline()` names every
+ * way in which it has read them.
  */
 export default function createFollower(pose, { near, signal }) {
   const palette = createPalette();
   const known = [];
+  const pipelines = new Set();
   const knownAt = (timeMs) => least(known, (found) => Math.abs(found.timeMs - timeMs));
 
   async function find(picture, timeMs, precise) {
@@ -42,14 +44,17 @@ export default function createFollower(pose, { near, signal }) {
     return stayed && stepsBetween(earlier.likeness, stayed.likeness) < LEFT_THE_SPOT / 2 ? stayed : found;
   }
 
-  return async function follow(picture, timeMs, { precise } = {}) {
+  async function follow(picture, timeMs, { precise } = {}) {
     const found = await find(picture, timeMs, precise);
     if (!found) return null;
     const { strange, covered } = found.likeness;
     palette.learn(found.likeness);
     if (strange.length > 1) return null;
     if (covered.length === 0) known.push({ ...found, timeMs });
+    pipelines.add(found.sighting.landmarks[0].pipeline);
     const isCovered = ({ landmark }) => covered.includes(landmark);
     return toBody(found.sighting.landmarks.map((point) => (isCovered(point) ? { ...point, confidence: 0 } : point)));
-  };
+  }
+
+  return { follow, pipeline: () => [...pipelines].sort().join("+") };
 }

@@ -1,20 +1,24 @@
 import { distance, toPixels } from "../measure/geometry";
 import { landmarksByName } from "../body/landmarks";
 import { proposeMeasurement } from "../measure/named/proposals";
+import detect from "../pose/detect";
 import { bodyNear, toBody, toLandmarks } from "./body";
 import { withSidesOf } from "./sides";
 
 /**
- * A choice placed by the precise detector on a photo kept from a tracked video, or null where it is unsure or
- * finds someone else. The track says which person is meant and which side is their left.
+ * Gives `{ measurement }`, placed by the precise detector on a photo kept from a tracked video. There is none where it
+ * is unsure, finds someone else or, with a `cause`, fails. The track says who is meant and which side is their left.
  */
 export default async function measureFrame(pose, photo, track, choice) {
   const tracked = bodyNear(track, photo.sourceTimeMs);
   const hipsOf = (body) => landmarksByName(toLandmarks(body)).mid_hip;
   const { x, y } = hipsOf(tracked);
-  const found = toBody(await pose.detectPose(photo.uri, { near: { x, y } }));
-  const measurement = proposeMeasurement(choice, toLandmarks(withSidesOf(tracked, found, photo)), photo);
-  if (!measurement) return null;
+  const { landmarks, cause } = await detect(pose, photo.uri, { near: { x, y } });
+  const found = toBody(landmarks);
+  const pipeline = landmarks[0]?.pipeline;
+  const aligned = toLandmarks(withSidesOf(tracked, found, photo)).map((landmark) => ({ ...landmark, pipeline }));
+  const measurement = proposeMeasurement(choice, aligned, photo);
+  if (!measurement) return { cause };
   const apart = distance(toPixels(hipsOf(found) ?? { x, y }, photo), toPixels({ x, y }, photo));
-  return apart < measurement.points[0].torsoPx ? { ...measurement, mediaId: photo.id } : null;
+  return apart < measurement.points[0].torsoPx ? { measurement: { ...measurement, mediaId: photo.id } } : {};
 }

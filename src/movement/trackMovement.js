@@ -1,4 +1,5 @@
 import { range } from "d3-array";
+import { failureOf } from "../pose/detect";
 import { throwIfCancelled, UserError } from "../utils/errors";
 import { bodyNear } from "./body";
 import { mainChoice } from "./choices";
@@ -15,6 +16,11 @@ const READS_PER_SECOND = 8;
 const SWEEP_STEP_MS = 200;
 const FRAME_SIDE = 720;
 
+// A failed model or Skia must not read as an empty video.
+function explain(error) {
+  throw error instanceof UserError ? error : new UserError(failureOf(error).cause, { cause: error });
+}
+
 async function readPicture(pixels, clip, frame) {
   const file = await clip.grab(frame, { longSide: FRAME_SIDE });
   const photo = await pixels.open(file.uri).finally(file.release);
@@ -28,7 +34,7 @@ async function readPicture(pixels, clip, frame) {
 
 /**
  * Follows one person from `fromMs` to `toMs`: a sweep with the quick model, then the precise one where the main angle
- * turns. Gives the track to store: the stretch, what `settle` finds, that angle as `choice`, and the `samples` (quick)
+ * turns. Gives the track to store: the stretch, what `settle` finds, that angle as `choice`, the `pipeline`, and the `samples` (quick)
  * and `anchors` (precise), each `{ timeMs, body }`. `onProgress(share, trackSoFar)` gets a function, as a track takes
  * work to make.
  */
@@ -36,7 +42,7 @@ export default async function trackMovement({ pose, pixels }, clip, video, optio
   const { fromMs, toMs, near, signal, onProgress, chooseAngle = mainChoice } = options;
   if (toMs - fromMs > MAX_STRETCH_MS) throw new UserError("Choose a stretch of at most 60 seconds.");
   const { timeline } = clip;
-  const follow = createFollower(pose, { near, signal });
+  const { follow, pipeline } = createFollower(pose, { near, signal });
   const samples = [];
   const anchors = [];
 
@@ -60,7 +66,7 @@ export default async function trackMovement({ pose, pixels }, clip, video, optio
   }
 
   const sweep = [...new Set([...range(fromMs, toMs - SWEEP_STEP_MS / 2, SWEEP_STEP_MS), toMs].map(timeline.frameAt))];
-  await look(sweep, samples, [0, 0.7]);
+  await look(sweep, samples, [0, 0.7]).catch(explain);
   const track = trackSoFar();
   if (!track) throw new UserError(NOBODY, { code: "nobody" });
 
@@ -73,8 +79,8 @@ export default async function trackMovement({ pose, pixels }, clip, video, optio
     anchors,
     [0.7, 1],
     { precise: true },
-  );
+  ).catch(explain);
 
   const aligned = ({ timeMs, body }) => ({ timeMs, body: withSidesOf(bodyNear(track, timeMs), body, video) });
-  return { ...track, choice, anchors: anchors.filter(({ body }) => body).map(aligned) };
+  return { ...track, choice, pipeline: pipeline(), anchors: anchors.filter(({ body }) => body).map(aligned) };
 }

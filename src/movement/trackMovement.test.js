@@ -4,6 +4,8 @@ import { THREE_SQUATS } from "../../dev/video/exercise";
 import figureClip from "../../test/figureClip";
 import { oppositeOf } from "../body/landmarks";
 import { CancelledError } from "../utils/errors";
+import { turnedPoint, turnedSize } from "../video/turn";
+import { turnedTrack } from "./body";
 import { choicesIn } from "./choices";
 import curveOf from "./curve";
 import measureFrame from "./measureFrame";
@@ -150,17 +152,51 @@ test("a kept frame is measured on the tracked person's own leg, or not at all", 
   const pose = { hipFlexion: { left: 0, right: 60 }, kneeFlexion: { left: 0, right: 70 } };
   const { track, video } = await analyze({ ...THREE_SQUATS, seconds: 1 }, () => ({ figure: { pose } }));
   const figureAt = (x) => drawFigure({ ...video, view: "right", scale: 0.6, pose, x });
-  const measure = (found) =>
-    measureFrame({ detectPose: async () => found }, { ...video, sourceTimeMs: 500 }, track, track.choice);
+  const measureWith = (detectPose) =>
+    measureFrame({ detectPose }, { ...video, sourceTimeMs: 500 }, track, track.choice);
+  const measure = async (found) =>
+    (await measureWith(async () => found.map((point) => ({ ...point, pipeline: "precise" })))).measurement;
 
   const { points } = await measure(figureAt(0.5).landmarks.map(swapLegs));
   expect(points[1].x).toBeCloseTo(figureAt(0.5).points.right_knee.x, 3);
-  expect([await measure([]), await measure(figureAt(0.1).landmarks)]).toEqual([null, null]);
+  expect([await measure([]), await measure(figureAt(0.1).landmarks)]).toEqual([undefined, undefined]);
+  expect(points[1].pipeline).toBe("precise");
+  expect((await measureWith(() => Promise.reject(new Error("No model")))).cause).toContain("No model");
 });
 
 test("a clip with nobody in it says so, and one past the limit is refused", async () => {
   await expect(analyze(THREE_SQUATS, () => null)).rejects.toThrow(NOBODY);
   await expect(analyze({ ...THREE_SQUATS, seconds: 61 })).rejects.toThrow("at most 60 seconds");
+});
+
+test.each([
+  ["pose", "trackPose", "Failed to load the model"],
+  ["pixels", "open", "Skia is not installed"],
+])("a %s service that fails to load is named, and not taken for an empty clip", async (service, call, message) => {
+  const { device, clip, video, frames } = figureClip(THREE_SQUATS);
+  device[service][call] = () => Promise.reject(new Error(message));
+  const tracking = trackMovement(device, clip, video, { fromMs: 0, toMs: 1000 });
+  await expect(tracking).rejects.toMatchObject({ name: "UserError", message: `Detection could not run (${message}).` });
+  expect(frames.held).toBe(0);
+});
+
+test("a track names the pipelines that made it", async () => {
+  expect((await analyze(THREE_SQUATS)).track.pipeline).toBe("precise+quick");
+});
+
+test.each([90, 180, 270])("a track of a sideways clip gives the true tilt once rotated by %d°", async (turnDeg) => {
+  const upright = await analyze(THREE_SQUATS);
+  const { device, clip } = figureClip(THREE_SQUATS, () => ({
+    edit: (point) => ({ ...point, ...turnedPoint(point, -turnDeg) }),
+  }));
+  const { open } = device.pixels;
+  device.pixels.open = (frame) => open(frame).then((photo) => ({ ...photo, ...turnedSize(photo, turnDeg) }));
+  const sideways = await trackMovement(device, clip, turnedSize(upright.video, turnDeg), { fromMs: 0, toMs: 6000 });
+  const lean = { name: "trunk_lean", side: null, view: "right", index: 0 };
+  const rotated = turnedTrack(sideways, turnDeg);
+  expect(rotated.view).toBe("right");
+  expect(curveOf(rotated, lean, upright).maximum.value).toBeCloseTo(115 * 0.37, 0);
+  expect(turnedTrack(rotated, -turnDeg)).toEqual(sideways);
 });
 
 test("the track grows with the progress, and a cancel stops the reading", async () => {

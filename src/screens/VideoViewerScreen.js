@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
+import OwnerChip from "../components/stage/OwnerChip";
 import EmptyState from "../components/ui/EmptyState";
 import StagePage from "../components/ui/StagePage";
 import VideoViewer from "../components/video/VideoViewer";
@@ -7,6 +8,7 @@ import usePlayback from "../state/video/usePlayback";
 import { colors } from "../theme";
 import { formatDateTime } from "../utils/dates";
 import { messageFor } from "../utils/errors";
+import { uprightVideo } from "../video/turn";
 
 const MISSING = "Its file is no longer on this device. Restore it from a backup, or delete it in the Library.";
 
@@ -14,10 +16,14 @@ export default function VideoViewerScreen({ route }) {
   const { mediaId } = route.params;
   const { data: video, error: readError } = useStored((storage) => storage.media.get(mediaId), [mediaId]);
   const track = useStored((storage) => storage.tracks.get(mediaId), [mediaId]);
-  const { playback, error = readError } = usePlayback(video?.uri);
-  const header = { title: video?.label || "Video", subtitle: video && formatDateTime(video.capturedAt) };
+  const { playback, error = readError } = usePlayback(video?.uri, video?.turnDeg);
+  const header = {
+    title: video?.label || "Video",
+    chip: <OwnerChip personId={video?.personId} />,
+    subtitle: video && formatDateTime(video.capturedAt),
+  };
   if (playback && !track.loading)
-    return <VideoViewer video={video} playback={playback} storedTrack={track.data} {...header} />;
+    return <VideoViewer video={uprightVideo(video)} playback={playback} storedTrack={track.data} {...header} />;
 
   const problem = error ? messageFor(error) : video?.missing && MISSING;
   return (

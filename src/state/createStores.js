@@ -1,3 +1,4 @@
+import createShotStore from "./capture/createShotStore";
 import createSettingsStore from "./createSettingsStore";
 import createCoverStore from "./faces/createCoverStore";
 import createFlattenStore from "./flatten/createFlattenStore";
@@ -5,11 +6,13 @@ import createAnalysisStore from "./visits/createAnalysisStore";
 
 /** The stores that live as long as the app. A screen's own state is created by that screen. */
 export default async function createStores({ device, storage }, dialogs) {
-  return {
+  const stores = {
     dialogs,
     analysis: createAnalysisStore({ device, storage }),
     covers: createCoverStore(device),
     flatten: createFlattenStore(device),
     settings: await createSettingsStore(storage, dialogs.getState().actions),
   };
+  stores.shots = createShotStore({ device, storage, stores });
+  return stores;
 }

@@ -29,5 +29,7 @@ export default function useStartup(device) {
     Promise.allSettled([openRecords(device), fonts]).then(([records]) => setApp(records.value));
   }, [device, attempt]);
 
+  useEffect(() => app?.stores.shots?.getState().watch(), [app]);
+
   return { app, restart: () => setAttempt(attempt + 1) };
 }

@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import { filesOf } from "../model/records";
-import { mediaPath, PENDING_FOLDER, pendingPath } from "./paths";
+import { mediaPath, PENDING_FOLDER, pendingPath, shotPath, SHOTS_FOLDER } from "./paths";
 import { explainIfFull } from "./space";
 import { among } from "./sql";
 
@@ -19,18 +19,22 @@ async function vacuumIfDue(sql) {
 /**
  * Keeps files and rows in step. A file that is being added or deleted waits in the pending folder, and one rule
  * settles it after a commit, a rollback or a crash: it goes to the media folder if a row names it, and else is deleted.
+ * A fresh recording, of which there is no other copy, waits in the shots folder instead, and is never deleted from there.
  */
 export default function createVault({ files, resizer }, database) {
   const turn = new Mutex();
 
   async function settlePending(sql) {
-    const paths = (await files.list(PENDING_FOLDER)).map(mediaPath);
+    const pending = (await files.list(PENDING_FOLDER)).map(mediaPath);
+    const shots = (await files.list(SHOTS_FOLDER)).map(mediaPath);
+    const paths = [...pending, ...shots];
     if (paths.length === 0) return;
     const named = new Set((await sql.select("files", [among("path", paths)])).map(({ path }) => path));
-    for (const path of paths) {
+    for (const path of pending) {
       const settling = named.has(path) ? files.move(pendingPath(path), path) : files.remove(pendingPath(path));
       await settling.catch(retriedLater);
     }
+    for (const path of shots) if (named.has(path)) await files.move(shotPath(path), path).catch(retriedLater);
   }
   const settle = (sql) => settlePending(sql).catch(retriedLater);
 
@@ -40,7 +44,8 @@ export default function createVault({ files, resizer }, database) {
     await database.read(vacuumIfDue).catch(retriedLater);
   }
 
-  const uriOf = async (path) => (await files.uriOf(path)) ?? files.uriOf(pendingPath(path));
+  const uriOf = async (path) =>
+    (await files.uriOf(path)) ?? (await files.uriOf(pendingPath(path))) ?? files.uriOf(shotPath(path));
 
   /** Adds the URIs that a screen can show; each is null when its file is missing. */
   async function resolve(record, find = uriOf) {

@@ -7,9 +7,10 @@ import { among } from "./sql";
 import { joinVisit, patchWithVisits, removeEmptiedVisits } from "./visitRules";
 
 export default function createMedia({ device, database, vault, stamps }) {
-  async function add(fields, writeFiles) {
+  /** A file from the camera comes with its `shot` (shots.js), whose id the record takes so that no retry doubles it. */
+  async function add(fields, shot, writeFiles) {
     const given = cleanNew(MEDIA, fields);
-    const id = device.ids.create();
+    const id = shot?.id ?? device.ids.create();
     return vault.addRecord(
       "media",
       () => writeFiles(id),
@@ -32,16 +33,19 @@ export default function createMedia({ device, database, vault, stamps }) {
 
     /** Stores a normalised copy of the picture at `asset.uri`, which is left where it is. */
     addPhoto: (asset, fields = {}) =>
-      add(fields, async (id) => ({ type: "photo", ...(await writePhoto(device, asset, fileColumns(id, "photo"))) })),
+      add(fields, asset.shot, async (id) => ({
+        type: "photo",
+        ...(await writePhoto(device, asset, fileColumns(id, "photo"))),
+      })),
 
     /** Moves the video at `uri` into storage, so that even a large one is never read or held twice. */
-    addVideo: ({ uri, posterUri, width, height, durationMs, takenAt }, fields = {}) =>
-      add(fields, async (id) => {
+    addVideo: ({ uri, shot, posterUri, width, height, durationMs, takenAt }, fields = {}) =>
+      add(fields, shot, async (id) => {
         await requireRoom(device.files);
-        const columns = fileColumns(id, "video", uri);
+        const columns = fileColumns(id, "video", shot?.path ?? uri);
         const thumbnail = await writeThumbnail(device, posterUri, columns);
         const bytes = thumbnail.bytes + (await device.files.sizeOf(uri));
-        await device.files.move(uri, pendingPath(columns.fileUri));
+        if (!shot) await device.files.move(uri, pendingPath(columns.fileUri));
         return { type: "video", ...columns, bytes, width, height, durationMs: Math.round(durationMs), takenAt };
       }),
 

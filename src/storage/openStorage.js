@@ -10,6 +10,7 @@ import migrate from "./migrate";
 import createPeople from "./people";
 import { createStamps } from "./records";
 import createSettings from "./settings";
+import createShots from "./shots";
 import createTracks from "./tracks";
 import createIncoming from "./transfer/incoming";
 import createOutgoing from "./transfer/outgoing";
@@ -38,6 +39,7 @@ export default async function openStorage(device) {
   const parts = { device, database, vault, stamps: createStamps(device.ids) };
   return {
     media: createMedia(parts),
+    shots: createShots(parts),
     library: createLibrary(parts),
     measurements: createMeasurements(parts),
     images: createImages(parts),

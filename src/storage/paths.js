@@ -1,8 +1,11 @@
 export const MEDIA_FOLDER = "media";
 export const PENDING_FOLDER = "pending";
+export const SHOTS_FOLDER = "shots";
 
 export const mediaPath = (name) => `${MEDIA_FOLDER}/${name}`;
-export const pendingPath = (path) => `${PENDING_FOLDER}/${path.slice(path.lastIndexOf("/") + 1)}`;
+const nameIn = (path) => path.slice(path.lastIndexOf("/") + 1);
+export const pendingPath = (path) => `${PENDING_FOLDER}/${nameIn(path)}`;
+export const shotPath = (path) => `${SHOTS_FOLDER}/${nameIn(path)}`;
 
 /**
  * The file columns of a "photo", "video" or "image". Names tell the record and the role, so that the files make sense

@@ -6,7 +6,7 @@ import { createTimeline, steadyTimeline } from "./timeline";
 import unplayable from "./unplayable";
 
 /**
- * A video read frame by frame: its `timeline`, `grab(frame, { longSide })`, which gives an upright JPEG as
+ * A video read frame by frame: its `timeline`, `grab(frame, { longSide, turnDeg })`, which gives a JPEG as
  * `{ uri, width, height, release() }`, and `close()`. Failures are UserErrors that name the cause.
  */
 export default async function openClip({ files, frames }, uri) {

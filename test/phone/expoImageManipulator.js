@@ -27,6 +27,10 @@ export const ImageManipulator = {
         bitmap = bitmap.then(({ open }) => bitmapOf(open().resize(width, height)));
         return context;
       },
+      rotate(clockwiseDeg) {
+        bitmap = bitmap.then(({ open }) => bitmapOf(open().rotate(clockwiseDeg)));
+        return context;
+      },
       async renderAsync() {
         const rendered = await bitmap;
         return reference({ ...rendered, saveAsync: (options) => save(rendered, options) });

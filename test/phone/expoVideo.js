@@ -4,6 +4,7 @@ import { leastIndex } from "d3-array";
 import { Platform, View } from "react-native";
 import sharp from "sharp";
 import blankMp4 from "../blankMp4";
+import { isInBackground } from "./appState";
 import { cacheFile, File } from "./expoFileSystem";
 import { bitmapOf, held, reference } from "./expoImage";
 
@@ -13,10 +14,16 @@ const KEYFRAME_EVERY = 30;
 const films = new Map();
 const keyOf = (uri) => Buffer.from(new File(uri).bytesSync()).toString("base64");
 
-/** The URI of a playable video, stored sideways, whose frames last `lengthsMs`. Any other file fails to load. */
-export function film(lengthsMs) {
-  const made = blankMp4(lengthsMs);
-  const uri = cacheFile("ImagePicker", "mp4", made.bytes);
+/** The next `failures` frames fail to decode, however good their video. So do all that are asked for in the background. */
+export const decoder = { failures: 0 };
+
+/**
+ * The URI of a playable video, stored sideways, whose frames last `lengthsMs` and show the picture `still`, if given.
+ * Any other file fails to load.
+ */
+export function film(lengthsMs, { still, folder = "ImagePicker", extension = "mp4" } = {}) {
+  const made = { ...blankMp4(lengthsMs), still };
+  const uri = cacheFile(folder, extension, made.bytes);
   films.set(keyOf(uri), made);
   return uri;
 }
@@ -26,7 +33,9 @@ export async function frameNumberIn(uri) {
   return Math.round(channels[0].mean / GREY_PER_FRAME);
 }
 
-function picture(frame, maxHeight = Infinity) {
+function picture({ still }, frame, maxHeight = Infinity) {
+  if (isInBackground() || decoder.failures-- > 0) throw new Error("Failed to generate thumbnail");
+  if (still) return sharp(still);
   const grey = frame * GREY_PER_FRAME;
   const height = Math.min(maxHeight, UPRIGHT.height);
   const width = Math.round((height * UPRIGHT.width) / UPRIGHT.height);
@@ -43,11 +52,12 @@ function frameFor({ startsMs, durationMs }, timeMs) {
 
 export async function getThumbnailAsync(uri, { time }) {
   if (!Number.isInteger(time)) throw new Error("Cannot cast 'time' to Int64");
-  const frame = frameFor(films.get(keyOf(uri)), time);
-  const jpeg = await picture(Platform.OS === "android" ? keyframeBefore(frame) : frame)
+  const source = films.get(keyOf(uri));
+  const frame = frameFor(source, time);
+  const { data, info } = await picture(source, Platform.OS === "android" ? keyframeBefore(frame) : frame)
     .jpeg()
-    .toBuffer();
-  return { uri: cacheFile("VideoThumbnails", "jpg", jpeg), ...UPRIGHT };
+    .toBuffer({ resolveWithObject: true });
+  return { uri: cacheFile("VideoThumbnails", "jpg", data), width: info.width, height: info.height };
 }
 
 export const VideoView = View;
@@ -71,7 +81,7 @@ export function createVideoPlayer(uri) {
     async generateThumbnailsAsync(times, { maxHeight } = {}) {
       if (player.status !== "readyToPlay") return [];
       const frames = times.map((seconds) => frameFor(source, seconds * 1000));
-      return Promise.all(frames.map(async (frame) => reference(await bitmapOf(picture(frame, maxHeight)))));
+      return Promise.all(frames.map(async (frame) => reference(await bitmapOf(picture(source, frame, maxHeight)))));
     },
 
     /** Not in the library: lets time pass. */

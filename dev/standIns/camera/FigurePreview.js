@@ -4,21 +4,29 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { previewSize } from "../../../src/capture/framing";
 import { squatPose } from "../../figure";
-import { paintFigure, photographFigure } from "../../figure/inBrowser";
+import withExif from "../../figure/withExif";
 import { simulation } from "../../simulation";
+import { temporaryUri } from "../files";
 import createRecorder from "./createRecorder";
 import followOutline from "./followOutline";
+import { paintThroughLens } from "./lens";
 
 const SQUAT_MS = 3000;
 
-const sceneOf = ({ rollDeg, figureView, figurePose }) =>
-  figureView === "nobody" ? { rollDeg, person: false } : { rollDeg, view: figureView, pose: figurePose };
+const sceneOf = ({ rollDeg, pitchDeg, lens, figureView, figurePose }) => ({
+  ...{ rollDeg, pitchDeg, lensMm: parseInt(lens, 10) || 0 },
+  ...(figureView === "nobody" ? { person: false } : { view: figureView, pose: figurePose }),
+});
 
 // A phone saves a landscape shot upright.
-function photograph({ rollDeg, ...scene }, landscape) {
+async function photograph({ rollDeg, ...scene }, landscape) {
   const quarterTurns = Math.round(rollDeg / 90);
   const [width, height] = landscape || quarterTurns % 2 ? [1600, 1200] : [1200, 1600];
-  return photographFigure({ ...scene, width, height, rollDeg: rollDeg - 90 * quarterTurns });
+  const canvas = Object.assign(document.createElement("canvas"), { width, height });
+  await paintThroughLens(canvas, { ...scene, rollDeg: rollDeg - 90 * quarterTurns });
+  const jpeg = await (await fetch(canvas.toDataURL("image/jpeg", 0.92))).arrayBuffer();
+  const tagged = withExif(new Uint8Array(jpeg), { equivalentMm: scene.lensMm });
+  return { uri: temporaryUri(new Blob([tagged], { type: "image/jpeg" }), "shot.jpg") };
 }
 
 /** A camera that points at the drawn figure, who squats while being filmed. */
@@ -31,7 +39,7 @@ export default function FigurePreview({ ref, mode, facing, onReady }) {
   useEffect(() => followOutline(canvas.current.parentElement), []);
 
   useEffect(() => {
-    paintFigure(canvas.current, { ...scene, camera: facing }).then(() => canvas.current && onReady());
+    paintThroughLens(canvas.current, { ...scene, camera: facing }).then(() => canvas.current && onReady());
   }, [scene, facing, landscape, onReady]);
 
   useImperativeHandle(ref, () => {
@@ -39,11 +47,10 @@ export default function FigurePreview({ ref, mode, facing, onReady }) {
     const inView = () => ({ ...sceneOf(simulation.getState()), camera: facing });
     const squatAt = (ms) => squatPose(45 * (1 - Math.cos((2 * Math.PI * ms) / SQUAT_MS)));
     return {
-      ...createRecorder(surface, (ms) => paintFigure(surface, { ...inView(), pose: squatAt(ms) })),
-      async takePhoto() {
-        const { uri, width, height } = await photograph(inView(), landscape);
-        return { uri, width, height };
-      },
+      ...createRecorder(surface, (ms) => paintThroughLens(surface, { ...inView(), pose: squatAt(ms) })),
+      takePhoto: () => photograph(inView(), landscape),
+      // As on Android, a recording is not turned with the phone.
+      uprightAtDeg: () => 0,
     };
   }, [facing, landscape]);
 

@@ -26,6 +26,7 @@ export default function WebcamPreview({ ref, onReady, ...rest }) {
 
     return {
       stopRecording: recorder.stopRecording,
+      uprightAtDeg: () => null,
       record() {
         sizeAsPreviewed();
         return recorder.record();
@@ -34,7 +35,7 @@ export default function WebcamPreview({ ref, onReady, ...rest }) {
         sizeAsPreviewed();
         const { uri } = await real.current.takePhoto();
         paint(await createImageBitmap(await blobAt(uri)));
-        return { uri: canvas.toDataURL("image/jpeg", 0.95), width: canvas.width, height: canvas.height };
+        return { uri: canvas.toDataURL("image/jpeg", 0.95) };
       },
     };
   }, []);

@@ -10,4 +10,4 @@ function Preview(props) {
 
 const getPermission = async () => simulation.getState().cameraPermission;
 
-export const camera = { Preview, getPermission, requestPermission: getPermission };
+export const camera = { Preview, getPermission, requestPermission: getPermission, listFiles: async () => [] };

@@ -8,6 +8,7 @@ import { capitalise } from "../../utils/capitalise";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
 import { formatDuration } from "../../video/formatClock";
+import { turnedFill } from "../../video/turn";
 import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
@@ -36,7 +37,12 @@ function RecordTile({ record, size, selected, onPress, onMenu }) {
     >
       <View style={styles.frame}>
         {thumbnailUri && (
-          <Image source={thumbnailUri} cachePolicy="none" accessibilityLabel="" style={styles.picture} />
+          <Image
+            source={thumbnailUri}
+            cachePolicy="none"
+            accessibilityLabel=""
+            style={[styles.picture, turnedFill({ width: 3, height: 4 }, record.turnDeg)]}
+          />
         )}
         <View style={styles.marks}>
           {missing && <Chip tone="caution" icon="warning" label="File missing" />}
@@ -72,7 +78,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.track,
     overflow: "hidden",
   },
-  picture: { position: "absolute", inset: 0, pointerEvents: "none" },
+  picture: { pointerEvents: "none" },
   marks: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   date: {
     alignSelf: "flex-start",

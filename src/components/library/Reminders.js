@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import useShotReminder from "../../state/capture/useShotReminder";
 import useStored from "../../state/useStored";
 import { space } from "../../theme";
 import Chip from "../ui/Chip";
@@ -9,8 +10,10 @@ export default function Reminders() {
   const navigation = useNavigation();
   const { data: [visit] = [] } = useStored((storage) => storage.visits.list({ unfinished: true, limit: 1 }));
   const { data: backupIsDue } = useStored((storage) => storage.backups.isDue());
+  const unsavedShots = useShotReminder();
 
   const reminders = [
+    unsavedShots,
     visit?.photos.length > 0 && {
       label: "Resume visit",
       icon: "body",

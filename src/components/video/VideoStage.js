@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { boxShowing, reachOf } from "../../movement/framing";
 import { useApp } from "../../state/AppContext";
 import useLayoutSize from "../../state/useLayoutSize";
+import { turnedFill } from "../../video/turn";
 
 /**
  * The player, covered at rest by the extracted frame. `children(box)` lies exactly over the picture.
@@ -20,7 +21,9 @@ export default function VideoStage({ video, playback, track, children }) {
   return (
     <View testID="video" style={styles.stage} onLayout={onLayout}>
       <View style={[styles.layer, box]}>
-        <PlayerView opened={playback.player} style={styles.layer} />
+        <View style={turnedFill(video, video.turnDeg)}>
+          <PlayerView opened={playback.player} style={styles.layer} />
+        </View>
         {still && (
           <Image
             accessible

@@ -1,7 +1,6 @@
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { cautionFor } from "../../movement/summary";
-import useExportCurves from "../../state/movement/useExportCurves";
 import useMovement from "../../state/movement/useMovement";
 import useKeepFrame from "../../state/video/useKeepFrame";
 import { colors, space } from "../../theme";
@@ -13,11 +12,10 @@ import PersonPicker from "../movement/PersonPicker";
 import ProgressControls from "../movement/ProgressControls";
 import StretchControls from "../movement/StretchControls";
 import StageLayout from "../stage/StageLayout";
-import IconButton from "../ui/IconButton";
 import StagePage from "../ui/StagePage";
 import Text from "../ui/Text";
 import FrameControls from "./FrameControls";
-import VideoMenuButton from "./VideoMenuButton";
+import VideoActions from "./VideoActions";
 import VideoStage from "./VideoStage";
 
 const CONTROLS = { off: FrameControls, setup: StretchControls, running: ProgressControls, shown: CurveControls };
@@ -26,7 +24,6 @@ export default function VideoViewer({ video, playback, storedTrack, ...header })
   const error = useStore(playback.store, (state) => state.error);
   const keepFrame = useKeepFrame(video, playback);
   const movement = useMovement(video, playback, storedTrack);
-  const exportCurves = useExportCurves(video, movement);
   const { mode, track, curves } = movement;
   const Controls = CONTROLS[mode];
   const caution = error ? messageFor(error) : mode === "shown" && cautionFor(track, curves[0]);
@@ -37,12 +34,6 @@ export default function VideoViewer({ video, playback, storedTrack, ...header })
     ) : (
       curves && <MovementOverlay video={video} playback={playback} curve={curves[0]} box={box} />
     );
-  const actions = (
-    <>
-      {mode === "shown" && <IconButton label="Export curve" icon="share-outline" tone="dark" onPress={exportCurves} />}
-      <VideoMenuButton video={video} movement={movement} />
-    </>
-  );
   const stage = (
     <>
       {mode === "shown" && <MovementFigures movement={movement} />}
@@ -58,7 +49,7 @@ export default function VideoViewer({ video, playback, storedTrack, ...header })
   );
 
   return (
-    <StagePage {...header} actions={actions}>
+    <StagePage {...header} actions={<VideoActions video={video} movement={movement} />}>
       <StageLayout stage={stage} sideWidth={400}>
         <Controls playback={playback} movement={movement} keepFrame={keepFrame} />
       </StageLayout>

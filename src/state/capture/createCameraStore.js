@@ -1,37 +1,45 @@
 import { createStore } from "zustand";
 import { attitudeOf, watchForLevel } from "../../capture/attitude";
+import { photoFields, videoFields } from "../../capture/shotFields";
 import { smoothGravity } from "../../capture/smoothGravity";
-import wait from "../../capture/wait";
 import { SECOND_TAP_MS } from "../../utils/doubleTap";
-import { throwIfCancelled, UserError } from "../../utils/errors";
+import { CancelledError, throwIfCancelled, UserError } from "../../utils/errors";
 
 // A recording that fills the disk is lost whole, so it is made to end while there is still room to store it.
 const SPARE_BYTES = 150e6;
 const SHORTEST_VIDEO_BYTES = 10e6;
 
+/** Resolves after `ms`, or rejects as cancelled as soon as the signal is. */
+function wait(ms, signal) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, ms);
+    const cancel = () => {
+      clearTimeout(timer);
+      reject(new CancelledError());
+    };
+    if (signal.aborted) cancel();
+    else signal.addEventListener("abort", cancel);
+  });
+}
+
 /**
  * One screen's camera. `status` is the preview's: "starting", "ready" or "failed". `phase` is the shutter's: "idle",
  * "counting", "shooting", "recording" or "saving".
  */
-export default function createCameraStore(device, settings) {
+export default function createCameraStore(device, { settings, shots }) {
   let preview = null;
   let job = null;
 
   return createStore((set, get) => {
     const enter = (phase) => set({ phase, phaseStartedAt: Date.now(), secondsLeft: null });
 
-    const factsAtShutter = () => ({
-      camera: settings.getState().cameraFacing,
-      deviceRollDeg: get().attitude?.rollDeg ?? null,
-      capturedAt: new Date().toISOString(),
-    });
-
-    async function capture(phase, start) {
-      const fields = factsAtShutter();
+    function capture(phase, shot, start) {
       enter(phase);
-      const file = await start();
-      enter("saving");
-      return { file, fields };
+      return shots.getState().take(shot, async () => {
+        const file = await start();
+        enter("saving");
+        return file;
+      });
     }
 
     return {
@@ -63,7 +71,7 @@ export default function createCameraStore(device, settings) {
         let gravity = null;
         const stop = device.motion.watchGravity((sample) => {
           gravity = smoothGravity(gravity, sample);
-          const attitude = attitudeOf(gravity);
+          const attitude = attitudeOf(gravity, get().attitude);
           set({ attitude });
           // A buzz would shake a picture that is being taken.
           const mayBuzz = settings.getState().guideShow && get().phase === "idle";
@@ -110,13 +118,20 @@ export default function createCameraStore(device, settings) {
         device.sounds.play("go");
       },
 
-      takePhoto: () => capture("shooting", () => preview.takePhoto()),
+      /** Takes a photo and gives its record, which has `fields` too. `forVisit` is kept with it until it is saved. */
+      shoot(fields, forVisit) {
+        const atShutter = photoFields(get().attitude, settings.getState());
+        const shot = { type: "photo", fields: { ...atShutter, ...fields }, forVisit };
+        return capture("shooting", shot, () => preview.takePhoto());
+      },
 
-      async record(signal) {
+      async record(fields, signal) {
         const maxBytes = (await device.files.freeBytes()) - SPARE_BYTES;
         if (maxBytes < SHORTEST_VIDEO_BYTES) throw new UserError("Storage is full. Free some space to record a video.");
         throwIfCancelled(signal);
-        return capture("recording", () => preview.record({ maxBytes }));
+        const atStart = videoFields(get().attitude, settings.getState(), preview.uprightAtDeg());
+        const shot = { type: "video", fields: { ...atStart, ...fields } };
+        return capture("recording", shot, () => preview.record({ maxBytes }));
       },
     };
   });

@@ -19,16 +19,19 @@ function setUp(settings, freeBytes = 64e9) {
   const preview = {
     takePhoto: jest.fn(async () => ({ uri: "photo.jpg" })),
     record: jest.fn(() => new Promise((resolve) => (finishRecording = resolve))),
+    uprightAtDeg: () => null,
     stopRecording: () => finishRecording({ uri: "video.mp4" }),
   };
-  const store = createCameraStore(
-    device,
-    createStore(() => ({ cameraFacing: "back", guideShow: true, ...settings })),
-  );
+  const store = createCameraStore(device, {
+    settings: createStore(() => ({ cameraFacing: "back", guideShow: true, ...settings })),
+    shots: createStore(() => ({ take: async ({ fields }, capture) => ({ fields, file: await capture() }) })),
+  });
   store.getState().attachPreview(preview);
   store.getState().watchAttitude();
   const hold = (rollDeg, pitchDeg = 0) => report({ ...gravityAt({ rollDeg, pitchDeg }), timeMs: (timeMs += 2000) });
-  return { ...store.getState(), state: store.getState, device, preview, hold };
+  const { shoot, record } = store.getState();
+  const shutter = { takePhoto: () => shoot(), record: (signal) => record({}, signal) };
+  return { ...store.getState(), ...shutter, state: store.getState, device, preview, hold };
 }
 
 beforeEach(() => jest.useFakeTimers());

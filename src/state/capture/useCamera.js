@@ -9,7 +9,7 @@ import createCameraStore from "./createCameraStore";
 export default function useCamera() {
   const { device, stores } = useApp();
   const navigation = useNavigation();
-  const [camera] = useState(() => createCameraStore(device, stores.settings));
+  const [camera] = useState(() => createCameraStore(device, stores));
 
   useEffect(() => {
     const { requestPermission, checkPermission, interrupt } = camera.getState();

@@ -1,4 +1,5 @@
 import { createStore } from "zustand";
+import { turnedTrack } from "../../movement/body";
 import { mainChoice, SAMPLES_TO_JUDGE_BY } from "../../movement/choices";
 import curveOf from "../../movement/curve";
 import { endingAt, longestStretch, startingAt } from "../../movement/stretch";
@@ -9,9 +10,9 @@ const REDRAW_STEP = 0.025;
 
 /**
  * The analysis of the open video. `mode` is "off", "setup" (choosing the stretch and the person), "running" or "shown".
- * While it runs, `track` is what has been followed so far.
+ * While it runs, `track` is what has been followed so far. Like the stored one, it lies on the unturned file.
  */
-export default function createMovementStore({ device, storage, dialogs }, video, playback, storedTrack) {
+export default function createMovementStore({ device, storage, dialogs }, playback, storedTrack) {
   const { clip } = playback;
   const { timeline } = clip;
   const now = () => timeline.startOf(playback.store.getState().frame);
@@ -20,21 +21,23 @@ export default function createMovementStore({ device, storage, dialogs }, video,
   const atRest = () => ({ mode: kept ? "shown" : "off", track: kept, choice: kept?.choice });
 
   return createStore((set, get) => {
-    function onProgress(progress, trackSoFar) {
+    function showProgress(video, progress, trackSoFar) {
       if (progress - get().progress < REDRAW_STEP) return;
       const track = trackSoFar();
       const decided = get().track?.samples.length > SAMPLES_TO_JUDGE_BY;
-      set({ progress, track, choice: decided ? get().choice : track && mainChoice(track, video) });
+      const choice = decided ? get().choice : track && mainChoice(track, video);
+      set({ progress, track: track && turnedTrack(track, -video.turnDeg), choice });
     }
 
-    async function analyze(signal) {
+    async function analyze(video, signal) {
       const { stretch, near } = get();
+      const onProgress = (progress, trackSoFar) => showProgress(video, progress, trackSoFar);
       const track = await trackMovement(device, clip, video, { ...stretch, near, signal, onProgress });
       // It stays on screen even if it cannot be stored.
-      kept = track;
+      kept = turnedTrack(track, -video.turnDeg);
       const { sign, minimum, maximum } = curveOf(track, track.choice, { video, timeline });
       if (maximum && !playback.store.getState().motion) playback.goTo((sign < 0 ? minimum : maximum).frame);
-      await dialogs.run({ failure: "Could not save the analysis" }, () => storage.tracks.save(video.id, track));
+      await dialogs.run({ failure: "Could not save the analysis" }, () => storage.tracks.save(video.id, kept));
     }
 
     return {
@@ -47,14 +50,14 @@ export default function createMovementStore({ device, storage, dialogs }, video,
       endHere: () => set({ stretch: endingAt(get().stretch, now(), timeline.durationMs) }),
       pickPerson: (near) => set({ near }),
 
-      async start() {
+      async start(video) {
         if (get().mode !== "setup") return;
         controller = new AbortController();
         const { signal } = controller;
         const letSleep = device.screen.keepAwake();
         playback.pause();
         set({ mode: "running", progress: 0, track: null });
-        await dialogs.run({ failure: "Could not analyze" }, () => analyze(signal));
+        await dialogs.run({ failure: "Could not analyze" }, () => analyze(video, signal));
         letSleep();
         if (!signal.aborted) set(atRest());
       },

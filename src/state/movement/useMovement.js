@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
+import { turnedTrack } from "../../movement/body";
 import { curvesOf } from "../../movement/summary";
 import { useApp } from "../AppContext";
 import useAndroidBack from "../useAndroidBack";
@@ -10,17 +11,23 @@ import createMovementStore from "./createMovementStore";
 export default function useMovement(video, playback, storedTrack) {
   const { device, storage } = useApp();
   const dialogs = useDialogs();
-  const [store] = useState(() => createMovementStore({ device, storage, dialogs }, video, playback, storedTrack));
+  const [store] = useState(() => createMovementStore({ device, storage, dialogs }, playback, storedTrack));
   const state = useStore(store);
-  const { mode, track, choice, cancel } = state;
+  const { mode, choice, cancel } = state;
   useEffect(() => cancel, [cancel]);
   useAndroidBack(mode === "setup" || mode === "running" ? cancel : null);
 
-  const { width, height } = video;
+  const { width, height, turnDeg } = video;
+  const track = useMemo(() => state.track && turnedTrack(state.track, turnDeg), [state.track, turnDeg]);
   const { timeline } = playback.clip;
   const curves = useMemo(
     () => track && curvesOf(track, choice, { video: { width, height }, timeline }),
     [track, choice, width, height, timeline],
   );
-  return { ...state, curves: mode === "shown" || mode === "running" ? curves : null };
+  return {
+    ...state,
+    track,
+    start: () => state.start(video),
+    curves: mode === "shown" || mode === "running" ? curves : null,
+  };
 }

@@ -2,12 +2,14 @@ import { createStore } from "zustand";
 
 /**
  * Where the viewer is in a clip. A phone's player and its extractor can differ by a frame, so at rest the extracted
- * `still` covers the player, and that same picture is the one that gets saved.
+ * `still` covers the player, and that same picture is the one that gets saved. The `clip` that it gives has its
+ * frames turned as `turnTo` last said.
  */
-export default function createPlayback(device, uri, clip) {
-  const { timeline } = clip;
-  const store = createStore(() => ({ frame: 0, motion: null, speed: 1, still: null, error: null }));
+export default function createPlayback(device, uri, file) {
+  const { timeline } = file;
+  const store = createStore(() => ({ frame: 0, motion: null, speed: 1, turnDeg: 0, still: null, error: null }));
   const { getState: get, setState: set } = store;
+  const clip = { ...file, grab: (frame, options) => file.grab(frame, { ...options, turnDeg: get().turnDeg }) };
   let extraction = Promise.resolve();
   let closed = false;
 
@@ -23,10 +25,10 @@ export default function createPlayback(device, uri, clip) {
   }
 
   async function extract() {
-    const { frame, motion, still } = get();
+    const { frame, motion, still, turnDeg } = get();
     if (closed || motion || still?.frame === frame) return;
     const picture = await clip.grab(frame);
-    if (closed || get().motion) return picture.release();
+    if (closed || get().motion || get().turnDeg !== turnDeg) return picture.release();
     show({ frame, timeMs: timeline.startOf(frame), picture });
   }
 
@@ -52,6 +54,12 @@ export default function createPlayback(device, uri, clip) {
     if (get().motion === "playing" && !closed) goTo(timeline.frameAt(player.timeMs()));
   }
 
+  /** Extracts the still anew: its file is temporary, and other screens may have cleared it. */
+  function refresh() {
+    show(null);
+    goTo(get().frame);
+  }
+
   goTo(0);
 
   return {
@@ -74,10 +82,11 @@ export default function createPlayback(device, uri, clip) {
       set({ speed });
       if (get().motion === "playing") player.play(speed);
     },
-    /** Extracts the still anew: its file is temporary, and other screens may have cleared it. */
-    refresh() {
-      show(null);
-      goTo(get().frame);
+    refresh,
+    turnTo(turnDeg) {
+      if (turnDeg === get().turnDeg) return;
+      set({ turnDeg });
+      if (!get().motion) refresh();
     },
     /** Stops, and gives the still once it is the one on screen. */
     async settledStill() {

@@ -15,18 +15,20 @@ async function probe(device, uri) {
   }
 }
 
-/**
- * Moves a picked or recorded file into the records and gives its media record. The pictures in it never pass through
- * JavaScript. A file that cannot be played or stored is deleted, and the error names the cause.
- */
-export default async function storeVideo({ device, storage }, uri, fields) {
+/** Moves `{ uri, shot }` into the records and gives its record. The pictures in it never pass through JavaScript. */
+export async function addVideoFile({ device, storage }, file, fields) {
+  const { poster, ...facts } = await probe(device, file.uri);
+  // The size that players report ignores the file's own rotation; an extracted frame has it.
+  const video = { ...file, ...facts, posterUri: poster.uri, width: poster.width, height: poster.height };
+  return storage.media.addVideo(video, fields).finally(poster.release);
+}
+
+/** Stores a picked copy. One that cannot be played or stored is deleted, and the error names the cause. */
+export default async function storeVideo(app, uri, fields) {
   try {
-    const { poster, durationMs, takenAt } = await probe(device, uri);
-    // The size that players report ignores rotation; an extracted frame is upright.
-    const video = { uri, posterUri: poster.uri, width: poster.width, height: poster.height, durationMs, takenAt };
-    return await storage.media.addVideo(video, fields).finally(poster.release);
+    return await addVideoFile(app, { uri }, fields);
   } catch (error) {
-    await device.files.remove(uri);
+    await app.device.files.remove(uri);
     throw error;
   }
 }

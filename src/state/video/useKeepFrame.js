@@ -5,17 +5,20 @@ import { storeFrame } from "./storeVideo";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 
+const NO_POSE = "No pose found — place points manually";
+
 /** Saves the frame on screen as a photo and opens it in Measure. Given `{ track, choice }`, saves that angle on it. */
 export default function useKeepFrame(video, playback) {
   const { device, storage } = useApp();
   const navigation = useNavigation();
-  const { run, toast } = useDialogs();
+  const { alert, run, toast } = useDialogs();
   const saving = useRef(false);
 
   async function saveAngle(photo, { track, choice }) {
-    const measurement = await measureFrame(device.pose, photo, track, choice);
+    const { measurement, cause } = await measureFrame(device.pose, photo, track, choice);
     const [saved] = measurement ? await storage.measurements.save([measurement]) : [];
-    toast(saved ? "Measurement saved" : "The joints are unclear here — place points manually");
+    if (cause) alert({ title: NO_POSE, message: cause });
+    else toast(saved ? "Measurement saved" : "The joints are unclear here — place points manually");
     return saved;
   }
 

@@ -1,11 +1,11 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useLayoutEffect, useState } from "react";
 import openClip from "../../video/openClip";
 import { useApp } from "../AppContext";
 import createPlayback from "./createPlayback";
 
 /** Opens a video for as long as the screen lives: `{ playback }`, `{ error }`, or neither while it loads. */
-export default function usePlayback(uri) {
+export default function usePlayback(uri, turnDeg) {
   const { device } = useApp();
   const [opened, setOpened] = useState({});
 
@@ -19,6 +19,7 @@ export default function usePlayback(uri) {
   }, [device, uri]);
 
   const { playback, error } = opened.uri === uri ? opened : {};
+  useLayoutEffect(() => playback?.turnTo(turnDeg), [playback, turnDeg]);
   useFocusEffect(
     useCallback(() => {
       playback?.refresh();

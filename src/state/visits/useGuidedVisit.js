@@ -3,7 +3,6 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { VIEWS } from "../../measure/named/views";
 import { useApp } from "../AppContext";
-import useStoreShot from "../capture/useStoreShot";
 import useImport from "../library/useImport";
 import useDialogs from "../useDialogs";
 import createVisitStore from "./createVisitStore";
@@ -15,7 +14,6 @@ export default function useGuidedVisit(camera, { visitId, personId, view: onlyVi
   const { device, storage, stores } = useApp();
   const dialogs = useDialogs();
   const navigation = useNavigation();
-  const storeShot = useStoreShot();
   const { importMedia } = useImport();
   const [session] = useState(() => createVisitStore({ storage, stores }));
   const [handsFree, setHandsFree] = useState(false);
@@ -35,8 +33,7 @@ export default function useGuidedVisit(camera, { visitId, personId, view: onlyVi
     else navigation.goBack();
   }, [navigation, camera, visit, view]);
 
-  const { perform, takePhoto } = camera.getState();
-  const shoot = async (fields) => storeShot(await takePhoto(), fields);
+  const { perform, shoot } = camera.getState();
   const action = (failure, task) => () => perform((signal) => dialogs.run({ failure }, () => task(signal)));
 
   async function fillAndMoveOn(storePhoto) {
