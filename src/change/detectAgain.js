@@ -3,6 +3,7 @@ import { bodyOf, detectedPoint, isSure, torsoLength } from "../body/landmarks";
 import { saveProblem } from "../measure/angles";
 import { distance, toPixels } from "../measure/geometry";
 import { HAND, placedBy } from "../measure/method";
+import { viewsBehind } from "./values";
 
 // In torsos. A landmark that lands further than this from where it was is on another limb, or on someone else.
 const SAME_JOINT = 0.25;
@@ -39,8 +40,7 @@ function outdatedAmong(sources, pipeline) {
 /** What stands between a `historyOf` and one method, as `[{ photo, measurements }]`. */
 export function outdatedPhotos(history, pipeline) {
   const outdated = history
-    .map((values) => values.flatMap(({ sources, setAside }) => [...sources, ...setAside]))
-    .flatMap((sources) => outdatedAmong(sources, pipeline))
+    .flatMap((values) => outdatedAmong(values.flatMap(viewsBehind), pipeline))
     .filter(({ photo }) => photo.uri);
   return groups(outdated, ({ photo }) => photo.id).map(([, own]) => ({
     photo: own[0].photo,

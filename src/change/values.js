@@ -1,4 +1,4 @@
-import { groups, mean, min, sort } from "d3-array";
+import { cross, groups, mean, min, sort } from "d3-array";
 import { methodKey, shareByHand } from "../measure/method";
 import { identityOf, valueTitle } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
@@ -102,4 +102,14 @@ export function countedValues(measured) {
     ({ at }) => at,
     ({ occasion }) => occasion,
   );
+}
+
+/** Every `{ measurement, photo, reading }` that a value's occasion has of it, those that count first. */
+export const viewsBehind = ({ sources, setAside }) => [...sources, ...setAside];
+
+/** Those of two values as `[earlier, later]` pairs of one view. With no view in common, opposite ones are paired. */
+export function photoPairs(earlier, later) {
+  const pairs = cross(viewsBehind(earlier), viewsBehind(later));
+  const alike = pairs.filter(([then, now]) => then.measurement.view === now.measurement.view);
+  return alike.length > 0 ? alike : pairs;
 }

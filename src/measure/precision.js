@@ -21,10 +21,13 @@ export const slackClassOf = (measurement) =>
 const USUAL_PHOTO_POINTS = 500;
 const USUAL_TORSO_SHARE = 0.25;
 
+/** The length of the torso that a point lies on, in pixels. */
+export const torsoPxOf = (point, photo) => point.torsoPx ?? USUAL_TORSO_SHARE * Math.max(photo.width, photo.height);
+
 function slackPx(point, photo, detectedSlack) {
   const longSide = Math.max(photo.width, photo.height);
   if (point.sticker) return STICKER_PX;
-  if (point.source === "pose") return detectedSlack * (point.torsoPx ?? USUAL_TORSO_SHARE * longSide);
+  if (point.source === "pose") return detectedSlack * torsoPxOf(point, photo);
   return Math.hypot(STICKER_PX, FINGER_POINTS / (point.zoom ?? USUAL_PHOTO_POINTS / longSide));
 }
 

@@ -15,6 +15,7 @@ export default {
   Export: { getComponent: () => require("./ExportScreen").default },
   People: { getComponent: () => require("./PeopleScreen").default },
   Person: { getComponent: () => require("./PersonScreen").default },
+  Refine: { getComponent: () => require("./RefineScreen").default, options: STAGE },
   Settings: { getComponent: () => require("./SettingsScreen").default },
   Backup: { getComponent: () => require("./BackupScreen").default },
   About: { getComponent: () => require("./AboutScreen").default },

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { shownChange, VIEWS_DISAGREE } from "../../change/phrases";
+import { refinablePairs } from "../../change/refining";
 import { shownReading } from "../../measure/readings";
 import useChangeLinks from "../../state/change/useChangeLinks";
 import useSettings from "../../state/useSettings";
-import { colors, space, TARGET } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { colors, scaled, space, TARGET, textScales } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -15,13 +17,15 @@ import Verdict from "./Verdict";
  */
 export default function ChangeRow({ value, change, title = value.title, since, start, onPress, style, ...rest }) {
   const decimals = useSettings((settings) => settings.decimals);
+  const refineWidth = 2 * space.l + scaled(46) * useTextScale(textScales.table);
   const links = useChangeLinks();
   const { text, plusMinusText } = shownReading(value, decimals);
   const shown = change && shownChange(change, decimals);
   const date = change && formatDate(change.earlier.at);
   const caution = value.disagree && VIEWS_DISAGREE;
-  const spoken = shown ? `${title}, since ${date}. ${shown.spoken}` : `${title}. ${text} ${plusMinusText}`;
+  const spoken = shown ? `${value.title}, since ${date}. ${shown.spoken}` : `${value.title}. ${text} ${plusMinusText}`;
   const [{ photo, measurement }] = value.sources;
+  const refinable = change && refinablePairs(change).length > 0;
   return (
     <View testID="change-row" {...rest}>
       <Touchable
@@ -30,7 +34,7 @@ export default function ChangeRow({ value, change, title = value.title, since, s
         onPress={onPress ?? (() => (change ? links.compareValues(change) : links.open(photo, measurement)))}
         style={[styles.row, style]}
       >
-        <View style={styles.heading}>
+        <View style={[styles.heading, refinable && { paddingRight: refineWidth - space.m }]}>
           {start}
           <Text variant="caption" style={styles.title}>
             {date && date !== since ? `${title} · since ${date}` : title}
@@ -47,6 +51,18 @@ export default function ChangeRow({ value, change, title = value.title, since, s
           </Text>
         )}
       </Touchable>
+      {refinable && (
+        <Touchable
+          label={`Refine ${value.title}`}
+          accessibilityHint="Narrows the ± by placing its points by hand"
+          onPress={() => links.refine(change)}
+          style={[styles.refine, { width: refineWidth }]}
+        >
+          <Text variant="label" color={colors.actionText} maxFontSizeMultiplier={textScales.table}>
+            Refine
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -55,4 +71,5 @@ const styles = StyleSheet.create({
   row: { minHeight: TARGET, gap: space.xs, paddingHorizontal: space.l, paddingVertical: space.m },
   heading: { flexDirection: "row", alignItems: "center", gap: space.s },
   title: { flexShrink: 1 },
+  refine: { position: "absolute", top: 0, right: 0, height: TARGET, alignItems: "center", justifyContent: "center" },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { photoPairs } from "../../change/photoPairs";
+import { photoPairs, viewsBehind } from "../../change/values";
 
 /** The ways from a value, or from a change between two, to the photos behind it. */
 export default function useChangeLinks() {
@@ -19,6 +19,11 @@ export default function useChangeLinks() {
     compareValues({ earlier, later }) {
       const [[then, now]] = photoPairs(earlier, later);
       compare(then.photo, now.photo, [then.measurement.id, now.measurement.id]);
+    },
+
+    refine({ earlier, later }) {
+      const measurementIds = [earlier, later].flatMap(viewsBehind).map(({ measurement }) => measurement.id);
+      navigation.navigate("Refine", { measurementIds, valueKey: later.key });
     },
   };
 }

@@ -1,0 +1,156 @@
+import { useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+import { shownChange, VIEWS_DISAGREE } from "../../change/phrases";
+import { plusMinusOn, refinedChange } from "../../change/refining";
+import { formatPlusMinus } from "../../measure/format";
+import { promptsOf } from "../../measure/named/catalog";
+import { VIEWS } from "../../measure/named/views";
+import createRefineStore, { stepOf, touchedCount, unplacedSide } from "../../state/change/createRefineStore";
+import useSaveRefined from "../../state/change/useSaveRefined";
+import useSettings from "../../state/useSettings";
+import { colors, space } from "../../theme";
+import Verdict from "../change/Verdict";
+import PointDiagram from "../named/PointDiagram";
+import NudgePad from "../stage/NudgePad";
+import StageLayout from "../stage/StageLayout";
+import ActionRow from "../ui/ActionRow";
+import Button from "../ui/Button";
+import Chip from "../ui/Chip";
+import Hint from "../ui/Hint";
+import IconButton from "../ui/IconButton";
+import StagePage from "../ui/StagePage";
+import Text from "../ui/Text";
+import RefinePane from "./RefinePane";
+
+const STILL_TO_PLACE = ["Place it on the earlier photo", "Place it on the later photo"];
+const FURTHER_VIEW = { front: "Add the front", right: "Add right side", back: "Add the back", left: "Add left side" };
+
+/** A ± as it is, after what it was. */
+function Narrowing({ label, was, is }) {
+  return (
+    <Text testID="plus-minus" aria-live="polite" variant="caption" figures style={styles.words}>
+      {label}
+      {was && was !== is ? `${was} → ` : ""}
+      <Text variant="label">{is}</Text>
+    </Text>
+  );
+}
+
+function Placing({ state, decimals, previous, onNudge }) {
+  const { change, placed, actions } = state;
+  const { pair, index } = stepOf(state);
+  const { measurement } = pair[state.side];
+  const plusMinusWith = (points) => formatPlusMinus(plusMinusOn(pair, points), decimals, change.later.unit);
+  const waiting = STILL_TO_PLACE[unplacedSide(state)];
+  return (
+    <>
+      <View style={styles.row}>
+        <PointDiagram measurement={measurement} index={index} size={48} />
+        <Hint tone="placing" style={styles.prompt}>
+          {promptsOf(measurement)[index].text}
+        </Hint>
+      </View>
+      <View style={[styles.row, styles.wrapping]}>
+        <Narrowing label={"These photos\n"} was={plusMinusWith({})} is={plusMinusWith(placed)} />
+        <View style={styles.arrows}>
+          <NudgePad color={colors.actionText} onNudge={onNudge} />
+        </View>
+      </View>
+      <View style={styles.row}>
+        {previous}
+        <Button
+          size="compact"
+          label={waiting ?? "Next"}
+          tone={waiting ? "neutral" : "action"}
+          disabled={Boolean(waiting)}
+          onPress={actions.next}
+          style={styles.fill}
+        />
+      </View>
+    </>
+  );
+}
+
+function Result({ state: { change, placed, steps, at, actions }, decimals, previous, onSave }) {
+  const refined = shownChange(refinedChange(change, placed, decimals), decimals);
+  const further = steps[at + 1]?.pair[1].measurement.view;
+  return (
+    <>
+      <Text aria-live="polite" spokenAtOnce variant="label" figures>
+        {refined.fromTo}
+      </Text>
+      <Verdict change={refined} />
+      {refined.plusMinusText && (
+        <Narrowing
+          label="The change is known to "
+          was={shownChange(change, decimals).plusMinusText}
+          is={refined.plusMinusText}
+        />
+      )}
+      {(refined.earlier.disagree || refined.later.disagree) && <Hint tone="caution">{VIEWS_DISAGREE}</Hint>}
+      <View style={styles.row}>
+        {previous}
+        <ActionRow style={styles.fill}>
+          {further && <Button size="compact" tone="neutral" label={FURTHER_VIEW[further]} onPress={actions.next} />}
+          <Button size="compact" label={touchedCount({ placed }) > 0 ? "Save" : "Done"} onPress={onSave} />
+        </ActionRow>
+      </View>
+    </>
+  );
+}
+
+/** Steps through the points of a change on both its photos. Later edits elsewhere do not reach it. */
+export default function RefineView({ change, decimals }) {
+  const [store] = useState(() => createRefineStore(change));
+  const state = useStore(store);
+  const save = useSaveRefined(store);
+  const stickers = useSettings((settings) => settings.stickers);
+  const update = useSettings((settings) => settings.update);
+  const [earlierPane, laterPane] = [useRef(null), useRef(null)];
+
+  const { pair, index } = stepOf(state);
+  const { span, view } = pair[1].reading;
+  const progress = index === null ? "Result" : `Point ${span.indexOf(index) + 1} of ${span.length}`;
+  const previous = state.at > 0 && (
+    <IconButton label="Previous step" icon="arrow-undo" tone="neutral" onPress={state.actions.previous} />
+  );
+  const stickerSwitch = (
+    <Chip
+      label="Stickers"
+      icon="locate"
+      tone={stickers ? "level" : "raised"}
+      selected={stickers}
+      onPress={() => update({ stickers: !stickers })}
+    />
+  );
+  const stage = (
+    <View style={styles.panes}>
+      <RefinePane ref={earlierPane} store={store} side={0} decimals={decimals} />
+      <RefinePane ref={laterPane} store={store} side={1} decimals={decimals} />
+    </View>
+  );
+  const nudge = (dx, dy) => (state.side === 0 ? earlierPane : laterPane).current?.nudge(dx, dy);
+
+  return (
+    <StagePage title={change.later.title} subtitle={`${VIEWS[view].title} · ${progress}`} actions={stickerSwitch}>
+      <StageLayout stage={stage}>
+        {index === null ? (
+          <Result state={state} decimals={decimals} previous={previous} onSave={save} />
+        ) : (
+          <Placing state={state} decimals={decimals} previous={previous} onNudge={nudge} />
+        )}
+      </StageLayout>
+    </StagePage>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row", gap: 2, paddingHorizontal: space.xs },
+  row: { flexDirection: "row", alignItems: "center", gap: space.s },
+  wrapping: { flexWrap: "wrap", justifyContent: "space-between", gap: 0 },
+  prompt: { flex: 1, alignSelf: "stretch" },
+  arrows: { flexDirection: "row" },
+  words: { flexShrink: 1 },
+  fill: { flex: 1 },
+});
