@@ -1,73 +1,49 @@
-import { groups, sort } from "d3-array";
-import { capitalise } from "../utils/capitalise";
-import { identityOf, isFarLimb } from "../measure/named/catalog";
+import { greatest, groups, least } from "d3-array";
+import { isSameMethod, methodKey } from "../measure/method";
+import { valueTitle } from "../measure/named/catalog";
 import { signWordsOf } from "../measure/named/signed";
-import { NAMED } from "../measure/named/table";
-import { planeOf, SIDES, VIEWS } from "../measure/named/views";
+import { VIEWS } from "../measure/named/views";
 import { LINE_COLORS } from "../overlay/palette";
-import { shownReadings } from "../measure/readings";
 
 const LOOKS = {
   left: { color: LINE_COLORS[0], symbol: "circle" },
   right: { color: LINE_COLORS[2], symbol: "diamond" },
   neither: { color: LINE_COLORS[1], symbol: "circle" },
 };
-const VIEW_ORDER = ["front", "back", "left", "right"];
 
-// Two views on one day are two looks at the same posture, and not a change, so each view then gets its own line.
-function needsLinePerView(points) {
-  const occasionOf = ({ x, photo, measurement }) =>
-    `${measurement.side} ${photo.visitId ?? new Date(x).toDateString()}`;
-  return groups(points, occasionOf).some(
-    ([, same]) => new Set(same.map(({ measurement }) => measurement.view)).size > 1,
-  );
-}
+/** No line joins two methods. Those other than the latest are `dashed`, which also makes their points hollow. */
+const seriesOf = ({ values, ...look }) =>
+  groups(values, ({ method }) => methodKey(method)).map(([, alike]) => ({
+    ...look,
+    dashed: !isSameMethod(alike[0], values.at(-1)),
+    points: alike.map((value) => ({ x: value.at, value: value.value, plusMinus: value.noise, counted: value })),
+  }));
 
-function seriesOf(points) {
-  const perView = needsLinePerView(points);
-  const lines = groups(points, ({ measurement: { side, view } }) => `${side} ${perView && VIEW_ORDER.indexOf(view)}`);
-  return sort(lines, ([key]) => key).map(([key, own]) => {
-    const { side, view } = own[0].measurement;
+/**
+ * A `historyOf` as charts, with left and right on one. A chart has `lines`, each with its look and its `values`, and
+ * the `series` that draw them, whose points keep their value as `counted`.
+ */
+export function progressCharts(history) {
+  return groups(history, ([{ name, index }]) => `${name} ${index}`).map(([key, sides]) => {
+    const [[{ name, index, plane, unit }]] = sides;
+    const lines = sides.map((values) => ({ ...LOOKS[values[0].side ?? "neither"], values }));
     return {
-      key,
-      label: capitalise([SIDES[side], perView && VIEWS[view].phrase].filter(Boolean).join(", ")),
-      ...(LOOKS[side ?? (perView && view)] ?? LOOKS.neither),
-      dashed: perView && (view === "back" || isFarLimb({ side, view })),
-      points: own,
+      ...{ key, plane, unit, lines },
+      title: valueTitle({ name, index }),
+      signWords: signWordsOf(name, index),
+      series: lines.flatMap(seriesOf),
     };
   });
 }
 
-function chartsOf(name, entries, decimals) {
-  const { title, parts = [{}] } = NAMED[name];
-  const readings = entries.map(({ measurement, photo }) => shownReadings(measurement, photo, decimals));
-  return parts.map(({ label = null }, index) => ({
-    key: `${name} ${index}`,
-    name,
-    title,
-    part: label,
-    fullTitle: label ? `${title}, ${label.toLowerCase()}` : title,
-    plane: planeOf(entries[0].measurement),
-    signWords: signWordsOf(name, index),
-    series: seriesOf(entries.map((entry, at) => ({ ...entry, ...readings[at][index] }))),
-  }));
-}
-
-/**
- * One chart for each named angle among `[{ measurement, photo }]`, in the table's order. A point of a series is a
- * reading with its `measurement`, `photo` and time `x`; they run oldest first.
- */
-export function progressCharts(entries, decimals) {
-  const named = entries
-    .filter(({ measurement }) => measurement.name)
-    .map((entry) => ({ ...entry, x: Date.parse(entry.photo.capturedAt) }));
-  const inOrder = sort(
-    named,
-    ({ x }) => x,
-    ({ measurement }) => measurement.updatedAt,
-  );
-  // Where a photo holds the same measurement twice, the one saved last stands.
-  const standing = new Map(inOrder.map((entry) => [`${entry.photo.id} ${identityOf(entry.measurement)}`, entry]));
-  const byName = new Map(groups(standing.values(), ({ measurement }) => measurement.name));
-  return Object.keys(NAMED).flatMap((name) => (byName.has(name) ? chartsOf(name, byName.get(name), decimals) : []));
+/** For each view that the charts hold two or more photos of, the `first` and the `latest` of them. */
+export function thenAndNow(charts) {
+  const sources = charts.flatMap(({ lines }) => lines.flatMap(({ values }) => values.flatMap((one) => one.sources)));
+  return Object.keys(VIEWS)
+    .map((view) => {
+      const photos = sources.filter(({ measurement }) => measurement.view === view).map(({ photo }) => photo);
+      const [first, latest] = [least, greatest].map((pick) => pick(photos, ({ capturedAt }) => capturedAt));
+      return { view, first, latest };
+    })
+    .filter(({ first, latest }) => first?.id !== latest?.id);
 }

@@ -3,14 +3,12 @@ import { scaleLinear } from "d3-scale";
 import { format } from "date-fns/format";
 import { isSameDay } from "date-fns/isSameDay";
 import { formatDate } from "../utils/dates";
-import { formatAngle } from "../measure/format";
+import { formatValue } from "../measure/format";
 
 export const LETTER_WIDTH = 7.2;
 const YEARLESS_MS = 330 * 24 * 60 * 60 * 1000;
 const X_TICK_ROOM = 64;
 const Y_TICK_ROOM = 26;
-// A narrower range would draw noise as a steep trend.
-const MIN_DEGREES = 6;
 
 /** d3 may give more ticks than it is asked for, so it is asked for fewer until the labels fit. */
 function ticksOf(scale, room, textOf) {
@@ -49,10 +47,11 @@ export function xAxis(axis, xs, range, domain = extent(xs)) {
   return { scale, ticks };
 }
 
-export function degreeAxis(values, range) {
+/** It spans at least the unit's `leastRange`, as a narrower one would draw noise as a steep trend. */
+export function valueAxis(values, range, unit) {
   const [low = 0, high = 0] = extent(values);
-  const margin = Math.max(0.06 * (high - low), (MIN_DEGREES - (high - low)) / 2);
+  const margin = Math.max(0.06 * (high - low), (unit.leastRange - (high - low)) / 2);
   const scale = scaleLinear([low - margin, high + margin], range);
-  const textOf = (value) => formatAngle(value, Number.isInteger(value) ? 0 : 1);
+  const textOf = (value) => formatValue(value, Number.isInteger(value) ? 0 : 1, unit);
   return { scale, ticks: ticksOf(scale, Y_TICK_ROOM, textOf) };
 }

@@ -1,9 +1,10 @@
 import { least } from "d3-array";
 import { area, line } from "d3-shape";
 import { clamp } from "../utils/clamp";
+import { DEGREES } from "../measure/format";
 import { distance } from "../measure/geometry";
 import { BLACK, WHITE } from "../overlay/palette";
-import { degreeAxis, LETTER_WIDTH, xAxis } from "./axes";
+import { LETTER_WIDTH, valueAxis, xAxis } from "./axes";
 
 /** The room around the plot. The x domain spans exactly the width between `left` and `right`. */
 export const PLOT_INSETS = { left: 44, right: 12, top: 8, bottom: 22 };
@@ -77,9 +78,9 @@ function axisMarks({ x, y, plot, width, words }) {
  * - `series`: `{ color, dashed?, symbol?, points: [{ x, value, plusMinus? }] }`, in x order. A null value is a gap.
  * - `axis`: "date", with a dot on every point, or "seconds", with none. `domain` defaults to the points' own.
  * - `markers`: `{ x, value, label, color? }`, drawn as numbered discs.
- * - `signWords`: `{ positive, negative }`, written at the ends of the degree axis that its values reach.
+ * - `signWords`: `{ positive, negative }`, written at the ends of the value axis that its values reach.
  */
-export function chartShapes({ series, width, height, axis = "date", domain, markers = [], signWords }) {
+export function chartShapes({ series, width, height, axis = "date", domain, markers = [], signWords, unit = DEGREES }) {
   const points = series.flatMap((one) => one.points);
   const limits = [...points.filter(hasValue), ...markers].flatMap(limitsOf);
   const words = {
@@ -94,7 +95,7 @@ export function chartShapes({ series, width, height, axis = "date", domain, mark
   };
   const xs = points.map((point) => point.x);
   const x = xAxis(axis, xs, [plot.left, plot.right], domain);
-  const y = degreeAxis(limits, [plot.bottom, plot.top]);
+  const y = valueAxis(limits, [plot.bottom, plot.top], unit);
   const placeOf = (point) => ({ x: x.scale(point.x), y: y.scale(point.value), point });
   const curve = line(
     (point) => x.scale(point.x),

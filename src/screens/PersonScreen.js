@@ -10,7 +10,7 @@ import { messageFor } from "../utils/errors";
 
 export default function PersonScreen({ navigation, route }) {
   const { personId } = route.params;
-  const { person, contents, visits, charts, error } = usePerson(personId);
+  const { person, contents, visits, history, undated, error } = usePerson(personId);
   const openMenu = usePersonMenu(person, contents);
 
   if (!person) {
@@ -33,7 +33,7 @@ export default function PersonScreen({ navigation, route }) {
       actions={actions}
       footer={<Button label={nextVisitLabel(visits)} icon="body" onPress={opens("Visit")} />}
     >
-      <PersonHistory person={person} charts={charts} visits={visits} />
+      <PersonHistory person={person} history={history} undated={undated} visits={visits} />
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import { valuesOf } from "../model/fields";
 import { PERSON } from "../model/records";
 import { UserError } from "../utils/errors";
 import { cleanNew, cleanPatch } from "./records";
-import { searchWords } from "./search";
+import { SEARCH_COLUMNS, searchWords } from "./search";
 import { where } from "./sql";
 
 const COUNTS = `
@@ -21,10 +21,13 @@ export default function createPeople({ database, vault, stamps }) {
   return {
     get: (id) => database.read((sql) => sql.find("people", id)),
 
-    /** By name, each with counts of their records. */
-    list: ({ search } = {}) =>
+    /** By name, each with counts of their records. A `name` must match whole, though not in case or accents. */
+    list: ({ search, name } = {}) =>
       database.read((sql) => {
-        const { clause, params } = where(searchWords(search).map((word) => ["instr(searchText, ?)", word]));
+        const { clause, params } = where([
+          ...searchWords(search).map((word) => ["instr(searchText, ?)", word]),
+          name !== undefined && ["searchName = ?", SEARCH_COLUMNS.searchName({ name })],
+        ]);
         return sql.all(
           `SELECT *, ${COUNTS}, (SELECT max(capturedAt) FROM media WHERE personId = people.id) AS lastRecordAt
            FROM people ${clause} ORDER BY searchName, createdAt`,

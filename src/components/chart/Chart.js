@@ -1,24 +1,55 @@
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
-import { chartShapes } from "../../charts/chartShapes";
+import { Pressable, StyleSheet, View } from "react-native";
+import { chartShapes, dotNear } from "../../charts/chartShapes";
 import useLayoutSize from "../../state/useLayoutSize";
-import { colors } from "../../theme";
+import { colors, TARGET } from "../../theme";
+import Touchable from "../ui/Touchable";
 import ChartMarks from "./ChartMarks";
-import ChartTargets from "./ChartTargets";
 
 const RING = 20;
+const MOST_NAMED_DOTS = 60;
+
+/**
+ * The newest dots are named buttons, for screen readers and keyboards. Their targets overlap, so a layer over them all
+ * gives a touch to the nearest dot.
+ */
+function ChartTargets({ dots, labelOf, onPress }) {
+  // A phone's press has a location, a browser's click an offset.
+  function pressNearest({ nativeEvent: { locationX, locationY, offsetX, offsetY } }) {
+    const dot = dotNear(dots, { x: locationX ?? offsetX, y: locationY ?? offsetY }, TARGET / 1.5);
+    if (dot) onPress(dot.point);
+  }
+  const named = [...dots]
+    .sort((a, b) => b.x - a.x)
+    .slice(0, MOST_NAMED_DOTS)
+    .reverse();
+  return (
+    <>
+      {named.map(({ x, y, point }, index) => (
+        <Touchable
+          key={index}
+          label={labelOf(point)}
+          haptic={null}
+          onPress={() => onPress(point)}
+          style={[styles.dot, { left: x - TARGET / 2, top: y - TARGET / 2 }]}
+        />
+      ))}
+      <Pressable testID="plot" aria-hidden tabIndex={-1} onPress={pressNearest} style={StyleSheet.absoluteFill} />
+    </>
+  );
+}
 
 /**
  * Draws `chartShapes` at the width that it is given. With `onPressPoint` its dots can be tapped, and `labelOf(point)`
  * names them. `cursor` is a point to mark.
  */
 export default function Chart({ label, height, cursor, labelOf, onPressPoint, ...chart }) {
-  const { series, axis, domain, markers, signWords } = chart;
+  const { series, axis, domain, markers, signWords, unit } = chart;
   const [size, onLayout] = useLayoutSize();
   const width = size?.width;
   const shapes = useMemo(
-    () => (width ? chartShapes({ series, axis, domain, markers, signWords, width, height }) : null),
-    [series, axis, domain, markers, signWords, width, height],
+    () => (width ? chartShapes({ series, axis, domain, markers, signWords, unit, width, height }) : null),
+    [series, axis, domain, markers, signWords, unit, width, height],
   );
   const marked = shapes?.dots.find(({ point }) => point === cursor);
   return (
@@ -42,6 +73,7 @@ export default function Chart({ label, height, cursor, labelOf, onPressPoint, ..
 }
 
 const styles = StyleSheet.create({
+  dot: { position: "absolute", width: TARGET, height: TARGET, borderRadius: TARGET / 2 },
   cursor: { position: "absolute", width: 1, backgroundColor: colors.ink },
   ring: {
     position: "absolute",

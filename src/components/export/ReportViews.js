@@ -1,3 +1,4 @@
+import { sum } from "d3-array";
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import useTextScale from "../../state/useTextScale";
@@ -11,7 +12,7 @@ export default function ReportViews({ views, covers }) {
   const width = useTextScale() > textScales.bar ? "50%" : "25%";
   return (
     <View style={styles.views}>
-      {views.map(({ title, photo, rows }) => (
+      {views.map(({ title, photo, annotations }) => (
         <View key={photo.id} style={[styles.view, { width }]}>
           <View style={[styles.picture, { aspectRatio: photo.width / photo.height }]}>
             <Image
@@ -26,7 +27,10 @@ export default function ReportViews({ views, covers }) {
             {title}
           </Text>
           <Text variant="small" centered color={colors.muted}>
-            {counted(rows.length, "angle")}
+            {counted(
+              sum(annotations, ({ valueCount }) => valueCount),
+              "angle",
+            )}
           </Text>
         </View>
       ))}

@@ -1,7 +1,5 @@
-import { sum } from "d3-array";
 import useVisitReport from "../../state/export/useVisitReport";
 import useReviewActions from "../../state/visits/useReviewActions";
-import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -12,18 +10,17 @@ import SwitchRow from "../ui/SwitchRow";
 import Text from "../ui/Text";
 import ReportViews from "./ReportViews";
 
-function summaryOf({ person, views, trends }) {
-  const compared = sum(views, ({ rows }) => rows.filter(({ change }) => change).length);
-  if (compared > 0) return `With the change in ${counted(compared, "angle")} since the last visit, and trend charts.`;
-  if (trends.length > 0) return "With trend charts from earlier photos.";
+function summaryOf({ person, answers }) {
+  if (answers.length > 0)
+    return answers.map(({ since, headline }) => `Since ${formatDate(since)}: ${headline}.`).join("\n");
   return person
     ? "Changes and trend charts appear once the same angles are measured at another visit."
     : "Assign the visit to a person to follow its angles over time.";
 }
 
 export default function VisitReport({ contents, decimals }) {
-  const { visit, person, views } = contents;
-  const { paper, faces, analyzing, share } = useVisitReport(contents, decimals);
+  const { visit, person, views, cautions } = contents;
+  const { paper, faces, analyzing, share, review } = useVisitReport(contents, decimals);
   const { editNote } = useReviewActions({ visit });
 
   return (
@@ -37,8 +34,18 @@ export default function VisitReport({ contents, decimals }) {
         </>
       }
     >
+      {cautions.length > 0 && (
+        <Card title="Still to check" footer="The report says so too.">
+          {cautions.map((caution) => (
+            <Hint key={caution} tone="caution">
+              {caution}
+            </Hint>
+          ))}
+          <Button size="compact" tone="neutral" label="Check in the review" onPress={review} />
+        </Card>
+      )}
       <Card title="In the report" footer={`One or two ${paper.name} pages.`}>
-        <ReportViews views={views.filter(({ pictured }) => pictured)} covers={faces.covers} />
+        <ReportViews views={views} covers={faces.covers} />
         <Text>{summaryOf(contents)}</Text>
       </Card>
       <Card rows>

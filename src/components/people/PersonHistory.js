@@ -1,12 +1,24 @@
-import { useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { PRECISION_NOTE } from "../../measure/precision";
-import { space } from "../../theme";
+import { answerOf } from "../../change/answer";
+import { latestChanges } from "../../change/history";
+import { progressCharts } from "../../change/progressCharts";
+import usePersonActions from "../../state/people/usePersonActions";
+import useSettings from "../../state/useSettings";
+import { colors, radius, space, TARGET } from "../../theme";
+import counted from "../../utils/counted";
+import { formatDate } from "../../utils/dates";
+import { isViewInDoubt } from "../../visits/doubts";
+import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
+import Answer from "../change/Answer";
+import Card from "../ui/Card";
 import EmptyState from "../ui/EmptyState";
+import Icon from "../ui/Icon";
 import Pills from "../ui/Pills";
+import Row from "../ui/Row";
 import Text from "../ui/Text";
-import LargestChanges from "./LargestChanges";
-import PersonNote from "./PersonNote";
+import Touchable from "../ui/Touchable";
 import ProgressCard from "./ProgressCard";
 import ThenAndNow from "./ThenAndNow";
 import VisitCard from "./VisitCard";
@@ -14,6 +26,10 @@ import VisitCard from "./VisitCard";
 const TABS = [
   { value: "progress", label: "Progress" },
   { value: "visits", label: "Visits" },
+];
+const SINCE = [
+  { value: "sinceFirst", label: "Since first" },
+  { value: "sincePrevious", label: "Since previous" },
 ];
 const PLANE_TABS = [
   { value: "frontal", label: "Front and back" },
@@ -32,39 +48,106 @@ const EMPTY = {
   },
 };
 
-/** A person's note over either their progress charts, one plane at a time, or their visits. */
-export default function PersonHistory({ person, charts, visits }) {
+function Note({ person }) {
+  const [, noteOption] = usePersonActions().textOptions(person);
+  return (
+    <Touchable
+      label={`Note: ${person.note}`}
+      accessibilityHint="Edits the note"
+      onPress={noteOption.value}
+      style={styles.note}
+    >
+      <Text numberOfLines={3} style={styles.words}>
+        {person.note}
+      </Text>
+      <Icon name="pencil" size={16} color={colors.muted} />
+    </Touchable>
+  );
+}
+
+/** The photos that count for nothing until a question about them is answered. */
+function Waiting({ person, undated, visits }) {
+  const navigation = useNavigation();
+  const doubted = visits.filter(({ photos }) => photos.some(isViewInDoubt));
+  if (undated.length + doubted.length === 0) return null;
+  return (
+    <Card rows>
+      {undated.length > 0 && (
+        <Row
+          icon="calendar"
+          color={colors.caution}
+          title={`${counted(undated.length, "photo")} waiting for a date`}
+          subtitle="Left out of the charts until then"
+          onPress={() => navigation.popTo("Library", { personId: person.id })}
+        />
+      )}
+      {doubted.map(({ id, startedAt }) => (
+        <Row
+          key={id}
+          icon="help-circle"
+          color={colors.caution}
+          title={`Check a view of ${formatDate(startedAt)}`}
+          subtitle="Left out of the charts until then"
+          onPress={() => navigation.navigate("VisitReview", { visitId: id })}
+        />
+      ))}
+    </Card>
+  );
+}
+
+/** Whether the person has changed, `since` the first values or the previous ones. */
+function Summary({ history, since, onSince }) {
+  const decimals = useSettings((settings) => settings.decimals);
+  const answer = answerOf(history.map((values) => latestChanges(values, decimals)[since]));
+  if (answer) {
+    const hasChoice = history.some((values) => values.length > 2);
+    return (
+      <Answer answer={answer}>
+        {hasChoice && <Pills label="Change" options={SINCE} value={since} onChange={onSince} />}
+      </Answer>
+    );
+  }
+  return (
+    <Card rows>
+      <Row icon="flag" title="Nothing to compare yet" subtitle="A follow-up will show what has changed." />
+    </Card>
+  );
+}
+
+/** A person's note over either their progress, with the charts of one plane at a time, or their visits. */
+export default function PersonHistory({ person, history, undated, visits }) {
   const [tab, setTab] = useState("progress");
+  const [since, setSince] = useState("sinceFirst");
   const [plane, setPlane] = useState("frontal");
+  const charts = useMemo(() => progressCharts(history), [history]);
   const hasBothPlanes = new Set(charts.map((chart) => chart.plane)).size > 1;
   const shown = hasBothPlanes ? charts.filter((chart) => chart.plane === plane) : charts;
   const charting = tab === "progress";
 
-  const aside = (text) =>
-    charting && shown.length > 0 ? (
-      <Text variant="caption" style={styles.aside}>
-        {text}
-      </Text>
-    ) : null;
   const header = (
     <View style={styles.stack}>
-      <PersonNote person={person} />
+      {person.note ? <Note person={person} /> : null}
       <Pills label="Show" options={TABS} value={tab} onChange={setTab} />
-      {charting && <LargestChanges charts={charts} />}
+      {charting && charts.length > 0 && <Summary history={history} since={since} onSince={setSince} />}
+      {charting && <AnalyzeAgainCard history={history} />}
+      {charting && <Waiting person={person} undated={undated} visits={visits} />}
       {charting && hasBothPlanes && <Pills label="Seen from" options={PLANE_TABS} value={plane} onChange={setPlane} />}
       {charting && <ThenAndNow charts={shown} />}
-      {aside("Tap a point to open its photo.")}
+      {charting && charts.length > 0 && (
+        <Text variant="caption" style={styles.aside}>
+          The band is how far a value moves between photos of one posture. Tap a point to open its photo.
+        </Text>
+      )}
     </View>
   );
   return (
     <FlatList
       testID="history"
       data={charting ? shown : visits}
-      renderItem={({ item }) => (charting ? <ProgressCard chart={item} /> : <VisitCard visit={item} />)}
+      renderItem={({ item }) => (charting ? <ProgressCard chart={item} since={since} /> : <VisitCard visit={item} />)}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       ListHeaderComponent={header}
-      ListFooterComponent={aside(PRECISION_NOTE)}
       ListEmptyComponent={<EmptyState {...EMPTY[tab]} />}
       contentContainerStyle={[styles.stack, styles.content]}
     />
@@ -74,5 +157,16 @@ export default function PersonHistory({ person, charts, visits }) {
 const styles = StyleSheet.create({
   stack: { gap: space.m },
   content: { flexGrow: 1, padding: space.l, paddingTop: space.xs },
-  aside: { paddingHorizontal: space.xs },
+  aside: { paddingHorizontal: space.l },
+  note: {
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.m,
+    paddingHorizontal: space.l,
+    paddingVertical: space.m,
+    borderRadius: radius.tile,
+    backgroundColor: colors.card,
+  },
+  words: { flex: 1 },
 });

@@ -1,8 +1,6 @@
 import { useRef } from "react";
-import { useApp } from "../../state/AppContext";
 import usePeople from "../../state/people/usePeople";
 import usePersonActions from "../../state/people/usePersonActions";
-import useDialogs from "../../state/useDialogs";
 import { colors } from "../../theme";
 import { messageFor } from "../../utils/errors";
 import ChooserCard from "../ui/ChooserCard";
@@ -14,8 +12,6 @@ import PersonCard from "./PersonCard";
 const MOST_SHOWN = 30;
 
 function Picker({ title = "Choose a person", selectedId, noneLabel, canCreate = true, onChoose, onClose }) {
-  const { storage } = useApp();
-  const dialogs = useDialogs();
   const actions = usePersonActions();
   const { people, error, search, setSearch } = usePeople();
   const creating = useRef(false);
@@ -24,8 +20,7 @@ function Picker({ title = "Choose a person", selectedId, noneLabel, canCreate = 
   async function create() {
     if (creating.current) return;
     creating.current = true;
-    const addTyped = () => dialogs.run({ failure: "Could not add the person" }, () => storage.people.add({ name }));
-    const person = await (name ? addTyped() : actions.add());
+    const person = await (name ? actions.addNamed(name) : actions.add());
     creating.current = false;
     if (person) onChoose(person);
   }

@@ -1,57 +1,116 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { PLANES, VIEWS } from "../../measure/named/views";
-import usePointPicking from "../../state/people/usePointPicking";
+import { latestChanges } from "../../change/history";
+import { viewsBehind } from "../../change/values";
+import { swatchMarks } from "../../charts/chartShapes";
+import { PLANES, SIDES, VIEWS } from "../../measure/named/views";
+import { shownReading } from "../../measure/readings";
+import { useApp } from "../../state/AppContext";
+import useChangeLinks from "../../state/change/useChangeLinks";
+import useDialogs from "../../state/useDialogs";
+import useSettings from "../../state/useSettings";
 import { colors, scaled, space } from "../../theme";
 import { formatDate } from "../../utils/dates";
+import ChangeRow from "../change/ChangeRow";
 import Chart from "../chart/Chart";
+import ChartMarks from "../chart/ChartMarks";
 import MeasurementPicture from "../named/MeasurementPicture";
 import Card from "../ui/Card";
 import IconButton from "../ui/IconButton";
 import IconTile from "../ui/IconTile";
 import Text from "../ui/Text";
-import SeriesTable from "./SeriesTable";
 
-const pointName = ({ label, x, measurement, text }) =>
-  `${label}, ${formatDate(x)}, ${VIEWS[measurement.view].phrase}: ${text}`;
+const NOT_PICKING = { picking: false, first: null };
 
-function ProgressCard({ chart: { title, part, fullTitle: name, plane, series, signWords } }) {
-  const { picking, first, press, toggle } = usePointPicking();
+/** A tap on a chart's point opens its photo. While `picking`, two taps open Compare instead. */
+function usePointPicking(decimals) {
+  const { haptics } = useApp().device;
+  const dialogs = useDialogs();
+  const links = useChangeLinks();
+  const [{ picking, first }, setState] = useState(NOT_PICKING);
+
+  async function open(value) {
+    const options = viewsBehind(value).map((source) => ({
+      icon: "image",
+      title: VIEWS[source.measurement.view].title,
+      subtitle: shownReading(source.reading, decimals).text,
+      value: source,
+    }));
+    const chosen =
+      options.length === 1 ? options[0].value : await dialogs.choose({ title: formatDate(value.at), options });
+    if (chosen) links.open(chosen.photo, chosen.measurement);
+  }
+
+  function press(point) {
+    haptics.light();
+    if (!picking) return open(point.counted);
+    if (!first || first.counted.occasion === point.counted.occasion) {
+      return setState({ picking, first: first === point ? null : point });
+    }
+    setState(NOT_PICKING);
+    const [earlier, later] = (first.x <= point.x ? [first, point] : [point, first]).map(({ counted }) => counted);
+    return links.compareValues({ earlier, later });
+  }
+
+  return { picking, first, press, toggle: () => setState({ picking: !picking, first: null }) };
+}
+
+/** One of `progressCharts`, over each line's latest value. `since` says which of its changes to show. */
+function ProgressCard({ chart: { title, plane, unit, lines, series, signWords }, since }) {
+  const decimals = useSettings((settings) => settings.decimals);
+  const { picking, first, press, toggle } = usePointPicking(decimals);
   const nextStep = first ? "Now tap a second point" : "Tap two points";
+  const pointName = ({ counted }) =>
+    `${counted.title}, ${formatDate(counted.at)}: ${shownReading(counted, decimals).text}`;
+
+  function rowOf(line) {
+    const { value, [since]: change } = latestChanges(line.values, decimals);
+    const swatch = <ChartMarks marks={swatchMarks(line)} width={24} height={12} />;
+    return (
+      <ChangeRow key={value.key} value={value} change={change} title={SIDES[value.side] ?? "Latest"} start={swatch} />
+    );
+  }
+
   return (
-    <Card>
-      <View style={styles.heading}>
-        <IconTile size={44}>
-          <MeasurementPicture choice={series[0].points[0].measurement} size={44} />
-        </IconTile>
-        <View style={styles.words}>
-          <Text role="heading" aria-level={2} variant="subtitle">
-            {title}
-          </Text>
-          <Text aria-live="polite" variant="caption" color={picking ? colors.actionText : undefined}>
-            {picking ? nextStep : (part ?? PLANES[plane])}
-          </Text>
+    <Card rows>
+      <View style={styles.top}>
+        <View style={styles.heading}>
+          <IconTile size={44}>
+            <MeasurementPicture choice={lines[0].values[0].sources[0].measurement} size={44} />
+          </IconTile>
+          <View style={styles.words}>
+            <Text role="heading" aria-level={2} variant="subtitle">
+              {title}
+            </Text>
+            <Text aria-live="polite" variant="caption" color={picking ? colors.actionText : undefined}>
+              {picking ? nextStep : PLANES[plane]}
+            </Text>
+          </View>
+          {lines.some(({ values }) => values.length > 1) && (
+            <IconButton
+              label={`Compare two points of ${title}`}
+              icon="git-compare"
+              tone={picking ? "action" : "neutral"}
+              selected={picking}
+              onPress={toggle}
+            />
+          )}
         </View>
-        {series.some(({ points }) => points.length > 1) && (
-          <IconButton
-            label={`Compare two points of ${name}`}
-            icon="git-compare"
-            tone={picking ? "action" : "neutral"}
-            selected={picking}
-            onPress={toggle}
-          />
+        <Chart
+          label={`Chart of ${title}`}
+          height={scaled(196)}
+          series={series}
+          unit={unit}
+          signWords={signWords}
+          cursor={first}
+          labelOf={pointName}
+          onPressPoint={press}
+        />
+        {series.some(({ dashed }) => dashed) && (
+          <Text variant="caption">Hollow points were measured differently, so no line joins them to the latest.</Text>
         )}
       </View>
-      <Chart
-        label={`Chart of ${name}`}
-        height={scaled(196)}
-        series={series}
-        signWords={signWords}
-        cursor={first}
-        labelOf={pointName}
-        onPressPoint={press}
-      />
-      <SeriesTable title={name} series={series} />
+      {lines.map(rowOf)}
     </Card>
   );
 }
@@ -59,6 +118,7 @@ function ProgressCard({ chart: { title, part, fullTitle: name, plane, series, si
 export default memo(ProgressCard);
 
 const styles = StyleSheet.create({
+  top: { gap: space.m, padding: space.l, paddingBottom: space.m },
   heading: { flexDirection: "row", alignItems: "center", gap: space.m },
   words: { flex: 1 },
 });

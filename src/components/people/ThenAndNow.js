@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
-import { thenAndNow } from "../../change/thenAndNow";
+import { thenAndNow } from "../../change/progressCharts";
 import useChangeLinks from "../../state/change/useChangeLinks";
 import { colors, radius, space } from "../../theme";
 import { formatDate } from "../../utils/dates";

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
 import { colors, radius, scaled, space } from "../../theme";
-import { capitalise } from "../../utils/capitalise";
 import { formatDate } from "../../utils/dates";
 import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
@@ -10,14 +9,14 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import Thumbnail from "./Thumbnail";
 
-/** A visit's four views. It opens the visit's review or, if it was interrupted, resumes it. */
+/** A visit's four views. It opens the visit's review. */
 export default function VisitCard({ visit: { id, startedAt, finishedAt, note, photos } }) {
   const navigation = useNavigation();
   const date = formatDate(startedAt);
   return (
     <Touchable
-      label={`${finishedAt ? "Visit" : "Resume the visit"} of ${date}`}
-      onPress={() => navigation.navigate(finishedAt ? "VisitReview" : "Visit", { visitId: id })}
+      label={finishedAt ? `Visit of ${date}` : `Unfinished visit of ${date}`}
+      onPress={() => navigation.navigate("VisitReview", { visitId: id })}
       style={styles.card}
     >
       <View style={styles.row}>
@@ -34,7 +33,7 @@ export default function VisitCard({ visit: { id, startedAt, finishedAt, note, ph
             <View key={view} style={styles.view}>
               {photo ? <Thumbnail photo={photo} /> : <View style={styles.untaken} />}
               <Text variant="small" centered color={colors.muted}>
-                {capitalise(view)}
+                {VIEWS[view].short}
               </Text>
             </View>
           );

@@ -11,7 +11,7 @@
 //   proposedUpTo     larger values are not proposed, as they come from a pose that the measurement is not meant for
 //   words            what stands before a value that is `positive`, `negative`, `zero`, or `unclear` as it lies inside
 //                    its own ±; and what stands after the size of a change that is a `rise` or a `fall`
-//   parts            label, title and words for each value, where there are several
+//   parts            label, title and words for each value, where there are several, and the name that it `repeats`
 
 const FRONTAL = ["front", "back"];
 const SAGITTAL = ["right", "left"];
@@ -159,6 +159,7 @@ export const NAMED = {
       {
         label: "Hip to shoulder",
         title: "Plumb chain, hip to shoulder",
+        repeats: "trunk_lean",
         words: {
           positive: "Shoulder ahead of hip",
           negative: "Shoulder behind hip",
@@ -170,6 +171,7 @@ export const NAMED = {
       {
         label: "Shoulder to ear",
         title: "Plumb chain, shoulder to ear",
+        repeats: "head_position",
         words: {
           positive: "Ear ahead of shoulder",
           negative: "Ear behind shoulder",

@@ -5,6 +5,7 @@
 export const VIEWS = {
   front: {
     title: "Front",
+    short: "Front",
     phrase: "from the front",
     facing: "Facing the camera",
     plane: "frontal",
@@ -13,6 +14,7 @@ export const VIEWS = {
   },
   right: {
     title: "Right side",
+    short: "Right",
     phrase: "from the right",
     facing: "Facing right in the photo",
     plane: "sagittal",
@@ -21,6 +23,7 @@ export const VIEWS = {
   },
   back: {
     title: "Back",
+    short: "Back",
     phrase: "from the back",
     facing: "Facing away",
     plane: "frontal",
@@ -29,6 +32,7 @@ export const VIEWS = {
   },
   left: {
     title: "Left side",
+    short: "Left",
     phrase: "from the left",
     facing: "Facing left in the photo",
     plane: "sagittal",

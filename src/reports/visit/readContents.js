@@ -1,73 +1,101 @@
-import { max, sort } from "d3-array";
-import { VIEWS } from "../../measure/named/views";
-import { annotationsOf } from "../../overlay/annotations";
-import { combinedPlusMinus } from "../../measure/precision";
-import { changesAt } from "../../change/changes";
+import { groups, max, sort } from "d3-array";
+import { answerOf, clarityOf } from "../../change/answer";
+import { historyOf, historyUpTo, latestChanges } from "../../change/history";
 import { progressCharts } from "../../change/progressCharts";
-import { shownReadings, titleOf } from "../../measure/readings";
-import changesOf from "../../visits/changesOf";
-import readReview from "../../visits/readReview";
+import { identityOf } from "../../measure/named/catalog";
+import { PLANES, VIEWS } from "../../measure/named/views";
+import { readingsOf, titleOf } from "../../measure/readings";
+import { annotationsOf } from "../../overlay/annotations";
+import { isViewInDoubt } from "../../visits/doubts";
 
-// A visit has more than four photos only where a view was corrected afterwards.
-const MOST_VIEWS = 6;
+const SECTIONS = { ...PLANES, plain: "Other angles" };
 
-function viewOf(slot, decimals) {
-  const { view, photo, measurements, earlier } = slot;
-  const entries = annotationsOf(measurements);
-  const rows = entries.flatMap(({ measurement, number, color }) => {
-    const changes = changesOf(measurement, slot, decimals);
-    return shownReadings(measurement, photo, decimals).map((reading, index) => ({
-      ...(index === 0 && { number, color, title: titleOf(measurement) }),
-      named: Boolean(measurement.name),
-      reading,
-      before: changes[index]?.left,
-      change: changes[index]?.difference,
+// An item is what has one number on the photos and in the tables: its `section`, its `measurements` on one or two
+// photos, and for each of its values a row, `{ title, value, change }`.
+
+const namedItems = (latest) =>
+  groups(latest, ({ value }) => identityOf(value.sources[0].measurement)).map(([, own]) => ({
+    section: own[0].value.plane,
+    measurements: [...new Set(own.flatMap(({ value }) => value.sources.map(({ measurement }) => measurement)))],
+    rows: own.map(({ value, sincePrevious }) => ({ title: value.title, value, change: sincePrevious })),
+  }));
+
+const plainItems = ({ photo, measurements }) =>
+  measurements
+    .filter(({ name }) => !name)
+    .map((measurement) => ({
+      section: "plain",
+      measurements: [measurement],
+      rows: readingsOf(measurement, photo).map((value) => ({
+        title: value.index === 0 ? titleOf(measurement) : "",
+        value,
+      })),
     }));
-  });
-  const since = rows.some(({ change }) => change) ? earlier.photo.capturedAt : null;
-  return { view, photo, entries, rows, since };
+
+/** What a reader must know before trusting a view, as one line, or null. */
+function cautionOf({ title, photo }) {
+  const sentences = [
+    isViewInDoubt(photo) && "The view is in doubt.",
+    photo.undated && "The photo has no date.",
+    (photo.undated || isViewInDoubt(photo)) && "Its named measurements are left out.",
+  ].filter(Boolean);
+  return sentences.length > 0 ? `${title}: ${sentences.join(" ")}` : null;
 }
 
-/** The trends that lead up to these views and no further, first those whose change is largest against its ±. */
-function trendsOf(history, views, decimals) {
-  const own = new Set(views.map(({ photo }) => photo.id));
-  const upToVisit = (series) => ({
-    ...series,
-    points: series.points.slice(0, series.points.findLastIndex(({ photo }) => own.has(photo.id)) + 1),
-  });
-  const hasPast = ({ points }) => points.some(({ photo }) => !own.has(photo.id));
-  const charts = progressCharts(history, decimals)
-    .map((chart) => ({ ...chart, series: chart.series.map(upToVisit).filter(hasPast) }))
-    .filter(({ series }) => series.length > 0);
-  const clarityOf = (series) => {
-    const { difference, from, to } = changesAt(series, series.points.length - 1, decimals).sinceFirst;
-    return Math.abs(difference) / combinedPlusMinus(from, to);
-  };
-  // The links of a chain come last, as two of them repeat other measurements.
+/** The charts of what has a past, first those whose change is largest against its ±. */
+function trendsOf(history, decimals) {
+  const charts = progressCharts(history.filter((values) => values.length > 1));
   return sort(
     charts,
-    ({ part }) => Boolean(part),
-    ({ series }) => -max(series, clarityOf),
+    ({ lines }) => -max(lines, ({ values }) => clarityOf(latestChanges(values, decimals).sinceFirst)),
   );
 }
 
-/** What a visit's report holds: `{ visit, person, views, trends }`, with the changes that its review shows. */
-export function contentsOf({ visit, person, slots }, history, decimals) {
-  const taken = slots.filter(({ photo }) => photo);
-  const rankOf = (slot) => taken.filter(({ view }) => view === slot.view).indexOf(slot);
-  const kept = sort(taken, rankOf).slice(0, MOST_VIEWS);
-  const views = taken.map((slot) => ({
-    ...viewOf(slot, decimals),
-    title: VIEWS[slot.view].title + (rankOf(slot) > 0 ? ` ${rankOf(slot) + 1}` : ""),
-    pictured: kept.includes(slot),
-  }));
-  return { visit, person, views, trends: trendsOf(history, views, decimals) };
+/**
+ * What a visit's report holds, with the changes that its review shows. `measured` is all that its person has.
+ * `answers` are since the previous values and, where that is another date, since the first.
+ */
+export function contentsOf({ visit, person }, measured, decimals) {
+  const history = historyUpTo(historyOf(measured), visit.id);
+  const latest = history.map((values) => latestChanges(values, decimals));
+  const views = Object.entries(VIEWS).flatMap(([view, { title }]) => {
+    const photo = visit.photos.find((one) => one.view === view);
+    const own = measured.filter((one) => one.photo.id === photo?.id);
+    return photo ? { title, photo, measurements: own.map(({ measurement }) => measurement) } : [];
+  });
+
+  const items = sort([...namedItems(latest), ...views.flatMap(plainItems)], ({ section }) =>
+    Object.keys(SECTIONS).indexOf(section),
+  );
+  const looks = annotationsOf(items.map(({ measurements }) => measurements[0]));
+  const annotations = items.flatMap(({ measurements, rows }, index) =>
+    measurements.map((measurement) => ({ ...looks[index], measurement, valueCount: rows.length })),
+  );
+  const rows = items.flatMap(({ section, rows: own }, index) =>
+    own.map((row, nth) => ({ ...row, section, disc: nth === 0 && looks[index] })),
+  );
+  const [recent, overall] = ["sincePrevious", "sinceFirst"].map((since) => answerOf(latest.map((one) => one[since])));
+
+  return {
+    visit,
+    person,
+    views: views.map((view) => ({
+      ...view,
+      annotations: annotations.filter(({ measurement }) => view.measurements.includes(measurement)),
+    })),
+    sections: groups(rows, ({ section }) => section).map(([section, own]) => ({ title: SECTIONS[section], rows: own })),
+    answers: [recent, overall?.since !== recent?.since && overall].filter(Boolean),
+    cautions: views.map(cautionOf).filter(Boolean),
+    trends: trendsOf(history, decimals),
+  };
 }
 
 /** Null once the visit is deleted. */
 export default async function readContents(storage, visitId, decimals) {
-  const review = await readReview(storage, visitId);
-  if (!review) return null;
-  const history = review.person ? await storage.measurements.withPhotos({ personId: review.person.id }) : [];
-  return contentsOf(review, history, decimals);
+  const visit = await storage.visits.get(visitId);
+  if (!visit) return null;
+  const { personId } = visit;
+  const person = personId && (await storage.people.get(personId));
+  const measured = await storage.measurements.withPhotos({ ...(personId ? { personId } : { visitId }), uris: false });
+  return contentsOf({ visit, person }, measured, decimals);
 }

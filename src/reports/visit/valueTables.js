@@ -1,79 +1,100 @@
-import { max, sort, sum } from "d3-array";
+import { max, mode, sort, sum } from "d3-array";
 import chunk from "lodash/chunk";
-import { VIEWS } from "../../measure/named/views";
+import { shownChange } from "../../change/phrases";
+import { shownReading } from "../../measure/readings";
 import { clamp } from "../../utils/clamp";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
 import { html } from "../html";
 import { CAPTION_HEIGHT } from "../parts";
-import changeText from "./changeText";
 
 export const TABLE_GAP = 10;
 const HEADER_HEIGHT = 21;
-const ROW = { least: 13, easy: 16, most: 22 };
-const SIGN_NOTE = "A + change is toward the right, forward, flexion or valgus, or else a larger angle.";
+// A row that is compared has two lines.
+const ROWS = { alone: { least: 13, easy: 16, most: 22 }, compared: { least: 25, easy: 26, most: 32 } };
 
-function tableOf({ title: viewTitle, rows, since }, compared) {
-  const line = ({ number, color, title, reading, before, change }) =>
+const dateOf = (change) => change && formatDate(change.earlier.at);
+
+function comparedCells({ value, change }, since, decimals) {
+  const { text, plusMinusText } = shownReading(value, decimals);
+  const shown = change && shownChange(change, decimals);
+  return html`<td class="muted">
+      ${shown?.earlier.text ?? "–"}<small>${dateOf(change) !== since && dateOf(change)}</small>
+    </td>
+    <td><b>${text}</b><small>${plusMinusText}${value.disagree && ", the two views disagree"}</small></td>
+    <td>
+      ${shown && html`<span class="${shown.verdict}">${shown.verdictText}</span><small>${shown.detail}</small>`}
+    </td>`;
+}
+
+function aloneCells({ value }, decimals) {
+  const { text, plusMinusText } = shownReading(value, decimals);
+  return html`<td><b>${text}</b>${value.disagree && " *"}</td>
+    <td class="number muted">${plusMinusText}</td>`;
+}
+
+function tableOf({ title, rows }, compared, decimals) {
+  const since = mode(rows, ({ change }) => dateOf(change));
+  const line = ({ disc, ...row }) =>
     html`<tr>
-      <td>${title && html`<i class="disc" style="border-color: ${color}">${number}</i>`}${title}</td>
-      <td><b>${reading.text}</b></td>
-      <td class="number muted">${reading.plusMinusText}</td>
-      ${compared && html`<td class="before muted">${before?.text ?? "–"}</td>`}
-      ${compared && html`<td class="number">${change && changeText(change.text, change.withinPlusMinus)}</td>`}
+      <td>${disc && html`<i class="disc" style="border-color: ${disc.color}">${disc.number}</i>`}${row.title}</td>
+      ${compared ? comparedCells(row, since, decimals) : aloneCells(row, decimals)}
     </tr>`;
+  const headings = compared
+    ? html`<th>${since ? `On ${since}` : "Before"}</th>
+        <th class="now">This visit</th>
+        <th class="change">Change</th>`
+    : html`<th>Value</th>
+        <th class="number slack">±</th>`;
   return html`<table>
     <tr>
-      <th class="view">${viewTitle}</th>
-      <th>${compared ? "This visit" : "Value"}</th>
-      <th class="number slack">±</th>
-      ${compared && html`<th class="before">${since ? `On ${formatDate(since)}` : "Before"}</th>`}
-      ${compared && html`<th class="number change">Change</th>`}
+      <th class="section">${title}</th>
+      ${headings}
     </tr>
     ${rows.map(line)}
   </table>`;
 }
 
-/** The views with only `count` rows between them. Named angles stay longest, and the views give way evenly. */
-function keepRows(views, count) {
+/** The sections with only `count` rows between them. Named values stay longest, and the sections give way evenly. */
+function keepRows(sections, count) {
   const ranked = sort(
-    views.flatMap(({ rows }) => rows.map((row, place) => ({ row, place }))),
-    ({ row }) => !row.named,
+    sections.flatMap(({ rows }) => rows.map((row, place) => ({ row, place }))),
+    ({ row }) => !row.value.name,
     ({ place }) => place,
   );
   const kept = new Set(ranked.slice(0, count).map(({ row }) => row));
-  return views.map((view) => ({ ...view, rows: view.rows.filter((row) => kept.has(row)) }));
+  return sections.map((section) => ({ ...section, rows: section.rows.filter((row) => kept.has(row)) }));
 }
 
-/** Every view's angles. `height` is what they need to be read with ease, and `within(height)` gives their markup. */
-export default function valueTables(allViews) {
-  const views = allViews.filter(({ pictured, rows }) => pictured && rows.length > 0);
-  const compared = views.some(({ since }) => since);
+/** A visit's values. `height` is what they need to be read with ease, and `within(height)` gives their markup. */
+export default function valueTables(sections, decimals) {
+  const allRows = sections.flatMap(({ rows }) => rows);
+  if (allRows.length === 0) {
+    return { height: CAPTION_HEIGHT + 1, within: () => html`<p class="muted">No angles were measured.</p>` };
+  }
+  const compared = allRows.some(({ change }) => change);
+  const { least, easy, most } = ROWS[compared ? "compared" : "alone"];
   // Without the earlier values, two tables fit side by side.
-  const columns = compared || views.length === 1 ? 1 : 2;
-  const inOrder = columns === 1 ? views : sort(views, ({ view }) => VIEWS[view].plane);
+  const columns = compared || sections.length === 1 ? 1 : 2;
   const linesOf = (some) => sum(chunk(some, columns), (band) => max(band, ({ rows }) => rows.length));
   const rowCountOf = (some) => sum(some, ({ rows }) => rows.length);
-  const frame = Math.ceil(views.length / columns) * (HEADER_HEIGHT + TABLE_GAP) + CAPTION_HEIGHT;
+  const frame = Math.ceil(sections.length / columns) * (HEADER_HEIGHT + TABLE_GAP) + CAPTION_HEIGHT;
 
   function within(height) {
-    const mostLines = Math.floor((height - frame) / ROW.least);
-    let shown = keepRows(inOrder, mostLines * columns);
+    const mostLines = Math.floor((height - frame) / least);
+    let shown = keepRows(sections, mostLines * columns);
     while (linesOf(shown) > mostLines) shown = keepRows(shown, rowCountOf(shown) - 1);
-    const row = clamp(Math.floor((height - frame) / linesOf(shown)), ROW.least, ROW.most);
-    const omitted = rowCountOf(allViews) - rowCountOf(shown);
+    const row = clamp(Math.floor((height - frame) / linesOf(shown)), least, most);
+    const omitted = allRows.length - rowCountOf(shown);
     const remarks = [
-      compared && SIGN_NOTE,
+      !compared && allRows.some(({ value }) => value.disagree) && "* The two views disagree.",
       omitted > 0 && html` <b>No room for ${counted(omitted, "more angle")}: see Export in the app.</b>`,
     ];
-    return html`<div class="values columns-${columns} ${row < ROW.easy && "tight"}" style="--row: ${row}px">
-      ${shown.map((view) => tableOf(view, compared))}
+    return html`<div class="values columns-${columns} ${row < ROWS.alone.easy && "tight"}" style="--row: ${row}px">
+      ${shown.map((section) => tableOf(section, compared, decimals))}
       <p class="muted">${remarks}</p>
     </div>`;
   }
 
-  if (views.length === 0) {
-    return { height: CAPTION_HEIGHT + 1, within: () => html`<p class="muted">No angles were measured.</p>` };
-  }
-  return { height: frame + linesOf(inOrder) * ROW.easy, within };
+  return { height: frame + linesOf(sections) * easy, within };
 }

@@ -1,4 +1,4 @@
-import { extent } from "d3-array";
+import { extent, sum } from "d3-array";
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
 import { clamp } from "../../utils/clamp";
@@ -13,9 +13,9 @@ const ELBOW_ROOM = 0.09;
 const MOST_BADGES = 2;
 
 /** The photo as tall as the frame allows. Its empty sides are cropped, but never a measured point. */
-function boxIn(frame, { photo, entries }) {
+function boxIn(frame, { photo, annotations }) {
   const aspect = photo.width / photo.height;
-  const [left = 0, right = 1] = extent(entries.flatMap(({ measurement }) => measurement.points.map(({ x }) => x)));
+  const [left = 0, right = 1] = extent(annotations.flatMap(({ measurement }) => measurement.points.map(({ x }) => x)));
   const keptShare = Math.min(1, right - left + (2 * ELBOW_ROOM) / aspect);
   const width = Math.min(frame.height * aspect, frame.width / keptShare);
   const x = clamp(frame.width / 2 - (width * (left + right)) / 2, Math.min(0, frame.width - width), 0);
@@ -27,11 +27,12 @@ export default function viewStrip(views, { width, height }, decimals) {
   const cell = { width: (width + STRIP_GAP) / views.length - STRIP_GAP, height: height - CAPTION_HEIGHT };
   const boxes = views.map((view) => boxIn(cell, view));
 
-  function figure({ title, photo, entries, rows, source }, index) {
+  function figure({ title, photo, annotations, source }, index) {
+    const quiet = sum(annotations, ({ valueCount }) => valueCount) > MOST_BADGES;
     const box = boxes[index];
     const picture = annotatedPicture({
       ...{ source, photo, box, decimals, scale: 0.72, pointNumbers: false },
-      entries: entries.map((entry) => ({ ...entry, quiet: rows.length > MOST_BADGES })),
+      entries: annotations.map((annotation) => ({ ...annotation, quiet })),
       frame: { width: Math.min(cell.width, box.width), height: box.height },
     });
     const level = isLevelled(photo) && `levelled ${formatSigned(photo.levelDeg, decimals)}`;

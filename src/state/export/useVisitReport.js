@@ -1,23 +1,44 @@
+import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 import visitReport from "../../reports/visit/visitReport";
 import { useApp } from "../AppContext";
 import useCoverFaces from "../faces/useCoverFaces";
+import useDialogs from "../useDialogs";
 import useReports from "./useReports";
 
 /** Sharing a visit's report, whose `contents` are from `readContents`. */
 export default function useVisitReport(contents, decimals) {
-  const { visit, person, views } = contents;
+  const { visit, person, views, cautions } = contents;
+  const navigation = useNavigation();
+  const dialogs = useDialogs();
   const { paper, sharePdf } = useReports();
-  const photos = views.filter(({ pictured }) => pictured).map(({ photo }) => photo);
+  const photos = views.map(({ photo }) => photo);
   const faces = useCoverFaces(photos);
   const analyzing = useStore(useApp().stores.analysis, ({ findings }) =>
     photos.some(({ id }) => findings[id]?.pending),
   );
 
-  const share = () =>
-    sharePdf(["Stanceline", person?.name, "visit", new Date(visit.startedAt)], async ({ embed }) =>
+  const review = () => navigation.popTo("VisitReview", { visitId: visit.id });
+
+  const askAboutDoubts = () =>
+    dialogs.ask({
+      icon: "help-circle",
+      title: "Share before checking?",
+      message: cautions.join("\n"),
+      buttons: [
+        { label: "Check first", value: "check" },
+        { label: "Share with this warning", tone: "neutral", value: "share" },
+      ],
+    });
+
+  async function share() {
+    const answer = cautions.length > 0 ? await askAboutDoubts() : "share";
+    if (answer === "check") review();
+    if (answer !== "share") return;
+    await sharePdf(["Stanceline", person?.name, "visit", new Date(visit.startedAt)], async ({ embed }) =>
       visitReport(contents, { sources: await embed(photos, faces.covers), paper, decimals }),
     );
+  }
 
-  return { paper, faces, analyzing, share };
+  return { paper, faces, analyzing, share, review };
 }

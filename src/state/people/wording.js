@@ -21,6 +21,14 @@ export function nextVisitLabel(visits) {
   return visits[0].finishedAt ? "Start follow-up" : "Resume visit";
 }
 
+export const namesakeQuestion = (namesake) => ({
+  icon: "people",
+  title: "This name is in use",
+  message: `${namesake.name}: ${personSummary(namesake)}. Two people with one name are easily mixed up.`,
+  confirmLabel: "Keep both",
+  cancelLabel: "Change the name",
+});
+
 /** The question before deleting a person: exactly what goes. Its answer is `{ keepRecords }`. */
 export function personDeletionQuestion(person, contents) {
   const always = ["name", ...(person.note ? ["note"] : []), ...countsOf([[contents.visitCount, "visit"]])];
