@@ -4,7 +4,7 @@ import { blobAt, files } from "./files";
 
 /** A page cannot make a PDF, so the report stays HTML. The dev drawer opens the latest in the print dialog. */
 export const print = {
-  region: phonePrint.region,
+  ...phonePrint,
 
   async toFile(html) {
     const uri = await files.writeTemporary("report.html", html);

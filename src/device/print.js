@@ -5,6 +5,9 @@ export const print = {
   /** The region in the phone's settings, such as "US", or null. */
   region: () => getLocales()[0].regionCode,
 
+  /** What that region writes before decimals: "." or ",". */
+  decimalSeparator: () => getLocales()[0].decimalSeparator,
+
   /** Prints a document on paper of that size in points, and gives the URI of the temporary file. */
   async toFile(html, { width, height }) {
     // Android's web view would otherwise enlarge the text by the system's font scale.

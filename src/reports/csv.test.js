@@ -1,10 +1,14 @@
 import fc from "fast-check";
 import Papa from "papaparse";
 import createTestStorage, { rightAngleOn } from "../../test/createTestStorage";
+import { shoulders } from "../../test/measuredFigure";
 import { measurementAt, PHOTO } from "../../test/measurements";
 import { everyNamedOn } from "../../test/reportContents";
+import { visitChanges } from "../change/history";
+import { VIEWS } from "../measure/named/views";
+import { shownReadings } from "../measure/readings";
 import { CancelledError } from "../utils/errors";
-import { csvText, degreesCell } from "./csv";
+import { csvLines, csvText, degreesCell } from "./csv";
 import { CSV_LAYOUTS } from "./csvLayouts";
 import measurementsCsv from "./measurementsCsv";
 
@@ -43,22 +47,79 @@ test("an angle stands on the row of its vertex, and a tilt where its segment sta
   expect(anglesIn(rowsOf("points", TILT, { decimals: 0 }))).toEqual(["1 1 -6", "2 2 45", "3 3 0", "4"]);
 });
 
-test("a named angle is geometric by point, and signed, named and with its ± by angle", () => {
-  const knee = everyNamedOn("left", { kneeFlexion: -5 }).find(({ name }) => name === "knee_angle");
-  expect(anglesIn(rowsOf("points", knee))[1]).toBe("2 1 175.0");
+test("by point, a named angle has its name, its side and the value on screen", () => {
+  const knee = everyNamedOn("left", { kneeFlexion: 60.2 }).find(({ name }) => name === "knee_angle");
+  expect(rowsOf("points", knee)[1]).toMatchObject({ kind: "knee_angle.left", angle_deg: "60.2" });
   expect(rowsOf("angles", knee)).toMatchObject([
     {
-      ...{
-        title: "Left knee angle",
-        name: "knee_angle",
-        side: "left",
-        view: "left",
-        reading: "No clear knee bend -5.0°",
-      },
-      ...{ angle_deg: "-5.0", geometric_deg: "175.0", level_correction_deg: "" },
+      ...{ title: "Left knee angle", name: "knee_angle", side: "left", view: "left", reading: "Knee flexion 60.2°" },
+      ...{ kind: "angle", angle_deg: "60.2", geometric_deg: "119.8", level_correction_deg: "" },
       plus_minus_deg: expect.stringMatching(/^\d+\.\d$/),
     },
   ]);
+});
+
+test.each(Object.keys(VIEWS))("both layouts say what the screen says of every named angle from the %s", (view) => {
+  const pose = { shoulderLevel: -3, headTilt: 4, forwardHead: 9, trunkLean: -2, kneeFlexion: -5 };
+  for (const measurement of everyNamedOn(view, pose)) {
+    const onScreen = shownReadings(measurement, { ...PHOTO, levelDeg: 1.5 }, 1).map(({ valueText }) => valueText);
+    for (const layout of Object.keys(CSV_LAYOUTS)) {
+      const rows = rowsOf(layout, measurement, { levelDeg: 1.5 }).filter((row) => row.angle_deg);
+      expect(rows.map((row) => `${row.angle_deg}°`)).toEqual(onScreen);
+    }
+  }
+});
+
+test("an undated photo has no date", () => {
+  for (const layout of Object.keys(CSV_LAYOUTS)) {
+    expect(rowsOf(layout, TILT, { capturedAt: "2026-03-04T12:00:00Z", undated: true })[0].captured_at).toBe("");
+  }
+});
+
+test("with semicolons, numbers have decimal commas and text stays as it is", () => {
+  const row = ["v1.5; b", "2026-03-04T12:00:00.000Z", 0.25, degreesCell(-5, 1), null, false];
+  expect(csvLines([row], "semicolon")).toBe('"v1.5; b";2026-03-04T12:00:00.000Z;0,25;-5,0;;false\r\n');
+});
+
+describe("a visit's value", () => {
+  /** The rows of the measurements at those places in the list. */
+  async function rowsFor(measured, ...places) {
+    const among = ({ ids }) => measured.filter(({ measurement }) => ids?.includes(measurement.id) ?? true);
+    const storage = {
+      people: { get: async () => ({ name: "Ada" }) },
+      measurements: {
+        withPhotos: async (filter) => among(filter),
+        outline: async (filter) => among(filter).map((one) => one.measurement),
+      },
+    };
+    const ids = places.map((place) => measured[place].measurement.id);
+    return parsed(await measurementsCsv(storage, ids, { layout: "angles", decimals: 1 }));
+  }
+  const first = [shoulders(1, "front", 10), shoulders(1, "back", 11)];
+
+  test("joins both views, whatever is ticked, and has the change that the review shows", async () => {
+    const measured = [...first, shoulders(9, "front", 1), shoulders(9, "back", 2)];
+    const [{ value, sincePrevious }] = visitChanges(measured, "visit 9", 1);
+    expect(await rowsFor(measured, 3)).toMatchObject([
+      {
+        ...{ angle_deg: "2.0", visit_id: "visit 9", visit_angle_deg: "1.5", visit_views: "front+back" },
+        ...{ visit_method: "hand", visit_noise_deg: value.noise.toFixed(1) },
+        ...{ change_since: first[0].photo.capturedAt, change_deg: "-9.0", change_verdict: "Changed" },
+        change_plus_minus_deg: sincePrevious.plusMinus.toFixed(1),
+      },
+    ]);
+  });
+
+  test("has no change in degrees against another method", async () => {
+    expect(await rowsFor([...first, shoulders(9, "front", 1, { by: ["hand", "p2"] })], 2)).toMatchObject([
+      { method: "hand+detected:p2", change_deg: "", change_plus_minus_deg: "", change_verdict: "Measured differently" },
+    ]);
+  });
+
+  test("is absent for what does not count", async () => {
+    const measured = [...first, shoulders(1, "back", 12, { savedAt: 2 }), shoulders(9, "front", 1, { undated: true })];
+    expect((await rowsFor(measured, 1, 2, 3)).map((row) => row.visit_angle_deg)).toEqual(["", "11.0", ""]);
+  });
 });
 
 test("by angle, a named tilt is levelled, and a plain one has its levelled value beside it", () => {

@@ -1,35 +1,74 @@
-import { shownValue } from "../measure/format";
+import { VERDICTS } from "../change/phrases";
+import { shownPlusMinus, shownValue } from "../measure/format";
 import { needsReference } from "../measure/kinds";
-import { shownReadings, titleOf } from "../measure/readings";
-import { degreesCell } from "./csv";
+import { HAND } from "../measure/method";
+import { readingsOf, shownReadings, titleOf } from "../measure/readings";
+import { degreesCell, takenCell } from "./csv";
 
 const shownCell = (value, decimals, wraps) =>
   value === null ? null : degreesCell(shownValue(value, decimals, wraps), decimals);
 
+const plusMinusCell = (value, decimals) => degreesCell(shownPlusMinus(value, decimals), decimals);
+
+/** Equal for values that can be compared: "hand", "detected:1 corrected", or point by point "hand+detected:1". */
+function methodCell({ placedBy, corrected }) {
+  const ways = placedBy.map((way) => (way === HAND ? "hand" : `detected:${way}`));
+  return (new Set(ways).size === 1 ? ways[0] : ways.join("+")) + (corrected ? " corrected" : "");
+}
+
 function pointRows({ measurement, photo }, decimals) {
-  const { id, kind, reference, points } = measurement;
-  const readings = shownReadings(measurement, photo, decimals);
+  const { id, kind, name, side, reference, points } = measurement;
+  const what = name ? [name, side].filter(Boolean).join(".") : kind;
+  const readings = readingsOf(measurement, photo);
   return points.map(({ x, y }, index) => {
-    const at = readings.findIndex(({ pointIndex }) => pointIndex === index);
-    const angle = at < 0 ? [null, null] : [at + 1, shownCell(readings[at].geometric, decimals, needsReference(kind))];
-    return [id, photo.label, photo.capturedAt, kind, reference, index + 1, x, y, ...angle];
+    const reading = readings.find(({ pointIndex }) => pointIndex === index);
+    const angle = reading ? [reading.index + 1, shownCell(reading.value, decimals, reading.wraps)] : [null, null];
+    return [id, photo.label, takenCell(photo), what, reference, index + 1, x, y, ...angle];
   });
 }
 
-function angleRows({ measurement, photo, personName }, decimals) {
+const VISIT_COLUMNS = {
+  visit_angle_deg: ({ value, wraps }, decimals) => shownCell(value, decimals, wraps),
+  visit_plus_minus_deg: ({ plusMinus }, decimals) => plusMinusCell(plusMinus, decimals),
+  visit_noise_deg: ({ noise }, decimals) => plusMinusCell(noise, decimals),
+  visit_method: ({ method }) => methodCell(method),
+  visit_views: ({ sources }) => sources.map(({ measurement }) => measurement.view).join("+"),
+};
+
+// The gap between two methods is not the person's change, so it gets no number.
+const ifAlike = (cellOf) => (change, decimals) => (change.verdict === "otherMethod" ? null : cellOf(change, decimals));
+
+const CHANGE_COLUMNS = {
+  change_since: ({ earlier }) => new Date(earlier.at).toISOString(),
+  change_deg: ifAlike(({ difference }, decimals) => degreesCell(difference, decimals)),
+  change_plus_minus_deg: ifAlike(({ plusMinus }, decimals) => plusMinusCell(plusMinus, decimals)),
+  change_verdict: ({ verdict }) => VERDICTS[verdict],
+};
+
+const cellsOf = (columns, subject, decimals) =>
+  Object.values(columns).map((cellOf) => (subject ? cellOf(subject, decimals) : null));
+
+function angleRows({ measurement, photo, personName, counted }, decimals) {
   const { id, kind, reference, name, side, view } = measurement;
   return shownReadings(measurement, photo, decimals).map((reading, index) => [
-    ...[id, personName, photo.label, photo.capturedAt, titleOf(measurement), name, side, view ?? photo.view],
+    ...[id, personName, photo.label, takenCell(photo), titleOf(measurement), name, side, view ?? photo.view],
     ...[kind, reference, index + 1, reading.text],
     shownCell(reading.value, decimals, reading.wraps),
-    degreesCell(Math.max(reading.plusMinus, 10 ** -decimals), decimals),
+    plusMinusCell(reading.plusMinus, decimals),
     degreesCell(photo.levelDeg, decimals),
     shownCell(reading.levelled, decimals, true),
     shownCell(reading.geometric, decimals, needsReference(kind)),
+    methodCell(reading.method),
+    photo.visitId,
+    ...cellsOf(VISIT_COLUMNS, counted?.[index].value, decimals),
+    ...cellsOf(CHANGE_COLUMNS, counted?.[index].sincePrevious, decimals),
   ]);
 }
 
-/** `rowsOf({ measurement, photo, personName }, decimals)` gives a measurement's rows. docs/export.md has the columns. */
+/**
+ * `rowsOf({ measurement, photo, personName }, decimals)` gives a measurement's rows. One that `needsHistory` also takes
+ * `counted`: for each angle, what `changesAt` gives for its visit. docs/export.md has the columns.
+ */
 export const CSV_LAYOUTS = {
   points: {
     header: "record_id,label,captured_at,kind,reference,point_index,x,y,angle_index,angle_deg".split(","),
@@ -40,7 +79,9 @@ export const CSV_LAYOUTS = {
       ...["record_id", "person", "label", "captured_at", "title", "name", "side", "view"],
       ...["kind", "reference", "angle_index", "reading"],
       ...["angle_deg", "plus_minus_deg", "level_correction_deg", "levelled_deg", "geometric_deg"],
+      ...["method", "visit_id", ...Object.keys(VISIT_COLUMNS), ...Object.keys(CHANGE_COLUMNS)],
     ],
     rowsOf: angleRows,
+    needsHistory: true,
   },
 };

@@ -9,7 +9,7 @@ import { fitBox } from "../overlay/viewport";
 import { PRECISION_NOTE } from "../measure/precision";
 import { shownReadings, titleOf } from "../measure/readings";
 import { clamp } from "../utils/clamp";
-import { formatDate, formatDateTime } from "../utils/dates";
+import { formatDateTime, formatTaken, formatTakenAt } from "../utils/dates";
 import annotatedPicture from "./annotatedPicture";
 import { html } from "./html";
 import { GAP, roomOn } from "./paper";
@@ -56,20 +56,20 @@ function pointList(measurement) {
 
 const factsOf = (measurement, photo, decimals) =>
   facts([
-    ["Captured", formatDateTime(photo.capturedAt)],
+    ["Captured", formatTakenAt(photo)],
     ["Measured", formatDateTime(measurement.updatedAt)],
     ["View", VIEWS[measurement.view ?? photo.view]?.title],
     ["Level correction", needsReference(measurement.kind) && levelText(photo, decimals)],
     ["Points", pointList(measurement)],
   ]);
 
-function angleTable({ name }, readings) {
+function angleTable({ name, viewpoint }, readings) {
   const rows = readings.map(({ label, text, plusMinusText }) => [
     name && readings.length === 1 ? NAMED[name].summary : label,
     html`<b>${text}</b>`,
     plusMinusText,
   ]);
-  return table(["Angle", "Value", "Precision"], rows);
+  return table(["Angle", name && viewpoint ? "Value, in the body’s own plane" : "Value", "Precision"], rows);
 }
 
 /** The facts stand wherever they leave the photo larger. */
@@ -81,7 +81,7 @@ function arrange(photo, { width, height }) {
 
 function measurementPage({ measurement, photo, personName }, source, { width, height }, decimals) {
   const readings = shownReadings(measurement, photo, decimals);
-  const top = heading(titleOf(measurement), [personName, photo.label, formatDate(photo.capturedAt)], width);
+  const top = heading(titleOf(measurement), [personName, photo.label, formatTaken(photo)], width);
   const free = height - top.height - TABLE.header - readings.length * TABLE.row - 3 * GAP;
   const bottom = note(photo.note, { width, height: free - BESIDE.height });
   const { layout, frame } = arrange(photo, { width, height: free - bottom.height });

@@ -1,10 +1,10 @@
 import { choiceTitle } from "../movement/choices";
-import { csvText, degreesCell } from "./csv";
+import { csvText, degreesCell, takenCell } from "./csv";
 
 const HEADER = ["label", "captured_at", "measurement", "view", "frame", "time_s", "angle_deg", "repetition", "partial"];
 
 /** One row for each point of each curve. A gap has no angle, and a repetition's number stands on its extreme. */
-export default function movementCsv({ video, curves, decimals }) {
+export default function movementCsv({ video, curves, decimals, dialect }) {
   const rows = curves.flatMap(({ choice, points, repetitions }) =>
     points.map(({ frame, timeMs, value }) => {
       const index = repetitions.findIndex((turn) => turn.frame === frame);
@@ -12,7 +12,7 @@ export default function movementCsv({ video, curves, decimals }) {
       const place = [frame + 1, Math.round(timeMs) / 1000];
       return [
         video.label,
-        video.capturedAt,
+        takenCell(video),
         choiceTitle(choice),
         choice.view,
         ...place,
@@ -21,5 +21,5 @@ export default function movementCsv({ video, curves, decimals }) {
       ];
     }),
   );
-  return csvText(HEADER, rows);
+  return csvText(HEADER, rows, dialect);
 }

@@ -3,7 +3,7 @@ import { signWordsOf } from "../measure/named/signed";
 import { SIDES, VIEWS } from "../measure/named/views";
 import { choiceTitle } from "../movement/choices";
 import { cautionFor, chartOf, FIGURE_NAMES, figuresOf, turnText } from "../movement/summary";
-import { formatDateTime } from "../utils/dates";
+import { formatTakenAt } from "../utils/dates";
 import formatClock from "../video/formatClock";
 import { html } from "./html";
 import { roomOn } from "./paper";
@@ -41,7 +41,7 @@ export default function movementReport({ video, person, track, curves, decimals 
   const first = [
     heading(choiceTitle(choice), [person?.name, video.label], width).markup,
     facts([
-      ["Recorded", formatDateTime(video.capturedAt)],
+      ["Recorded", formatTakenAt(video)],
       ["View", VIEWS[choice.view].title],
       ["Stretch", `${formatClock(track.fromMs)} to ${formatClock(track.toMs)}`],
       ["Seen clearly", `${Math.round(coverage * 100)}% of it`],

@@ -3,33 +3,42 @@ import ExportOptions from "../components/export/ExportOptions";
 import NothingToExport from "../components/export/NothingToExport";
 import LibraryFilters from "../components/library/LibraryFilters";
 import Button from "../components/ui/Button";
+import HintWithAction from "../components/ui/HintWithAction";
 import Page from "../components/ui/Page";
-import useExportChoices, { idsOf } from "../state/export/useExportChoices";
+import useExportChoices from "../state/export/useExportChoices";
 import useShareMeasurements from "../state/export/useShareMeasurements";
+import counted from "../utils/counted";
 
+/** Its params: `measurementIds` to list alone and tick, a `personId` to filter by, and a CSV `layout` to open on. */
 export default function ExportScreen({ route }) {
   const choices = useExportChoices(route.params);
-  const { filter, person, listed, total, chosen, options, error, setFilter, toggle } = choices;
+  const { filter, person, listed, total, ticked, hiddenCount, options, error, setFilter } = choices;
   const share = useShareMeasurements();
   const any = listed?.length > 0;
   const filtered = Boolean(filter.personId || filter.search);
+  const showAll = () => setFilter({ personId: undefined, search: "" });
 
   const selectAll = any && (
     <Button
-      label={chosen.length === total ? "Select none" : "Select all"}
+      label={ticked.size - hiddenCount === total ? "Select none" : "Select all"}
       size="compact"
       tone="plain"
       onPress={choices.toggleAll}
     />
   );
-  const footer = any && (
+  const footer = (any || hiddenCount > 0) && (
     <>
+      {hiddenCount > 0 && (
+        <HintWithAction label="Show the whole list" icon="eye-outline" onPress={showAll}>
+          {`Also in the file: ${counted(hiddenCount, "ticked measurement")} that this list hides.`}
+        </HintWithAction>
+      )}
       <ExportOptions {...options} onChange={choices.setOptions} />
       <Button
         label={`Share ${options.format}`}
         icon="share-outline"
-        disabled={chosen.length === 0 || choices.loading}
-        onPress={() => share(idsOf(chosen), { ...options, person })}
+        disabled={ticked.size === 0 || choices.loading}
+        onPress={() => share([...ticked.keys()], { ...options, personName: hiddenCount === 0 ? person?.name : null })}
       />
     </>
   );
@@ -37,7 +46,7 @@ export default function ExportScreen({ route }) {
   return (
     <Page
       title="Export"
-      subtitle={any && `${chosen.length} of ${total} selected`}
+      subtitle={hiddenCount > 0 ? `${ticked.size} selected` : any && `${ticked.size} of ${total} selected`}
       scroll={false}
       actions={selectAll}
       footer={footer}
@@ -49,14 +58,12 @@ export default function ExportScreen({ route }) {
         <Checklist
           key={choices.listKey}
           listed={listed}
-          selected={choices.selected}
-          onToggle={toggle}
+          ticked={ticked}
+          onToggle={choices.toggle}
           onEndReached={listed.length < total ? choices.listMore : undefined}
         />
       )}
-      {!any && (listed || error) && (
-        <NothingToExport error={error} onShowAll={filtered && (() => setFilter({ personId: undefined, search: "" }))} />
-      )}
+      {!any && (listed || error) && <NothingToExport error={error} onShowAll={filtered && showAll} />}
     </Page>
   );
 }

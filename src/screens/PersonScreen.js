@@ -18,10 +18,12 @@ export default function PersonScreen({ navigation, route }) {
     return <Page scroll={false}>{cause && <ErrorState title="Could not open this person" message={cause} />}</Page>;
   }
 
-  const opens = (screen) => () => navigation.navigate(screen, { personId });
+  const opens = (screen, params) => () => navigation.navigate(screen, { personId, ...params });
   const actions = (
     <>
-      {contents.measurementCount > 0 && <IconButton label="Export" icon="share-outline" onPress={opens("Export")} />}
+      {contents.measurementCount > 0 && (
+        <IconButton label="Export" icon="share-outline" onPress={opens("Export", { layout: "angles" })} />
+      )}
       <IconButton label="More" icon="ellipsis-horizontal" onPress={openMenu} />
     </>
   );

@@ -6,7 +6,7 @@ import { shownReadings, titleOf } from "../../measure/readings";
 import useChecklist from "../../state/export/useChecklist";
 import useSettings from "../../state/useSettings";
 import { colors, radius, scaled, space } from "../../theme";
-import { formatDateTime } from "../../utils/dates";
+import { formatTakenAt } from "../../utils/dates";
 import Thumbnail from "../people/Thumbnail";
 import CheckRow, { useCheckRowHeight } from "./CheckRow";
 import NothingToExport from "./NothingToExport";
@@ -17,7 +17,7 @@ const PHOTO_EXTRA = scaled(16) + space.s;
 const photoWords = ({ photo, personName }) => ({
   start: <Thumbnail photo={photo} style={styles.thumbnail} />,
   title: [photo.label, personName].filter(Boolean).join(" · ") || "Photo",
-  subtitle: [VIEWS[photo.view]?.title, formatDateTime(photo.capturedAt)].filter(Boolean).join(" · "),
+  subtitle: [VIEWS[photo.view]?.title, formatTakenAt(photo)].filter(Boolean).join(" · "),
 });
 
 function measurementWords({ measurement, photo }, decimals) {
@@ -27,7 +27,7 @@ function measurementWords({ measurement, photo }, decimals) {
 }
 
 /** Measurements to tick, on a card for each photo. The photo's own row ticks all of them. */
-export default function Checklist({ listed, selected, onToggle, onEndReached }) {
+export default function Checklist({ listed, ticked, onToggle, onEndReached }) {
   const decimals = useSettings((settings) => settings.decimals);
   const { height } = useWindowDimensions();
   const rowHeight = useCheckRowHeight();
@@ -46,15 +46,15 @@ export default function Checklist({ listed, selected, onToggle, onEndReached }) 
 
   function renderRow({ item: row }) {
     const measured = measuredOf(row);
-    const ticked = row.ids.filter((id) => selected.has(id)).length;
+    const count = row.ticks.filter(({ id }) => ticked.has(id)).length;
     return (
       <View style={{ height: lengthOf(row) }}>
         <View style={[styles.card, row.isPhoto && styles.top, row.last && styles.bottom]}>
           {measured && (
             <CheckRow
               {...(row.isPhoto ? photoWords(measured) : measurementWords(measured, decimals))}
-              checked={ticked > 0 && (ticked === row.ids.length || "mixed")}
-              onPress={() => onToggle(row.ids)}
+              checked={count > 0 && (count === row.ticks.length || "mixed")}
+              onPress={() => onToggle(row.ticks)}
             />
           )}
         </View>

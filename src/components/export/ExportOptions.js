@@ -10,17 +10,26 @@ const LAYOUTS = [
   { value: "angles", label: "Row per angle" },
 ];
 
-export default function ExportOptions({ format, layout, coverFaces, onChange }) {
+const Option = (props) => (
+  <Card rows style={styles.card}>
+    <SwitchRow style={styles.row} {...props} />
+  </Card>
+);
+
+export default function ExportOptions({ format, layout, dialect, offersDialect, coverFaces, onChange }) {
   const sets = (key) => (value) => onChange({ [key]: value });
   return (
     <>
       <Pills label="Format" options={FORMATS} value={format} onChange={sets("format")} />
-      {format === "CSV" ? (
-        <Pills label="Layout" options={LAYOUTS} value={layout} onChange={sets("layout")} />
-      ) : (
-        <Card rows style={styles.card}>
-          <SwitchRow title="Cover faces" value={coverFaces} onChange={sets("coverFaces")} style={styles.row} />
-        </Card>
+      {format === "PDF" && <Option title="Cover faces" value={coverFaces} onChange={sets("coverFaces")} />}
+      {format === "CSV" && <Pills label="Layout" options={LAYOUTS} value={layout} onChange={sets("layout")} />}
+      {format === "CSV" && offersDialect && (
+        <Option
+          title="Decimal commas"
+          subtitle="12,5 and ; between columns"
+          value={dialect === "semicolon"}
+          onChange={(on) => onChange({ dialect: on ? "semicolon" : "comma" })}
+        />
       )}
     </>
   );

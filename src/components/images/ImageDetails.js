@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { shownReadings, titleOf } from "../../measure/readings";
 import { space } from "../../theme";
-import { formatDateTime } from "../../utils/dates";
+import { formatTakenAt } from "../../utils/dates";
 import Text from "../ui/Text";
 
 /** What a measurement image held when it was saved, and its note. */
@@ -17,7 +17,7 @@ export default function ImageDetails({ record: { snapshot, note }, decimals }) {
       style={{ maxHeight: height / 5 }}
       contentContainerStyle={styles.details}
     >
-      <Text variant="caption">{`${titleOf(snapshot)} · taken ${formatDateTime(snapshot.capturedAt)}`}</Text>
+      <Text variant="caption">{`${titleOf(snapshot)} · ${formatTakenAt(snapshot)}`}</Text>
       {readings.map(({ label, text, plusMinusText }) => (
         <Text key={label} variant="caption" figures>
           {readings.length > 1 && `${label}: `}

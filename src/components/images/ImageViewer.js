@@ -2,6 +2,7 @@ import { titleOf } from "../../measure/readings";
 import useCoverFaces from "../../state/faces/useCoverFaces";
 import useFlattened from "../../state/flatten/useFlattened";
 import useSettings from "../../state/useSettings";
+import { takenOn } from "../../utils/dates";
 import { UserError } from "../../utils/errors";
 import { fileName } from "../../utils/fileName";
 import StageLayout from "../stage/StageLayout";
@@ -21,7 +22,7 @@ export default function ImageViewer({ record }) {
   const covered = useFlattened("measurement", covers && { photo, measurement: snapshot, decimals, covers });
   const saved = record.missing ? MISSING : { image: record };
   const shown = covers ? covered : saved;
-  const name = fileName(["Stanceline", label, titleOf(snapshot), new Date(snapshot.capturedAt)], "jpg");
+  const name = fileName(["Stanceline", label, titleOf(snapshot), takenOn(snapshot)], "jpg");
 
   return (
     <StageLayout stage={<ImageStage {...shown} label="Measurement image" />}>

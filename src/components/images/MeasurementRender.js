@@ -6,7 +6,7 @@ import { isLevelled } from "../../measure/level";
 import { annotationsOf } from "../../overlay/annotations";
 import { fitBox } from "../../overlay/viewport";
 import { shownReadings, titleOf } from "../../measure/readings";
-import { formatDateTime } from "../../utils/dates";
+import { formatTakenAt } from "../../utils/dates";
 import { toPoints } from "../flatten/toPoints";
 import RenderPhoto, { RENDER_PIXELS } from "./RenderPhoto";
 import RenderText, { MARGIN } from "./RenderText";
@@ -24,7 +24,7 @@ export default function MeasurementRender({ photo, measurement, decimals, covers
   const levelled = needsReference(measurement.kind) && isLevelled(photo);
   const facts = [
     photo.label && titleOf(measurement),
-    formatDateTime(photo.capturedAt),
+    formatTakenAt(photo),
     levelled && `levelled by ${formatSigned(photo.levelDeg, decimals)}`,
   ];
 

@@ -6,9 +6,13 @@ import useStored from "../useStored";
 
 const rowsOf = (listed) =>
   groups(listed, ({ mediaId }) => mediaId).flatMap(([mediaId, own], photosAbove) => {
-    const ids = own.map(({ id }) => id);
-    const under = ids.map((id) => ({ key: id, ids: [id], photosAbove: photosAbove + 1, last: id === ids.at(-1) }));
-    return [{ key: mediaId, ids, photosAbove, isPhoto: true }, ...under];
+    const under = own.map((one) => ({
+      key: one.id,
+      ticks: [one],
+      photosAbove: photosAbove + 1,
+      last: one === own.at(-1),
+    }));
+    return [{ key: mediaId, ticks: own, photosAbove, isPhoto: true }, ...under];
   });
 
 /**
@@ -18,11 +22,11 @@ const rowsOf = (listed) =>
 export default function useChecklist(listed, focus, step) {
   const rows = useMemo(() => rowsOf(listed).map((row, index) => ({ ...row, index })), [listed]);
   const start = Math.max(0, focus - step);
-  const near = rows.slice(start, start + 3 * step).map(({ ids }) => ids[0]);
+  const near = rows.slice(start, start + 3 * step).map(({ ticks }) => ticks[0].id);
   const { data, error } = useStored(
     async (storage) => keyBy(await readMeasured(storage, near), "measurement.id"),
     [near],
     { keepPrevious: true },
   );
-  return { rows, error, measuredOf: ({ ids }) => data?.[ids[0]] };
+  return { rows, error, measuredOf: ({ ticks }) => data?.[ticks[0].id] };
 }

@@ -7,8 +7,6 @@ import useStored from "../useStored";
 const LISTED_AT_FIRST = 500;
 const ALL = Number.MAX_SAFE_INTEGER;
 
-export const idsOf = (measurements) => measurements.map(({ id }) => id);
-
 async function readList(storage, filter, limit) {
   const listed = await storage.measurements.outline({ ...filter, limit: limit < ALL ? limit : undefined });
   if (listed.length < limit) return { listed, total: listed.length };
@@ -19,42 +17,56 @@ async function readList(storage, filter, limit) {
     : readList(storage, filter, ALL);
 }
 
-const createExportStore = ({ measurementIds, personId }) =>
-  createStore((set) => ({
+function createExportStore({ measurementIds, personId, layout }, { device, stores }) {
+  const { csvLayout, csvDialect, update: remember } = stores.settings.getState();
+  return createStore((set) => ({
     filter: { ids: measurementIds, personId, search: "" },
-    selected: new Set(measurementIds),
+    /** Each ticked measurement's id, with its photo's once the list has shown it. */
+    ticked: new Map(measurementIds?.map((id) => [id, null])),
     limit: measurementIds ? ALL : LISTED_AT_FIRST,
-    options: { format: "PDF", layout: "points", coverFaces: false },
+    options: {
+      format: layout ? "CSV" : "PDF",
+      layout: layout ?? csvLayout,
+      dialect: csvDialect,
+      offersDialect: csvDialect === "semicolon" || device.print.decimalSeparator() === ",",
+    },
 
-    // What is selected already can lie anywhere in the new list.
+    // What is ticked already can lie anywhere in the new list.
     setFilter: (patch) =>
-      set(({ filter, selected }) => ({
+      set(({ filter, ticked }) => ({
         filter: { ...filter, ...patch },
-        limit: selected.size > 0 ? ALL : LISTED_AT_FIRST,
+        limit: ticked.size > 0 ? ALL : LISTED_AT_FIRST,
       })),
     listMore: () => set(({ limit }) => ({ limit: Math.min(ALL, 4 * limit) })),
-    setOptions: (patch) => set(({ options }) => ({ options: { ...options, ...patch } })),
 
-    /** Selects all of them, or none where all were selected. */
-    toggle: (ids) =>
+    setOptions(patch) {
+      set(({ options }) => ({ options: { ...options, ...patch } }));
+      if (patch.layout) remember({ csvLayout: patch.layout });
+      if (patch.dialect) remember({ csvDialect: patch.dialect });
+    },
+
+    /** Ticks all of these `{ id, mediaId }`, or none where all were ticked. */
+    toggle: (measurements) =>
       set((state) => {
-        const selected = new Set(state.selected);
-        const change = ids.every((id) => selected.has(id)) ? "delete" : "add";
-        for (const id of ids) selected[change](id);
-        return { selected };
+        const ticked = new Map(state.ticked);
+        const change = measurements.every(({ id }) => ticked.has(id)) ? "delete" : "set";
+        for (const { id, mediaId } of measurements) ticked[change](id, mediaId);
+        return { ticked };
       }),
   }));
+}
 
 /**
- * The Export screen's choices. `listed` and `chosen` are `{ id, mediaId }` in the order of the list; what the filter
- * hides is never `chosen`, so that no file holds a record that the user could not see. `listed` is the start of
- * a list of `total`, and grows with `listMore`.
+ * The Export screen's choices. `listed` is the start of a list of `total`, as `{ id, mediaId }`, and grows with
+ * `listMore`. All that is `ticked` is exported, including the `hiddenCount` that the filter keeps off the list.
  */
 export default function useExportChoices(params = {}) {
-  const [store] = useState(() => createExportStore(params));
+  const app = useApp();
+  const { storage } = app;
+  const [store] = useState(() => createExportStore(params, app));
   const state = useStore(store);
-  const { filter, limit, selected, toggle } = state;
-  const { storage } = useApp();
+  const { filter, limit, ticked, toggle } = state;
+  const approved = useStore(app.stores.covers, (covers) => covers.approved);
   const dialogs = useDialogs();
   const { data, error, loading } = useStored(
     async () => ({
@@ -65,15 +77,25 @@ export default function useExportChoices(params = {}) {
     [filter, limit],
     { keepPrevious: true },
   );
-  const chosen = useMemo(() => data?.listed.filter(({ id }) => selected.has(id)) ?? [], [data, selected]);
+  const shown = useMemo(() => data?.listed.filter(({ id }) => ticked.has(id)) ?? [], [data, ticked]);
+  const isWhole = data && data.listed.length === data.total;
 
   async function toggleAll() {
-    if (data.listed.length === data.total) return toggle(idsOf(data.listed));
+    if (isWhole) return toggle(data.listed);
     return dialogs.run({ busy: "Selecting", failure: "Could not read the measurements" }, async () => {
-      toggle(idsOf(await storage.measurements.outline(filter)));
+      toggle(await storage.measurements.outline(filter));
       store.setState({ limit: ALL });
     });
   }
 
-  return { ...state, ...data, chosen, error, loading, toggleAll };
+  // A face that was covered elsewhere is bared only by turning the switch off here.
+  const hasCoveredPhoto = [...ticked.values(), ...shown.map(({ mediaId }) => mediaId)].some(
+    (mediaId) => approved[mediaId]?.on,
+  );
+
+  return {
+    ...{ ...state, ...data, error, loading, toggleAll },
+    hiddenCount: isWhole ? ticked.size - shown.length : 0,
+    options: { coverFaces: hasCoveredPhoto, ...state.options },
+  };
 }

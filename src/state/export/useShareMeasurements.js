@@ -13,13 +13,13 @@ const tooManyPages = (count) => ({
   message: `A PDF holds at most ${MOST_PAGES} measurements, and ${count} are selected. Select fewer, or choose CSV.`,
 });
 
-/** The person's name and the label, where all measured share them. */
+/** The person's name and the label, where they are the same for all. */
 const subjectOf = (measured) =>
   [({ personName }) => personName, ({ photo }) => photo.label].map((read) =>
     new Set(measured.map(read)).size === 1 ? read(measured[0]) : null,
   );
 
-/** Gives `share(ids, { format, layout, coverFaces, person })`. */
+/** Gives `share(ids, { format, layout, dialect, coverFaces, personName })`. */
 export default function useShareMeasurements() {
   const { storage } = useApp();
   const dialogs = useDialogs();
@@ -36,15 +36,15 @@ export default function useShareMeasurements() {
     );
   }
 
-  return async (ids, { format, layout, coverFaces, person }) => {
+  return async (ids, { format, layout, dialect, coverFaces, personName }) => {
     const few = ids.length <= MOST_PAGES;
     if (format === "PDF" && !few) return dialogs.alert(tooManyPages(ids.length));
     const words = { busy: `Making the ${format}`, failure: "Could not read the measurements" };
     const measured = few ? await dialogs.run(words, () => readMeasured(storage, ids)) : [];
     if (!measured) return undefined;
 
-    const named = (contents) => ["Stanceline", ...(few ? subjectOf(measured) : [person?.name]), contents, new Date()];
+    const named = (contents) => ["Stanceline", ...(few ? subjectOf(measured) : [personName]), contents, new Date()];
     if (format === "PDF") return shareReport(measured, named("report"), coverFaces);
-    return shareCsv(named(layout), (work) => measurementsCsv(storage, ids, { layout, decimals, ...work }));
+    return shareCsv(named(layout), (work) => measurementsCsv(storage, ids, { layout, dialect, decimals, ...work }));
   };
 }
