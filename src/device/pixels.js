@@ -38,6 +38,10 @@ export function createPixels({ loadSkia, readPhoto }) {
   return { open };
 }
 
+/** A picture file's bytes as a JPEG's, with the `background` colour behind whatever is transparent. */
+export const jpegOver = (skia, bytes, { background, quality }) =>
+  using(imageFromFile(skia, bytes, background), (image) => image.encodeToBytes(skia.ImageFormat.JPEG, quality * 100));
+
 const rgbaInfo = ({ ColorType, AlphaType }, width, height) => ({
   width,
   height,
@@ -78,11 +82,12 @@ const imageFromPixels = (skia, { width, height, data }) =>
   );
 
 // Skia decodes lazily, and may do so again for every crop, so the photo is drawn once and kept as pixels.
-const imageFromFile = (skia, bytes) =>
+const imageFromFile = (skia, bytes, background) =>
   using(skia.Skia.Data.fromBytes(bytes), (data) =>
     using(skia.Skia.Image.MakeImageFromEncoded(data), (encoded) => {
       if (!encoded) throw new Error("The photo could not be decoded.");
       return withSurface(skia, encoded.width(), encoded.height(), (canvas, surface) => {
+        if (background) canvas.clear(skia.Skia.Color(background));
         canvas.drawImage(encoded, 0, 0);
         return surface.makeImageSnapshot();
       });

@@ -1,6 +1,8 @@
 import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { UserError } from "../utils/errors";
+import { files } from "./files";
+import { jpegOver } from "./pixels";
 
 // expo-image scales while it decodes; the manipulator alone would hold 800 MB for a 200 MP photo.
 async function decode(uri, longSide, hold) {
@@ -13,9 +15,24 @@ async function decode(uri, longSide, hold) {
   }
 }
 
+// The manipulator cannot fill a background on a phone, and Android's JPEG encoder turns transparency black.
+async function save(image, { quality, background }) {
+  if (!background) return (await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
+  const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
+  try {
+    const skia = require("@shopify/react-native-skia");
+    return await files.writeTemporary("photo.jpg", jpegOver(skia, await files.read(uri), { background, quality }));
+  } finally {
+    await files.remove(uri);
+  }
+}
+
 export const resizer = {
-  /** A temporary JPEG of the picture: upright, without metadata, at most `longSide` long and never enlarged. */
-  async toJpeg(uri, { longSide, quality }) {
+  /**
+   * A temporary JPEG of the picture: upright, without metadata, at most `longSide` long and never enlarged. A picture
+   * that may be transparent needs a `background` colour.
+   */
+  async toJpeg(uri, { longSide, ...encoding }) {
     const held = [];
     const hold = (reference) => held[held.push(reference) - 1];
     try {
@@ -26,8 +43,7 @@ export const resizer = {
         context.resize(image.width > image.height ? { width: longSide } : { height: longSide });
         image = hold(await context.renderAsync());
       }
-      const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-      return { uri: saved.uri, width: saved.width, height: saved.height };
+      return { uri: await save(image, encoding), width: image.width, height: image.height };
     } finally {
       for (const reference of held.reverse()) reference.release();
     }

@@ -8,10 +8,15 @@ export const SaveFormat = { JPEG: "jpeg", PNG: "png" };
 /** With `diskFills`, iOS fails and Android leaves half a file without a word. */
 export const encoder = { diskFills: false };
 
-async function save({ width, height, open }, { format, compress }) {
-  const bytes = await open()
-    .toFormat(format, { quality: Math.round(compress * 100) })
-    .toBuffer();
+async function save({ width, height, open }, { format, compress = 1 }) {
+  // A JPEG is black where the picture was transparent.
+  const encoded =
+    format === SaveFormat.PNG
+      ? open().png()
+      : open()
+          .flatten()
+          .jpeg({ quality: Math.round(compress * 100) });
+  const bytes = await encoded.toBuffer();
   if (encoder.diskFills && Platform.OS === "ios") throw new Error("The volume is out of space.");
   const written = encoder.diskFills ? bytes.subarray(0, bytes.length / 2) : bytes;
   return { uri: cacheFile("ImageManipulator", "jpg", written), width, height };

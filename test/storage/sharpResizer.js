@@ -4,9 +4,10 @@ import { UserError } from "../../src/utils/errors";
 /** The `images` service in Node. */
 export default function createSharpResizer(files) {
   return {
-    async toJpeg(uri, { longSide, quality }) {
+    async toJpeg(uri, { longSide, quality, background = "black" }) {
       const { data, info } = await sharp(Buffer.from(await files.read(uri)))
         .autoOrient()
+        .flatten({ background })
         .resize(longSide, longSide, { fit: "inside", withoutEnlargement: true })
         .jpeg({ quality: Math.round(quality * 100) })
         .toBuffer({ resolveWithObject: true })

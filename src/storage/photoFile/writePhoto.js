@@ -7,6 +7,7 @@ import isComplete from "./isComplete";
 
 const PHOTO = { longSide: 3000, quality: 0.9 };
 const THUMBNAIL = { longSide: 480, quality: 0.8 };
+const OPAQUE_FORMATS = ["jpeg", "heic"];
 
 async function writeJpeg({ files, resizer }, sourceUri, options, path) {
   const { uri, width, height } = await resizer.toJpeg(sourceUri, options);
@@ -38,7 +39,8 @@ export default async function writePhoto(device, asset, columns) {
   await requireRoom(device.files);
   const { format, takenAt, fovDeg } = await inspectPhoto(device.files, asset);
   const { fileUri } = columns;
-  const photo = await writeJpeg(device, asset.uri, PHOTO, fileUri).catch((error) => {
+  const options = OPAQUE_FORMATS.includes(format) ? PHOTO : { ...PHOTO, background: "white" };
+  const photo = await writeJpeg(device, asset.uri, options, fileUri).catch((error) => {
     throw error.code === "undecodable" ? undecodable(format, error) : explainIfFull(error);
   });
   const thumbnail = await writeThumbnail(device, await device.files.uriOf(pendingPath(fileUri)), columns);
