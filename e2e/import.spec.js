@@ -73,11 +73,83 @@ test("refused photo access is explained, and the picker is shown again", async (
   await expect(app.page.getByTestId("photo")).toBeVisible();
 });
 
+test("every format is turned upright, and white where it was transparent", async ({ app }) => {
+  const corner = await picture(20, 10)
+    .ensureAlpha()
+    .extend({ right: 20, bottom: 10, background: "#0000" })
+    .png()
+    .toBuffer();
+  const darkQuarters = async (image) =>
+    [...(await image.flatten({ background: "white" }).resize(2, 2, { fit: "fill" }).greyscale().raw().toBuffer())].map(
+      (grey) => grey < 180,
+    );
+
+  for (const format of ["png", "webp"]) {
+    for (let orientation = 1; orientation <= 8; orientation++) {
+      const bytes = await sharp(corner).withMetadata({ orientation }).toFormat(format).toBuffer();
+      const { stored, ...size } = await app.page.evaluate(
+        async (numbers) => {
+          const { storage, device } = window.stanceline;
+          const uri = await device.files.writeTemporary("photo", Uint8Array.from(numbers));
+          const photo = await storage.media.addPhoto({ uri });
+          return { width: photo.width, height: photo.height, stored: await device.files.readBase64(photo.uri) };
+        },
+        [...bytes],
+      );
+
+      expect([size, await darkQuarters(sharp(Buffer.from(stored, "base64")))], `${format} ${orientation}`).toEqual([
+        (await sharp(bytes).metadata()).autoOrient,
+        await darkQuarters(sharp(bytes).autoOrient()),
+      ]);
+    }
+  }
+});
+
+test("Import several files photos under a person, lists the bad and the undated, and analyzes all", async ({ app }) => {
+  const { page } = app;
+  const shot = (width, IFD2 = {}) => picture(width, 1600).withExif({ IFD2 }).jpeg().toBuffer();
+  const files = [
+    fileOf("dated.jpg", await shot(1200, { DateTimeOriginal: "2024:05:06 07:08:09" })),
+    fileOf("notes.txt", Buffer.from("Not a picture at all."), "text/plain"),
+    ...(await Promise.all([1, 2, 3].map(async (number) => fileOf(`sent-${number}.jpg`, await shot(1200 + number))))),
+  ];
+  async function typeDate(digits) {
+    await expect(page.getByLabel("Day")).toBeFocused();
+    await page.keyboard.type(digits, { delay: 30 });
+    await app.tap("Save");
+  }
+  await app.simulate({ detector: "fixed" });
+
+  await app.tap("Import several");
+  await app.tap("Choose a person");
+  await page.getByRole("dialog").getByRole("textbox").fill("Anna");
+  await app.tap("Add “Anna”");
+  await app.importFile(files, "Choose photos");
+  await expect(app.text("4 photos imported")).toBeVisible();
+  await expect(app.text("notes.txt").locator("..")).toContainText("not a photo");
+  await app.tap("Set date of sent-1.jpg");
+  await typeDate("07062024");
+  await expect(app.text("No date (2)")).toBeVisible();
+  await app.tap("Analyze all");
+  await expect(app.text("4 of 4 measured")).toBeVisible();
+  await expect(app.button("7 Jun 2024, Front")).toBeVisible();
+  await app.tap("Done");
+
+  await app.tap("2 without a date");
+  await expect(app.button(/^Photo, Anna/)).toHaveText([/No date/, /No date/]);
+  await app.tap("Select");
+  for (const tile of await app.button(/^Photo, Anna, No date/).all()) await tile.click();
+  await app.tap("Set date");
+  await typeDate("08072024");
+  await expect(app.button(/^Photo, Anna/)).toHaveText([/8 Jul 2024/, /8 Jul 2024/, /7 Jun 2024/, /6 May 2024/]);
+});
+
 test.describe("photos as cameras and editors save them", () => {
   needsSharedData();
   test.use({ timezoneId: "Europe/Rome" });
 
-  const sketch = (image) => image.flatten().resize(24, 24, { fit: "fill" }).greyscale().raw().toBuffer();
+  const sketch = (image) =>
+    image.flatten({ background: "white" }).resize(24, 24, { fit: "fill" }).greyscale().raw().toBuffer();
 
   test("each one imports upright and without metadata", async ({ app }) => {
     const names = fs.readdirSync(sharedData("photo-formats")).filter((name) => /\.(jpg|png|webp)$/.test(name));
@@ -95,6 +167,28 @@ test.describe("photos as cameras and editors save them", () => {
       dates[name] = record.capturedAt;
     }
     expect(dates["nikon-gps.jpg"]).toBe("2008-10-22T14:28:39.000Z");
+  });
+
+  test("a video whose tag mirrors it is mirrored, and one with an impossible frame count is refused", async ({
+    app,
+  }) => {
+    await app.importFile(sharedData("cases", "wrong-sample-count.mp4"));
+    await expect(app.dialog("Could not import")).toContainText("damaged");
+
+    const frame = await app.page.evaluate(
+      async (numbers) => {
+        const { files, frames } = window.stanceline.device;
+        const reader = await frames.open(await files.writeTemporary("clip.mp4", Uint8Array.from(numbers)));
+        return files.readBase64((await reader.grab(75).finally(reader.close)).uri);
+      },
+      [...fs.readFileSync(sharedData("cases", "mirror-tag.mp4"))],
+    );
+    const [left, right] = await sharp(Buffer.from(frame, "base64"))
+      .resize(2, 1, { fit: "fill" })
+      .greyscale()
+      .raw()
+      .toBuffer();
+    expect(right).toBeGreaterThan(left + 10);
   });
 
   test("a browser names HEIC as the cause", async ({ app }) => {

@@ -2,24 +2,27 @@ import { File } from "expo-file-system";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
 import { files } from "./files";
 
-function pickedAsset(result) {
-  const asset = result?.assets?.[0];
-  if (!asset) return null;
-  return { type: asset.type === "video" ? "video" : "photo", uri: asset.uri, width: asset.width, height: asset.height };
-}
+const pickedAssets = (result) =>
+  (result?.assets ?? []).map(({ type, uri, fileName, width, height }) => ({
+    type: type === "video" ? "video" : "photo",
+    name: fileName ?? undefined,
+    ...{ uri, width, height },
+  }));
 
-/** Each call gives null when nothing was chosen. The system's pickers need no permission, so none is asked for. */
+/** The system's pickers need no permission, so none is asked for. */
 export const picker = {
-  async pickMedia({ videos = true } = {}) {
+  /** Temporary copies of at `most` so many photos or videos, and none if the user cancels. */
+  async pickMedia({ videos, most = 1 }) {
     const mediaTypes = videos ? ["images", "videos"] : ["images"];
+    const several = most > 1 && { allowsMultipleSelection: true, selectionLimit: most };
     // iOS fetches an original that lives in iCloud only when it is asked to.
-    return pickedAsset(await launchImageLibraryAsync({ mediaTypes, shouldDownloadFromNetwork: true }));
+    return pickedAssets(await launchImageLibraryAsync({ mediaTypes, ...several, shouldDownloadFromNetwork: true }));
   },
 
   /** What was picked while Android had closed the app behind the picker. */
-  pendingMedia: async () => pickedAsset(await getPendingResultAsync()),
+  pendingMedia: async () => pickedAssets(await getPendingResultAsync()),
 
-  /** A temporary copy of any document. */
+  /** A temporary copy of any document, or null. */
   async pickFile() {
     const { result } = await File.pickFileAsync({});
     if (!result) return null;

@@ -1,3 +1,7 @@
+/** @jest-environment @shopify/react-native-skia/jestEnv.js */
+import "@shopify/react-native-skia/jestSetup";
+// Loading Skia here keeps its first, slow transform out of the tests' time limit.
+import "@shopify/react-native-skia";
 import { Platform } from "react-native";
 import sharp from "sharp";
 import createTestStorage, { plainJpeg } from "../../test/createTestStorage";
@@ -81,6 +85,53 @@ describe.each(["ios", "android"])("on %s", (system) => {
     await app.finishInterrupted();
 
     expect(await app.storage.library.count({ type: "photo" })).toBe(system === "android" ? 1 : 0);
+  });
+
+  test("several photos are picked at once, and wait for their person if Android closed the app meanwhile", async () => {
+    const app = await startApp();
+    const chosen = [{ bytes: await plainJpeg(), fileName: "IMG_1.HEIC" }, { bytes: await plainJpeg() }];
+    Object.assign(gallery, { choices: [chosen], interrupted: chosen });
+    const assets = [{ name: "IMG_1.HEIC" }, { name: undefined }];
+
+    expect(await app.pickSeveral()).toMatchObject(assets);
+    await app.finishInterrupted();
+
+    expect(gallery.opened).toMatchObject([{ mediaTypes: ["images"], selectionLimit: 100 }]);
+    expect(app.navigation.navigate.mock.calls).toMatchObject(
+      system === "ios" ? [] : [["ImportSeveral", { waiting: assets }]],
+    );
+    expect(await app.storage.library.count({ type: "photo" })).toBe(0);
+  });
+
+  test("an import is undated unless its file or the caller knows the date", async () => {
+    const app = await startApp();
+    const capturedAt = "2026-03-04T09:30:00.000Z";
+    const tags = {
+      IFD2: { DateTimeOriginal: "2026:03:04 09:30:00", OffsetTimeOriginal: "+00:00", FocalLengthIn35mmFilm: "26" },
+    };
+    const bare = await plainJpeg();
+    gallery.choices = [{ bytes: bare }, { bytes: bare }, { bytes: await sharp(bare).withExif(tags).toBuffer() }];
+
+    expect(await app.importMedia()).toMatchObject({ undated: true, fovDeg: null });
+    expect(await app.importMedia({ fields: { capturedAt } })).toMatchObject({ undated: false, capturedAt });
+    expect(await app.importMedia()).toMatchObject({ undated: false, capturedAt, fovDeg: expect.closeTo(67.3, 1) });
+  });
+
+  test.each(["png", "webp", "avif"])("what is transparent in a %s becomes white", async (format) => {
+    const app = await startApp();
+    const cutOut = sharp(await plainJpeg({ width: 32, height: 32, background: "black" }))
+      .ensureAlpha()
+      .extend({ left: 32, background: "#0000" });
+    gallery.choices = [{ bytes: await cutOut.toFormat(format).toBuffer() }];
+
+    const photo = await app.importMedia();
+
+    const greys = await sharp(Buffer.from(await files.read(photo.uri)))
+      .greyscale()
+      .raw()
+      .toBuffer();
+    expect([photo.width, photo.height, greys[0], greys[63]]).toEqual([64, 32, 255, 0]);
+    expect([...disk.entries.keys()]).toEqual([photo.uri, photo.thumbnailUri]);
   });
 
   test("a GIF is imported on iOS, and on Android refused by name", async () => {

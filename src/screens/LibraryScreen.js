@@ -1,5 +1,7 @@
 import { useCallback, useEffect, useState } from "react";
+import { StyleSheet } from "react-native";
 import ActionBar from "../components/library/ActionBar";
+import { RecordDateModal } from "../components/library/DateModal";
 import EmptyList from "../components/library/EmptyList";
 import LibraryFilters from "../components/library/LibraryFilters";
 import RecordGrid from "../components/library/RecordGrid";
@@ -7,11 +9,13 @@ import RecordMenu from "../components/library/RecordMenu";
 import Reminders from "../components/library/Reminders";
 import SelectionBar from "../components/library/SelectionBar";
 import Button from "../components/ui/Button";
+import Hint from "../components/ui/Hint";
 import IconButton from "../components/ui/IconButton";
 import Page from "../components/ui/Page";
 import useImport from "../state/library/useImport";
-import useLibrary from "../state/library/useLibrary";
+import useLibrary, { UNFILTERED } from "../state/library/useLibrary";
 import useAndroidBack from "../state/useAndroidBack";
+import { space } from "../theme";
 
 const VIEWERS = {
   photo: (mediaId) => ["Measure", { mediaId }],
@@ -20,16 +24,18 @@ const VIEWERS = {
 };
 
 export default function LibraryScreen({ navigation, route }) {
-  const { filter, person, listIsEmpty, selection, setFilter, startSelecting, stopSelecting, toggle } = useLibrary();
+  const { filter, person, listIsEmpty, undatedCount, selection, ...library } = useLibrary();
+  const { setFilter, startSelecting, stopSelecting, toggle } = library;
   const { importMedia } = useImport();
   const [menuRecord, setMenuRecord] = useState(null);
+  const [recordToDate, setRecordToDate] = useState(null);
   const [barHeight, setBarHeight] = useState(0);
   const { personId } = filter;
   const opens = (screen, params) => () => navigation.navigate(screen, params);
   const openRecord = useCallback(({ type, id }) => navigation.navigate(...VIEWERS[type](id)), [navigation]);
 
   useEffect(() => {
-    if (route.params) setFilter({ personId: route.params.personId, search: "" });
+    if (route.params) setFilter({ ...UNFILTERED, ...(route.params.undated && { type: "photo" }), ...route.params });
   }, [route.params, setFilter]);
   useAndroidBack(selection && stopSelecting);
 
@@ -37,6 +43,11 @@ export default function LibraryScreen({ navigation, route }) {
     { label: "Capture", icon: "camera", tone: "action", onPress: opens("Capture", { personId }) },
     { label: "Import", icon: "images", onPress: () => importMedia({ fields: { personId } }) },
   ];
+  const importSeveral = {
+    label: "Import several",
+    icon: "duplicate-outline",
+    onPress: opens("ImportSeveral", { personId }),
+  };
   const tools = [
     { label: "Visit", icon: "body", onPress: opens("Visit", { personId }) },
     { label: "Compare", icon: "git-compare", onPress: opens("Compare") },
@@ -46,7 +57,7 @@ export default function LibraryScreen({ navigation, route }) {
     <Button label="Done" size="compact" tone="plain" onPress={stopSelecting} />
   ) : (
     <>
-      {listIsEmpty === false && <IconButton label="Select" icon="checkmark-circle-outline" onPress={startSelecting} />}
+      {listIsEmpty === false && <IconButton {...importSeveral} />}
       <IconButton label="People" icon="people-outline" onPress={opens("People")} />
       <IconButton label="Settings" icon="settings-outline" onPress={opens("Settings")} />
     </>
@@ -60,13 +71,24 @@ export default function LibraryScreen({ navigation, route }) {
       title={selection ? `${selection.size} selected` : "Library"}
       actions={headerActions}
     >
-      <LibraryFilters filter={filter} person={person} searchable={!listIsEmpty} onChange={setFilter} />
-      {!selection && <Reminders />}
+      <LibraryFilters
+        filter={filter}
+        person={person}
+        undatedCount={undatedCount}
+        searchable={!listIsEmpty}
+        onChange={setFilter}
+      >
+        {listIsEmpty === false && !selection && (
+          <IconButton label="Select" icon="checkmark-circle-outline" onPress={startSelecting} />
+        )}
+      </LibraryFilters>
+      {!selection &&
+        (filter.undated ? <Hint style={styles.hint}>Tap one to set its date, or select several.</Hint> : <Reminders />)}
       <RecordGrid
         filter={filter}
         selection={selection}
         bottomGap={barHeight}
-        onPress={selection ? toggle : openRecord}
+        onPress={selection ? toggle : filter.undated ? setRecordToDate : openRecord}
         onMenu={selection ? toggle : setMenuRecord}
         empty={
           listIsEmpty !== undefined && (
@@ -74,12 +96,16 @@ export default function LibraryScreen({ navigation, route }) {
               type={filter.type}
               filtered={!listIsEmpty}
               actions={waysToAdd}
-              onShowAll={() => setFilter({ personId: undefined, search: "" })}
-            />
+              onShowAll={() => setFilter(UNFILTERED)}
+            >
+              {filter.type === "photo" && <Button tone="plain" {...importSeveral} />}
+            </EmptyList>
           )
         }
       />
-      {selection && <SelectionBar records={[...selection.values()]} onDone={stopSelecting} onCover={setBarHeight} />}
+      {selection && (
+        <SelectionBar records={[...selection.values()]} filter={filter} onDone={stopSelecting} onCover={setBarHeight} />
+      )}
       {!selection && listIsEmpty !== undefined && (
         <ActionBar
           actions={listIsEmpty ? tools : [...waysToAdd, ...tools]}
@@ -88,6 +114,11 @@ export default function LibraryScreen({ navigation, route }) {
         />
       )}
       {menuRecord && <RecordMenu record={menuRecord} onClose={() => setMenuRecord(null)} />}
+      {recordToDate && <RecordDateModal records={[recordToDate]} onClose={() => setRecordToDate(null)} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { marginHorizontal: space.m, marginBottom: space.s },
+});

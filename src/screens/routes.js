@@ -4,6 +4,8 @@ const STAGE = { gestureEnabled: false };
 // A screen's code and libraries are evaluated when it is first opened, not at start-up.
 export default {
   Library: { getComponent: () => require("./LibraryScreen").default },
+  ImportSeveral: { getComponent: () => require("./ImportSeveralScreen").default },
+  AnalyzeSeveral: { getComponent: () => require("./AnalyzeSeveralScreen").default },
   Measure: { getComponent: () => require("./MeasureScreen").default, options: STAGE },
   VideoViewer: { getComponent: () => require("./VideoViewerScreen").default, options: STAGE },
   Capture: { getComponent: () => require("./CaptureScreen").default, options: STAGE },

@@ -1,5 +1,5 @@
 import { imageSearch, recordSearch } from "./search";
-import { where } from "./sql";
+import { among, where } from "./sql";
 
 const PAGE_SIZE = 60;
 
@@ -13,35 +13,31 @@ const IMAGES = { table: "images", order: ["createdAt", "id"], columns: "createdA
 
 const listOf = ({ type }) => (type === "image" ? IMAGES : MEDIA);
 
-const matching = ({ type = "photo", personId, search }) => [
+const matching = ({ type = "photo", personId, search, undated, ids }) => [
+  ids && among("id", ids),
+  undated && [type === "image" ? "false" : "undated = 1"],
   type !== "image" && ["type = ?", type],
   personId && ["personId = ?", personId],
   ...(type === "image" ? imageSearch : recordSearch)(search),
 ];
 
-/** The Library's three lists. A filter is `{ type: "photo" | "video" | "image", personId, search }`. */
+/** The Library's three lists. A filter is `{ type: "photo" | "video" | "image", personId, search, undated, ids }`. */
 export default function createLibrary({ database, vault }) {
   return {
-    /** Newest first. `next` is the `after` of the following page, and null on the last. */
-    page: ({ limit = PAGE_SIZE, offset = 0, after, ...filter }) =>
+    /** Newest first. */
+    page: ({ limit = PAGE_SIZE, offset = 0, ...filter }) =>
       database.read(async (sql) => {
         const { table, order, columns } = listOf(filter);
-        const { clause, params } = where([
-          ...matching(filter),
-          after && [`(${order}) < (${order.map(() => "?")})`, ...after],
-        ]);
+        const { clause, params } = where(matching(filter));
         const newestFirst = `ORDER BY ${order.map((column) => `${column} DESC`)}`;
         // The inner query runs on an index alone, so rows that are skipped cost next to nothing.
         const rows = await sql.all(
           `SELECT *, ${columns}, (SELECT name FROM people WHERE id = r.personId) AS personName
            FROM ${table} r
            WHERE rowid IN (SELECT rowid FROM ${table} ${clause} ${newestFirst} LIMIT ? OFFSET ?) ${newestFirst}`,
-          [...params, limit + 1, offset],
+          [...params, limit, offset],
         );
-        return {
-          items: await Promise.all(rows.slice(0, limit).map(vault.resolve)),
-          next: rows.length > limit ? order.map((column) => rows[limit - 1][column]) : null,
-        };
+        return { items: await Promise.all(rows.map(vault.resolve)) };
       }),
 
     count: (filter) =>

@@ -1,5 +1,6 @@
 import { MEDIA } from "../model/records";
 import { fileColumns, pendingPath } from "./paths";
+import findTwin from "./photoFile/findTwin";
 import writePhoto, { writeThumbnail } from "./photoFile/writePhoto";
 import { cleanNew, cleanPatch } from "./records";
 import { requireRoom } from "./space";
@@ -8,10 +9,10 @@ import { joinVisit, patchWithVisits, removeEmptiedVisits } from "./visitRules";
 
 export default function createMedia({ device, database, vault, stamps }) {
   /** A file from the camera comes with its `shot` (shots.js), whose id the record takes so that no retry doubles it. */
-  async function add(fields, shot, writeFiles) {
+  async function add(fields, { shot, once }, writeFiles) {
     const given = cleanNew(MEDIA, fields);
     const id = shot?.id ?? device.ids.create();
-    return vault.addRecord(
+    const stored = await vault.addRecord(
       "media",
       () => writeFiles(id),
       async (sql, { takenAt, fovDeg, ...written }) => {
@@ -23,24 +24,29 @@ export default function createMedia({ device, database, vault, stamps }) {
         // A link to something that was deleted meanwhile is dropped, so that the photo itself is kept.
         record.personId = (await sql.find("people", record.personId))?.id;
         record.sourceVideoId = (await sql.find("media", record.sourceVideoId))?.id;
-        return joinVisit(sql, stamps, record);
+        // Where a twin stands in, no row names the new files, so the vault deletes them.
+        return (once && (await findTwin(sql, device.files, record))) || joinVisit(sql, stamps, record);
       },
     );
+    return stored.id === id ? stored : { ...stored, repeated: true };
   }
 
   return {
     get: (id) => database.read(async (sql) => vault.resolve(await sql.find("media", id))),
 
-    /** Stores a normalised copy of the picture at `asset.uri`, which is left where it is. */
-    addPhoto: (asset, fields = {}) =>
-      add(fields, asset.shot, async (id) => ({
+    /**
+     * Stores a normalised copy of the picture at `asset.uri`, which is left where it is. With `once`, a photo that the
+     * person already has is given back instead, marked `repeated`.
+     */
+    addPhoto: (asset, fields = {}, { once } = {}) =>
+      add(fields, { shot: asset.shot, once }, async (id) => ({
         type: "photo",
         ...(await writePhoto(device, asset, fileColumns(id, "photo"))),
       })),
 
     /** Moves the video at `uri` into storage, so that even a large one is never read or held twice. */
     addVideo: ({ uri, shot, posterUri, width, height, durationMs, takenAt }, fields = {}) =>
-      add(fields, shot, async (id) => {
+      add(fields, { shot }, async (id) => {
         await requireRoom(device.files);
         const columns = fileColumns(id, "video", shot?.path ?? uri);
         const thumbnail = await writeThumbnail(device, posterUri, columns);

@@ -1,5 +1,5 @@
 import { firstRun, recovery, settings } from "./firstRun";
-import { backup, exporting, library, people, visits } from "./records";
+import { backup, exporting, importSeveral, library, people, visits } from "./records";
 import seed from "./seed";
 import { capture, compare, measure, savedImage, video } from "./stages";
 
@@ -18,6 +18,7 @@ const CHAPTERS = {
   visits,
   exporting,
   backup,
+  importSeveral,
   recovery,
 };
 

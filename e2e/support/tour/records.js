@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { sharedFile } from "../pictures";
 import { LONG_NAME } from "./seed";
 
@@ -31,6 +32,33 @@ export async function library({ page, taps, stop, dialog, button, text }) {
   await stop("Library, nothing found", "Show all records");
   await page.getByRole("textbox", { name: "Search" }).blur();
   await taps("Show all records");
+}
+
+export async function importSeveral({ taps, stop, dialog, text, importFile, simulate }) {
+  const grey = (width) =>
+    sharp({ create: { width, height: 1600, channels: 3, background: "gray" } })
+      .jpeg()
+      .toBuffer();
+  const buffers = [await grey(1200), await grey(1201), Buffer.from("not a photo")];
+  const files = buffers.map((buffer, index) => ({
+    name: `IMG-20240304-WA000${index}.jpg`,
+    mimeType: "image/jpeg",
+    buffer,
+  }));
+
+  await taps("Import several");
+  await stop("Import several", "Choose photos");
+  await importFile(files, "Choose photos");
+  await simulate({ detector: "failing" });
+  await taps("Analyze all");
+  await stop("Import several, with problems", text("Not measured (2)"));
+  await dialog("Set date", "Set one date for all");
+  await simulate({ detector: "fixed" });
+  await taps("Done", /without a date/, "Select", /^Photo, No date/);
+  await stop("Library, dating", "Set date");
+  await taps("Analyze");
+  await stop("Analyze photos", text("1 of 1 measured"));
+  await taps("Done", /without a date/);
 }
 
 export async function people({ page, taps, stop, dialog }) {

@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
   },
   bar: { width: "100%", maxWidth: scaled(440), padding: scaled(6) },
   row: { gap: 0 },
-  button: { minHeight: scaled(52), gap: 2, borderRadius: radius.tile },
+  // Five labels fill a 320-point screen, so they have no room for padding.
+  button: { minHeight: scaled(52), paddingHorizontal: 0, gap: 2, borderRadius: radius.tile },
 });

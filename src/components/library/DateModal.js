@@ -1,7 +1,9 @@
 import { isExists } from "date-fns/isExists";
+import { min } from "date-fns/min";
 import { set } from "date-fns/set";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import useRecordActions from "../../state/library/useRecordActions";
 import { colors, space } from "../../theme";
 import { messageFor, UserError } from "../../utils/errors";
 import ActionRow from "../ui/ActionRow";
@@ -10,33 +12,43 @@ import Dialog from "../ui/Dialog";
 import Text from "../ui/Text";
 import TextField from "../ui/TextField";
 
-const DIGITS = { Day: 2, Month: 2, Year: 4 };
+const FIELDS = [
+  { part: "day", label: "Day", digits: 2 },
+  { part: "month", label: "Month", digits: 2 },
+  { part: "year", label: "Year", digits: 4 },
+];
+
+const partsOf = (date) => ({ day: date.getDate(), month: date.getMonth() + 1, year: date.getFullYear() });
 
 function withDay(original, typed) {
-  const [year, month, date] = [Number(typed.Year), Number(typed.Month) - 1, Number(typed.Day)];
+  if (FIELDS.some(({ part }) => !typed[part])) throw new UserError("Give the day, the month and the year.");
+  const [year, month, date] = [Number(typed.year), Number(typed.month) - 1, Number(typed.day)];
   if (year < 1900) throw new UserError("Give the year in four digits.");
   if (!isExists(year, month, date)) throw new UserError("There is no such date.");
   if (new Date(year, month, date) > new Date()) throw new UserError("That date is in the future.");
-  return set(original, { year, month, date }).toISOString();
+  return min([set(original, { year, month, date }), new Date()]).toISOString();
 }
 
-/** Corrects the day on which a record was taken, and keeps its time of day. */
-export default function DateModal({ value, ofVisit, save, onClose }) {
-  const original = new Date(value);
-  const [typed, setTyped] = useState({
-    Day: original.getDate(),
-    Month: original.getMonth() + 1,
-    Year: original.getFullYear(),
-  });
+/** Corrects the day of a time `value` and keeps its time of day. Without one, it dates `count` undated records. */
+export default function DateModal({ value, count = 1, ofVisit, save, onClose }) {
+  const [typed, setTyped] = useState(() => (value ? partsOf(new Date(value)) : {}));
   const [error, setError] = useState(null);
+  const inputs = useRef([]);
 
   async function submit() {
     try {
-      await save(withDay(original, typed));
+      await save(withDay(value ?? new Date(), typed));
       onClose();
     } catch (failure) {
       setError(messageFor(failure));
     }
+  }
+
+  function type(index, text) {
+    const [field, next] = FIELDS.slice(index);
+    setTyped((before) => ({ ...before, [field.part]: text }));
+    // A number pad has no Next key.
+    if (text.length === field.digits && next && !typed[next.part]) inputs.current[index + 1].focus();
   }
 
   const buttons = (
@@ -45,21 +57,28 @@ export default function DateModal({ value, ofVisit, save, onClose }) {
       <Button label="Save" onPress={submit} />
     </ActionRow>
   );
+  const message = [
+    ofVisit && "The whole visit moves to this day.",
+    count > 1 && `All ${count} get this day.`,
+    "Lists, charts and reports use this date.",
+  ];
   return (
     <Dialog
-      title="Change date"
-      message={`${ofVisit ? "The whole visit moves to this day. " : ""}Lists, charts and reports use this date.`}
+      title={value ? "Change date" : "Set date"}
+      message={message.filter(Boolean).join(" ")}
       buttons={buttons}
       onClose={onClose}
       onBackdrop={null}
     >
       <View style={styles.fields}>
-        {Object.entries(DIGITS).map(([label, digits]) => (
+        {FIELDS.map(({ part, label, digits }, index) => (
           <TextField
-            key={label}
+            key={part}
+            ref={(input) => void (inputs.current[index] = input)}
             label={label}
-            value={String(typed[label])}
-            onChangeText={(text) => setTyped({ ...typed, [label]: text })}
+            value={String(typed[part] ?? "")}
+            onChangeText={(text) => type(index, text)}
+            autoFocus={!value && index === 0}
             inputMode="numeric"
             maxLength={digits}
             selectTextOnFocus
@@ -73,6 +92,20 @@ export default function DateModal({ value, ofVisit, save, onClose }) {
         </Text>
       )}
     </Dialog>
+  );
+}
+
+/** Dates one photo or video, or several undated ones. */
+export function RecordDateModal({ records, onDone, onClose }) {
+  const { update } = useRecordActions();
+  return (
+    <DateModal
+      value={records[0].undated ? null : records[0].capturedAt}
+      count={records.length}
+      ofVisit={records.some((record) => record.visitId)}
+      save={(capturedAt) => update(records, { capturedAt }).then(onDone)}
+      onClose={onClose}
+    />
   );
 }
 

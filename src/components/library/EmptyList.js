@@ -15,8 +15,8 @@ const FIRST_STEPS = {
   },
 };
 
-/** `actions` are the Button props of the ways to add a record. */
-export default function EmptyList({ type, filtered, actions, onShowAll }) {
+/** `actions` are the Button props of the ways to add a record. The children go under them. */
+export default function EmptyList({ type, filtered, actions, onShowAll, children }) {
   if (filtered) {
     return (
       <EmptyState
@@ -35,6 +35,7 @@ export default function EmptyList({ type, filtered, actions, onShowAll }) {
           <Button key={action.label} tone="neutral" {...action} />
         ))}
       </ActionRow>
+      {children}
     </EmptyState>
   );
 }

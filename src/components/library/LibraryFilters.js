@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { radius, space } from "../../theme";
+import { space } from "../../theme";
 import PersonPickerModal from "../people/PersonPickerModal";
 import Chip from "../ui/Chip";
 import IconButton from "../ui/IconButton";
@@ -13,9 +13,15 @@ const LISTS = [
   { value: "image", label: "Measurement images" },
 ];
 
-export default function LibraryFilters({ filter, person, types, searchable = true, onChange }) {
+const ActiveFilter = (chip) => (
+  <Chip tone="tinted" endIcon="close" aria-label={`${chip.label}, remove filter`} {...chip} />
+);
+
+/** The children are further tools, beside the search field. */
+export default function LibraryFilters({ filter, person, types, undatedCount, searchable = true, onChange, children }) {
   const [choosing, setChoosing] = useState(false);
   const lists = LISTS.filter(({ value }) => !types || types.includes(value));
+  const undatedChip = { icon: "calendar", label: `${undatedCount} without a date` };
 
   function choose(chosen) {
     setChoosing(false);
@@ -35,20 +41,23 @@ export default function LibraryFilters({ filter, person, types, searchable = tru
             icon="funnel-outline"
             tone={person ? "action" : "light"}
             onPress={() => setChoosing(true)}
-            style={styles.square}
           />
+          {children}
         </View>
       )}
-      {person && (
-        <Chip
-          tone="tinted"
-          icon="person"
-          endIcon="close"
-          label={person.name}
-          aria-label={`${person.name}, remove filter`}
-          onPress={() => choose(null)}
-          style={styles.chip}
-        />
+      {(person || undatedCount > 0) && (
+        <View style={styles.chips}>
+          {person && <ActiveFilter icon="person" label={person.name} onPress={() => choose(null)} />}
+          {filter.undated && <ActiveFilter {...undatedChip} onPress={() => onChange({ undated: false })} />}
+          {!filter.undated && undatedCount > 0 && (
+            <Chip
+              {...undatedChip}
+              tone="caution"
+              endIcon="chevron-forward"
+              onPress={() => onChange({ undated: true })}
+            />
+          )}
+        </View>
       )}
       {choosing && (
         <PersonPickerModal
@@ -69,6 +78,5 @@ const styles = StyleSheet.create({
   filters: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.s },
   row: { flexDirection: "row", alignItems: "center", gap: space.s },
   search: { flex: 1 },
-  square: { borderRadius: radius.field },
-  chip: { alignSelf: "flex-start", marginVertical: -space.s },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s, marginVertical: -space.s },
 });

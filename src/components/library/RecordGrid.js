@@ -5,8 +5,7 @@ import useRecordWindow from "../../state/library/useRecordWindow";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space } from "../../theme";
 import ErrorState from "../ui/ErrorState";
-import RecordTile from "./RecordTile";
-import { captionHeight } from "./TileCaption";
+import RecordTile, { captionHeight } from "./RecordTile";
 
 const GAP = space.s;
 const MARGIN = space.m;

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { RECORD_NOUNS } from "../../state/library/deletionQuestion";
 import useRecordActions from "../../state/library/useRecordActions";
+import { RECORD_WORDS } from "../../state/library/wording";
 import { colors } from "../../theme";
-import { capitalise } from "../../utils/capitalise";
-import { formatDateTime } from "../../utils/dates";
+import { formatTakenAt } from "../../utils/dates";
 import ChooserCard from "../ui/ChooserCard";
 import ChooserModal from "../ui/ChooserModal";
 import Text from "../ui/Text";
 import AssignModal from "./AssignModal";
-import DateModal from "./DateModal";
+import { RecordDateModal } from "./DateModal";
 
 /** What a long press offers for a record. */
 export default function RecordMenu({ record, onClose }) {
@@ -22,14 +21,11 @@ export default function RecordMenu({ record, onClose }) {
   };
 
   if (step === "assign") return <AssignModal records={[record]} onDone={onClose} onClose={onClose} />;
-  if (step === "date") {
-    const save = (capturedAt) => actions.update([record], { capturedAt });
-    return <DateModal value={record.date} ofVisit={Boolean(record.visitId)} save={save} onClose={onClose} />;
-  }
+  if (step === "date") return <RecordDateModal records={[record]} onClose={onClose} />;
   return (
     <ChooserModal
-      title={record.label ?? capitalise(RECORD_NOUNS[record.type])}
-      message={[record.personName, formatDateTime(record.date)].filter(Boolean).join(" · ")}
+      title={record.label ?? RECORD_WORDS[record.type].title}
+      message={[record.personName, formatTakenAt({ ...record, capturedAt: record.date })].filter(Boolean).join(" · ")}
       onClose={onClose}
     >
       {record.note && (
@@ -41,7 +37,13 @@ export default function RecordMenu({ record, onClose }) {
         <ChooserCard key={card.icon} {...card} onPress={closeAnd(value)} />
       ))}
       <ChooserCard icon="person" title="Assign to person" onPress={() => setStep("assign")} />
-      {record.type !== "image" && <ChooserCard icon="calendar" title="Change date" onPress={() => setStep("date")} />}
+      {record.type !== "image" && (
+        <ChooserCard
+          icon="calendar"
+          title={record.undated ? "Set date" : "Change date"}
+          onPress={() => setStep("date")}
+        />
+      )}
       {record.visitId && (
         <ChooserCard
           icon="body"

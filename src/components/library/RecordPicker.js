@@ -1,6 +1,6 @@
 import { useLayoutEffect } from "react";
 import useImport from "../../state/library/useImport";
-import useLibrary from "../../state/library/useLibrary";
+import useLibrary, { UNFILTERED } from "../../state/library/useLibrary";
 import Page from "../ui/Page";
 import EmptyList from "./EmptyList";
 import LibraryFilters from "./LibraryFilters";
@@ -16,7 +16,7 @@ export default function RecordPicker({ title, types, personId, onChoose }) {
   }, [personId, setFilter]);
 
   async function importAndChoose() {
-    const record = await importMedia({ photosOnly: true, open: false });
+    const record = await importMedia({ fields: { personId: filter.personId }, photosOnly: true, open: false });
     if (record) onChoose(record);
   }
 
@@ -25,7 +25,7 @@ export default function RecordPicker({ title, types, personId, onChoose }) {
       type={filter.type}
       filtered={!listIsEmpty}
       actions={[{ label: "Import", icon: "images", tone: "action", onPress: importAndChoose }]}
-      onShowAll={() => setFilter({ personId: undefined, search: "" })}
+      onShowAll={() => setFilter(UNFILTERED)}
     />
   );
 

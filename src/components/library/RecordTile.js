@@ -2,29 +2,65 @@ import { Image } from "expo-image";
 import isEqual from "lodash/isEqual";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { RECORD_NOUNS } from "../../state/library/deletionQuestion";
-import { colors, radius, scaled, space, textScales } from "../../theme";
-import { capitalise } from "../../utils/capitalise";
+import { VIEWS } from "../../measure/named/views";
+import { RECORD_WORDS } from "../../state/library/wording";
+import { colors, fonts, radius, scaled, space, textScales, type as typeStyles } from "../../theme";
 import counted from "../../utils/counted";
-import { formatDate } from "../../utils/dates";
+import { formatTaken } from "../../utils/dates";
 import { formatDuration } from "../../video/formatClock";
 import { turnedFill } from "../../video/turn";
 import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
-import TileCaption from "./TileCaption";
 
 const SCREEN_READER_ACTIONS = [{ name: "longpress", label: "More actions" }];
 
-function spokenName({ type, label, personName, date, measurementCount, missing }) {
+const dateOf = ({ date, undated }) => formatTaken({ capturedAt: date, undated });
+
+function spokenName(record) {
+  const { type, label, personName, measurementCount, missing } = record;
   const extras = [measurementCount > 0 && counted(measurementCount, "measurement"), missing && "file missing"];
-  return [capitalise(RECORD_NOUNS[type]), label, personName, formatDate(date), ...extras].filter(Boolean).join(", ");
+  return [RECORD_WORDS[type].title, label, personName, dateOf(record), ...extras].filter(Boolean).join(", ");
+}
+
+export const captionHeight = (textScale) =>
+  Math.ceil(2 * typeStyles.small.lineHeight * Math.min(textScale, textScales.table)) + space.s;
+
+/** Two lines under a thumbnail, where they hide nothing of the body. */
+function Caption({ record }) {
+  const { label, personName, view, note, measurementCount } = record;
+  const words = RECORD_WORDS[record.type];
+  const [title = words.shortTitle ?? words.title, detail] = [label, personName, VIEWS[view]?.title].filter(Boolean);
+  return (
+    <TextScaleLimit most={textScales.table}>
+      <View style={styles.caption}>
+        <Text variant="small" color={colors.ink} numberOfLines={1}>
+          {title}
+        </Text>
+        <View style={styles.details}>
+          {measurementCount > 0 && (
+            <View style={styles.count}>
+              <Icon name="analytics" size={13} color={colors.actionText} />
+              <Text variant="small" color={colors.actionText} figures>
+                {measurementCount}
+              </Text>
+            </View>
+          )}
+          {note ? <Icon name="document-text" size={12} color={colors.muted} /> : null}
+          <Text variant="small" color={colors.muted} numberOfLines={1} style={styles.detail}>
+            {detail}
+          </Text>
+        </View>
+      </View>
+    </TextScaleLimit>
+  );
 }
 
 /** `selected` is undefined unless the list is being selected from. */
 function RecordTile({ record, size, selected, onPress, onMenu }) {
-  const { type, thumbnailUri, missing } = record;
+  const { type, thumbnailUri, missing, undated } = record;
   return (
     <Touchable
       label={spokenName(record)}
@@ -48,9 +84,9 @@ function RecordTile({ record, size, selected, onPress, onMenu }) {
           {missing && <Chip tone="caution" icon="warning" label="File missing" />}
           {type === "video" && <Chip icon="play" label={formatDuration(record.durationMs)} />}
         </View>
-        <View style={styles.date}>
-          <Text variant="small" color={colors.white} maxFontSizeMultiplier={textScales.bar}>
-            {formatDate(record.date)}
+        <View style={[styles.date, undated && styles.undated]}>
+          <Text variant="small" color={undated ? colors.black : colors.white} maxFontSizeMultiplier={textScales.bar}>
+            {dateOf(record)}
           </Text>
         </View>
         {selected !== undefined && (
@@ -61,7 +97,7 @@ function RecordTile({ record, size, selected, onPress, onMenu }) {
           </View>
         )}
       </View>
-      <TileCaption record={record} noun={capitalise(type)} />
+      <Caption record={record} />
     </Touchable>
   );
 }
@@ -88,6 +124,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.hint,
     backgroundColor: colors.legend,
   },
+  undated: { backgroundColor: colors.amber },
   selection: {
     position: "absolute",
     inset: 0,
@@ -109,4 +146,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   ticked: { backgroundColor: colors.action },
+  caption: { paddingTop: space.xs, paddingHorizontal: 2 },
+  details: { flexDirection: "row", alignItems: "center", gap: space.xs + 2 },
+  count: { flexDirection: "row", alignItems: "center", gap: 2 },
+  detail: { flex: 1, fontFamily: fonts.medium },
 });

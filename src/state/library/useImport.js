@@ -4,7 +4,6 @@ import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 import createImporter from "./createImporter";
 
-/** `importMedia({ fields, photosOnly, open })` picks a file, stores it and opens it. It gives the record, if any. */
 export default function useImport() {
   const { device, storage } = useApp();
   const dialogs = useDialogs();
@@ -16,5 +15,5 @@ export default function useImport() {
 
   useEffect(() => void importer.finishInterrupted(), [importer]);
 
-  return { importMedia: importer.importMedia };
+  return importer;
 }

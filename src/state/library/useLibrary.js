@@ -1,10 +1,12 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { createStore, useStore } from "zustand";
 import useStored from "../useStored";
 
+export const UNFILTERED = { personId: undefined, search: "", undated: false };
+
 const createLibraryStore = () =>
   createStore((set) => ({
-    chosen: { type: "photo", personId: undefined, search: "" },
+    chosen: { type: "photo", ...UNFILTERED },
     /** Records by id while the user is selecting, otherwise null. */
     selection: null,
     // Nothing that a filter hides may stay selected, where it could be deleted unseen.
@@ -34,5 +36,16 @@ export default function useLibrary() {
 
   const personDeleted = Boolean(personId) && !loading && !person;
   const filter = useMemo(() => (personDeleted ? { ...chosen, personId: undefined } : chosen), [chosen, personDeleted]);
-  return { ...library, filter, person, listIsEmpty };
+
+  const undated = useStored(
+    (storage) => storage.library.count({ type, personId: filter.personId, undated: true }),
+    [type, filter.personId, filter.undated],
+    { keepPrevious: true },
+  );
+  const allDated = filter.undated && !undated.loading && undated.data === 0;
+  useEffect(() => {
+    if (allDated) store.getState().setFilter({ undated: false });
+  }, [allDated, store]);
+
+  return { ...library, filter, person, listIsEmpty, undatedCount: undated.data };
 }

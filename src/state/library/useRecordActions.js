@@ -1,7 +1,7 @@
 import { useApp } from "../AppContext";
 import { noteOption, renameOption } from "../textOptions";
 import useDialogs from "../useDialogs";
-import deletionQuestion from "./deletionQuestion";
+import { deletionQuestion } from "./wording";
 
 /** What can be done to photos, videos and measurement images alike. A list holds records of one `type`. */
 export default function useRecordActions() {

@@ -19,6 +19,7 @@ export default function usePersonMenu(person, contents) {
       options: [
         { icon: "camera", title: "Take a photo", value: () => navigation.navigate("Capture", fields) },
         { icon: "images", title: "Import a photo or video", value: () => importMedia({ fields }) },
+        { icon: "duplicate", title: "Import several", value: () => navigation.navigate("ImportSeveral", fields) },
         { icon: "grid", title: "Show in Library", value: () => navigation.popTo("Library", fields) },
         ...actions.textOptions(person),
         { icon: "trash", color: colors.danger, title: "Delete person", value: remove },

@@ -1,0 +1,50 @@
+import { analyzePosture } from "../../measure/named/proposals";
+import detect from "../../pose/detect";
+import { adviceFor, photoDoubts } from "../../viewpoint/photoDoubts";
+
+const NOBODY = "No pose found — place points manually";
+const ROUGH = "Detection ran out of time before it was sure.";
+const NO_SURE_POINTS = "Too little of the person shows clearly.";
+
+// An old photo cannot be taken again, so these say what is wrong and not what to change.
+const DOUBTS = {
+  turned: "The person is turned, which distorts the angles.",
+  small: "The person is too small for exact angles.",
+};
+
+/** A visit measures its own photos. */
+export const isUnmeasured = (photo) => photo.measurementCount === 0 && !photo.visitId && !photo.missing;
+
+async function unmeasuredPhoto(storage, id) {
+  const { items } = await storage.library.page({ ids: [id] });
+  return items.find(isUnmeasured);
+}
+
+/**
+ * Gives an unmeasured photo its view and measurements. Nobody checks them before they are charted, so a doubtful photo
+ * gets its view alone. Gives `{ outcome, cause }`: "measured", "leftAlone", "nobody", "doubtful" or "failed".
+ */
+export default async function analyzeUnmeasured({ device, storage }, id, signal) {
+  const before = await unmeasuredPhoto(storage, id);
+  if (!before) return { outcome: "leftAlone" };
+
+  let found = await detect(device.pose, before.uri, { signal });
+  // Loading the models can use up a first detection's time.
+  if (found.rough || found.outcome === "timedOut") found = await detect(device.pose, before.uri, { signal });
+  if (found.outcome === "nobody") return { outcome: "nobody", cause: NOBODY };
+  if (found.outcome !== "found" || found.rough) return { outcome: "failed", cause: found.cause ?? ROUGH };
+
+  const photo = await unmeasuredPhoto(storage, id);
+  if (!photo) return { outcome: "leftAlone" };
+  const { view, landmarks, measurements } = analyzePosture(found.landmarks, photo, { view: photo.view });
+  await storage.media.update(id, { view });
+
+  // What shows of a cropped person is measured as well as ever.
+  const doubts = photoDoubts(landmarks, photo, view).filter(({ code }) => code !== "cutOff");
+  const causes = doubts.map((doubt) => DOUBTS[doubt.code] ?? adviceFor(doubt));
+  if (causes.length > 0) return { outcome: "doubtful", cause: causes.join(" ") };
+  if (measurements.length === 0) return { outcome: "doubtful", cause: NO_SURE_POINTS };
+
+  await storage.measurements.save(measurements.map((measurement) => ({ ...measurement, mediaId: id })));
+  return { outcome: "measured" };
+}

@@ -1,0 +1,120 @@
+import { createStore } from "zustand";
+import { CancelledError, messageFor, throwIfCancelled } from "../../utils/errors";
+import analyzeUnmeasured, { isUnmeasured } from "./analyzeUnmeasured";
+import { discardCopy, importedFields } from "./createImporter";
+
+// These would fail every photo that follows, so they end the run and the rest keep waiting.
+const endsTheRun = (error) => error instanceof CancelledError || error.code === "storageFull";
+
+/** Of the batch's photos, those that Analyze all would look at. Only a failure is worth another try. */
+export const toAnalyze = (photos, findings) =>
+  photos.filter((photo) => isUnmeasured(photo) && (findings[photo.id]?.outcome ?? "failed") === "failed");
+
+/** Several photos of one person, imported and analyzed one at a time. It may start with `waiting` files or `mediaIds`. */
+export default function createBatchStore({ device, storage, dialogs, importer }, start = {}) {
+  let closed = false;
+
+  return createStore((set, get) => {
+    async function discardWaiting() {
+      const { waiting } = get();
+      set({ waiting: [] });
+      await Promise.all(waiting.map((asset) => discardCopy(device, asset)));
+    }
+
+    const alone =
+      (action) =>
+      async (...inputs) => {
+        if (get().busy) return;
+        set({ busy: true });
+        const letSleep = device.screen.keepAwake();
+        try {
+          await action(...inputs);
+        } finally {
+          letSleep();
+          set({ busy: false });
+          if (closed) await discardWaiting();
+        }
+      };
+
+    const inTurn = (words, readList, work) =>
+      dialogs.run({ ...words, cancellable: true }, async ({ signal, onProgress }) => {
+        const list = await readList();
+        for (const [index, one] of list.entries()) {
+          if (closed) return;
+          throwIfCancelled(signal);
+          onProgress(index / list.length, `${index + 1} of ${list.length}`);
+          await work(one, signal);
+        }
+      });
+
+    async function importOne(asset) {
+      const fields = importedFields({ personId: get().personId });
+      try {
+        const { id, repeated } = await storage.media.addPhoto(asset, fields, { once: true });
+        set(({ mediaIds, names, imported, repeats }) => ({
+          mediaIds: mediaIds.includes(id) ? mediaIds : [...mediaIds, id],
+          names: { [id]: asset.name, ...names },
+          ...(repeated ? { repeats: repeats + 1 } : { imported: imported + 1 }),
+        }));
+      } catch (error) {
+        if (endsTheRun(error)) throw error;
+        set(({ refused }) => ({ refused: [...refused, { name: asset.name, cause: messageFor(error) }] }));
+      }
+      set(({ waiting }) => ({ waiting: waiting.filter((other) => other !== asset) }));
+      await discardCopy(device, asset);
+    }
+
+    const importWaiting = () =>
+      inTurn({ busy: "Importing photos", failure: "Could not import the rest" }, () => get().waiting, importOne);
+
+    async function unanalyzed() {
+      const { mediaIds: ids, findings } = get();
+      return toAnalyze((await storage.library.page({ ids, limit: ids.length })).items, findings);
+    }
+
+    async function analyzeOne({ id }, signal) {
+      const finding = await analyzeUnmeasured({ device, storage }, id, signal).catch((error) => {
+        if (endsTheRun(error)) throw error;
+        return { outcome: "failed", cause: messageFor(error) };
+      });
+      set(({ findings }) => ({ findings: { ...findings, [id]: finding } }));
+    }
+
+    return {
+      personId: start.personId ?? null,
+      /** Picked files that are not stored yet. */
+      waiting: start.waiting ?? [],
+      /** The photos, among them any that the Library already had. */
+      mediaIds: start.mediaIds ?? [],
+      /** Their file names by id, which help to date them. No record keeps one. */
+      names: {},
+      imported: 0,
+      repeats: 0,
+      /** `{ name, cause }` of each file that could not be imported. */
+      refused: [],
+      /** What analyzeUnmeasured gave, by id. */
+      findings: {},
+      busy: false,
+
+      setPerson: (personId) => set({ personId }),
+
+      choose: alone(async () => {
+        const assets = await importer.pickSeveral();
+        set(({ waiting }) => ({ waiting: [...waiting, ...assets] }));
+        if (assets.length > 0) await importWaiting();
+      }),
+
+      importWaiting: alone(importWaiting),
+
+      analyze: alone(() =>
+        inTurn({ busy: "Analyzing photos", failure: "Could not analyze the rest" }, unanalyzed, analyzeOne),
+      ),
+
+      /** For leaving the screen. What is stored stays. */
+      async close() {
+        closed = true;
+        if (!get().busy) await discardWaiting();
+      },
+    };
+  });
+}
