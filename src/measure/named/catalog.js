@@ -15,9 +15,12 @@ export function bodyPointsOf({ name, side, view }) {
   });
 }
 
-/** Whether the pose model has every point of the measurement. */
-export const isDetectable = (name) =>
-  bodyPointsOf({ name, view: NAMED[name].views[0] }).every(({ part }) => PARTS[part].detected);
+/** Whether detected points can give the measurement: in that `view` or, without one, in any. */
+export function isDetectable(name, view) {
+  const { views, detectedFrom = views } = NAMED[name];
+  const hasPoints = bodyPointsOf({ name, view: views[0] }).every(({ part }) => PARTS[part].detected);
+  return hasPoints && (view ? detectedFrom.includes(view) : detectedFrom.length > 0);
+}
 
 export const namesFor = (view) => Object.keys(NAMED).filter((name) => NAMED[name].views.includes(view));
 

@@ -25,6 +25,7 @@ test.each(Object.keys(VIEWS))(
 
 test("bony points are never taken from the model", () => {
   expect(Object.keys(NAMED).filter((name) => !isDetectable(name))).toEqual([
+    "hip_level",
     "craniovertebral_angle",
     "thoracic_curve",
     "pelvic_tilt",

@@ -1,6 +1,7 @@
 import { saveProblem } from "../angles";
 import { readingsOf } from "../readings";
 import { detectedPoints, isSure, oppositeOf } from "../../body/landmarks";
+import { viewpointOf } from "../../viewpoint/viewpointOf";
 import { bodyPointsOf, namingsFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
 import { NAMED } from "./table";
@@ -9,16 +10,26 @@ import { VIEWS } from "./views";
 export const NOT_SQUARE = "The person is not square to the camera, which distorts the angles.";
 export const NOT_UPRIGHT = "Tilts are left out, as the person is not upright.";
 
-/** The landmarks, or midpoints of two, that fill a detectable choice. */
-export const landmarkNamesOf = (choice) => bodyPointsOf(choice).map(({ part, side }) => `${side}_${part}`);
+/** The landmarks, or midpoints of two, that fill a detectable naming. */
+export const landmarkNamesOf = (naming) => bodyPointsOf(naming).map(({ part, side }) => `${side}_${part}`);
+
+/** Whether a standing visit proposes the measurement. */
+export const isStanding = (name) => Boolean(NAMED[name].standing);
+
+/** A naming with the model's points, sure or not. Null where it lacks one. */
+function filled(naming, landmarks, photo) {
+  if (!isDetectable(naming.name, naming.view)) return null;
+  const empty = namedMeasurement(naming);
+  const measurement = { ...empty, points: detectedPoints(landmarkNamesOf(empty), landmarks, photo) };
+  return measurement.points.every(Boolean) && !saveProblem(measurement, photo) ? measurement : null;
+}
+
+const unsureIn = ({ points }) => points.flatMap((point, index) => (isSure(point) ? [] : [index]));
 
 /** A `{ name, side, view }` filled from landmarks, or null unless the model has all its points and is sure of them. */
-export function proposeMeasurement(choice, landmarks, photo) {
-  if (!isDetectable(choice.name)) return null;
-  const empty = namedMeasurement(choice);
-  const points = detectedPoints(landmarkNamesOf(empty), landmarks, photo);
-  const measurement = { ...empty, points };
-  return points.every(isSure) && !saveProblem(measurement, photo) ? measurement : null;
+export function proposeMeasurement(naming, landmarks, photo) {
+  const measurement = filled(naming, landmarks, photo);
+  return measurement?.points.every(isSure) ? measurement : null;
 }
 
 function suitsPose(measurement, photo) {
@@ -29,19 +40,26 @@ function suitsPose(measurement, photo) {
 const swapSides = (landmarks) => landmarks.map((point) => ({ ...point, landmark: oppositeOf(point.landmark) }));
 
 /**
- * Every measurement that suits the view and has sure points. `view` is the user's correction. The `landmarks` that
- * come back agree with it: a model that took a back for a front has also taken left for right.
+ * The `measurements` that suit the view and have sure points, all with the body's `viewpoint`, and the `incomplete`
+ * ones, whose point at `askIndex` is only a guess. `view` is the user's correction, and `standing` asks for a standing
+ * visit's list. The `landmarks` that come back agree with the view: a model that took a back for a front has also
+ * taken left for right.
  */
-export function analyzePosture(found, photo, { view: chosenView } = {}) {
+export function analyzePosture(found, photo, { view: chosenView, standing = false } = {}) {
   const detectedView = viewOf(found, photo);
   const view = chosenView ?? detectedView;
   const landmarks = view === VIEWS[detectedView].opposite ? swapSides(found) : found;
   const upright = isUpright(landmarks, photo);
-  const measurements = namingsFor(view)
-    .filter((choice) => !isFarLimb(choice) && (upright || !NAMED[choice.name].reference))
-    .map((choice) => proposeMeasurement(choice, landmarks, photo))
-    .filter((measurement) => measurement && suitsPose(measurement, photo));
+  const viewpoint = viewpointOf(landmarks, photo, view);
+  const candidates = namingsFor(view)
+    .filter(({ name }) => (standing ? isStanding(name) : NAMED[name].standing !== "only"))
+    .filter((naming) => !isFarLimb(naming) && (upright || !NAMED[naming.name].reference))
+    .flatMap((naming) => filled(naming, landmarks, photo) ?? [])
+    .map((measurement) => ({ ...measurement, viewpoint }))
+    .filter((measurement) => suitsPose(measurement, photo));
+  const withUnsure = (count) => candidates.filter((measurement) => unsureIn(measurement).length === count);
+  const incomplete = withUnsure(1).map((measurement) => ({ measurement, askIndex: unsureIn(measurement)[0] }));
   const square = found.length === 0 || isSquare(landmarks, photo, view);
   const warnings = [!square && NOT_SQUARE, !upright && NOT_UPRIGHT].filter(Boolean);
-  return { view, detectedView, landmarks, measurements, warnings };
+  return { view, detectedView, landmarks, viewpoint, measurements: withUnsure(0), incomplete, warnings };
 }

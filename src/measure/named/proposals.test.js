@@ -42,14 +42,16 @@ test.each(["front", "back"])("from the %s it proposes the frontal measurements",
   const { texts, warnings, measurements } = analyze({ view, pose });
   expect(warnings).toEqual([]);
   expect(texts).toEqual({
-    "Head tilt": "Head tilted left 3°",
+    ...(view === "front" && { "Head tilt": "Head tilted left 3°" }),
     "Shoulder level": "Right shoulder lower 2°",
-    "Hip level": "Left hip lower 1°",
     "Trunk lean": "Trunk leans right 2°",
     "Left knee alignment": "Knee valgus 7°",
     "Right knee alignment": "Knee varus 4°",
   });
-  expect(measurements[3].points).toMatchObject([{ landmark: "mid_hip", source: "pose" }, { landmark: "mid_shoulder" }]);
+  expect(measurements.at(-3).points).toMatchObject([
+    { landmark: "mid_hip", source: "pose" },
+    { landmark: "mid_shoulder" },
+  ]);
 });
 
 test("from the side it proposes the sagittal ones, on the near limbs", () => {
@@ -71,8 +73,29 @@ test("an unsure or missing point leaves its measurements out", () => {
   const unsureHip = (landmarks) =>
     landmarks.map((point) => (point.landmark === "left_hip" ? { ...point, confidence: 0.49 } : point));
   expect(analyze({}, unsureHip).titles).toEqual(["Head tilt", "Shoulder level", "Right knee alignment"]);
-  expect(analyze({}, legsOnly).titles).toEqual(["Hip level", "Left knee alignment", "Right knee alignment"]);
+  expect(analyze({}, legsOnly).titles).toEqual(["Left knee alignment", "Right knee alignment"]);
   expect(analyze({}, () => [])).toMatchObject({ measurements: [], warnings: [] });
+});
+
+test("a measurement with one unsure point asks for that point, and one with two is left out", () => {
+  const unsure = (landmarks) =>
+    landmarks.map((point) => (/hip|elbow/.test(point.landmark) ? { ...point, confidence: 0.2 } : point));
+  const asked = analyze({ view: "right" }, unsure).incomplete.map(({ measurement, askIndex }) => [
+    measurement.name,
+    measurement.points[askIndex].landmark,
+  ]);
+  expect(Object.fromEntries(asked)).toEqual({
+    trunk_lean: "right_hip",
+    plumb_chain: "right_hip",
+    knee_angle: "right_hip",
+    hip_angle: "right_hip",
+    elbow_angle: "right_elbow",
+  });
+});
+
+test("a standing visit proposes nothing that repeats another value, and no arm, hip or ankle angle", () => {
+  const { titles } = analyze({ view: "left" }, undefined, { standing: true });
+  expect(titles).toEqual(["Head position", "Trunk lean", "Hip position", "Left knee angle"]);
 });
 
 test("a hand-placed measurement is not proposed, even where points of its names exist", () => {

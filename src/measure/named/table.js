@@ -8,6 +8,8 @@
 //   zero             the clockwise turn from the first line to the second in the neutral position (0: in line)
 //   from             the lowest value, where the range is not centred on zero
 //   hingeLimit       the furthest that a hinge can bend backward; beyond it the limb is flexed and rotated
+//   detectedFrom     the views in which detected points show at least 80% of a true change, where that is not all
+//   standing         a standing visit proposes it; "only" where nothing else does
 //   proposedUpTo     larger values are not proposed, as they come from a pose that the measurement is not meant for
 //   words            what stands before a value that is `positive`, `negative`, `zero`, or `unclear` as it lies inside
 //                    its own ±; and what stands after the size of a change that is a `rise` or a `fall`
@@ -34,6 +36,8 @@ export const NAMED = {
     title: "Head tilt",
     summary: "Ear to ear, from horizontal",
     points: ["right_ear", "left_ear"],
+    detectedFrom: ["front"],
+    standing: true,
     words: {
       positive: "Head tilted right",
       negative: "Head tilted left",
@@ -47,6 +51,7 @@ export const NAMED = {
     title: "Shoulder level",
     summary: "Shoulder to shoulder, from horizontal",
     points: ["right_shoulder", "left_shoulder"],
+    standing: true,
     words: {
       positive: "Right shoulder lower",
       negative: "Left shoulder lower",
@@ -60,6 +65,7 @@ export const NAMED = {
     title: "Hip level",
     summary: "Hip joint to hip joint, from horizontal",
     points: ["right_hip", "left_hip"],
+    detectedFrom: [],
     words: {
       positive: "Right hip lower",
       negative: "Left hip lower",
@@ -75,6 +81,7 @@ export const NAMED = {
     summary: "Mid-hips to mid-shoulders, from vertical",
     views: FRONTAL,
     points: ["mid_hip", "mid_shoulder"],
+    standing: true,
     words: {
       positive: "Trunk leans right",
       negative: "Trunk leans left",
@@ -91,6 +98,7 @@ export const NAMED = {
     views: FRONTAL,
     points: ["hip", "knee", "ankle"],
     proposedUpTo: 45,
+    standing: true,
     words: {
       positive: "Knee valgus",
       negative: "Knee varus",
@@ -105,6 +113,7 @@ export const NAMED = {
     title: "Head position",
     summary: "Shoulder to ear, from vertical",
     points: ["shoulder", "ear"],
+    standing: true,
     words: {
       positive: "Head forward",
       negative: "Head back",
@@ -118,11 +127,26 @@ export const NAMED = {
     title: "Trunk lean",
     summary: "Hip to shoulder, from vertical",
     points: ["hip", "shoulder"],
+    standing: true,
     words: {
       positive: "Trunk leans forward",
       negative: "Trunk leans back",
       zero: "Trunk upright",
       unclear: "No clear trunk lean",
+      ...FORE_AND_AFT,
+    },
+  },
+  hip_position: {
+    ...LEAN,
+    title: "Hip position",
+    summary: "Ankle to hip, from vertical",
+    points: ["ankle", "hip"],
+    standing: "only",
+    words: {
+      positive: "Hips forward",
+      negative: "Hips back",
+      zero: "Hips over ankles",
+      unclear: "No clear hip shift",
       ...FORE_AND_AFT,
     },
   },
@@ -190,6 +214,7 @@ export const NAMED = {
     points: ["hip", "knee", "ankle"],
     positive: CLOCKWISE,
     hingeLimit: 45,
+    standing: true,
     words: {
       positive: "Knee flexion",
       negative: "Knee hyperextension",
