@@ -1,8 +1,9 @@
-import sumBy from "lodash/sumBy";
-import { roomLeft } from "../storage/space";
+import { sum } from "d3-array";
+import { withReserve } from "../storage/space";
+import isUsableTrack from "./isUsableTrack";
 import { MANIFEST_ENTRY, trackEntry } from "./manifest";
 import openArchive from "./openArchive";
-import { noRoom } from "./refusals";
+import { requireRoomFor } from "./refusals";
 import { createMeter } from "./zipFile";
 
 // Rows take about this many times their JSON, with their indexes and the journal.
@@ -17,26 +18,39 @@ function contentsOf({ createdAt, part, parts, people, visits, media, measurement
   };
 }
 
-/**
- * Checks a backup file and changes nothing. Gives its `contents`, the `changes` that it would make here, and
- * `restore({ signal, onProgress })`, which makes all of them or none.
- */
-export default async function openBackup({ device, storage }, uri) {
-  const { manifest, sizeOf, readJson, extract } = await openArchive(device.files, uri);
-
-  async function requireRoomFor(names) {
-    const json = [MANIFEST_ENTRY, ...manifest.tracks.map(({ id }) => trackEntry(id))];
-    const needed = sumBy(names, sizeOf) + DATABASE_FACTOR * sumBy(json, sizeOf);
-    const room = await roomLeft(device.files);
-    if (needed > room) throw noRoom(needed, room);
+/** A video can be analyzed again, so a track that cannot be shown is left out and the rest restored. */
+async function planWithoutBadTracks(storage, { manifest, readJson }, progress) {
+  const plan = await storage.incoming.plan(manifest);
+  const onChecked = createMeter(plan.tracks.length, progress);
+  const bad = new Set();
+  for (const { id } of plan.tracks) {
+    if (!isUsableTrack(await readJson(trackEntry(id)))) bad.add(id);
+    await onChecked(1);
   }
+  const usable = { ...manifest, tracks: manifest.tracks.filter(({ id }) => !bad.has(id)) };
+  return { manifest: usable, badTracks: bad.size, ...(bad.size > 0 ? await storage.incoming.plan(usable) : plan) };
+}
+
+/**
+ * Checks a backup file and changes nothing. Gives its `contents`, the `changes` that it would make here, the
+ * `neededBytes` of free space, the `partsLeft` after it, and `restore({ signal, onProgress })`, which makes all of the
+ * changes or none.
+ */
+export default async function openBackup({ device, storage }, uri, checking) {
+  const archive = await openArchive(device.files, uri);
+  const { sizeOf, readJson, extract } = archive;
+  const { manifest, badTracks, files, tracks, changes } = await planWithoutBadTracks(storage, archive, checking);
+
+  const rowBytes = DATABASE_FACTOR * sum([MANIFEST_ENTRY, ...tracks.map(({ id }) => trackEntry(id))], sizeOf);
+  const bytes = rowBytes + sum(files, ({ from }) => sizeOf(from));
+  await requireRoomFor(device.files, bytes);
 
   function restore(progress) {
     let onBytes;
     return storage.incoming.merge(manifest, {
       async prepare(names) {
-        await requireRoomFor(names);
-        onBytes = createMeter(sumBy(names, sizeOf), progress);
+        await requireRoomFor(device.files, rowBytes + sum(names, sizeOf));
+        onBytes = createMeter(sum(names, sizeOf), progress);
       },
       extract: (name) => extract(name, onBytes),
       readTrack: (id) => onBytes(0).then(() => readJson(trackEntry(id))),
@@ -44,12 +58,11 @@ export default async function openBackup({ device, storage }, uri) {
     });
   }
 
-  const { files, added, updated, repaired } = await storage.incoming.plan(manifest);
-  const names = files.map(({ from }) => from);
-  await requireRoomFor(names);
   return {
-    contents: contentsOf(manifest),
-    changes: { added, updated, repaired, bytes: sumBy(names, sizeOf) },
+    contents: contentsOf(archive.manifest),
+    changes: { ...changes, badTracks },
+    neededBytes: withReserve(bytes),
+    partsLeft: await storage.backups.partsAfter(manifest),
     restore,
   };
 }

@@ -13,12 +13,13 @@ import splitIntoParts, { partName } from "./splitIntoParts";
 import { createMeter, writeZip } from "./zipFile";
 
 function requireRestorable(manifest) {
+  const refusal = (detail, cause) =>
+    new UserError(`No backup was written, because it could not be restored: ${detail}.`, { cause });
+  if (new TextEncoder().encode(JSON.stringify(manifest)).length > MAX_JSON_BYTES) throw refusal("too much text");
   try {
     checkManifest(manifest);
-    if (new TextEncoder().encode(JSON.stringify(manifest)).length > MAX_JSON_BYTES) throw new Error("too much text.");
   } catch (cause) {
-    const reason = cause.message.split(": ").pop();
-    throw new UserError(`No backup was written, because it could not be restored: ${reason}`, { cause });
+    throw cause.detail ? refusal(cause.detail, cause) : cause;
   }
 }
 
@@ -50,14 +51,23 @@ async function writePart({ device, storage }, name, manifest, onBytes) {
 export default async function planBackup(app, { personId = null, videos = true, limits, signal } = {}) {
   const { device, storage } = app;
   const createdAt = new Date().toISOString();
-  const words = ["Stanceline backup", (await storage.people.get(personId))?.name];
+  const lacksVideos = !videos && (await storage.library.count({ type: "video", personId })) > 0;
+  const full = !personId && !lacksVideos;
+  const words = [
+    "Stanceline backup",
+    (await storage.people.get(personId))?.name,
+    lacksVideos ? "without videos" : null,
+  ];
   const parts = await splitIntoParts(device.files, await storage.outgoing.outline({ personId, videos }), limits);
 
   // Read again for writing, so that only one part's records are in memory at a time.
   async function manifestOf(index) {
-    const ids = parts[index].items.map(({ id }) => id);
-    const { settings, ...records } = await storage.outgoing.collect(ids, { personId, withRest: index === 0 });
-    const header = { ...FORMAT, createdAt, part: index + 1, parts: parts.length, missing: [] };
+    const withSettings = index === 0 && !personId;
+    const { settings, ...records } = await storage.outgoing.collect(
+      parts[index].items.map(({ id }) => id),
+      { withSettings },
+    );
+    const header = { ...FORMAT, createdAt, full, part: index + 1, parts: parts.length, missing: [] };
     return { ...header, ...records, settings: settings.filter(isPortable) };
   }
 
@@ -69,13 +79,13 @@ export default async function planBackup(app, { personId = null, videos = true, 
   const write = async (index, progress) =>
     writePart(
       app,
-      partName(words, index, parts.length),
+      partName(words, new Date(createdAt), index, parts.length),
       await manifestOf(index),
       createMeter(parts[index].bytes, progress),
     );
 
   return {
     parts: parts.map((_, index) => (progress) => write(index, progress)),
-    noteMade: () => storage.backups.noteMade({ at: createdAt, everyone: !personId, videos }),
+    noteMade: () => storage.backups.noteMade({ at: createdAt, everyone: !personId, videos: !lacksVideos }),
   };
 }

@@ -13,14 +13,15 @@ export default async function planRescue({ files, database }) {
   const items = [];
   for (const path of paths) {
     const bytes = await files.sizeOf(path);
-    if (bytes) items.push({ family: path, path, bytes });
+    if (bytes) items.push({ id: path, family: path, bytes });
   }
   const parts = await splitIntoParts(files, items);
+  const startedAt = new Date();
 
   async function write(index, progress) {
-    const name = partName(["Stanceline files"], index, parts.length);
+    const name = partName(["Stanceline files"], startedAt, index, parts.length);
     const uri = await writeZip(files, name, createMeter(parts[index].bytes, progress), async ({ addFile }) => {
-      for (const { path, bytes } of parts[index].items) await addFile(path, { uri: path, size: bytes });
+      for (const { id: path, bytes } of parts[index].items) await addFile(path, { uri: path, size: bytes });
     });
     return { uri, name };
   }

@@ -1,29 +1,32 @@
+import attempt from "lodash/attempt";
 import mapValues from "lodash/mapValues";
 import * as z from "zod/mini";
+import cleanValue from "../model/cleanValue";
 import { fieldsMarked } from "../model/fields";
-import { TABLES } from "../model/records";
+import { LISTED, TABLES } from "../model/records";
 import { SETTINGS } from "../model/settings";
 
-const within = (schema, { min, max }, [atLeast, atMost]) =>
-  schema.check(...[min !== undefined && atLeast(min), max !== undefined && atMost(max)].filter(Boolean));
-const VALUE = [z.gte, z.lte];
-const LENGTH = [z.minLength, z.maxLength];
+/** Passes a value through the rules that a typed one meets. */
+const likeTyped = (schema) => (field) =>
+  z.pipe(
+    schema,
+    z.transform((input, { issues }) => {
+      const value = attempt(cleanValue, input, "value", field);
+      if (value instanceof Error || (value === null && field.required)) issues.push({ code: "custom", input });
+      return value;
+    }),
+  );
 
 const TYPES = {
   // Ids become file names.
-  id: () => z.string().check(z.regex(/^[\w-]{1,64}$/)),
-  text: (field) => within(z.string(), field, LENGTH),
-  // Times are compared as text, so all are brought to one form.
-  time: () =>
-    z.pipe(
-      z.iso.datetime({ offset: true }),
-      z.transform((value) => new Date(value).toISOString()),
-    ),
-  number: (field) => within(z.number(), field, VALUE),
-  integer: (field) => within(z.int(), field, VALUE),
+  id: () => z.string().check(z.regex(/^[a-z0-9_-]{1,64}$/)),
+  text: likeTyped(z.string()),
+  time: likeTyped(z.iso.datetime({ offset: true })),
+  number: likeTyped(z.number()),
+  integer: likeTyped(z.int()),
   boolean: () => z.boolean(),
   json: () => z.record(z.string(), z.unknown()),
-  list: (field) => within(z.array(schemaOf(field.of)), field, LENGTH),
+  list: ({ of, min = 0, max = Infinity }) => z.array(schemaOf(of)).check(z.minLength(min), z.maxLength(max)),
   map: (field) => z.record(z.string(), schemaOf(field.of)),
   // Inside JSON nothing fills in a default, so a field that was absent stays absent.
   object: ({ fields }) =>
@@ -43,17 +46,16 @@ const PORTABLE = fieldsMarked(SETTINGS, "portable");
 
 export const isPortable = (setting) => setting.id in PORTABLE;
 
-// A track is too large for the manifest, and has an entry of its own.
-const { track, ...trackStamps } = TABLES.tracks;
+const MOST_PARTS = 1e5;
+const positive = z.int().check(z.positive(), z.lte(MOST_PARTS));
 
-/** One record of each list in a manifest. */
-export const RECORDS = {
-  ...mapValues({ ...TABLES, tracks: trackStamps }, (fields) => z.object(mapValues(fields, columnSchema))),
-  settings: z.union(
-    Object.entries(PORTABLE).map(([id, field]) => z.object({ id: z.literal(id), value: columnSchema(field) })),
+export const MANIFEST_SCHEMA = z.object({
+  ...{ createdAt: TYPES.time({ type: "time" }), full: z.boolean(), part: positive, parts: positive },
+  missing: z.array(z.string()),
+  ...mapValues(LISTED, (fields) => z.array(z.object(mapValues(fields, columnSchema)))),
+  settings: z.array(
+    z.union(Object.entries(PORTABLE).map(([id, field]) => z.object({ id: z.literal(id), value: columnSchema(field) }))),
   ),
-};
+});
 
-const positive = z.int().check(z.positive());
-
-export const HEADER = { createdAt: TYPES.time(), part: positive, parts: positive, missing: z.array(z.string()) };
+export const TRACK_SCHEMA = schemaOf(TABLES.tracks.track);

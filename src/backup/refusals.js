@@ -1,3 +1,4 @@
+import { withReserve } from "../storage/space";
 import { UserError } from "../utils/errors";
 import formatBytes from "../utils/formatBytes";
 
@@ -9,11 +10,15 @@ export const cutOff = refusal("cutOff", "This backup is cut off: the file is inc
 export const outside = refusal("outside", "This file has entries that point outside its own folder.");
 export const locked = refusal("locked", "This file is protected by a password. Choose the backup as it was made.");
 
-export const altered = (detail, cause) =>
-  new UserError(`This backup has been altered or damaged: ${detail.slice(0, 200)}.`, { code: "altered", cause });
+export function altered(problem, cause) {
+  const detail = problem.slice(0, 200);
+  return Object.assign(refusal("altered", `This backup has been altered or damaged: ${detail}.`)(cause), { detail });
+}
 
-export const noRoom = (needed, left) =>
-  new UserError(
-    `There is not enough room on this device: ${formatBytes(needed)} is needed and ${formatBytes(left)} is free.`,
-    { code: "storageFull" },
-  );
+/** Refuses, saying how much to free, unless these bytes fit. */
+export async function requireRoomFor(files, bytes) {
+  const [needed, free] = [withReserve(bytes), await files.freeBytes()];
+  if (needed <= free) return;
+  const sizes = `${formatBytes(needed)} is needed and ${formatBytes(Math.max(0, free))} is free`;
+  throw new UserError(`There is not enough room on this device: ${sizes}.`, { code: "storageFull" });
+}

@@ -1,46 +1,50 @@
-import groupBy from "lodash/groupBy";
-import sumBy from "lodash/sumBy";
+import { group, index, max, sum } from "d3-array";
+import { format } from "date-fns/format";
 import { roomLeft } from "../storage/space";
 import { fileName } from "../utils/fileName";
-import { noRoom } from "./refusals";
+import { requireRoomFor } from "./refusals";
 
 // A part is small enough for a share target to take, and its manifest for a phone to parse.
-const LIMITS = { bytes: 1e9, characters: 8e6 };
+const LIMITS = { bytes: 1e9, jsonBytes: 8e6 };
 
 // A record's zip headers and checksums.
 const OVERHEAD_BYTES = 1500;
 
-const sizeOf = (items) => ({
-  bytes: sumBy(items, ({ bytes, characters = 0 }) => bytes + characters + OVERHEAD_BYTES),
-  characters: sumBy(items, ({ characters = 0 }) => characters),
-});
+const bytesOf = (items) => sum(items, ({ bytes, jsonBytes = 0 }) => jsonBytes + (bytes && bytes + OVERHEAD_BYTES));
+const emptyPart = () => ({ held: new Set(), bytes: OVERHEAD_BYTES, jsonBytes: 0 });
+
+function sizeWith(part, items) {
+  const added = items.filter((item) => !part.held.has(item));
+  return { bytes: part.bytes + bytesOf(added), jsonBytes: part.jsonBytes + sum(added, ({ jsonBytes }) => jsonBytes) };
+}
 
 /**
- * Packs `{ family, bytes, characters }` items into `{ items, bytes }` parts, keeping each family together. Parts are
- * written one at a time, so a nearly full phone gets smaller ones; it is refused if one family cannot fit.
+ * Packs `{ id, family, bytes, jsonBytes }` items into `{ items, bytes }` parts. A family stays together, and the items
+ * that its `personId` and `visitId` name go with it, into as many parts as need them. Parts are written one at a time,
+ * so a nearly full phone gets smaller ones; it is refused if one family cannot fit.
  */
 export default async function splitIntoParts(files, items, limits = LIMITS) {
   // The last zip of an earlier backup may still be taking the room.
-  if (sizeOf(items).bytes + OVERHEAD_BYTES > (await roomLeft(files))) await files.clearTemporary();
-  const room = await roomLeft(files);
-  const parts = [{ items: [], bytes: OVERHEAD_BYTES, characters: 0 }];
-  for (const family of Object.values(groupBy(items, "family"))) {
-    const { bytes, characters } = sizeOf(family);
-    const part = parts.at(-1);
-    const fits =
-      part.bytes + bytes <= Math.min(limits.bytes, room) && part.characters + characters <= limits.characters;
-    if (fits || part.items.length === 0) {
-      part.items.push(...family);
-      part.bytes += bytes;
-      part.characters += characters;
-    } else {
-      parts.push({ items: family, bytes, characters });
-    }
+  if (sizeWith(emptyPart(), items).bytes > (await roomLeft(files))) await files.clearTemporary();
+  const mostBytes = Math.min(limits.bytes, await roomLeft(files));
+  const byId = index(items, ({ id }) => id);
+  const parts = [emptyPart()];
+  for (const family of group(items, (item) => item.family).values()) {
+    if (parts.some(({ held }) => family.every((item) => held.has(item)))) continue;
+    const ids = new Set(family.flatMap(({ id, personId, visitId }) => [id, personId, visitId]));
+    const needed = [...ids].flatMap((id) => byId.get(id) ?? []);
+    const { bytes, jsonBytes } = sizeWith(parts.at(-1), needed);
+    if (parts.at(-1).held.size > 0 && (bytes > mostBytes || jsonBytes > limits.jsonBytes)) parts.push(emptyPart());
+    const part = Object.assign(parts.at(-1), sizeWith(parts.at(-1), needed));
+    for (const item of needed) part.held.add(item);
   }
-  const largest = Math.max(...parts.map(({ bytes }) => bytes));
-  if (largest > room) throw noRoom(largest, room);
-  return parts;
+  await requireRoomFor(
+    files,
+    max(parts, ({ bytes }) => bytes),
+  );
+  return parts.map(({ held, bytes }) => ({ items: [...held], bytes }));
 }
 
-export const partName = (words, index, total) =>
-  fileName([...words, new Date(), total > 1 ? `part ${index + 1} of ${total}` : null], "zip");
+/** The parts of one backup share their name up to the number, and no two backups do. */
+export const partName = (words, time, number, total) =>
+  fileName([...words, format(time, "yyyy-MM-dd HH-mm-ss"), total > 1 ? `part ${number + 1} of ${total}` : null], "zip");

@@ -10,6 +10,8 @@
  * - `link`: the table whose id it holds
  * - `file`: it holds the relative path of a file that the record owns
  * - `snapshot`: a saved image keeps a copy of it
+ * - `fixed`: a restore leaves it as it is here. The others are merged: each alone or `with` the field that it belongs
+ *   to, and two texts that conflict are both kept, with the `separator` between them
  * - `portable`: a setting that travels in a backup
  */
 

@@ -4,9 +4,20 @@ export const POINT = {
   y: { type: "number", min: 0, max: 1, required: true, means: "From the top, as a fraction of its height" },
   source: { type: "text", oneOf: ["manual", "pose"], means: "Whether a finger or detection placed it" },
   landmark: { type: "text", max: 100, means: "The detected landmark that it is, such as left_knee" },
-  confidence: { type: "number", min: 0, max: 1, means: "How sure detection was" },
+  confidence: { type: "number", means: "How sure detection was" },
   torsoPx: { type: "number", min: 0, means: "The length of the detected torso, by which its error scales" },
   pipeline: { type: "text", max: 100, means: "How it was detected. Points stored in database 1 have none" },
   zoom: { type: "number", min: 0.001, means: "Screen points a photo pixel when a finger placed it" },
   sticker: { type: "boolean", means: "It snapped to the centre of a sticker" },
+};
+
+const number = (means) => ({ type: "number", required: true, means });
+
+/** Where the camera stood against the body whose points were detected (viewpoint/camera.js). */
+export const VIEWPOINT = {
+  pitchDeg: number("The camera's pitch"),
+  fovDeg: { ...number("Its field of view across the long side"), min: 0, max: 180 },
+  turnDeg: number("How far the body is turned from square"),
+  centre: { type: "object", fields: { x: number(), y: number() }, required: true, means: "The body's middle" },
+  stature: number("The body's height, in distances to the camera"),
 };

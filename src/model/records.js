@@ -1,33 +1,47 @@
+import mapValues from "lodash/mapValues";
 import { KINDS, REFERENCES } from "../measure/kinds";
 import { SIDES, VIEWS } from "../measure/named/views";
 import { fieldsMarked } from "./fields";
-import { POINT } from "./point";
+import { POINT, VIEWPOINT } from "./point";
 import { TRACK } from "./track";
 
 // fields.js explains the keys. A new field is one line here and one column in storage/schema.js.
 
 const keyOf = (table) => ({ type: "text", oneOf: Object.keys(table) });
-const file = (means) => ({ type: "text", required: true, file: true, means });
+const file = (means) => ({ type: "text", required: true, file: true, fixed: true, means });
 
-const id = { type: "id", required: true, means: "The same on every phone that holds the record" };
-const updatedAt = { type: "time", required: true, means: "When it was last saved" };
-const label = { type: "text", max: 200, editable: true, means: "What the user calls it" };
-const note = { type: "text", max: 10000, editable: true, means: "What the user wrote about it" };
+const written = (max, separator, means) => ({ type: "text", max, separator, editable: true, means });
+
+const id = { type: "id", required: true, fixed: true, means: "The same on every phone that holds the record" };
+const label = written(200, " / ", "What the user calls it");
+const note = written(10000, "\n\n— — —\n\n", "What the user wrote about it");
 const personId = { type: "id", link: "people", editable: true, means: "Whose it is" };
 
-const STAMPS = { id, createdAt: { type: "time", required: true, means: "When it was first saved" }, updatedAt };
+const history = {
+  type: "map",
+  of: { type: "list", of: { type: "id" } },
+  fixed: true,
+  means: "The versions that each edited field has had (history.js). Null if last saved in database 1",
+};
+
+const STAMPS = {
+  id,
+  createdAt: { type: "time", required: true, means: "When it was first saved" },
+  updatedAt: { type: "time", required: true, fixed: true, means: "When it was last saved, on any phone" },
+  history,
+};
 
 const PICTURE = {
   fileUri: file("The picture or video itself"),
   thumbnailFile: file("A small JPEG of it"),
-  bytes: { type: "integer", min: 0, required: true, means: "The size of all its files" },
+  bytes: { type: "integer", min: 0, required: true, fixed: true, means: "The size of all its files" },
   width: { type: "integer", min: 1, required: true, snapshot: true, means: "In pixels" },
   height: { type: "integer", min: 1, required: true, snapshot: true, means: "In pixels" },
 };
 
 export const PERSON = {
   ...STAMPS,
-  name: { type: "text", max: 200, required: true, editable: true, means: "Any name. Two people may share one" },
+  name: { ...label, required: true, means: "Any name. Two people may share one" },
   note,
 };
 
@@ -38,13 +52,14 @@ export const VISIT = {
   skipped: { type: "list", of: keyOf(VIEWS), default: [], editable: true, means: "The views left out on purpose" },
   startedAt: { type: "time", required: true, editable: true, means: "The visit's date" },
   finishedAt: { type: "time", editable: true, means: "Null while the visit can be resumed" },
+  former: { type: "map", of: { type: "boolean" }, fixed: true, means: "The photos that have left it, by formerKey" },
 };
 
 /** A photo or a video. */
 export const MEDIA = {
   ...STAMPS,
   ...PICTURE,
-  type: { type: "text", oneOf: ["photo", "video"], required: true, means: "Which of the two it is" },
+  type: { type: "text", oneOf: ["photo", "video"], required: true, fixed: true, means: "Which of the two it is" },
   label: { ...label, snapshot: true },
   note,
   personId,
@@ -54,6 +69,7 @@ export const MEDIA = {
     default: false,
     given: true,
     snapshot: true,
+    with: "capturedAt",
     means: "capturedAt is only the time of import. Setting a date clears it",
   },
 
@@ -94,7 +110,14 @@ export const MEDIA = {
     snapshot: true,
     means: "Added to a tilt in the picture, gives the tilt in the world",
   },
-  levelSource: { type: "text", oneOf: ["sensor", "line"], editable: true, snapshot: true, means: "What gave levelDeg" },
+  levelSource: {
+    type: "text",
+    oneOf: ["sensor", "line"],
+    editable: true,
+    snapshot: true,
+    with: "levelDeg",
+    means: "What gave levelDeg",
+  },
 
   durationMs: { type: "integer", min: 0, means: "A video's length" },
   turnDeg: {
@@ -105,7 +128,10 @@ export const MEDIA = {
     means: "The clockwise turn that makes a video upright",
   },
   sourceVideoId: { type: "id", link: "media", given: true, means: "The video of which the photo is a frame" },
-  sourceTimeMs: { type: "number", min: 0, given: true, means: "When that frame starts" },
+  sourceTimeMs: { type: "number", given: true, means: "When that frame starts" },
+
+  rebuilt: { type: "boolean", default: false, means: "Rebuild made the record from the file alone" },
+  former: { ...history, means: "Its deleted measurements by formerKey, each with the history of its points" },
 };
 
 /** What a measurement says, apart from where and when it is stored. */
@@ -118,15 +144,16 @@ export const MEASURED = {
   side: { ...keyOf(SIDES), means: "The side of the body that a named one is on" },
   view: { ...keyOf(VIEWS), means: "The view from which a named one takes its sign" },
   viewpoint: {
-    type: "json",
+    type: "object",
+    fields: VIEWPOINT,
     means: "Where the camera stood. Without it the measurement is read in the picture's plane",
   },
 };
 
 export const MEASUREMENT = {
   ...STAMPS,
-  mediaId: { type: "id", link: "media", required: true, means: "The photo that it is on" },
-  ...MEASURED,
+  mediaId: { type: "id", link: "media", required: true, fixed: true, means: "The photo that it is on" },
+  ...mapValues(MEASURED, (field) => ({ ...field, with: "points" })),
 };
 
 /** What is needed of a photo to read the measurements on it. */
@@ -145,7 +172,19 @@ export const IMAGE = {
   personId,
   sourceMediaId: { type: "id", link: "media", means: "The photo that it was made from" },
   sourceMeasurementId: { type: "id", link: "measurements", means: "The measurement that it shows" },
-  snapshot: { type: "object", fields: SNAPSHOT, required: true, means: "Both, as they were when it was saved" },
+  snapshot: {
+    type: "object",
+    fields: SNAPSHOT,
+    required: true,
+    fixed: true,
+    means: "Both, as they were when it was saved. Only the label follows the image's own",
+  },
+};
+
+const TRACK_STAMPS = {
+  id: { ...id, link: "media", means: "The id of its video" },
+  updatedAt: { type: "time", required: true, means: "When it was analyzed. In a restore it stands for the track" },
+  history,
 };
 
 /** The database's tables, each after those that it links to. */
@@ -156,8 +195,7 @@ export const TABLES = {
   measurements: MEASUREMENT,
   images: IMAGE,
   tracks: {
-    id: { ...id, link: "media", means: "The id of its video" },
-    updatedAt,
+    ...TRACK_STAMPS,
     track: { type: "object", fields: TRACK, required: true, means: "The movement in that video" },
   },
   settings: {
@@ -165,6 +203,9 @@ export const TABLES = {
     value: { type: "json", means: "As declared there" },
   },
 };
+
+/** The tables as a backup lists them. A track is too large for that, and is read by itself. */
+export const LISTED = { ...TABLES, tracks: TRACK_STAMPS };
 
 export const FILE_FIELDS = Object.keys(fieldsMarked({ ...MEDIA, ...IMAGE }, "file"));
 

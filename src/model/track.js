@@ -8,7 +8,7 @@ const viewIn = (plane) => ({
 });
 
 const SAMPLE = {
-  timeMs: { type: "number", min: 0, required: true, means: "When its frame starts" },
+  timeMs: { type: "number", required: true, means: "When its frame starts" },
   body: {
     type: "map",
     of: { type: "list", of: { type: "number" }, min: 3, max: 3 },

@@ -7,6 +7,9 @@ import writePhoto from "./photoFile/writePhoto";
 import { cleanPatch } from "./records";
 import { among } from "./sql";
 
+/** A renamed image keeps no copy of the label that it had from its photo. */
+export const withOwnLabel = (image) => ({ ...image, snapshot: { ...image.snapshot, label: image.label } });
+
 /** Measurement images: a render, a snapshot and a clean copy of the photo, none of which ever changes. */
 export default function createImages({ device, database, vault, stamps }) {
   async function writeFiles(id, renderUri, photo) {
@@ -45,7 +48,7 @@ export default function createImages({ device, database, vault, stamps }) {
       database.write(async (sql) => {
         const fields = cleanPatch(IMAGE, patch);
         const edited = (await sql.select("images", [among("id", ids)])).map((image) => stamps.edited(image, fields));
-        await sql.put("images", edited);
+        await sql.put("images", edited.map(withOwnLabel));
       }),
 
     remove: (ids) => vault.remove((sql) => sql.remove("images", among("id", ids))),

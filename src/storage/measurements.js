@@ -44,11 +44,6 @@ const matching = ({ ids, personId, visitId, search }) => [
   !ids && !visitId && ["p.type = 'photo'"],
 ];
 
-const following = ({ measurement, photo }) => [
-  "(p.capturedAt, p.createdAt, p.id) <= (?, ?, ?) AND (p.id != ? OR (m.createdAt, m.id) > (?, ?))",
-  ...[photo.capturedAt, photo.createdAt, photo.id, photo.id, measurement.createdAt, measurement.id],
-];
-
 const JOINED = "FROM media p JOIN measurements m ON m.mediaId = p.id";
 const NEWEST_FIRST = "ORDER BY p.capturedAt DESC, p.createdAt DESC, p.id DESC, m.createdAt, m.id";
 
@@ -83,17 +78,11 @@ export default function createMeasurements({ database, vault, stamps }) {
 
     remove: (ids) => vault.remove((sql) => sql.remove("measurements", among("id", ids))),
 
-    /**
-     * `[{ measurement, photo }]`, newest photo first. `after` is the last entry of the page before. With `uris` false,
-     * no file is looked for.
-     */
-    withPhotos: ({ limit = -1, after, uris = true, ...filter } = {}) =>
+    /** `[{ measurement, photo }]`, newest photo first. With `uris` false, no file is looked for. */
+    withPhotos: ({ uris = true, ...filter } = {}) =>
       database.read(async (sql) => {
-        const { clause, params } = where([...matching(filter), after && following(after)]);
-        const measurements = await sql.all(`SELECT m.* ${JOINED} ${clause} ${NEWEST_FIRST} LIMIT ?`, [
-          ...params,
-          limit,
-        ]);
+        const { clause, params } = where(matching(filter));
+        const measurements = await sql.all(`SELECT m.* ${JOINED} ${clause} ${NEWEST_FIRST}`, params);
         const mediaIds = measurements.map(({ mediaId }) => mediaId);
         const photos = await sql.select("media", [among("id", mediaIds)]);
         const byId = keyBy(uris ? await Promise.all(photos.map(vault.resolve)) : photos, "id");

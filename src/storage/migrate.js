@@ -1,13 +1,17 @@
 import { UserError } from "../utils/errors";
 import { MEDIA_FOLDER, parseFileName, PENDING_FOLDER } from "./paths";
 import { MIGRATIONS } from "./schema";
+import settleVisits from "./settleVisits";
 
 const holdsMedia = async (files) =>
   [...(await files.list(MEDIA_FOLDER)), ...(await files.list(PENDING_FOLDER))].some((name) => parseFileName(name).id);
 
 /** Call inside a transaction. */
-export const migrateFrom = (version, sql) =>
-  sql.exec(`${MIGRATIONS.slice(version).join(";")}; PRAGMA user_version = ${MIGRATIONS.length}`);
+export async function migrateFrom(version, sql) {
+  await sql.exec(`${MIGRATIONS.slice(version).join(";")}; PRAGMA user_version = ${MIGRATIONS.length}`);
+  // Database 1 let a visit hold several people, days and photos of one view.
+  if (version === 1) await settleVisits(sql);
+}
 
 /** Brings the database to this app's schema. Refuses one that cannot be trusted to say which files are in use. */
 export default async function migrate(database, files) {

@@ -6,20 +6,26 @@ import inspectPhoto from "./photoFile/inspectPhoto";
 import { writeThumbnail } from "./photoFile/writePhoto";
 import { requireRoom } from "./space";
 
-// Older than any real edit, so that a restored backup brings back the labels, dates and people.
-const NEVER_EDITED = new Date(0).toISOString();
+/** The `updatedAt` of a rebuilt record, so that a restore brings back the true one. */
+export const NEVER_SAVED = new Date(0).toISOString();
+
+/** The ids of the plain photos that are made of a measurement image's files, by which a restore finds them again. */
+export const rebuiltIdsOf = (imageId) => ({ fileUri: `${imageId}-drawn`, cleanFile: `${imageId}-clean` });
+export const imageIdOf = (rebuiltId) => rebuiltId.replace(/-(drawn|clean)$/, "");
 
 const ownFiles = async (files, folder) => (await files.list(folder)).map(parseFileName).filter(({ id }) => id);
 
 // Without its snapshot, a measurement image and its clean copy can only be kept as plain photos.
-async function gatherFiles({ files, ids }) {
+async function gatherFiles({ files }) {
   for (const { name } of await ownFiles(files, PENDING_FOLDER)) {
     if (!(await files.uriOf(mediaPath(name)))) await files.move(pendingPath(name), mediaPath(name));
   }
-  for (const { name, type, role } of await ownFiles(files, MEDIA_FOLDER)) {
+  for (const { name, id, type, role } of await ownFiles(files, MEDIA_FOLDER)) {
     if (type !== "image") continue;
-    if (role === "thumb") await files.remove(mediaPath(name));
-    else await files.move(mediaPath(name), fileColumns(ids.create(), "photo").fileUri);
+    const { fileUri } = fileColumns(rebuiltIdsOf(id)[role === "clean" ? "cleanFile" : "fileUri"], "photo");
+    // An earlier Rebuild may have made that photo already.
+    if (role === "thumb" || (await files.uriOf(fileUri))) await files.remove(mediaPath(name));
+    else await files.move(mediaPath(name), fileUri);
   }
 }
 
@@ -34,7 +40,7 @@ async function recordFor(device, { name, id, type }) {
   const now = new Date().toISOString();
   return {
     ...{ id, type, ...columns, bytes: sum(await Promise.all(sizes)), width, height },
-    ...{ capturedAt: now, undated: true, createdAt: now, updatedAt: NEVER_EDITED },
+    ...{ capturedAt: now, undated: true, createdAt: now, updatedAt: NEVER_SAVED, history: {}, rebuilt: true },
   };
 }
 

@@ -119,5 +119,37 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD undated INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE media ADD analysis TEXT;
   ALTER TABLE measurements ADD viewpoint TEXT;
+
+  ALTER TABLE people ADD history TEXT;
+  ALTER TABLE visits ADD history TEXT;
+  ALTER TABLE media ADD history TEXT;
+  ALTER TABLE measurements ADD history TEXT;
+  ALTER TABLE images ADD history TEXT;
+  ALTER TABLE tracks ADD history TEXT;
+  ALTER TABLE visits ADD former TEXT;
+  ALTER TABLE media ADD former TEXT;
+  ALTER TABLE media ADD rebuilt INTEGER NOT NULL DEFAULT 0;
+
+  UPDATE media SET rebuilt = 1, undated = 1 WHERE updatedAt = '1970-01-01T00:00:00.000Z';
+  UPDATE images SET snapshot = json_set(snapshot, '$.label', label);
+  INSERT INTO settings SELECT 'lastFullBackup', value -> 'at' FROM settings
+    WHERE id = 'lastBackup' AND value ->> 'everyone' AND value ->> 'videos';
+
+  -- Whoever takes a record from its place, its parent notes it, so that a restore can tell replaced from new.
+  CREATE TRIGGER photoDeleted AFTER DELETE ON media BEGIN
+    UPDATE visits SET former = json_patch(ifnull(former, '{}'), json_object(substr(OLD.id, -12), json('true')))
+    WHERE id = OLD.visitId;
+  END;
+  CREATE TRIGGER photoLeftVisit AFTER UPDATE OF visitId ON media WHEN NEW.visitId IS NOT OLD.visitId BEGIN
+    UPDATE visits SET former = json_patch(ifnull(former, '{}'), json_object(substr(OLD.id, -12), json('true')))
+    WHERE id = OLD.visitId;
+  END;
+  CREATE TRIGGER measurementDeleted AFTER DELETE ON measurements BEGIN
+    UPDATE media SET former = json_patch(
+      ifnull(former, '{}'),
+      json_object(substr(OLD.id, -12), json(ifnull(OLD.history -> 'points', '[]')))
+    )
+    WHERE id = OLD.mediaId;
+  END;
   `,
 ];

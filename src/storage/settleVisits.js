@@ -15,7 +15,7 @@ function startOf(visit, photos) {
 }
 
 /** What stays in a visit: its `startedAt`, and one of its person's `photos` of that day for each view. */
-function settled(visit, photos, preferred) {
+export function settled(visit, photos, preferred) {
   const theirs = photos.filter(({ view, personId }) => view && (personId === null || personId === visit.personId));
   const startedAt = startOf(visit, theirs);
   const bestLast = sort(

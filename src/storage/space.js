@@ -5,6 +5,9 @@ const RESERVE_BYTES = 20e6;
 
 const storageFull = (cause) => new UserError(STORAGE_FULL, { code: "storageFull", cause });
 
+/** The free space that saving so many bytes needs. */
+export const withReserve = (bytes) => bytes + RESERVE_BYTES;
+
 export const roomLeft = async (files) => Math.max(0, (await files.freeBytes()) - RESERVE_BYTES);
 
 export async function requireRoom(files, bytes = 1) {

@@ -12,6 +12,12 @@ export const among = (column, values) => [
   JSON.stringify([values].flat()),
 ];
 
+/** A condition that holds if any of these does. */
+export const anyOf = (conditions) => [
+  conditions.map(([sql]) => sql).join(" OR "),
+  ...conditions.flatMap(([, ...params]) => params),
+];
+
 /** Joins `[sql, ...params]` conditions, skipping falsy ones. */
 export function where(conditions) {
   const used = conditions.filter(Boolean);

@@ -1,3 +1,5 @@
+import { withEdit } from "../model/history";
+
 /** A video's tracked landmarks, as one JSON document. */
 export default function createTracks({ database, stamps }) {
   return {
@@ -6,7 +8,9 @@ export default function createTracks({ database, stamps }) {
     save: (mediaId, track) =>
       database.write(async (sql) => {
         const { id } = await sql.require("media", mediaId);
-        await sql.put("tracks", [{ ...stamps.created(id), track }]);
+        const before = await sql.first("SELECT id, updatedAt, history FROM tracks WHERE id = ?", [id]);
+        const fresh = stamps.created(id);
+        await sql.put("tracks", [{ ...(before ? withEdit(before, { updatedAt: fresh.updatedAt }) : fresh), track }]);
       }),
   };
 }

@@ -1,4 +1,5 @@
 import createTestStorage, { rightAngleOn } from "../createTestStorage";
+import plainTrack from "./plainTrack";
 
 /** A test storage with one of everything for Ana, and a photo of Ben. */
 export default async function createPractice() {
@@ -11,7 +12,7 @@ export default async function createPractice() {
   const [measurement] = await storage.measurements.save([rightAngleOn(photo), rightAngleOn(photo)]);
   // Its bytes hold zip signatures, as any large video does by chance.
   const video = await app.addVideo({ personId: ana.id, contents: "a PK\x03\x04 b PK\x07\x08 c PK\x01\x02".repeat(9) });
-  await storage.tracks.save(video.id, { frames: [0.25, 0.5] });
+  await storage.tracks.save(video.id, plainTrack());
   const frame = await app.addPhoto({ personId: ana.id, sourceVideoId: video.id, sourceTimeMs: 40, background: "red" });
   const image = await app.addImage(photo, measurement);
   const bensPhoto = await app.addPhoto({ personId: ben.id, background: "blue" });

@@ -6,7 +6,7 @@ const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
 /** Every record by table, and a hash of every document by path. */
 export async function dumpStorage({ device, storage }) {
   const ids = (await storage.outgoing.outline({ videos: true })).map(({ id }) => id);
-  const tables = Object.entries(await storage.outgoing.collect(ids, { withRest: true }));
+  const tables = Object.entries(await storage.outgoing.collect(ids, { withSettings: true }));
   const dump = { ...Object.fromEntries(tables.map(([table, records]) => [table, byId(records)])), files: {} };
   for (const track of dump.tracks) track.track = await storage.tracks.get(track.id);
   for (const folder of ["media", "pending"]) {

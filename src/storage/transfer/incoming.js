@@ -1,36 +1,42 @@
-import { BACKED_UP_UNTIL } from "../backups";
+import { noteRestored } from "../backups";
 import { pendingPath } from "../paths";
+import { among } from "../sql";
 import planMerge from "./planMerge";
 
 /** Merges in a backup's checked records. */
 export default function createIncoming({ device, database, vault }) {
-  /** The files that are not here yet, and how many records are added or updated and missing files repaired. */
-  async function plan(records) {
-    const { files: offered, added, updated } = await database.read((sql) => planMerge(sql, records));
+  /** The `files` and `tracks` that are needed from the backup, and the `changes` that it would make. */
+  async function plan(manifest) {
+    const { files: offered, rows, changes } = await database.read((sql) => planMerge(sql, manifest));
     const uris = await Promise.all(offered.map(({ to }) => vault.uriOf(to)));
     const files = offered.filter((_, index) => !uris[index]);
-    return { files, added, updated, repaired: files.filter(({ known }) => known).length };
+    return { files, tracks: rows.tracks, changes: { ...changes, repaired: files.filter(({ known }) => known).length } };
   }
 
-  async function writeFiles(records, source) {
-    const { files } = await plan(records);
+  async function writeFiles(manifest, source) {
+    const { files } = await plan(manifest);
     await source.prepare(files.map(({ from }) => from));
     for (const { from, to } of files) await device.files.move(await source.extract(from), pendingPath(to));
   }
 
-  async function writeRows(sql, records, source) {
+  async function writeRows(sql, manifest, source) {
     // Planned again, since a record may have been edited while the files were copied.
-    const { rows, added, updated } = await planMerge(sql, records);
+    const { rows, replaced, changes } = await planMerge(sql, manifest);
     const { tracks, ...others } = rows;
-    if (added > 0 && !(await sql.first("SELECT path FROM files LIMIT 1"))) {
-      await sql.put("settings", [{ id: BACKED_UP_UNTIL, value: records.createdAt }]);
-    }
+    await noteRestored(sql, manifest);
     // A frame can come before its video.
     await sql.exec("PRAGMA defer_foreign_keys = ON");
     for (const [table, list] of Object.entries(others)) await sql.put(table, list);
-    for (const track of tracks) await sql.put("tracks", [{ ...track, track: await source.readTrack(track.id) }]);
+    for (const stamps of tracks) {
+      const here = await sql.find("tracks", stamps.id);
+      const track = here?.updatedAt === stamps.updatedAt ? here.track : await source.readTrack(stamps.id);
+      await sql.put("tracks", [{ ...stamps, track }]);
+    }
+    for (const [table, ids] of Object.entries(replaced)) {
+      if (ids.length > 0) await vault.takeAway(sql, await sql.remove(table, among("id", ids)));
+    }
     await source.finish();
-    return { added, updated };
+    return changes;
   }
 
   return {
@@ -41,10 +47,10 @@ export default function createIncoming({ device, database, vault }) {
      * gives one as a temporary file, `source.readTrack(id)` gives a video's track, and `source.finish()` is the last
      * chance to refuse.
      */
-    merge: (records, source) =>
+    merge: (manifest, source) =>
       vault.add(
-        () => writeFiles(records, source),
-        (sql) => writeRows(sql, records, source),
+        () => writeFiles(manifest, source),
+        (sql) => writeRows(sql, manifest, source),
       ),
   };
 }
