@@ -2,6 +2,7 @@ import { ids } from "../src/device/ids";
 import { player } from "../src/device/player";
 import { camera } from "./standIns/camera";
 import { database } from "./standIns/database";
+import { documents } from "./standIns/documents";
 import { files } from "./standIns/files";
 import { flatten } from "./standIns/flatten";
 import { frames } from "./standIns/frames";
@@ -23,6 +24,7 @@ export default function createDevice() {
   return {
     camera,
     database,
+    documents,
     files,
     flatten,
     frames,

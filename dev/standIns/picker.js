@@ -2,7 +2,7 @@ import { picker as phonePicker } from "../../src/device/picker";
 import { simulation } from "../simulation";
 import { temporaryUri } from "./files";
 
-async function chooseFiles(attributes) {
+export async function chooseFiles(attributes) {
   const input = Object.assign(document.createElement("input"), { type: "file", hidden: true, ...attributes });
   document.body.append(input);
   await new Promise((resolve) => Object.assign(input, { onchange: resolve, oncancel: resolve }).click());
@@ -22,6 +22,4 @@ export const picker = {
     // expo-image-picker's web build drops the whole choice for one file of another type, which a phone never offers.
     return (await chooseFiles({ accept: "image/*", multiple: true })).map((file) => ({ type: "photo", ...file }));
   },
-
-  pickFile: async () => (await chooseFiles())[0] ?? null,
 };

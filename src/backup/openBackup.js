@@ -61,6 +61,7 @@ export default async function openBackup({ device, storage }, uri, checking) {
   return {
     contents: contentsOf(archive.manifest),
     changes: { ...changes, badTracks },
+    hasEffect: changes.added + changes.updated + changes.replaced + changes.repaired > 0,
     neededBytes: withReserve(bytes),
     partsLeft: await storage.backups.partsAfter(manifest),
     restore,

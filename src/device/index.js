@@ -1,6 +1,7 @@
 import { createPose } from "../pose/blazePose/createPose";
 import { camera } from "./camera";
 import { database } from "./database";
+import { documents } from "./documents";
 import { files } from "./files";
 import { flatten } from "./flatten";
 import { frames } from "./frames";
@@ -25,6 +26,7 @@ const pixels = createPhonePixels({ files, resizer });
 export const device = {
   camera,
   database,
+  documents,
   files,
   flatten,
   frames,

@@ -1,6 +1,4 @@
-import { File } from "expo-file-system";
 import { getPendingResultAsync, launchImageLibraryAsync } from "expo-image-picker";
-import { files } from "./files";
 
 const pickedAssets = (result) =>
   (result?.assets ?? []).map(({ type, uri, fileName, width, height }) => ({
@@ -21,12 +19,4 @@ export const picker = {
 
   /** What was picked while Android had closed the app behind the picker. */
   pendingMedia: async () => pickedAssets(await getPendingResultAsync()),
-
-  /** A temporary copy of any document, or null. */
-  async pickFile() {
-    const { result } = await File.pickFileAsync({});
-    if (!result) return null;
-    // iOS has made the copy. On Android, a handle on the original can be closed by the garbage collector in mid-read.
-    return { uri: result.uri.startsWith("file:") ? result.uri : await files.copyToTemporary(result.uri, "picked") };
-  },
 };

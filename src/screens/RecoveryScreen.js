@@ -24,7 +24,7 @@ export default function RecoveryScreen({ onRestart }) {
         title="Your records could not be opened"
         message={`${CAUSES[error.code] ?? messageFor(error)} ${KEPT}`}
       >
-        <Button label="Save my files" icon="share-outline" onPress={saveFiles} />
+        <Button label="Save my files" icon="archive-outline" onPress={saveFiles} />
         <Button label="Try again" tone="neutral" onPress={onRestart} />
         {rebuild && <Button label="Rebuild the Library" tone="plain" onPress={rebuild} />}
       </EmptyState>

@@ -6,12 +6,23 @@ const ROOTS = {
   android: { document: "file:///data/user/0/app/files", cache: "file:///data/user/0/app/cache" },
 };
 
-/** `entries` maps URIs to bytes, `freeBytes` is what the system reports, and `picked` is the document to pick. */
+/**
+ * `entries` maps URIs to bytes, `freeBytes` is what the system reports, `picked` is the document to pick, and
+ * `pickedFolder` the folder. `duringCopy()` is awaited when a copy is half written.
+ */
 export const disk = {};
 
 export function resetDisk() {
   const folders = new Set(Object.values(ROOTS).flatMap(Object.values));
-  Object.assign(disk, { entries: new Map(), folders, freeBytes: 64e9, openHandles: 0, picked: null });
+  Object.assign(disk, {
+    entries: new Map(),
+    folders,
+    freeBytes: 64e9,
+    openHandles: 0,
+    picked: null,
+    pickedFolder: null,
+    duringCopy: null,
+  });
 }
 resetDisk();
 
@@ -37,6 +48,12 @@ class Entry {
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    const code = Platform.OS === "ios" ? "ERR_FILE_PICKING_CANCELLED" : "ERR_PICKER_CANCELLED";
+    if (!disk.pickedFolder) throw Object.assign(new Error("cancelled by the user"), { code });
+    disk.folders.add(disk.pickedFolder);
+    return new Directory(disk.pickedFolder);
+  }
   get uri() {
     return `${this.place}/`;
   }
@@ -101,10 +118,15 @@ export class File extends Entry {
     this.mustExist();
     disk.entries.delete(this.place);
   }
-  async copy(destination) {
+  async copy(to, { overwrite } = {}) {
     await later();
     const bytes = this.bytesSync();
+    if (to instanceof File && to.uri.startsWith("content:")) throw new Error("Missing file");
+    const destination = to instanceof Directory ? new File(to, this.name) : to;
+    if (overwrite && destination.exists) destination.delete();
     destination.create();
+    destination.write(bytes.subarray(0, bytes.length / 2));
+    await disk.duringCopy?.();
     destination.write(bytes);
   }
   async move(destination) {

@@ -1,13 +1,14 @@
 import { colors } from "../../theme";
+import counted from "../../utils/counted";
 import { formatDateTime } from "../../utils/dates";
 import formatBytes from "../../utils/formatBytes";
 import Card from "../ui/Card";
 import Row from "../ui/Row";
 
-const describe = ({ at, everyone, videos }) =>
-  [formatDateTime(at), !everyone && "one person", !videos && "without videos"].filter(Boolean).join(" · ");
+const dated = (at, ...facts) => [formatDateTime(at), ...facts].filter(Boolean).join(" · ");
 
-export default function BackupStatus({ bytes, hasRecords, last }) {
+export default function BackupStatus({ bytes, hasRecords, full, partial }) {
+  const isCurrent = full?.added === 0;
   return (
     <Card rows footer="Your records are only on this device. They are not in its cloud backup.">
       <Row
@@ -17,11 +18,21 @@ export default function BackupStatus({ bytes, hasRecords, last }) {
         subtitle={hasRecords ? formatBytes(bytes) : "Nothing to back up yet"}
       />
       <Row
-        icon={last ? "checkmark-circle" : "time-outline"}
-        color={last ? colors.success : colors.muted}
-        title="Last backup"
-        subtitle={last ? describe(last) : "Never"}
+        icon={isCurrent ? "checkmark-circle" : "time-outline"}
+        color={isCurrent ? colors.success : colors.muted}
+        title="Last full backup"
+        subtitle={
+          full ? dated(full.at, !isCurrent && `${counted(full.added, "record")} added since`) : "None on record"
+        }
       />
+      {partial && (
+        <Row
+          icon="contrast"
+          color={colors.muted}
+          title="Last partial backup"
+          subtitle={dated(partial.at, !partial.everyone && "one person", !partial.videos && "without videos")}
+        />
+      )}
     </Card>
   );
 }

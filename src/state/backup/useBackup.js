@@ -17,19 +17,21 @@ export default function useBackup() {
   const [person, setPerson] = useState(null);
   const [videos, setVideos] = useState(true);
   const personId = person?.id;
-  const { data: status, error } = useStored((storage) => storage.backups.status(personId), [personId], {
-    keepPrevious: true,
-  });
+  const { data: status, error } = useStored(
+    async (storage) => ({ ...(await storage.backups.status()), sizes: await storage.outgoing.sizes(personId) }),
+    [personId],
+    {
+      keepPrevious: true,
+    },
+  );
 
   const backUp = longTask(async () => {
     const plan = await dialogs.run(
       { busy: "Checking your records", failure: FAILURE, cancellable: true },
       ({ signal }) => loadBackup().planBackup(app, { personId, videos, signal }),
     );
-    if (!plan || !(await handOver(plan, { noun: "the backup", failure: FAILURE }))) return;
-    await dialogs.run({ failure: "Could not note the backup’s date" }, plan.noteMade);
-    app.device.haptics.success();
-    dialogs.toast("Backup made");
+    const onSaved = () => dialogs.run({ failure: "Could not note the backup’s date" }, plan.noteMade);
+    if (plan) await handOver(plan, { noun: "the backup", failure: FAILURE, success: "Backup made", onSaved });
   });
 
   return { status, error, person, setPerson, videos, setVideos, backUp };

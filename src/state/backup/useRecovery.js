@@ -24,7 +24,7 @@ export default function useRecovery(restart) {
   const saveFiles = longTask(async () => {
     const failure = "Could not save the files";
     const plan = await dialogs.run({ busy: "Finding your files", failure }, () => loadBackup().planRescue(device));
-    if (plan) await handOver(plan, { noun: "the zip file", failure });
+    if (plan) await handOver(plan, { noun: "the zip file", failure, success: "Files saved" });
   });
 
   const rebuild = longTask(async () => {

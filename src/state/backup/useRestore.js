@@ -1,11 +1,10 @@
 import { useState } from "react";
 import loadBackup from "../../backup/load";
-import { explainIfFull } from "../../storage/space";
+import { valuesOf } from "../../model/fields";
+import { SETTINGS } from "../../model/settings";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 import useLongTask from "./useLongTask";
-
-const FAILURE = "Nothing was restored";
 
 /** `restore` picks a backup. `offer` is then what it holds, until `offer.answer(yes)` is called. */
 export default function useRestore() {
@@ -15,29 +14,33 @@ export default function useRestore() {
   const longTask = useLongTask();
   const [offer, setOffer] = useState(null);
 
-  const pickFile = () => device.picker.pickFile().catch((error) => Promise.reject(explainIfFull(error)));
+  const step = (busy, task) => dialogs.run({ busy, failure: "Nothing was restored", cancellable: true }, task);
 
   async function restoreFrom(uri) {
-    const open = () => loadBackup().openBackup(app, uri);
-    const backup = await dialogs.run({ busy: "Reading the backup", failure: FAILURE }, open);
+    const backup = await step("Reading the backup", (progress) => loadBackup().openBackup(app, uri, progress));
     if (!backup) return;
     const wanted = await new Promise((answer) => setOffer({ ...backup, answer }));
     setOffer(null);
+    // A part that brings nothing is still ticked off.
+    if (!backup.hasEffect) return step("Reading the backup", backup.restore);
     if (!wanted) return;
-    await dialogs.run({ busy: "Restoring", failure: FAILURE, cancellable: true }, async (progress) => {
+    await step("Restoring", async (progress) => {
       await backup.restore(progress);
-      stores.settings.setState(await storage.settings.all());
+      stores.settings.setState(valuesOf(SETTINGS, await storage.settings.all()));
       device.haptics.success();
-      dialogs.toast("Backup restored");
+      const { part, parts } = backup.contents;
+      dialogs.toast(backup.partsLeft.length > 0 ? `Part ${part} of ${parts} restored` : "Backup restored");
     });
   }
 
   const restore = longTask(async () => {
-    const file = await dialogs.run({ failure: FAILURE }, pickFile);
-    if (!file) return;
-    await restoreFrom(file.uri);
-    // The picker's copy would otherwise stay behind with every photo in it.
-    await device.files.remove(file.uri).catch(() => {});
+    const picked = await step(null, device.documents.pickFile);
+    const copy = (progress) => loadBackup().copyPicked(device, picked, progress);
+    const uri = picked && (await step("Copying the backup", copy));
+    if (!uri) return;
+    await restoreFrom(uri);
+    // The copy would otherwise stay behind with every photo in it.
+    await device.files.remove(uri).catch(() => {});
   });
 
   return { offer, restore };
