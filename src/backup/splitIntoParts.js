@@ -30,12 +30,16 @@ export default async function splitIntoParts(files, items, limits = LIMITS) {
   const byId = index(items, ({ id }) => id);
   const parts = [emptyPart()];
   for (const family of group(items, (item) => item.family).values()) {
-    if (parts.some(({ held }) => family.every((item) => held.has(item)))) continue;
     const ids = new Set(family.flatMap(({ id, personId, visitId }) => [id, personId, visitId]));
     const needed = [...ids].flatMap((id) => byId.get(id) ?? []);
-    const { bytes, jsonBytes } = sizeWith(parts.at(-1), needed);
-    if (parts.at(-1).held.size > 0 && (bytes > mostBytes || jsonBytes > limits.jsonBytes)) parts.push(emptyPart());
-    const part = Object.assign(parts.at(-1), sizeWith(parts.at(-1), needed));
+    function takes(part) {
+      const { bytes, jsonBytes } = sizeWith(part, needed);
+      return part.held.size === 0 || (bytes <= mostBytes && jsonBytes <= limits.jsonBytes);
+    }
+    if (parts.some(({ held }) => needed.every((item) => held.has(item)))) continue;
+    if (!parts.some(takes)) parts.push(emptyPart());
+    const part = parts.find(takes);
+    Object.assign(part, sizeWith(part, needed));
     for (const item of needed) part.held.add(item);
   }
   await requireRoomFor(

@@ -26,7 +26,7 @@ const SAMPLES = {
   map: ({ of }) => ({ sample: filled(of) }),
 };
 
-const isUnset = (field, value) => isEqual(value ?? null, field.default ?? null) || value === undefined;
+const isUnset = (field, value) => [undefined, null, field.default ?? false].some((blank) => isEqual(value, blank));
 
 /** The value with a sample in every field that has none, at any depth. */
 function filled(field, value) {

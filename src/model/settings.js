@@ -8,8 +8,20 @@ export const SETTINGS = {
   guideSave: portableSwitch(false, "The guide is drawn into the photo"),
   stickers: portableSwitch(false, "A placed point snaps to a sticker beside it"),
   decimals: { type: "integer", oneOf: [0, 1], default: 1, portable: true, means: "Decimal places of an angle" },
-  csvLayout: { type: "text", max: 100, default: "points", portable: true, means: "The CSV layout chosen last" },
-  csvDialect: { type: "text", max: 100, portable: true, means: "The CSV separators chosen last" },
+  csvLayout: {
+    type: "text",
+    oneOf: ["points", "angles"],
+    default: "points",
+    portable: true,
+    means: "The CSV layout chosen last",
+  },
+  csvDialect: {
+    type: "text",
+    oneOf: ["comma", "semicolon"],
+    default: "comma",
+    portable: true,
+    means: "The CSV separators chosen last",
+  },
   cameraFacing: { type: "text", oneOf: ["back", "front"], default: "back", means: "The camera used last" },
   timerSeconds: { type: "integer", min: 0, default: 0, means: "The shutter's delay" },
 };

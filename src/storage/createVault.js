@@ -64,8 +64,17 @@ export default function createVault({ files, resizer }, database) {
       return database.write((sql) => writeRows(sql, written), settle);
     });
 
+  /** Gives up the files of records that this transaction has deleted. */
+  async function takeAway(sql, records) {
+    for (const path of records.flatMap(filesOf)) {
+      if ((await files.sizeOf(path)) !== null) await files.move(path, pendingPath(path));
+    }
+    await sql.put("settings", [{ id: VACUUM_DUE, value: true }]);
+  }
+
   return {
     add,
+    takeAway,
     uriOf,
     resolve: (record) => resolve(record),
 
@@ -87,12 +96,7 @@ export default function createVault({ files, resizer }, database) {
     /** `deleteRows` gives the deleted records. If one of their files cannot be taken away, nothing is deleted. */
     remove: (deleteRows) =>
       turn.runExclusive(async () => {
-        await database.write(async (sql) => {
-          for (const path of (await deleteRows(sql)).flatMap(filesOf)) {
-            if ((await files.sizeOf(path)) !== null) await files.move(path, pendingPath(path));
-          }
-          await sql.put("settings", [{ id: VACUUM_DUE, value: true }]);
-        }, settle);
+        await database.write(async (sql) => takeAway(sql, await deleteRows(sql)), settle);
         await clearTraces();
       }),
   };

@@ -1,4 +1,5 @@
 import { group } from "d3-array";
+import { addMilliseconds } from "date-fns/addMilliseconds";
 import { identityOf } from "../../measure/named/catalog";
 import { formerKey, withEdit } from "../../model/history";
 import { rebuiltIdsOf } from "../rebuildStorage";
@@ -20,41 +21,57 @@ function noteLeft(parents, id, record, value) {
   parents.set(id, { ...parent, former: { [formerKey(record)]: value, ...parent.former } });
 }
 
-/** A photo that was taken out of its visit here and deleted stays away while another fills its view. */
-export function keepRetakes({ ours, next }) {
-  const byVisit = byField(next.media, "visitId");
-  const isFilled = ({ visitId, view }) =>
-    byVisit.get(visitId).some((one) => one.view === view && ours.media.has(one.id));
-  const retaken = [...next.media.values()].filter(
-    (photo) => !ours.media.has(photo.id) && hasLeft(photo, ours.visits.get(photo.visitId)) && isFilled(photo),
-  );
-  // What somebody wrote on it may be news to this phone.
-  const out = retaken.filter(({ label, note }) => !label && !note);
-  for (const { id } of out) next.media.delete(id);
-  return out;
+/** A photo that only one phone has moves with its visit to the day that the other gave it, unless it left it there. */
+export function followVisitDates({ ours, theirs, next }) {
+  for (const [id, photo] of next.media) {
+    const [holder, other] = ours.media.has(id) ? [ours, theirs] : [theirs, ours];
+    const [before, after] = [holder, next].map(({ visits }) => Date.parse(visits.get(photo.visitId)?.startedAt));
+    const shiftMs = after - before;
+    if (!shiftMs || other.media.has(id) || hasLeft(photo, other.visits.get(photo.visitId))) continue;
+    next.media.set(id, withEdit(photo, { capturedAt: addMilliseconds(photo.capturedAt, shiftMs).toISOString() }));
+  }
 }
 
-/** Of two photos in one view this phone's stays, unless the backup replaced it. The other goes to the Library. */
+/**
+ * Of two photos in one view this phone's stays, unless the backup replaced it. The other goes to the Library, or stays
+ * out if it was retaken here.
+ */
 export function settleViews({ ours, theirs, next }) {
   const measuredIds = measuredIn(next);
+  const out = [];
   for (const [visitId, photos] of byField(next.media, "visitId")) {
-    const visit = next.visits.get(visitId);
+    const [visit, ourVisit, theirVisit] = [next, ours, theirs].map(({ visits }) => visits.get(visitId));
     if (!visit) continue;
     const wasIn = (photo) => ours.media.get(photo.id)?.visitId === visitId;
-    const isNew = (photo) => !wasIn(photo) && !hasLeft(photo, ours.visits.get(visitId));
+    const isReturning = (photo) => !wasIn(photo) && hasLeft(photo, ourVisit);
     const replacementOf = (photo) =>
-      hasLeft(photo, theirs.visits.get(visitId)) && photos.find((other) => other.view === photo.view && isNew(other));
+      hasLeft(photo, theirVisit) && photos.find((one) => one.view === photo.view && !wasIn(one) && !isReturning(one));
     const preferred = new Set(photos.filter(wasIn).map((photo) => (replacementOf(photo) || photo).id));
 
-    const rivals = photos.map((photo) => ({ ...photo, measured: measuredIds.has(photo.id) }));
+    // Photos that were taken out for their date must not take the visit back to it.
+    const isOfTheDay = (photo) => settled(visit, [photo], preferred).startedAt === visit.startedAt;
+    const rivals = photos
+      .filter((photo) => !isReturning(photo) || isOfTheDay(photo))
+      .map((photo) => ({ ...photo, measured: measuredIds.has(photo.id) }));
     const { startedAt, photos: staying } = settled(visit, rivals, preferred);
     next.visits.set(visitId, { ...visit, startedAt });
+
     for (const photo of photos) {
-      const stays = staying.some(({ id }) => id === photo.id);
-      next.media.set(photo.id, { ...photo, ...(stays ? { personId: visit.personId } : { visitId: null }) });
-      if (!stays) noteLeft(next.visits, visitId, photo, true);
+      const holder = staying.find(({ view }) => view === photo.view);
+      // What somebody wrote on a retaken photo may be news to this phone.
+      const isRetaken = holder && isReturning(photo) && !ours.media.has(photo.id) && !photo.label && !photo.note;
+      if (holder?.id === photo.id) {
+        next.media.set(photo.id, { ...photo, personId: visit.personId });
+      } else if (isRetaken) {
+        next.media.delete(photo.id);
+        out.push(photo);
+      } else {
+        next.media.set(photo.id, { ...photo, visitId: null });
+        noteLeft(next.visits, visitId, photo, true);
+      }
     }
   }
+  return out;
 }
 
 const isSameThing = (one, other) => one.name !== null && identityOf(one) === identityOf(other);

@@ -11,7 +11,7 @@ import { fileColumns } from "../paths";
 import { imageIdOf, rebuiltIdsOf } from "../rebuildStorage";
 import { SEARCH_COLUMNS } from "../search";
 import { among, anyOf, where } from "../sql";
-import { dropRebuiltImages, keepRemeasured, keepRetakes, settleViews } from "./places";
+import { dropRebuiltImages, followVisitDates, keepRemeasured, settleViews } from "./places";
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 const valuesIn = (records, ...keys) => keys.flatMap((key) => records.flatMap((record) => record[key] ?? []));
@@ -143,10 +143,10 @@ export default async function planMerge(sql, incoming) {
   const missing = new Set(incoming.missing);
 
   const conflicts = joinRecords(sides);
-  const leftOut = [...keepRetakes(sides), ...keepRemeasured(sides)].length;
+  followVisitDates(sides);
   followParents(sides, "media", "visitId", ["personId"]);
   followParents(sides, "media", "sourceVideoId", ["personId", "capturedAt", "undated"]);
-  settleViews(sides);
+  const leftOut = [...keepRemeasured(sides), ...settleViews(sides)].length;
   followParents(sides, "images", "sourceMediaId", ["personId"]);
   dropRebuiltImages(sides, missing);
   cutDeadLinks(sides);
