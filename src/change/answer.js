@@ -23,10 +23,14 @@ export function answerOf(changes) {
   const tooSmall = inOrder.filter(({ verdict }) => verdict === "tooSmall");
   const otherMethod = inOrder.filter(({ verdict }) => verdict === "otherMethod");
   const verdict = changed.length > 0 ? "changed" : tooSmall.length > 0 ? "tooSmall" : "otherMethod";
-  const share = `Changed in ${changed.length} of ${counted(distinct.length, "measurement")}`;
+  const headlines = {
+    changed: `Changed in ${changed.length} of ${counted(distinct.length, "measurement")}`,
+    tooSmall: VERDICTS.tooSmall,
+    otherMethod: "Cannot be compared yet",
+  };
   return {
     ...{ verdict, changed, tooSmall, otherMethod },
-    headline: verdict === "changed" ? share : VERDICTS[verdict],
+    headline: headlines[verdict],
     since: mode(distinct, ({ earlier }) => earlier.at),
   };
 }

@@ -55,6 +55,14 @@ describe("a change", () => {
     expect(JSON.stringify([VERDICTS, NAMED])).not.toMatch(/stable|unchanged|no change|same|normal/i);
   });
 
+  test("gives a value inside its own ± no direction, even where the change is clear", () => {
+    const vague = (value) => valued(value, 3, { plusMinus: 8 });
+    const fromTo = (earlier, later) => shownChange(changeBetween(vague(earlier), vague(later), 1), 1).fromTo;
+    expect(fromTo(0.1, -2)).toBe("No clear head shift +0.1° → -2.0°");
+    expect(fromTo(20, 6)).toBe("Head forward 20.0° → No clear head shift +6.0°");
+    expect(fromTo(6, -6)).toBe("+6.0° → -6.0°");
+  });
+
   test.each([
     ["hand", "new", "One was placed by hand and the other detected"],
     [["hand", "new"], "new", "Not the same points were placed by hand"],
@@ -126,7 +134,7 @@ describe("the answer", () => {
 
   test("says when there is too little to tell, or nothing to compare", () => {
     expect(answerTo(head(1, "left", 10), head(8, "left", 10)).headline).toBe("Too small to tell from these photos");
-    expect(answerTo(head(1, "left", 40), head(8, "left", 0, { by: "new" })).headline).toBe("Measured differently");
+    expect(answerTo(head(1, "left", 40), head(8, "left", 0, { by: "new" })).headline).toBe("Cannot be compared yet");
     expect(answerTo(head(1, "left", 10), head(1, "right", 30))).toBeNull();
   });
 });

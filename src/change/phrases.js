@@ -30,11 +30,17 @@ function moveText({ later: { name, index, unit }, difference }, decimals) {
   return `${formatValue(Math.abs(difference), decimals, unit)} ${difference > 0 ? rise : fall}`;
 }
 
+function endsOf(earlier, later, changed) {
+  if (!later.name || earlier.sense !== later.sense) return [earlier.text, later.text];
+  // A change can be clear where neither value is, and "No clear…" over it would seem to deny it.
+  return [changed && later.sense === "unclear" ? earlier.sizeText : earlier.text, later.sizeText];
+}
+
 /**
  * A change with its words, and with `earlier` and `later` as `shownReading` gives them.
  *
  * - `verdictText`, and the `detail` behind it: "14.0° further back (±5.0°)", "1.2° apart, within ±5.0°"
- * - `fromTo`: "Head forward 20.0° → 6.0°"; `spoken`: all three, for screen readers
+ * - `fromTo`: "Head forward 20.0° → 6.0°", and its two `ends`; `spoken`: all three, for screen readers
  * - `differenceText` ("-14.0°") and `plusMinusText`; both are null between two methods
  * - `moveText`: "14.0° further back", or null unless the person has changed
  */
@@ -49,13 +55,14 @@ export function shownChange(change, decimals) {
     : move
       ? `${move} (${plusMinusText})`
       : `${formatValue(Math.abs(difference), decimals, later.unit)} apart, within ${plusMinusText}`;
+  const ends = endsOf(earlier, later, Boolean(move));
   return {
     ...change,
-    ...{ earlier, later, detail, plusMinusText },
+    ...{ earlier, later, ends, detail, plusMinusText },
     verdictText: VERDICTS[verdict],
     differenceText: alike ? formatSigned(difference, decimals, later.unit) : null,
     moveText: move,
-    fromTo: `${earlier.text} → ${later.name && earlier.direction === later.direction ? later.sizeText : later.text}`,
-    spoken: `${VERDICTS[verdict]}: ${detail}. From ${earlier.text} to ${later.text}`,
+    fromTo: ends.join(" → "),
+    spoken: `${VERDICTS[verdict]}: ${detail}. ${alike ? `From ${earlier.text} to ${later.text}` : later.text}`,
   };
 }

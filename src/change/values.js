@@ -1,6 +1,6 @@
 import { cross, groups, mean, min, sort } from "d3-array";
-import { methodKey, shareByHand } from "../measure/method";
-import { identityOf, valueTitle } from "../measure/named/catalog";
+import { isSameMethod, shareByHand } from "../measure/method";
+import { identityOf, isDetectable, valueTitle } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
 import { planeOf, VIEWS } from "../measure/named/views";
 import { readingsOf } from "../measure/readings";
@@ -47,15 +47,21 @@ function latestAmong(measured) {
   );
 }
 
+// The first release also proposed values in views where detection hardly follows the body.
+const followsBody = ({ name, view, method }) => shareByHand(method) > 0 || isDetectable(name, view);
+
 /** Views that were measured differently are not averaged. Hand work counts before detection, and then the newer. */
 function combined(views) {
   const lead = sort(
     views,
     ({ reading }) => shareByHand(reading.method),
+    ({ reading }) => followsBody(reading),
     ({ reading }) => reading.method.corrected,
     ({ measurement }) => measurement.updatedAt,
   ).at(-1).reading;
-  const sources = views.filter(({ reading }) => methodKey(reading.method) === methodKey(lead.method));
+  const sources = views.filter(
+    ({ reading }) => isSameMethod(reading, lead) && followsBody(reading) === followsBody(lead),
+  );
   const readings = sources.map(({ reading }) => reading);
   const { kind, name, side, index, unit, wraps, method } = lead;
   const { value, noise, disagree } = combineViews(readings);

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { head, knee, shoulders } from "../../test/measuredFigure";
+import measuredFigure, { head, knee, shoulders } from "../../test/measuredFigure";
 import { methodKey } from "../measure/method";
 import { countedValues } from "./values";
 
@@ -34,6 +34,11 @@ test("views of different methods are not averaged, and hand work counts", () => 
   expect(numbersOf(detected, head(1, "left", 15))).toEqual([15]);
   expect(numbersOf(detected, head(1, "left", 15, { by: ["new", "hand"] }))).toEqual([15]);
   expect(numbersOf(detected, head(1, "left", 15, { by: "old" }))).toEqual([25]);
+});
+
+test("a view in which detection does not follow the body gives way to one in which it does", () => {
+  const tilt = (view, headTilt) => measuredFigure(1, { name: "head_tilt", view }, { headTilt }, { by: "old" });
+  expect(numbersOf(tilt("front", 8), tilt("back", 2))).toEqual([8]);
 });
 
 test("outside visits a person's day has one value, from the latest photo of each view", () => {

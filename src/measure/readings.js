@@ -67,14 +67,15 @@ function plainTexts(reading, decimals) {
 
 function namedTexts(reading, decimals) {
   const { name, index, value, plusMinus, unit, wraps } = reading;
-  const words = signWordsOf(name, index);
   const shown = shownValue(value, decimals, wraps);
   // Inside its own ± a value may lie on either side, so it keeps its sign and is given no direction.
   const unclear = shown !== 0 && Math.abs(value) <= plusMinus;
-  const direction = unclear ? words.unclear : shown === 0 ? words.zero : shown > 0 ? words.positive : words.negative;
+  const sense = unclear ? "unclear" : shown === 0 ? "zero" : shown > 0 ? "positive" : "negative";
+  const direction = signWordsOf(name, index)[sense];
   const sizeText = unclear ? formatSigned(shown, decimals, unit) : formatValue(Math.abs(shown), decimals, unit);
   return {
     label: NAMED[name].parts?.[index].label ?? namedTitle(reading),
+    sense,
     direction,
     sizeText,
     valueText: formatValue(shown, decimals, unit),
@@ -85,7 +86,8 @@ function namedTexts(reading, decimals) {
 
 /**
  * A reading with its words: `text` ("Knee varus 8.0°"), which for a named one is its `direction` and `sizeText`;
- * `valueText` ("-8.0°"), `levelledText`, `plusMinusText`, and the `label` that tells it from its measurement's others.
+ * the `sense` that picked those words from the table; `valueText` ("-8.0°"), `levelledText`, `plusMinusText`, and the
+ * `label` that tells it from its measurement's others.
  */
 export const shownReading = (reading, decimals) => ({
   ...reading,

@@ -39,13 +39,13 @@ export default function Answer({ answer, children }) {
   }
 
   return (
-    <Card rows footer={CHANGE_NOTE}>
+    <Card rows footer={answer.verdict !== "otherMethod" && CHANGE_NOTE}>
       <View testID="answer" style={styles.top}>
         <View>
           <Text role="heading" aria-level={2} aria-live="polite" variant="title">
             {answer.headline}
           </Text>
-          <Text variant="caption">{`Since ${since}`}</Text>
+          <Text variant="caption">{answer.verdict === "otherMethod" ? `With ${since}` : `Since ${since}`}</Text>
         </View>
         {children}
       </View>

@@ -21,6 +21,8 @@ export default function ChangeRow({ value, change, title = value.title, since, s
   const links = useChangeLinks();
   const { text, plusMinusText } = shownReading(value, decimals);
   const shown = change && shownChange(change, decimals);
+  // An arrow between two methods would read as a change in the person.
+  const compared = change && change.verdict !== "otherMethod";
   const date = change && formatDate(change.earlier.at);
   const caution = value.disagree && VIEWS_DISAGREE;
   const spoken = shown ? `${value.title}, since ${date}. ${shown.spoken}` : `${value.title}. ${text} ${plusMinusText}`;
@@ -40,10 +42,14 @@ export default function ChangeRow({ value, change, title = value.title, since, s
             {date && date !== since ? `${title} · since ${date}` : title}
           </Text>
         </View>
-        <Text testID="values" variant="label" figures>
-          {shown ? shown.fromTo : text}
-          {!shown && <Text variant="caption">{` ${plusMinusText}`}</Text>}
-        </Text>
+        <View testID="values" style={styles.values}>
+          <Text variant="label" figures>
+            {compared ? shown.ends[0] : text}
+          </Text>
+          <Text variant={compared ? "label" : "caption"} figures>
+            {compared ? `→ ${shown.ends[1]}` : plusMinusText}
+          </Text>
+        </View>
         {shown && <Verdict change={shown} />}
         {caution && (
           <Text variant="caption" color={colors.caution}>
@@ -71,5 +77,6 @@ const styles = StyleSheet.create({
   row: { minHeight: TARGET, gap: space.xs, paddingHorizontal: space.l, paddingVertical: space.m },
   heading: { flexDirection: "row", alignItems: "center", gap: space.s },
   title: { flexShrink: 1 },
+  values: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.xs },
   refine: { position: "absolute", top: 0, right: 0, height: TARGET, alignItems: "center", justifyContent: "center" },
 });

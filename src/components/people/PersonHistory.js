@@ -12,6 +12,7 @@ import { formatDate } from "../../utils/dates";
 import { isViewInDoubt } from "../../visits/doubts";
 import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
 import Answer from "../change/Answer";
+import Button from "../ui/Button";
 import Card from "../ui/Card";
 import EmptyState from "../ui/EmptyState";
 import Icon from "../ui/Icon";
@@ -69,16 +70,16 @@ function Note({ person }) {
 function Waiting({ person, undated, visits }) {
   const navigation = useNavigation();
   const doubted = visits.filter(({ photos }) => photos.some(isViewInDoubt));
-  if (undated.length + doubted.length === 0) return null;
+  if (undated + doubted.length === 0) return null;
   return (
     <Card rows>
-      {undated.length > 0 && (
+      {undated > 0 && (
         <Row
           icon="calendar"
           color={colors.caution}
-          title={`${counted(undated.length, "photo")} waiting for a date`}
+          title={`${counted(undated, "photo")} waiting for a date`}
           subtitle="Left out of the charts until then"
-          onPress={() => navigation.popTo("Library", { personId: person.id })}
+          onPress={() => navigation.popTo("Library", { personId: person.id, undated: true })}
         />
       )}
       {doubted.map(({ id, startedAt }) => (
@@ -116,6 +117,7 @@ function Summary({ history, since, onSince }) {
 
 /** A person's note over either their progress, with the charts of one plane at a time, or their visits. */
 export default function PersonHistory({ person, history, undated, visits }) {
+  const navigation = useNavigation();
   const [tab, setTab] = useState("progress");
   const [since, setSince] = useState("sinceFirst");
   const [plane, setPlane] = useState("frontal");
@@ -148,7 +150,18 @@ export default function PersonHistory({ person, history, undated, visits }) {
       initialNumToRender={2}
       maxToRenderPerBatch={2}
       ListHeaderComponent={header}
-      ListEmptyComponent={<EmptyState {...EMPTY[tab]} />}
+      ListEmptyComponent={
+        <EmptyState {...EMPTY[tab]}>
+          {charting && (
+            <Button
+              tone="neutral"
+              icon="albums"
+              label="Import several"
+              onPress={() => navigation.navigate("ImportSeveral", { personId: person.id })}
+            />
+          )}
+        </EmptyState>
+      }
       contentContainerStyle={[styles.stack, styles.content]}
     />
   );

@@ -26,22 +26,13 @@ import RefinePane from "./RefinePane";
 const STILL_TO_PLACE = ["Place it on the earlier photo", "Place it on the later photo"];
 const FURTHER_VIEW = { front: "Add the front", right: "Add right side", back: "Add the back", left: "Add left side" };
 
-/** A ± as it is, after what it was. */
-function Narrowing({ label, was, is }) {
-  return (
-    <Text testID="plus-minus" aria-live="polite" variant="caption" figures style={styles.words}>
-      {label}
-      {was && was !== is ? `${was} → ` : ""}
-      <Text variant="label">{is}</Text>
-    </Text>
-  );
-}
-
 function Placing({ state, decimals, previous, onNudge }) {
   const { change, placed, actions } = state;
   const { pair, index } = stepOf(state);
   const { measurement } = pair[state.side];
-  const plusMinusWith = (points) => formatPlusMinus(plusMinusOn(pair, points), decimals, change.later.unit);
+  const [before, now] = [{}, placed].map((points) =>
+    formatPlusMinus(plusMinusOn(pair, points), decimals, change.later.unit),
+  );
   const waiting = STILL_TO_PLACE[unplacedSide(state)];
   return (
     <>
@@ -51,22 +42,21 @@ function Placing({ state, decimals, previous, onNudge }) {
           {promptsOf(measurement)[index].text}
         </Hint>
       </View>
-      <View style={[styles.row, styles.wrapping]}>
-        <Narrowing label={"These photos\n"} was={plusMinusWith({})} is={plusMinusWith(placed)} />
-        <View style={styles.arrows}>
-          <NudgePad color={colors.actionText} onNudge={onNudge} />
-        </View>
+      <View style={styles.arrows}>
+        <Text testID="plus-minus" aria-live="polite" variant="caption" figures style={styles.fill}>
+          {now === before ? "These photos\n" : `Was ${before}\n`}
+          <Text variant="subtitle" figures>
+            {now}
+          </Text>
+        </Text>
+        <NudgePad color={colors.actionText} onNudge={onNudge} />
       </View>
       <View style={styles.row}>
         {previous}
-        <Button
-          size="compact"
-          label={waiting ?? "Next"}
-          tone={waiting ? "neutral" : "action"}
-          disabled={Boolean(waiting)}
-          onPress={actions.next}
-          style={styles.fill}
-        />
+        <Text aria-live="polite" variant="label" style={styles.fill}>
+          {waiting ?? "Same spot on both?"}
+        </Text>
+        <Button size="compact" label="Next" disabled={Boolean(waiting)} onPress={actions.next} style={styles.next} />
       </View>
     </>
   );
@@ -74,6 +64,7 @@ function Placing({ state, decimals, previous, onNudge }) {
 
 function Result({ state: { change, placed, steps, at, actions }, decimals, previous, onSave }) {
   const refined = shownChange(refinedChange(change, placed, decimals), decimals);
+  const before = shownChange(change, decimals).plusMinusText;
   const further = steps[at + 1]?.pair[1].measurement.view;
   return (
     <>
@@ -81,12 +72,10 @@ function Result({ state: { change, placed, steps, at, actions }, decimals, previ
         {refined.fromTo}
       </Text>
       <Verdict change={refined} />
-      {refined.plusMinusText && (
-        <Narrowing
-          label="The change is known to "
-          was={shownChange(change, decimals).plusMinusText}
-          is={refined.plusMinusText}
-        />
+      {before && refined.plusMinusText && before !== refined.plusMinusText && (
+        <Text testID="plus-minus" variant="caption" figures>
+          {`The ± of this change went from ${before} to ${refined.plusMinusText}`}
+        </Text>
       )}
       {(refined.earlier.disagree || refined.later.disagree) && <Hint tone="caution">{VIEWS_DISAGREE}</Hint>}
       <View style={styles.row}>
@@ -148,9 +137,8 @@ export default function RefineView({ change, decimals }) {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: "row", gap: 2, paddingHorizontal: space.xs },
   row: { flexDirection: "row", alignItems: "center", gap: space.s },
-  wrapping: { flexWrap: "wrap", justifyContent: "space-between", gap: 0 },
   prompt: { flex: 1, alignSelf: "stretch" },
-  arrows: { flexDirection: "row" },
-  words: { flexShrink: 1 },
+  arrows: { flexDirection: "row", alignItems: "center" },
+  next: { paddingHorizontal: space.xxl },
   fill: { flex: 1 },
 });

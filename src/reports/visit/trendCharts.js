@@ -15,7 +15,9 @@ function figure({ title, signWords, unit, lines, series }, width, decimals) {
   function key(line) {
     const { value, sinceFirst } = latestChanges(line.values, decimals);
     const { verdict, verdictText, moveText, earlier } = shownChange(sinceFirst, decimals);
-    return html`<p>${swatch(line)} ${SIDES[value.side]} <span class="${verdict}">${verdictText}</span></p>
+    return html`<p>
+        ${swatch(line)} ${value.side && `${SIDES[value.side]}:`} <span class="${verdict}">${verdictText}</span>
+      </p>
       <p class="muted since">${moveText} since ${formatDate(earlier.at)}</p>`;
   }
   return html`<figure style="width: ${width}px">

@@ -54,7 +54,7 @@ export default function visitReport(contents, { sources, paper, decimals }) {
     title: "Visit report",
     subject,
     pages: onePage ? [first] : [first, table],
-    footnote: hasChanges ? `${PRECISION_NOTE} ${CHANGE_NOTE}` : PRECISION_NOTE,
+    footnote: hasChanges ? `A value’s ± covers point placement. ${CHANGE_NOTE}` : PRECISION_NOTE,
     paper,
     styles,
   });

@@ -3,13 +3,13 @@ import { historyOf } from "../../change/history";
 import useStored from "../useStored";
 
 async function readPerson(storage, personId) {
-  const [person, contents, visits, measured] = await Promise.all([
+  const [person, contents, visits, measured, undated] = await Promise.all([
     storage.people.get(personId),
     storage.people.contents(personId),
     storage.visits.list({ personId }),
     storage.measurements.withPhotos({ personId }),
+    storage.library.count({ personId, undated: true }),
   ]);
-  const undated = [...new Set(measured.map(({ photo }) => photo))].filter((photo) => photo.undated);
   return { person, contents, visits, measured, undated };
 }
 

@@ -1,0 +1,78 @@
+import { drawFigure } from "../../../dev/figure";
+import createTestStorage from "../../../test/createTestStorage";
+import { head } from "../../../test/measuredFigure";
+import { outdatedPhotos } from "../../change/detectAgain";
+import { historyOf, latestChanges } from "../../change/history";
+import { PIPELINE } from "../../pose/detect";
+import { CancelledError, throwIfCancelled } from "../../utils/errors";
+import { viewpointOf } from "../../viewpoint/viewpointOf";
+import analyzeAgain from "./analyzeAgain";
+
+const FIGURE = drawFigure({ view: "left", pose: { forwardHead: 20 } });
+const LANDMARKS = FIGURE.landmarks.map((landmark) => ({ ...landmark, confidence: 1, pipeline: PIPELINE }));
+
+/** One posture on several days: the last analyzed by this version, and each earlier one as `older` says. */
+async function personWith(...older) {
+  const { storage, addPhoto } = await createTestStorage();
+  const { id: personId } = await storage.people.add({ name: "Ada" });
+  for (const [index, by] of [...older, PIPELINE].entries()) {
+    const { measurement, photo } = head(index + 1, "left", 20, { by });
+    const { id: mediaId } = await addPhoto({ personId, capturedAt: photo.capturedAt });
+    const viewpoint = by === PIPELINE ? viewpointOf(LANDMARKS, FIGURE, "left") : null;
+    await storage.measurements.save([{ ...measurement, id: undefined, mediaId, viewpoint }]);
+  }
+  const measured = () => storage.measurements.withPhotos({ personId });
+  const outdated = async () => outdatedPhotos(historyOf(await measured()), PIPELINE);
+  return {
+    measured,
+    outdated,
+    change: async () => latestChanges(historyOf(await measured())[0], 1).sinceFirst,
+    analyze: async (detectPose, task) => analyzeAgain({ pose: { detectPose }, storage }, await outdated(), task),
+  };
+}
+
+test("older photos become comparable, and are then offered no more", async () => {
+  const ada = await personWith("old", [undefined, undefined]);
+  expect((await ada.change()).verdict).toBe("otherMethod");
+  expect(await ada.outdated()).toHaveLength(2);
+  expect(await ada.analyze(async () => LANDMARKS)).toEqual([]);
+  expect(await ada.change()).toMatchObject({ verdict: "tooSmall", difference: 0 });
+  expect(await ada.outdated()).toEqual([]);
+});
+
+test("points placed by hand stay, and gain the viewpoint", async () => {
+  const ada = await personWith("hand", ["old", "hand"]);
+  const byHand = async () =>
+    (await ada.measured()).flatMap(({ measurement }) => measurement.points.filter(({ source }) => source === "manual"));
+  const before = await byHand();
+  await ada.analyze(async () => LANDMARKS);
+  expect(before).toHaveLength(3);
+  expect(await byHand()).toEqual(before);
+  expect((await ada.measured()).filter(({ measurement }) => !measurement.viewpoint)).toEqual([]);
+});
+
+test.each([
+  ["finds nobody", async () => [], /not found again/],
+  ["finds someone else", async () => LANDMARKS.map((one) => ({ ...one, x: one.x + 0.3 })), /not found again/],
+  ["is unsure", async () => LANDMARKS.map((one) => ({ ...one, confidence: 0.3 })), /not found again/],
+  ["is rough", async () => LANDMARKS.map((one) => ({ ...one, rough: true })), /ran out of time/],
+  ["fails", () => Promise.reject(new Error("no model")), /no model/],
+])("a detection that %s moves nothing, and says why", async (_, detectPose, cause) => {
+  const ada = await personWith("old");
+  const before = await ada.measured();
+  expect(await ada.analyze(detectPose)).toEqual([expect.stringMatching(cause)]);
+  expect(await ada.measured()).toEqual(before);
+});
+
+test("a cancel keeps the photos that were done, and leaves the rest on offer", async () => {
+  const ada = await personWith("old", "old", "old");
+  const controller = new AbortController();
+  async function detectPose(uri, { signal }) {
+    throwIfCancelled(signal);
+    controller.abort();
+    return LANDMARKS;
+  }
+  await expect(ada.analyze(detectPose, { signal: controller.signal })).rejects.toThrow(CancelledError);
+  expect(await ada.outdated()).toHaveLength(2);
+  expect((await ada.change()).verdict).toBe("tooSmall");
+});
