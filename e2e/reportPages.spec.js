@@ -40,26 +40,25 @@ async function printVisit(page, paper, { visits, plain = 0, views = ["front", "r
     [500, 900],
     [800, 900],
   ]);
-  const shots = DATES.slice(0, visits).map((capturedAt, index) =>
-    views.map((view) => ({
-      view,
-      photo: { id: view + index, visitId: index, capturedAt, ...(rest.shape ?? SHAPES[0]) },
-      measurements: [
-        ...everyNamedOn(view, { ankleFlexion: -20, forwardHead: 20 * index }),
-        ...Array(plain).fill(angle),
-      ].map((measurement, nth) => ({ ...measurement, id: `${view}${index}-${nth}` })),
-    })),
+  const measured = DATES.slice(0, visits).flatMap((capturedAt, index) =>
+    views.flatMap((view) => {
+      const analysis = rest.doubted && { doubts: [{ code: "rough" }, { code: "notUpright" }] };
+      const photo = { id: view + index, visitId: capturedAt, view, capturedAt, analysis, ...(rest.shape ?? SHAPES[0]) };
+      const named = everyNamedOn(view, { ankleFlexion: -60 * index, forwardHead: 20 * index });
+      return [...named, ...Array(plain).fill(angle)].map((one, nth) => ({
+        measurement: { ...one, id: `${photo.id}-${nth}` },
+        photo,
+      }));
+    }),
   );
-  const review = {
-    visit: { startedAt: DATES[visits - 1], note: rest.note },
+  const startedAt = DATES[visits - 1];
+  const photos = measured.map(({ photo }) => photo).filter(({ visitId }) => visitId === startedAt);
+  const subject = {
+    visit: { id: startedAt, startedAt, photos, note: rest.note },
     person: { name: rest.name ?? "Ada" },
-    slots: shots.at(-1).map((slot, index) => ({ ...slot, earlier: shots.at(-2)?.[index] })),
   };
-  const history = shots
-    .flat()
-    .flatMap(({ photo, measurements }) => measurements.map((measurement) => ({ measurement, photo })));
   const sources = Array(views.length).fill(await greyPicture());
-  return printed(page, visitReport(contentsOf(review, history, 1), { sources, paper, decimals: 1 }));
+  return printed(page, visitReport(contentsOf(subject, measured, 1), { sources, paper, decimals: 1 }));
 }
 
 for (const paper of [A4, LETTER]) {
@@ -83,7 +82,7 @@ for (const paper of [A4, LETTER]) {
   });
 
   test(`on ${paper.name}, a visit takes one or two pages however much it holds`, async ({ page }) => {
-    const crowded = { note: notesOf(10000).prose, name: LONGEST_NAME, plain: 50 };
+    const crowded = { note: notesOf(10000).prose, name: LONGEST_NAME, plain: 50, doubted: true };
     const cases = [
       [{ visits: 2, views: ["front"] }, 1, false],
       [{ visits: 1, views: ["front", "right"], shape: SHAPES[1] }, 1, false],

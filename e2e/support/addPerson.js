@@ -1,13 +1,13 @@
 import { analyzePosture } from "../../src/measure/named/proposals";
 import { figurePhoto } from "./measuring";
 
-async function shoot({ date, view, pose }) {
+async function shoot({ date, view, pose, uncorrected }) {
   const figure = await figurePhoto({ view, pose, width: 450, height: 600 });
   const { measurements } = analyzePosture(figure.landmarks, figure);
   return {
     bytes: new Uint8Array(figure.file.buffer),
     fields: { view, capturedAt: new Date(`${date}T12:00`).toISOString() },
-    measurements,
+    measurements: measurements.map((measurement) => (uncorrected ? { ...measurement, viewpoint: null } : measurement)),
   };
 }
 
@@ -31,6 +31,7 @@ async function store({ person, visits, photos }) {
 /**
  * Stores a person with measured photos of the drawn figure, and gives their id.
  * A visit is `{ date, views, pose, note?, unfinished? }`, and a photo outside any visit `{ date, view, pose }`.
+ * Either may be `uncorrected` for its viewpoint, and then reads exactly as the flat figure was posed.
  */
 export default async function addPerson(page, { visits = [], photos = [], ...person }) {
   const shootAll = (shots) => Promise.all(shots.map(shoot));
