@@ -26,8 +26,9 @@ async function openBackupScreen(app) {
   await app.tap("Backup and restore");
 }
 
-async function sharedZip(app, button) {
-  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(button)]);
+async function sharedZip(app, button, way = "Share") {
+  await app.tap(button);
+  const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(way)]);
   const buffer = fs.readFileSync(await download.path());
   return { name: download.suggestedFilename(), mimeType: "application/zip", buffer };
 }
@@ -42,15 +43,18 @@ test("one person is backed up, deleted and restored, and a second restore has no
   await app.tap("Ana");
   await sharedZip(app, "Back up");
   await app.tap("Cancel");
-  await expect(app.text("Never")).toBeVisible();
-  const backup = await sharedZip(app, "Back up");
-  await app.tap("Yes, it is saved");
+  await expect(app.text("Last partial backup")).toBeHidden();
+  const backup = await sharedZip(app, "Back up", "Save to a folder");
+  await expect(app.dialog("Backup made")).toContainText("keep a copy somewhere else");
+  await app.tap("OK");
   await expect(app.page.getByText(/\d\d:\d\d · one person/)).toBeVisible();
-  expect(backup.name).toMatch(/^Stanceline backup Ana \d{4}-\d\d-\d\d\.zip$/);
+  await expect(app.text("None on record")).toBeVisible();
+  expect(backup.name).toMatch(/^Stanceline backup Ana \d{4}-\d\d-\d\d \d\d-\d\d-\d\d\.zip$/);
 
   await app.page.evaluate(async () => {
     const { people } = window.stanceline.storage;
     for (const { id } of await people.list()) await people.remove(id, { keepRecords: false });
+    await people.add({ name: "ana" });
   });
   await app.importFile({ ...backup, buffer: backup.buffer.subarray(0, -100) }, "Restore from a backup");
   await expect(app.dialog("Nothing was restored")).toContainText("cut off");
@@ -59,6 +63,7 @@ test("one person is backed up, deleted and restored, and a second restore has no
 
   await app.importFile(backup, "Restore from a backup");
   await expect(app.dialog("Restore this backup?")).toContainText(/Person\s*Ana\s*Photos\s*1\s*Measurements\s*1/);
+  await expect(app.dialog("Restore this backup?")).toContainText("has the same name: Ana");
   await app.tap("Restore");
   await expect(app.text("Backup restored")).toBeVisible();
   await app.importFile(backup, "Restore from a backup");

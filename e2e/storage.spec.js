@@ -7,10 +7,18 @@ test("the browser's files behave as the phone's do", async ({ app }) => {
 });
 
 test("the database is compacted after a deletion", async ({ app }) => {
-  const settings = await app.page.evaluate(async () => {
-    const { storage } = window.stanceline;
-    await storage.people.remove((await storage.people.add({ name: "Ana" })).id);
-    return storage.settings.all();
+  const [empty, filled, emptied] = await app.page.evaluate(async () => {
+    const { people, visits, backups } = window.stanceline.storage;
+    const databaseBytes = async () => (await backups.status()).bytes;
+    const sizes = [await databaseBytes()];
+    const { id } = await people.add({ name: "Ana" });
+    for (const letter of "abcde") await visits.add({ personId: id, note: letter.repeat(10000) });
+    sizes.push(await databaseBytes());
+    await people.remove(id);
+    return [...sizes, await databaseBytes()];
   });
-  expect(settings).not.toHaveProperty("vacuumDue");
+
+  // Without compacting, the freed pages would stay in the file.
+  expect(filled - empty).toBeGreaterThan(50000);
+  expect(emptied).toBeLessThanOrEqual(empty);
 });

@@ -1,6 +1,6 @@
 import { pairs } from "d3-array";
 import { JOINTS } from "../body/parts";
-import { isDetectable } from "../measure/named/catalog";
+import { bodyPointsOf } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
 import { TRACK_SCHEMA } from "./recordSchemas";
 
@@ -11,7 +11,8 @@ const isWhole = ({ body }) => Boolean(body) && LANDMARKS.every((name) => name in
 
 function canFollow({ name, side, view, index }) {
   const { views, sided, parts = [name] } = NAMED[name];
-  return isDetectable(name) && views.includes(view) && Boolean(sided) === Boolean(side) && index < parts.length;
+  if (!views.includes(view) || Boolean(sided) !== Boolean(side) || index >= parts.length) return false;
+  return bodyPointsOf({ name, side, view }).every(({ part }) => JOINTS.includes(part));
 }
 
 /** Whether a backup's track is one that an analysis could have made, so that its video's screen can show it. */

@@ -100,7 +100,9 @@ export async function backup(app) {
   const { taps, stop, importFile } = app;
   await taps("Settings", "Backup and restore");
   await stop("Backup", "Whose records");
-  const { name, bytes } = await sharedFile(app, "Back up");
+  await taps("Back up");
+  await stop("Backup destination", "Save to a folder");
+  const { name, bytes } = await sharedFile(app, "Share");
   await stop("Backup question", "Yes, it is saved");
   await taps("Yes, it is saved");
   await importFile({ name, mimeType: "application/zip", buffer: bytes }, "Restore from a backup");
