@@ -18,6 +18,7 @@ import { sharing } from "./standIns/sharing";
 import { pixels } from "./standIns/pixels";
 import { pose } from "./standIns/pose";
 import { sounds } from "./standIns/sounds";
+import { speech } from "./standIns/speech";
 
 /** The phone's services, with stand-ins for what a browser lacks. */
 export default function createDevice() {
@@ -42,5 +43,6 @@ export default function createDevice() {
     pixels,
     pose,
     sounds,
+    speech,
   };
 }

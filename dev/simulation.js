@@ -21,6 +21,7 @@ export const simulation = createStore(() => ({
   detector: "real",
   buzzes: [],
   played: [],
+  said: [],
   portraitLocked: false,
   keptAwake: false,
   drawerOpen: false,

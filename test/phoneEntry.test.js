@@ -76,7 +76,8 @@ test("every screen opens, shows its own words and gives native views only what t
     About: { shows: /diagnosis/ },
     Licences: { shows: /Apache/ },
     Visit: { params: { visitId: visit.id }, shows: /Skip/ },
-    VisitReview: { params: { visitId: visit.id }, shows: /Retake/ },
+    VisitReview: { params: { visitId: visit.id }, shows: /Change date/ },
+    VisitPhotoPicker: { params: { visitId: visit.id, view: "back" }, shows: /Photo from the back/ },
     VisitReport: { params: { visitId: visit.id }, shows: /Share/ },
   };
   expect(["Library", ...Object.keys(screens)].sort()).toEqual(Object.keys(routes).sort());

@@ -19,6 +19,7 @@ import { resizer } from "./resizer";
 import { screen } from "./screen";
 import { sharing } from "./sharing";
 import { sounds } from "./sounds";
+import { speech } from "./speech";
 
 const pixels = createPhonePixels({ files, resizer });
 
@@ -44,4 +45,5 @@ export const device = {
   screen,
   sharing,
   sounds,
+  speech,
 };

@@ -1,6 +1,7 @@
 import mapValues from "lodash/mapValues";
 import { KINDS, REFERENCES } from "../measure/kinds";
 import { SIDES, VIEWS } from "../measure/named/views";
+import { ANALYSIS } from "./analysis";
 import { fieldsMarked } from "./fields";
 import { POINT, VIEWPOINT } from "./point";
 import { TRACK } from "./track";
@@ -75,7 +76,13 @@ export const MEDIA = {
 
   visitId: { type: "id", link: "visits", editable: true, means: "The visit in which it fills a view" },
   view: { ...keyOf(VIEWS), editable: true, means: "The side of the body that the camera sees" },
-  analysis: { type: "json", editable: true, means: "How measuring a visit's photo ended: { outcome, doubts }" },
+  analysis: {
+    type: "object",
+    fields: ANALYSIS,
+    with: "view",
+    editable: true,
+    means: "How measuring it in a visit went",
+  },
 
   camera: { type: "text", oneOf: ["back", "front"], given: true, means: "Which camera took it. Null if imported" },
   deviceRollDeg: { type: "number", min: -180, max: 180, given: true, means: "The phone's roll at the shutter" },

@@ -2,8 +2,8 @@ import EmptyState from "../components/ui/EmptyState";
 import Page from "../components/ui/Page";
 import VisitReview from "../components/visits/VisitReview";
 import useStored from "../state/useStored";
+import { readReview } from "../state/visits/readVisit";
 import { messageFor } from "../utils/errors";
-import readReview from "../visits/readReview";
 
 export default function VisitReviewScreen({ route }) {
   const { visitId } = route.params;

@@ -5,31 +5,33 @@ import HelpButton from "../components/help/HelpButton";
 import Button from "../components/ui/Button";
 import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";
-import Ghost from "../components/visits/Ghost";
-import StandingOutline from "../components/visits/StandingOutline";
+import PhotoCheckModal from "../components/visits/PhotoCheckModal";
 import VisitControls from "../components/visits/VisitControls";
+import VisitGuide from "../components/visits/VisitGuide";
 import { VIEWS } from "../measure/named/views";
 import useCamera from "../state/capture/useCamera";
 import useStored from "../state/useStored";
+import { readEarlier } from "../state/visits/readVisit";
 import useGuidedVisit from "../state/visits/useGuidedVisit";
-import earlierViews from "../visits/earlierViews";
 
 export default function VisitScreen({ route }) {
   const camera = useCamera();
-  const busy = useStore(camera, ({ phase }) => phase !== "idle");
   const ready = useStore(camera, ({ status }) => status === "ready");
-  const { visit, view, handsFree, shoot, importPhoto, skip, startHandsFree } = useGuidedVisit(camera, route.params);
+  const guided = useGuidedVisit(camera, route.params);
+  const { visit, view, busy, spoken, question } = guided;
   const [ghostShown, setGhostShown] = useState(true);
-  const { personId, startedAt } = visit ?? {};
+  const { id, personId, startedAt } = visit ?? {};
   const { data: person } = useStored((storage) => personId && storage.people.get(personId), [personId]);
   const { data: earlier = {} } = useStored(
-    (storage) => earlierViews(storage, { personId, startedAt }),
-    [personId, startedAt],
+    async (storage) => (await readEarlier(storage, { id, personId, startedAt })).earlier,
+    [id, personId, startedAt],
     { keepPrevious: true },
   );
-  if (!view) return <StagePage />;
+  // The camera stays while the last photo is checked, as it may have to be taken again.
+  const shown = view ?? guided.facing;
+  if (!shown) return <StagePage />;
 
-  const ghost = earlier[view]?.photo.uri ? earlier[view].photo : null;
+  const ghost = earlier[shown]?.photo.uri ? earlier[shown].photo : null;
   const kind = Object.keys(earlier).length > 0 ? "Follow-up" : "Guided visit";
   const actions = (
     <>
@@ -47,21 +49,25 @@ export default function VisitScreen({ route }) {
   );
 
   return (
-    <CameraPage
-      camera={camera}
-      header={{ title: VIEWS[view].title, subtitle: [kind, person?.name].filter(Boolean).join(" · "), actions }}
-      renderOverlay={(size) => (
-        <>
-          {ghost && ghostShown && <Ghost key={ghost.id} photo={ghost} />}
-          <StandingOutline {...size} view={view} faint={ghost && ghostShown} />
-        </>
-      )}
-      fallback={<Button label="Skip" tone="dark" onPress={skip} />}
-      label="Take photo"
-      onShoot={shoot}
-      onImport={importPhoto}
-    >
-      <VisitControls {...{ visit, view, handsFree, ready, busy }} onHandsFree={startHandsFree} onSkip={skip} />
-    </CameraPage>
+    <>
+      <CameraPage
+        camera={camera}
+        header={{ title: VIEWS[shown].title, subtitle: [kind, person?.name].filter(Boolean).join(" · "), actions }}
+        renderOverlay={(size) => <VisitGuide size={size} view={shown} ghost={ghostShown ? ghost : null} />}
+        fallback={view && <Button label="Skip" tone="dark" disabled={busy} onPress={guided.skip} />}
+        label="Take photo"
+        waiting={!spoken && (busy || !view)}
+        onShoot={guided.shoot}
+        onImport={guided.importPhoto}
+      >
+        <VisitControls
+          {...{ visit, view, spoken, ready, busy }}
+          onHandsFree={guided.startHandsFree}
+          onSkip={guided.skip}
+          onReview={guided.review}
+        />
+      </CameraPage>
+      {question && <PhotoCheckModal key={question.photo.id} {...question} visit={visit} onAnswer={guided.answer} />}
+    </>
   );
 }

@@ -24,5 +24,6 @@ export default {
   Licences: { getComponent: () => require("./LicencesScreen").default },
   Visit: { getComponent: () => require("./VisitScreen").default, options: STAGE },
   VisitReview: { getComponent: () => require("./VisitReviewScreen").default },
+  VisitPhotoPicker: { getComponent: () => require("./VisitPhotoPickerScreen").default },
   VisitReport: { getComponent: () => require("./VisitReportScreen").default },
 };

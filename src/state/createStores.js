@@ -2,6 +2,7 @@ import createShotStore from "./capture/createShotStore";
 import createSettingsStore from "./createSettingsStore";
 import createCoverStore from "./faces/createCoverStore";
 import createFlattenStore from "./flatten/createFlattenStore";
+import adoptLatePhoto from "./visits/adoptLatePhoto";
 import createAnalysisStore from "./visits/createAnalysisStore";
 
 /** The stores that live as long as the app. A screen's own state is created by that screen. */
@@ -13,6 +14,7 @@ export default async function createStores({ device, storage }, dialogs) {
     flatten: createFlattenStore(device),
     settings: await createSettingsStore(storage, dialogs.getState().actions),
   };
-  stores.shots = createShotStore({ device, storage, stores });
+  const app = { device, storage, stores };
+  stores.shots = createShotStore(app, { onLatePhoto: (photo, forVisit) => adoptLatePhoto(app, photo, forVisit) });
   return stores;
 }

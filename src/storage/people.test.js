@@ -46,17 +46,6 @@ test("deleting only the person leaves their records with nobody", async () => {
   expect(await storage.measurements.outline()).toHaveLength(2);
 });
 
-test("a photo given to another person leaves the visit and takes its saved images along", async () => {
-  const { storage, addPhoto, visit, photo, image } = await withClient();
-  const back = await addPhoto({ visitId: visit.id, view: "back" });
-  const ben = await storage.people.add({ name: "Ben" });
-
-  await storage.media.update([photo.id], { personId: ben.id });
-
-  expect((await storage.visits.get(visit.id)).photos).toEqual([back]);
-  expect(await storage.images.get(image.id)).toMatchObject({ personId: ben.id, snapshot: image.snapshot });
-});
-
 test("a visit given to another person takes its photos along", async () => {
   const { storage, visit, photo } = await withClient();
   const ben = await storage.people.add({ name: "Ben" });
@@ -81,21 +70,6 @@ test("a visit goes along when all its photos are assigned, or any photo while it
   expect(await storage.visits.get(visit.id)).toMatchObject(ownedBy(person.id));
 });
 
-test("a corrected date moves the photo's whole visit to that day, and nothing else", async () => {
-  const { storage, addPhoto, person, visit, photo } = await withClient();
-  const at = (month, minute) => new Date(2025, month, 10, 9, minute).toISOString();
-  const { id } = await storage.visits.add({ personId: person.id, startedAt: at(6, 0) });
-  await addPhoto({ visitId: id, capturedAt: at(6, 0) });
-  const second = await addPhoto({ visitId: id, capturedAt: at(6, 1) });
-
-  await storage.media.update(second.id, { capturedAt: at(0, 1) });
-
-  expect(await storage.visits.list()).toMatchObject([
-    { startedAt: visit.startedAt, photos: [photo] },
-    { startedAt: at(0, 0), photos: [{ capturedAt: at(0, 0) }, { capturedAt: at(0, 1) }] },
-  ]);
-});
-
 test("a visit's note finds its photos", async () => {
   const { storage, visit, photo } = await withClient();
   await storage.visits.update(visit.id, { note: "Épaule gauche" });
@@ -103,17 +77,6 @@ test("a visit's note finds its photos", async () => {
   expect((await storage.library.page({ search: "ana epaule" })).items).toMatchObject([{ id: photo.id }]);
   expect(await storage.measurements.outline({ search: "epaule" })).toHaveLength(2);
   expect(await storage.library.count({ type: "image", search: "epaule" })).toBe(0);
-});
-
-test("a visit goes with its last photo, unless it has a note", async () => {
-  const { storage, addPhoto, visit, photo } = await withClient();
-  const noted = await storage.visits.add({ note: "Sore after running" });
-  const others = [await addPhoto({ visitId: visit.id }), await addPhoto({ visitId: noted.id })];
-
-  await storage.media.remove(others.map(({ id }) => id));
-  expect(await storage.visits.list()).toHaveLength(2);
-  await storage.media.remove(photo.id);
-  expect(await storage.visits.list()).toMatchObject([{ id: noted.id, photos: [] }]);
 });
 
 test("frames follow their video to a person and a date, unless they have their own", async () => {

@@ -1,80 +1,131 @@
-import { group } from "d3-array";
-import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import isMatch from "lodash/isMatch";
 import pick from "lodash/pick";
+import { withViewConfirmed, withViewTraded } from "../visits/doubts";
+import { isOnDayOf, isUndated } from "../visits/plan";
 import { among } from "./sql";
 
-// What adding, changing and deleting photos means for their visits. Each runs inside the caller's transaction.
+// A visit is one person on one day, with one photo a view. Every edit of a photo or a visit passes through here, inside
+// the caller's transaction. Records that arrive whole, by a migration or a restore, pass through settleVisits.
 
 const HOLDS_NOTHING = "note IS NULL AND NOT EXISTS (SELECT 1 FROM media WHERE visitId = visits.id)";
 
-/** A frame shows whoever its video shows, on that day. One that was given a person or date of its own keeps it. */
-async function patchFrames(sql, stamps, video, next) {
-  const changed = ["personId", "capturedAt"].filter((key) => next[key] !== video[key]);
-  for (const frame of await sql.select("media", [["sourceVideoId = ?", video.id]])) {
+export const photosIn = (sql, visitId) => sql.select("media", [["visitId = ?", visitId]], "ORDER BY createdAt");
+
+/** Deletes the visits that these records, as they were before they went, left with neither a photo nor a note. */
+export function removeEmptiedVisits(sql, gone) {
+  const visitIds = gone.map(({ visitId }) => visitId);
+  const [theirs, ids] = among("id", visitIds);
+  return sql.remove("visits", [`${theirs} AND ${HOLDS_NOTHING}`, ids]);
+}
+
+/** A frame shows whoever its video shows, on that day. One that has a person, date or visit of its own keeps it. */
+async function editFrames(sql, stamps, video, next) {
+  const changed = ["personId", "capturedAt", "undated"].filter((key) => next[key] !== video[key]);
+  for (const frame of await sql.select("media", [["sourceVideoId = ? AND visitId IS NULL", video.id]])) {
     const inherited = changed.filter((key) => frame[key] === video[key]);
-    if (inherited.length > 0) await patchMedia(sql, stamps, [frame], pick(next, inherited));
+    if (inherited.length > 0) await editRecord(sql, stamps, frame, pick(next, inherited));
   }
 }
 
-/** Applies a patch to media records, and keeps each one's person, visit, frames and saved images in agreement. */
-export async function patchMedia(sql, stamps, records, patch) {
-  const visit = patch.visitId ? await sql.require("visits", patch.visitId) : null;
-  for (const record of records) {
-    const next = stamps.edited(record, {
-      ...(patch.capturedAt && { undated: false }),
-      ...patch,
-      ...(visit?.personId && { personId: visit.personId }),
-    });
-    if (next.personId !== record.personId) {
-      if (!visit) next.visitId = null;
-      const images = await sql.select("images", [["sourceMediaId = ? AND personId IS ?", record.id, record.personId]]);
-      const moved = images.map((image) => stamps.edited(image, { personId: next.personId }));
-      await sql.put("images", moved);
-    }
-    await sql.put("media", [next]);
-    if (record.type === "video") await patchFrames(sql, stamps, record, next);
+/** Edits one photo or video, and the saved images and frames that follow it. */
+async function editRecord(sql, stamps, record, patch) {
+  const next = stamps.edited(record, { ...(patch.capturedAt && { undated: false }), ...patch });
+  if (next.personId !== record.personId) {
+    const images = await sql.select("images", [["sourceMediaId = ? AND personId IS ?", record.id, record.personId]]);
+    const moved = images.map((image) => stamps.edited(image, { personId: next.personId }));
+    await sql.put("images", moved);
   }
+  await sql.put("media", [next]);
+  if (record.type === "video") await editFrames(sql, stamps, record, next);
+}
+
+/** Edits a visit. Its photos follow it to another person or day. */
+export async function patchVisit(sql, stamps, id, patch) {
+  const visit = await sql.require("visits", id);
+  const next = stamps.edited(visit, patch);
+  await sql.put("visits", [next]);
+  function moved(time) {
+    const shifted = new Date(Date.parse(time) + Date.parse(next.startedAt) - Date.parse(visit.startedAt));
+    return isOnDayOf(next, shifted) ? shifted.toISOString() : next.startedAt;
+  }
+  // A follow-up measures as the earlier visit did, so a visit that becomes one is due again.
+  const earlier = "SELECT id FROM visits WHERE personId = ? AND startedAt < ?";
+  const isDue = next.personId !== visit.personId && (await sql.first(earlier, [next.personId, next.startedAt]));
+  for (const photo of await photosIn(sql, visit.id)) {
+    const due = isDue && photo.analysis?.outcome === "found" && { analysis: { ...photo.analysis, measuredAs: null } };
+    const dated = patch.startedAt && { capturedAt: moved(photo.capturedAt), undated: false };
+    const following = { personId: next.personId, ...dated, ...due };
+    if (!isMatch(photo, following)) await editRecord(sql, stamps, photo, following);
+  }
+  return next;
 }
 
 /**
- * Patches some photos of a visit. A visit is one person on one day, so it follows a corrected date, and a change of
- * person unless that would take photos away from somebody.
+ * Makes room for a photo in its view of a visit, and gives the fields with which it belongs there. The photo that had
+ * the view leaves the visit. The newcomer takes the visit's date, unless it `datesVisit` or the visit has none.
  */
-async function patchInVisit(sql, stamps, visit, chosen, patch) {
-  const isChosen = ({ id }) => chosen.some((photo) => photo.id === id);
-  const others = (await sql.select("media", [["visitId = ?", visit.id]])).filter((photo) => !isChosen(photo));
-  const { personId = visit.personId, capturedAt } = patch;
-  const follows = personId === visit.personId ? capturedAt : !visit.personId || others.length === 0;
-  if (!follows || "visitId" in patch) return patchMedia(sql, stamps, chosen, patch);
+async function admit(sql, stamps, visit, photo, { datesVisit } = {}) {
+  const photos = await photosIn(sql, visit.id);
+  const replaced = photos.find(({ view }) => view === photo.view);
+  if (replaced) await editRecord(sql, stamps, replaced, { visitId: null });
 
-  const onTheDay = (time) =>
-    capturedAt ? addDays(time, differenceInCalendarDays(capturedAt, time)).toISOString() : time;
-  await sql.put("visits", [stamps.edited(visit, { personId, startedAt: onTheDay(visit.startedAt) })]);
-  const together = { visitId: visit.id, personId };
-  for (const photo of others) {
-    await patchMedia(sql, stamps, [photo], { ...together, capturedAt: onTheDay(photo.capturedAt) });
-  }
-  return patchMedia(sql, stamps, chosen, { ...patch, ...together });
+  const taken = {
+    ...(!visit.personId && photo.personId && { personId: photo.personId }),
+    ...(!photo.undated && (datesVisit || isUndated({ photos })) && { startedAt: photo.capturedAt }),
+  };
+  const joined = Object.keys(taken).length > 0 ? await patchVisit(sql, stamps, visit.id, taken) : visit;
+  return {
+    visitId: joined.id,
+    personId: joined.personId,
+    capturedAt: isOnDayOf(joined, photo.capturedAt) ? photo.capturedAt : joined.startedAt,
+    undated: Boolean(photo.undated) && photos.every(({ undated }) => undated),
+  };
 }
 
-/** Applies a patch to media records, and to the visits that must follow them. */
-export async function patchWithVisits(sql, stamps, records, patch) {
-  for (const [visitId, chosen] of group(records, (record) => record.visitId)) {
-    const visit = await sql.find("visits", visitId);
-    await (visit ? patchInVisit(sql, stamps, visit, chosen, patch) : patchMedia(sql, stamps, chosen, patch));
+/** A photo that moves to a filled view trades places, so that correcting both of a swapped pair loses neither. */
+async function vacate(sql, stamps, photo, view) {
+  const other = (await photosIn(sql, photo.visitId)).find((one) => one.view === view);
+  if (!other) return;
+  const measured = await sql.first("SELECT id FROM measurements WHERE mediaId = ? AND name IS NOT NULL", [other.id]);
+  await editRecord(sql, stamps, other, { view: photo.view, analysis: withViewTraded(other, measured) });
+}
+
+/** Brings a record's visit in line with a patch, and gives the fields that the record needs besides. */
+async function patchAround(sql, stamps, record, patch, options) {
+  const next = { ...record, ...patch };
+  if (!next.visitId || !next.view) return { visitId: null };
+  const visit = await sql.require("visits", next.visitId);
+  if (visit.id !== record.visitId) return admit(sql, stamps, visit, next, options);
+
+  const movedBy = Date.parse(next.capturedAt) - Date.parse(record.capturedAt);
+  const following = {
+    ...(next.personId !== record.personId && { personId: next.personId }),
+    ...(patch.capturedAt && { startedAt: new Date(Date.parse(visit.startedAt) + movedBy).toISOString() }),
+  };
+  if (Object.keys(following).length > 0) await patchVisit(sql, stamps, visit.id, following);
+  if (next.view !== record.view) await vacate(sql, stamps, record, next.view);
+  return {};
+}
+
+/**
+ * Edits photos and videos. A photo takes its whole visit along to another person or day, unless the patch also takes
+ * it out with `visitId: null`. A `view` that comes without an `analysis` is the user's word, and answers any doubt.
+ */
+export async function patchWithVisits(sql, stamps, records, patch, options) {
+  for (const { id, visitId } of records) {
+    // Editing one photo of a visit can change the others.
+    const record = await sql.require("media", id);
+    const isAnswer = patch.view && (record.analysis || record.visitId);
+    const answered = isAnswer && { analysis: withViewConfirmed(record, patch.view) };
+    const around = await patchAround(sql, stamps, record, patch, options);
+    const current = visitId ? await sql.require("media", id) : record;
+    await editRecord(sql, stamps, current, { ...answered, ...patch, ...around });
   }
+  await removeEmptiedVisits(sql, records);
 }
 
 /** A new record as it is to be stored. If its visit was deleted meanwhile, the photo is kept without one. */
 export async function joinVisit(sql, stamps, record) {
-  const visit = await sql.find("visits", record.visitId);
-  return { ...record, visitId: visit?.id, personId: visit?.personId ?? record.personId };
-}
-
-/** Deletes the visits that these deleted records left with neither a photo nor a note. */
-export function removeEmptiedVisits(sql, removed) {
-  const visitIds = removed.map(({ visitId }) => visitId);
-  const [theirs, ids] = among("id", visitIds);
-  return sql.remove("visits", [`${theirs} AND ${HOLDS_NOTHING}`, ids]);
+  const visit = record.view && (await sql.find("visits", record.visitId));
+  return { ...record, ...(visit ? await admit(sql, stamps, visit, record) : { visitId: null }) };
 }

@@ -1,9 +1,27 @@
-import groupBy from "lodash/groupBy";
+import { group } from "d3-array";
+import differenceBy from "lodash/differenceBy";
+import differenceWith from "lodash/differenceWith";
+import isEqual from "lodash/isEqual";
+import partition from "lodash/partition";
 import { valuesOf } from "../model/fields";
 import { VISIT } from "../model/records";
+import { awaitingAnalysis, awaitsAnalysis, isViewInDoubt, problemsOf, withDoubtsAccepted } from "../visits/doubts";
+import { openViews } from "../visits/plan";
+import { putMeasurements } from "./measurements";
 import { cleanNew, cleanPatch } from "./records";
 import { among } from "./sql";
-import { patchMedia } from "./visitRules";
+import { patchVisit, patchWithVisits, photosIn } from "./visitRules";
+
+async function withMeasurements(sql, photos) {
+  const ids = photos.map(({ id }) => id);
+  const all = await sql.select("measurements", [among("mediaId", ids)], "ORDER BY createdAt, id");
+  const byPhoto = group(all, ({ mediaId }) => mediaId);
+  return photos.map((photo) => ({ photo, measurements: byPhoto.get(photo.id) ?? [] }));
+}
+
+const measuredIn = async (sql, visitId) => withMeasurements(sql, await photosIn(sql, visitId));
+
+const MAY_HAVE_PROBLEMS = "json_array_length(analysis, '$.doubts') OR json_extract(analysis, '$.outcome') != 'found'";
 
 export default function createVisits({ database, vault, stamps }) {
   const read = (conditions, limit = -1) =>
@@ -11,9 +29,25 @@ export default function createVisits({ database, vault, stamps }) {
       const visits = await sql.select("visits", conditions, `ORDER BY startedAt DESC, id LIMIT ${Number(limit)}`);
       const ids = visits.map(({ id }) => id);
       const media = await sql.select("media", [among("visitId", ids)], "ORDER BY createdAt");
-      const photos = groupBy(await Promise.all(media.map(vault.resolve)), "visitId");
-      return visits.map((visit) => ({ ...visit, photos: photos[visit.id] ?? [] }));
+      const photos = group(await Promise.all(media.map(vault.resolve)), ({ visitId }) => visitId);
+      return visits.map((visit) => ({ ...visit, photos: photos.get(visit.id) ?? [] }));
     });
+
+  async function create(sql, fields) {
+    const created = stamps.created();
+    const visit = valuesOf(VISIT, { startedAt: created.createdAt, ...cleanNew(VISIT, fields), ...created });
+    await sql.put("visits", [visit]);
+    return visit;
+  }
+
+  // Until its photos are measured a visit stays unfinished, so that the Library leads back to it after a restart.
+  async function finishIfDone(sql, id) {
+    const visit = await sql.find("visits", id);
+    if (!visit || visit.finishedAt) return;
+    const photos = await photosIn(sql, id);
+    if (openViews({ ...visit, photos }).length > 0 || photos.some(awaitsAnalysis)) return;
+    await patchVisit(sql, stamps, id, { finishedAt: new Date().toISOString() });
+  }
 
   return {
     get: async (id) => (await read([["id = ?", id ?? null]]))[0] ?? null,
@@ -22,23 +56,76 @@ export default function createVisits({ database, vault, stamps }) {
     list: ({ personId, unfinished, limit } = {}) =>
       read([personId !== undefined && ["personId IS ?", personId], unfinished && ["finishedAt IS NULL"]], limit),
 
-    add: (fields = {}) =>
-      database.write(async (sql) => {
-        const created = stamps.created();
-        const visit = valuesOf(VISIT, { startedAt: created.createdAt, ...cleanNew(VISIT, fields), ...created });
-        await sql.put("visits", [visit]);
-        return { ...visit, photos: [] };
-      }),
+    /** Each of these photos as a `{ photo, measurements }`. */
+    withMeasurements: (photos) => database.read((sql) => withMeasurements(sql, photos)),
 
-    /** A visit that is given to another person takes its photos along. */
+    add: (fields = {}) => database.write(async (sql) => ({ ...(await create(sql, fields)), photos: [] })),
+
+    /** A visit takes its photos along to another person or day. */
     update: (id, patch) =>
       database.write(async (sql) => {
-        const before = await sql.require("visits", id);
-        const visit = stamps.edited(before, cleanPatch(VISIT, patch));
-        await sql.put("visits", [visit]);
-        if (visit.personId === before.personId) return;
-        const photos = await sql.select("media", [["visitId = ?", id]]);
-        await patchMedia(sql, stamps, photos, { visitId: id, personId: visit.personId });
+        await patchVisit(sql, stamps, id, cleanPatch(VISIT, patch));
+      }),
+
+    /** Leaves views out on purpose. A visit with none left to take is finished. */
+    skip: (id, views) =>
+      database.write(async (sql) => {
+        const visit = await sql.require("visits", id);
+        await patchVisit(sql, stamps, id, { skipped: [...new Set([...visit.skipped, ...views])] });
+        await finishIfDone(sql, id);
+      }),
+
+    /**
+     * Puts a stored photo in a view of `visit`, which is added if it is not stored, and gives the visit's id. The photo
+     * that had the view goes to the Library. With `datesVisit` the visit moves to the photo's day, else the reverse.
+     */
+    place: ({ id, personId, skipped }, photoId, view, { datesVisit } = {}) =>
+      database.write(async (sql) => {
+        const photo = await sql.require("media", photoId);
+        const fields = { personId: (await sql.find("people", personId))?.id, skipped, startedAt: photo.capturedAt };
+        const visit = (await sql.find("visits", id)) ?? (await create(sql, fields));
+        const patch = { visitId: visit.id, view, analysis: awaitingAnalysis(view) };
+        await patchWithVisits(sql, stamps, [photo], patch, { datesVisit });
+        return visit.id;
+      }),
+
+    /**
+     * Stores the `{ view, analysis, measurements }` that `decide(own, others)` gives for a photo, from the visit's
+     * `{ photo, measurements }` as they are at that moment. Gives those afterwards, or null if it is in no visit.
+     */
+    saveAnalysis: (photoId, decide) =>
+      database.write(async (sql) => {
+        const visitId = (await sql.find("media", photoId))?.visitId;
+        if (!visitId) return null;
+        const [[own], others] = partition(await measuredIn(sql, visitId), ({ photo }) => photo.id === photoId);
+        const { measurements, ...patch } = decide(own, others);
+        const dropped = differenceBy(own.measurements, measurements, "id").map(({ id }) => id);
+        await sql.remove("measurements", among("id", dropped));
+        const changed = differenceWith(measurements, own.measurements, isEqual);
+        await putMeasurements(
+          sql,
+          stamps,
+          changed.map((one) => ({ ...one, mediaId: photoId })),
+        );
+        await patchWithVisits(sql, stamps, [own.photo], patch);
+        await finishIfDone(sql, visitId);
+        return measuredIn(sql, visitId);
+      }),
+
+    acceptDoubts: (photoId, codes) =>
+      database.write(async (sql) => {
+        const photo = await sql.require("media", photoId);
+        await patchWithVisits(sql, stamps, [photo], { analysis: withDoubtsAccepted(photo, codes) });
+      }),
+
+    /** The `{ photo, measurements }` with a doubt to answer, among these photos or these measurements' photos. */
+    photosInDoubt: ({ mediaIds, measurementIds }) =>
+      database.read(async (sql) => {
+        const [listed, ids] = among("id", mediaIds ?? measurementIds);
+        const chosen = [mediaIds ? listed : `id IN (SELECT mediaId FROM measurements WHERE ${listed})`, ids];
+        const photos = await sql.select("media", [chosen, [MAY_HAVE_PROBLEMS]], "ORDER BY capturedAt DESC");
+        const isOpen = (one) => (one.photo.visitId ? problemsOf(one).length > 0 : isViewInDoubt(one.photo));
+        return (await withMeasurements(sql, photos)).filter(isOpen);
       }),
 
     /** Its photos stay in the Library. */

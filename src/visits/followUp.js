@@ -1,17 +1,78 @@
-import uniqBy from "lodash/uniqBy";
-import { saveProblem } from "../measure/angles";
-import { canMatch, matchItems } from "../compare/pairs";
+import { groups, sort } from "d3-array";
 import { detectedPoints, isSure, withMeasuredJoints } from "../body/landmarks";
-import { identityOf, namedMeasurement, promptsOf } from "../measure/named/catalog";
-import { proposeMeasurement } from "../measure/named/proposals";
+import { changeBetween } from "../change/changeBetween";
+import { canMatch, matchItems } from "../compare/pairs";
+import { saveProblem } from "../measure/angles";
+import { needsReference } from "../measure/kinds";
+import { HAND, placedBy } from "../measure/method";
+import { identityOf, isDetectable, namedMeasurement } from "../measure/named/catalog";
+import { isStanding, proposeMeasurement } from "../measure/named/proposals";
+import { VIEWS } from "../measure/named/views";
+import { readingsOf } from "../measure/readings";
+import { isViewInDoubt } from "./doubts";
 
-const isDetected = ({ source }) => source === "pose";
+// A follow-up measures as the earlier visit did, since the gap between two methods would pass for a change.
+// `earlier` is what `earlierViews` gives, and `current` is a `{ photo, measurements }` of the follow-up.
 
-const namedAmong = (measurements) =>
-  uniqBy(
-    measurements.filter(({ name }) => name),
-    identityOf,
+const isByHand = (point) => placedBy(point) === HAND;
+
+export const hasHandWork = ({ points }) => points.some(isByHand);
+
+/** A photo's named measurements by identity. Of two, the one saved last counts. */
+function byIdentity(measurements) {
+  const named = sort(measurements, ({ updatedAt }) => updatedAt).filter(({ name }) => name);
+  return new Map(named.map((measurement) => [identityOf(measurement), measurement]));
+}
+
+/** Angles beyond the standing list are followed if the user chose them, which a photo given every angle does not show. */
+function isFollowed({ measurement, photo }) {
+  const { name, view } = measurement;
+  if (!name) return true;
+  const isWanted = isStanding(name) || Boolean(photo.analysis?.outcome);
+  return view === photo.view && (hasHandWork(measurement) || (isWanted && isDetectable(name, view)));
+}
+
+/**
+ * For each view, the `{ photo, measurements }` of the latest visit before `visit` that measured it. `measured` is the
+ * person's `{ measurement, photo }`, newest photo first.
+ */
+export function earlierViews(measured, { id, startedAt }) {
+  const before = measured.filter(
+    ({ measurement, photo }) =>
+      photo.visitId &&
+      photo.visitId !== id &&
+      (!startedAt || photo.capturedAt < startedAt) &&
+      !photo.undated &&
+      !isViewInDoubt(photo) &&
+      isFollowed({ measurement, photo }),
   );
+  function latestOf(own) {
+    const [{ photo }] = own;
+    const last = own.filter((one) => one.photo.id === photo.id).map(({ measurement }) => measurement);
+    // Hand work that was left undone last time must not pass to detection now.
+    const older = groups(own, ({ measurement }) => identityOf(measurement))
+      .filter(([identity, [newest]]) => identity && newest.photo.id !== photo.id)
+      .map(([, [{ measurement }]]) => measurement)
+      .filter(({ name, view, points }) => isDetectable(name, view) && points.every(isByHand));
+    return { photo, measurements: [...last, ...older] };
+  }
+  return Object.fromEntries(groups(before, ({ photo }) => photo.view).map(([view, own]) => [view, latestOf(own)]));
+}
+
+/** Whether every earlier measurement of the same thing is read in the picture's plane, and `isAlike` otherwise. */
+function wasUncorrected(naming, earlier, isAlike) {
+  const before = [naming.view, VIEWS[naming.view].opposite]
+    .map((view) => byIdentity(earlier[view]?.measurements ?? []).get(identityOf(naming)))
+    .filter((one) => one && isAlike(one));
+  return before.length > 0 && before.every(({ viewpoint }) => !viewpoint);
+}
+
+/** A measurement with the photo's viewpoint, unless only that would set it apart from the earlier ones. */
+function correctedAsBefore(measurement, viewpoint, earlier) {
+  const [way = HAND] = measurement.points.map(placedBy);
+  const isAlike = ({ points }) => (way === HAND ? points.every(isByHand) : points.map(placedBy).includes(way));
+  return { ...measurement, viewpoint: wasUncorrected(measurement, earlier, isAlike) ? null : (viewpoint ?? null) };
+}
 
 function repeatPlain({ kind, reference, points }, landmarks, photo) {
   const names = points.map(({ landmark }) => landmark);
@@ -20,48 +81,77 @@ function repeatPlain({ kind, reference, points }, landmarks, photo) {
 }
 
 /**
- * The earlier measurements that detection can repeat on a new photo. One that was placed wholly by hand is left to the
- * hand again: the model's joints lie elsewhere than palpated points, and the gap would pass for a change.
+ * What detection gives a visit's photo, from its `posture` by `analyzePosture`: the standing list and what the user
+ * added to it last time, less what was placed wholly by hand then. Gives `{ measurements, incomplete }`.
  */
-export function repeatMeasurements(earlier, landmarks, photo) {
-  const named = namedAmong(earlier.filter(({ points }) => points.some(isDetected)));
-  return [
-    ...named.map((choice) => proposeMeasurement(choice, landmarks, photo)),
-    ...earlier.filter(({ name }) => !name).map((plain) => repeatPlain(plain, landmarks, photo)),
-  ].filter(Boolean);
+export function followUp(posture, photo, earlier) {
+  const before = earlier[posture.view]?.measurements ?? [];
+  const named = byIdentity(before);
+  const isForDetection = (naming) => !named.get(identityOf(naming))?.points.every(isByHand);
+  const listed = new Set(posture.measurements.map(identityOf));
+  const added = [...named.values()]
+    .filter((measurement) => !listed.has(identityOf(measurement)))
+    .map((naming) => proposeMeasurement(naming, posture.landmarks, photo));
+  const plain = before.filter(({ name }) => !name).map((one) => repeatPlain(one, posture.landmarks, photo));
+  return {
+    measurements: [
+      ...[...posture.measurements, ...added]
+        .filter((measurement) => measurement && isForDetection(measurement))
+        .map((measurement) => correctedAsBefore(measurement, posture.viewpoint, earlier)),
+      ...plain.filter(Boolean),
+    ],
+    incomplete: posture.incomplete.filter(({ measurement }) => isForDetection(measurement)),
+  };
 }
 
-// Below, `earlier` and `current` are a view at two visits, each as `{ photo, measurements }`.
+/** A view's plain measurements at two visits, paired by where they lie on the body. */
+const plainPairs = (before, current) =>
+  matchItems(...[before, current].map(withMeasuredJoints)).pairs.filter(({ left }) => !left.name);
 
-export const pairsBetween = (earlier, current) => matchItems(...[earlier, current].map(withMeasuredJoints)).pairs;
+/** The change in each value of a plain measurement, against the one on the same part of the body `before`. */
+export function plainChanges(measurement, current, before, decimals) {
+  // A plain tilt changes in two ways, in the picture and levelled, and only Compare has room for both.
+  if (!before || measurement.name || needsReference(measurement.kind)) return [];
+  const pair = plainPairs(before, current).find(({ right, doubtful }) => right === measurement && !doubtful);
+  if (!pair) return [];
+  const then = readingsOf(pair.left, before.photo);
+  if (pair.reversed) then.reverse();
+  return readingsOf(measurement, current.photo).map((now, index) => changeBetween(then[index], now, decimals));
+}
 
-/** The earlier measurements that the new photo still lacks, without points. A plain one has its `earlier` ones to show. */
+function namedToPlace(earlier, { photo, measurements }) {
+  const present = byIdentity(measurements.filter(({ view }) => view === photo.view));
+  return [...byIdentity(earlier[photo.view].measurements)].flatMap(([identity, before]) => {
+    const now = present.get(identity);
+    const afresh = correctedAsBefore(namedMeasurement(before), photo.analysis?.viewpoint, earlier);
+    if (!now) return [afresh];
+    const isDue = before.points.map((point, index) => isByHand(point) && !isByHand(now.points[index]));
+    if (isDue.every(Boolean)) return [{ ...afresh, id: now.id }];
+    return isDue.includes(true) ? [{ ...now, askIndex: isDue.indexOf(true) }] : [];
+  });
+}
+
+function plainToPlace(before, current) {
+  const paired = plainPairs(before, current).flatMap(({ left, right }) => [left, right]);
+  const isSingle = (measurement) => !measurement.name && !paired.includes(measurement);
+  return before.measurements
+    .filter((one) => isSingle(one) && !current.measurements.some((other) => isSingle(other) && canMatch(other, one)))
+    .map(({ kind, reference, points }) => ({ kind, reference, points: [], earlier: { photo: before.photo, points } }));
+}
+
+/**
+ * What a visit's photo still needs from a hand, as Measure takes it: `unsure` measurements, which lack one point, and
+ * those to place `asBefore`. One with an `askIndex` needs only that point; one with an `id` replaces a detected one.
+ */
 export function stillToPlace(earlier, current) {
-  const paired = pairsBetween(earlier, current).flatMap(({ left, right }) => [left, right]);
-  const isSingle = (measurement) => !paired.includes(measurement);
-  const lackedBy = (others) => (measurement) => !others.some((other) => canMatch(other, measurement));
-  const named = namedAmong(earlier.measurements).filter(lackedBy(current.measurements));
-  const plain = earlier.measurements
-    .filter((measurement) => !measurement.name && isSingle(measurement))
-    .filter(lackedBy(current.measurements.filter(isSingle)));
-  return [
-    ...named.map(namedMeasurement),
-    ...plain.map(({ kind, reference, points }) => ({
-      kind,
-      reference,
-      points: [],
-      earlier: { photo: earlier.photo, points },
-    })),
-  ];
-}
-
-/** The labels of the points that were corrected by hand last time, and now lie where detection put them. */
-export function stillToCheck(earlier, current) {
-  const labels = pairsBetween(earlier, current)
-    .filter(({ left }) => left.name)
-    .flatMap(({ left, right }) =>
-      promptsOf(right).filter((_, index) => !isDetected(left.points[index]) && isDetected(right.points[index])),
-    )
-    .map(({ label }) => label);
-  return [...new Set(labels)];
+  const { photo, measurements } = current;
+  if (isViewInDoubt(photo)) return { unsure: [], asBefore: [] };
+  const present = byIdentity(measurements.filter(({ view }) => view === photo.view));
+  const unsure = (photo.analysis?.incomplete ?? [])
+    .filter((one) => one.view === photo.view && !present.has(identityOf(one)))
+    .map((one) => correctedAsBefore({ ...namedMeasurement(one), ...one }, photo.analysis.viewpoint, earlier));
+  const isOffered = (one) => unsure.some((other) => identityOf(other) === identityOf(one));
+  const before = earlier[photo.view];
+  const asBefore = before ? [...namedToPlace(earlier, current), ...plainToPlace(before, current)] : [];
+  return { unsure, asBefore: asBefore.filter((one) => !isOffered(one)) };
 }

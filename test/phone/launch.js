@@ -9,6 +9,7 @@ import { databases } from "./expoSqlite";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
 jest.mock("expo-audio", () => require("./expoAudio"));
+jest.mock("expo-speech", () => require("./expoSpeech"));
 jest.mock("expo-camera", () => require("./expoCamera"));
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-file-system", () => require("./expoFileSystem"));

@@ -8,14 +8,14 @@ import Touchable from "../ui/Touchable";
 const STOP_LABELS = { counting: "Cancel timer", recording: "Stop recording" };
 
 /** The import disc, the shutter and the camera switch. The shutter also stops what it started. */
-export default function ShutterRow({ camera, mode, label, onShoot, onImport }) {
+export default function ShutterRow({ camera, mode, label, waiting, onShoot, onImport }) {
   const phase = useStore(camera, (state) => state.phase);
   const ready = useStore(camera, (state) => state.status === "ready");
   const { cameraFacing, update } = useSettings();
   const otherFacing = cameraFacing === "back" ? "front" : "back";
   const stopLabel = STOP_LABELS[phase];
-  const working = phase === "shooting" || phase === "saving";
-  const disc = { tone: "dark", size: 64, disabled: phase !== "idle" };
+  const working = phase === "shooting" || phase === "saving" || (waiting && phase === "idle");
+  const disc = { tone: "dark", size: 64, disabled: waiting || phase !== "idle" };
 
   return (
     <View style={styles.row}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import useShotReminder from "../../state/capture/useShotReminder";
 import useStored from "../../state/useStored";
 import { space } from "../../theme";
+import { isOnDayOf, openViews } from "../../visits/plan";
 import Chip from "../ui/Chip";
 
 /** Quiet pointers to what is left undone. */
@@ -11,14 +12,15 @@ export default function Reminders() {
   const { data: [visit] = [] } = useStored((storage) => storage.visits.list({ unfinished: true, limit: 1 }));
   const { data: backupIsDue } = useStored((storage) => storage.backups.isDue());
   const unsavedShots = useShotReminder();
+  const canResume = visit && isOnDayOf(visit, new Date()) && openViews(visit).length > 0;
 
   const reminders = [
     unsavedShots,
     visit?.photos.length > 0 && {
-      label: "Resume visit",
+      label: canResume ? "Resume visit" : "Unfinished visit",
       icon: "body",
       tone: "tinted",
-      onPress: () => navigation.navigate("Visit", { visitId: visit.id }),
+      onPress: () => navigation.navigate(canResume ? "Visit" : "VisitReview", { visitId: visit.id }),
     },
     backupIsDue && {
       label: "A month of records has no backup",

@@ -1,10 +1,13 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
-import { useApp } from "../../state/AppContext";
+import { historyOf, historyUpTo, latestChanges } from "../../change/history";
+import useSettings from "../../state/useSettings";
+import useMeasuring from "../../state/visits/useMeasuring";
 import useReviewActions from "../../state/visits/useReviewActions";
-import { formatDate } from "../../utils/dates";
-import { openViews } from "../../visits/plan";
+import { formatTaken } from "../../utils/dates";
+import { isUndated, openViews } from "../../visits/plan";
+import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
+import ChangeRow from "../change/ChangeRow";
 import DateModal from "../library/DateModal";
 import PersonPickerModal from "../people/PersonPickerModal";
 import ActionRow from "../ui/ActionRow";
@@ -12,37 +15,38 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Page from "../ui/Page";
 import Row from "../ui/Row";
-import SlotDetails from "./SlotDetails";
-import SlotTile from "./SlotTile";
+import ViewDetails from "./ViewDetails";
+import ViewTile from "./ViewTile";
+import VisitAnswer from "./VisitAnswer";
+import VisitTasks, { tasksOf } from "./VisitTasks";
 
-// What was found for one view no longer holds once the user has corrected the view.
-function findingFor({ photo, view }, findings) {
-  const finding = findings[photo?.id];
-  return (finding?.view ?? view) === view ? finding : undefined;
-}
-
-export default function VisitReview({ visit, person, slots }) {
-  const findings = useStore(useApp().stores.analysis, (state) => state.findings);
-  const actions = useReviewActions({ visit, slots });
-  const [chosenKey, setChosenKey] = useState(null);
+/** A visit as `readReview` gives it: whether the person has changed, what is left to check, the photos, the values. */
+export default function VisitReview({ visit, person, views, measured }) {
+  const decimals = useSettings((settings) => settings.decimals);
+  const isMeasuring = useMeasuring(visit);
+  const actions = useReviewActions({ visit });
+  const [chosenView, setChosenView] = useState(null);
   const [pickingPerson, setPickingPerson] = useState(false);
   const [changingDate, setChangingDate] = useState(false);
-  const chosen = slots.find(({ key }) => key === chosenKey) ?? slots.find(({ photo }) => photo) ?? slots[0];
-  const unfinished = !visit.finishedAt && openViews(visit).length > 0;
 
-  const personRow = (
-    <Row
-      icon={person ? "person" : "person-add"}
-      title={person ? "Person" : "Assign to a person"}
-      subtitle={person?.name ?? "To follow their angles over time"}
-      onPress={() => setPickingPerson(true)}
-    />
+  const history = useMemo(() => historyUpTo(historyOf(measured), visit.id), [measured, visit.id]);
+  const values = useMemo(() => history.map((own) => latestChanges(own, decimals)), [history, decimals]);
+  const firsts = values.filter(({ sincePrevious }) => !sincePrevious).map(({ value }) => value);
+
+  const settled = views.filter(({ photo }) => !isMeasuring(photo));
+  const pending = settled.length < views.length;
+  const tasks = tasksOf(
+    { visit, views: settled, values: pending ? [] : values },
+    { ...actions, setDate: () => setChangingDate(true) },
   );
+  const shown = views.find(({ view }) => view === chosenView);
+  const unfinished = !visit.finishedAt && openViews(visit).length > 0;
+  const date = formatTaken({ capturedAt: visit.startedAt, undated: isUndated(visit) });
 
   return (
     <Page
       title="Visit review"
-      subtitle={[formatDate(visit.startedAt), person?.name].filter(Boolean).join(" · ")}
+      subtitle={[date, person?.name].filter(Boolean).join(" · ")}
       footer={
         <ActionRow>
           {unfinished && <Button label="Resume visit" icon="camera" onPress={actions.resume} />}
@@ -56,39 +60,47 @@ export default function VisitReview({ visit, person, slots }) {
         </ActionRow>
       }
     >
-      {!person && <Card rows>{personRow}</Card>}
+      <VisitAnswer
+        {...{ visit, person, views, values, pending }}
+        hasTasks={tasks.length > 0}
+        onAssign={() => setPickingPerson(true)}
+      />
+      <VisitTasks tasks={tasks} />
+      {!pending && <AnalyzeAgainCard history={history} />}
       <View role="group" aria-label="Views" style={styles.tiles}>
-        {slots.map((slot) => (
-          <SlotTile
-            key={slot.key}
-            slot={slot}
-            finding={findingFor(slot, findings)}
-            selected={slot === chosen}
-            onPress={() => setChosenKey(slot.key)}
+        {views.map((one) => (
+          <ViewTile
+            key={one.view}
+            shown={one}
+            pending={isMeasuring(one.photo)}
+            selected={one === shown}
+            onPress={() => setChosenView(one === shown ? null : one.view)}
           />
         ))}
       </View>
-      <SlotDetails slot={chosen} finding={findingFor(chosen, findings)} actions={actions} />
+      {shown && <ViewDetails shown={shown} pending={isMeasuring(shown.photo)} actions={actions} />}
+      {!pending && firsts.length > 0 && (
+        <Card
+          rows
+          title={firsts.length < values.length ? "Measured for the first time" : "This visit’s values"}
+          footer="Opposite views give one value between them."
+        >
+          {firsts.map((value) => (
+            <ChangeRow key={value.key} value={value} />
+          ))}
+        </Card>
+      )}
       <Card rows>
         <Row icon="create" title={visit.note ? "Note" : "Add note"} subtitle={visit.note} onPress={actions.editNote} />
-        {visit.photos.length > 0 && (
-          <Row
-            icon="calendar"
-            title="Change date"
-            subtitle={formatDate(visit.startedAt)}
-            onPress={() => setChangingDate(true)}
-          />
+        <Row icon="calendar" title="Change date" subtitle={date} onPress={() => setChangingDate(true)} />
+        {person && <Row icon="person" title="Person" subtitle={person.name} onPress={() => setPickingPerson(true)} />}
+        {unfinished && (
+          <Row icon="flag" title="Finish visit" subtitle="Skips the views that are left" onPress={actions.finish} />
         )}
-        {person && personRow}
       </Card>
       <Button label="Delete visit" tone="plainDanger" onPress={actions.remove} />
       {changingDate && (
-        <DateModal
-          ofVisit
-          value={visit.photos[0].capturedAt}
-          save={actions.changeDate}
-          onClose={() => setChangingDate(false)}
-        />
+        <DateModal ofVisit value={visit.startedAt} save={actions.changeDate} onClose={() => setChangingDate(false)} />
       )}
       <PersonPickerModal
         visible={pickingPerson}

@@ -6,7 +6,7 @@ import { identityOf } from "../../measure/named/catalog";
 import { PLANES, VIEWS } from "../../measure/named/views";
 import { readingsOf, titleOf } from "../../measure/readings";
 import { annotationsOf } from "../../overlay/annotations";
-import { isViewInDoubt } from "../../visits/doubts";
+import { doubtFinding, isViewInDoubt, problemsOf } from "../../visits/doubts";
 
 const SECTIONS = { ...PLANES, plain: "Other angles" };
 
@@ -33,9 +33,9 @@ const plainItems = ({ photo, measurements }) =>
     }));
 
 /** What a reader must know before trusting a view, as one line, or null. */
-function cautionOf({ title, photo }) {
+function cautionOf({ title, photo, measurements }) {
   const sentences = [
-    isViewInDoubt(photo) && "The view is in doubt.",
+    ...problemsOf({ photo, measurements }).map(doubtFinding),
     photo.undated && "The photo has no date.",
     (photo.undated || isViewInDoubt(photo)) && "Its named measurements are left out.",
   ].filter(Boolean);

@@ -5,6 +5,7 @@ import { useApp } from "../AppContext";
 import { useCoverReview } from "../faces/useCoverFaces";
 import useDialogs from "../useDialogs";
 import useSettings from "../useSettings";
+import useDoubtCheck from "../visits/useDoubtCheck";
 import useReports from "./useReports";
 
 const tooManyPages = (count) => ({
@@ -25,6 +26,7 @@ export default function useShareMeasurements() {
   const dialogs = useDialogs();
   const decimals = useSettings((settings) => settings.decimals);
   const reviewCovers = useCoverReview();
+  const mayShare = useDoubtCheck();
   const { sharePdf, shareCsv } = useReports();
 
   async function shareReport(measured, nameParts, coverFaces) {
@@ -39,6 +41,7 @@ export default function useShareMeasurements() {
   return async (ids, { format, layout, dialect, coverFaces, personName }) => {
     const few = ids.length <= MOST_PAGES;
     if (format === "PDF" && !few) return dialogs.alert(tooManyPages(ids.length));
+    if (!(await mayShare({ measurementIds: ids }))) return undefined;
     const words = { busy: `Making the ${format}`, failure: "Could not read the measurements" };
     const measured = few ? await dialogs.run(words, () => readMeasured(storage, ids)) : [];
     if (!measured) return undefined;

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { useStore } from "zustand";
 import visitReport from "../../reports/visit/visitReport";
-import { useApp } from "../AppContext";
 import useCoverFaces from "../faces/useCoverFaces";
 import useDialogs from "../useDialogs";
+import useMeasuring from "../visits/useMeasuring";
 import useReports from "./useReports";
 
 /** Sharing a visit's report, whose `contents` are from `readContents`. */
@@ -14,9 +13,7 @@ export default function useVisitReport(contents, decimals) {
   const { paper, sharePdf } = useReports();
   const photos = views.map(({ photo }) => photo);
   const faces = useCoverFaces(photos);
-  const analyzing = useStore(useApp().stores.analysis, ({ findings }) =>
-    photos.some(({ id }) => findings[id]?.pending),
-  );
+  const analyzing = photos.some(useMeasuring(visit));
 
   const review = () => navigation.popTo("VisitReview", { visitId: visit.id });
 

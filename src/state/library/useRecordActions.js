@@ -1,6 +1,7 @@
 import { useApp } from "../AppContext";
 import { noteOption, renameOption } from "../textOptions";
 import useDialogs from "../useDialogs";
+import assignRecords from "../visits/assignRecords";
 import { deletionQuestion } from "./wording";
 
 /** What can be done to photos, videos and measurement images alike. A list holds records of one `type`. */
@@ -28,8 +29,7 @@ export default function useRecordActions() {
       noteOption(dialogs, { value: record.note, save: (note) => update([record], { note }) }),
     ],
 
-    assign: (records, personId) =>
-      succeeds({ busy: "Assigning", failure: "Could not assign" }, () => update(records, { personId })),
+    assign: (records, personId) => assignRecords({ storage, dialogs, update }, records, personId),
 
     /** Asks first. Gives whether the records were deleted. */
     remove: async (records) =>

@@ -1,56 +1,52 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand";
-import { identityOf } from "../../measure/named/catalog";
-import { TIME_LIMIT_MS } from "../../pose/detect";
-import { messageFor } from "../../utils/errors";
-import analyzeView from "../../visits/analyzeView";
-import earlierViews from "../../visits/earlierViews";
+import { awaitsAnalysis } from "../../visits/doubts";
+import analyzePhoto, { detectInFull } from "./analyzePhoto";
 
-/** Measures visit photos while the user carries on. `findings` holds `{ pending, warnings }` by photo id. */
+/** Measures visit photos while the user carries on. `pending` has a key for each photo that waits or is being measured. */
 export default function createAnalysisStore({ device, storage }) {
   // One at a time, or waiting for the model would use up each photo's time limit.
   const turn = new Mutex();
 
-  const detect = (uri) => device.pose.detectPose(uri).catch(() => []);
+  return createStore((set, get) => {
+    function count(id, step) {
+      const { [id]: jobs = 0, ...others } = get().pending;
+      set({ pending: jobs + step > 0 ? { ...others, [id]: jobs + step } : others });
+    }
 
-  // Loading the models can use up a first detection's time, which leaves a rough pose or none.
-  async function detectInFull(uri) {
-    const startedAt = Date.now();
-    const landmarks = await detect(uri);
-    if (Date.now() - startedAt < TIME_LIMIT_MS) return landmarks;
-    const again = await detect(uri);
-    return again.length > 0 ? again : landmarks;
-  }
+    function inTurn({ id }, job) {
+      count(id, 1);
+      return turn.runExclusive(job).finally(() => count(id, -1));
+    }
 
-  async function measure({ id, uri }) {
-    const landmarks = await detectInFull(uri);
-    // The photo may have been deleted, levelled or measured by hand meanwhile.
-    const photo = await storage.media.get(id);
-    const visit = await storage.visits.get(photo?.visitId);
-    if (!visit) return { usable: false, warnings: [] };
+    const analyze = ({ id }, options) => analyzePhoto({ storage, pose: device.pose }, id, options);
 
-    const { measurements, ...finding } = analyzeView(landmarks, photo, await earlierViews(storage, visit));
-    if (finding.view !== photo.view) await storage.media.update(id, { view: finding.view });
-    const present = (await storage.measurements.forMedia(id)).map(identityOf).filter(Boolean);
-    const fresh = measurements.filter((measurement) => !present.includes(identityOf(measurement)));
-    await storage.measurements.save(fresh.map((measurement) => ({ ...measurement, mediaId: id })));
-    return finding;
-  }
+    async function isDue({ id }) {
+      const photo = await storage.media.get(id);
+      if (!photo?.uri) return false;
+      return photo.analysis ? awaitsAnalysis(photo) : (await storage.measurements.forMedia(id)).length === 0;
+    }
 
-  return createStore((set) => {
-    const note = (id, finding) => set(({ findings }) => ({ findings: { ...findings, [id]: finding } }));
     return {
-      findings: {},
+      pending: {},
 
-      /** Gives `{ view, usable, warnings }`. A failure is one of the warnings. */
-      async analyze(photo) {
-        note(photo.id, { pending: true, warnings: [] });
-        const finding = await turn
-          .runExclusive(() => measure(photo))
-          .catch((error) => ({ usable: false, warnings: [messageFor(error)] }));
-        note(photo.id, finding);
-        return { view: photo.view, ...finding };
-      },
+      /** As `analyzePhoto`. */
+      analyze: (photo, options) => inTurn(photo, () => analyze(photo, options)),
+
+      /** Stores one of the answers of `questionAbout` that need no other screen. */
+      answer: (photo, { action, codes, view }) =>
+        action === "accept" ? storage.visits.acceptDoubts(photo.id, codes) : get().analyze(photo, { view }),
+
+      /** Only detects, for a photo that is not in its visit yet. */
+      detect: (photo) => inTurn(photo, () => detectInFull(device.pose, photo)),
+
+      /** Measures those of a visit's photos that a restart or a change of view left unmeasured. */
+      catchUp: ({ photos }) =>
+        Promise.all(
+          photos.map(async (photo) => {
+            if (await isDue(photo)) await inTurn(photo, async () => (await isDue(photo)) && analyze(photo));
+          }),
+        ),
     };
   });
 }

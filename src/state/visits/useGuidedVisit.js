@@ -1,63 +1,70 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
-import { VIEWS } from "../../measure/named/views";
+import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import { useApp } from "../AppContext";
 import useImport from "../library/useImport";
 import useDialogs from "../useDialogs";
 import createVisitStore from "./createVisitStore";
 import runHandsFree from "./runHandsFree";
-import visitToOpen from "./visitToOpen";
 
-/** The guided visit's state and what its buttons do. After the last view it leads to the review. */
+/** The guided visit's state and what its buttons do. Once the last view is taken and checked, it leads to the review. */
 export default function useGuidedVisit(camera, { visitId, personId, view: onlyView } = {}) {
   const { device, storage, stores } = useApp();
   const dialogs = useDialogs();
   const navigation = useNavigation();
   const { importMedia } = useImport();
   const [session] = useState(() => createVisitStore({ storage, stores }));
-  const [handsFree, setHandsFree] = useState(false);
-  const { visit, queue, open, fill, advance, swapSides } = useStore(session);
-  const [view] = queue;
+  // What hands-free said last, for as long as it runs.
+  const [spoken, setSpoken] = useState(null);
+  const [busy, setBusy] = useState(false);
+  const { visit, view, facing, checking, flawed, open, fill, skip, answer } = useStore(session);
+  const isOver = Boolean(visit) && !view && checking === 0 && flawed.length === 0 && !spoken;
 
   useEffect(() => {
-    dialogs.run({ failure: "Could not open the visit" }, async () =>
-      open({ personId, view: onlyView, visit: await visitToOpen({ storage, dialogs }, { visitId, personId }) }),
-    );
-  }, [storage, dialogs, open, visitId, personId, onlyView]);
+    dialogs
+      .run({ failure: "Could not open the visit" }, () => open({ visitId, personId, view: onlyView }))
+      .then((opened) => opened || navigation.goBack());
+  }, [dialogs, navigation, open, visitId, personId, onlyView]);
+
+  // Goes back to the review that asked for a retake, or else takes this screen's place.
+  const review = () => navigation.popTo("VisitReview", { visitId: visit.id });
 
   useEffect(() => {
-    if (!visit || view || camera.getState().leaving || !navigation.isFocused()) return;
-    // Goes back to the review that asked for a retake, or else takes this screen's place.
-    if (visit.id) navigation.popTo("VisitReview", { visitId: visit.id });
+    if (!isOver || camera.getState().leaving || !navigation.isFocused()) return;
+    if (visit.id) review();
     else navigation.goBack();
-  }, [navigation, camera, visit, view]);
+  });
 
   const { perform, shoot } = camera.getState();
-  const action = (failure, task) => () => perform((signal) => dialogs.run({ failure }, () => task(signal)));
 
-  async function fillAndMoveOn(storePhoto) {
-    const filled = await fill(storePhoto);
-    if (!filled) return;
-    await advance();
-    filled.analysis.then((finding) => {
-      swapSides(view, finding.view);
-      if (finding.view !== view) dialogs.toast(`Kept as the view ${VIEWS[finding.view].phrase}`);
+  // Each press moves on to the next view, which the second half of a double tap must not reach.
+  const action = (failure, task) => () =>
+    perform(async (signal) => {
+      setBusy(true);
+      const rested = new Promise((resolve) => setTimeout(resolve, SECOND_TAP_MS));
+      await Promise.all([dialogs.run({ failure }, () => task(signal)), rested]);
+      setBusy(false);
     });
+
+  function say(words) {
+    setSpoken(words);
+    device.speech.say(words);
   }
 
   return {
-    visit,
-    view,
-    handsFree,
-    shoot: action("Could not save the photo", () => fillAndMoveOn(shoot)),
+    ...{ visit, view, facing, busy, spoken, answer, review },
+    question: busy ? null : flawed[0],
+    shoot: action("Could not save the photo", () => fill(shoot, "camera")),
     importPhoto: action("Could not import", () =>
-      fillAndMoveOn((fields) => importMedia({ fields, photosOnly: true, open: false })),
+      fill((fields) => importMedia({ fields, photosOnly: true, open: false }), "import"),
     ),
-    skip: action("Could not skip this view", advance),
+    skip: action("Could not skip this view", skip),
     startHandsFree: action("Could not save the photo", (signal) => {
-      setHandsFree(true);
-      return runHandsFree({ camera, session, shoot, sounds: device.sounds, signal }).finally(() => setHandsFree(false));
+      signal.addEventListener("abort", device.speech.stop);
+      return runHandsFree({ camera, session, shoot, say, sounds: device.sounds, signal }).finally(() =>
+        setSpoken(null),
+      );
     }),
   };
 }

@@ -1,53 +1,91 @@
 import { useNavigation } from "@react-navigation/native";
+import { VIEWS } from "../../measure/named/views";
+import { colors } from "../../theme";
+import { openViews, VISIT_VIEWS } from "../../visits/plan";
 import { useApp } from "../AppContext";
+import useImport from "../library/useImport";
+import { noteOption } from "../textOptions";
 import useDialogs from "../useDialogs";
+import addToVisit from "./addToVisit";
 
-/** What the buttons of a visit's review do. */
-export default function useReviewActions({ visit, slots }) {
+/** What the buttons of a visit's review do. Most take one of its `views`, as `readReview` gives them. */
+export default function useReviewActions({ visit }) {
   const { storage, stores } = useApp();
   const dialogs = useDialogs();
   const navigation = useNavigation();
+  const { importMedia } = useImport();
+  const analysis = stores.analysis.getState();
   const visitId = visit.id;
+  const attempt = (failure, task) => dialogs.run({ failure }, task);
 
-  const hasHandWork = (view) =>
-    slots
-      .flatMap((slot) => (slot.view === view ? slot.measurements : []))
-      .some(({ points }) => points.some(({ source }) => source === "manual"));
+  const adjust = ({ photo }, measurementId) => navigation.navigate("Measure", { mediaId: photo.id, measurementId });
+  const take = ({ view }) => navigation.navigate("Visit", { visitId, view });
+  const chooseFromLibrary = ({ view }) => navigation.navigate("VisitPhotoPicker", { visitId, view });
 
-  const confirmRetake = () =>
-    dialogs.confirm({
-      title: "Retake this view?",
-      message: "The new photo replaces this one, along with the points that you placed on it.",
-      confirmLabel: "Retake",
-      danger: true,
+  function answer(one, reply) {
+    if (reply.action === "retake") return take(one);
+    if (reply.action === "place") return adjust(one);
+    return attempt("Could not measure the photo", () => analysis.answer(one.photo, reply));
+  }
+
+  const importPhoto = ({ view }) =>
+    attempt("Could not add the photo", async () => {
+      const photo = await importMedia({ fields: { personId: visit.personId, view }, photosOnly: true, open: false });
+      const added = photo && (await addToVisit({ storage, stores }, { visit, view, photo, source: "import" }));
+      if (!added?.visitId) return;
+      navigation.setParams({ visitId: added.visitId });
+      await added.analyzed;
+    });
+
+  async function correctView(one) {
+    const view = await dialogs.choose({
+      title: "Which view is this?",
+      options: VISIT_VIEWS.map((value) => {
+        const { title, facing } = VIEWS[value];
+        return { icon: "body", title, subtitle: facing, value, selected: value === one.view };
+      }),
+    });
+    if (view) await answer(one, { action: "confirm", view });
+  }
+
+  const takeOut = ({ photo }) =>
+    attempt("Could not remove the photo", async () => {
+      if (visit.photos.length === 1 && !visit.note) navigation.goBack();
+      await storage.media.update(photo.id, { visitId: null });
+      dialogs.toast("The photo stays in the Library");
     });
 
   return {
-    adjust: ({ photo }, measurementId) => navigation.navigate("Measure", { mediaId: photo.id, measurementId }),
-    place: ({ photo, toPlace }) => navigation.navigate("Measure", { mediaId: photo.id, place: toPlace }),
-    analyze: ({ photo }) => stores.analysis.getState().analyze(photo),
+    ...{ adjust, take, importPhoto, chooseFromLibrary, answer },
+    analyze: (one) => answer(one, { action: "analyze" }),
+    place: ({ photo }, place) => navigation.navigate("Measure", { mediaId: photo.id, place }),
     openReport: () => navigation.navigate("VisitReport", { visitId }),
     resume: () => navigation.navigate("Visit", { visitId }),
+    finish: () => attempt("Could not finish the visit", () => storage.visits.skip(visitId, openViews(visit))),
 
-    async take({ view }) {
-      if (!hasHandWork(view) || (await confirmRetake())) navigation.navigate("Visit", { visitId, view });
+    async openMenu(one) {
+      const action = await dialogs.choose({
+        title: VIEWS[one.view].title,
+        options: [
+          { icon: "images", title: "Import another photo", value: importPhoto },
+          { icon: "albums", title: "Use a Library photo", value: chooseFromLibrary },
+          { icon: "sync", title: "Correct the view", value: correctView },
+          { icon: "remove-circle", title: "Remove from the visit", color: colors.danger, value: takeOut },
+        ],
+      });
+      await action?.(one);
     },
 
     assign: (person) =>
-      dialogs.run({ failure: "Could not assign the visit" }, () =>
-        storage.visits.update(visitId, { personId: person?.id ?? null }),
-      ),
+      attempt("Could not assign the visit", () => storage.visits.update(visitId, { personId: person?.id ?? null })),
 
-    changeDate: (capturedAt) => storage.media.update(visit.photos[0].id, { capturedAt }),
+    changeDate: (startedAt) => storage.visits.update(visitId, { startedAt }),
 
-    editNote: () =>
-      dialogs.prompt({
-        title: "Visit note",
-        label: "Note",
-        value: visit.note ?? "",
-        multiline: true,
-        save: (note) => storage.visits.update(visitId, { note }),
-      }),
+    editNote: noteOption(dialogs, {
+      title: "Visit note",
+      value: visit.note,
+      save: (note) => storage.visits.update(visitId, { note }),
+    }).value,
 
     async remove() {
       const confirmed = await dialogs.confirm({
@@ -57,7 +95,7 @@ export default function useReviewActions({ visit, slots }) {
         danger: true,
       });
       if (!confirmed) return;
-      await dialogs.run({ failure: "Could not delete the visit" }, async () => {
+      await attempt("Could not delete the visit", async () => {
         await storage.visits.remove(visitId);
         navigation.goBack();
       });

@@ -1,133 +1,259 @@
 import { drawFigure } from "../../../dev/figure";
-import createTestStorage from "../../../test/createTestStorage";
-import earlierViews from "../../visits/earlierViews";
-import readReview from "../../visits/readReview";
-import createAnalysisStore from "./createAnalysisStore";
-import createVisitStore from "./createVisitStore";
-import runHandsFree from "./runHandsFree";
-import visitToOpen from "./visitToOpen";
+import createVisitApp, { onDay, setDay } from "../../../test/createVisitApp";
+import { placedOnFigure } from "../../../test/figureMeasurements";
+import addToVisit from "./addToVisit";
+import adoptLatePhoto from "./adoptLatePhoto";
+import assignRecords from "./assignRecords";
 
-/** A visit on real storage, in which the person shows the given sides in turn; null is an empty room. */
-async function visitShowing(...shown) {
-  const { storage, addPhoto } = await createTestStorage();
-  async function detectPose() {
-    const view = shown.shift();
-    if (view === "late") jest.setSystemTime(Date.now() + 10000);
-    return view && view !== "late" ? drawFigure({ view }).landmarks : [];
-  }
-  const analysis = createAnalysisStore({ device: { pose: { detectPose } }, storage });
-  const session = createVisitStore({ storage, stores: { analysis } });
-  const { open, fill, advance } = session.getState();
-  await open({});
+const ROUND = ["front", "right", "back", "left"];
+const head = (forwardHead) => ({ view: "right", pose: { forwardHead } });
+const dayOf = (time) => new Date(time).getDate();
+const daysOf = ({ startedAt, photos }) => [startedAt, ...photos.map(({ capturedAt }) => capturedAt)].map(dayOf);
 
-  return {
-    ...{ storage, addPhoto, analysis, open, advance },
-    take: async () => (await fill(addPhoto)).analysis,
-    retake: async (view) => open({ visit: await storage.visits.get(session.getState().visit.id), view }),
-    async handsFree() {
-      const heard = [];
-      const camera = { getState: () => ({ countDown: (seconds, signal, cues) => heard.push(...cues, "go") }) };
-      await runHandsFree({ camera, session, shoot: addPhoto, sounds: { play: (name) => heard.push(name) } });
-      return heard.join(" ");
-    },
-    async review() {
-      const { slots } = await readReview(storage, session.getState().visit.id);
-      return slots.map(({ view, progress, measurements }) => `${view} ${measurements.length ? "measured" : progress}`);
-    },
-  };
-}
+let app, storage, maya;
+const photoCount = () => storage.library.count({ type: "photo" });
 
-const ALL_MEASURED = ["front measured", "right measured", "back measured", "left measured"];
-
-test("hands-free works whichever way the person turns", async () => {
-  const { handsFree, review } = await visitShowing("front", "left", "back", "right");
-  expect(await handsFree()).toBe("go turn go turn go turn go done");
-  expect(await review()).toEqual(ALL_MEASURED);
-});
-
-test("hands-free takes a view again when it missed the person, and keeps only the good photo", async () => {
-  const { handsFree, review, storage } = await visitShowing(null, "front", "front", "right", "back", "left");
-  expect(await handsFree()).toBe("go again go turn go again go turn go turn go done");
-  expect(await review()).toEqual(ALL_MEASURED);
-  expect(await storage.library.count({ type: "photo" })).toBe(4);
-});
-
-test("hands-free ends, with its photos, even if it never finds anybody", async () => {
-  const { handsFree, review } = await visitShowing();
-  expect(await handsFree()).toMatch(/done$/);
-  expect(await review()).toEqual(["front taken", "right taken", "back taken", "left taken"]);
+beforeEach(async () => {
+  setDay(1);
+  app = await createVisitApp();
+  ({ storage } = app);
+  maya = (await storage.people.add({ name: "Maya" })).id;
 });
 
 test("a visit is stored from its first photo on, with the views skipped before it", async () => {
-  const { storage, advance, take, review } = await visitShowing("right");
-  await advance();
+  const camera = await app.open();
+  await camera.skip();
   expect(await storage.visits.list()).toEqual([]);
-  await take();
-  expect(await review()).toEqual(["front skipped", "right measured", "back open", "left open"]);
+  await camera.take("right");
+  expect((await app.review(camera.id())).states).toBe("skipped measured open open");
   expect(await storage.visits.list({ unfinished: true })).toHaveLength(1);
-});
-
-test("a detection that ran out of time is tried once more", async () => {
-  const { take, review } = await visitShowing("late", "front");
-  jest.useFakeTimers({ advanceTimers: true });
-  await take();
-  jest.useRealTimers();
-  expect((await review())[0]).toBe("front measured");
-});
-
-test("a retake that shows nobody does not cost the measured photo", async () => {
-  const { take, retake, review } = await visitShowing("front", null, "front");
-  await take();
-  await retake("front");
-  await take();
-  expect((await review()).slice(0, 2)).toEqual(["front taken", "front measured"]);
-  await take();
-  expect((await review()).slice(0, 2)).toEqual(["front measured", "right open"]);
-});
-
-test("a retake keeps the label and the note of the photo that it replaces", async () => {
-  const { storage, take, retake } = await visitShowing("front", "front");
-  const photos = async () => (await storage.library.page({})).items;
-  const words = { label: "Barefoot", note: "Left heel hurts" };
-  await take();
-  await storage.media.update((await photos())[0].id, words);
-  await retake("front");
-  await take();
-  expect(await photos()).toMatchObject([words]);
-});
-
-test("resuming measures and finishes a visit that the app was closed on after its last shot", async () => {
-  const { storage, addPhoto, analysis, open, review } = await visitShowing("front");
-  const { id } = await storage.visits.add({ skipped: ["right", "back", "left"] });
-  const photo = await addPhoto({ visitId: id, view: "front" });
-  const measured = new Promise((resolve) =>
-    analysis.subscribe(({ findings }) => findings[photo.id].usable && resolve()),
-  );
-  await open({ visit: await storage.visits.get(id) });
-  await measured;
+  await camera.take("back", "left");
   expect(await storage.visits.list({ unfinished: true })).toEqual([]);
-  expect((await review())[0]).toBe("front measured");
+  expect(app.asked).toEqual([]);
 });
 
-test("each view looks back to the person's latest earlier visit that has it", async () => {
-  const { storage, addPhoto } = await createTestStorage();
-  const [maya, tom] = [await storage.people.add({ name: "Maya" }), await storage.people.add({ name: "Tom" })];
-  async function addVisit(person, day, views) {
-    const visit = await storage.visits.add({ personId: person.id, startedAt: `2026-03-${day}` });
-    for (const view of views) await addPhoto({ visitId: visit.id, view, label: day });
-    return visit;
+describe("a visit is one day", () => {
+  test("a retake weeks later starts a new visit, so that an improvement is charted as one", async () => {
+    const first = await app.visit(maya, "front", head(30));
+    setDay(22);
+    app.answers = ["Start a new visit"];
+    const camera = await app.open({ visitId: first, view: "right" });
+    await camera.take("front", head(4));
+
+    expect((await storage.visits.list()).map(daysOf)).toEqual([
+      [22, 22, 22],
+      [1, 1, 1],
+    ]);
+    const { sincePrevious } = (await app.review(camera.id())).named("head_position");
+    expect(sincePrevious.verdict).toBe("changed");
+    expect(sincePrevious.difference).toBeLessThan(-20);
+  });
+
+  test("an unfinished visit is resumed unasked on its own day only", async () => {
+    const camera = await app.open({ personId: maya });
+    await camera.take("front");
+    expect((await app.open({ personId: maya })).state()).toMatchObject({ view: "right", visit: { id: camera.id() } });
+    expect(app.asked).toEqual([]);
+
+    setDay(22);
+    expect(await app.open({ visitId: camera.id() })).toBeNull();
+    app.answers = ["Start a new visit"];
+    expect((await app.open({ personId: maya })).state()).toMatchObject({ view: "front", visit: { personId: maya } });
+    expect(await storage.visits.list({ unfinished: true })).toEqual([]);
+  });
+
+  test.each([
+    ["All from 20 Mar 2026", [[20, 20, 20]], 2],
+    ["All from 5 Mar 2026", [[5, 5, 5]], 2],
+    [
+      "Both: start a new visit",
+      [
+        [20, 20],
+        [5, 5],
+      ],
+      2,
+    ],
+    ["Cancel", [[20, 20]], 1],
+  ])("a photo of another day is asked about: %s", async (answer, days, photos) => {
+    setDay(20);
+    const camera = await app.open({ personId: maya });
+    await camera.take("front");
+    app.answers = [answer];
+    await camera.import("right", { capturedAt: onDay(5) });
+    expect(app.asked).toEqual(["Which day is right?"]);
+    expect((await storage.visits.list({ personId: maya })).map(daysOf)).toEqual(days);
+    expect(await photoCount()).toBe(photos);
+  });
+
+  test("a camera that was left open overnight asks, but one that runs past midnight does not", async () => {
+    jest.setSystemTime(new Date(2026, 2, 1, 23, 59, 45));
+    const camera = await app.open();
+    await camera.take("front", "right");
+    expect(app.asked).toEqual([]);
+    setDay(2);
+    await camera.take("back");
+    expect(app.asked).toEqual(["Which day is right?"]);
+    expect([camera.state().view, await photoCount()]).toEqual(["back", 3]);
+  });
+
+  test("a wrong first photo does not date the visit for good", async () => {
+    setDay(20);
+    const camera = await app.open();
+    await camera.import("front", { capturedAt: onDay(2) });
+    app.answers = ["Continue the old visit", "All from 20 Mar 2026", "Delete it"];
+    await (await app.open({ visitId: camera.id(), view: "front" })).take("front");
+    expect((await storage.visits.list()).map(daysOf)).toEqual([[20, 20]]);
+  });
+
+  test("photos without a date take their visit's, and count only once it has one", async () => {
+    setDay(20);
+    const camera = await app.open({ personId: maya });
+    await camera.import("front", { undated: true });
+    expect((await app.review(camera.id())).values).toEqual([]);
+    await camera.import("right", { capturedAt: onDay(5) });
+    await camera.import("back", { undated: true });
+
+    const { visit, named } = await app.review(camera.id());
+    expect([daysOf(visit), app.asked]).toEqual([[5, 5, 5, 5], []]);
+    expect(named("shoulder_level").value.sources).toHaveLength(2);
+  });
+});
+
+describe("a retake", () => {
+  const retake = async (visitId, view, ...scenes) => {
+    const camera = await app.open({ visitId, view });
+    await camera.take(...scenes);
+    return camera;
+  };
+
+  test("replaces today's photo without a question, and keeps its label and note", async () => {
+    const visitId = await app.visit(maya, "front");
+    const words = { label: "Barefoot", note: "Left heel hurts" };
+    const old = (await app.review(visitId)).front.photo;
+    await storage.media.update(old.id, words);
+    expect((await retake(visitId, "front", "front")).state().view).toBeNull();
+    expect((await storage.library.page({})).items).toMatchObject([{ ...words, visitId }]);
+    expect([await storage.media.get(old.id), app.asked]).toEqual([null, []]);
+  });
+
+  test.each([
+    ["Keep it in the Library", { visitId: null }],
+    ["Cancel", { visitId: expect.any(String) }],
+  ])("in an old visit does not delete its baseline unasked: %s", async (answer, fate) => {
+    const visitId = await app.visit(maya, "front");
+    const baseline = (await app.review(visitId)).front;
+    setDay(22);
+    app.answers = ["Continue the old visit", "All from 22 Mar 2026", answer];
+    await retake(visitId, "front", "front");
+    expect(await storage.media.get(baseline.photo.id)).toMatchObject({
+      ...fate,
+      capturedAt: baseline.photo.capturedAt,
+    });
+    expect(await storage.measurements.forMedia(baseline.photo.id)).toEqual(baseline.measurements);
+  });
+
+  test("asks before it costs points that were placed by hand", async () => {
+    const visitId = await app.visit(maya, "front");
+    const mediaId = (await app.review(visitId)).front.photo.id;
+    await storage.measurements.save([
+      { ...placedOnFigure({ name: "pelvic_level", view: "front" }, drawFigure()), mediaId },
+    ]);
+    await retake(visitId, "front", "front");
+    expect(app.asked).toEqual(["Keep the replaced photo?"]);
+    expect((await app.review(visitId)).front.photo.id).toBe(mediaId);
+  });
+
+  test("with nobody in view leaves the Front as it is, and the follow-up shows its changes", async () => {
+    const shoulders = (shoulderLevel) => ({ view: "front", pose: { shoulderLevel } });
+    const visitId = await app.visit(maya, shoulders(12));
+    const { photo } = (await app.review(visitId)).front;
+    app.answers = ["Take another"];
+    expect((await retake(visitId, "front", null)).state().view).toBe("front");
+    expect([(await app.review(visitId)).front.photo, await photoCount()]).toEqual([photo, 1]);
+
+    setDay(8);
+    const { named } = await app.review(await app.visit(maya, shoulders(0)));
+    expect(named("shoulder_level").sincePrevious.verdict).toBe("changed");
+  });
+
+  test("that shows the other side fills that view if it is empty, and else costs no photo", async () => {
+    const visitId = await app.visit(maya, "front", "right");
+    await retake(visitId, "right", "left");
+    const before = await app.review(visitId);
+    expect(before.states).toBe("measured measured skipped measured");
+    app.answers = ["Keep the earlier photo"];
+    await retake(visitId, "right", "left");
+    expect((await app.review(visitId)).visit.photos).toEqual(before.visit.photos);
+  });
+});
+
+describe("a visit is one person", () => {
+  const update = (records, patch) =>
+    storage.media.update(
+      records.map(({ id }) => id),
+      patch,
+    );
+  const assign = (records, personId) =>
+    assignRecords({ storage, update, dialogs: app.stores.dialogs.getState().actions }, records, personId);
+
+  test("assigning its photos one by one moves it whole", async () => {
+    const visitId = await app.visit(maya, ...ROUND);
+    const tom = (await storage.people.add({ name: "Tom" })).id;
+    app.answers = ["Assign the whole visit"];
+    for (const { id } of (await storage.visits.get(visitId)).photos) await assign([await storage.media.get(id)], tom);
+    expect(app.asked).toHaveLength(1);
+    expect(await storage.visits.get(visitId)).toMatchObject({
+      personId: tom,
+      photos: ROUND.map(() => ({ personId: tom })),
+    });
+  });
+
+  test("a photo that was taken out can be put back from the Library, after a question, with its values", async () => {
+    const visitId = await app.visit(maya, ...ROUND);
+    const tom = (await storage.people.add({ name: "Tom" })).id;
+    const { back } = await app.review(visitId);
+    app.answers = ["Take out of the visit", "Move"];
+    await assign([back.photo], tom);
+    const { visit, states } = await app.review(visitId);
+    expect([visit.personId, states]).toEqual([maya, "measured measured open measured"]);
+
+    const photo = await storage.media.get(back.photo.id);
+    await (
+      await addToVisit(app, { visit, view: "back", photo, source: "library" })
+    ).analyzed;
+    expect((await app.review(visitId)).back).toMatchObject({
+      photo: { personId: maya },
+      measurements: back.measurements,
+    });
+    expect(app.answers).toEqual([]);
+  });
+});
+
+test("a view that a restart left unmeasured keeps its visit unfinished, and is measured when that is opened", async () => {
+  const camera = await app.open({ personId: maya });
+  await camera.take("front", "right", "back");
+  app.device.pose.detectPose = () => new Promise(() => {});
+  await camera.state().fill((fields) => app.shoot("left", fields), "camera");
+
+  app = await app.restart();
+  const [visit] = await app.storage.visits.list({ unfinished: true });
+  expect((await app.review(visit.id)).states).toBe("measured measured measured taken");
+  const detectPose = jest.spyOn(app.device.pose, "detectPose");
+  await Promise.all([visit, visit].map(app.stores.analysis.getState().catchUp));
+  expect((await app.review(visit.id)).states).toBe("measured measured measured measured");
+  expect(detectPose).toHaveBeenCalledTimes(1);
+  expect(await app.storage.visits.list({ unfinished: true })).toEqual([]);
+});
+
+test("a photo that is stored late joins its visit only where its view is still empty", async () => {
+  const visitId = await app.visit(maya, "front");
+  for (const view of ["front", "right"]) {
+    const photo = await app.shoot(view, { personId: maya, view });
+    for (const again of [photo, photo]) await adoptLatePhoto(app, again, { visitId, personId: maya, view });
   }
-  await addVisit(maya, "01", ["front", "back"]);
-  const second = await addVisit(maya, "08", ["front"]);
-  await addVisit(tom, "09", ["front", "left"]);
+  await app.idle();
+  expect([(await app.review(visitId)).states, await photoCount()]).toEqual(["measured measured skipped skipped", 3]);
 
-  const daysBefore = async (visit) =>
-    Object.entries(await earlierViews(storage, visit)).map(([view, { photo }]) => `${view} ${photo.label}`);
-  expect(await daysBefore({ personId: maya.id })).toEqual(["front 08", "back 01"]);
-  expect(await daysBefore(second)).toEqual(["front 01", "back 01"]);
-  expect(await daysBefore({ personId: null })).toEqual([]);
-
-  const answering = (resume) => visitToOpen({ storage, dialogs: { confirm: () => resume } }, { personId: maya.id });
-  expect((await answering(true)).id).toBe(second.id);
-  expect(await answering(false)).toBeUndefined();
+  await adoptLatePhoto(app, await app.shoot("front"), { personId: maya, view: "front" });
+  expect(await storage.visits.list({ personId: maya })).toHaveLength(2);
 });

@@ -8,21 +8,22 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import StandingOutline from "./StandingOutline";
 
-function statusOf({ photo, progress, measurements, toPlace }, finding) {
+function statusOf({ photo, progress, measurements, problems, unsure, asBefore }, pending) {
   if (!photo) return { words: progress === "skipped" ? "Skipped" : "Not taken" };
-  if (finding?.pending) return { words: "Analyzing" };
+  if (pending) return { words: "Analyzing" };
   const caution = { icon: "alert-circle", color: colors.caution };
-  if (finding?.warnings.length || photo.missing) return { words: "Check", ...caution };
-  if (toPlace.length > 0) return { words: `${toPlace.length} to place`, ...caution };
+  if (problems.length > 0 || photo.missing) return { words: "Check", ...caution };
+  const toPlace = unsure.length + asBefore.length;
+  if (toPlace > 0) return { words: `${toPlace} to place`, ...caution };
   if (measurements.length === 0) return { words: "No angles", ...caution };
   return { words: "Measured", icon: "checkmark-circle", color: colors.success };
 }
 
-/** One view of a visit, small, with how it stands. */
-export default function SlotTile({ slot, finding, selected, onPress }) {
+/** One view of a visit, small, with its state. */
+export default function ViewTile({ shown, pending, selected, onPress }) {
   const twoAcross = useTextScale() > textScales.bar;
-  const { title } = VIEWS[slot.view];
-  const { words, icon, color } = statusOf(slot, finding);
+  const { title } = VIEWS[shown.view];
+  const { words, icon, color } = statusOf(shown, pending);
   return (
     <Touchable
       label={`${title}: ${words}`}
@@ -32,17 +33,17 @@ export default function SlotTile({ slot, finding, selected, onPress }) {
     >
       <View style={[styles.ring, selected && styles.selected]}>
         <View style={styles.picture}>
-          {slot.photo?.thumbnailUri ? (
+          {shown.photo?.thumbnailUri ? (
             <Image
               accessibilityLabel=""
-              source={{ uri: slot.photo.thumbnailUri }}
+              source={{ uri: shown.photo.thumbnailUri }}
               cachePolicy="none"
               style={StyleSheet.absoluteFill}
             />
           ) : (
-            <StandingOutline faint view={slot.view} width="100%" height="100%" />
+            <StandingOutline faint view={shown.view} width="100%" height="100%" />
           )}
-          {slot.photo && (
+          {shown.photo && (
             <View style={styles.badge}>
               {icon ? <Icon name={icon} color={color} /> : <ActivityIndicator aria-hidden color={colors.action} />}
             </View>

@@ -1,0 +1,9 @@
+import { simulation } from "../simulation";
+
+const KEPT = 100;
+
+/** Only notes the words, since a browser's voices may run on a server. */
+export const speech = {
+  say: (words) => simulation.setState(({ said }) => ({ said: [...said, words].slice(-KEPT) })),
+  async stop() {},
+};

@@ -1,0 +1,31 @@
+import { SIDES, VIEWS } from "../measure/named/views";
+import { POINT } from "./point";
+
+const view = (means) => ({ type: "text", oneOf: Object.keys(VIEWS), means });
+const listOf = (fields, means) => ({ type: "list", of: { type: "object", fields }, means });
+const code = { type: "text", max: 100, required: true, means: "What is in doubt: see visits/doubts.js" };
+
+const DOUBT = { code, seen: view("The view that the photo may show instead") };
+
+const INCOMPLETE = {
+  name: { type: "text", max: 100, required: true },
+  side: { type: "text", oneOf: Object.keys(SIDES) },
+  view: { ...view(), required: true },
+  points: { ...listOf(POINT), required: true },
+  askIndex: { type: "integer", min: 0, required: true, means: "The one point that detection was unsure of" },
+};
+
+/** How measuring a visit's photo went. */
+export const ANALYSIS = {
+  asked: view("The view that it was taken for"),
+  seen: view("The view that detection took it for"),
+  measuredAs: view("The view in which it was last measured. While that is not the photo's, it is due"),
+  viewConfirmed: { type: "boolean", means: "The user has said which view it shows" },
+  outcome: { type: "text", oneOf: ["found", "nobody", "timedOut", "failed"], means: "How detection ended" },
+  cause: { type: "text", means: "Why it timed out or failed, as a sentence" },
+  viewpoint: { type: "json", means: "Where the camera stood, for measurements that are placed later" },
+  doubts: { ...listOf(DOUBT, "What is still to be answered"), required: true },
+  accepted: { type: "list", of: code, means: "The doubts that the user chose to live with" },
+  given: { type: "list", of: { type: "text", max: 200 }, means: "What detection measured, so that a deletion lasts" },
+  incomplete: listOf(INCOMPLETE, "Measurements that lack one point"),
+};

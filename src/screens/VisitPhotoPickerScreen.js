@@ -1,0 +1,33 @@
+import { useRef } from "react";
+import RecordPicker from "../components/library/RecordPicker";
+import { VIEWS } from "../measure/named/views";
+import { useApp } from "../state/AppContext";
+import useDialogs from "../state/useDialogs";
+import addToVisit from "../state/visits/addToVisit";
+
+const TYPES = ["photo"];
+
+/** Fills one `view` of a visit with a photo from the Library. */
+export default function VisitPhotoPickerScreen({ navigation, route }) {
+  const { visitId, view } = route.params;
+  const app = useApp();
+  const dialogs = useDialogs();
+  const adding = useRef(false);
+
+  async function add({ id }) {
+    const [visit, photo] = [await app.storage.visits.get(visitId), await app.storage.media.get(id)];
+    const added = await addToVisit(app, { visit, view, photo, source: "library" });
+    if (added.again) return;
+    if (navigation.isFocused()) navigation.popTo("VisitReview", { visitId: added.visitId ?? visitId });
+    await added.analyzed;
+  }
+
+  async function choose(record) {
+    if (adding.current) return;
+    adding.current = true;
+    await dialogs.run({ failure: "Could not add the photo" }, () => add(record));
+    adding.current = false;
+  }
+
+  return <RecordPicker title={`Photo ${VIEWS[view].phrase}`} types={TYPES} onChoose={choose} />;
+}

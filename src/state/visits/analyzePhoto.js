@@ -1,0 +1,57 @@
+import detect from "../../pose/detect";
+import analyzeView from "../../visits/analyzeView";
+import { awaitsAnalysis, doubtsOf, isAboutView, withViewConfirmed } from "../../visits/doubts";
+import judgeView from "../../visits/judgeView";
+import { readEarlier } from "./readVisit";
+
+const MISSING = { outcome: "failed", landmarks: [], cause: "The photo’s file is missing." };
+
+/** Loading the models can use up a first detection's time, which leaves a rough pose or none. */
+export async function detectInFull(pose, { uri }) {
+  if (!uri) return MISSING;
+  const first = await detect(pose, uri);
+  if (!first.rough && first.outcome !== "timedOut") return first;
+  const again = await detect(pose, uri);
+  return again.outcome === "found" || !first.rough ? again : first;
+}
+
+/** Whether what a photo's neighbours show has overturned what was decided about its view. */
+function isMisjudged({ photo }, others) {
+  const { seen, viewConfirmed, measuredAs } = photo.analysis ?? {};
+  if (awaitsAnalysis(photo)) return Boolean(measuredAs);
+  if (!seen || viewConfirmed) return false;
+  const { view, doubt } = judgeView(photo.view, seen, others);
+  return view !== photo.view || doubt?.code !== doubtsOf(photo).find(isAboutView)?.code;
+}
+
+async function measure({ storage, pose }, photoId, { view, detection }) {
+  const stored = await storage.media.get(photoId);
+  if (!stored?.visitId) return null;
+  detection ??= await detectInFull(pose, stored);
+  // The visit may have been deleted, assigned or dated meanwhile.
+  const visit = await storage.visits.get(stored.visitId);
+  const { earlier } = await readEarlier(storage, visit ?? {});
+  const views = await storage.visits.saveAnalysis(photoId, ({ photo, measurements }, others) => {
+    const told = view ? { ...photo, view, analysis: withViewConfirmed(photo, view) } : photo;
+    return analyzeView(detection, { photo: told, measurements }, { others, earlier });
+  });
+  return views && { detection, views };
+}
+
+/**
+ * Detects the pose on a visit's photo, and stores its view, analysis and measurements. Hand-placed points stay. Other
+ * photos of the visit whose view it settles or puts in doubt are measured again. `view` is the user's word on what it
+ * shows, and a `detection` of it spares making one. Gives the detection, or null for a photo that is in no visit.
+ */
+export default async function analyzePhoto(services, photoId, options = {}) {
+  const first = await measure(services, photoId, options);
+  const done = new Set([photoId]);
+  for (let last = first; last;) {
+    const { views } = last;
+    const othersOf = (one) => views.filter((other) => other !== one);
+    const next = views.find((one) => !done.has(one.photo.id) && isMisjudged(one, othersOf(one)))?.photo.id;
+    done.add(next);
+    last = next && (await measure(services, next, {}));
+  }
+  return first?.detection ?? null;
+}

@@ -1,0 +1,35 @@
+import { problemsOf } from "../../visits/doubts";
+import { earlierViews, stillToPlace } from "../../visits/followUp";
+import { progressOf, VISIT_VIEWS } from "../../visits/plan";
+
+/** All that a visit's person has `measured`, and what the visit looks back to: `earlier`, as `earlierViews` gives it. */
+export async function readEarlier(storage, visit, { uris = false } = {}) {
+  const { personId } = visit;
+  const measured = personId ? await storage.measurements.withPhotos({ personId, uris }) : [];
+  const earlier = earlierViews(measured, visit);
+  for (const one of Object.values(earlier)) one.photo = (await storage.media.get(one.photo.id)) ?? one.photo;
+  return { measured, earlier };
+}
+
+/** A visit as its review shows it: its `person`, its four `views`, and all that it is `measured` among. Null once deleted. */
+export async function readReview(storage, visitId) {
+  const visit = await storage.visits.get(visitId);
+  if (!visit) return null;
+  const { measured, earlier } = await readEarlier(storage, visit, { uris: true });
+  const taken = await storage.visits.withMeasurements(visit.photos);
+  const own = taken.flatMap(({ photo, measurements }) => measurements.map((measurement) => ({ measurement, photo })));
+
+  const views = VISIT_VIEWS.map((view) => {
+    const current = taken.find(({ photo }) => photo.view === view);
+    const details = current
+      ? { ...current, problems: problemsOf(current), ...stillToPlace(earlier, current) }
+      : { photo: null, measurements: [], problems: [], unsure: [], asBefore: [] };
+    return { view, progress: progressOf(visit, view), earlier: earlier[view], ...details };
+  });
+  return {
+    visit,
+    views,
+    person: visit.personId && (await storage.people.get(visit.personId)),
+    measured: visit.personId ? measured : own,
+  };
+}
