@@ -1,7 +1,6 @@
 import fc from "fast-check";
 import { gravityAt } from "../../dev/standIns/gravityAt";
-import { attitudeOf, guideStatus, leanHint, watchForLevel } from "./attitude";
-import { smoothGravity } from "./smoothGravity";
+import { attitudeOf, guideStatus, leanHint, smoothGravity, watchForLevel } from "./attitude";
 
 const held = (rollDeg, pitchDeg = 0) => attitudeOf(gravityAt({ rollDeg, pitchDeg }));
 const between = (min, max) => fc.double({ min, max, noNaN: true });

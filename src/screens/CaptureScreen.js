@@ -1,15 +1,59 @@
-import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import CameraPage from "../components/capture/CameraPage";
-import ElapsedTime from "../components/capture/ElapsedTime";
-import TimerButton from "../components/capture/TimerButton";
 import HelpButton from "../components/help/HelpButton";
+import Icon from "../components/ui/Icon";
 import IconButton from "../components/ui/IconButton";
 import Pills from "../components/ui/Pills";
+import Text from "../components/ui/Text";
+import Touchable from "../components/ui/Touchable";
 import useCamera from "../state/capture/useCamera";
 import useShutter from "../state/capture/useShutter";
-import { scaled } from "../theme";
+import useSettings from "../state/useSettings";
+import { colors, scaled, space, TARGET } from "../theme";
+import { formatDuration } from "../video/formatClock";
+
+const NEXT_SECONDS = { 0: 3, 3: 10, 10: 0 };
+
+/** Steps the self-timer through off, 3 s and 10 s. */
+function TimerButton({ disabled }) {
+  const { timerSeconds, update } = useSettings();
+  const on = timerSeconds > 0;
+  return (
+    <Touchable
+      label={on ? `Timer: ${timerSeconds} s` : "Timer: off"}
+      disabled={disabled}
+      onPress={() => update({ timerSeconds: NEXT_SECONDS[timerSeconds] })}
+      style={[styles.disc, on && styles.on]}
+    >
+      <Icon name="timer-outline" size={on ? 16 : 22} color={on ? colors.ink : colors.white} />
+      {on && (
+        <Text variant="small" color={colors.ink} maxFontSizeMultiplier={1.2}>
+          {timerSeconds} s
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+function ElapsedTime({ since }) {
+  const [seconds, setSeconds] = useState(0);
+  useEffect(() => {
+    const timer = setInterval(() => setSeconds(Math.floor((Date.now() - since) / 1000)), 200);
+    return () => clearInterval(timer);
+  }, [since]);
+
+  return (
+    <View style={styles.capsule}>
+      <Icon name="ellipse" size={12} color={colors.danger} />
+      <Text role="timer" variant="title" color={colors.white} figures>
+        {formatDuration(seconds * 1000)}
+      </Text>
+      <Icon name="mic-off" size={16} color={colors.mutedOnBlack} />
+    </View>
+  );
+}
 
 const MODES = [
   { value: "photo", label: "Photo" },
@@ -64,4 +108,24 @@ export default function CaptureScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ modes: { width: scaled(208) } });
+const styles = StyleSheet.create({
+  disc: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: TARGET / 2,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: colors.fillOnBlack,
+  },
+  on: { backgroundColor: colors.white },
+  capsule: {
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.s,
+    paddingHorizontal: space.l,
+    borderRadius: TARGET / 2,
+    backgroundColor: colors.toast,
+  },
+  modes: { width: scaled(208) },
+});

@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { useContext, useLayoutEffect, useState } from "react";
 import { UserError } from "../../utils/errors";
-import { EaselContext } from "./Easel";
+import { EaselContext } from "./FlattenProvider";
 
 const unreadable = () => new UserError("The photo’s file is missing or cannot be read.");
 

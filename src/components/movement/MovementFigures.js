@@ -1,18 +1,48 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { swatchMarks } from "../../charts/chartShapes";
-import { SIDES } from "../../measure/named/views";
-import { axisTitle, choiceTitle } from "../../movement/choices";
+import { NAMED } from "../../measure/named/table";
+import { SIDES, VIEWS } from "../../measure/named/views";
+import { axisTitle, choicesIn, choiceTitle, isSameChoice } from "../../movement/choices";
 import { FIGURE_NAMES, figuresOf } from "../../movement/summary";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space, TARGET, textScales } from "../../theme";
 import ChartMarks from "../chart/ChartMarks";
+import MeasurementPicture from "../named/MeasurementPicture";
+import ChooserCard from "../ui/ChooserCard";
+import ChooserModal from "../ui/ChooserModal";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
-import AngleChooserModal from "./AngleChooserModal";
+
+function AngleChooserModal({ track, chosen, onChoose, onClose }) {
+  const choices = choicesIn(track);
+  function titleOf(choice) {
+    const title = choiceTitle(choice);
+    const inBothPlanes = choices.some((other) => other !== choice && choiceTitle(other) === title);
+    return inBothPlanes ? `${title} ${VIEWS[choice.view].phrase}` : title;
+  }
+
+  return (
+    <ChooserModal title="Choose angle" onClose={onClose}>
+      {choices.map((choice, index) => (
+        <ChooserCard
+          key={index}
+          title={titleOf(choice)}
+          subtitle={`${NAMED[choice.name].summary}. Seen ${VIEWS[choice.view].phrase}`}
+          glyph={<MeasurementPicture choice={choice} />}
+          selected={isSameChoice(choice, chosen)}
+          onPress={() => {
+            onChoose(choice);
+            onClose();
+          }}
+        />
+      ))}
+    </ChooserModal>
+  );
+}
 
 const HEADINGS = ["Min", "Max", "Range", "Reps"];
 

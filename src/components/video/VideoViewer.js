@@ -5,18 +5,32 @@ import useMovement from "../../state/movement/useMovement";
 import useKeepFrame from "../../state/video/useKeepFrame";
 import { colors, space } from "../../theme";
 import { messageFor } from "../../utils/errors";
-import CurveControls from "../movement/CurveControls";
+import { CurveControls, ProgressControls, StretchControls } from "../movement/MovementControls";
 import MovementFigures from "../movement/MovementFigures";
-import MovementOverlay from "../movement/MovementOverlay";
-import PersonPicker from "../movement/PersonPicker";
-import ProgressControls from "../movement/ProgressControls";
-import StretchControls from "../movement/StretchControls";
+import MovementOverlay, { PersonPicker } from "../movement/MovementOverlay";
 import StageLayout from "../stage/StageLayout";
+import ActionRow from "../ui/ActionRow";
+import Button from "../ui/Button";
 import StagePage from "../ui/StagePage";
 import Text from "../ui/Text";
-import FrameControls from "./FrameControls";
+import TimeBar from "./TimeBar";
+import Transport from "./Transport";
 import VideoActions from "./VideoActions";
 import VideoStage from "./VideoStage";
+
+function FrameControls({ playback, movement, keepFrame }) {
+  const [label, onPress] = movement.track ? ["Show movement", movement.show] : ["Analyze movement", movement.setUp];
+  return (
+    <>
+      <TimeBar playback={playback} />
+      <Transport playback={playback} />
+      <ActionRow>
+        <Button label={label} icon="pulse" tone="neutral" size="stacked" onPress={onPress} />
+        <Button label="Use this frame" icon="scan" size="stacked" onPress={() => keepFrame()} />
+      </ActionRow>
+    </>
+  );
+}
 
 const CONTROLS = { off: FrameControls, setup: StretchControls, running: ProgressControls, shown: CurveControls };
 

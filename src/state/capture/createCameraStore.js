@@ -1,7 +1,6 @@
 import { createStore } from "zustand";
-import { attitudeOf, watchForLevel } from "../../capture/attitude";
+import { attitudeOf, smoothGravity, watchForLevel } from "../../capture/attitude";
 import { photoFields, videoFields } from "../../capture/shotFields";
-import { smoothGravity } from "../../capture/smoothGravity";
 import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import { CancelledError, throwIfCancelled, UserError } from "../../utils/errors";
 
