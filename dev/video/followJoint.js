@@ -1,4 +1,4 @@
-import { betterSeen } from "../../src/movement/choices";
+import { betterSeen } from "../../src/movement/namings";
 import curveOf from "../../src/movement/curve";
 import { longestStretch } from "../../src/movement/stretch";
 import trackMovement from "../../src/movement/trackMovement";
@@ -16,7 +16,7 @@ export default async function followJoint(device, uri, name) {
       ...longestStretch(0, timeline.durationMs),
       chooseAngle: (swept) => betterSeen(swept, { name, side: "left", view: swept.facing.sagittal, index: 0 }),
     });
-    return { track, timeline, curve: curveOf(track, track.choice, { video, timeline }) };
+    return { track, timeline, curve: curveOf(track, track.naming, { video, timeline }) };
   } finally {
     await clip.close();
   }

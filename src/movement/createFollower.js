@@ -1,5 +1,5 @@
 import { least } from "d3-array";
-import { toBody } from "./body";
+import { toJoints } from "./joints";
 import createPalette from "./createPalette";
 import { isSamePerson, likenessOf, stepsBetween, updatedLikeness } from "./likeness";
 
@@ -8,7 +8,7 @@ const LEFT_THE_SPOT = 0.5;
 
 /**
  * Stays on one person: the one at `near`, or else the most prominent in the first frame that shows anyone.
- * `follow` takes frames in any order, and gives their body, or null while they are not seen. `pipeline()` names every
+ * `follow` takes frames in any order, and gives their joints, or null while they are not seen. `pipeline()` names every
  * way in which it has read them.
  */
 export default function createFollower(pose, { near, signal }) {
@@ -53,7 +53,7 @@ export default function createFollower(pose, { near, signal }) {
     if (covered.length === 0) known.push({ ...found, timeMs });
     pipelines.add(found.sighting.landmarks[0].pipeline);
     const isCovered = ({ landmark }) => covered.includes(landmark);
-    return toBody(found.sighting.landmarks.map((point) => (isCovered(point) ? { ...point, confidence: 0 } : point)));
+    return toJoints(found.sighting.landmarks.map((point) => (isCovered(point) ? { ...point, confidence: 0 } : point)));
   }
 
   return { follow, pipeline: () => [...pipelines].sort().join("+") };

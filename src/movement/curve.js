@@ -19,15 +19,15 @@ function framesToPlot({ samples }, timeline) {
  * Everything that is shown of one angle in a track. `points`, `minimum`, `maximum` and each of the `repetitions` are
  * `{ frame, timeMs, value }`, the value null in a gap. A repetition is `partial` if a gap may hide its true extreme.
  */
-export default function curveOf(track, choice, { video, timeline }) {
-  const at = traceOf(track, choice, video);
+export default function curveOf(track, naming, { video, timeline }) {
+  const at = traceOf(track, naming, video);
   function pointAt(frame) {
     const timeMs = timeline.startOf(frame);
     return { frame, timeMs, value: at(timeMs)?.value ?? null };
   }
   const sampled = framesToPlot(track, timeline).map(pointAt);
   const seen = sampled.filter(isSeen);
-  const curve = { choice, at, points: sampled, coverage: seen.length / (sampled.length || 1), repetitions: [] };
+  const curve = { naming, at, points: sampled, coverage: seen.length / (sampled.length || 1), repetitions: [] };
   if (seen.length === 0) return { ...curve, minimum: null, maximum: null };
 
   // The turn itself usually lies between two samples.

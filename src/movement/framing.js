@@ -9,7 +9,7 @@ const WHOLE = { x: 0.5, y: 0.5, width: 1, height: 1 };
 
 /** The part of the picture that the tracked person moves in: its centre and size, as fractions. */
 export function reachOf({ samples }) {
-  const points = samples.flatMap(({ body }) => Object.values(body ?? {}));
+  const points = samples.flatMap(({ joints }) => Object.values(joints ?? {}));
   const [[left, right], [top, bottom]] = [0, 1].map((axis) => extent(points, (point) => point[axis]));
   const padded = (size) => clamp(size * (1 + 2 * MARGIN), 1 / MAX_ZOOM, 1);
   return { x: (left + right) / 2, y: (top + bottom) / 2, width: padded(right - left), height: padded(bottom - top) };

@@ -1,6 +1,6 @@
 import { least, mean, median, range, sum } from "d3-array";
 import { clamp } from "../utils/clamp";
-import { LIMBS, withSidesSwapped } from "./body";
+import { LIMBS, withSidesSwapped } from "./joints";
 
 // In units of the distance between the limbs, by 4 of which a flip jolts them.
 const SWITCH_COST = 2;
@@ -10,15 +10,15 @@ const USUAL_JOLTS = 3;
 const SIGHT_WEIGHT = 0.2;
 
 /** How each left part lies from its right twin, as one long vector. Swapping the sides negates it. */
-const spreadOf = (body, parts, { width, height }) =>
+const spreadOf = (joints, parts, { width, height }) =>
   parts.flatMap((part) => {
-    const [left, right] = [body[`left_${part}`], body[`right_${part}`]];
+    const [left, right] = [joints[`left_${part}`], joints[`right_${part}`]];
     return left && right ? [(left[0] - right[0]) * width, (left[1] - right[1]) * height] : [0, 0];
   });
 
 /** How much better the left parts are seen than the right, weighed as pixels. It tells limbs apart where they overlap. */
-const sightOf = (body, parts, { height }) =>
-  SIGHT_WEIGHT * height * (mean(parts, (part) => body[`left_${part}`]?.[2] - body[`right_${part}`]?.[2]) ?? 0);
+const sightOf = (joints, parts, { height }) =>
+  SIGHT_WEIGHT * height * (mean(parts, (part) => joints[`left_${part}`]?.[2] - joints[`right_${part}`]?.[2]) ?? 0);
 
 const dot = (a, b) => sum(a, (value, axis) => value * b[axis]);
 
@@ -76,18 +76,18 @@ function smoothestSigns(spreads, sights) {
  */
 export function steadySides(run, video) {
   return LIMBS.reduce((samples, parts) => {
-    const spreads = samples.map(({ body }) => spreadOf(body, parts, video));
-    const sights = samples.map(({ body }) => sightOf(body, parts, video));
+    const spreads = samples.map(({ joints }) => spreadOf(joints, parts, video));
+    const sights = samples.map(({ joints }) => sightOf(joints, parts, video));
     const signs = smoothestSigns(spreads, sights);
     return samples.map((sample, index) =>
-      signs[index] < 0 ? { ...sample, body: withSidesSwapped(sample.body, parts) } : sample,
+      signs[index] < 0 ? { ...sample, joints: withSidesSwapped(sample.joints, parts) } : sample,
     );
   }, run);
 }
 
-/** `body` with left and right named as in `reference`, a sighting of about the same moment. */
-export const withSidesOf = (reference, body, video) =>
+/** `joints` with left and right named as in `reference`, a sighting of about the same moment. */
+export const withSidesOf = (reference, joints, video) =>
   LIMBS.reduce((aligned, parts) => {
     const sidesOf = (one) => [...spreadOf(one, parts, video), sightOf(one, parts, video)];
     return dot(sidesOf(aligned), sidesOf(reference)) < 0 ? withSidesSwapped(aligned, parts) : aligned;
-  }, body);
+  }, joints);

@@ -2,14 +2,14 @@ import { formatAngle, shownDifference } from "../measure/format";
 import { namedMeasurement } from "../measure/named/catalog";
 import { NOT_SQUARE } from "../measure/named/proposals";
 import { annotationsOf } from "../overlay/annotations";
-import { isWellSeen, otherSideOf } from "./choices";
+import { isWellSeen, otherSideOf } from "./namings";
 import curveOf from "./curve";
 
-/** The curves to show for a choice, each with its colour: its own, then the other side's if that was seen well too. */
-export function curvesOf(track, choice, source) {
-  const other = choice.side && curveOf(track, otherSideOf(choice), source);
-  const curves = [curveOf(track, choice, source), ...(other && isWellSeen(other) ? [other] : [])];
-  const entries = annotationsOf(curves.map((curve) => namedMeasurement(curve.choice)));
+/** The curves to show for a naming, each with its colour: its own, then the other side's if that was seen well too. */
+export function curvesOf(track, naming, source) {
+  const other = naming.side && curveOf(track, otherSideOf(naming), source);
+  const curves = [curveOf(track, naming, source), ...(other && isWellSeen(other) ? [other] : [])];
+  const entries = annotationsOf(curves.map((curve) => namedMeasurement(curve.naming)));
   return curves.map((curve, index) => ({ ...curve, color: entries[index].color, dashed: index > 0 }));
 }
 
@@ -41,8 +41,8 @@ export function chartOf({ fromMs, toMs }, curves) {
 }
 
 /** The one thing that a reader most needs to know before trusting a curve, or null. */
-export function cautionFor(track, { coverage, choice }) {
+export function cautionFor(track, { coverage, naming }) {
   if (coverage === 0) return "This angle was not seen clearly. Choose another.";
-  if (!track.square || choice.view !== track.view) return NOT_SQUARE;
+  if (!track.square || naming.view !== track.view) return NOT_SQUARE;
   return coverage < 1 ? "Gaps are where the joints were not seen clearly." : null;
 }

@@ -1,6 +1,6 @@
 import { landmarkNamesOf, proposeMeasurement } from "../measure/named/proposals";
 import { readingsOf } from "../measure/readings";
-import { toLandmarks } from "./body";
+import { toLandmarks } from "./joints";
 import correctionFrom from "./corrections";
 import runsOf from "./runs";
 import smoothAt, { widthFor } from "./smoothing";
@@ -9,16 +9,16 @@ const SPIKE_DEG = 25;
 
 const bothOf = (name) => (name.startsWith("mid_") ? ["left", "right"].map((side) => name.replace("mid", side)) : name);
 
-const valueOf = (measurement, choice, video) => readingsOf(measurement, video)[choice.index].value;
+const valueOf = (measurement, naming, video) => readingsOf(measurement, video)[naming.index].value;
 
-/** The choice as each sample shows it, unsmoothed; null where the model was unsure. */
-export function sightingsOf(samples, choice, video) {
-  const names = landmarkNamesOf(choice).flatMap(bothOf);
-  return samples.map(({ timeMs, body }) => {
-    const measurement = body && proposeMeasurement(choice, toLandmarks(body, names), video);
+/** The naming as each sample shows it, unsmoothed; null where the model was unsure. */
+export function sightingsOf(samples, naming, video) {
+  const names = landmarkNamesOf(naming).flatMap(bothOf);
+  return samples.map(({ timeMs, joints }) => {
+    const measurement = joints && proposeMeasurement(naming, toLandmarks(joints, names), video);
     if (!measurement) return null;
     const vector = measurement.points.flatMap(({ x, y }) => [x, y]);
-    return { timeMs, measurement, vector, value: valueOf(measurement, choice, video) };
+    return { timeMs, measurement, vector, value: valueOf(measurement, naming, video) };
   });
 }
 
@@ -31,11 +31,11 @@ function isSpike(sightings, at) {
 }
 
 /**
- * One angle followed through a track. A `choice` is `{ name, side, view, index }`, `index` picking among the angles of
+ * One angle followed through a track. Its `naming` is `{ name, side, view }` with an `index` among the angles of
  * a chain. Gives `at(timeMs)`: `{ measurement, value }` with smoothed points, or null where the model was unsure.
  */
-export default function traceOf(track, choice, video) {
-  const sightings = sightingsOf(track.samples, choice, video).map((sighting, at, all) =>
+export default function traceOf(track, naming, video) {
+  const sightings = sightingsOf(track.samples, naming, video).map((sighting, at, all) =>
     isSpike(all, at) ? null : sighting,
   );
   const runs = runsOf(sightings, Boolean)
@@ -49,7 +49,7 @@ export default function traceOf(track, choice, video) {
   const runAt = (timeMs) => runs.find(({ times }) => times[0] <= timeMs && timeMs <= times[times.length - 1]);
 
   const correct = correctionFrom(
-    sightingsOf(track.anchors, choice, video)
+    sightingsOf(track.anchors, naming, video)
       .filter((anchor) => anchor && runAt(anchor.timeMs))
       .map(({ timeMs, vector }) => ({ timeMs, quick: smoothAt(runAt(timeMs), timeMs), precise: vector })),
   );
@@ -60,6 +60,6 @@ export default function traceOf(track, choice, video) {
     const vector = correct(smoothAt(run, timeMs), timeMs);
     const points = run.measurement.points.map((point, n) => ({ ...point, x: vector[2 * n], y: vector[2 * n + 1] }));
     const measurement = { ...run.measurement, points };
-    return { measurement, value: valueOf(measurement, choice, video) };
+    return { measurement, value: valueOf(measurement, naming, video) };
   };
 }

@@ -1,8 +1,8 @@
 import { range } from "d3-array";
 import { failureOf } from "../pose/detect";
 import { throwIfCancelled, UserError } from "../utils/errors";
-import { bodyNear } from "./body";
-import { mainChoice } from "./choices";
+import { jointsNear } from "./joints";
+import { mainNaming } from "./namings";
 import createFollower from "./createFollower";
 import curveOf from "./curve";
 import settle from "./settle";
@@ -34,12 +34,10 @@ async function readPicture(pixels, clip, frame) {
 
 /**
  * Follows one person from `fromMs` to `toMs`: a sweep with the quick model, then the precise one where the main angle
- * turns. Gives the track to store: the stretch, what `settle` finds, that angle as `choice`, the `pipeline`, and the `samples` (quick)
- * and `anchors` (precise), each `{ timeMs, body }`. `onProgress(share, trackSoFar)` gets a function, as a track takes
- * work to make.
+ * turns. Gives the track (model/track.js). `onProgress(share, trackSoFar)` gets a function, as a track takes work to make.
  */
 export default async function trackMovement({ pose, pixels }, clip, video, options) {
-  const { fromMs, toMs, near, signal, onProgress, chooseAngle = mainChoice } = options;
+  const { fromMs, toMs, near, signal, onProgress, chooseAngle = mainNaming } = options;
   if (toMs - fromMs > MAX_STRETCH_MS) throw new UserError("Choose a stretch of at most 60 seconds.");
   const { timeline } = clip;
   const { follow, pipeline } = createFollower(pose, { near, signal });
@@ -57,10 +55,10 @@ export default async function trackMovement({ pose, pixels }, clip, video, optio
     let picture = await read(0);
     for (const [index, frame] of frames.entries()) {
       const timeMs = timeline.startOf(frame);
-      const [body, next] = await Promise.all([follow(picture, timeMs, how), read(index + 1)]);
+      const [joints, next] = await Promise.all([follow(picture, timeMs, how), read(index + 1)]);
       throwIfCancelled(signal);
       picture = next;
-      into.push({ timeMs, body });
+      into.push({ timeMs, joints });
       onProgress?.(fromShare + ((toShare - fromShare) * (index + 1)) / frames.length, trackSoFar);
     }
   }
@@ -70,8 +68,8 @@ export default async function trackMovement({ pose, pixels }, clip, video, optio
   const track = trackSoFar();
   if (!track) throw new UserError(NOBODY, { code: "nobody" });
 
-  const choice = chooseAngle(track, video);
-  const { repetitions, minimum, maximum } = curveOf(track, choice, { video, timeline });
+  const naming = chooseAngle(track, video);
+  const { repetitions, minimum, maximum } = curveOf(track, naming, { video, timeline });
   const turns = new Set([maximum, minimum, ...repetitions].flatMap((turn) => turn?.frame ?? []));
   const spare = Math.max(0, Math.floor((READS_PER_SECOND * (toMs - fromMs)) / 1000) - sweep.length);
   await look(
@@ -81,6 +79,6 @@ export default async function trackMovement({ pose, pixels }, clip, video, optio
     { precise: true },
   ).catch(explain);
 
-  const aligned = ({ timeMs, body }) => ({ timeMs, body: withSidesOf(bodyNear(track, timeMs), body, video) });
-  return { ...track, choice, pipeline: pipeline(), anchors: anchors.filter(({ body }) => body).map(aligned) };
+  const aligned = ({ timeMs, joints }) => ({ timeMs, joints: withSidesOf(jointsNear(track, timeMs), joints, video) });
+  return { ...track, naming, pipeline: pipeline(), anchors: anchors.filter(({ joints }) => joints).map(aligned) };
 }

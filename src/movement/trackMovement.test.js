@@ -5,8 +5,8 @@ import figureClip from "../../test/figureClip";
 import { oppositeOf } from "../body/landmarks";
 import { CancelledError } from "../utils/errors";
 import { turnedPoint, turnedSize } from "../video/turn";
-import { turnedTrack } from "./body";
-import { choicesIn } from "./choices";
+import { turnedTrack } from "./joints";
+import { namingsIn } from "./namings";
 import curveOf from "./curve";
 import measureFrame from "./measureFrame";
 import { curvesOf, figuresOf, turnText } from "./summary";
@@ -17,7 +17,7 @@ async function analyze(exercise, disturb, options) {
   const stretch = { fromMs: 0, toMs: exercise.seconds * 1000 };
   const made = await trackMovement(source.device, source.clip, source.video, { ...stretch, ...options });
   const track = JSON.parse(JSON.stringify(made));
-  return { ...source, track, curve: curveOf(track, track.choice, source) };
+  return { ...source, track, curve: curveOf(track, track.naming, source) };
 }
 
 function expectRepetitions(curve, { repetitions, frameRate }) {
@@ -47,7 +47,7 @@ test("any squats are found at their true frame and depth, from few frames, all r
         const repetitions = squats.map((one) => ({ ...one, at: (seconds += one.out + one.back) - one.back }));
         const exercise = { ...THREE_SQUATS, view, seconds, repetitions };
         const { track, curve, frames } = await analyze(exercise);
-        expect(track.choice).toMatchObject({ name: "knee_angle", side: view, view });
+        expect(track.naming).toMatchObject({ name: "knee_angle", side: view, view });
         expectRepetitions(curve, exercise);
         expect(frames.read).toBeLessThanOrEqual(8 * seconds);
         expect(frames.held).toBe(0);
@@ -65,13 +65,13 @@ test("the precise model's reading corrects the quick one's at the extremes", asy
 
 test("a stored track gives every other angle, and both sides", async () => {
   const result = await analyze(THREE_SQUATS);
-  const curves = choicesIn(result.track)
+  const curves = namingsIn(result.track)
     .filter(({ view }) => view === "right")
-    .map((choice) => curveOf(result.track, choice, result));
+    .map((naming) => curveOf(result.track, naming, result));
   expect(curves.map(({ coverage }) => coverage)).toEqual(curves.map(() => 1));
-  expect(curves.find(({ choice }) => choice.name === "trunk_lean").maximum.value).toBeCloseTo(115 * 0.37, 0);
-  const both = curvesOf(result.track, result.track.choice, result);
-  expect(both.map((curve) => [curve.choice.side, ...figuresOf(curve, 0)])).toEqual([
+  expect(curves.find(({ naming }) => naming.name === "trunk_lean").maximum.value).toBeCloseTo(115 * 0.37, 0);
+  const both = curvesOf(result.track, result.track.naming, result);
+  expect(both.map((curve) => [curve.naming.side, ...figuresOf(curve, 0)])).toEqual([
     ["right", "4°", "115°", "111°", "3"],
     ["left", "4°", "115°", "111°", "3"],
   ]);
@@ -79,7 +79,7 @@ test("a stored track gives every other angle, and both sides", async () => {
 
 test("an arm raise is about the shoulder", async () => {
   const { track } = await analyze({ ...THREE_SQUATS, move: "armRaise" });
-  expect(track.choice).toMatchObject({ name: "shoulder_angle", side: "right" });
+  expect(track.naming).toMatchObject({ name: "shoulder_angle", side: "right" });
 });
 
 test.each([
@@ -145,7 +145,7 @@ test("the near leg stays the sure one through the wobble of two legs that overla
         ? { ...point, x: point.x + 0.03 * Math.sin(index * second * 97), confidence: 0.2 }
         : point,
   }));
-  expect(curve).toMatchObject({ choice: { side: "right" }, coverage: 1 });
+  expect(curve).toMatchObject({ naming: { side: "right" }, coverage: 1 });
 });
 
 test("a kept frame is measured on the tracked person's own leg, or not at all", async () => {
@@ -153,7 +153,7 @@ test("a kept frame is measured on the tracked person's own leg, or not at all", 
   const { track, video } = await analyze({ ...THREE_SQUATS, seconds: 1 }, () => ({ figure: { pose } }));
   const figureAt = (x) => drawFigure({ ...video, view: "right", scale: 0.6, pose, x });
   const measureWith = (detectPose) =>
-    measureFrame({ detectPose }, { ...video, sourceTimeMs: 500 }, track, track.choice);
+    measureFrame({ detectPose }, { ...video, sourceTimeMs: 500 }, track, track.naming);
   const measure = async (found) =>
     (await measureWith(async () => found.map((point) => ({ ...point, pipeline: "precise" })))).measurement;
 

@@ -13,7 +13,7 @@ beforeAll(async () => {
   const source = figureClip(THREE_SQUATS, ({ second }) => (second > 1.9 && second < 2.3 ? null : {}));
   const track = await trackMovement(source.device, source.clip, source.video, { fromMs: 0, toMs: 6000 });
   const video = { label: "=<img src=x>", capturedAt: "2026-05-04T10:00:00.000Z" };
-  subject = { video, track, curves: curvesOf(track, track.choice, source), decimals: 0 };
+  subject = { video, track, curves: curvesOf(track, track.naming, source), decimals: 0 };
 });
 
 test("the CSV marks each side's extremes, leaves gaps empty and keeps the label as text", () => {

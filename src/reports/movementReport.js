@@ -1,7 +1,7 @@
 import chunk from "lodash/chunk";
 import { signWordsOf } from "../measure/named/signed";
 import { SIDES, VIEWS } from "../measure/named/views";
-import { choiceTitle } from "../movement/choices";
+import { curveTitle } from "../movement/namings";
 import { cautionFor, chartOf, FIGURE_NAMES, figuresOf, turnText } from "../movement/summary";
 import { formatTakenAt } from "../utils/dates";
 import formatClock from "../video/formatClock";
@@ -23,32 +23,32 @@ function repetitionTables([curve, other], decimals) {
     const otherCell = other ? [beside ? turnText(beside, decimals) : "–"] : [];
     return [index + 1, formatClock(turn.timeMs), turnText(turn, decimals), ...otherCell];
   });
-  const sides = other ? [curve, other].map(({ choice }) => SIDES[choice.side]) : ["Extreme"];
+  const sides = other ? [curve, other].map(({ naming }) => SIDES[naming.side]) : ["Extreme"];
   return chunk(rows, ROWS).map((some) => table(["Rep", "Time", ...sides], some));
 }
 
 /** The curves of one angle on a page, with their figures. Past 36 repetitions the list runs on. */
 export default function movementReport({ video, person, track, curves, decimals }, paper) {
   const { width } = roomOn(paper);
-  const [{ choice, coverage }] = curves;
+  const [{ naming, coverage }] = curves;
   const lists = chunk(repetitionTables(curves, decimals), COLUMNS).map(
     (tables) => html`<div class="repetitions">${tables}</div>`,
   );
   const figures = curves.map((curve) => [
-    html`${swatch(curve)} ${choiceTitle(curve.choice)}`,
+    html`${swatch(curve)} ${curveTitle(curve.naming)}`,
     ...figuresOf(curve, decimals),
   ]);
   const first = [
-    heading(choiceTitle(choice), [person?.name, video.label], width).markup,
+    heading(curveTitle(naming), [person?.name, video.label], width).markup,
     facts([
       ["Recorded", formatTakenAt(video)],
-      ["View", VIEWS[choice.view].title],
+      ["View", VIEWS[naming.view].title],
       ["Stretch", `${formatClock(track.fromMs)} to ${formatClock(track.toMs)}`],
       ["Seen clearly", `${Math.round(coverage * 100)}% of it`],
     ]),
     chart({
       ...chartOf(track, curves),
-      signWords: signWordsOf(choice.name, choice.index),
+      signWords: signWordsOf(naming.name, naming.index),
       width,
       height: CHART_HEIGHT,
     }),

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { PLOT_INSETS } from "../../charts/chartShapes";
-import { choiceTitle } from "../../movement/choices";
+import { curveTitle } from "../../movement/namings";
 import { chartOf, turnText } from "../../movement/summary";
 import useSettings from "../../state/useSettings";
 import { colors, radius, scaled, space, TARGET } from "../../theme";
@@ -41,7 +41,7 @@ function CurveScrubber({ playback, movement: { track, curves } }) {
       <View style={styles.plot}>
         <Playhead playback={playback} track={track} />
       </View>
-      <Chart label={`${choiceTitle(curves[0].choice)} over time`} height={height} {...chart} />
+      <Chart label={`${curveTitle(curves[0].naming)} over time`} height={height} {...chart} />
     </Scrubber>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { swatchMarks } from "../../charts/chartShapes";
 import { NAMED } from "../../measure/named/table";
 import { SIDES, VIEWS } from "../../measure/named/views";
-import { axisTitle, choicesIn, choiceTitle, isSameChoice } from "../../movement/choices";
+import { axisTitle, namingsIn, curveTitle, isSameNaming } from "../../movement/namings";
 import { FIGURE_NAMES, figuresOf } from "../../movement/summary";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
@@ -18,24 +18,24 @@ import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
 
 function AngleChooserModal({ track, chosen, onChoose, onClose }) {
-  const choices = choicesIn(track);
-  function titleOf(choice) {
-    const title = choiceTitle(choice);
-    const inBothPlanes = choices.some((other) => other !== choice && choiceTitle(other) === title);
-    return inBothPlanes ? `${title} ${VIEWS[choice.view].phrase}` : title;
+  const namings = namingsIn(track);
+  function titleOf(naming) {
+    const title = curveTitle(naming);
+    const inBothPlanes = namings.some((other) => other !== naming && curveTitle(other) === title);
+    return inBothPlanes ? `${title} ${VIEWS[naming.view].phrase}` : title;
   }
 
   return (
     <ChooserModal title="Choose angle" onClose={onClose}>
-      {choices.map((choice, index) => (
+      {namings.map((naming, index) => (
         <ChooserCard
           key={index}
-          title={titleOf(choice)}
-          subtitle={`${NAMED[choice.name].summary}. Seen ${VIEWS[choice.view].phrase}`}
-          glyph={<MeasurementPicture choice={choice} />}
-          selected={isSameChoice(choice, chosen)}
+          title={titleOf(naming)}
+          subtitle={`${NAMED[naming.name].summary}. Seen ${VIEWS[naming.view].phrase}`}
+          glyph={<MeasurementPicture choice={naming} />}
+          selected={isSameNaming(naming, chosen)}
           onPress={() => {
-            onChoose(choice);
+            onChoose(naming);
             onClose();
           }}
         />
@@ -70,19 +70,19 @@ function Line({ cells, variant, color, children }) {
 }
 
 /** The legend of the curves, with their figures side by side. A tap chooses another angle. */
-export default function MovementFigures({ movement: { track, curves, choice, choose } }) {
+export default function MovementFigures({ movement: { track, curves, naming, choose } }) {
   const decimals = useSettings((settings) => settings.decimals);
   const [choosing, setChoosing] = useState(false);
   const spoken = curves.map((curve) => {
     const figures = figuresOf(curve, decimals).map((text, index) => `${FIGURE_NAMES[index]} ${text}`);
-    return `${choiceTitle(curve.choice)}: ${figures.join(", ")}`;
+    return `${curveTitle(curve.naming)}: ${figures.join(", ")}`;
   });
 
   const enlarged = useTextScale() > 1;
   const title = (
     <>
       <Text variant="label" color={colors.white} style={styles.title}>
-        {axisTitle(choice)}
+        {axisTitle(naming)}
       </Text>
       <Icon name="chevron-down" size={14} color={colors.white} />
     </>
@@ -100,14 +100,14 @@ export default function MovementFigures({ movement: { track, curves, choice, cho
             <Line key={curve.color} cells={figuresOf(curve, decimals)} variant="label" color={colors.white}>
               <ChartMarks marks={swatchMarks(curve)} width={24} height={12} />
               <Text variant="small" color={colors.mutedOnBlack}>
-                {SIDES[curve.choice.side]}
+                {SIDES[curve.naming.side]}
               </Text>
             </Line>
           ))}
         </TextScaleLimit>
       </Touchable>
       {choosing && (
-        <AngleChooserModal track={track} chosen={choice} onChoose={choose} onClose={() => setChoosing(false)} />
+        <AngleChooserModal track={track} chosen={naming} onChoose={choose} onClose={() => setChoosing(false)} />
       )}
     </View>
   );

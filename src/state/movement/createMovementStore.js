@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
-import { turnedTrack } from "../../movement/body";
-import { mainChoice, SAMPLES_TO_JUDGE_BY } from "../../movement/choices";
+import { turnedTrack } from "../../movement/joints";
+import { mainNaming, SAMPLES_TO_JUDGE_BY } from "../../movement/namings";
 import curveOf from "../../movement/curve";
 import { endingAt, longestStretch, startingAt } from "../../movement/stretch";
 import trackMovement from "../../movement/trackMovement";
@@ -18,15 +18,15 @@ export default function createMovementStore({ device, storage, dialogs }, playba
   const now = () => timeline.startOf(playback.store.getState().frame);
   let kept = storedTrack;
   let controller = null;
-  const atRest = () => ({ mode: kept ? "shown" : "off", track: kept, choice: kept?.choice });
+  const atRest = () => ({ mode: kept ? "shown" : "off", track: kept, naming: kept?.naming });
 
   return createStore((set, get) => {
     function showProgress(video, progress, trackSoFar) {
       if (progress - get().progress < REDRAW_STEP) return;
       const track = trackSoFar();
       const decided = get().track?.samples.length > SAMPLES_TO_JUDGE_BY;
-      const choice = decided ? get().choice : track && mainChoice(track, video);
-      set({ progress, track: track && turnedTrack(track, -video.turnDeg), choice });
+      const naming = decided ? get().naming : track && mainNaming(track, video);
+      set({ progress, track: track && turnedTrack(track, -video.turnDeg), naming });
     }
 
     async function analyze(video, signal) {
@@ -35,14 +35,14 @@ export default function createMovementStore({ device, storage, dialogs }, playba
       const track = await trackMovement(device, clip, video, { ...stretch, near, signal, onProgress });
       // It stays on screen even if it cannot be stored.
       kept = turnedTrack(track, -video.turnDeg);
-      const { sign, minimum, maximum } = curveOf(track, track.choice, { video, timeline });
+      const { sign, minimum, maximum } = curveOf(track, track.naming, { video, timeline });
       if (maximum && !playback.store.getState().motion) playback.goTo((sign < 0 ? minimum : maximum).frame);
       await dialogs.run({ failure: "Could not save the analysis" }, () => storage.tracks.save(video.id, kept));
     }
 
     return {
       ...atRest(),
-      choose: (choice) => set({ choice }),
+      choose: (naming) => set({ naming }),
       hide: () => set({ mode: "off" }),
       show: () => set({ mode: "shown" }),
       setUp: () => set({ mode: "setup", near: undefined, stretch: longestStretch(now(), timeline.durationMs) }),

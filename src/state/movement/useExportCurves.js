@@ -1,4 +1,4 @@
-import { choiceTitle } from "../../movement/choices";
+import { curveTitle } from "../../movement/namings";
 import movementCsv from "../../reports/movementCsv";
 import movementReport from "../../reports/movementReport";
 import { useApp } from "../AppContext";
@@ -20,7 +20,7 @@ export default function useExportCurves(video, { track, curves }) {
   return async function exportCurves() {
     const format = await choose({ title: "Export curve", options: FORMATS });
     const subject = { video, track, curves, decimals };
-    const name = ["Stanceline", video.label, choiceTitle(curves[0].choice), new Date(video.capturedAt)];
+    const name = ["Stanceline", video.label, curveTitle(curves[0].naming), new Date(video.capturedAt)];
     if (format === "csv") await shareCsv(name, () => movementCsv(subject));
     if (format === "pdf") {
       await sharePdf(name, async ({ paper }) => {

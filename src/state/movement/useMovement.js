@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
-import { turnedTrack } from "../../movement/body";
+import { turnedTrack } from "../../movement/joints";
 import { curvesOf } from "../../movement/summary";
 import { useApp } from "../AppContext";
 import useAndroidBack from "../useAndroidBack";
@@ -13,7 +13,7 @@ export default function useMovement(video, playback, storedTrack) {
   const dialogs = useDialogs();
   const [store] = useState(() => createMovementStore({ device, storage, dialogs }, playback, storedTrack));
   const state = useStore(store);
-  const { mode, choice, cancel } = state;
+  const { mode, naming, cancel } = state;
   useEffect(() => cancel, [cancel]);
   useAndroidBack(mode === "setup" || mode === "running" ? cancel : null);
 
@@ -21,8 +21,8 @@ export default function useMovement(video, playback, storedTrack) {
   const track = useMemo(() => state.track && turnedTrack(state.track, turnDeg), [state.track, turnDeg]);
   const { timeline } = playback.clip;
   const curves = useMemo(
-    () => track && curvesOf(track, choice, { video: { width, height }, timeline }),
-    [track, choice, width, height, timeline],
+    () => track && curvesOf(track, naming, { video: { width, height }, timeline }),
+    [track, naming, width, height, timeline],
   );
   return {
     ...state,

@@ -7,15 +7,15 @@ import useDialogs from "../useDialogs";
 
 const NO_POSE = "No pose found — place points manually";
 
-/** Saves the frame on screen as a photo and opens it in Measure. Given `{ track, choice }`, saves that angle on it. */
+/** Saves the frame on screen as a photo and opens it in Measure. Given `{ track, naming }`, saves that angle on it. */
 export default function useKeepFrame(video, playback) {
   const { device, storage } = useApp();
   const navigation = useNavigation();
   const { alert, run, toast } = useDialogs();
   const saving = useRef(false);
 
-  async function saveAngle(photo, { track, choice }) {
-    const { measurement, cause } = await measureFrame(device.pose, photo, track, choice);
+  async function saveAngle(photo, { track, naming }) {
+    const { measurement, cause } = await measureFrame(device.pose, photo, track, naming);
     const [saved] = measurement ? await storage.measurements.save([measurement]) : [];
     if (cause) alert({ title: NO_POSE, message: cause });
     else toast(saved ? "Measurement saved" : "The joints are unclear here — place points manually");
@@ -27,7 +27,7 @@ export default function useKeepFrame(video, playback) {
     saving.current = true;
     const busy = angle ? "Measuring frame" : "Saving frame";
     await run({ busy, failure: "Could not save the frame" }, async () => {
-      const photo = await storeFrame(storage, video, await playback.settledStill(), { view: angle?.choice.view });
+      const photo = await storeFrame(storage, video, await playback.settledStill(), { view: angle?.naming.view });
       const saved = angle && (await run({ failure: "Could not save the angle" }, () => saveAngle(photo, angle)));
       navigation.navigate("Measure", { mediaId: photo.id, measurementId: saved?.id });
     });
