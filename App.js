@@ -16,7 +16,8 @@ import { FontScaleContext } from "./src/state/useTextScale";
 
 SplashScreen.preventAutoHideAsync();
 
-export default function App({ device, onStart }) {
+/** The app on the services in `device`. Children take the place of its screens. */
+export default function App({ device, onStart, children }) {
   const { app, restart } = useStartup(device);
   const fontScale = device.screen.useFontScale();
 
@@ -36,7 +37,7 @@ export default function App({ device, onStart }) {
             <FlattenProvider>
               <NavigationContainer documentTitle={{ enabled: false }}>
                 <ModalHost>
-                  {app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />}
+                  {children ?? (app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />)}
                   <OpenDialogs />
                   <Toast />
                 </ModalHost>

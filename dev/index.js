@@ -20,4 +20,5 @@ function onStart(app) {
   showDrawer(app);
 }
 
-registerRootComponent(() => <App device={device} onStart={onStart} />);
+if (new URLSearchParams(location.search).has("check")) require("./check").default(device, onStart);
+else registerRootComponent(() => <App device={device} onStart={onStart} />);

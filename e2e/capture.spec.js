@@ -118,30 +118,37 @@ test("a recording shows its time and opens in the Video Viewer", async ({ app })
   expect(await capturing(app).stored("video")).toMatchObject([{ camera: "back", width: 540, height: 960 }]);
 });
 
-test("a recording is kept when the screen is left, and when the app is", async ({ app, page }) => {
-  const { stored } = capturing(app);
+test("a recording is kept when the screen is left, and when the app is", async ({ app }) => {
+  const { stored, sendApp } = capturing(app);
   await startRecording(app);
   await app.tap("Back");
   await expect(app.button("Settings")).toBeVisible();
   expect(await stored("video")).toHaveLength(1);
 
   await startRecording(app);
-  await page.evaluate(() => {
-    Object.defineProperty(document, "visibilityState", { value: "hidden" });
-    document.dispatchEvent(new Event("visibilitychange"));
-  });
+  await sendApp("hidden");
+  await expect.poll(() => app.page.evaluate(() => window.stanceline.device.files.list("shots"))).toHaveLength(2);
+  await app.reload();
   await expect.poll(() => stored("video")).toHaveLength(2);
 });
 
-test("full storage gives a message and no record, and the next shot works", async ({ app }) => {
-  await app.simulate({ storageFull: true });
+test("full storage gives a message and no record, and the photo is saved once there is room", async ({ app }) => {
+  const { stored, guide } = capturing(app);
+  await app.simulate({ storageFull: true, rollDeg: 2, pitchDeg: 8 });
   await app.tap("Capture");
+  await expect(guide).toContainText("+2.0°");
   await app.tap("Take photo");
-  await expect(app.dialog("Could not save the photo")).toContainText("Storage is full");
+  await expect(app.dialog("Could not save the photo")).toContainText(/Storage is full.*The photo is kept/);
   await app.tap("OK");
-  await app.simulate({ storageFull: false });
-  await shoot(app);
-  expect(await capturing(app).stored()).toHaveLength(1);
+  await app.tap("Back");
+  expect(await stored()).toEqual([]);
+
+  await app.simulate({ storageFull: false, rollDeg: 0 });
+  await app.tap("Photo not saved yet");
+  await app.tap("Try again");
+  await expect(app.button("Photo not saved yet")).toBeHidden();
+  const atShutter = { levelDeg: expect.closeTo(2), pitchDeg: expect.closeTo(-8), fovDeg: expect.closeTo(67.3, 1) };
+  await expect.poll(() => stored()).toMatchObject([atShutter]);
 });
 
 test("the camera comes back once it is allowed in Settings", async ({ app }) => {

@@ -1,5 +1,7 @@
 import fs from "node:fs";
+import os from "node:os";
 import path from "node:path";
+import { scripts } from "../package.json";
 import { projectRoot, runExpo } from "./runExpo";
 
 const output = path.join(projectRoot, "dist");
@@ -34,6 +36,21 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
       /^\/(dev|test|e2e|bench)\/|stanceline-dev|react-native-web|@litertjs|@mediapipe|canvaskit-wasm|sql\.js\//;
     expect(sourcesOf(platform).filter((source) => unwanted.test(source))).toEqual([]);
   });
+
+  test("of the phone check builds, as a release build of its entry would, on the same services", () => {
+    const folder = fs.mkdtempSync(path.join(os.tmpdir(), "stanceline-"));
+    const [bundle, map] = ["check.js", "check.map"].map((name) => path.join(folder, name));
+    const [, entry] = /ENTRY_FILE=(\S+)/.exec(scripts[`${platform}:check`]);
+    const options = { platform, "entry-file": entry, dev: "false", "bundle-output": bundle, "sourcemap-output": map };
+    runExpo(["export:embed", ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value])]);
+    const { sources } = JSON.parse(fs.readFileSync(map, "utf8"));
+    fs.rmSync(folder, { recursive: true });
+
+    const servicesIn = (all) => all.flatMap((source) => source.match(/\/src\/device\/.*/) ?? []).sort();
+    expect(servicesIn(sources)).toEqual(servicesIn(sourcesOf(platform)));
+    expect(sources).toContainEqual(expect.stringContaining("/dev/check/automaticChecks.js"));
+    expect(sources.filter((source) => /standIns|react-native-web/.test(source))).toEqual([]);
+  }, 600000);
 });
 
 test("no asset comes from dev/", () => {

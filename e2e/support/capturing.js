@@ -16,6 +16,13 @@ export function capturing(app) {
         return Promise.all(items.map(({ id }) => media.get(id)));
       }, type),
 
+    /** To the background with "hidden", and to the front with "visible". */
+    sendApp: (visibility) =>
+      page.evaluate((value) => {
+        Object.defineProperty(document, "visibilityState", { value, configurable: true });
+        document.dispatchEvent(new Event("visibilitychange"));
+      }, visibility),
+
     bytesOf: ({ uri }) => bytesAt(page, uri),
   };
 }

@@ -1,14 +1,15 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 
-const NAME = "stanceline.db";
+const named = (name) => ({
+  /** The same service on another file. */
+  named,
 
-export const database = {
   /** Where expo-sqlite keeps the file, under the documents folder. */
-  path: `SQLite/${NAME}`,
+  path: `SQLite/${name}`,
 
   async open() {
     // Android can start the app again in a living process. A shared connection would die with its first holder.
-    const connection = await openDatabaseAsync(NAME, { useNewConnection: true });
+    const connection = await openDatabaseAsync(name, { useNewConnection: true });
     return {
       exec: (script) => connection.execAsync(script),
       run: (sql, params) => connection.runAsync(sql, params),
@@ -17,5 +18,7 @@ export const database = {
     };
   },
 
-  discard: () => deleteDatabaseAsync(NAME),
-};
+  discard: () => deleteDatabaseAsync(name),
+});
+
+export const database = named("stanceline.db");

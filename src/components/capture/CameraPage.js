@@ -44,7 +44,7 @@ function CameraUnavailable({ camera, onImport, children }) {
         <Button label="Open Settings" icon="settings-outline" onPress={openSettings} />
       )}
       {permission === "askable" && <Button label="Ask again" icon="camera" tone="dark" onPress={requestPermission} />}
-      <Button label="Import" icon="images" tone="dark" onPress={onImport} />
+      {onImport && <Button label="Import" icon="images" tone="dark" onPress={onImport} />}
       {children}
     </EmptyState>
   );

@@ -19,7 +19,11 @@ export default function ShutterRow({ camera, mode, label, waiting, onShoot, onIm
 
   return (
     <View style={styles.row}>
-      <IconButton {...disc} label="Import" icon="images-outline" onPress={onImport} />
+      {onImport ? (
+        <IconButton {...disc} label="Import" icon="images-outline" onPress={onImport} />
+      ) : (
+        <View style={circle(disc.size)} />
+      )}
       <Touchable
         label={stopLabel ?? label}
         haptic="medium"

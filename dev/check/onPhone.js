@@ -1,0 +1,4 @@
+import { device } from "../../src/device";
+import startCheck from "./index";
+
+startCheck(device);
