@@ -1,3 +1,6 @@
+import { median, range } from "d3-array";
+import sharp from "sharp";
+import { vector } from "../src/measure/geometry";
 import { capturing } from "./support/capturing";
 import { expect, test } from "./support/fixtures";
 import { measuring } from "./support/measuring";
@@ -116,6 +119,50 @@ test("a recording shows its time and opens in the Video Viewer", async ({ app })
   await app.tap("Stop recording");
   await expect(app.button("Use this frame")).toBeVisible();
   expect(await capturing(app).stored("video")).toMatchObject([{ camera: "back", width: 540, height: 960 }]);
+});
+
+test("a landscape recording is upright in the player, its frames and the Library, and Rotate turns them all", async ({
+  app,
+  page,
+}) => {
+  const { guide, stored, bytesOf } = capturing(app);
+  /** Where the figure's shorts are, seen from her shirt. */
+  async function down(picture) {
+    const { data, info } = await sharp(picture).resize(200).removeAlpha().raw().toBuffer({ resolveWithObject: true });
+    function centreOf(color) {
+      const like = range(info.width * info.height).filter(
+        (at) => Math.hypot(...color.map((level, channel) => level - data[3 * at + channel])) < 12,
+      );
+      return { x: median(like, (at) => at % info.width), y: median(like, (at) => at / info.width) };
+    }
+    const { x, y } = vector(centreOf([93, 137, 167]), centreOf([44, 48, 62]));
+    return Math.abs(y) > Math.abs(x) ? (y > 0 ? "below" : "above") : x > 0 ? "right" : x < 0 && "left";
+  }
+  const onScreen = (locator) => expect.poll(async () => down(await locator.screenshot()));
+
+  await app.simulate({ rollDeg: 90 });
+  await startRecording(app);
+  await expect(guide).toContainText("Hold upright");
+  await app.tap("Stop recording");
+  const stage = page.getByTestId("video");
+
+  for (const [direction, width] of [
+    ["below", 960],
+    ["left", 540],
+  ]) {
+    if (direction === "left") await app.tap("Rotate");
+    await onScreen(stage).toBe(direction);
+    // The extracted frame covers the player.
+    expect(await down(await stage.screenshot({ style: "img { visibility: hidden }" }))).toBe(direction);
+    await app.tap("Use this frame");
+    await measuring(app).photo.waitFor();
+    const [frame] = await stored();
+    expect([frame.width, await down(await bytesOf(frame))]).toEqual([width, direction]);
+    await app.tap("Back");
+  }
+  await app.reload();
+  await app.tap("Videos");
+  await onScreen(app.button(/^Video, /)).toBe("left");
 });
 
 test("a recording is kept when the screen is left, and when the app is", async ({ app }) => {

@@ -46,6 +46,11 @@ test("four taps save the deepest knee angle; the curve then reopens, changes ang
   await openSample(app);
   expect(await degreesIn(app.button(/^Repetition 2/))).toBe(deepest);
 
+  await app.tap("More");
+  await app.tap("Rotate");
+  await expect(page.getByRole("img", { name: /^Frame/ })).toHaveJSProperty("naturalWidth", 960);
+  expect(await degreesIn(app.button(/^Repetition 2/))).toBeCloseTo(deepest, 0);
+
   await app.tap("Export curve");
   const extremes = csvRows((await sharedFile(app, "CSV")).bytes).filter((row) => row.repetition === "2");
   expect(extremes[0]).toMatchObject({

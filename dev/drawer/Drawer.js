@@ -55,6 +55,9 @@ export default function Drawer({ app }) {
             <Choice name="addPhotosPermission" label="Adding to Photos" options={["granted", "denied"]} />
             <Toggle name="sharingUnavailable" label="Sharing unavailable" />
           </Section>
+          <Section title="Phone check">
+            <Action label="Open the phone check" run={() => window.location.assign("?check")} />
+          </Section>
           <Section title="Reports">
             <PrintView />
           </Section>
