@@ -135,7 +135,7 @@ test("a landscape recording is upright in the player, its frames and the Library
       );
       return { x: median(like, (at) => at % info.width), y: median(like, (at) => at / info.width) };
     }
-    const { x, y } = vector(centreOf([93, 137, 167]), centreOf([44, 48, 62]));
+    const { x, y } = vector(centreOf([111, 147, 174]), centreOf([48, 55, 68]));
     return Math.abs(y) > Math.abs(x) ? (y > 0 ? "below" : "above") : x > 0 ? "right" : x < 0 && "left";
   }
   const onScreen = (locator) => expect.poll(async () => down(await locator.screenshot()));

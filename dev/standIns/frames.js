@@ -1,5 +1,5 @@
 // expo-video and expo-video-thumbnails cannot extract frames in a browser. This seeks a hidden <video> instead.
-import { turnedSize } from "../../src/video/turn";
+// The command line serves this file as it is, so it imports nothing.
 
 const LAST_FRAME_MS = 33;
 const LATE_FRAME_MS = 1000;
@@ -53,8 +53,8 @@ async function drawFrame(video, context, { width, height }, turnDeg) {
 
 async function photograph(video, longSide, turnDeg) {
   const scale = Math.min(1, longSide / Math.max(video.videoWidth, video.videoHeight));
-  const shrunk = { width: Math.round(video.videoWidth * scale), height: Math.round(video.videoHeight * scale) };
-  const { width, height } = turnedSize(shrunk, turnDeg);
+  const sides = [video.videoWidth, video.videoHeight].map((side) => Math.round(side * scale));
+  const [width, height] = turnDeg % 180 ? sides.reverse() : sides;
   const canvas = Object.assign(document.createElement("canvas"), { width, height });
   const context = canvas.getContext("2d", { alpha: false, willReadFrequently: true });
   context.imageSmoothingQuality = "medium";

@@ -7,7 +7,7 @@ import { TRACK_SCHEMA } from "./recordSchemas";
 const LANDMARKS = ["nose", ...JOINTS.flatMap((part) => [`left_${part}`, `right_${part}`])];
 
 const isInOrder = (samples) => pairs(samples).every(([one, next]) => one.timeMs < next.timeMs);
-const isWhole = ({ body }) => Boolean(body) && LANDMARKS.every((name) => name in body);
+const isWhole = ({ joints }) => Boolean(joints) && LANDMARKS.every((name) => name in joints);
 
 function canFollow({ name, side, view, index }) {
   const { views, sided, parts = [name] } = NAMED[name];
@@ -18,8 +18,8 @@ function canFollow({ name, side, view, index }) {
 /** Whether a backup's track is one that an analysis could have made, so that its video's screen can show it. */
 export default function isUsableTrack(track) {
   if (!TRACK_SCHEMA.safeParse(track).success) return false;
-  const { fromMs, toMs, samples, anchors, choice } = track;
-  const seen = samples.filter(({ body }) => body);
+  const { fromMs, toMs, samples, anchors, naming } = track;
+  const seen = samples.filter(({ joints }) => joints);
   const isTimed = fromMs < toMs && isInOrder(samples);
-  return isTimed && seen.length > 0 && [...seen, ...anchors].every(isWhole) && canFollow(choice);
+  return isTimed && seen.length > 0 && [...seen, ...anchors].every(isWhole) && canFollow(naming);
 }

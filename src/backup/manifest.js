@@ -18,6 +18,12 @@ const UPGRADES = [
   }),
 ];
 
+/** A track from a backup of that version. The first had other names for two of its keys. */
+export const upgradeTrack = (track, version) =>
+  version > 1
+    ? track
+    : JSON.parse(JSON.stringify(track).replaceAll('"body":', '"joints":').replace('"choice":', '"naming":'));
+
 export const FORMAT = { format: "stanceline-backup", version: UPGRADES.length + 1 };
 export const MANIFEST_ENTRY = "manifest.json";
 export const CHECKSUMS_ENTRY = "checksums.json";
@@ -66,5 +72,5 @@ export function checkManifest(json) {
   if (mediaEntries(manifest).some(pointsOutside)) throw outside();
   const contradiction = contradictionIn(manifest);
   if (contradiction) throw altered(contradiction);
-  return manifest;
+  return { ...manifest, version: json.version };
 }

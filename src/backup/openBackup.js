@@ -1,7 +1,7 @@
 import { sum } from "d3-array";
 import { withReserve } from "../storage/space";
 import isUsableTrack from "./isUsableTrack";
-import { MANIFEST_ENTRY, trackEntry } from "./manifest";
+import { MANIFEST_ENTRY, trackEntry, upgradeTrack } from "./manifest";
 import openArchive from "./openArchive";
 import { requireRoomFor } from "./refusals";
 import { createMeter } from "./zipFile";
@@ -18,13 +18,16 @@ function contentsOf({ createdAt, part, parts, people, visits, media, measurement
   };
 }
 
+const readTrack = async ({ manifest, readJson }, id) => upgradeTrack(await readJson(trackEntry(id)), manifest.version);
+
 /** A video can be analyzed again, so a track that cannot be shown is left out and the rest restored. */
-async function planWithoutBadTracks(storage, { manifest, readJson }, progress) {
+async function planWithoutBadTracks(storage, archive, progress) {
+  const { manifest } = archive;
   const plan = await storage.incoming.plan(manifest);
   const onChecked = createMeter(plan.tracks.length, progress);
   const bad = new Set();
   for (const { id } of plan.tracks) {
-    if (!isUsableTrack(await readJson(trackEntry(id)))) bad.add(id);
+    if (!isUsableTrack(await readTrack(archive, id))) bad.add(id);
     await onChecked(1);
   }
   const usable = { ...manifest, tracks: manifest.tracks.filter(({ id }) => !bad.has(id)) };
@@ -38,7 +41,7 @@ async function planWithoutBadTracks(storage, { manifest, readJson }, progress) {
  */
 export default async function openBackup({ device, storage }, uri, checking) {
   const archive = await openArchive(device.files, uri);
-  const { sizeOf, readJson, extract } = archive;
+  const { sizeOf, extract } = archive;
   const { manifest, badTracks, files, tracks, changes } = await planWithoutBadTracks(storage, archive, checking);
 
   const rowBytes = DATABASE_FACTOR * sum([MANIFEST_ENTRY, ...tracks.map(({ id }) => trackEntry(id))], sizeOf);
@@ -53,7 +56,7 @@ export default async function openBackup({ device, storage }, uri, checking) {
         onBytes = createMeter(sum(names, sizeOf), progress);
       },
       extract: (name) => extract(name, onBytes),
-      readTrack: (id) => onBytes(0).then(() => readJson(trackEntry(id))),
+      readTrack: (id) => onBytes(0).then(() => readTrack(archive, id)),
       finish: () => onBytes(0),
     });
   }

@@ -9,10 +9,10 @@ const viewIn = (plane) => ({
 
 const SAMPLE = {
   timeMs: { type: "number", required: true, means: "When its frame starts" },
-  body: {
+  joints: {
     type: "map",
     of: { type: "list", of: { type: "number" }, min: 3, max: 3 },
-    means: "[x, y, confidence] by landmark, in fractions of the frame. Null where nobody was seen",
+    means: "[x, y, confidence] by landmark, in fractions of the unturned frame. Null where nobody was seen",
   },
 };
 const samples = { type: "list", of: { type: "object", fields: SAMPLE }, required: true };
@@ -29,7 +29,7 @@ export const TRACK = {
     means: "The nearer view in each plane",
   },
   square: { type: "boolean", required: true, means: "The person is square to the camera" },
-  choice: {
+  naming: {
     type: "object",
     fields: {
       name: { type: "text", oneOf: Object.keys(NAMED), required: true },

@@ -13,7 +13,7 @@ export const SAMPLES_TO_JUDGE_BY = 60;
 /** Every angle that detection can follow in a view: the joints first, and each link of a chain by itself. */
 const namingsFrom = (view) =>
   namingsFor(view)
-    .filter(({ name }) => isDetectable(name))
+    .filter(({ name }) => isDetectable(name, view))
     .sort((a, b) => Boolean(b.side) - Boolean(a.side))
     .flatMap((naming) => (NAMED[naming.name].parts ?? [naming]).map((_, index) => ({ ...naming, index })));
 

@@ -6,7 +6,7 @@ import VideoViewer from "../components/video/VideoViewer";
 import useStored from "../state/useStored";
 import usePlayback from "../state/video/usePlayback";
 import { colors } from "../theme";
-import { formatDateTime } from "../utils/dates";
+import { formatTakenAt } from "../utils/dates";
 import { messageFor } from "../utils/errors";
 import { uprightVideo } from "../video/turn";
 
@@ -20,7 +20,7 @@ export default function VideoViewerScreen({ route }) {
   const header = {
     title: video?.label || "Video",
     chip: <OwnerChip personId={video?.personId} />,
-    subtitle: video && formatDateTime(video.capturedAt),
+    subtitle: video && formatTakenAt(video),
   };
   if (playback && !track.loading)
     return <VideoViewer video={uprightVideo(video)} playback={playback} storedTrack={track.data} {...header} />;

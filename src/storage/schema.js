@@ -131,6 +131,7 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD rebuilt INTEGER NOT NULL DEFAULT 0;
 
   UPDATE media SET rebuilt = 1, undated = 1 WHERE updatedAt = '1970-01-01T00:00:00.000Z';
+  UPDATE tracks SET track = replace(replace(track, '"body":', '"joints":'), '"choice":', '"naming":');
   UPDATE images SET snapshot = json_set(snapshot, '$.label', label);
   INSERT INTO settings SELECT 'lastFullBackup', value -> 'at' FROM settings
     WHERE id = 'lastBackup' AND value ->> 'everyone' AND value ->> 'videos';

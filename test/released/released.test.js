@@ -49,7 +49,11 @@ async function expectAllOf(folder, app, corrected = []) {
   for (const table of ["people", "visits", "media", "measurements", "images", "tracks"]) {
     expect(dump[table]).toMatchObject(manifest[table].sort((a, b) => a.id.localeCompare(b.id)));
   }
-  for (const { id, track } of dump.tracks) expect(track).toEqual(jsonOf(`tracks/${id}.json`));
+  for (const { id, track } of dump.tracks) {
+    const { choice, samples, anchors, ...rest } = jsonOf(`tracks/${id}.json`);
+    const renamed = ({ timeMs, body }) => ({ timeMs, joints: body });
+    expect(track).toEqual({ ...rest, naming: choice, samples: samples.map(renamed), anchors: anchors.map(renamed) });
+  }
   expect(dump.settings).toEqual(expect.arrayContaining(manifest.settings));
   expect(await openZip(app, read(folder, "backup.zip"))).toMatchObject({ hasEffect: false, changes: { overruled: 0 } });
   return dump;

@@ -14,8 +14,8 @@ function jointsWith(kneeAhead) {
 export default function plainTrack(fields) {
   return {
     ...{ fromMs: 0, toMs: 400, view: "right", facing: { frontal: "front", sagittal: "right" }, square: true },
-    choice: { name: "knee_angle", side: "right", view: "right", index: 0 },
-    samples: [0, 0.125, 0.25].map((ahead, index) => ({ timeMs: 200 * index, body: jointsWith(ahead) })),
+    naming: { name: "knee_angle", side: "right", view: "right", index: 0 },
+    samples: [0, 0.125, 0.25].map((ahead, index) => ({ timeMs: 200 * index, joints: jointsWith(ahead) })),
     anchors: [],
     ...fields,
   };

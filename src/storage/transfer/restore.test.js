@@ -252,11 +252,11 @@ test("a renamed image keeps its deleted photo's label nowhere, on either phone",
 
 test.each([
   ["no anchors", { anchors: undefined }],
-  ["nobody in it", { samples: [{ timeMs: 0, body: null }] }],
-  ["a missing joint", { anchors: [{ timeMs: 0, body: { nose: [0, 0, 1] } }] }],
+  ["nobody in it", { samples: [{ timeMs: 0, joints: null }] }],
+  ["a missing joint", { anchors: [{ timeMs: 0, joints: { nose: [0, 0, 1] } }] }],
   ["times out of order", { samples: plainTrack().samples.reverse() }],
-  ["an angle that does not exist", { choice: { ...plainTrack().choice, index: 1 } }],
-  ["a knee of no side", { choice: { ...plainTrack().choice, side: null } }],
+  ["an angle that does not exist", { naming: { ...plainTrack().naming, index: 1 } }],
+  ["a knee of no side", { naming: { ...plainTrack().naming, side: null } }],
 ])("a track with %s is left out, and does not replace a good one", async (_, damage) => {
   const [first, second] = await twoPhones();
   await first.storage.tracks.save(first.video.id, plainTrack(damage));
