@@ -20,7 +20,7 @@ export default function BlendControls({ store, caution, detecting }) {
         {detecting ? "Finding the body in each photo…" : (caution ?? "Lined up by position and size, never rotated.")}
       </Hint>
       <View style={styles.row}>
-        <Pills label="Blend" options={STYLES} value={blend.style} onChange={(style) => setBlend({ style })} />
+        <Pills fitted label="Blend" options={STYLES} value={blend.style} onChange={(style) => setBlend({ style })} />
         <Slider
           aria-label={blend.style === "fade" ? "Fade to the right photo" : "Wipe position"}
           aria-valuemin={0}

@@ -7,10 +7,18 @@ import Touchable from "./Touchable";
 /**
  * One choice among a few. An option is `{ value, label, name?, icon?, glyph?, color?, disabled? }`: `name` is spoken
  * in place of a terse label, `glyph(ink)` draws in place of an icon, and `color` makes the chosen pill glow.
+ *
+ * The pills share out the width that they are offered, and wrap under large text. Beside something else they must be
+ * `fitted` to their words, or a phone gives them the whole row. In a horizontal scroller they must keep to `oneRow`,
+ * or rounding can wrap the last one.
  */
-export default function Pills({ label, options, value, onChange, onBlack, disabled, style }) {
+export default function Pills({ label, options, value, onChange, onBlack, disabled, fitted, oneRow = fitted, style }) {
   return (
-    <View role="group" aria-label={label} style={[styles.track, onBlack && styles.trackOnBlack, style]}>
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.track, !oneRow && styles.wrapping, onBlack && styles.trackOnBlack, style]}
+    >
       {options.map((option) => {
         const selected = option.value === value;
         const ink = onBlack && !selected ? colors.white : colors.ink;
@@ -23,7 +31,7 @@ export default function Pills({ label, options, value, onChange, onBlack, disabl
             selected={selected}
             disabled={disabled || option.disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.pill, option.glyph && styles.narrow]}
+            style={[styles.pill, !fitted && styles.growing, option.glyph && styles.narrow]}
           >
             {selected && <View style={[styles.selection, option.color && { boxShadow: shadows.glow(option.color) }]} />}
             {option.glyph && <View>{option.glyph(glyphInk)}</View>}
@@ -45,10 +53,10 @@ export default function Pills({ label, options, value, onChange, onBlack, disabl
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", flexWrap: "wrap", borderRadius: radius.pill, backgroundColor: colors.track },
+  track: { flexDirection: "row", borderRadius: radius.pill, backgroundColor: colors.track },
+  wrapping: { flexWrap: "wrap" },
   trackOnBlack: { backgroundColor: colors.fillOnBlack },
   pill: {
-    flexGrow: 1,
     minHeight: TARGET,
     minWidth: TARGET,
     maxWidth: "100%",
@@ -57,6 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.s,
     paddingVertical: space.xs,
   },
+  growing: { flexGrow: 1 },
   narrow: { paddingHorizontal: space.xs + 2 },
   selection: {
     position: "absolute",
