@@ -31,7 +31,7 @@ function ChartTargets({ dots, labelOf, onPress }) {
           label={labelOf(point)}
           haptic={null}
           onPress={() => onPress(point)}
-          style={[styles.dot, { left: x - TARGET / 2, top: y - TARGET / 2 }]}
+          style={[styles.dot, { left: x, top: y }]}
         />
       ))}
       <Pressable testID="plot" aria-hidden tabIndex={-1} onPress={pressNearest} style={StyleSheet.absoluteFill} />
@@ -73,7 +73,7 @@ export default function Chart({ label, height, cursor, labelOf, onPressPoint, ..
 }
 
 const styles = StyleSheet.create({
-  dot: { position: "absolute", width: TARGET, height: TARGET, borderRadius: TARGET / 2 },
+  dot: { position: "absolute", width: TARGET, height: TARGET, margin: -TARGET / 2, borderRadius: TARGET / 2 },
   cursor: { position: "absolute", width: 1, backgroundColor: colors.ink },
   ring: {
     position: "absolute",

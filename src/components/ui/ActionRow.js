@@ -14,7 +14,9 @@ export default function ActionRow({ style, children }) {
   const shareOf = ({ label }) => (enlarged ? [styles.fitted, label.includes(" ") && styles.yielding] : styles.equal);
   return (
     <View style={[styles.row, !oneRow && styles.wrapping, style]}>
-      {buttons.map((button) => cloneElement(button, { style: [shareOf(button.props), button.props.style] }))}
+      {buttons.map((button) =>
+        cloneElement(button, { style: [shareOf(button.props), oneRow && styles.snug, button.props.style] }),
+      )}
     </View>
   );
 }
@@ -24,5 +26,6 @@ const styles = StyleSheet.create({
   wrapping: { flexWrap: "wrap" },
   equal: { flexGrow: 1, flexBasis: scaled(56) },
   fitted: { flexGrow: 1, maxWidth: "100%" },
+  snug: { paddingHorizontal: 2 },
   yielding: { flexShrink: 1 },
 });

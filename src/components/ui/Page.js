@@ -19,8 +19,9 @@ export default function Page({ scroll = true, wide, footer, children, ...header 
         ) : (
           <View style={[!wide && styles.column, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
       </KeyboardAvoidingView>
+      {/* A keyboard covers it, since over one it would leave a search no room for its results. */}
+      {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
     </SafeAreaView>
   );
 }
