@@ -1,14 +1,15 @@
 import { VIEWS } from "../../src/measure/named/views";
-import { addShot, analyzed, morningOf, onStickers, sideStickers } from "./addShot";
+import analyzePhoto from "../../src/state/visits/analyzePhoto";
+import { addShot, detectedOn, morningOf, onStickers, sideStickers } from "./addShot";
 
 const PERSON = { name: "Maya Lindqvist", note: "Works at a desk. Neck and right shoulder are stiff by the afternoon." };
-// `progress` runs from the first posture, 0, to the last, 1.
+// `progress` runs from the first posture, 0, to the last, 1. A `hidden` point is left for the review to ask for.
 const VISITS = [
   { weeksAgo: 12, progress: 0, note: "First visit. Chin tucks and wall slides every day." },
   { weeksAgo: 10, progress: 0.18 },
   { weeksAgo: 8, progress: 0.46, note: "Screen raised to eye level. Added band rows." },
   { weeksAgo: 6, progress: 0.62 },
-  { weeksAgo: 4, progress: 0.52, note: "Travelled for ten days and missed the exercises." },
+  { weeksAgo: 4, progress: 0.52, note: "Travelled for ten days and missed the exercises.", hidden: "left_knee" },
   { weeksAgo: 2, progress: 0.86 },
   { weeksAgo: 0, progress: 1, note: "Comfortable through the working day. Continue three times a week." },
 ];
@@ -40,7 +41,7 @@ function sceneOf(view, progress, shotNumber) {
 export default async function addSamplePerson({ storage }) {
   const person = await storage.people.add(PERSON);
   let shotNumber = 0;
-  for (const { weeksAgo, progress, note } of VISITS) {
+  for (const { weeksAgo, progress, note, hidden } of VISITS) {
     const atMinute = (minute) => morningOf(weeksAgo * 7 + 1, minute);
     const visit = await storage.visits.add({
       personId: person.id,
@@ -50,12 +51,15 @@ export default async function addSamplePerson({ storage }) {
     });
     for (const [minute, view] of Object.keys(VIEWS).entries()) {
       const fromSide = VIEWS[view].plane === "sagittal";
-      await addShot(storage, {
+      const { figure, photo } = await addShot(storage, {
         scene: { ...sceneOf(view, progress, ++shotNumber), stickers: fromSide ? sideStickers(view) : [] },
-        measures: fromSide ? [analyzed, ...STICKERED] : [analyzed],
+        measures: fromSide ? STICKERED : [],
         visitId: visit.id,
         capturedAt: atMinute(minute),
       });
+      const isHidden = ({ landmark }) => fromSide && landmark === hidden;
+      const landmarks = detectedOn(figure).map((point) => (isHidden(point) ? { ...point, confidence: 0.3 } : point));
+      await analyzePhoto({ storage }, photo.id, { detection: { outcome: "found", landmarks } });
     }
   }
   return person;
