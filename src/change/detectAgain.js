@@ -26,14 +26,15 @@ export function detectAgain(measurement, { landmarks, viewpoint }, photo) {
 /** Of one thing's sources, those that an analysis by `pipeline` would make more like the others. */
 function outdatedAmong(sources, pipeline) {
   const pipelinesOf = ({ reading }) => reading.method.placedBy.filter((way) => way !== HAND);
-  const isCorrected = ({ reading }) => reading.method.corrected;
   const pipelinesDiffer = new Set(sources.flatMap(pipelinesOf)).size > 1;
-  const someCorrected = sources.some(isCorrected);
+  const corrected = sources.filter(({ reading }) => reading.method.corrected);
+  const correctedByHand = corrected.some((source) => pipelinesOf(source).length === 0);
   return sources.filter((source) => {
     const own = pipelinesOf(source);
-    // What this pipeline detected has been looked at already, and its photo gave no viewpoint.
-    const isCurrent = own.length > 0 && own.every((way) => way === pipeline);
-    return !isCurrent && ((pipelinesDiffer && own.length > 0) || (someCorrected && !isCorrected(source)));
+    const lacksViewpoint = corrected.length > 0 && !source.reading.method.corrected;
+    // Outside visits, hand work is often on a close-up or on someone lying down, which give no viewpoint.
+    if (own.length === 0) return lacksViewpoint && (correctedByHand || source.photo.visitId);
+    return own.some((way) => way !== pipeline) && (pipelinesDiffer || lacksViewpoint);
   });
 }
 
@@ -41,7 +42,7 @@ function outdatedAmong(sources, pipeline) {
 export function outdatedPhotos(history, pipeline) {
   const outdated = history
     .flatMap((values) => outdatedAmong(values.flatMap(viewsBehind), pipeline))
-    .filter(({ photo }) => photo.uri);
+    .filter(({ photo }) => photo.uri && photo.retriedBy !== pipeline);
   return groups(outdated, ({ photo }) => photo.id).map(([, own]) => ({
     photo: own[0].photo,
     measurements: [...new Set(own.map(({ measurement }) => measurement))],

@@ -35,6 +35,9 @@ export function changesAt(values, index, decimals) {
 
 export const latestChanges = (values, decimals) => changesAt(values, values.length - 1, decimals);
 
+/** Whether what `changesAt` gives differs since the first value and since the previous one. */
+export const hasTwoChanges = ({ sinceFirst, sincePrevious }) => sinceFirst?.earlier !== sincePrevious?.earlier;
+
 /** A history as it stood at a visit: only the things that it measured, and nothing after it. */
 export const historyUpTo = (history, visitId) =>
   history

@@ -83,6 +83,7 @@ export const MEDIA = {
     editable: true,
     means: "How measuring it in a visit went",
   },
+  retriedBy: { type: "text", max: 100, editable: true, means: "The pipeline that analyzed it again in vain" },
 
   camera: { type: "text", oneOf: ["back", "front"], given: true, means: "Which camera took it. Null if imported" },
   deviceRollDeg: { type: "number", min: -180, max: 180, given: true, means: "The phone's roll at the shutter" },

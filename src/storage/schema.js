@@ -118,6 +118,7 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD fovDeg REAL;
   ALTER TABLE media ADD undated INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE media ADD analysis TEXT;
+  ALTER TABLE media ADD retriedBy TEXT;
   ALTER TABLE measurements ADD viewpoint TEXT;
 
   ALTER TABLE people ADD history TEXT;

@@ -1,3 +1,4 @@
+import change from "./change";
 import { firstRun, recovery, settings } from "./firstRun";
 import { backup, exporting, importSeveral, library, people, visits } from "./records";
 import seed from "./seed";
@@ -15,6 +16,7 @@ const CHAPTERS = {
   video,
   library,
   people,
+  change,
   visits,
   exporting,
   backup,

@@ -6,17 +6,25 @@ import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
 import Card from "../ui/Card";
 import Icon from "../ui/Icon";
+import Pills from "../ui/Pills";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import ChangeRow from "./ChangeRow";
 
+const SINCE = [
+  { value: "sinceFirst", label: "Since first" },
+  { value: "sincePrevious", label: "Since previous" },
+];
 const FOLDED = ["tooSmall", "otherMethod"];
 
-/** An `answerOf` as a card: what has changed, and the rest folded away. `children` stand under its headline. */
-export default function Answer({ answer, children }) {
+/**
+ * An `answerOf` as a card: what has changed, and the rest folded away. With `onSince`, the user can choose whether it is
+ * `since` the first values or the previous ones. `children` stand under its headline.
+ */
+export default function Answer({ answer, since, onSince, children }) {
   const [open, setOpen] = useState({});
-  const since = formatDate(answer.since);
-  const rowOf = (change) => <ChangeRow key={change.later.key} value={change.later} change={change} since={since} />;
+  const date = formatDate(answer.since);
+  const rowOf = (change) => <ChangeRow key={change.later.key} value={change.later} change={change} since={date} />;
 
   function fold(verdict) {
     const count = counted(answer[verdict].length, "measurement");
@@ -45,8 +53,9 @@ export default function Answer({ answer, children }) {
           <Text role="heading" aria-level={2} aria-live="polite" variant="title">
             {answer.headline}
           </Text>
-          <Text variant="caption">{answer.verdict === "otherMethod" ? `With ${since}` : `Since ${since}`}</Text>
+          <Text variant="caption">{answer.verdict === "otherMethod" ? `With ${date}` : `Since ${date}`}</Text>
         </View>
+        {onSince && <Pills label="Change" options={SINCE} value={since} onChange={onSince} />}
         {children}
       </View>
       {answer.changed.map(rowOf)}

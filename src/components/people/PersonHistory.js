@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { answerOf } from "../../change/answer";
-import { latestChanges } from "../../change/history";
+import { hasTwoChanges, latestChanges } from "../../change/history";
 import { progressCharts } from "../../change/progressCharts";
 import usePersonActions from "../../state/people/usePersonActions";
 import useSettings from "../../state/useSettings";
@@ -27,10 +27,6 @@ import VisitCard from "./VisitCard";
 const TABS = [
   { value: "progress", label: "Progress" },
   { value: "visits", label: "Visits" },
-];
-const SINCE = [
-  { value: "sinceFirst", label: "Since first" },
-  { value: "sincePrevious", label: "Since previous" },
 ];
 const PLANE_TABS = [
   { value: "frontal", label: "Front and back" },
@@ -99,15 +95,9 @@ function Waiting({ person, undated, visits }) {
 /** Whether the person has changed, `since` the first values or the previous ones. */
 function Summary({ history, since, onSince }) {
   const decimals = useSettings((settings) => settings.decimals);
-  const answer = answerOf(history.map((values) => latestChanges(values, decimals)[since]));
-  if (answer) {
-    const hasChoice = history.some((values) => values.length > 2);
-    return (
-      <Answer answer={answer}>
-        {hasChoice && <Pills label="Change" options={SINCE} value={since} onChange={onSince} />}
-      </Answer>
-    );
-  }
+  const latest = history.map((values) => latestChanges(values, decimals));
+  const answer = answerOf(latest.map((one) => one[since]));
+  if (answer) return <Answer answer={answer} since={since} onSince={latest.some(hasTwoChanges) && onSince} />;
   return (
     <Card rows>
       <Row icon="flag" title="Nothing to compare yet" subtitle="A follow-up will show what has changed." />

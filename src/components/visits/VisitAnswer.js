@@ -1,19 +1,14 @@
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { answerOf } from "../../change/answer";
+import { hasTwoChanges } from "../../change/history";
 import { colors, space } from "../../theme";
 import { isUndated } from "../../visits/plan";
 import Answer from "../change/Answer";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Hint from "../ui/Hint";
-import Pills from "../ui/Pills";
 import Text from "../ui/Text";
-
-const SINCE = [
-  { value: "sincePrevious", label: "Since previous" },
-  { value: "sinceFirst", label: "Since first" },
-];
 
 function whyNoAnswer({ visit, person, views, values, pending }) {
   if (pending) return ["Measuring the photos", "The values follow in a moment."];
@@ -29,13 +24,12 @@ function whyNoAnswer({ visit, person, views, values, pending }) {
 export default function VisitAnswer({ hasTasks, onAssign, ...review }) {
   const { person, values, pending } = review;
   const [chosen, setSince] = useState("sincePrevious");
-  const hasChoice = values.some(({ sinceFirst, sincePrevious }) => sinceFirst?.earlier !== sincePrevious?.earlier);
+  const hasChoice = values.some(hasTwoChanges);
   const since = hasChoice ? chosen : "sincePrevious";
   const answer = !pending && answerOf(values.map((one) => one[since]));
   if (answer) {
     return (
-      <Answer answer={answer}>
-        {hasChoice && <Pills label="Change" options={SINCE} value={since} onChange={setSince} />}
+      <Answer answer={answer} since={since} onSince={hasChoice && setSince}>
         {hasTasks && <Hint tone="caution">Not final: see “To check” below.</Hint>}
       </Answer>
     );

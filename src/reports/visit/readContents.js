@@ -7,6 +7,7 @@ import { PLANES, VIEWS } from "../../measure/named/views";
 import { readingsOf, titleOf } from "../../measure/readings";
 import { annotationsOf } from "../../overlay/annotations";
 import { doubtFinding, isViewInDoubt, problemsOf } from "../../visits/doubts";
+import { earlierViews, plainChanges } from "../../visits/followUp";
 
 const SECTIONS = { ...PLANES, plain: "Other angles" };
 
@@ -20,17 +21,20 @@ const namedItems = (latest) =>
     rows: own.map(({ value, sincePrevious }) => ({ title: value.title, value, change: sincePrevious })),
   }));
 
-const plainItems = ({ photo, measurements }) =>
-  measurements
-    .filter(({ name }) => !name)
-    .map((measurement) => ({
-      section: "plain",
-      measurements: [measurement],
-      rows: readingsOf(measurement, photo).map((value) => ({
-        title: value.index === 0 ? titleOf(measurement) : "",
-        value,
-      })),
-    }));
+function plainItems(current, before, decimals) {
+  const dated = (change) =>
+    change && { ...change, earlier: { ...change.earlier, at: Date.parse(before.photo.capturedAt) } };
+  function itemOf(measurement) {
+    const changes = plainChanges(measurement, current, before, decimals);
+    const rowOf = (value, index) => ({
+      title: index === 0 ? titleOf(measurement) : "",
+      value,
+      change: dated(changes[index]),
+    });
+    return { section: "plain", measurements: [measurement], rows: readingsOf(measurement, current.photo).map(rowOf) };
+  }
+  return current.measurements.filter(({ name }) => !name).map(itemOf);
+}
 
 /** What a reader must know before trusting a view, as one line, or null. */
 function cautionOf({ title, photo, measurements }) {
@@ -58,14 +62,16 @@ function trendsOf(history, decimals) {
 export function contentsOf({ visit, person }, measured, decimals) {
   const history = historyUpTo(historyOf(measured), visit.id);
   const latest = history.map((values) => latestChanges(values, decimals));
+  const earlier = earlierViews(measured, visit);
   const views = Object.entries(VIEWS).flatMap(([view, { title }]) => {
     const photo = visit.photos.find((one) => one.view === view);
     const own = measured.filter((one) => one.photo.id === photo?.id);
     return photo ? { title, photo, measurements: own.map(({ measurement }) => measurement) } : [];
   });
 
-  const items = sort([...namedItems(latest), ...views.flatMap(plainItems)], ({ section }) =>
-    Object.keys(SECTIONS).indexOf(section),
+  const items = sort(
+    [...namedItems(latest), ...views.flatMap((view) => plainItems(view, earlier[view.photo.view], decimals))],
+    ({ section }) => Object.keys(SECTIONS).indexOf(section),
   );
   const looks = annotationsOf(items.map(({ measurements }) => measurements[0]));
   const annotations = items.flatMap(({ measurements, rows }, index) =>

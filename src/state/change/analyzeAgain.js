@@ -2,7 +2,7 @@ import { mean } from "d3-array";
 import { detectAgain } from "../../change/detectAgain";
 import { methodKey, methodsOf } from "../../measure/method";
 import { analyzePosture } from "../../measure/named/proposals";
-import detect from "../../pose/detect";
+import detect, { PIPELINE } from "../../pose/detect";
 
 const NOT_FOUND = "The same joints were not found again, or the body is not whole in the photo.";
 const TOO_SLOW = "Detection ran out of time.";
@@ -13,9 +13,8 @@ const methodText = (measurement) => methodsOf(measurement).map(methodKey).join("
 async function analyzeOne({ pose, storage }, { photo, measurements }, signal) {
   const points = measurements.flatMap((measurement) => measurement.points);
   const near = { x: mean(points, ({ x }) => x), y: mean(points, ({ y }) => y) };
-  const { outcome, landmarks, rough, cause } = await detect(pose, photo.uri, { near, signal });
-  if (rough) return TOO_SLOW;
-  if (outcome !== "found") return cause ?? NOT_FOUND;
+  const { landmarks, rough, cause } = await detect(pose, photo.uri, { near, signal });
+  if (rough || cause) return cause ?? TOO_SLOW;
 
   const ids = measurements.map(({ id }) => id);
   const stored = (await storage.measurements.forMedia(photo.id)).filter(({ id }) => ids.includes(id));
@@ -24,7 +23,10 @@ async function analyzeOne({ pose, storage }, { photo, measurements }, signal) {
     return again && methodText(again) !== methodText(measurement) ? again : [];
   });
   if (renewed.length > 0) await storage.measurements.save(renewed);
-  return renewed.length < stored.length ? NOT_FOUND : null;
+  if (renewed.length === stored.length) return null;
+  // Another try would end the same, so the photo is not offered again.
+  await storage.media.update(photo.id, { retriedBy: PIPELINE });
+  return NOT_FOUND;
 }
 
 /**

@@ -11,13 +11,14 @@ import analyzeAgain from "./analyzeAgain";
 const FIGURE = drawFigure({ view: "left", pose: { forwardHead: 20 } });
 const LANDMARKS = FIGURE.landmarks.map((landmark) => ({ ...landmark, confidence: 1, pipeline: PIPELINE }));
 
-/** One posture on several days: the last analyzed by this version, and each earlier one as `older` says. */
+/** One posture at several visits: the last analyzed by this version, and each earlier one as `older` says. */
 async function personWith(...older) {
   const { storage, addPhoto } = await createTestStorage();
   const { id: personId } = await storage.people.add({ name: "Ada" });
   for (const [index, by] of [...older, PIPELINE].entries()) {
     const { measurement, photo } = head(index + 1, "left", 20, { by });
-    const { id: mediaId } = await addPhoto({ personId, capturedAt: photo.capturedAt });
+    const visit = await storage.visits.add({ personId, startedAt: photo.capturedAt });
+    const { id: mediaId } = await addPhoto({ visitId: visit.id, view: "left", capturedAt: photo.capturedAt });
     const viewpoint = by === PIPELINE ? viewpointOf(LANDMARKS, FIGURE, "left") : null;
     await storage.measurements.save([{ ...measurement, id: undefined, mediaId, viewpoint }]);
   }
@@ -52,16 +53,18 @@ test("points placed by hand stay, and gain the viewpoint", async () => {
 });
 
 test.each([
-  ["finds nobody", async () => [], /not found again/],
-  ["finds someone else", async () => LANDMARKS.map((one) => ({ ...one, x: one.x + 0.3 })), /not found again/],
-  ["is unsure", async () => LANDMARKS.map((one) => ({ ...one, confidence: 0.3 })), /not found again/],
-  ["is rough", async () => LANDMARKS.map((one) => ({ ...one, rough: true })), /ran out of time/],
-  ["fails", () => Promise.reject(new Error("no model")), /no model/],
-])("a detection that %s moves nothing, and says why", async (_, detectPose, cause) => {
+  ["finds nobody", async () => [], /not found again/, 0],
+  ["finds someone else", async () => LANDMARKS.map((one) => ({ ...one, x: one.x + 0.3 })), /not found again/, 0],
+  ["is unsure", async () => LANDMARKS.map((one) => ({ ...one, confidence: 0.3 })), /not found again/, 0],
+  ["is rough", async () => LANDMARKS.map((one) => ({ ...one, rough: true })), /ran out of time/, 1],
+  ["fails", () => Promise.reject(new Error("no model")), /no model/, 1],
+])("a detection that %s moves nothing, and says why", async (_, detectPose, cause, stillOffered) => {
   const ada = await personWith("old");
-  const before = await ada.measured();
+  const stored = async () => (await ada.measured()).map(({ measurement }) => measurement);
+  const before = await stored();
   expect(await ada.analyze(detectPose)).toEqual([expect.stringMatching(cause)]);
-  expect(await ada.measured()).toEqual(before);
+  expect(await stored()).toEqual(before);
+  expect(await ada.outdated()).toHaveLength(stillOffered);
 });
 
 test("a cancel keeps the photos that were done, and leaves the rest on offer", async () => {

@@ -1,0 +1,32 @@
+import addPerson from "../addPerson";
+import { LONG_NAME } from "./seed";
+
+export default async function change({ page, taps, stop, dialog, button }) {
+  await taps("People", "Add person");
+  await page.getByRole("textbox", { name: "Name" }).fill(LONG_NAME);
+  await dialog("Name in use", "Add", "Change the name");
+  await taps("Cancel", LONG_NAME, /^Too small to tell from these photos:/);
+  await stop("Person, every change", "Refine Head tilt");
+
+  await taps("Refine Head position");
+  await stop("Refine", "Move left");
+  for (const point of ["shoulder", "ear"]) {
+    await taps("Move left");
+    await page.getByRole("button", { name: `${point} on the later photo` }).press("Enter");
+    await taps("Move left", "Next");
+  }
+  await stop("Refine, result", "Save");
+  await dialog("Refine, leaving", "Back", "Discard");
+  await button("Start follow-up").waitFor();
+  await taps("Back");
+
+  const visits = [
+    { date: "2025-03-03", views: ["front"], uncorrected: true },
+    { date: "2025-04-07", views: ["front"] },
+  ];
+  const personId = await addPerson(page, { name: "Sam", visits });
+  await taps("Sam");
+  await stop("Person, older method", "Analyze again");
+  await taps("Back", "Back");
+  await page.evaluate((id) => window.stanceline.storage.people.remove(id, { keepRecords: false }), personId);
+}

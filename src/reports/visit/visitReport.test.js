@@ -1,0 +1,39 @@
+import { head, shoulders } from "../../../test/measuredFigure";
+import { visitChanges } from "../../change/history";
+import { CHANGE_NOTE, shownChange } from "../../change/phrases";
+import { A4 } from "../paper";
+import { contentsOf } from "./readContents";
+import visitReport from "./visitReport";
+
+/** The words of the report on the visit of the last of `measured`. */
+function reportOn(...measured) {
+  const { visitId: id, capturedAt: startedAt } = measured.at(-1).photo;
+  const photos = measured.map(({ photo }) => photo).filter(({ visitId }) => visitId === id);
+  const contents = contentsOf({ visit: { id, startedAt, photos } }, measured, 1);
+  const markup = visitReport(contents, { sources: [], paper: A4, decimals: 1 });
+  return markup.replace(/<style>[^]*<\/style>|<[^>]*>/g, " ").replace(/\s+/g, " ");
+}
+
+test("it gives the review's change beside the earlier value, and says when one has held", () => {
+  const measured = [head(1, "left", 40), head(8, "left", 20), head(15, "right", 20.2), head(15, "left", 20)];
+  const { detail } = shownChange(visitChanges(measured, "visit 15", 1)[0].sincePrevious, 1);
+  const words = reportOn(...measured);
+  expect(words).toContain("Head position Head forward 20.0° Head forward 20.1°");
+  expect(words).toContain(`Too small to tell from these photos ${detail}`);
+  expect(words).toContain("Since 1 Mar 2026 Changed in 1 of 1 measurement");
+  expect(words).toContain("Changed, and held 19.9° further back since 1 Mar 2026");
+  expect(words).toContain(CHANGE_NOTE);
+});
+
+test("it gives no number between two methods", () => {
+  const words = reportOn(head(1, "left", 29.4), head(8, "left", 20, { by: "new" }));
+  expect(words).toContain("Measured differently");
+  expect(words).not.toMatch(/[ -]9\.4°|Changed/);
+});
+
+test("an unanswered doubt reaches it, and the doubted values do not", () => {
+  const analysis = { doubts: [{ code: "unsureView", seen: "back" }] };
+  const words = reportOn(head(1, "left", 20), shoulders(1, "front", 9, { analysis }));
+  expect(words).toMatch(/Still to check Front: .*swap left and right.* left out\./);
+  expect(words).not.toContain("shoulder lower");
+});
