@@ -93,7 +93,7 @@ test("the parts still to restore are known until the last is in, and only then i
   expect(await backups.status()).toMatchObject({ full: null, unfinished: [{ parts: 3, left: [1, 3] }] });
   expect((await openZip(other, zips[2])).partsLeft).toEqual([1]);
   for (const zip of [zips[2], zips[0], zips[1]]) await restoreZip(other, zip);
-  expect(await backups.status()).toMatchObject({ full: { added: 0 }, unfinished: [] });
+  expect(await backups.status()).toMatchObject({ full: { isCurrent: true }, unfinished: [] });
 
   await restoreZip(practice, zips[0]);
   await practice.storage.backups.forgetParts((await practice.storage.backups.status()).unfinished[0].createdAt);
@@ -224,11 +224,11 @@ test("a partial backup does not hide or stand for the last full one", async () =
 
   expect(await statusAfter({ videos: false })).toMatchObject({ full: null, partial: { videos: false } });
   const { full, partial } = await statusAfter();
-  expect([full.added, partial]).toEqual([0, null]);
+  expect([full.isCurrent, partial]).toEqual([true, null]);
 
-  await practice.addPhoto();
+  await practice.storage.measurements.save([practice.measurement]);
   expect(await statusAfter({ personId: practice.ana.id })).toMatchObject({
-    full: { at: full.at, added: 1 },
+    full: { at: full.at, isCurrent: false },
     partial: { everyone: false },
   });
 });

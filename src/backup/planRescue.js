@@ -1,10 +1,10 @@
-import { MEDIA_FOLDER, parseFileName, PENDING_FOLDER } from "../storage/paths";
+import { MEDIA_FOLDER, parseFileName, PENDING_FOLDER, shotPath, SHOTS_FOLDER } from "../storage/paths";
 import splitIntoParts, { partName } from "./splitIntoParts";
 import { createMeter, writeZip } from "./zipFile";
 
 /** Plans plain zips of the photos, videos and database file, for when the database cannot be opened. */
 export default async function planRescue({ files, database }) {
-  const paths = [database.path];
+  const paths = [database.path, ...(await files.list(SHOTS_FOLDER)).map(shotPath)];
   for (const folder of [MEDIA_FOLDER, PENDING_FOLDER]) {
     for (const { name, id, role } of (await files.list(folder)).map(parseFileName)) {
       if (id && role !== "thumb") paths.push(`${folder}/${name}`);

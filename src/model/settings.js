@@ -29,7 +29,7 @@ export const SETTINGS = {
 /** What storage notes for itself, in the same table. */
 export const BOOKKEEPING = {
   lastBackup: { type: "json", means: "When the last backup was made, and what it covered" },
-  lastFullBackup: { type: "time", means: "When the last backup of everything was made" },
+  lastFullBackup: { type: "json", means: "When everything was last backed up, and the records' state then" },
   restoredParts: { type: "json", means: "For each backup in parts, by its time: { parts, done }" },
   backedUpUntil: { type: "time", means: "Records added before this are in a backup of everyone" },
   vacuumDue: { type: "boolean", means: "The database has not been compacted since a deletion" },

@@ -1,5 +1,6 @@
 import { min, range, union } from "d3-array";
 import { subMonths } from "date-fns/subMonths";
+import { TABLES } from "../model/records";
 
 // The keys are declared in model/settings.js.
 const noted = async (sql, id) => (await sql.find("settings", id))?.value ?? null;
@@ -11,10 +12,15 @@ const note = (sql, values) =>
 
 const inBothLists = (query) => ["media", "images"].map((table) => `(${query(table)})`).join(" + ");
 
-async function addedBetween(sql, after, until = "9999") {
-  const count = inBothLists((table) => `SELECT count(*) FROM ${table} WHERE createdAt > ? AND createdAt <= ?`);
-  return (await sql.first(`SELECT ${count} AS total`, [after, until, after, until])).total;
-}
+const STATES = Object.keys(TABLES)
+  .filter((table) => TABLES[table].updatedAt)
+  .map(
+    (table) =>
+      `(SELECT count(*) || ':' || ifnull(sum(CAST(unixepoch(updatedAt, 'subsec') * 1000 AS INT)), 0) FROM ${table})`,
+  );
+
+/** A text that differs once any record has been added, saved or deleted, whatever the clock said. */
+const stateOf = async (sql) => (await sql.first(`SELECT ${STATES.join(" || ' ' || ")} AS state`)).state;
 
 const partsLeft = ({ parts, done }) => range(1, parts + 1).filter((part) => !done.includes(part));
 
@@ -25,16 +31,17 @@ async function progressWith(sql, { createdAt, part, parts }) {
   return { all, progress: { parts, alone, done: [...union(done, [part])] } };
 }
 
-/** Call in the restore's transaction, before its rows are written. On a new phone, that backup is the last one. */
-export async function noteRestored(sql, manifest) {
+/** Runs `writeRows` and ticks off that part of its backup. On a new phone, that backup is then the last one. */
+export async function notingRestore(sql, manifest, writeRows) {
   const { all, progress } = await progressWith(sql, manifest);
+  await writeRows();
   const isLastBackup = progress.alone && partsLeft(progress).length === 0 && !(await noted(sql, "backedUpUntil"));
   // The other phone's clock may have been ahead.
   const at = min([manifest.createdAt, new Date().toISOString()]);
   await note(sql, {
     restoredParts: manifest.parts > 1 && { ...all, [manifest.createdAt]: progress },
     backedUpUntil: isLastBackup && at,
-    lastFullBackup: isLastBackup && manifest.full && at,
+    lastFullBackup: isLastBackup && manifest.full && { at, state: await stateOf(sql) },
   });
 }
 
@@ -42,8 +49,8 @@ export async function noteRestored(sql, manifest) {
 export default function createBackups({ database }) {
   return {
     /**
-     * The `bytes` that all records take; the last `full` backup with the records `added` since, or null; a `partial` one
-     * made after it, or null; and the `unfinished` restores, each with the parts `left`.
+     * The `bytes` that all records take; the last `full` backup and whether it `isCurrent` (null if that is not known);
+     * a `partial` one made after it; and the `unfinished` restores, each with the parts `left`.
      */
     status: () =>
       database.read(async (sql) => {
@@ -52,11 +59,11 @@ export default function createBackups({ database }) {
              (SELECT page_count * page_size FROM pragma_page_count, pragma_page_size) AS rowBytes,
              (SELECT count(*) FROM people) AS people`,
         );
-        const [at, last] = [await noted(sql, "lastFullBackup"), await noted(sql, "lastBackup")];
+        const [full, last] = [await noted(sql, "lastFullBackup"), await noted(sql, "lastBackup")];
         return {
           bytes: fileBytes + rowBytes,
           hasRecords: fileBytes + people > 0,
-          full: at && { at, added: await addedBetween(sql, at) },
+          full: full && { at: full.at, isCurrent: full.state ? full.state === (await stateOf(sql)) : null },
           partial: last?.everyone && last.videos ? null : last,
           unfinished: Object.entries((await noted(sql, "restoredParts")) ?? {})
             .map(([createdAt, progress]) => ({ createdAt, parts: progress.parts, left: partsLeft(progress) }))
@@ -67,16 +74,17 @@ export default function createBackups({ database }) {
     /** Whether a record has gone a month without being in a backup of everyone. */
     isDue: (now = new Date()) =>
       database.read(async (sql) => {
-        const since = (await noted(sql, "backedUpUntil")) ?? "";
-        return (await addedBetween(sql, since, subMonths(now, 1).toISOString())) > 0;
+        const span = [(await noted(sql, "backedUpUntil")) ?? "", subMonths(now, 1).toISOString()];
+        const any = (table) => `SELECT EXISTS (SELECT 1 FROM ${table} WHERE createdAt > ? AND createdAt <= ?)`;
+        return (await sql.first(`SELECT ${inBothLists(any)} AS waiting`, [...span, ...span])).waiting > 0;
       }),
 
     noteMade: ({ at, everyone, videos }) =>
-      database.write((sql) =>
+      database.write(async (sql) =>
         note(sql, {
           lastBackup: { at, everyone, videos },
           backedUpUntil: everyone && at,
-          lastFullBackup: everyone && videos && at,
+          lastFullBackup: everyone && videos && { at, state: await stateOf(sql) },
         }),
       ),
 

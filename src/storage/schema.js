@@ -134,7 +134,7 @@ export const MIGRATIONS = [
   UPDATE media SET rebuilt = 1, undated = 1 WHERE updatedAt = '1970-01-01T00:00:00.000Z';
   UPDATE tracks SET track = replace(replace(track, '"body":', '"joints":'), '"choice":', '"naming":');
   UPDATE images SET snapshot = json_set(snapshot, '$.label', label);
-  INSERT INTO settings SELECT 'lastFullBackup', value -> 'at' FROM settings
+  INSERT INTO settings SELECT 'lastFullBackup', json_object('at', value ->> 'at') FROM settings
     WHERE id = 'lastBackup' AND value ->> 'everyone' AND value ->> 'videos';
 
   -- Whoever takes a record from its place, its parent notes it, so that a restore can tell replaced from new.

@@ -49,6 +49,7 @@ test.each([
   const device = phoneWhoseDatabaseIs(harm);
   const pending = practice.photo.fileUri.replace("media/", "pending/");
   await device.files.move(practice.photo.fileUri, pending);
+  await device.files.copy(pending, "shots/unsaved.jpg");
   const before = [...device.files.disk.entries.keys()];
 
   await expect(openStorage(device)).rejects.toMatchObject({ code });
@@ -57,7 +58,7 @@ test.each([
   expect([...device.files.disk.entries.keys()]).toEqual(expect.arrayContaining(before));
   const { uri } = await (await planRescue(device)).parts[0]();
   const saved = unzipSync(await device.files.read(uri));
-  expect(Object.keys(saved)).toHaveLength(6);
+  expect(Object.keys(saved)).toHaveLength(7);
   expect(saved[pending]).toEqual(await device.files.read(pending));
 });
 

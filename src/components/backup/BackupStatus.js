@@ -1,14 +1,18 @@
 import { colors } from "../../theme";
-import counted from "../../utils/counted";
 import { formatDateTime } from "../../utils/dates";
 import formatBytes from "../../utils/formatBytes";
 import Card from "../ui/Card";
 import Row from "../ui/Row";
 
+const SINCE = new Map([
+  [true, "up to date"],
+  [false, "later changes are not in it"],
+]);
+
 const dated = (at, ...facts) => [formatDateTime(at), ...facts].filter(Boolean).join(" · ");
 
 export default function BackupStatus({ bytes, hasRecords, full, partial }) {
-  const isCurrent = full?.added === 0;
+  const isCurrent = full?.isCurrent;
   return (
     <Card rows footer="Your records are only on this device. They are not in its cloud backup.">
       <Row
@@ -21,9 +25,7 @@ export default function BackupStatus({ bytes, hasRecords, full, partial }) {
         icon={isCurrent ? "checkmark-circle" : "time-outline"}
         color={isCurrent ? colors.success : colors.muted}
         title="Last full backup"
-        subtitle={
-          full ? dated(full.at, !isCurrent && `${counted(full.added, "record")} added since`) : "None on record"
-        }
+        subtitle={full ? dated(full.at, SINCE.get(isCurrent)) : "None on record"}
       />
       {partial && (
         <Row

@@ -1,4 +1,4 @@
-import { noteRestored } from "../backups";
+import { notingRestore } from "../backups";
 import { pendingPath } from "../paths";
 import { among } from "../sql";
 import planMerge from "./planMerge";
@@ -19,11 +19,8 @@ export default function createIncoming({ device, database, vault }) {
     for (const { from, to } of files) await device.files.move(await source.extract(from), pendingPath(to));
   }
 
-  async function writeRows(sql, manifest, source) {
-    // Planned again, since a record may have been edited while the files were copied.
-    const { rows, replaced, changes } = await planMerge(sql, manifest);
+  async function writeRows(sql, { rows, replaced }, source) {
     const { tracks, ...others } = rows;
-    await noteRestored(sql, manifest);
     // A frame can come before its video.
     await sql.exec("PRAGMA defer_foreign_keys = ON");
     for (const [table, list] of Object.entries(others)) await sql.put(table, list);
@@ -35,8 +32,6 @@ export default function createIncoming({ device, database, vault }) {
     for (const [table, ids] of Object.entries(replaced)) {
       if (ids.length > 0) await vault.takeAway(sql, await sql.remove(table, among("id", ids)));
     }
-    await source.finish();
-    return changes;
   }
 
   return {
@@ -50,7 +45,13 @@ export default function createIncoming({ device, database, vault }) {
     merge: (manifest, source) =>
       vault.add(
         () => writeFiles(manifest, source),
-        (sql) => writeRows(sql, manifest, source),
+        async (sql) => {
+          // Planned again, since a record may have been edited while the files were copied.
+          const { changes, ...planned } = await planMerge(sql, manifest);
+          await notingRestore(sql, manifest, () => writeRows(sql, planned, source));
+          await source.finish();
+          return changes;
+        },
       ),
   };
 }
