@@ -1,7 +1,7 @@
 /** One point of a measurement. A field that does not apply to it is left out. */
 export const POINT = {
-  x: { type: "number", min: 0, max: 1, required: true, means: "From the left, as a fraction of the photo's width" },
-  y: { type: "number", min: 0, max: 1, required: true, means: "From the top, as a fraction of its height" },
+  x: { type: "number", required: true, means: "From the left, as a fraction of the photo's width" },
+  y: { type: "number", required: true, means: "From the top, as a fraction of its height" },
   source: { type: "text", oneOf: ["manual", "pose"], means: "Whether a finger or detection placed it" },
   landmark: { type: "text", max: 100, means: "The detected landmark that it is, such as left_knee" },
   confidence: { type: "number", means: "How sure detection was" },

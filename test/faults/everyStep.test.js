@@ -1,8 +1,9 @@
 import openBackup from "../../src/backup/openBackup";
 import planBackup from "../../src/backup/planBackup";
 import openStorage from "../../src/storage/openStorage";
-import { MIGRATIONS } from "../../src/storage/schema";
+import rebuildStorage from "../../src/storage/rebuildStorage";
 import createTestStorage, { createTestDevice, plainJpeg, rightAngleOn } from "../createTestStorage";
+import releasedDevice, { VERSION_1 } from "../released/releasedDevice";
 import { backUp } from "../storage/backupFiles";
 import createPractice from "../storage/createPractice";
 import { expectWhole } from "../storage/inspectStorage";
@@ -34,16 +35,16 @@ beforeAll(async () => {
   await crashed.files.move(known.photo.fileUri, known.photo.fileUri.replace("media/", "pending/"));
   await crashed.files.copy(PICTURE, "pending/unsaved.photo.jpg");
   phones.crashed = freezeDevice(crashed);
-});
 
-async function withNextSchema(device) {
-  // Like a real script, it fails if it is applied twice.
-  MIGRATIONS[SHIPPED] =
-    "ALTER TABLE people ADD COLUMN seen INTEGER; CREATE TABLE later (id); UPDATE people SET seen = 1";
-  return openStorage(device);
-}
-const SHIPPED = MIGRATIONS.length;
-afterEach(() => MIGRATIONS.splice(SHIPPED));
+  // Here a restore also deletes files: the photos that Rebuild made of an image.
+  const small = await createTestStorage();
+  await small.storage.media.remove((await small.addImage(await small.addPhoto())).sourceMediaId);
+  small.device.files.disk.entries.set(BACKUP, (await backUp(small))[0]);
+  await rebuildStorage(small.device);
+  phones.rebuilt = freezeDevice((await createTestStorage(small.device)).device);
+
+  phones.released = freezeDevice(await releasedDevice(VERSION_1));
+});
 
 const VIDEO = { uri: CLIP, posterUri: PICTURE, width: 30, height: 40, durationMs: 900 };
 
@@ -68,7 +69,7 @@ const OPERATIONS = {
 
 const STARTS = {
   "the first migration": { phone: "fresh", start: openStorage },
-  "a later migration": { phone: "used", start: withNextSchema },
+  "upgrading database 1": { phone: "released", start: openStorage },
   "cleaning up after a crash": { phone: "crashed", start: openStorage },
 };
 
@@ -99,6 +100,7 @@ const ONLY_READS = /^(all (SELECT|PRAGMA)|read|list|sizeOf|uriOf|freeBytes) /;
 
 const CASES = [
   ...Object.entries(OPERATIONS).map(([name, operation]) => [name, { operation }]),
+  ["restoring after Rebuild", { phone: "rebuilt", operation: OPERATIONS.restoring }],
   ...Object.entries(STARTS),
 ];
 

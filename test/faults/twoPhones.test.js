@@ -48,7 +48,15 @@ const ACTIONS = {
   async retake({ phone, n }) {
     const old = await photoIn(phone, n);
     await shoot(phone, VIEWS[n % 2]);
-    if (old) await phone.storage.media.remove(old.id);
+    if (old && n % 3) await phone.storage.media.remove(old.id);
+  },
+  async takeFromLibrary({ phone, n }) {
+    const loose = (await phone.storage.library.page({})).items.filter(({ view, visitId }) => view && !visitId);
+    const { id: visitId, photos } = await visitOf(phone);
+    if (loose.length === 0) return;
+    const { id, view } = loose[n % loose.length];
+    await phone.storage.media.update(id, { visitId });
+    if (n % 3) await phone.storage.media.remove(photos.flatMap((old) => (old.view === view ? old.id : [])));
   },
   async measureAgain({ phone, n, serial }) {
     const photo = await photoIn(phone, n);
@@ -76,7 +84,7 @@ const ACTIONS = {
       world,
     ),
 };
-const CHANGING_THE_VISIT = ["retake", "measureAgain", "assign", "redate"];
+const CHANGING_THE_VISIT = ["retake", "takeFromLibrary", "measureAgain", "assign", "redate"];
 
 async function backUpInto(world, phone) {
   const { seen, edits } = phone;

@@ -33,7 +33,7 @@ export default function withFaults(device) {
   return {
     device: {
       ...device,
-      images: steps(device.resizer),
+      resizer: steps(device.resizer),
       files: { ...steps({ ...files, openTemporary }), copy: step("copy", files.copy, halfCopy) },
       database: steps({ ...database, open: async () => steps(await database.open()) }),
     },

@@ -1,26 +1,17 @@
-import fs from "node:fs";
-import path from "node:path";
 import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
 import measurementsCsv from "../../src/reports/measurementsCsv";
 import { readingsOf } from "../../src/measure/readings";
-import createTestStorage, { createTestDevice } from "../createTestStorage";
+import createTestStorage from "../createTestStorage";
 import describeWithData from "../describeWithData";
 import { sharedData } from "../sharedData";
 import { openZip, restoreZip } from "../storage/backupFiles";
 import { expectWhole } from "../storage/inspectStorage";
 import plainTrack from "../storage/plainTrack";
-import createSqlJsDatabase from "../storage/sqlJsDatabase";
 import { carry } from "../storage/twoPhones";
+import releasedDevice, { read, VERSION_1 } from "./releasedDevice";
 
-const read = (...parts) => new Uint8Array(fs.readFileSync(path.join(...parts)));
-
-async function fromDatabase(folder) {
-  const device = createTestDevice({ database: createSqlJsDatabase(read(folder, "stanceline.db")) });
-  const media = unzipSync(read(folder, "backup.zip"), { filter: ({ name }) => name.startsWith("media/") });
-  for (const name in media) await device.files.move(await device.files.writeTemporary("file", media[name]), name);
-  return createTestStorage(device);
-}
+const fromDatabase = async (folder) => createTestStorage(await releasedDevice(folder));
 
 async function fromBackup(folder) {
   const app = await createTestStorage();
@@ -58,8 +49,6 @@ async function expectAllOf(folder, app, corrected = []) {
   expect(await openZip(app, read(folder, "backup.zip"))).toMatchObject({ hasEffect: false, changes: { overruled: 0 } });
   return dump;
 }
-
-const VERSION_1 = path.join(__dirname, "1");
 
 test.each(WAYS)(
   "version 1 opens %s with nothing lost, and photos that do not fit leave their visit",

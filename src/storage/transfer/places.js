@@ -38,12 +38,14 @@ export function followVisitDates({ ours, theirs, next }) {
  */
 export function settleViews({ ours, theirs, next }) {
   const measuredIds = measuredIn(next);
+  const joinsOf = (photo) => photo.history?.visitId?.length ?? 0;
+  const wasPutBack = (photo) => joinsOf(photo) > joinsOf(ours.media.get(photo.id) ?? photo);
   const out = [];
   for (const [visitId, photos] of byField(next.media, "visitId")) {
     const [visit, ourVisit, theirVisit] = [next, ours, theirs].map(({ visits }) => visits.get(visitId));
     if (!visit) continue;
     const wasIn = (photo) => ours.media.get(photo.id)?.visitId === visitId;
-    const isReturning = (photo) => !wasIn(photo) && hasLeft(photo, ourVisit);
+    const isReturning = (photo) => !wasIn(photo) && hasLeft(photo, ourVisit) && !wasPutBack(photo);
     const replacementOf = (photo) =>
       hasLeft(photo, theirVisit) && photos.find((one) => one.view === photo.view && !wasIn(one) && !isReturning(one));
     const preferred = new Set(photos.filter(wasIn).map((photo) => (replacementOf(photo) || photo).id));
@@ -72,6 +74,14 @@ export function settleViews({ ours, theirs, next }) {
     }
   }
   return out;
+}
+
+/** As when its last photo is taken out by hand, a visit that is left with neither a photo nor a note goes. */
+export function dropEmptiedVisits({ ours, theirs, next }) {
+  const [here, there, left] = [ours, theirs, next].map(({ media }) => byField(media, "visitId"));
+  for (const [id, { note }] of next.visits) {
+    if ((here.has(id) || there.has(id)) && !left.has(id) && !note) next.visits.delete(id);
+  }
 }
 
 const isSameThing = (one, other) => one.name !== null && identityOf(one) === identityOf(other);

@@ -11,7 +11,7 @@ import { fileColumns } from "../paths";
 import { imageIdOf, rebuiltIdsOf } from "../rebuildStorage";
 import { SEARCH_COLUMNS } from "../search";
 import { among, anyOf, where } from "../sql";
-import { dropRebuiltImages, followVisitDates, keepRemeasured, settleViews } from "./places";
+import { dropEmptiedVisits, dropRebuiltImages, followVisitDates, keepRemeasured, settleViews } from "./places";
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 const valuesIn = (records, ...keys) => keys.flatMap((key) => records.flatMap((record) => record[key] ?? []));
@@ -99,7 +99,8 @@ function followParents({ ours, theirs, next }, table, link, keys) {
   for (const [id, record] of next[table]) {
     const holders = [ours, theirs].filter((side) => side[table].has(id));
     const [before, after] = [holders[0], next].map((side) => side[parents].get(record[link]));
-    if (holders.length > 1 || !before || !after) continue;
+    const followsVisit = link !== "visitId" && record.visitId;
+    if (holders.length > 1 || followsVisit || !before || !after) continue;
     const inherited = keys.filter((key) => record[key] === before[key] && before[key] !== after[key]);
     if (inherited.length > 0) next[table].set(id, withEdit(record, pick(after, inherited)));
   }
@@ -147,6 +148,7 @@ export default async function planMerge(sql, incoming) {
   followParents(sides, "media", "visitId", ["personId"]);
   followParents(sides, "media", "sourceVideoId", ["personId", "capturedAt", "undated"]);
   const leftOut = [...keepRemeasured(sides), ...settleViews(sides)].length;
+  dropEmptiedVisits(sides);
   followParents(sides, "images", "sourceMediaId", ["personId"]);
   dropRebuiltImages(sides, missing);
   cutDeadLinks(sides);

@@ -185,6 +185,33 @@ test("a photo that was renamed after its person was deleted gets back its person
   expect(await storage.media.get(photo.id)).toMatchObject({ label: "Whose?", personId: ana.id, visitId: visit.id });
 });
 
+test("a visit that was emptied does not return, or stay on another phone, without its photos", async () => {
+  const [first, second] = await twoPhones();
+  await first.storage.media.update(first.photo.id, { visitId: null });
+
+  await carry(second, first);
+  await carry(first, second);
+
+  for (const { storage } of [first, second]) expect(await storage.visits.list()).toEqual([]);
+});
+
+test("wrongly dated photos that were deleted do not take their visit back to that date", async () => {
+  const app = await createTestStorage();
+  const [wrong, right] = ["2019-01-01T12:00:00.000Z", "2026-01-01T12:00:00.000Z"];
+  const { id: visitId } = await app.storage.visits.add({ startedAt: wrong, note: "Baseline" });
+  const old = [await app.addPhoto({ visitId, view: "front" }), await app.addPhoto({ visitId, view: "back" })];
+  await app.storage.visits.update(visitId, { startedAt: wrong });
+  const [zip] = await backUp(app);
+  await app.storage.media.remove(idsOf(old));
+  await app.storage.visits.update(visitId, { startedAt: right });
+  const { id } = await app.addPhoto({ visitId, view: "left", capturedAt: right });
+
+  await restoreZip(app, zip);
+
+  expect(await app.storage.visits.get(visitId)).toMatchObject({ startedAt: right, photos: [{ id }] });
+  expect(await app.storage.media.get(old[0].id)).toMatchObject({ visitId: null, capturedAt: wrong });
+});
+
 describe("after Rebuild", () => {
   let practice, zip, app;
   const drawnPhoto = async () => app.storage.media.get(`${practice.image.id}-drawn`);
