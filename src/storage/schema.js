@@ -130,6 +130,13 @@ export const MIGRATIONS = [
   ALTER TABLE visits ADD former TEXT;
   ALTER TABLE media ADD former TEXT;
   ALTER TABLE media ADD rebuilt INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX mediaUndated ON media (type, personId) WHERE undated = 1;
+
+  -- EXIF of the year 9999 could be stored as +010000, which no backup takes.
+  UPDATE media SET capturedAt = createdAt, undated = 1 WHERE capturedAt LIKE '+%';
+  UPDATE visits SET startedAt = createdAt WHERE startedAt LIKE '+%';
+  UPDATE images SET snapshot = json_set(snapshot, '$.capturedAt', createdAt, '$.undated', json('true'))
+    WHERE snapshot ->> 'capturedAt' LIKE '+%';
 
   UPDATE media SET rebuilt = 1, undated = 1 WHERE updatedAt = '1970-01-01T00:00:00.000Z';
   UPDATE tracks SET track = replace(replace(track, '"body":', '"joints":'), '"choice":', '"naming":');
