@@ -42,8 +42,39 @@ test("a lean is never turned away", () => {
 });
 
 test.each(["right", "front"])("a squat seen from the %s is not enlarged to standing height", (view) => {
-  const { box } = alignmentOf(item({ view }), item({ view, pose: squatPose(70) }));
-  expect(Math.abs(box.height - 1)).toBeLessThan(0.1);
+  const sizeAt = (scale) => scale * alignmentOf(item({ view }), item({ view, scale, pose: squatPose(70) })).box.height;
+  expect(sizeAt(1)).toBeCloseTo(1, 6);
+  // From a camera that has moved, there are only the bones to go by.
+  expect(Math.abs(sizeAt(0.7) - 1)).toBeLessThan(0.1);
+});
+
+/** The item with each landmark moved by `change`, which is also given the left ankle. */
+function moved(original, change) {
+  const ankle = original.points.left_ankle;
+  return { ...original, landmarks: original.landmarks.map((point) => ({ ...point, ...change(point, ankle) })) };
+}
+
+test("someone who bows toward a camera that has not moved keeps their size, though most bones look shorter", () => {
+  const standing = item({ view: "front" });
+  const bowing = moved(standing, ({ y }, ankle) => y < ankle.y && { y: ankle.y + 0.85 * (y - ankle.y) });
+  expect(alignmentOf(standing, bowing).box.height).toBe(1);
+});
+
+test("feet in the same place do not hide a camera that has stepped back", () => {
+  const near = item({ view: "front" });
+  const far = moved(near, ({ x, y }, ankle) => ({
+    x: ankle.x + 0.95 * (x - ankle.x),
+    y: ankle.y + 0.95 * (y - ankle.y),
+  }));
+  expect(alignmentOf(near, far).box.height).toBeCloseTo(1 / 0.95, 6);
+});
+
+test("the user's size grows the right photo about the ankles", () => {
+  const [left, right] = [item({ view: "front" }), item({ view: "front", x: 0.4, scale: 0.8 })];
+  const [found, resized] = [1, 1.1].map((size) => alignmentOf(left, right, { size }).box);
+  const ankles = midpoint(right.points.left_ankle, right.points.right_ankle);
+  expect(resized.height / found.height).toBeCloseTo(1.1, 9);
+  expect(distance(toOutput(ankles, found), toOutput(ankles, resized))).toBeCloseTo(0, 9);
 });
 
 test("without a pose, the joints of saved measurements serve", () => {
@@ -60,11 +91,13 @@ test("without a pose, the joints of saved measurements serve", () => {
 test("without a body the frames are lined up, and it says so", () => {
   const { box, caution } = alignmentOf(item({}), { photo: { width: 1500, height: 1000 }, landmarks: [] });
   expect(box).toEqual({ x: -0.5, y: 0, width: 2, height: 1 });
-  expect(caution).toMatch(/lined up by their edges/);
+  expect(caution).toMatch(/^No body was found.*lined up by their edges/);
+  const timedOut = { ...item({}), landmarks: [], cause: "Detection took too long." };
+  expect(alignmentOf(item({}), timedOut).caution).toMatch(/^Detection took too long.*lined up by their edges/);
 });
 
 test("it says when the camera was tilted differently", () => {
-  expect(alignmentOf(item({}, -1.5), item({}, 1), 1).caution).toMatch(/differs by 2\.5°/);
-  expect(alignmentOf(item({}, -1.5), item({}, 1), 0).caution).toMatch(/differs by 3°/);
+  expect(alignmentOf(item({}, -1.5), item({}, 1), { decimals: 1 }).caution).toMatch(/differs by 2\.5°/);
+  expect(alignmentOf(item({}, -1.5), item({}, 1), { decimals: 0 }).caution).toMatch(/differs by 3°/);
   expect(alignmentOf(item({}, 0.9), item({}, 1)).caution).toBeNull();
 });

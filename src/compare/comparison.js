@@ -1,50 +1,52 @@
-import { least } from "d3-array";
-import { distance, toPixels } from "../measure/geometry";
-import { bodyOf, torsoLength } from "../body/landmarks";
+import { PARTS } from "../body/parts";
+import { titleOf } from "../measure/readings";
 import { annotationsOf } from "../overlay/annotations";
-import { shownReadings, titleOf } from "../measure/readings";
-import { cautionsOf } from "./cautions";
+import { bodySideOf, jointNear } from "./bodyPlace";
+import { cautionsOf, obstacleOf } from "./cautions";
 import { differencesOf } from "./differences";
-import { matchItems, SAME_PART_GAP } from "./pairs";
+import { matchItems } from "./pairs";
+
+// An item is what fills a slot: `{ photo, measurements }`, and where they are known its `landmarks`, the `cause` of a
+// failed detection, the values that its measurements have `counted` toward, and whether it has its `viewInDoubt`.
 
 export const SLOTS = ["left", "right"];
 
-const MAIN_JOINT = /_(ear|shoulder|elbow|wrist|hip|knee|ankle)$/;
-
 /** A measurement's title. Plain Angles all have the same one, so the joint nearest the vertex is added. */
-export function titleOn({ photo, landmarks = [] }, measurement) {
-  if (measurement.name || measurement.kind !== "angle") return titleOf(measurement);
-  const vertex = measurement.points[1];
-  const joints = [vertex, ...landmarks].filter(({ landmark }) => MAIN_JOINT.test(landmark));
-  const away = (joint) => distance(toPixels(joint, photo), toPixels(vertex, photo));
-  const nearest = least(joints, away);
-  const isNear = nearest && away(nearest) <= SAME_PART_GAP * torsoLength(bodyOf(landmarks, photo));
-  return isNear ? `Angle near the ${nearest.landmark.match(MAIN_JOINT)[1]}` : titleOf(measurement);
+export function titleOn(item, measurement) {
+  const joint = !measurement.name && measurement.kind === "angle" && jointNear(item, measurement.points[1]);
+  if (!joint) return titleOf(measurement);
+  const { noun } = PARTS[joint];
+  const sided = { left: `Angle near the left ${noun}`, right: `Angle near the right ${noun}` };
+  return sided[bodySideOf(item, measurement.points)] ?? `Angle near the ${noun}`;
 }
 
 /**
  * Two items' measurements as the lines of one table, which the screen and the exported image both show. A line has a
  * `left` measurement, a `right` one or both (then also their `pair`), one number and colour for the two photos, and
- * `rows` as `differencesOf` gives them. `pairable` marks a left one that has no partner but could have.
+ * `rows` as `differencesOf` gives them. An `obstacle` takes the place of their verdicts. `pairable` marks a left one
+ * that has no partner but could have.
  */
 export function comparisonOf(items, pairings, decimals) {
   const { left, right } = items;
   const { pairs, unpaired } = matchItems(left, right, pairings);
 
-  function alone(side, measurement) {
-    const rows = shownReadings(measurement, items[side].photo, decimals).map((reading) => ({ [side]: reading }));
-    const pairable = side === "left" && unpaired.includes(measurement);
-    return { [side]: measurement, title: titleOn(items[side], measurement), rows, cautions: [], pairable };
-  }
-
-  const together = (pair) => ({
-    pair,
-    left: pair.left,
-    right: pair.right,
-    title: pair.doubtful ? titleOf(pair.left) : titleOn(left, pair.left),
-    rows: differencesOf(pair, left.photo, right.photo, decimals),
-    cautions: cautionsOf(pair, left, right),
+  const alone = (side, measurement) => ({
+    [side]: measurement,
+    title: titleOn(items[side], measurement),
+    rows: differencesOf({ [side]: measurement }, items, decimals),
+    cautions: [],
+    pairable: side === "left" && unpaired.includes(measurement),
   });
+
+  function together(pair) {
+    const obstacle = obstacleOf(pair, left, right);
+    return {
+      ...{ pair, left: pair.left, right: pair.right, obstacle },
+      title: pair.doubtful ? titleOf(pair.left) : titleOn(left, pair.left),
+      rows: differencesOf(pair, items, decimals).map((row) => (obstacle ? { ...row, verdict: null } : row)),
+      cautions: cautionsOf(pair, left, right),
+    };
+  }
 
   const lines = [
     ...left.measurements.map((measurement) => {
@@ -57,8 +59,16 @@ export function comparisonOf(items, pairings, decimals) {
   return lines.map((line, index) => ({ ...line, number: marks[index].number, color: marks[index].color }));
 }
 
-/** The overlay entries of one side of those lines. */
-export const entriesOn = (side, lines) =>
+export const lineHolds = (line, measurementIds) => SLOTS.some((side) => measurementIds?.includes(line[side]?.id));
+
+/** The pairs that hold one of those measurements, or all the lines where none does. */
+export function linesAbout(lines, measurementIds) {
+  const asked = lines.filter((line) => line.pair && lineHolds(line, measurementIds));
+  return asked.length > 0 ? asked : lines;
+}
+
+/** The annotations of one side of those lines. */
+export const annotationsOn = (side, lines) =>
   lines
     .filter((line) => line[side])
     .map(({ number, color, ...line }) => ({ measurement: line[side], number, color, quiet: false }));

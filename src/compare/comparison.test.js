@@ -1,9 +1,13 @@
 import { drawFigure } from "../../dev/figure";
+import { head, shoulders } from "../../test/measuredFigure";
 import { PHOTO } from "../../test/measurements";
+import { visitChanges } from "../change/history";
+import { countedValues } from "../change/values";
 import { proposeMeasurement } from "../measure/named/proposals";
-import { comparisonOf, entriesOn } from "./comparison";
+import { comparisonOf, annotationsOn } from "./comparison";
+import { countedOn } from "./differences";
 import { swappedPairings } from "./pairs";
-import { tableRowsOf } from "./table";
+import { cellsOf, headingsOf } from "./table";
 
 const plain = (joints, fields) => (figure) => ({
   kind: "angle",
@@ -28,32 +32,101 @@ const cautions = (left, right) => compare(left, right)[0].cautions;
 test("a pair has one number and colour on both photos, and what has no partner is still listed", () => {
   const lines = compare(item({ elbow: ELBOW, knee: KNEE }), item({ knee: KNEE, tilt: TILT }));
   expect(lines.map(({ title }) => title)).toEqual([
-    "Angle near the elbow",
-    "Angle near the knee",
+    "Angle near the right elbow",
+    "Angle near the right knee",
     "Tilt from vertical",
   ]);
-  const { number, color } = entriesOn("left", lines)[1];
-  expect(entriesOn("right", lines)[0]).toMatchObject({ number, color });
-  expect(tableRowsOf(lines[0])[0].cells.slice(1)).toEqual([{ text: "–" }, { text: "–" }]);
+  const { number, color } = annotationsOn("left", lines)[1];
+  expect(annotationsOn("right", lines)[0]).toMatchObject({ number, color });
+  expect(cellsOf(lines[0].rows[0]).slice(1)).toEqual([{ text: "–" }, { text: "–" }]);
 });
 
+const itemOf = ({ photo, measurement }, ...more) => ({
+  photo,
+  measurements: [measurement, ...more.map((one) => one.measurement)],
+});
+const lineOf = (left, right) => compare(itemOf(left), itemOf(right))[0];
+
 test("named values keep their sign and words, seen from either side", () => {
-  const shoulders = { shoulders: named("shoulder_level") };
-  const [line] = compare(
-    item(shoulders, { view: "front", pose: { shoulderLevel: 1 } }),
-    item(shoulders, { view: "back", pose: { shoulderLevel: -0.5 } }),
-  );
-  expect(tableRowsOf(line)[0].cells).toEqual([
-    { text: expect.stringMatching(/^\+?1\.0°$/), note: "No clear shoulder drop" },
-    { text: "-0.5°", note: "No clear shoulder drop" },
-    { text: "-1.5°", note: expect.stringMatching(/^within ±\d/) },
+  expect(cellsOf(lineOf(shoulders(1, "front", 12), shoulders(9, "back", -10)).rows[0])).toEqual([
+    { text: "12.0°", note: "Right shoulder lower" },
+    { text: "-10.0°", note: "Left shoulder lower" },
+    { text: "-22.0°" },
   ]);
 });
 
-test("each plain tilt has its levelled value under it", () => {
-  const [line] = compare(item({ tilt: TILT }, { levelDeg: 1 }), item({ tilt: TILT }, { levelDeg: -2 }));
-  const rows = tableRowsOf(line).map(({ label, cells }) => `${label} ${cells[2].text}`);
-  expect(rows.slice(0, 3)).toEqual(["Points 1–2 0.0°", "Levelled -3.0°", "Points 2–3 0.0°"]);
+test("the difference is right − left, while the verdict runs forward in time", () => {
+  const [before, after] = [shoulders(1, "front", 12), shoulders(9, "front", -2)];
+  const verdict = { verdictText: "Changed", moveText: "14.0° lower on the left" };
+  expect(lineOf(before, after).rows).toMatchObject([{ difference: "-14.0°", verdict }]);
+  expect(lineOf(after, before).rows).toMatchObject([{ difference: "+14.0°", verdict }]);
+});
+
+test("columns are headed by dates and views, and by times within a day", () => {
+  const headings = (left, right) =>
+    headingsOf({ left: itemOf(left), right: itemOf(right) }).map(({ text, note }) => `${text}, ${note}`);
+  expect(headings(head(1, "left", 0), head(9, "right", 0, { undated: true }))).toEqual([
+    "1 Mar 2026, Left side",
+    "No date, Right side",
+    "Difference, right − left",
+  ]);
+  expect(headings(head(1, "left", 0), head(1, "left", 0))[0]).toBe("1 Mar 2026, Left side · 12:00");
+});
+
+test("of two with one name, the one saved last is paired", () => {
+  const twice = itemOf(shoulders(9, "front", 12), shoulders(9, "front", 3, { savedAt: 2 }));
+  expect(compare(itemOf(shoulders(1, "front", 12)), twice)[0].rows[0].difference).toBe("-9.0°");
+});
+
+test("photos of two visits have the verdict of the review, which takes in both views", () => {
+  const measured = [
+    shoulders(1, "front", 12),
+    shoulders(9, "front", 0),
+    shoulders(1, "back", 10),
+    shoulders(9, "back", 2),
+  ];
+  const [left, right] = measured.map((one) => ({
+    ...itemOf(one),
+    counted: countedOn(one.photo, countedValues(measured)),
+  }));
+  const [
+    {
+      sincePrevious: { verdict, plusMinus },
+    },
+  ] = visitChanges(measured, "visit 9", 1);
+  expect(compare(left, right)[0].rows).toMatchObject([
+    { difference: "-12.0°", verdict: null },
+    { label: "Front and back together", difference: "-10.0°", verdict: { verdict, plusMinus } },
+  ]);
+});
+
+describe("a difference is shown, but never as a change in the person", () => {
+  const before = shoulders(1, "front", 12);
+
+  test("between two methods", () => {
+    expect(lineOf(before, shoulders(9, "front", -8, { by: "model" })).rows).toMatchObject([
+      { difference: "-20.0°", verdict: { verdictText: "Measured differently", moveText: null } },
+    ]);
+  });
+
+  test.each([
+    [/from the front and from the back on one day/, itemOf(shoulders(1, "back", -8))],
+    [/perhaps on one day/, itemOf(shoulders(9, "back", -8, { undated: true }))],
+    [/two people/, itemOf(shoulders(9, "front", -8, { personId: "bo" }))],
+    [/not confirmed/, { ...itemOf(shoulders(9, "front", -8)), viewInDoubt: true }],
+  ])("%s", (words, other) => {
+    expect(compare(itemOf(before), other)).toMatchObject([
+      { obstacle: { detail: expect.stringMatching(words) }, rows: [{ difference: "-20.0°", verdict: null }] },
+    ]);
+  });
+
+  test("for different body parts, or a plain tilt seen from opposite sides", () => {
+    const detail = (left, right) => compare(left, right)[0].obstacle.detail;
+    expect(detail(item({ a: KNEE }), item({ b: ELBOW }))).toMatch(/different parts/);
+    expect(detail(item({ a: TILT }, { view: "front" }), item({ b: TILT }, { view: "back" }))).toBe(
+      "Seen from the front and from the back",
+    );
+  });
 });
 
 test("swapping keeps the pairs that the user chose", () => {
@@ -63,27 +136,15 @@ test("swapping keeps the pairs that the user chose", () => {
 });
 
 describe("a caution is given", () => {
-  test("for different body parts", () => {
-    expect(cautions(item({ a: KNEE }), item({ b: ELBOW }))).toEqual([expect.stringMatching(/different parts/)]);
-  });
-
   test("for a reversed line, unless it has only one angle", () => {
     const [forward, backward] = [CHAIN, [...CHAIN].reverse()].map((joints) => plain(joints, { kind: "consecutive" }));
     expect(cautions(item({ forward }), item({ backward }))).toEqual([expect.stringMatching(/opposite orders/)]);
     expect(cautions(item({ a: KNEE }), item({ b: plain(["ankle", "knee", "hip"]) }))).toEqual([]);
   });
 
-  test("for a plain tilt seen from opposite sides, but not for an angle", () => {
-    const fromBothSides = (make) => cautions(item({ a: make }), item({ b: make }, { view: "left" }));
-    expect(fromBothSides(TILT)).toEqual([
-      "The body is seen from the right in one photo and from the left in the other.",
-    ]);
-    expect(fromBothSides(KNEE)).toEqual([]);
-  });
-
   test("for a named tilt of which only one photo is levelled", () => {
-    const shoulders = (levelDeg) => item({ a: named("shoulder_level") }, { view: "front", levelDeg });
-    expect(cautions(shoulders(null), shoulders(2))).toEqual(["Only the right photo is levelled."]);
-    expect(cautions(shoulders(0), shoulders(2))).toEqual([]);
+    const levelled = (levelDeg) => item({ a: named("shoulder_level") }, { view: "front", levelDeg });
+    expect(cautions(levelled(null), levelled(2))).toEqual(["Only the right photo is levelled."]);
+    expect(cautions(levelled(0), levelled(2))).toEqual([]);
   });
 });

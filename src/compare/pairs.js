@@ -1,12 +1,11 @@
-import { cross, sort } from "d3-array";
+import { cross, descending, sort } from "d3-array";
+import memoize from "lodash/memoize";
 import { identityOf } from "../measure/named/catalog";
-import { bodyGapBetween } from "./bodyGap";
+import { bodyGapBetween, bodySideOf, SAME_PART_GAP } from "./bodyPlace";
 
-// An item is `{ photo, measurements, landmarks }`; `landmarks` may be absent. A pair is `{ left, right }` measurements,
-// `reversed` where the right one runs the other way, and `doubtful` where they seem to be on different body parts.
-
-// In torso lengths: less than from one knee to the other, more than a slip of the finger.
-export const SAME_PART_GAP = 0.3;
+// A pair is `{ left, right }` measurements, `reversed` where the right one runs the other way. Its `place` is
+// "samePart", "otherSide" or "otherPart" of the body, or "samePlace" in the picture where there is no body to go by.
+// The two others make it `doubtful`.
 
 export const canMatch = (a, b) =>
   a.kind === b.kind &&
@@ -14,23 +13,42 @@ export const canMatch = (a, b) =>
   a.points.length === b.points.length &&
   identityOf(a) === identityOf(b);
 
-function pairOf(left, right, gapBetween, order) {
-  // A name fixes the body part and the order of the points.
-  if (left.name) return { left, right, reversed: false, doubtful: false, gap: gapBetween(left.points, right.points) };
-  const forward = gapBetween(left.points, right.points);
-  const backward = gapBetween(left.points, [...right.points].reverse());
-  const reversed = order ?? backward < forward;
-  const gap = reversed ? backward : forward;
-  return { left, right, reversed, doubtful: gap > SAME_PART_GAP, gap };
+/** Gives a function that pairs a measurement of one item with one of the other, `reversed` or not if that is given. */
+function pairMaker(...items) {
+  const gapBetween = bodyGapBetween(...items);
+  const [sideOnLeft, sideOnRight] = items.map((item) => memoize(({ points }) => bodySideOf(item, points)));
+  const isLocated = ({ points }, index) =>
+    items[index].landmarks?.length > 0 || points.every(({ landmark }) => landmark);
+
+  function placeOf(left, right, gap) {
+    const sides = [sideOnLeft(left), sideOnRight(right)];
+    if (sides.every(Boolean) && sides[0] !== sides[1]) return "otherSide";
+    if (gap > SAME_PART_GAP) return "otherPart";
+    return [left, right].every(isLocated) ? "samePart" : "samePlace";
+  }
+
+  return function pairOf(left, right, order) {
+    // A name fixes the body part and the order of the points.
+    if (left.name) return { left, right, reversed: false, place: "samePart", doubtful: false, gap: 0 };
+    const forward = gapBetween(left.points, right.points);
+    const backward = gapBetween(left.points, [...right.points].reverse());
+    const reversed = order ?? backward < forward;
+    const gap = reversed ? backward : forward;
+    const place = placeOf(left, right, gap);
+    return { left, right, reversed, place, doubtful: place === "otherSide" || place === "otherPart", gap };
+  };
 }
+
+/** Of two with one name on a photo, the one saved last counts, as in a visit's review. */
+const lastSavedFirst = ({ measurements }) => sort(measurements, (a, b) => descending(a.updatedAt, b.updatedAt) || 0);
 
 /** Every pair that the rule allows, the likeliest first. */
 export function possiblePairs(left, right, pairings = {}) {
-  const gapBetween = bodyGapBetween(left, right);
+  const pairOf = pairMaker(left, right);
   const orderOf = (a, b) => (pairings[a.id]?.rightId === b.id ? pairings[a.id].reversed : undefined);
-  const allowed = cross(left.measurements, right.measurements).filter(([a, b]) => canMatch(a, b));
+  const allowed = cross(lastSavedFirst(left), lastSavedFirst(right)).filter(([a, b]) => canMatch(a, b));
   return sort(
-    allowed.map(([a, b]) => pairOf(a, b, gapBetween, orderOf(a, b))),
+    allowed.map(([a, b]) => pairOf(a, b, orderOf(a, b))),
     ({ gap }) => gap,
   );
 }

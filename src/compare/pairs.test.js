@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { drawFigure, squatPose } from "../../dev/figure";
-import { measurementAt, PHOTO, separatePixels } from "../../test/measurements";
+import { between, measurementAt, PHOTO, separatePixels } from "../../test/measurements";
 import { canMatch, matchItems, withPairing } from "./pairs";
 
 const KNEE = ["right_hip", "right_knee", "right_ankle"];
@@ -79,9 +79,9 @@ describe.each([true, false])("with a detected pose: %s", (detected) => {
   });
 });
 
-test("a pose finds the same joints on someone who stands elsewhere, further off, turned round and squatting", () => {
+test("a pose finds the same joints on someone who stands elsewhere, further off and squatting", () => {
   const parts = { knee: KNEE, elbow: ELBOW, hip: HIP };
-  const moved = item(parts, { view: "left", x: 0.25, scale: 0.6, pose: squatPose(100) });
+  const moved = item(parts, { x: 0.25, scale: 0.6, pose: squatPose(100) });
   expect(summary(matchItems(item(parts), moved))).toEqual(["knee=knee", "elbow=elbow", "hip=hip"]);
 });
 
@@ -91,6 +91,43 @@ test("a pose tells one knee from the other after a step sideways", () => {
   expect(summary(found)).toEqual(["right=right", "left=left"]);
   const crossed = matchItems(item({ right: KNEE }, { view: "front" }), item({ left: OTHER_KNEE }, { view: "front" }));
   expect(summary(crossed)).toEqual(["right=left doubtful"]);
+});
+
+test("one knee is not the other, however close the feet stand, by hand or detected", () => {
+  function legs(parts, view, narrowing, withNames) {
+    const { landmarks, measurements } = item(parts, { view });
+    const narrowed = (point) => ({ ...point, x: 0.5 + narrowing * (point.x - 0.5) });
+    const isLowerLeg = ({ landmark }) => /knee|ankle|heel|foot/.test(landmark);
+    const placed = (id) => (point, index) => ({
+      ...(index > 0 ? narrowed(point) : point),
+      landmark: withNames ? parts[id][index] : undefined,
+    });
+    return {
+      photo: PHOTO,
+      landmarks: landmarks.map((point) => (isLowerLeg(point) ? narrowed(point) : point)),
+      measurements: measurements.map((one) => ({ ...one, points: one.points.map(placed(one.id)) })),
+    };
+  }
+  fc.assert(
+    fc.property(fc.constantFrom("front", "back"), between(0.2, 1), fc.boolean(), (view, narrowing, withNames) => {
+      const left = legs({ right: KNEE }, view, narrowing, withNames);
+      const placesAmong = (parts) =>
+        matchItems(left, legs(parts, view, narrowing)).pairs.map((pair) => `${pair.right.id} ${pair.place}`);
+      expect(placesAmong({ left: OTHER_KNEE })).toEqual(["left otherSide"]);
+      expect(placesAmong({ left: OTHER_KNEE, right: KNEE })).toEqual(["right samePart"]);
+    }),
+    { numRuns: 20 },
+  );
+});
+
+test("the near knee from the right is not the near knee from the left", () => {
+  const { pairs } = matchItems(item({ a: KNEE }), item({ b: OTHER_KNEE }, { view: "left" }));
+  expect(pairs).toMatchObject([{ place: "otherSide" }]);
+});
+
+test("without a body, nothing is called the same part of it", () => {
+  const { pairs } = matchItems(item({ a: KNEE }), item({ b: KNEE }, {}, { detected: false }));
+  expect(pairs).toMatchObject([{ place: "samePlace" }]);
 });
 
 test("pairs obey the rule, use no measurement twice, and exist whenever the rule allows one", () => {

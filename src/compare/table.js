@@ -1,29 +1,28 @@
-import { PRECISION_NOTE } from "../measure/precision";
+import { format } from "date-fns/format";
+import { VIEWS } from "../measure/named/views";
+import { formatTaken } from "../utils/dates";
+import { statedViewOf } from "./bodyPlace";
 
-export const COLUMNS = ["Left", "Right", "Right − left"];
-export const WITHIN_NOTE = `A difference within its ± may be no real change. ${PRECISION_NOTE}`;
+// The words of a comparison's table, for the screen and the exported image. A cell is `{ text, note }`.
 
 const ABSENT = { text: "–" };
+const SLOT_NOTES = { left: "left photo", right: "right photo" };
 
-const differenceCell = (difference) =>
-  difference
-    ? { text: difference.text, note: difference.withinPlusMinus && `within ${difference.plusMinusText}` }
-    : ABSENT;
+export const viewTitleOf = (item) => VIEWS[statedViewOf(item)]?.title;
 
-/** A line of `comparisonOf` as rows of words: a `label` where it needs one, and a `{ text, note }` for each column. */
-export function tableRowsOf(line) {
-  const valueCell = (reading) => (reading ? { text: reading.valueText, note: reading.direction } : ABSENT);
-  const levelledCell = (reading) => (reading?.levelledText ? { text: reading.levelledText } : ABSENT);
-
-  return line.rows.flatMap(({ left, right, difference, levelledDifference }) => {
-    const label = line.rows.length > 1 ? (left ?? right).label : null;
-    const rows = [{ label, cells: [valueCell(left), valueCell(right), differenceCell(difference)] }];
-    if (left?.levelledText || right?.levelledText) {
-      rows.push({
-        label: "Levelled",
-        cells: [levelledCell(left), levelledCell(right), differenceCell(levelledDifference)],
-      });
-    }
-    return rows;
+/** The cells over the three columns. "Left" and "Right" alone would read as sides of the body. */
+export function headingsOf(items) {
+  const isOneDay = formatTaken(items.left.photo) === formatTaken(items.right.photo);
+  const headings = Object.entries(SLOT_NOTES).map(([side, slotNote]) => {
+    const { photo } = items[side];
+    const time = isOneDay && !photo.undated && format(photo.capturedAt, "HH:mm");
+    return { text: formatTaken(photo), note: [viewTitleOf(items[side]), time].filter(Boolean).join(" · ") || slotNote };
   });
+  return [...headings, { text: "Difference", note: "right − left" }];
+}
+
+/** The three cells of a row from `differencesOf`. */
+export function cellsOf({ left, right, difference }) {
+  const valueCell = (reading) => (reading ? { text: reading.valueText, note: reading.direction } : ABSENT);
+  return [valueCell(left), valueCell(right), difference ? { text: difference } : ABSENT];
 }

@@ -19,9 +19,10 @@ function spanOf(start, end) {
   return { years, months };
 }
 
-/** When the right photo was taken, seen from the left one: "6 weeks 2 days later", "20 minutes earlier". */
-export function timeBetween(leftDate, rightDate) {
-  const [left, right] = [new Date(leftDate), new Date(rightDate)];
+/** When the second photo was taken, seen from the first: "6 weeks 2 days later", "20 minutes earlier". Null if unknown. */
+export function timeBetween(...photos) {
+  if (photos.some(({ undated }) => undated)) return null;
+  const [left, right] = photos.map(({ capturedAt }) => new Date(capturedAt));
   if (differenceInMinutes(right, left) === 0) return "Under a minute apart";
   return left < right
     ? `${formatDuration(spanOf(left, right))} later`

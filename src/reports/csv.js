@@ -21,9 +21,9 @@ export const degreesCell = (value, decimals) =>
 export const takenCell = ({ capturedAt, undated }) => (undated ? null : capturedAt);
 
 /** Rows of cells as CSV lines. Strings stay text in a spreadsheet. */
-export function csvLines(rows, dialect) {
+export function csvLines(rows, dialect = "comma") {
   if (rows.length === 0) return "";
-  const { delimiter, decimalMark } = DIALECTS[dialect ?? "comma"];
+  const { delimiter, decimalMark } = DIALECTS[dialect];
   const written = (cell) =>
     typeof cell === "string" ? disarm(cell) : String(cell?.digits ?? cell ?? "").replace(".", decimalMark);
   return `${Papa.unparse(

@@ -1,3 +1,4 @@
+import { SLOT_WORDS } from "../components/compare/Pane";
 import RecordPicker from "../components/library/RecordPicker";
 
 const TYPES = ["photo", "image"];
@@ -10,5 +11,5 @@ export default function ComparePickerScreen({ navigation, route }) {
     if (navigation.isFocused()) navigation.popTo("Compare", { [side]: { id, type } }, { merge: true });
   }
 
-  return <RecordPicker title={`Choose ${side} photo`} types={TYPES} personId={personId} onChoose={choose} />;
+  return <RecordPicker title={SLOT_WORDS[side].choose} types={TYPES} personId={personId} onChoose={choose} />;
 }

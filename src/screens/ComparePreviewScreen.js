@@ -7,6 +7,7 @@ import StagePage from "../components/ui/StagePage";
 import useCoverFaces from "../state/faces/useCoverFaces";
 import useFlattened from "../state/flatten/useFlattened";
 import useSettings from "../state/useSettings";
+import { takenOn } from "../utils/dates";
 import { fileName } from "../utils/fileName";
 
 const CONTENTS = [
@@ -19,18 +20,18 @@ const FRAMINGS = [
 ];
 
 export default function ComparePreviewScreen({ route }) {
-  const { items, pairings, blend, crops } = route.params;
+  const { items, crops } = route.params;
   const decimals = useSettings((settings) => settings.decimals);
   const [detailed, setDetailed] = useState(true);
   const [zoomed, setZoomed] = useState(false);
   const photos = [items.left.photo, items.right.photo];
   const faces = useCoverFaces(photos);
   const drawn = useFlattened("comparison", {
-    ...{ items, pairings, blend, detailed, decimals },
+    ...{ ...route.params, detailed, decimals },
     crops: zoomed ? crops : undefined,
     covers: faces.covers,
   });
-  const [from, to] = photos.map(({ capturedAt }) => new Date(capturedAt));
+  const [from, to] = photos.map((photo) => takenOn(photo) ?? "undated");
 
   return (
     <StagePage title="Compare Preview">

@@ -1,48 +1,107 @@
+import { Image } from "expo-image";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { entriesOn, SLOTS } from "../../compare/comparison";
+import { useStore } from "zustand";
+import { annotationsOn, SLOTS } from "../../compare/comparison";
+import { viewTitleOf } from "../../compare/table";
 import { annotationsOf } from "../../overlay/annotations";
-import { space } from "../../theme";
-import BlendStage from "./BlendStage";
-import Pane from "./Pane";
-import SlotButton from "./SlotButton";
+import { colors, radius, space, TARGET, textScales } from "../../theme";
+import { formatTaken } from "../../utils/dates";
+import OwnerChip from "../stage/OwnerChip";
+import PhotoStage from "../stage/PhotoStage";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
+import Touchable from "../ui/Touchable";
+import BlendLayer from "./BlendLayer";
+import Pane, { SLOT_WORDS } from "./Pane";
 
 // More badges than this would hide the body in half a phone's width.
 const MOST_BRIGHT = 2;
 
-function ownEntries(measurements = [], tappedId) {
+function ownAnnotations(measurements = [], tappedId) {
   const tapped = measurements.some(({ id }) => id === tappedId);
   return annotationsOf(measurements, tapped || measurements.length > MOST_BRIGHT ? tappedId : undefined);
+}
+
+/** The date, view and label of the photo in a slot; pressing it picks another. */
+function SlotButton({ side, item, onPress }) {
+  const date = formatTaken(item.photo);
+  const details = [viewTitleOf(item), item.photo.label].filter(Boolean);
+  return (
+    <Touchable
+      label={SLOT_WORDS[side].change}
+      accessibilityHint={[date, ...details].join(", ")}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <View style={styles.fill}>
+        <Text variant="label" color={colors.white} figures>
+          {date}
+        </Text>
+        {details.length > 0 && (
+          <Text variant="small" color={colors.mutedOnBlack} numberOfLines={1}>
+            {details.join(" · ")}
+          </Text>
+        )}
+      </View>
+      <Icon name="chevron-down" size={14} color={colors.white} />
+    </Touchable>
+  );
+}
+
+function BlendedPhoto({ store, uri, box }) {
+  const blend = useStore(store, (state) => state.blend);
+  return (
+    <BlendLayer box={box} blend={blend}>
+      <Image
+        source={uri}
+        accessibilityLabel=""
+        contentFit="fill"
+        cachePolicy="memory"
+        allowDownscaling={false}
+        style={StyleSheet.absoluteFill}
+      />
+    </BlendLayer>
+  );
 }
 
 /** The two slots: side by side, showing the `lit` line if there is one, or overlaid by an `alignment`. */
 export default function CompareStage({ store, items, lit, alignment, decimals, onPick }) {
   const [tapped, setTapped] = useState({ left: null, right: null });
-  const entries = useMemo(
-    () => SLOTS.map((side) => (lit ? entriesOn(side, [lit]) : ownEntries(items[side]?.measurements, tapped[side]))),
+  const annotations = useMemo(
+    () =>
+      SLOTS.map((side) => (lit ? annotationsOn(side, [lit]) : ownAnnotations(items[side]?.measurements, tapped[side]))),
     [items, lit, tapped],
   );
 
   return (
     <>
-      <View style={styles.slots}>
-        {SLOTS.map((side) => (
-          <View key={side} style={styles.half}>
-            {items[side] && <SlotButton side={side} photo={items[side].photo} onPress={() => onPick(side)} />}
-          </View>
-        ))}
-      </View>
+      <TextScaleLimit most={textScales.bar}>
+        <View style={styles.slots}>
+          {SLOTS.map((side) => (
+            <View key={side} testID={`${side}-slot`} style={styles.slot}>
+              <OwnerChip personId={items[side]?.photo.personId} />
+              {items[side] && <SlotButton side={side} item={items[side]} onPress={() => onPick(side)} />}
+            </View>
+          ))}
+        </View>
+      </TextScaleLimit>
       {alignment ? (
-        <BlendStage store={store} items={items} box={alignment.box} />
+        <PhotoStage
+          photo={items.left.photo}
+          label="Both photos, overlaid"
+          layers={<BlendedPhoto store={store} uri={items.right.photo.uri} box={alignment.box} />}
+        />
       ) : (
         <View style={styles.panes}>
           {SLOTS.map((side, index) => (
-            <View key={side} testID={`${side}-pane`} style={styles.half}>
+            <View key={side} testID={`${side}-pane`} style={styles.fill}>
               <Pane
                 side={side}
                 decimals={decimals}
                 item={items[side]}
-                entries={entries[index]}
+                annotations={annotations[index]}
                 onPick={() => onPick(side)}
                 onTapLine={(id) => setTapped({ ...tapped, [side]: id })}
                 onCrop={(crop) => store.getState().setCrop(side, crop)}
@@ -56,7 +115,23 @@ export default function CompareStage({ store, items, lit, alignment, decimals, o
 }
 
 const styles = StyleSheet.create({
-  slots: { flexDirection: "row", gap: space.s, paddingHorizontal: space.s, paddingBottom: space.s },
+  slots: {
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: space.s,
+    paddingHorizontal: space.s,
+    paddingBottom: space.s,
+  },
+  slot: { flex: 1, gap: space.xs },
+  button: {
+    minHeight: TARGET,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.xs,
+    paddingHorizontal: space.m,
+    borderRadius: radius.field,
+    backgroundColor: colors.fillOnBlack,
+  },
   panes: { flex: 1, flexDirection: "row", gap: 2 },
-  half: { flex: 1 },
+  fill: { flex: 1 },
 });

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from "react-native";
+import { CHANGE_NOTE } from "../../change/phrases";
 import { alignmentOf } from "../../compare/alignment";
-import { comparisonOf, entriesOn, SLOTS } from "../../compare/comparison";
+import { annotationsOn, comparisonOf, linesAbout, SLOTS } from "../../compare/comparison";
 import { sideBySide } from "../../compare/layout";
+import { cellsOf, headingsOf, viewTitleOf } from "../../compare/table";
 import { timeBetween } from "../../compare/timeBetween";
 import { DISCLAIMER } from "../../measure/disclaimer";
 import { fitBox } from "../../overlay/viewport";
-import { formatDateTime } from "../../utils/dates";
+import { colors } from "../../theme";
+import { formatTakenAt } from "../../utils/dates";
 import { percentBox } from "../../utils/percentBox";
 import { toPoints } from "../flatten/toPoints";
 import Covers from "../faces/Covers";
@@ -13,7 +16,6 @@ import FlatPhoto from "../flatten/FlatPhoto";
 import RenderPhoto, { RENDER_PIXELS } from "../images/RenderPhoto";
 import RenderText, { MARGIN } from "../images/RenderText";
 import BlendLayer from "./BlendLayer";
-import RenderTable from "./RenderTable";
 
 const GAP = 8;
 // Pixels for each point of line width and type size, the same on both photos.
@@ -47,7 +49,7 @@ function SideBySide({ items, crops, covers, lines, decimals }) {
       {...sizes[index]}
       crop={crops[side]}
       covers={covers[photos[index].uri]}
-      entries={lines && entriesOn(side, lines)}
+      entries={lines && annotationsOn(side, lines)}
       decimals={decimals}
       scale={toPoints(crowded ? MARK_SCALE.crowded : MARK_SCALE.usual)}
       pointNumbers={!crowded}
@@ -55,10 +57,103 @@ function SideBySide({ items, crops, covers, lines, decimals }) {
   ));
 }
 
+const Cells = ({ label, cells }) => (
+  <View style={styles.row}>
+    <RenderText variant="label" style={styles.label}>
+      {label}
+    </RenderText>
+    {cells.map(({ text, note }, column) => (
+      <View key={column} style={styles.fill}>
+        <RenderText variant="value">{text}</RenderText>
+        {note ? <RenderText variant="note">{note}</RenderText> : null}
+      </View>
+    ))}
+  </View>
+);
+
+const VerdictText = ({ verdict: { verdictText, detail, plusMinusText } }) => (
+  <RenderText variant={plusMinusText ? "label" : "caution"} style={styles.verdict}>
+    {`${verdictText}: ${detail}`}
+  </RenderText>
+);
+
+function Line({ line: { number, color, title, rows, obstacle, cautions } }) {
+  return (
+    <View style={[styles.line, styles.row]}>
+      <View style={styles.name}>
+        <View style={[styles.swatch, { backgroundColor: color }]} />
+        <RenderText variant="value" style={styles.fill}>{`${number}. ${title}`}</RenderText>
+      </View>
+      <View style={styles.values}>
+        {rows.map((row, index) => (
+          <View key={index}>
+            <Cells label={row.label} cells={cellsOf(row)} />
+            {row.verdict && <VerdictText verdict={row.verdict} />}
+          </View>
+        ))}
+        {obstacle && <VerdictText verdict={obstacle} />}
+        {cautions.length > 0 && (
+          <RenderText variant="caution" style={styles.verdict}>
+            {cautions.join(" ")}
+          </RenderText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function Table({ items, lines }) {
+  return (
+    <View>
+      <View style={[styles.line, styles.row]}>
+        <RenderText variant="label" style={styles.name}>
+          Measurement
+        </RenderText>
+        <View style={styles.values}>
+          <Cells cells={headingsOf(items)} />
+        </View>
+      </View>
+      {lines.map((line) => (
+        <Line key={line.number} line={line} />
+      ))}
+      <RenderText variant="note" style={styles.footnote}>
+        {lines.some(({ pair }) => pair) ? CHANGE_NOTE : "No matching measurements."}
+      </RenderText>
+    </View>
+  );
+}
+
+function Caption({ item, side, since }) {
+  const details = [item.photo.label, since].filter(Boolean).join(" · ");
+  return (
+    <View style={styles.fill}>
+      <RenderText variant="value" style={{ textAlign: side }}>
+        {[formatTakenAt(item.photo), viewTitleOf(item)].filter(Boolean).join(" · ")}
+      </RenderText>
+      {details ? (
+        <RenderText variant="label" numberOfLines={2} style={{ textAlign: side }}>
+          {details}
+        </RenderText>
+      ) : null}
+    </View>
+  );
+}
+
 /** The exported comparison: side by side, or overlaid where there is a `blend`. Only a `detailed` one has any marks. */
-export default function ComparisonRender({ items, pairings, blend, crops = {}, covers = {}, detailed, decimals }) {
-  const lines = detailed ? comparisonOf(items, pairings, decimals) : undefined;
-  const alignment = blend && alignmentOf(items.left, items.right, decimals);
+export default function ComparisonRender({
+  items,
+  pairings,
+  about,
+  blend,
+  size = 1,
+  crops = {},
+  covers = {},
+  detailed,
+  decimals,
+}) {
+  const { left, right } = items;
+  const lines = detailed ? linesAbout(comparisonOf(items, pairings, decimals), about) : undefined;
+  const alignment = blend && alignmentOf(left, right, { decimals, size });
   const picture = (
     <View style={styles.picture}>
       {blend ? (
@@ -70,32 +165,26 @@ export default function ComparisonRender({ items, pairings, blend, crops = {}, c
   );
   if (!detailed) return picture;
 
-  const [left, right] = SLOTS.map((side) => items[side].photo);
-  const dates = [
-    formatDateTime(left.capturedAt),
-    `${formatDateTime(right.capturedAt)} · ${timeBetween(left.capturedAt, right.capturedAt)}`,
-  ];
+  const cautions = [
+    alignment?.caution,
+    size !== 1 && `The right photo is resized by hand to ${Math.round(100 * size)}%.`,
+    (left.cause ?? right.cause) &&
+      lines.some(({ pair }) => pair?.place === "samePlace") &&
+      "Detection failed, so pairs go by their places in the picture.",
+  ].filter(Boolean);
   return (
     <View style={styles.render}>
       <View style={styles.band}>
         <RenderText variant="title">Comparison</RenderText>
-        <View style={styles.captions}>
-          {[left, right].map(({ label }, index) => (
-            <View key={index} style={styles.caption}>
-              <RenderText variant="value" numberOfLines={2} style={{ textAlign: SLOTS[index] }}>
-                {label || ["Left", "Right"][index]}
-              </RenderText>
-              <RenderText variant="label" style={{ textAlign: SLOTS[index] }}>
-                {dates[index]}
-              </RenderText>
-            </View>
-          ))}
+        <View style={styles.row}>
+          <Caption side="left" item={left} />
+          <Caption side="right" item={right} since={timeBetween(left.photo, right.photo)} />
         </View>
       </View>
       {picture}
       <View style={styles.band}>
-        {alignment?.caution && <RenderText variant="caution">{alignment.caution}</RenderText>}
-        {lines.length > 0 && <RenderTable lines={lines} />}
+        {cautions.length > 0 && <RenderText variant="caution">{cautions.join(" ")}</RenderText>}
+        {lines.length > 0 && <Table items={items} lines={lines} />}
         <RenderText variant="note">{DISCLAIMER}</RenderText>
       </View>
     </View>
@@ -106,6 +195,13 @@ const styles = StyleSheet.create({
   render: { width: toPoints(RENDER_PIXELS) },
   picture: { flexDirection: "row", justifyContent: "center", gap: toPoints(GAP) },
   band: { padding: MARGIN, gap: toPoints(14) },
-  captions: { flexDirection: "row", gap: MARGIN },
-  caption: { flex: 1 },
+  line: { paddingVertical: toPoints(16), borderBottomWidth: toPoints(2), borderBottomColor: colors.body },
+  row: { flexDirection: "row", gap: toPoints(20) },
+  name: { width: toPoints(560), flexDirection: "row", gap: toPoints(18) },
+  swatch: { width: toPoints(44), height: toPoints(14), marginTop: toPoints(18), borderRadius: toPoints(7) },
+  values: { flex: 1, gap: toPoints(8) },
+  label: { width: toPoints(340) },
+  verdict: { marginLeft: toPoints(360) },
+  fill: { flex: 1 },
+  footnote: { paddingTop: toPoints(24) },
 });

@@ -1,15 +1,100 @@
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { COLUMNS, WITHIN_NOTE } from "../../compare/table";
-import { space, textScales } from "../../theme";
+import { CHANGE_NOTE } from "../../change/phrases";
+import { cellsOf } from "../../compare/table";
+import { colors, radius, space, TARGET, textScales } from "../../theme";
+import Verdict from "../change/Verdict";
+import NumberDisc from "../stage/NumberDisc";
+import Button from "../ui/Button";
 import Hint from "../ui/Hint";
+import HintWithAction from "../ui/HintWithAction";
+import IconButton from "../ui/IconButton";
 import Text from "../ui/Text";
 import TextScaleLimit from "../ui/TextScaleLimit";
-import MatchRow from "./MatchRow";
+import Touchable from "../ui/Touchable";
 
 // How much of the window's height the list may take, under the photos and beside them.
 const HEIGHT_SHARE = { under: 0.27, beside: 0.64 };
+const CELL_IDS = ["left", "right", "difference"];
 
-export default function MatchList({ lines, lit, detecting, onSelect, onChange }) {
+const joined = (words, separator = ", ") => words.filter(Boolean).join(separator);
+const spokenVerdict = (verdict) => verdict && `${verdict.verdictText}: ${verdict.detail}`;
+
+function spokenLine({ number, title, rows, obstacle, cautions }, headings) {
+  const spokenCell = ({ text, note }, column) => joined([headings[column].text, headings[column].note, text, note]);
+  const spokenRows = rows.flatMap((row) => [row.label, ...cellsOf(row).map(spokenCell), spokenVerdict(row.verdict)]);
+  return joined([number, title, spokenVerdict(obstacle), ...spokenRows, ...cautions], ". ");
+}
+
+/** Only a difference that is the person's change stands out. */
+function Values({ row }) {
+  return (
+    <View style={styles.values}>
+      {row.label && (
+        <Text variant="caption" style={styles.label}>
+          {row.label}
+        </Text>
+      )}
+      <View style={styles.cells}>
+        {cellsOf(row).map(({ text, note }, column) => (
+          <View key={column} style={styles.cell}>
+            <Text
+              testID={CELL_IDS[column]}
+              variant={CELL_IDS[column] === "difference" && row.verdict?.moveText ? "subtitle" : "body"}
+              figures
+            >
+              {text}
+            </Text>
+            {note ? <Text variant="small">{note}</Text> : null}
+          </View>
+        ))}
+      </View>
+      {row.verdict && <Verdict change={row.verdict} />}
+    </View>
+  );
+}
+
+/** One line of the comparison. Pressing it lights the pair on both photos. */
+function MatchRow({ line, headings, selected, onSelect, onChange }) {
+  const { number, color, title, pair, rows, obstacle, cautions } = line;
+  return (
+    <View testID="match" style={[styles.line, selected && styles.selected]}>
+      <Touchable label={spokenLine(line, headings)} selected={selected} onPress={onSelect} style={styles.body}>
+        <View style={styles.title}>
+          <NumberDisc number={number} color={color} />
+          <Text variant="label" style={styles.cell}>
+            {pair ? title : `${title}: not paired`}
+          </Text>
+        </View>
+        {obstacle && <Verdict change={obstacle} />}
+        {rows.map((row, index) => (
+          <Values key={index} row={row} />
+        ))}
+        {cautions.length > 0 && <Hint tone="caution">{cautions.join(" ")}</Hint>}
+      </Touchable>
+      <IconButton
+        label={`Change pair ${number}`}
+        icon="link"
+        tone="plain"
+        color={colors.actionText}
+        onPress={onChange}
+        style={styles.change}
+      />
+    </View>
+  );
+}
+
+function DetectionState({ running, cause, retry }) {
+  if (running) return <Hint>Checking which body parts these are on…</Hint>;
+  if (!cause) return null;
+  return (
+    <HintWithAction tone="caution" label="Try again" icon="refresh" onPress={retry}>
+      {`${cause} Check that each pair is on one body part.`}
+    </HintWithAction>
+  );
+}
+
+/** `lines` of the `total` that there are, under the `headings` of their columns. */
+export default function MatchList({ lines, total, headings, lit, detection, onSelect, onChange, onShowAll }) {
   const { width, height } = useWindowDimensions();
   const maxHeight = height * (width > height ? HEIGHT_SHARE.beside : HEIGHT_SHARE.under);
 
@@ -28,30 +113,44 @@ export default function MatchList({ lines, lit, detecting, onSelect, onChange })
   return (
     <TextScaleLimit most={textScales.table}>
       <View role="group" aria-label="Matches">
-        <View aria-hidden style={styles.columns}>
-          {COLUMNS.map((column) => (
-            <Text key={column} variant="small" style={styles.column}>
-              {column}
-            </Text>
+        <View aria-hidden style={[styles.cells, styles.headings]}>
+          {headings.map(({ text, note }, column) => (
+            <View key={column} testID="heading" style={styles.cell}>
+              <Text variant="small" color={colors.ink}>
+                {text}
+              </Text>
+              <Text variant="small" color={colors.muted}>
+                {note}
+              </Text>
+            </View>
           ))}
         </View>
-        <ScrollView nestedScrollEnabled persistentScrollbar bounces={false} style={{ maxHeight }}>
-          {detecting && <Hint style={styles.checking}>Checking which body parts these are on…</Hint>}
+        <ScrollView
+          nestedScrollEnabled
+          persistentScrollbar
+          bounces={false}
+          style={{ maxHeight }}
+          contentContainerStyle={styles.list}
+        >
+          <DetectionState {...detection} />
           {lines.map((line) => (
             <MatchRow
               key={line.number}
-              line={line}
+              {...{ line, headings }}
               selected={line === lit}
-              onSelect={() => onSelect(line.number)}
+              onSelect={() => onSelect(line)}
               onChange={() => {
-                onSelect(line.number);
+                onSelect(line);
                 onChange(line);
               }}
             />
           ))}
-          {lines.some(({ rows }) => rows.some(({ difference }) => difference?.withinPlusMinus)) && (
+          {lines.length < total && (
+            <Button size="compact" tone="plain" label={`Show all ${total}`} onPress={onShowAll} />
+          )}
+          {lines.some(({ rows }) => rows.some(({ verdict }) => verdict?.plusMinusText)) && (
             <Text variant="caption" style={styles.none}>
-              {WITHIN_NOTE}
+              {CHANGE_NOTE}
             </Text>
           )}
         </ScrollView>
@@ -62,7 +161,15 @@ export default function MatchList({ lines, lit, detecting, onSelect, onChange })
 
 const styles = StyleSheet.create({
   none: { padding: space.s, gap: space.xs },
-  columns: { flexDirection: "row", gap: space.s, paddingHorizontal: space.s + 1.5, paddingBottom: space.xs },
-  column: { flex: 1 },
-  checking: { marginBottom: space.xs },
+  headings: { paddingHorizontal: space.s + 1.5, paddingBottom: space.xs },
+  list: { gap: space.xs },
+  line: { borderRadius: radius.field, borderWidth: 1.5, borderColor: colors.clear },
+  selected: { backgroundColor: colors.card, borderColor: colors.action },
+  body: { paddingHorizontal: space.s, paddingVertical: space.xs + 2, gap: space.xs },
+  title: { flexDirection: "row", alignItems: "center", gap: space.s, paddingRight: TARGET },
+  values: { gap: 2 },
+  label: { paddingTop: 2, borderTopWidth: 1, borderTopColor: colors.hairline },
+  cells: { flexDirection: "row", gap: space.s },
+  cell: { flex: 1 },
+  change: { position: "absolute", right: 0, top: -space.xs },
 });

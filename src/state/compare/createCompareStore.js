@@ -1,25 +1,54 @@
 import { createStore } from "zustand";
 import { swappedPairings, withPairing } from "../../compare/pairs";
 
-/** What the user has set on one Compare screen. None of it is kept. */
-export default function createCompareStore() {
-  return createStore((set) => ({
-    matching: false,
-    pairings: {},
-    /** The number of the highlighted line; the first pair while null. */
-    selected: null,
-    overlaid: false,
-    /** `style` is "fade" or "wipe", and `amount` the slider's place from 0 to 1. */
-    blend: { style: "fade", amount: 0.5 },
-    /** The part of each photo that its pane shows, in fractions; undefined for the whole. */
-    crops: {},
+/** `selected` are the measurement ids of the lit line, and `size` is the user's factor on the overlay's scale. */
+const UNTOUCHED = { pairings: {}, selected: null, size: 1 };
 
-    toggleMatching: () => set(({ matching, overlaid }) => ({ matching: overlaid || !matching, overlaid: false })),
-    select: (selected) => set({ selected }),
-    choose: (leftId, pairing) => set(({ pairings }) => ({ pairings: withPairing(pairings, leftId, pairing) })),
-    swap: () => set(({ pairings }) => ({ pairings: swappedPairings(pairings), selected: null })),
-    setOverlaid: (overlaid) => set({ overlaid }),
-    setBlend: (patch) => set(({ blend }) => ({ blend: { ...blend, ...patch } })),
-    setCrop: (side, crop) => set(({ crops }) => ({ crops: { ...crops, [side]: crop } })),
-  }));
+const keyOf = ({ left, right }) => `${left?.photo.id} ${right?.photo.id}`;
+
+/** What the user has set for these two items. It holds for no others, and is there again when they return. */
+export const workOn = (state, items) => state.work[keyOf(items)] ?? UNTOUCHED;
+
+/** What the user has set on one Compare screen. None of it is kept. */
+export default function createCompareStore({ measurementIds } = {}) {
+  return createStore((set, get) => {
+    const edit = (items, patchOf) =>
+      set((state) => {
+        const before = workOn(state, items);
+        return { work: { ...state.work, [keyOf(items)]: { ...before, ...patchOf(before) } } };
+      });
+
+    return {
+      matching: Boolean(measurementIds),
+      /** The ids of the measurement that Compare was opened on, until the user asks for the others. */
+      about: measurementIds ?? null,
+      work: {},
+      overlaid: false,
+      /** `style` is "fade" or "wipe", and `amount` the slider's place from 0 to 1. */
+      blend: { style: "fade", amount: 0.5 },
+      /** The part of each photo that its pane shows, in fractions; undefined for the whole. */
+      crops: {},
+
+      toggleMatching: () => set(({ matching, overlaid }) => ({ matching: overlaid || !matching, overlaid: false })),
+      showAll(items) {
+        get().select(items, get().about);
+        set({ about: null });
+      },
+      select: (items, selected) => edit(items, () => ({ selected })),
+      pair: (items, leftId, pairing) =>
+        edit(items, ({ pairings }) => ({ pairings: withPairing(pairings, leftId, pairing) })),
+      resize: (items, size) => edit(items, () => ({ size })),
+      swap(items) {
+        const { pairings, selected, size } = workOn(get(), items);
+        edit({ left: items.right, right: items.left }, () => ({
+          pairings: swappedPairings(pairings),
+          selected,
+          size: 1 / size,
+        }));
+      },
+      setOverlaid: (overlaid) => set({ overlaid }),
+      setBlend: (patch) => set(({ blend }) => ({ blend: { ...blend, ...patch } })),
+      setCrop: (side, crop) => set(({ crops }) => ({ crops: { ...crops, [side]: crop } })),
+    };
+  });
 }

@@ -1,8 +1,16 @@
 import { titleOn } from "../../compare/comparison";
 import { possiblePairs } from "../../compare/pairs";
+import { spansOf } from "../../measure/kinds";
 import { shownReadings } from "../../measure/readings";
 import { colors } from "../../theme";
 import useDialogs from "../useDialogs";
+
+const PLACES = {
+  samePart: "Same part of the body",
+  samePlace: "Same place in the picture",
+  otherSide: "Seems to be on the other side of the body",
+  otherPart: "Seems to be another part of the body",
+};
 
 /** Gives a function that asks which of the right photo's measurements a line's left one goes with. */
 export default function useChoosePartner(store, items, decimals) {
@@ -13,11 +21,11 @@ export default function useChoosePartner(store, items, decimals) {
     return `${titleOn(item, measurement)}: ${values.join(", ")}`;
   }
 
-  function partnerOption({ right, doubtful }, line) {
+  function partnerOption({ right, place, doubtful }, line) {
     return {
       value: { rightId: right.id },
       title: describe(items.right, right),
-      subtitle: doubtful ? "Seems to be another part of the body" : "Same part of the body",
+      subtitle: PLACES[place],
       icon: doubtful ? "warning" : "link",
       color: doubtful ? colors.caution : colors.action,
       selected: right === line.right,
@@ -26,13 +34,13 @@ export default function useChoosePartner(store, items, decimals) {
 
   return async function choosePartner(line) {
     const partners = possiblePairs(items.left, items.right).filter(({ left }) => left === line.left);
-    const reverse = line.pair && line.rows.length > 1 && !line.left.name;
+    const reverse = line.pair && spansOf(line.left).length > 1 && !line.left.name;
     const options = [
       ...partners.map((pair) => partnerOption(pair, line)),
       reverse && {
         value: { rightId: line.right.id, reversed: !line.pair.reversed },
         title: "Reverse the order",
-        subtitle: "Read the right line from its other end",
+        subtitle: "Read the right photo’s line from its other end",
         icon: "swap-vertical",
       },
       line.pair && { value: { rightId: null }, title: "Do not pair", icon: "unlink", color: colors.muted },
@@ -40,6 +48,6 @@ export default function useChoosePartner(store, items, decimals) {
 
     const message = `${describe(items.left, line.left)}. Choose its partner on the right photo.`;
     const pairing = await dialogs.choose({ title: "Change pair", message, options });
-    if (pairing) store.getState().choose(line.left.id, pairing);
+    if (pairing) store.getState().pair(items, line.left.id, pairing);
   };
 }

@@ -1,24 +1,59 @@
-import { useMemo } from "react";
+import { isSameDay } from "date-fns/isSameDay";
+import pickBy from "lodash/pickBy";
+import { useEffect, useMemo, useState } from "react";
+import { countedValues } from "../../change/values";
+import { countedOn } from "../../compare/differences";
 import { canMatch } from "../../compare/pairs";
 import { valuesOf } from "../../model/fields";
 import { PHOTO_SNAPSHOT } from "../../model/records";
+import detect from "../../pose/detect";
+import { isViewInDoubt } from "../../visits/doubts";
+import { useApp } from "../AppContext";
 import useStored from "../useStored";
-import usePoses from "./usePoses";
 
-const photoOf = (source, { id, label, personId }, uri) => ({
-  ...valuesOf(PHOTO_SNAPSHOT, source),
-  ...{ id, label, personId, uri },
-});
+/** The values of a photo's visit, or of its person's day, that it has gone into. */
+async function readCounted(storage, { id, visitId, personId, capturedAt }) {
+  if (!visitId && !personId) return [];
+  const measured = await storage.measurements.withPhotos({ ...(visitId ? { visitId } : { personId }), uris: false });
+  const atTheTime = measured.filter(({ photo }) => visitId || isSameDay(photo.capturedAt, capturedAt));
+  return countedOn({ id }, countedValues(atTheTime));
+}
 
 // A measurement image is compared as its clean photo and its snapshot, so that its lines can be lit or left out.
 async function readItem(storage, slot) {
   const isImage = slot?.type === "image";
   const record = slot && (await (isImage ? storage.images : storage.media).get(slot.id));
   if (!record) return null;
-  const { id, personId, snapshot } = record;
-  return isImage
-    ? { personId, photo: photoOf(snapshot, record, record.cleanUri), measurements: [{ ...snapshot, id }] }
-    : { personId, photo: photoOf(record, record, record.uri), measurements: await storage.measurements.forMedia(id) };
+  const { id, label, personId, visitId, view, snapshot } = record;
+  const photo = { ...valuesOf(PHOTO_SNAPSHOT, snapshot ?? record), id, label, personId, visitId, view };
+  if (isImage) return { photo: { ...photo, uri: record.cleanUri }, measurements: [{ ...snapshot, id }] };
+  return {
+    photo: { ...photo, uri: record.uri },
+    measurements: await storage.measurements.forMedia(id),
+    counted: await readCounted(storage, record),
+    viewInDoubt: isViewInDoubt(record),
+  };
+}
+
+/** What `detect` gives for each photo by its URI, one photo after the other. */
+function useDetections(uris) {
+  const { pose } = useApp().device;
+  const [detections, setDetections] = useState({});
+  const next = uris.find((uri) => uri && !detections[uri]);
+
+  useEffect(() => {
+    if (!next) return undefined;
+    const controller = new AbortController();
+    const onCancelled = () => {};
+    detect(pose, next, { signal: controller.signal }).then(
+      (detection) => setDetections((known) => ({ ...known, [next]: detection })),
+      onCancelled,
+    );
+    return () => controller.abort();
+  }, [pose, next]);
+
+  const retry = () => setDetections((known) => pickBy(known, ({ cause }) => !cause));
+  return { detections, detecting: Boolean(next), retry };
 }
 
 const hasUnnamedPair = ([left, right]) =>
@@ -26,7 +61,8 @@ const hasUnnamedPair = ([left, right]) =>
 
 /**
  * The items (or null) in two slots of `{ id, type }`. Their `landmarks` follow where they are needed: to tell which
- * body part an unnamed measurement is on, or because the photos are to be `aligned`.
+ * body part an unnamed measurement is on, or because the photos are to be `aligned`. Their `detection` may be
+ * `running`, or have failed for a `cause`, after which it can `retry`.
  */
 export default function useCompareItems(slots, aligned) {
   const { data, error } = useStored(
@@ -34,14 +70,18 @@ export default function useCompareItems(slots, aligned) {
     [slots.left, slots.right],
     { keepPrevious: true },
   );
-  const needsPoses = data?.every(Boolean) && (aligned || hasUnnamedPair(data));
-  const { poses, ...detection } = usePoses(needsPoses ? data.map(({ photo }) => photo.uri) : []);
+  const uris = data?.every(Boolean) && (aligned || hasUnnamedPair(data)) ? data.map(({ photo }) => photo.uri) : [];
+  const { detections, detecting, retry } = useDetections(uris);
 
   const items = useMemo(() => {
     if (!data) return null;
-    const [left, right] = data.map((item) => item && { ...item, landmarks: poses[item.photo.uri] });
+    const [left, right] = data.map((item) => {
+      const { landmarks, cause } = detections[item?.photo.uri] ?? {};
+      return item && { ...item, landmarks, cause };
+    });
     return { left, right };
-  }, [data, poses]);
+  }, [data, detections]);
 
-  return { items, error, ...detection };
+  const cause = uris.map((uri) => detections[uri]?.cause).find(Boolean);
+  return { items, error, detection: { running: detecting, cause, retry } };
 }

@@ -1,0 +1,105 @@
+import { least, mean, sum } from "d3-array";
+import { bodyOf, partOf, sideOf, torsoLength } from "../body/landmarks";
+import { JOINTS } from "../body/parts";
+import { distance, toPixels } from "../measure/geometry";
+import { isSquare, viewOf } from "../measure/named/orientation";
+import { VIEWS } from "../measure/named/views";
+
+// Where on an item's body a measurement lies.
+
+// In torso lengths: less than from one joint to the next, more than a slip of the finger.
+export const SAME_PART_GAP = 0.3;
+// From 0 midway between two limbs to 1 on one of them.
+const ON_A_SIDE = 0.35;
+
+/** The view that the user has given the photo, or its named measurements. */
+export const statedViewOf = ({ photo, measurements }) => photo.view ?? measurements.find(({ view }) => view)?.view;
+
+/** The same, or else the detected view where that is beyond doubt. */
+export function knownViewOf(item) {
+  const { landmarks, photo } = item;
+  const detected = landmarks?.length > 0 && viewOf(landmarks, photo);
+  return statedViewOf(item) ?? (detected && isSquare(landmarks, photo, detected) ? detected : undefined);
+}
+
+/** The key in PARTS of the main joint that a point is on or near, if any. */
+export function jointNear({ photo, landmarks = [] }, point) {
+  const joints = [point, ...landmarks].filter(({ landmark }) => landmark && JOINTS.includes(partOf(landmark)));
+  const away = (joint) => distance(toPixels(joint, photo), toPixels(point, photo));
+  const nearest = least(joints, away);
+  const isNear = nearest && away(nearest) <= SAME_PART_GAP * torsoLength(bodyOf(landmarks, photo));
+  return isNear ? partOf(nearest.landmark) : undefined;
+}
+
+/**
+ * "left" or "right" where points run along one side of the body, and otherwise null. Which of two limbs is the nearer
+ * counts, not how near, since two knees can touch. Where one limb hides the other, the visible one is meant.
+ */
+export function bodySideOf(item, points) {
+  if (points.every(({ landmark }) => landmark)) {
+    const sides = new Set(points.map(({ landmark }) => sideOf(landmark)));
+    return sides.size === 1 ? [...sides][0] : null;
+  }
+  const body = bodyOf(item.landmarks ?? [], item.photo);
+  const twins = JOINTS.map((joint) => [body[`left_${joint}`], body[`right_${joint}`]]).filter((both) =>
+    both.every(Boolean),
+  );
+  const leanings =
+    twins.length === 0
+      ? []
+      : points.map((point) => {
+          const from = (joint) => distance(toPixels(point, item.photo), joint);
+          const [left, right] = least(twins, (both) => Math.min(...both.map(from)));
+          return { toLeft: from(right) - from(left), apart: distance(left, right) };
+        });
+  const apart = sum(leanings, (one) => one.apart);
+
+  const view = knownViewOf(item);
+  if (VIEWS[view]?.plane === "sagittal" && apart <= points.length * SAME_PART_GAP * torsoLength(body)) return view;
+  const toLeft = sum(leanings, (one) => one.toLeft) / apart;
+  return toLeft >= ON_A_SIDE ? "left" : toLeft <= -ON_A_SIDE ? "right" : null;
+}
+
+// With no pose to go by, the body is taken to stand in the middle of the photo. The share is generous for a torso,
+// since framing differs from day to day.
+const ASSUMED_TORSO_SHARE = 0.36;
+
+function frameOf({ photo, landmarks }) {
+  const body = bodyOf(landmarks, photo);
+  return { photo, anchors: body, torso: torsoLength(body) };
+}
+
+const assumedFrame = ({ photo }) => ({
+  photo,
+  anchors: { centre: toPixels({ x: 0.5, y: 0.5 }, photo) },
+  torso: ASSUMED_TORSO_SHARE * photo.height,
+});
+
+function offsetFrom(anchor, point, { photo, anchors, torso }) {
+  const { x, y } = toPixels(point, photo);
+  return { x: (x - anchors[anchor].x) / torso, y: (y - anchors[anchor].y) / torso };
+}
+
+/**
+ * For two items, a function that tells how far apart two lists of points lie on the body, in torso lengths. Each point
+ * is located from the joint nearest to it, so a knee stays a knee wherever the person stands and however they bend.
+ */
+export function bodyGapBetween(left, right) {
+  const found = (item) => (item.landmarks ?? []).map(({ landmark }) => landmark);
+  const joints = found(left).filter((name) => found(right).includes(name));
+  const frames = [left, right].map(joints.length > 0 ? frameOf : assumedFrame);
+  const anchors = joints.length > 0 ? joints : ["centre"];
+
+  const nearestAnchor = (point, frame) =>
+    least(anchors, (anchor) => distance(toPixels(point, frame.photo), frame.anchors[anchor]));
+
+  function pointGap(points) {
+    if (points.every(({ landmark }) => landmark)) return points[0].landmark === points[1].landmark ? 0 : 1;
+    const gapFrom = (anchor) => distance(...points.map((point, side) => offsetFrom(anchor, point, frames[side])));
+    return mean(points, (point, side) => gapFrom(nearestAnchor(point, frames[side])));
+  }
+
+  // Squares, because then a shift of the whole line cannot change which point order fits better.
+  return (leftPoints, rightPoints) =>
+    Math.sqrt(mean(leftPoints, (point, index) => pointGap([point, rightPoints[index]]) ** 2));
+}
