@@ -1,5 +1,7 @@
+import { readFileSync } from "node:fs";
+import addPerson from "./support/addPerson";
 import { addMeasuredPhoto, byHand, matchColumn, openCompare } from "./support/comparing";
-import { expect, test } from "./support/fixtures";
+import { expect, needsSharedData, sharedData, test } from "./support/fixtures";
 import { figurePhoto, measuring, RIGHT_ANGLE } from "./support/measuring";
 import { bytesAt, near, pixelsOf, plainPhoto, saveImage, sharedFile } from "./support/pictures";
 
@@ -40,7 +42,11 @@ test("Match pairs by body part, lights a pair on both photos, and follows a chan
 
   await app.tap("Match");
   await expect(matchColumn(page, "difference")).toHaveText(["-15.0°", "-1.0°"]);
-  await expect(page.getByTestId("match").filter({ hasText: "within ±" })).toContainText("-1.0°");
+  await expect(page.getByTestId("match").getByTestId("verdict")).toHaveText([
+    "Changed",
+    "Too small to tell from these photos",
+  ]);
+  await expect(page.getByTestId("heading")).toContainText(["2 Mar 2026", "15 Apr 2026", "Difference"]);
   await app.tap(/^2\. Angle/);
   await expect(badges(page, "left")).toHaveText([/160\.0°/]);
   await expect(badges(page, "right")).toHaveText([/159\.0°/]);
@@ -135,7 +141,7 @@ test("the overlay fades and wipes, and is exported as it is set", async ({ app, 
   expect([near(RED)(beforeEdge), near(BLUE)(afterEdge)]).toEqual([true, true]);
 });
 
-test("the overlay puts one body on the other", async ({ app, page }) => {
+test("the overlay puts one body on the other, and can be resized by keys", async ({ app, page }) => {
   const figures = [await figurePhoto({ view: "front" }), await figurePhoto({ view: "front", x: 0.38, scale: 0.75 })];
   const poses = {};
   for (const [index, fields] of [BEFORE, AFTER].entries()) {
@@ -152,4 +158,68 @@ test("the overlay puts one body on the other", async ({ app, page }) => {
   const right = await page.getByTestId("aligned-photo").boundingBox();
   const { x, y } = figures[1].points.nose;
   expect(Math.hypot(right.x + x * right.width - leftNose.x, right.y + y * right.height - leftNose.y)).toBeLessThan(1);
+
+  const growth = async () => (await page.getByTestId("aligned-photo").boundingBox()).height / right.height;
+  for (let step = 0; step < 5; step++)
+    await page.getByRole("slider", { name: "Size of the right photo" }).press("ArrowRight");
+  await expect.poll(growth).toBeCloseTo(1.05, 2);
+  await app.tap("Reset size");
+  await expect.poll(growth).toBeCloseTo(1, 2);
+});
+
+test("a real squat keeps its size over a standing photo from the same camera", async ({ app, page }) => {
+  needsSharedData();
+  for (const [name, fields] of [
+    ["standing.jpg", BEFORE],
+    ["squat.jpg", AFTER],
+  ]) {
+    await addMeasuredPhoto(page, { mimeType: "image/jpeg", buffer: readFileSync(sharedData("people", name)) }, fields);
+  }
+  await app.simulate({ detector: "real" });
+  await openCompare(app, SLOTS);
+  await app.tap("Overlay");
+  await expect(app.text("Lined up by position and size, never rotated.")).toBeVisible();
+  const scale = async () =>
+    (await page.getByTestId("aligned-photo").boundingBox()).height / (await measuring(app).box()).height;
+  await expect.poll(async () => Math.abs((await scale()) - 1)).toBeLessThan(0.03);
+});
+
+test("a failed detection is named until it works, and Do not pair holds for these two photos only", async ({
+  app,
+  page,
+}) => {
+  await addPlainPhotos(app, [byHand(RIGHT_ANGLE)], [byHand(RIGHT_ANGLE)]);
+  await addMeasuredPhoto(page, await plainPhoto(BLUE), { label: "Third" }, [byHand(RIGHT_ANGLE)]);
+  await app.simulate({ detector: "failing" });
+  await openCompare(app, SLOTS);
+  const cause = page.getByText(/^Detection could not run/);
+  for (const mode of ["Overlay", "Match"]) {
+    await app.tap(mode);
+    await expect(cause).toBeVisible();
+  }
+  await app.simulate({ detector: "empty" });
+  await app.tap("Try again");
+  await expect(cause).toBeHidden();
+
+  for (const button of ["Change pair 1", "Do not pair"]) await app.tap(button);
+  await expect(matchColumn(page, "difference")).toHaveText(["–"]);
+  for (const button of ["Change right photo", /^Photo, Third/]) await app.tap(button);
+  await expect(matchColumn(page, "difference")).toHaveText(["0.0°"]);
+});
+
+test("a change opens Compare on its measurement alone, with its verdict and its person", async ({ app, page }) => {
+  const visit = (date, shoulderLevel) => ({ date, views: ["front", "back"], pose: { shoulderLevel } });
+  await addPerson(page, { name: "Ada", visits: [visit("2026-10-01", 12), visit("2026-11-05", 0)] });
+  for (const button of ["People", /^Ada/]) await app.tap(button);
+  const row = page.getByTestId("change-row").filter({ hasText: "Shoulder level" }).first();
+  const said = await row.getByTestId("change").textContent();
+  await row.getByTestId("values").click();
+
+  await expect(page.getByTestId("match").getByTestId("change")).toHaveText([said]);
+  for (const side of ["left", "right"]) {
+    await expect(badges(page, side)).toHaveCount(1);
+    await expect(page.getByTestId(`${side}-slot`)).toContainText(/Ada.*Front/);
+  }
+  await app.tap(/^Show all/);
+  await expect(page.getByTestId("match").filter({ hasText: "Head tilt" })).toHaveCount(1);
 });

@@ -19,28 +19,32 @@ async function isCovered(picture, { points: { nose } }) {
   return near([99, 99, 102], 4)(at(nose.x * width, nose.y * height));
 }
 
-test("the list starts empty, follows its filters, and exports only what it shows", async ({ app, page }) => {
+test("the list starts empty, follows its filters, and exports every tick, also those that a search hides", async ({
+  app,
+  page,
+}) => {
   await app.tap("Export");
   await expect(app.text("No measurements yet")).toBeVisible();
 
-  await addPerson(page, { name: "Zoë", photos: [{ date: "2026-10-01", view: "front", pose: { shoulderLevel: -3 } }] });
+  const tilt = byHand(RIGHT_ANGLE, { kind: "tilt", reference: "vertical" });
+  await addMeasuredPhoto(page, await plainPhoto(GREY), { label: "Zoë" }, [byHand(RIGHT_ANGLE), tilt]);
   await addMeasuredPhoto(page, await plainPhoto(GREY), { label: "Other" }, [byHand(RIGHT_ANGLE)]);
   await expect(app.button("Share PDF")).toBeDisabled();
   await box(page, /^Other,/).click();
   await box(page, /^Zoë,/).click();
-  await box(page, /^Head tilt,/).click();
+  await box(page, /^Tilt from vertical,/).click();
   await expect(box(page, /^Zoë,/)).toHaveAttribute("aria-checked", "mixed");
-  await expect(app.text("6 of 7 selected")).toBeVisible();
+  await expect(app.text("2 of 3 selected")).toBeVisible();
 
   await page.getByRole("textbox", { name: "Search" }).fill("nobody");
   await expect(app.text("No measurements found")).toBeVisible();
   await page.getByRole("textbox", { name: "Search" }).fill("zoe");
-  await expect(app.text("5 of 6 selected")).toBeVisible();
+  await expect(page.getByText(/1 ticked measurement that this list hides/)).toBeVisible();
   await tapAll(app, "CSV", "Row per angle");
+  await expect(page.getByRole("switch", { name: "Decimal commas" })).toBeHidden();
   const { name, bytes } = await sharedFile(app, "Share CSV");
-  expect(name).toMatch(/^Stanceline Zoë angles \d{4}-\d\d-\d\d\.csv$/);
-  expect(csvRows(bytes).map(({ person }) => person)).toEqual(Array(5).fill("Zoë"));
-  expect(csvRows(bytes)[0]).toMatchObject({ name: "shoulder_level", view: "front", angle_deg: "-3.0" });
+  expect(name).toMatch(/^Stanceline angles \d{4}-\d\d-\d\d\.csv$/);
+  expect(csvRows(bytes).map(({ label }) => label)).toEqual(["Other", "Zoë"]);
 
   await app.simulate({ sharingUnavailable: true });
   await app.tap("Share CSV");
@@ -49,6 +53,23 @@ test("the list starts empty, follows its filters, and exports only what it shows
 
 test.describe("in Germany", () => {
   test.use({ locale: "de-DE" });
+
+  test("decimal commas are offered, choices are remembered, and a person opens on Row per angle", async ({
+    app,
+    page,
+  }) => {
+    await addPerson(page, { name: "Zoë", photos: [{ date: "2026-10-01", view: "front", pose: {} }] });
+    async function sharedText(...buttons) {
+      await tapAll(app, ...buttons, "Select all");
+      return (await sharedFile(app, "Share CSV")).bytes.toString();
+    }
+    expect(await sharedText("People", /^Zoë/, "Export")).toContain("record_id,person,");
+    await page.getByRole("switch", { name: "Decimal commas" }).click();
+    expect(await sharedText("Back", "Back", "Back", "Export", "CSV")).toMatch(/record_id;label;.*;0,\d+;0,\d+;/s);
+    await tapAll(app, "Row per angle", "Back");
+    await app.reload();
+    expect(await sharedText("Export", "CSV")).toContain("record_id;person;");
+  });
 
   test("a PDF from Measure is on A4, keeps markup as text and carries no metadata", async ({ app, page }) => {
     const [label, note] = ["<b>Knee</b> & 膝 🦵", '</p><img src="x"><script>document.body.remove()</script>'];
@@ -86,6 +107,9 @@ test("Cover faces is reviewed first, and leaves no face in the PDF", async ({ ap
   const { pictures } = await printed(page, (await sharedFile(app, "Done")).bytes);
   expect(pictures).toHaveLength(1);
   expect(await isCovered(pictures[0], figure)).toBe(true);
+
+  await tapAll(app, "Back", "Export", "Select all");
+  await expect(coverSwitch(page)).toBeChecked();
 });
 
 test("a long list scrolls to its end, is refused as a PDF and is whole as a CSV", async ({ app, page }) => {

@@ -66,3 +66,25 @@ test("where no face is found, a cover is placed, moved and sized by hand", async
   for (const x of [0, exported.width - size.width]) expect(facePixels(exported, figure, { x, ...size })).toBe(0);
   expect(isCover(exported.at(exported.width - size.width / 2, elsewhere.y * size.height))).toBe(false);
 });
+
+test("a cover that is removed without Done stays on a comparison that was approved", async ({ app, page }) => {
+  await app.simulate({ detector: "failing" });
+  const figure = await figurePhoto({ view: "front" });
+  for (const label of ["Before", "After", "Third"]) await addMeasuredPhoto(page, figure.file, { label });
+  await openCompare(app, { left: "Before", right: "After" });
+  await app.tap("Export");
+  await coverSwitch(page).click();
+  await expect(page.getByText(/^Detection could not run/)).toBeVisible();
+  await app.simulate({ detector: "fixed" });
+  for (const button of ["Try again", "Done", "Try again", "Done"]) await app.tap(button);
+  await expect(coverSwitch(page)).toBeChecked();
+
+  for (const button of ["Back", "Change right photo", /^Photo, Third/, "Export"]) await app.tap(button);
+  await expect(app.text("No cover on 1 of the 2 photos.")).toBeVisible();
+  await coverSwitch(page).click();
+  for (const button of ["Remove", "Back", "Back", "Change right photo", /^Photo, After/, "Export", "Photos only"])
+    await app.tap(button);
+  await expect(coverSwitch(page)).toBeChecked();
+  const shared = await pixelsOf((await sharedFile(app)).bytes);
+  expect(facePixels(shared, figure, { x: 0, width: (shared.height * 3) / 4, height: shared.height })).toBe(0);
+});

@@ -101,7 +101,12 @@ test("full storage, a refused permission and unavailable sharing are each explai
   expect((await sharedFile(app)).bytes.equals(bytes)).toBe(true);
   expect(await photoLibrary(page)).toEqual([]);
 
-  await app.simulate({ sharingUnavailable: true });
+  await app.simulate({ storageFull: true });
+  await app.tap("Share");
+  await expect(app.dialog("Could not share")).toContainText("Storage is full");
+  await app.tap("OK");
+
+  await app.simulate({ storageFull: false, sharingUnavailable: true });
   await app.tap("Share");
   await expect(app.dialog("Could not share")).toContainText("Sharing is not available on this device.");
 });

@@ -9,6 +9,7 @@ const LOOKS = {
   changed: { tone: "tinted", icon: "swap-vertical" },
   tooSmall: { tone: "neutral" },
   otherMethod: { tone: "caution" },
+  unrelated: { tone: "caution" },
 };
 
 /** The verdict on a change from `shownChange`, with the figures behind it. */
