@@ -1,7 +1,7 @@
-import { extent } from "d3-array";
 import { HAND, placedBy } from "../measure/method";
 import { torsoPxOf } from "../measure/precision";
 import { readingsOf } from "../measure/readings";
+import { regionAround } from "../overlay/framing";
 import { changeBetween } from "./changeBetween";
 import { countedValues, photoPairs, viewsBehind } from "./values";
 
@@ -60,11 +60,6 @@ export const plusMinusOn = (pair, placed) =>
 export function focusOf({ measurement, photo, reading }, index) {
   const points = (index === null ? reading.span : [index]).map((one) => measurement.points[one]);
   const margin = CLOSE_UP * torsoPxOf(measurement.points.find(({ torsoPx }) => torsoPx) ?? {}, photo);
-  const [[left, right], [top, bottom]] = ["x", "y"].map((axis) => extent(points, (point) => point[axis]));
-  return {
-    x: (left + right) / 2,
-    y: (top + bottom) / 2,
-    width: right - left + margin / photo.width,
-    height: bottom - top + margin / photo.height,
-  };
+  const region = regionAround(points);
+  return { ...region, width: region.width + margin / photo.width, height: region.height + margin / photo.height };
 }

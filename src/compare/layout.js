@@ -1,7 +1,9 @@
+import { columnAround, regionAround } from "../overlay/framing";
 import { toFraction } from "../overlay/steps";
 import { intersection } from "../overlay/viewport";
 
 const NEARLY_ALL = 0.98;
+const BODY_COLUMN = { leastHeight: 0.45, leastWidth: 0.55 };
 
 const shapeOf = ({ width, height }, crop) => (width * (crop?.width ?? 1)) / (height * (crop?.height ?? 1));
 
@@ -18,4 +20,11 @@ export function visiblePart(box, frame) {
   const [width, height] = [shown.width / box.width, shown.height / box.height];
   if (width * height > NEARLY_ALL) return undefined;
   return { ...toFraction(shown, box), width, height };
+}
+
+/** The region that a pane opens on: the strip around a whole measured body, or undefined if less of one is measured. */
+export function bodyColumnOf({ photo, measurements }) {
+  const joints = measurements.flatMap(({ points }) => points).filter(({ landmark }) => landmark);
+  const isWhole = joints.length > 0 && regionAround(joints).height >= BODY_COLUMN.leastHeight;
+  return isWhole ? columnAround(measurements, photo, BODY_COLUMN.leastWidth) : undefined;
 }

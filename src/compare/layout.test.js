@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { sideBySide, visiblePart } from "./layout";
+import { bodyColumnOf, sideBySide, visiblePart } from "./layout";
 
 test("two photos fit side by side at one height, and neither is stretched", () => {
   const photo = fc.record({ width: fc.integer({ min: 200, max: 3000 }), height: fc.integer({ min: 200, max: 3000 }) });
@@ -20,4 +20,14 @@ test("the visible part of a zoomed photo is given in its fractions", () => {
   expect(visiblePart({ x: 0, y: 100, width: 200, height: 300 }, frame)).toBeUndefined();
   const zoomed = { x: -200, y: -500, width: 800, height: 1000 };
   expect(visiblePart(zoomed, frame)).toEqual({ x: 0.25, y: 0.5, width: 0.25, height: 0.5 });
+});
+
+test("a pane closes in on a whole body, but not on a lone joint or on nothing", () => {
+  const columnFor = (...heights) =>
+    bodyColumnOf({
+      photo: { width: 1200, height: 1600 },
+      measurements: [{ points: heights.map((y) => ({ x: 0.4, y, landmark: "left_knee" })) }],
+    });
+  expect(columnFor(0.1, 0.9)).toEqual({ x: 0.4, y: 0.5, width: 0.55, height: 1 });
+  expect([columnFor(0.5, 0.7, 0.9), columnFor()]).toEqual([undefined, undefined]);
 });

@@ -39,21 +39,6 @@ export function movedBox(box, fit, from, to, factor) {
   };
 }
 
-/** The box that closes in on a `column` ({ x, width }, in fractions, x at its middle) and keeps the photo's full height. */
-export function columnBox(fit, frame, column) {
-  const zoom = Math.min(frame.height / fit.height, frame.width / (fit.width * column.width));
-  const middle = { x: fit.x + fit.width / 2, y: fit.y + fit.height / 2 };
-  const half = Math.min(0.5, frame.width / (2 * zoom * fit.width));
-  return movedBox(fit, fit, { ...middle, x: fit.x + clamp(column.x, half, 1 - half) * fit.width }, middle, zoom);
-}
-
-/** The box that fills the frame with a `focus` ({ x, y, width, height }, in fractions, x and y at its middle). */
-export function focusBox(fit, frame, focus) {
-  const zoom = Math.min(frame.width / (fit.width * focus.width), frame.height / (fit.height * focus.height));
-  const middle = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
-  return movedBox(fit, fit, { x: fit.x + focus.x * fit.width, y: fit.y + focus.y * fit.height }, middle, zoom);
-}
-
 /** Where a loupe goes: above the finger, swinging round it toward the middle as the top edge comes near. */
 export function loupeCentre(finger, radius, frame) {
   "worklet";

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef } from "react";
 import { StyleSheet } from "react-native";
-import bodyColumn from "../../compare/bodyColumn";
-import { visiblePart } from "../../compare/layout";
+import { bodyColumnOf, visiblePart } from "../../compare/layout";
 import { colors, radius, space, textScales } from "../../theme";
 import PhotoStage from "../stage/PhotoStage";
 import { useStage } from "../stage/StageContext";
@@ -35,7 +34,7 @@ export default function Pane({ side, item, annotations, decimals, onPick, onTapL
       <PhotoStage
         photo={item.photo}
         label={SLOT_WORDS[side].photo}
-        column={bodyColumn(item.measurements)}
+        column={bodyColumnOf(item)}
         onTap={(place) => onTapLine(overlay.current.measurementAt(place))}
       >
         <StageOverlay

@@ -9,7 +9,7 @@ const MIN_SIDE = 40;
  * A photo ({ uri, width, height }) that opens whole, clear of `insets`, and can be pinched, panned and double-tapped.
  *
  * - `children` (a StageOverlay, say) lie over it unscaled and follow it through `useStage()`.
- * - `column` (see columnBox) makes it open closer in. With a `focus` (see focusBox) it goes to each new one.
+ * - `column` and `focus` are regions (overlay/framing.js): it opens on the one, and goes to each new one of the other.
  * - `layers` lie on the photo and zoom with it; lay them out in percentages.
  * - `onTap({ x, y, at, box })` gives fractions of the photo at once. Where that turns out to be half of a double tap,
  *   `onTapTakenBack` follows.

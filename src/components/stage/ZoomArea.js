@@ -2,8 +2,9 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
+import { boxShowing } from "../../overlay/framing";
 import { toFraction } from "../../overlay/steps";
-import { columnBox, fitBox, focusBox } from "../../overlay/viewport";
+import { fitBox, movedBox } from "../../overlay/viewport";
 import EmptyState from "../ui/EmptyState";
 import { StageContext } from "./StageContext";
 import StagePhoto from "./StagePhoto";
@@ -28,8 +29,9 @@ export default function ZoomArea({
   const fit = useMemo(() => fitBox({ width, height }, frame), [width, height, frame]);
   const [firstColumn] = useState(column);
   const opening = useMemo(() => {
-    if (focus) return focusBox(fit, frame, focus);
-    return firstColumn ? columnBox(fit, frame, firstColumn) : fit;
+    const region = focus ?? firstColumn;
+    const middle = { x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 };
+    return region ? movedBox(boxShowing(fit, frame, region), fit, middle, middle, 1) : fit;
   }, [fit, frame, firstColumn, focus]);
   const [shown, setShown] = useState(false);
   const [unreadable, setUnreadable] = useState(false);

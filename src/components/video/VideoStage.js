@@ -2,10 +2,24 @@ import { Image } from "expo-image";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { boxShowing, reachOf } from "../../movement/framing";
+import { boxShowing, regionAround } from "../../overlay/framing";
 import { useApp } from "../../state/AppContext";
 import useLayoutSize from "../../state/useLayoutSize";
+import { clamp } from "../../utils/clamp";
 import { turnedFill } from "../../video/turn";
+
+// Landmarks stop at the ears and wrists; the margin holds the rest of the head and the hands.
+const MARGIN = 0.14;
+const MAX_ZOOM = 2.5;
+
+/** The region that the tracked person moves in. */
+function reachOf({ samples }) {
+  const region = regionAround(samples.flatMap(({ joints }) => Object.values(joints ?? {}).map(([x, y]) => ({ x, y }))));
+  const padded = (size) => clamp(size * (1 + 2 * MARGIN), 1 / MAX_ZOOM, 1);
+  return { ...region, width: padded(region.width), height: padded(region.height) };
+}
+
+const asStyle = ({ x, y, ...size }) => ({ left: x, top: y, ...size });
 
 /**
  * The player, covered at rest by the extracted frame. `children(box)` lies exactly over the picture.
@@ -16,7 +30,7 @@ export default function VideoStage({ video, playback, track, children }) {
   const still = useStore(playback.store, (state) => state.still);
   const [room, onLayout] = useLayoutSize();
   const reach = useMemo(() => track && reachOf(track), [track]);
-  const box = room && boxShowing(video, room, reach);
+  const box = room && asStyle(boxShowing(video, room, reach));
 
   return (
     <View testID="video" style={styles.stage} onLayout={onLayout}>

@@ -1,25 +1,27 @@
-import { extent, sum } from "d3-array";
+import { sum } from "d3-array";
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
-import { clamp } from "../../utils/clamp";
+import { boxShowing, columnAround } from "../../overlay/framing";
 import annotatedPicture from "../annotatedPicture";
 import { html } from "../html";
 import { CAPTION_HEIGHT } from "../parts";
 
 export const STRIP_GAP = 8;
-// Of the photo's height, kept on either side of the outermost points.
-const ELBOW_ROOM = 0.09;
 // With more than this on a small photo, the values would hide the body, so the numbers alone lead to the table.
 const MOST_BADGES = 2;
 
 /** The photo as tall as the frame allows. Its empty sides are cropped, but never a measured point. */
 function boxIn(frame, { photo, annotations }) {
-  const aspect = photo.width / photo.height;
-  const [left = 0, right = 1] = extent(annotations.flatMap(({ measurement }) => measurement.points.map(({ x }) => x)));
-  const keptShare = Math.min(1, right - left + (2 * ELBOW_ROOM) / aspect);
-  const width = Math.min(frame.height * aspect, frame.width / keptShare);
-  const x = clamp(frame.width / 2 - (width * (left + right)) / 2, Math.min(0, frame.width - width), 0);
-  return { x, y: 0, width, height: width / aspect };
+  const box = boxShowing(
+    photo,
+    frame,
+    columnAround(
+      annotations.map(({ measurement }) => measurement),
+      photo,
+    ),
+  );
+  // Its frame shrinks to a smaller photo, which therefore needs no centring.
+  return { ...box, x: Math.min(0, box.x), y: 0 };
 }
 
 /** The annotated views side by side, in at most `height`. Each has its `source`. Gives `{ markup, height }`. */
