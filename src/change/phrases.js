@@ -24,9 +24,13 @@ const METHOD_GAPS = {
   viewpoint: "Only one is corrected for where the camera stood",
 };
 
-function moveText({ later: { name, index, unit }, difference }, decimals) {
-  if (!name) return formatSigned(difference, decimals, unit);
-  const { rise, fall } = signWordsOf(name, index);
+const PLAIN_MOVES = {
+  angle: { rise: "larger", fall: "smaller" },
+  tilt: { rise: "further clockwise", fall: "further anticlockwise" },
+};
+
+function moveText({ later: { name, index, unit, wraps }, difference }, decimals) {
+  const { rise, fall } = name ? signWordsOf(name, index) : PLAIN_MOVES[wraps ? "tilt" : "angle"];
   return `${formatValue(Math.abs(difference), decimals, unit)} ${difference > 0 ? rise : fall}`;
 }
 

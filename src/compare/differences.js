@@ -58,7 +58,8 @@ export function differencesOf(pair, items, decimals) {
       const [left, right] = row.readings.map((reading) => reading && shownReading(reading, decimals));
       const difference =
         left && right && formatSigned(changeBetween(left, right, decimals).difference, decimals, left.unit);
-      return { label: row.label, left, right, difference, verdict: row === truest ? verdictOf(row.readings) : null };
+      const verdict = row === truest ? verdictOf(row.readings) : null;
+      return { label: row.label, left, right, difference, verdict, hasTruer: Boolean(truest) && row !== truest };
     });
   });
 }

@@ -1,7 +1,7 @@
 import { cross, descending, sort } from "d3-array";
 import memoize from "lodash/memoize";
 import { identityOf } from "../measure/named/catalog";
-import { bodyGapBetween, bodySideOf, SAME_PART_GAP } from "./bodyPlace";
+import { bodyGapBetween, bodySideOf, jointNear, SAME_PART_GAP } from "./bodyPlace";
 
 // A pair is `{ left, right }` measurements, `reversed` where the right one runs the other way. Its `place` is
 // "samePart", "otherSide" or "otherPart" of the body, or "samePlace" in the picture where there is no body to go by.
@@ -22,7 +22,10 @@ function pairMaker(...items) {
 
   function placeOf(left, right, gap) {
     const sides = [sideOnLeft(left), sideOnRight(right)];
-    if (sides.every(Boolean) && sides[0] !== sides[1]) return "otherSide";
+    if (sides.every(Boolean) && sides[0] !== sides[1]) {
+      const joints = [left, right].map(({ points }, index) => jointNear(items[index], points[1]));
+      return joints[0] === joints[1] ? "otherSide" : "otherPart";
+    }
     if (gap > SAME_PART_GAP) return "otherPart";
     return [left, right].every(isLocated) ? "samePart" : "samePlace";
   }

@@ -21,8 +21,9 @@ export function headingsOf(items) {
   return [...headings, { text: "Difference", note: "right − left" }];
 }
 
-/** The three cells of a row from `differencesOf`. */
-export function cellsOf({ left, right, difference }) {
-  const valueCell = (reading) => (reading ? { text: reading.valueText, note: reading.direction } : ABSENT);
+/** The three cells of a row from `differencesOf`. An angle's direction is said once. */
+export function cellsOf({ left, right, difference, hasTruer }) {
+  const valueCell = (reading) =>
+    reading ? { text: reading.valueText, note: hasTruer ? null : reading.direction } : ABSENT;
   return [valueCell(left), valueCell(right), difference ? { text: difference } : ABSENT];
 }

@@ -73,7 +73,7 @@ const Cells = ({ label, cells }) => (
 
 const VerdictText = ({ verdict: { verdictText, detail, plusMinusText } }) => (
   <RenderText variant={plusMinusText ? "label" : "caution"} style={styles.verdict}>
-    {`${verdictText}: ${detail}`}
+    {`${verdictText} · ${detail}`}
   </RenderText>
 );
 

@@ -26,7 +26,7 @@ function spokenLine({ number, title, rows, obstacle, cautions }, headings) {
 }
 
 /** Only a difference that is the person's change stands out. */
-function Values({ row }) {
+function Values({ row, headline }) {
   return (
     <View style={styles.values}>
       {row.label && (
@@ -48,7 +48,7 @@ function Values({ row }) {
           </View>
         ))}
       </View>
-      {row.verdict && <Verdict change={row.verdict} />}
+      {row.verdict && row.verdict !== headline && <Verdict change={row.verdict} />}
     </View>
   );
 }
@@ -56,6 +56,9 @@ function Values({ row }) {
 /** One line of the comparison. Pressing it lights the pair on both photos. */
 function MatchRow({ line, headings, selected, onSelect, onChange }) {
   const { number, color, title, pair, rows, obstacle, cautions } = line;
+  // A line's only verdict comes first, where a small screen shows it without scrolling.
+  const verdicts = rows.map(({ verdict }) => verdict).filter(Boolean);
+  const headline = obstacle ?? (verdicts.length === 1 && verdicts[0]);
   return (
     <View testID="match" style={[styles.line, selected && styles.selected]}>
       <Touchable label={spokenLine(line, headings)} selected={selected} onPress={onSelect} style={styles.body}>
@@ -65,9 +68,9 @@ function MatchRow({ line, headings, selected, onSelect, onChange }) {
             {pair ? title : `${title}: not paired`}
           </Text>
         </View>
-        {obstacle && <Verdict change={obstacle} />}
+        {headline && <Verdict change={headline} />}
         {rows.map((row, index) => (
-          <Values key={index} row={row} />
+          <Values key={index} row={row} headline={headline} />
         ))}
         {cautions.length > 0 && <Hint tone="caution">{cautions.join(" ")}</Hint>}
       </Touchable>
