@@ -6,7 +6,7 @@ import { heading, note } from "../parts";
 import reportHtml from "../reportHtml";
 import { answersBlock, cautionsBlock } from "./findings";
 import styles from "./styles";
-import trendCharts from "./trendCharts";
+import trendCharts, { TRENDS } from "./trendCharts";
 import valueTables from "./valueTables";
 import viewStrip from "./viewStrip";
 
@@ -31,9 +31,10 @@ export default function visitReport(contents, { sources, paper, decimals }) {
     answersBlock(contents.answers),
     cautionsBlock(contents.cautions, width),
   ];
+  const firstCharts = trendCharts(trends.slice(0, TRENDS.across), { width, height }, decimals);
   const remarks = note(notesOf(visit, views), {
     width,
-    height: Math.min(NOTE_HEIGHT, roomAfter(...top) - GAP - STRIP_HEIGHT.least),
+    height: Math.min(NOTE_HEIGHT, roomAfter(...top, firstCharts) - GAP - STRIP_HEIGHT.least),
   });
   const values = valueTables(sections, decimals);
   const spareAfter = (...blocks) => roomAfter(...top, remarks, ...blocks) - STRIP_HEIGHT.least;
