@@ -47,9 +47,3 @@ export function plusMinusOf(measurement, photo) {
   const slacks = measurement.points.map((point) => slackPx(point, photo, detectedSlack));
   return spreadOf(measurement, photo, slacks);
 }
-
-/** The ± of a difference between two readings, whose errors are independent. */
-export const combinedPlusMinus = (a, b) => Math.hypot(a.plusMinus, b.plusMinus);
-
-/** Whether point placement alone could explain the difference between two readings. */
-export const isWithinPlusMinus = (difference, a, b) => Math.abs(difference) <= combinedPlusMinus(a, b);

@@ -1,6 +1,7 @@
 import { colors } from "../../theme";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
+import { isOnDayOf, openViews } from "../../visits/plan";
 
 const countsOf = (pairs) => pairs.filter(([count]) => count > 0).map(([count, noun]) => counted(count, noun));
 
@@ -16,9 +17,10 @@ export function personSummary({ visitCount, photoCount, videoCount, lastRecordAt
   return [...counts, lastRecordAt && formatDate(lastRecordAt)].filter(Boolean).join(" · ") || "No records yet";
 }
 
-export function nextVisitLabel(visits) {
-  if (visits.length === 0) return "Start visit";
-  return visits[0].finishedAt ? "Start follow-up" : "Resume visit";
+export function nextVisitLabel([latest]) {
+  if (!latest) return "Start visit";
+  const underWay = !latest.finishedAt && openViews(latest).length > 0 && isOnDayOf(latest, new Date());
+  return underWay ? "Resume visit" : "Start follow-up";
 }
 
 export const namesakeQuestion = (namesake) => ({
