@@ -116,6 +116,13 @@ describe("a visit's value", () => {
     ]);
   });
 
+  test("is absent for a photo whose view is in doubt, and the row says so", async () => {
+    const doubted = shoulders(9, "front", 1, { analysis: { doubts: [{ code: "unsureView" }] } });
+    expect(await rowsFor([...first, doubted], 2)).toMatchObject([
+      { doubts: "unsureView", visit_angle_deg: "", change_deg: "" },
+    ]);
+  });
+
   test("is absent for what does not count", async () => {
     const measured = [...first, shoulders(1, "back", 12, { savedAt: 2 }), shoulders(9, "front", 1, { undated: true })];
     expect((await rowsFor(measured, 1, 2, 3)).map((row) => row.visit_angle_deg)).toEqual(["", "11.0", ""]);

@@ -3,6 +3,7 @@ import { shownPlusMinus, shownValue } from "../measure/format";
 import { needsReference } from "../measure/kinds";
 import { HAND } from "../measure/method";
 import { readingsOf, shownReadings, titleOf } from "../measure/readings";
+import { doubtsOf } from "../visits/doubts";
 import { degreesCell, takenCell } from "./csv";
 
 const shownCell = (value, decimals, wraps) =>
@@ -59,6 +60,9 @@ function angleRows({ measurement, photo, personName, counted }, decimals) {
     shownCell(reading.levelled, decimals, true),
     shownCell(reading.geometric, decimals, needsReference(kind)),
     methodCell(reading.method),
+    doubtsOf(photo)
+      .map(({ code }) => code)
+      .join("+"),
     photo.visitId,
     ...cellsOf(VISIT_COLUMNS, counted?.[index].value, decimals),
     ...cellsOf(CHANGE_COLUMNS, counted?.[index].sincePrevious, decimals),
@@ -79,7 +83,7 @@ export const CSV_LAYOUTS = {
       ...["record_id", "person", "label", "captured_at", "title", "name", "side", "view"],
       ...["kind", "reference", "angle_index", "reading"],
       ...["angle_deg", "plus_minus_deg", "level_correction_deg", "levelled_deg", "geometric_deg"],
-      ...["method", "visit_id", ...Object.keys(VISIT_COLUMNS), ...Object.keys(CHANGE_COLUMNS)],
+      ...["method", "doubts", "visit_id", ...Object.keys(VISIT_COLUMNS), ...Object.keys(CHANGE_COLUMNS)],
     ],
     rowsOf: angleRows,
     needsHistory: true,

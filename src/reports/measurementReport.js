@@ -10,6 +10,7 @@ import { PRECISION_NOTE } from "../measure/precision";
 import { shownReadings, titleOf } from "../measure/readings";
 import { clamp } from "../utils/clamp";
 import { formatDateTime, formatTaken, formatTakenAt } from "../utils/dates";
+import { doubtFinding, doubtsOf } from "../visits/doubts";
 import annotatedPicture from "./annotatedPicture";
 import { html } from "./html";
 import { GAP, roomOn } from "./paper";
@@ -81,7 +82,11 @@ function arrange(photo, { width, height }) {
 
 function measurementPage({ measurement, photo, personName }, source, { width, height }, decimals) {
   const readings = shownReadings(measurement, photo, decimals);
-  const top = heading(titleOf(measurement), [personName, photo.label, formatTaken(photo)], width);
+  const top = heading(
+    titleOf(measurement),
+    [personName, photo.label, formatTaken(photo), ...doubtsOf(photo).map(doubtFinding)],
+    width,
+  );
   const free = height - top.height - TABLE.header - readings.length * TABLE.row - 3 * GAP;
   const bottom = note(photo.note, { width, height: free - BESIDE.height });
   const { layout, frame } = arrange(photo, { width, height: free - bottom.height });

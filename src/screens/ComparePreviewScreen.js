@@ -7,6 +7,7 @@ import StagePage from "../components/ui/StagePage";
 import useCoverFaces from "../state/faces/useCoverFaces";
 import useFlattened from "../state/flatten/useFlattened";
 import useSettings from "../state/useSettings";
+import useDoubtCheck from "../state/visits/useDoubtCheck";
 import { takenOn } from "../utils/dates";
 import { fileName } from "../utils/fileName";
 
@@ -26,6 +27,7 @@ export default function ComparePreviewScreen({ route }) {
   const [zoomed, setZoomed] = useState(false);
   const photos = [items.left.photo, items.right.photo];
   const faces = useCoverFaces(photos);
+  const mayShare = useDoubtCheck();
   const drawn = useFlattened("comparison", {
     ...{ ...route.params, detailed, decimals },
     crops: zoomed ? crops : undefined,
@@ -44,6 +46,7 @@ export default function ComparePreviewScreen({ route }) {
           image={drawn.image}
           name={fileName(["Stanceline comparison", from, "to", to], "jpg")}
           faces={faces}
+          mayShare={() => !detailed || mayShare({ mediaIds: photos.map(({ id }) => id) })}
         />
       </StageLayout>
     </StagePage>

@@ -7,6 +7,7 @@ import HintWithAction from "../components/ui/HintWithAction";
 import Page from "../components/ui/Page";
 import useExportChoices from "../state/export/useExportChoices";
 import useShareMeasurements from "../state/export/useShareMeasurements";
+import useKeyboardShown from "../state/useKeyboardShown";
 import counted from "../utils/counted";
 
 /** Its params: `measurementIds` to list alone and tick, a `personId` to filter by, and a CSV `layout` to open on. */
@@ -14,6 +15,8 @@ export default function ExportScreen({ route }) {
   const choices = useExportChoices(route.params);
   const { filter, person, listed, total, ticked, hiddenCount, options, error, setFilter } = choices;
   const share = useShareMeasurements();
+  // On a small phone, the options and the keyboard together would leave the list no room.
+  const typing = useKeyboardShown();
   const any = listed?.length > 0;
   const filtered = Boolean(filter.personId || filter.search);
   const showAll = () => setFilter({ personId: undefined, search: "" });
@@ -33,7 +36,7 @@ export default function ExportScreen({ route }) {
           {`Also in the file: ${counted(hiddenCount, "ticked measurement")} that this list hides.`}
         </HintWithAction>
       )}
-      <ExportOptions {...options} onChange={choices.setOptions} />
+      {!typing && <ExportOptions {...options} onChange={choices.setOptions} />}
       <Button
         label={`Share ${options.format}`}
         icon="share-outline"

@@ -88,11 +88,13 @@ export async function visits({ taps, stop, dialog }) {
   await taps("Back", "Back", "Back");
 }
 
-export async function exporting({ taps, stop }) {
+export async function exporting({ page, taps, stop }) {
   await taps("Export");
   await stop("Export", "Share PDF");
   await taps("Select all", "CSV");
   await stop("Export, CSV", "Share CSV");
+  await page.getByRole("textbox", { name: "Search" }).fill("zebra");
+  await stop("Export, hidden ticks", "Show the whole list");
   await taps("Back");
 }
 

@@ -5,9 +5,9 @@ import Button from "../ui/Button";
 import Hint from "../ui/Hint";
 
 /** Cover faces (`faces` is from useCoverFaces), Export to Photos and Share, for an `image` once there is one. */
-export default function ImageActions({ image, name, faces }) {
+export default function ImageActions({ image, name, faces, mayShare = () => true }) {
   const { shareFile, exportToPhotos } = useSharing();
-  const file = { uri: image?.uri, name };
+  const send = (way) => async () => (await mayShare()) && way({ uri: image.uri, name });
   return (
     <>
       {faces.caution && <Hint tone="caution">{faces.caution}</Hint>}
@@ -28,10 +28,10 @@ export default function ImageActions({ image, name, faces }) {
           icon="download-outline"
           tone="neutral"
           disabled={!image}
-          onPress={() => exportToPhotos(file)}
+          onPress={send(exportToPhotos)}
           style={styles.wide}
         />
-        <Button size="stacked" label="Share" icon="share-outline" disabled={!image} onPress={() => shareFile(file)} />
+        <Button size="stacked" label="Share" icon="share-outline" disabled={!image} onPress={send(shareFile)} />
       </ActionRow>
     </>
   );
