@@ -5,11 +5,52 @@ import { VIEWS } from "../../measure/named/views";
 import { shownReadings, titleOf } from "../../measure/readings";
 import useChecklist from "../../state/export/useChecklist";
 import useSettings from "../../state/useSettings";
-import { colors, radius, scaled, space } from "../../theme";
+import useTextScale from "../../state/useTextScale";
+import { colors, radius, scaled, space, textScales } from "../../theme";
 import { formatTakenAt } from "../../utils/dates";
 import Thumbnail from "../people/Thumbnail";
-import CheckRow, { useCheckRowHeight } from "./CheckRow";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
+import Touchable from "../ui/Touchable";
 import NothingToExport from "./NothingToExport";
+
+const MARKS = { true: "checkmark-circle", mixed: "remove-circle", false: "ellipse-outline" };
+
+const subtitleLines = (textScale) => (textScale > 1 ? 2 : 1);
+
+/** The lines are counted, so that a list can know its rows' height. */
+function useCheckRowHeight() {
+  const textScale = useTextScale(textScales.table);
+  return scaled(16 + 18 * (1 + subtitleLines(textScale)) * textScale);
+}
+
+/** `checked` is true, false or "mixed". */
+function CheckRow({ start, title, subtitle, checked, onPress, style }) {
+  const lines = subtitleLines(useTextScale());
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={checked}
+      label={`${title}, ${subtitle}`}
+      onPress={onPress}
+      style={[styles.row, style]}
+    >
+      {start}
+      <View style={styles.words}>
+        <TextScaleLimit most={textScales.table}>
+          <Text variant={start ? "subtitle" : "label"} numberOfLines={1}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={lines}>
+            {subtitle}
+          </Text>
+        </TextScaleLimit>
+      </View>
+      <Icon name={MARKS[checked]} size={26} color={checked ? colors.action : colors.muted} />
+    </Touchable>
+  );
+}
 
 // A photo's row is taller than the others, and has the gap between two cards over it.
 const PHOTO_EXTRA = scaled(16) + space.s;
@@ -88,4 +129,6 @@ const styles = StyleSheet.create({
   bottom: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   thumbnail: { width: scaled(36) },
+  row: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.m, marginHorizontal: space.l },
+  words: { flex: 1 },
 });

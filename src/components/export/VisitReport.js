@@ -1,6 +1,13 @@
+import { sum } from "d3-array";
+import { Image } from "expo-image";
+import { StyleSheet, View } from "react-native";
 import useVisitReport from "../../state/export/useVisitReport";
+import useTextScale from "../../state/useTextScale";
 import useReviewActions from "../../state/visits/useReviewActions";
+import { colors, radius, space, textScales } from "../../theme";
+import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
+import Covers from "../faces/Covers";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Hint from "../ui/Hint";
@@ -8,7 +15,37 @@ import Page from "../ui/Page";
 import Row from "../ui/Row";
 import SwitchRow from "../ui/SwitchRow";
 import Text from "../ui/Text";
-import ReportViews from "./ReportViews";
+
+/** The photos that go into a report, each whole, under the face `covers` that they will have there. */
+function ReportViews({ views, covers }) {
+  const width = useTextScale() > textScales.bar ? "50%" : "25%";
+  return (
+    <View style={styles.views}>
+      {views.map(({ title, photo, annotations }) => (
+        <View key={photo.id} style={[styles.view, { width }]}>
+          <View style={[styles.picture, { aspectRatio: photo.width / photo.height }]}>
+            <Image
+              accessibilityLabel=""
+              source={photo.thumbnailUri}
+              cachePolicy="none"
+              style={StyleSheet.absoluteFill}
+            />
+            <Covers covers={covers[photo.id]} photo={photo} />
+          </View>
+          <Text variant="small" centered color={colors.ink}>
+            {title}
+          </Text>
+          <Text variant="small" centered color={colors.muted}>
+            {counted(
+              sum(annotations, ({ valueCount }) => valueCount),
+              "angle",
+            )}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 function summaryOf({ person, answers }) {
   if (answers.length > 0)
@@ -61,3 +98,9 @@ export default function VisitReport({ contents, decimals }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  views: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", margin: -space.xs / 2 },
+  view: { padding: space.xs / 2 },
+  picture: { marginBottom: space.xs, borderRadius: radius.hint, overflow: "hidden", backgroundColor: colors.fill },
+});

@@ -1,14 +1,44 @@
-import { titleOf } from "../../measure/readings";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { shownReadings, titleOf } from "../../measure/readings";
 import useCoverFaces from "../../state/faces/useCoverFaces";
 import useFlattened from "../../state/flatten/useFlattened";
 import useSettings from "../../state/useSettings";
-import { takenOn } from "../../utils/dates";
+import { space } from "../../theme";
+import { formatTakenAt, takenOn } from "../../utils/dates";
 import { UserError } from "../../utils/errors";
 import { fileName } from "../../utils/fileName";
 import StageLayout from "../stage/StageLayout";
+import Text from "../ui/Text";
 import ImageActions from "./ImageActions";
-import ImageDetails from "./ImageDetails";
 import ImageStage from "./ImageStage";
+
+/** What a measurement image held when it was saved, and its note. */
+function ImageDetails({ record: { snapshot, note }, decimals }) {
+  const { height } = useWindowDimensions();
+  const readings = shownReadings(snapshot, snapshot, decimals);
+  return (
+    <ScrollView
+      role="group"
+      aria-label="Details"
+      tabIndex={0}
+      nestedScrollEnabled
+      style={{ maxHeight: height / 5 }}
+      contentContainerStyle={styles.details}
+    >
+      <Text variant="caption">{`${titleOf(snapshot)} · ${formatTakenAt(snapshot)}`}</Text>
+      {readings.map(({ label, text, plusMinusText }) => (
+        <Text key={label} variant="caption" figures>
+          {readings.length > 1 && `${label}: `}
+          <Text testID="reading" variant="subtitle" figures>
+            {text}
+          </Text>
+          {` ${plusMinusText}`}
+        </Text>
+      ))}
+      {note ? <Text>{note}</Text> : null}
+    </ScrollView>
+  );
+}
 
 const MISSING = { error: new UserError("Its file is missing. Restore a backup, or delete this record.") };
 
@@ -31,3 +61,7 @@ export default function ImageViewer({ record }) {
     </StageLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  details: { gap: 2, paddingHorizontal: space.xs },
+});
