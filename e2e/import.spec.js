@@ -132,7 +132,7 @@ test("Import several files photos under a person, lists the bad and the undated,
   await expect(app.text("No date (2)")).toBeVisible();
   await app.tap("Analyze all");
   await expect(app.text("4 of 4 measured")).toBeVisible();
-  await expect(app.button("7 Jun 2024, Front")).toBeVisible();
+  await expect(app.button("7 Jun 2024 · Front")).toBeVisible();
   await app.tap("Done");
 
   await app.tap("2 without a date");

@@ -6,6 +6,8 @@ import Row from "../components/ui/Row";
 import { MOST_AT_ONCE } from "../state/library/createImporter";
 import useBatch from "../state/library/useBatch";
 import useRecordActions from "../state/library/useRecordActions";
+import { tally } from "../state/library/wording";
+import useDialogs from "../state/useDialogs";
 import { colors } from "../theme";
 import counted from "../utils/counted";
 
@@ -24,14 +26,28 @@ export default function ImportSeveralScreen({ route }) {
   const batch = useBatch(route.params);
   const { person, photos, waiting, imported, repeats, refused, findings } = batch;
   const { assign } = useRecordActions();
+  const dialogs = useDialogs();
   const [choosingPerson, setChoosingPerson] = useState(false);
   const begun = imported + repeats + refused.length > 0;
-  const result = `${counted(imported, "photo")} imported`;
+
+  // Someone who is going on to the next person's photos must not hand over the last one's unawares.
+  const mayMoveTo = (chosen) =>
+    !person ||
+    dialogs.confirm({
+      icon: "person",
+      title: `Move ${counted(photos.length, "photo")}?`,
+      message:
+        `The photos listed here go from ${person.name} to ${chosen?.name ?? "nobody"}. ` +
+        "To import someone else’s instead, tap Done and start again.",
+      confirmLabel: "Move",
+    });
 
   async function choosePerson(chosen) {
     setChoosingPerson(false);
     const personId = chosen?.id ?? null;
-    if (photos.length === 0 || (await assign(photos, personId))) batch.setPerson(personId);
+    if (personId === batch.personId) return;
+    if (photos.length === 0 || ((await mayMoveTo(chosen)) && (await assign(photos, personId))))
+      batch.setPerson(personId);
   }
 
   const action =
@@ -55,8 +71,12 @@ export default function ImportSeveralScreen({ route }) {
           <Row
             icon={imported > 0 ? "checkmark-circle" : "information-circle"}
             color={imported > 0 ? colors.success : colors.muted}
-            title={result}
-            subtitle={repeats > 0 && `${counted(repeats, "was", "were")} in the Library already`}
+            title={`${counted(imported, "photo")} imported`}
+            subtitle={tally([
+              [photos.filter((photo) => photo.undated).length, "without a date"],
+              [repeats, "in the Library already"],
+              [refused.length, "not imported"],
+            ])}
           />
         )}
         {waiting.length > 0 && !batch.busy && (

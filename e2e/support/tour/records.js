@@ -51,7 +51,7 @@ export async function importSeveral({ taps, stop, dialog, text, importFile, simu
   await importFile(files, "Choose photos");
   await simulate({ detector: "failing" });
   await taps("Analyze all");
-  await stop("Import several, with problems", text("Not measured (2)"));
+  await stop("Import several, with problems", text("Could not analyze (2)"));
   await dialog("Set date", "Set one date for all");
   await simulate({ detector: "fixed" });
   await taps("Done", /without a date/, "Select", /^Photo, No date/);

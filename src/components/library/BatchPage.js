@@ -3,6 +3,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { VIEWS } from "../../measure/named/views";
 import { toAnalyze } from "../../state/library/createBatchStore";
+import { tally } from "../../state/library/wording";
 import { colors, scaled } from "../../theme";
 import counted from "../../utils/counted";
 import { formatTaken } from "../../utils/dates";
@@ -11,15 +12,48 @@ import Thumbnail from "../people/Thumbnail";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
-import Chip from "../ui/Chip";
 import Hint from "../ui/Hint";
 import Page from "../ui/Page";
 import Row from "../ui/Row";
 import { RecordDateModal } from "./DateModal";
 
-const PROBLEMS = { nobody: "Nobody found", doubtful: "Doubtful", failed: "Could not analyze" };
+const PROBLEMS = {
+  doubtful: { title: "Doubtful", counted: "doubtful", footer: "No angles were saved. Open one to judge it yourself." },
+  nobody: { title: "Nobody found", counted: "with nobody" },
+  failed: { title: "Could not analyze", counted: "failed" },
+};
+
+/** The photos whose analysis ended so, and that have not been measured by hand since. */
+const photosWith = (outcome, { photos, findings }) =>
+  photos.filter((photo) => photo.measurementCount === 0 && findings[photo.id]?.outcome === outcome);
 
 const PhotoRow = ({ photo, ...row }) => <Row start={<Thumbnail photo={photo} style={styles.thumbnail} />} {...row} />;
+
+function detailOf(photo, { findings, names }) {
+  if (photo.measurementCount > 0) return counted(photo.measurementCount, "measurement");
+  if (photo.missing) return "File missing";
+  if (photo.visitId) return "Analyze it in its visit";
+  return findings[photo.id]?.cause ?? photo.label ?? names[photo.id];
+}
+
+function PhotoCard({ title, footer, photos, batch, children }) {
+  const navigation = useNavigation();
+  if (photos.length === 0) return null;
+  return (
+    <Card rows title={`${title} (${photos.length})`} footer={footer}>
+      {children}
+      {photos.map((photo) => (
+        <PhotoRow
+          key={photo.id}
+          photo={photo}
+          title={[formatTaken(photo), VIEWS[photo.view]?.title].filter(Boolean).join(" · ")}
+          subtitle={detailOf(photo, batch)}
+          onPress={() => navigation.navigate("Measure", { mediaId: photo.id })}
+        />
+      ))}
+    </Card>
+  );
+}
 
 function Undated({ photos, names }) {
   const [dating, setDating] = useState(null);
@@ -41,7 +75,13 @@ function Undated({ photos, names }) {
           );
         })}
       </Card>
-      {dating && <RecordDateModal records={dating} onClose={() => setDating(null)} />}
+      {dating && (
+        <RecordDateModal
+          records={dating}
+          fileName={dating.length === 1 && names[dating[0].id]}
+          onClose={() => setDating(null)}
+        />
+      )}
     </>
   );
 }
@@ -50,11 +90,8 @@ function Undated({ photos, names }) {
 export default function BatchPage({ batch, action, children, ...page }) {
   const navigation = useNavigation();
   const { photos, findings, refused, names, error } = batch;
-  const open = (photo) => () => navigation.navigate("Measure", { mediaId: photo.id });
-  const problemOf = (photo) => photo.measurementCount === 0 && PROBLEMS[findings[photo.id]?.outcome];
   const undated = photos.filter((photo) => photo.undated);
-  const toCheck = photos.filter(problemOf);
-  const others = photos.filter((photo) => !problemOf(photo));
+  const withProblems = Object.keys(PROBLEMS).flatMap((outcome) => photosWith(outcome, batch));
   const anyAnalyzed = Object.values(findings).some(({ outcome }) => outcome === "measured");
 
   const analyzing = toAnalyze(photos, findings).length > 0 && {
@@ -62,7 +99,7 @@ export default function BatchPage({ batch, action, children, ...page }) {
     onPress: () => batch.analyze(),
   };
   const main = action || analyzing;
-  const footer = (
+  const buttons = (
     <ActionRow>
       {photos.length > 0 && (
         <Button
@@ -76,7 +113,7 @@ export default function BatchPage({ batch, action, children, ...page }) {
   );
 
   return (
-    <Page {...page} footer={footer}>
+    <Page {...page} footer={buttons}>
       {children}
       {error && <Hint tone="caution">{messageFor(error)}</Hint>}
       {refused.length > 0 && (
@@ -87,60 +124,38 @@ export default function BatchPage({ batch, action, children, ...page }) {
         </Card>
       )}
       {undated.length > 0 && <Undated photos={undated} names={names} />}
-      {toCheck.length > 0 && (
-        <Card rows title={`Not measured (${toCheck.length})`} footer="Open one to analyze it or place points yourself.">
-          {toCheck.map((photo) => (
-            <PhotoRow
-              key={photo.id}
-              photo={photo}
-              title={problemOf(photo)}
-              subtitle={findings[photo.id].cause}
-              label={`${problemOf(photo)}, ${formatTaken(photo)}`}
-              onPress={open(photo)}
-            />
-          ))}
-        </Card>
-      )}
-      {others.length > 0 && (
-        <Card rows title={`Photos (${others.length})`}>
-          {anyAnalyzed && (
-            <Hint style={styles.advice}>Check each view: a back taken for a front swaps left and right.</Hint>
-          )}
-          {others.map((photo) => (
-            <PhotoRow
-              key={photo.id}
-              photo={photo}
-              title={formatTaken(photo)}
-              subtitle={photo.measurementCount > 0 ? counted(photo.measurementCount, "measurement") : names[photo.id]}
-              label={[formatTaken(photo), VIEWS[photo.view]?.title].filter(Boolean).join(", ")}
-              onPress={open(photo)}
-            >
-              {photo.view ? <Chip tone="tinted" label={VIEWS[photo.view].title} /> : undefined}
-            </PhotoRow>
-          ))}
-        </Card>
-      )}
+      {Object.entries(PROBLEMS).map(([outcome, { title, footer }]) => (
+        <PhotoCard key={outcome} title={title} footer={footer} photos={photosWith(outcome, batch)} batch={batch} />
+      ))}
+      <PhotoCard title="Photos" photos={photos.filter((photo) => !withProblems.includes(photo))} batch={batch}>
+        {anyAnalyzed && (
+          <Hint style={styles.advice}>Check each view: a back taken for a front swaps left and right.</Hint>
+        )}
+      </PhotoCard>
     </Page>
   );
 }
 
 /** How Analyze all went, as a row of a Card. */
-export function AnalysisRow({ batch: { photos, findings } }) {
+export function AnalysisRow({ batch }) {
+  const { photos, findings } = batch;
   const measured = photos.filter((photo) => photo.measurementCount > 0);
-  const before = measured.filter((photo) => !findings[photo.id]).length;
-  const all = measured.length === photos.length;
+  const counts = [
+    [measured.filter((photo) => !findings[photo.id]).length, "left as measured before"],
+    ...Object.entries(PROBLEMS).map(([outcome, problem]) => [photosWith(outcome, batch).length, problem.counted]),
+  ];
   return (
     <Row
       icon="analytics"
-      color={all ? colors.success : colors.action}
+      color={measured.length === photos.length ? colors.success : colors.action}
       title={`${measured.length} of ${photos.length} measured`}
-      subtitle={before > 0 && `${counted(before, "was", "were")} measured before, and left alone`}
+      subtitle={tally(counts)}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  thumbnail: { width: scaled(54) },
+  thumbnail: { width: scaled(54), borderWidth: StyleSheet.hairlineWidth, borderColor: colors.hairline },
   main: { flexGrow: 3 },
   advice: { margin: scaled(10) },
 });

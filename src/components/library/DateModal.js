@@ -30,7 +30,7 @@ function withDay(original, typed) {
 }
 
 /** Corrects the day of a time `value` and keeps its time of day. Without one, it dates `count` undated records. */
-export default function DateModal({ value, count = 1, ofVisit, save, onClose }) {
+export default function DateModal({ value, count = 1, fileName, ofVisit, save, onClose }) {
   const [typed, setTyped] = useState(() => (value ? partsOf(new Date(value)) : {}));
   const [error, setError] = useState(null);
   const inputs = useRef([]);
@@ -70,6 +70,11 @@ export default function DateModal({ value, count = 1, ofVisit, save, onClose }) 
       onClose={onClose}
       onBackdrop={null}
     >
+      {fileName && (
+        <Text variant="caption" centered>
+          {fileName}
+        </Text>
+      )}
       <View style={styles.fields}>
         {FIELDS.map(({ part, label, digits }, index) => (
           <TextField
@@ -96,7 +101,7 @@ export default function DateModal({ value, count = 1, ofVisit, save, onClose }) 
 }
 
 /** Dates one photo or video, or several undated ones. */
-export function RecordDateModal({ records, onDone, onClose }) {
+export function RecordDateModal({ records, onDone, ...modal }) {
   const { update } = useRecordActions();
   return (
     <DateModal
@@ -104,7 +109,7 @@ export function RecordDateModal({ records, onDone, onClose }) {
       count={records.length}
       ofVisit={records.some((record) => record.visitId)}
       save={(capturedAt) => update(records, { capturedAt }).then(onDone)}
-      onClose={onClose}
+      {...modal}
     />
   );
 }

@@ -31,3 +31,10 @@ export function deletionQuestion(records) {
     danger: true,
   };
 }
+
+/** "2 without a date · 1 failed", from `[count, words]` pairs. Zeros are left out. */
+export const tally = (counts) =>
+  counts
+    .filter(([count]) => count > 0)
+    .map(([count, words]) => `${count}\u00a0${words}`)
+    .join(" · ");
