@@ -1,5 +1,6 @@
 import fc from "fast-check";
-import createTestStorage, { rightAngleOn } from "../../test/createTestStorage";
+import createTestStorage, { createTestDevice, rightAngleOn } from "../../test/createTestStorage";
+import { MIGRATIONS } from "./schema";
 
 const idsOf = (records) => records.map(({ id }) => id);
 const day = (number) => `2026-03-0${number}T10:00:00+01:00`;
@@ -45,6 +46,39 @@ test("search ignores case and accents, over labels, notes and people's names", a
   await storage.people.update(zoe.id, { name: "Łucja" });
   expect(await found("zoe")).toEqual([]);
   expect(await storage.library.count({ type: "photo", search: "lucja" })).toBe(1);
+});
+
+test.each([
+  ["O'Brien", "O’Brien", "O‘Brien", "OʼBrien"],
+  ['"Left" knee', "“Left” knee", "„Left“ knee"],
+  ["L4-L5", "L4–L5", "L4‑L5"],
+])("%s is found however a keyboard wrote its marks", async (...spellings) => {
+  const { storage, addPhoto } = await createTestStorage();
+  for (const text of spellings) {
+    await addPhoto({ label: text });
+    await addPhoto({ personId: (await storage.people.add({ name: text })).id });
+  }
+  await addPhoto({ label: "Brien, left knee, L4 L5" });
+  for (const search of spellings) expect(await storage.library.count({ search })).toBe(2 * spellings.length);
+});
+
+test("what database 1 holds is found by plain marks, and its year 10000 becomes undated", async () => {
+  const device = createTestDevice();
+  const imported = "2026-03-04T10:00:00.000Z";
+  const connection = await device.database.open();
+  await connection.exec(`${MIGRATIONS[0]}; PRAGMA user_version = 1;
+    INSERT INTO people VALUES ('p', 'O’Brien', NULL, 'O’BRIEN', 'O’BRIEN', '${imported}', '${imported}');
+    INSERT INTO media (id, type, fileUri, thumbnailFile, bytes, width, height, overlaysBaked, personId, label, searchText,
+      capturedAt, createdAt, updatedAt)
+    VALUES ('m', 'photo', 'a', 'b', 1, 1, 1, '{}', 'p', 'L4–L5', 'L4–L5',
+      '+010000-01-01T04:59:59.000Z', '${imported}', '${imported}')`);
+  await connection.close();
+
+  const { storage } = await createTestStorage(device);
+
+  expect((await storage.library.page({ search: "o'brien l4-l5" })).items).toMatchObject([
+    { personName: "O’Brien", label: "L4–L5", undated: true, capturedAt: imported, updatedAt: imported },
+  ]);
 });
 
 test("undated records are listed until they are dated", async () => {

@@ -1,6 +1,7 @@
 import { UserError } from "../utils/errors";
 import { MEDIA_FOLDER, parseFileName, PENDING_FOLDER } from "./paths";
 import { MIGRATIONS } from "./schema";
+import { foldMarksAgain } from "./search";
 import settleVisits from "./settleVisits";
 
 const holdsMedia = async (files) =>
@@ -9,8 +10,11 @@ const holdsMedia = async (files) =>
 /** Call inside a transaction. */
 export async function migrateFrom(version, sql) {
   await sql.exec(`${MIGRATIONS.slice(version).join(";")}; PRAGMA user_version = ${MIGRATIONS.length}`);
-  // Database 1 let a visit hold several people, days and photos of one view.
-  if (version === 1) await settleVisits(sql);
+  if (version === 1) {
+    // Database 1 let a visit hold several people, days and photos of one view.
+    await settleVisits(sql);
+    await foldMarksAgain(sql);
+  }
 }
 
 /** Brings the database to this app's schema. Refuses one that cannot be trusted to say which files are in use. */

@@ -1,13 +1,26 @@
 import deburr from "lodash/deburr";
 
-// Upper case, because it also folds ß, the dotless i and the final sigma.
-const fold = (text) => deburr(text.normalize("NFKD")).toUpperCase();
+// Keyboards put these in place of the plain mark as one types.
+const TYPESET_MARKS = { "'": "‘’ʼ`", '"': "“”„", "-": "‐–—−" };
+const MARK_PATTERNS = Object.entries(TYPESET_MARKS).map(([plain, marks]) => [new RegExp(`[${marks}]`, "g"), plain]);
+
+const withPlainMarks = (text) => MARK_PATTERNS.reduce((plainer, swap) => plainer.replace(...swap), text);
+
+// Upper case, because it also folds ß, the dotless i and the final sigma. Stored text is folded too, so a change here
+// needs a migration.
+const fold = (text) => withPlainMarks(deburr(text.normalize("NFKD"))).toUpperCase();
 
 /** The folded copies of a row's text that searches run on. */
 export const SEARCH_COLUMNS = {
   searchName: ({ name }) => fold(name),
   searchText: ({ name, label, note }) => fold([name, label, note].filter(Boolean).join("\n")),
 };
+
+/** Database 1 kept typeset marks in its folded copies. Writing a row folds it again. */
+export async function foldMarksAgain(sql) {
+  const hasMark = ["searchText GLOB ?", `*[${Object.values(TYPESET_MARKS).join("")}]*`];
+  for (const table of ["people", "visits", "media", "images"]) await sql.put(table, await sql.select(table, [hasMark]));
+}
 
 const MAX_WORDS = 20;
 
