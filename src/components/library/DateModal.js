@@ -86,7 +86,7 @@ export default function DateModal({ value, count = 1, fileName, ofVisit, save, o
             autoFocus={!value && index === 0}
             inputMode="numeric"
             maxLength={digits}
-            selectTextOnFocus
+            selectTextOnFocus={Boolean(value)}
             style={{ flex: digits + 2 }}
           />
         ))}
