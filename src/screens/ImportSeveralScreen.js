@@ -79,7 +79,7 @@ export default function ImportSeveralScreen({ route }) {
             ])}
           />
         )}
-        {waiting.length > 0 && !batch.busy && (
+        {waiting.length > 0 && (
           <Row
             icon="pause-circle"
             color={colors.muted}

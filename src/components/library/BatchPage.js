@@ -96,7 +96,7 @@ export default function BatchPage({ batch, action, children, ...page }) {
 
   const analyzing = toAnalyze(photos, findings).length > 0 && {
     label: Object.keys(findings).length > 0 ? "Analyze the rest" : "Analyze all",
-    onPress: () => batch.analyze(),
+    onPress: batch.analyze,
   };
   const main = action || analyzing;
   const buttons = (
@@ -108,7 +108,7 @@ export default function BatchPage({ batch, action, children, ...page }) {
           onPress={() => navigation.isFocused() && navigation.goBack()}
         />
       )}
-      {main && <Button {...main} busy={batch.busy} style={styles.main} />}
+      {main && <Button {...main} busy={batch.picking} style={styles.main} />}
     </ActionRow>
   );
 

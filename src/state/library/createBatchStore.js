@@ -21,23 +21,21 @@ export default function createBatchStore({ device, storage, dialogs, importer },
       await Promise.all(waiting.map((asset) => discardCopy(device, asset)));
     }
 
-    const alone =
-      (action) =>
-      async (...inputs) => {
-        if (get().busy) return;
-        set({ busy: true });
-        const letSleep = device.screen.keepAwake();
-        try {
-          await action(...inputs);
-        } finally {
-          letSleep();
-          set({ busy: false });
-          if (closed) await discardWaiting();
-        }
-      };
+    const alone = (action) => async () => {
+      if (get().phase !== "idle") return;
+      const letSleep = device.screen.keepAwake();
+      try {
+        await action();
+      } finally {
+        letSleep();
+        set({ phase: "idle" });
+        if (closed) await discardWaiting();
+      }
+    };
 
-    const inTurn = (words, readList, work) =>
-      dialogs.run({ ...words, cancellable: true }, async ({ signal, onProgress }) => {
+    function inTurn(words, readList, work) {
+      set({ phase: "running" });
+      return dialogs.run({ ...words, cancellable: true }, async ({ signal, onProgress }) => {
         const list = await readList();
         for (const [index, one] of list.entries()) {
           if (closed) return;
@@ -45,7 +43,9 @@ export default function createBatchStore({ device, storage, dialogs, importer },
           onProgress(index / list.length, `${index + 1} of ${list.length}`);
           await work(one, signal);
         }
+        device.haptics.success();
       });
+    }
 
     async function importOne(asset) {
       const fields = importedFields({ personId: get().personId });
@@ -94,11 +94,13 @@ export default function createBatchStore({ device, storage, dialogs, importer },
       refused: [],
       /** What analyzeUnmeasured gave, by id. */
       findings: {},
-      busy: false,
+      /** "idle", "picking", or "running" behind a progress dialog. */
+      phase: "idle",
 
       setPerson: (personId) => set({ personId }),
 
       choose: alone(async () => {
+        set({ phase: "picking" });
         const assets = await importer.pickSeveral();
         set(({ waiting }) => ({ waiting: [...waiting, ...assets] }));
         if (assets.length > 0) await importWaiting();
@@ -113,7 +115,7 @@ export default function createBatchStore({ device, storage, dialogs, importer },
       /** For leaving the screen. What is stored stays. */
       async close() {
         closed = true;
-        if (!get().busy) await discardWaiting();
+        if (get().phase === "idle") await discardWaiting();
       },
     };
   });

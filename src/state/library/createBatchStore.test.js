@@ -36,6 +36,7 @@ async function startApp() {
   const photos = async () => (await storage.library.page({ limit: 200 })).items.sort((a, b) => a.width - b.width);
 
   device.picker = { pickMedia: async () => Promise.all((await phone.chosen).map(copyOf)) };
+  device.haptics = { success() {} };
   device.screen = { keepAwake: () => (phone.awake++, () => phone.awake--) };
   device.pose = {
     detectPose: jest.fn(async (uri, { signal }) => {

@@ -12,16 +12,17 @@ export default function useBatch(start) {
   const dialogs = useDialogs();
   const importer = useImport();
   const [store] = useState(() => createBatchStore({ device, storage, dialogs, importer }, start));
-  const batch = useStore(store);
-  const { personId, mediaIds, close } = batch;
-  useEffect(() => () => void close(), [close]);
+  useEffect(() => () => void store.getState().close(), [store]);
 
-  // Reading the list again after each photo would slow a run down more and more.
-  const [shown, setShown] = useState([]);
-  const ids = batch.busy ? null : mediaIds;
+  // During a run the page stands still, since drawing it again for each photo would slow the run more and more.
+  const [shown, setShown] = useState({ batch: store.getState(), photos: [] });
+  const batch = useStore(store, (state) => (state.phase === "running" ? null : state));
+  const ids = batch?.mediaIds;
   const { data: page, error } = useStored(() => ids && storage.library.page({ ids, limit: ids.length }), [ids]);
-  if (page && page.items !== shown) setShown(page.items);
+  const photos = error ? shown.photos : page?.items;
+  if (photos && (batch !== shown.batch || photos !== shown.photos)) setShown({ batch, photos });
 
+  const { personId } = shown.batch;
   const { data: person } = useStored(() => personId && storage.people.get(personId), [personId]);
-  return { ...batch, person, photos: shown, error };
+  return { ...shown.batch, photos: shown.photos, picking: batch?.phase === "picking", person, error };
 }

@@ -11,7 +11,6 @@ export default function useRecordActions() {
   const tableOf = ([{ type }]) => (type === "image" ? storage.images : storage.media);
   const idsOf = (records) => records.map((record) => record.id);
   const update = (records, patch) => tableOf(records).update(idsOf(records), patch);
-  const succeeds = async (words, task) => Boolean(await dialogs.run(words, () => task().then(() => true)));
 
   // A list catches up as it comes back into view, so a photo pressed at once can carry an old count.
   async function recounted(records) {
@@ -32,8 +31,13 @@ export default function useRecordActions() {
     assign: (records, personId) => assignRecords({ storage, dialogs, update }, records, personId),
 
     /** Asks first. Gives whether the records were deleted. */
-    remove: async (records) =>
-      (await dialogs.confirm(deletionQuestion(await recounted(records)))) &&
-      succeeds({ busy: "Deleting", failure: "Could not delete" }, () => tableOf(records).remove(idsOf(records))),
+    async remove(records) {
+      if (!(await dialogs.confirm(deletionQuestion(await recounted(records))))) return false;
+      const remove = () =>
+        tableOf(records)
+          .remove(idsOf(records))
+          .then(() => true);
+      return Boolean(await dialogs.run({ busy: "Deleting", failure: "Could not delete" }, remove));
+    },
   };
 }
