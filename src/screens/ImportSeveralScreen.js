@@ -37,7 +37,7 @@ export default function ImportSeveralScreen({ route }) {
       icon: "person",
       title: `Move ${counted(photos.length, "photo")}?`,
       message:
-        `The photos listed here go from ${person.name} to ${chosen?.name ?? "nobody"}. ` +
+        `The photos listed here leave ${person.name}${chosen ? ` and go to ${chosen.name}` : ""}. ` +
         "To import someone else’s instead, tap Done and start again.",
       confirmLabel: "Move",
     });
@@ -84,7 +84,7 @@ export default function ImportSeveralScreen({ route }) {
             icon="pause-circle"
             color={colors.muted}
             title={`${counted(waiting.length, "photo")} waiting`}
-            subtitle="If you leave, choose them again later"
+            subtitle="Not imported yet"
           />
         )}
         {Object.keys(findings).length > 0 && <AnalysisRow batch={batch} />}

@@ -60,7 +60,7 @@ export default function DateModal({ value, count = 1, fileName, ofVisit, save, o
   const message = [
     ofVisit && "The whole visit moves to this day.",
     count > 1 && `All ${count} get this day.`,
-    "Lists, charts and reports use this date.",
+    "Charts and reports use this date.",
   ];
   return (
     <Dialog

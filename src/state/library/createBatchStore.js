@@ -1,10 +1,16 @@
 import { createStore } from "zustand";
-import { CancelledError, messageFor, throwIfCancelled } from "../../utils/errors";
+import { CancelledError, messageFor, throwIfCancelled, UserError } from "../../utils/errors";
 import analyzeUnmeasured, { isUnmeasured } from "./analyzeUnmeasured";
 import { discardCopy, importedFields } from "./createImporter";
 
-// These would fail every photo that follows, so they end the run and the rest keep waiting.
-const endsTheRun = (error) => error instanceof CancelledError || error.code === "storageFull";
+const STORAGE_FULL = "Storage is full. What is done so far is kept. Free some space on this device, then go on here.";
+
+/** Why one photo failed. A cancel or full storage would fail all that follow, so those end the run instead. */
+function causeOf(error) {
+  if (error instanceof CancelledError) throw error;
+  if (error.code === "storageFull") throw new UserError(STORAGE_FULL, { cause: error });
+  return messageFor(error);
+}
 
 /** Of the batch's photos, those that Analyze all would look at. Only a failure is worth another try. */
 export const toAnalyze = (photos, findings) =>
@@ -57,15 +63,14 @@ export default function createBatchStore({ device, storage, dialogs, importer },
           ...(repeated ? { repeats: repeats + 1 } : { imported: imported + 1 }),
         }));
       } catch (error) {
-        if (endsTheRun(error)) throw error;
-        set(({ refused }) => ({ refused: [...refused, { name: asset.name, cause: messageFor(error) }] }));
+        set({ refused: [...get().refused, { name: asset.name, cause: causeOf(error) }] });
       }
       set(({ waiting }) => ({ waiting: waiting.filter((other) => other !== asset) }));
       await discardCopy(device, asset);
     }
 
     const importWaiting = () =>
-      inTurn({ busy: "Importing photos", failure: "Could not import the rest" }, () => get().waiting, importOne);
+      inTurn({ busy: "Importing photos", failure: "Import stopped" }, () => get().waiting, importOne);
 
     async function unanalyzed() {
       const { mediaIds: ids, findings } = get();
@@ -73,10 +78,8 @@ export default function createBatchStore({ device, storage, dialogs, importer },
     }
 
     async function analyzeOne({ id }, signal) {
-      const finding = await analyzeUnmeasured({ device, storage }, id, signal).catch((error) => {
-        if (endsTheRun(error)) throw error;
-        return { outcome: "failed", cause: messageFor(error) };
-      });
+      const asFinding = (error) => ({ outcome: "failed", cause: causeOf(error) });
+      const finding = await analyzeUnmeasured({ device, storage }, id, signal).catch(asFinding);
       set(({ findings }) => ({ findings: { ...findings, [id]: finding } }));
     }
 
@@ -109,7 +112,7 @@ export default function createBatchStore({ device, storage, dialogs, importer },
       importWaiting: alone(importWaiting),
 
       analyze: alone(() =>
-        inTurn({ busy: "Analyzing photos", failure: "Could not analyze the rest" }, unanalyzed, analyzeOne),
+        inTurn({ busy: "Analyzing photos", failure: "Analysis stopped" }, unanalyzed, analyzeOne),
       ),
 
       /** For leaving the screen. What is stored stays. */
