@@ -111,9 +111,7 @@ export default function createBatchStore({ device, storage, dialogs, importer },
 
       importWaiting: alone(importWaiting),
 
-      analyze: alone(() =>
-        inTurn({ busy: "Analyzing photos", failure: "Analysis stopped" }, unanalyzed, analyzeOne),
-      ),
+      analyze: alone(() => inTurn({ busy: "Analyzing photos", failure: "Analysis stopped" }, unanalyzed, analyzeOne)),
 
       /** For leaving the screen. What is stored stays. */
       async close() {
