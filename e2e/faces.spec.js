@@ -87,4 +87,8 @@ test("a cover that is removed without Done stays on a comparison that was approv
   await expect(coverSwitch(page)).toBeChecked();
   const shared = await pixelsOf((await sharedFile(app)).bytes);
   expect(facePixels(shared, figure, { x: 0, width: (shared.height * 3) / 4, height: shared.height })).toBe(0);
+
+  for (const button of ["Back", "Overlay", "Export", "Photos only"]) await app.tap(button);
+  const overlaid = await pixelsOf((await sharedFile(app)).bytes);
+  expect(facePixels(overlaid, figure, { x: 0, width: overlaid.width, height: overlaid.height })).toBe(0);
 });

@@ -30,9 +30,9 @@ function Blended({ items: { left, right }, box, blend, covers }) {
       <BlendLayer box={box} blend={blend}>
         <FlatPhoto uri={right.photo.uri} style={StyleSheet.absoluteFill} />
       </BlendLayer>
-      <Covers covers={covers[left.photo.uri]} photo={left.photo} />
+      <Covers covers={covers[left.photo.id]} photo={left.photo} />
       <View style={percentBox(box)}>
-        <Covers covers={covers[right.photo.uri]} photo={right.photo} />
+        <Covers covers={covers[right.photo.id]} photo={right.photo} />
       </View>
     </RenderPhoto>
   );
@@ -48,7 +48,7 @@ function SideBySide({ items, crops, covers, lines, decimals }) {
       photo={photos[index]}
       {...sizes[index]}
       crop={crops[side]}
-      covers={covers[photos[index].uri]}
+      covers={covers[photos[index].id]}
       entries={lines && annotationsOn(side, lines)}
       decimals={decimals}
       scale={toPoints(crowded ? MARK_SCALE.crowded : MARK_SCALE.usual)}
