@@ -1,4 +1,4 @@
-import { SLOT_WORDS } from "../components/compare/Pane";
+import { SLOT_WORDS } from "../components/compare/CompareStage";
 import RecordPicker from "../components/library/RecordPicker";
 
 const TYPES = ["photo", "image"];

@@ -1,12 +1,87 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+import { alignmentOf } from "../compare/alignment";
+import { comparisonOf, lineHolds, linesAbout, SLOTS } from "../compare/comparison";
+import { headingsOf } from "../compare/table";
 import { timeBetween } from "../compare/timeBetween";
-import CompareView from "../components/compare/CompareView";
+import BlendControls from "../components/compare/BlendControls";
+import CompareStage from "../components/compare/CompareStage";
+import MatchList from "../components/compare/MatchList";
+import StageLayout from "../components/stage/StageLayout";
+import ActionRow from "../components/ui/ActionRow";
+import Button from "../components/ui/Button";
 import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";
-import createCompareStore, { workOn } from "../state/compare/createCompareStore";
+import createCompareStore, { useChoosePartner, workOn } from "../state/compare/createCompareStore";
 import useCompareItems from "../state/compare/useCompareItems";
+import useSettings from "../state/useSettings";
+
+/** The Compare screen once its slots are loaded. */
+function CompareView({ store, items, detection, onPick, onExport }) {
+  const [matching, overlaid, about, { pairings, selected, size }] = useStore(
+    store,
+    useShallow((state) => [state.matching, state.overlaid, state.about, workOn(state, items)]),
+  );
+  const { toggleMatching, setOverlaid, select, showAll, resize } = store.getState();
+  const decimals = useSettings((settings) => settings.decimals);
+  const choosePartner = useChoosePartner(store, items, decimals);
+
+  const ready = SLOTS.every((side) => items[side]?.photo.uri);
+  const alignment = ready && overlaid ? alignmentOf(items.left, items.right, { decimals, size }) : null;
+  const listing = ready && matching && !overlaid;
+  const matches = useMemo(
+    () => (listing ? comparisonOf(items, pairings, decimals).filter((line) => line.pair || line.pairable) : []),
+    [listing, items, pairings, decimals],
+  );
+  const lines = linesAbout(matches, about);
+  const lit = lines.find((line) => lineHolds(line, selected)) ?? lines.find(({ pair }) => pair);
+
+  return (
+    <StageLayout stage={<CompareStage {...{ store, items, lit, alignment, decimals, onPick }} />}>
+      {alignment && <BlendControls {...{ store, alignment, size, detection }} onResize={(to) => resize(items, to)} />}
+      {listing && (
+        <MatchList
+          {...{ lines, lit, detection }}
+          total={matches.length}
+          headings={headingsOf(items)}
+          onSelect={(line) => select(items, [line.left.id])}
+          onChange={choosePartner}
+          onShowAll={() => showAll(items)}
+        />
+      )}
+      <ActionRow>
+        <Button
+          size="stacked"
+          label="Match"
+          icon="git-compare"
+          tone={listing ? "neutral" : "action"}
+          aria-expanded={Boolean(listing)}
+          disabled={!ready}
+          onPress={toggleMatching}
+        />
+        <Button
+          size="stacked"
+          label={alignment ? "Side by side" : "Overlay"}
+          icon={alignment ? "book-outline" : "layers-outline"}
+          tone="neutral"
+          disabled={!ready}
+          onPress={() => setOverlaid(!alignment)}
+        />
+        <Button
+          size="stacked"
+          label="Export"
+          icon="share-outline"
+          tone={listing ? "action" : "neutral"}
+          disabled={!ready}
+          busy={detection.running}
+          onPress={onExport}
+        />
+      </ActionRow>
+    </StageLayout>
+  );
+}
 
 /**
  * Its params are the two slots, `left` and `right`, each `{ id, type: "photo" | "image" }` or absent. With

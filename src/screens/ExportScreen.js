@@ -1,14 +1,48 @@
-import Checklist from "../components/export/Checklist";
-import ExportOptions from "../components/export/ExportOptions";
-import NothingToExport from "../components/export/NothingToExport";
+import { StyleSheet } from "react-native";
+import Checklist, { NothingToExport } from "../components/export/Checklist";
 import LibraryFilters from "../components/library/LibraryFilters";
 import Button from "../components/ui/Button";
+import Card from "../components/ui/Card";
 import HintWithAction from "../components/ui/HintWithAction";
 import Page from "../components/ui/Page";
+import Pills from "../components/ui/Pills";
+import SwitchRow from "../components/ui/SwitchRow";
 import useExportChoices from "../state/export/useExportChoices";
 import useShareMeasurements from "../state/export/useShareMeasurements";
 import useKeyboardShown from "../state/useKeyboardShown";
+import { radius, TARGET } from "../theme";
 import counted from "../utils/counted";
+
+const FORMATS = ["PDF", "CSV"].map((value) => ({ value, label: value }));
+const LAYOUTS = [
+  { value: "points", label: "Row per point" },
+  { value: "angles", label: "Row per angle" },
+];
+
+const Option = (props) => (
+  <Card rows style={styles.card}>
+    <SwitchRow style={styles.row} {...props} />
+  </Card>
+);
+
+function ExportOptions({ format, layout, dialect, offersDialect, coverFaces, onChange }) {
+  const sets = (key) => (value) => onChange({ [key]: value });
+  return (
+    <>
+      <Pills label="Format" options={FORMATS} value={format} onChange={sets("format")} />
+      {format === "PDF" && <Option title="Cover faces" value={coverFaces} onChange={sets("coverFaces")} />}
+      {format === "CSV" && <Pills label="Layout" options={LAYOUTS} value={layout} onChange={sets("layout")} />}
+      {format === "CSV" && offersDialect && (
+        <Option
+          title="Decimal commas"
+          subtitle="12,5 and ; between columns"
+          value={dialect === "semicolon"}
+          onChange={(on) => onChange({ dialect: on ? "semicolon" : "comma" })}
+        />
+      )}
+    </>
+  );
+}
 
 /** Its params: `measurementIds` to list alone and tick, a `personId` to filter by, and a CSV `layout` to open on. */
 export default function ExportScreen({ route }) {
@@ -70,3 +104,9 @@ export default function ExportScreen({ route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.pill },
+  // As tall as the pills that it alternates with, so that nothing moves under the finger.
+  row: { minHeight: TARGET, paddingVertical: 0 },
+});

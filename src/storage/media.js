@@ -1,11 +1,30 @@
+import isEqual from "lodash/isEqual";
+import { withEdit } from "../model/history";
 import { MEDIA } from "../model/records";
 import { fileColumns, pendingPath } from "./paths";
-import findTwin from "./photoFile/findTwin";
 import writePhoto, { writeThumbnail } from "./photoFile/writePhoto";
 import { cleanNew, cleanPatch } from "./records";
 import { requireRoom } from "./space";
 import { among } from "./sql";
 import { joinVisit, patchWithVisits, removeEmptiedVisits } from "./visitRules";
+
+/**
+ * The same person's record of a pending photo, if it is stored already. One file always gives the same JPEG. An undated
+ * copy matches any date, since its twin may have been dated by hand.
+ */
+async function findTwin(sql, files, photo) {
+  const alike = await sql.select("media", [
+    ["personId IS ? AND type = 'photo'", photo.personId ?? null],
+    ["bytes = ? AND width = ? AND height = ?", photo.bytes, photo.width, photo.height],
+    !photo.undated && ["capturedAt = ?", photo.capturedAt],
+  ]);
+  for (const other of alike) {
+    const stored = await files.read(other.thumbnailFile).catch(() => null);
+    const same = isEqual(stored, await files.read(pendingPath(photo.thumbnailFile)));
+    if (same && (await files.sizeOf(other.fileUri))) return other;
+  }
+  return null;
+}
 
 export default function createMedia({ device, database, vault, stamps }) {
   /** A file from the camera comes with its `shot` (shots.js), whose id the record takes so that no retry doubles it. */
@@ -67,6 +86,21 @@ export default function createMedia({ device, database, vault, stamps }) {
         const removed = await sql.remove("media", among("id", ids));
         await removeEmptiedVisits(sql, removed);
         return removed;
+      }),
+  };
+}
+
+/** A video's tracked landmarks, as one JSON document. */
+export function createTracks({ database, stamps }) {
+  return {
+    get: (mediaId) => database.read(async (sql) => (await sql.find("tracks", mediaId))?.track ?? null),
+
+    save: (mediaId, track) =>
+      database.write(async (sql) => {
+        const { id } = await sql.require("media", mediaId);
+        const before = await sql.first("SELECT id, updatedAt, history FROM tracks WHERE id = ?", [id]);
+        const fresh = stamps.created(id);
+        await sql.put("tracks", [{ ...(before ? withEdit(before, { updatedAt: fresh.updatedAt }) : fresh), track }]);
       }),
   };
 }

@@ -5,16 +5,29 @@ import { checkHealth } from "./health";
 import createImages from "./images";
 import createLibrary from "./library";
 import createMeasurements from "./measurements";
-import createMedia from "./media";
+import createMedia, { createTracks } from "./media";
 import migrate from "./migrate";
 import createPeople from "./people";
 import { createStamps } from "./records";
-import createSettings from "./settings";
 import createShots from "./shots";
-import createTracks from "./tracks";
 import createIncoming from "./transfer/incoming";
 import createOutgoing from "./transfer/outgoing";
 import createVisits from "./visits";
+
+function createSettings({ database }) {
+  return {
+    /** Only the keys that were saved; defaults belong to the caller. */
+    all: () =>
+      database.read(async (sql) =>
+        Object.fromEntries((await sql.select("settings")).map(({ id, value }) => [id, value])),
+      ),
+
+    update(patch) {
+      const rows = Object.entries(patch).map(([id, value]) => ({ id, value }));
+      return database.write((sql) => sql.put("settings", rows));
+    },
+  };
+}
 
 // The rollback journal is kept on purpose: a write-ahead log would hold on to deleted text.
 const PRAGMAS = "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA synchronous = EXTRA";

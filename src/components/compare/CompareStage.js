@@ -1,20 +1,75 @@
 import { Image } from "expo-image";
-import { useMemo, useState } from "react";
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { annotationsOn, SLOTS } from "../../compare/comparison";
+import { bodyColumnOf, visiblePart } from "../../compare/layout";
 import { viewTitleOf } from "../../compare/table";
 import { annotationsOf } from "../../overlay/annotations";
 import { colors, radius, space, TARGET, textScales } from "../../theme";
 import { formatTaken } from "../../utils/dates";
 import OwnerChip from "../stage/OwnerChip";
 import PhotoStage from "../stage/PhotoStage";
+import { useStage } from "../stage/StageContext";
+import StageOverlay from "../stage/StageOverlay";
 import Icon from "../ui/Icon";
+import IconTile from "../ui/IconTile";
 import Text from "../ui/Text";
 import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
 import BlendLayer from "./BlendLayer";
-import Pane, { SLOT_WORDS } from "./Pane";
+
+export const SLOT_WORDS = {
+  left: { photo: "Left photo", choose: "Choose left photo", change: "Change left photo" },
+  right: { photo: "Right photo", choose: "Choose right photo", change: "Change right photo" },
+};
+
+function CropReporter({ onCrop }) {
+  const { settled, frame } = useStage();
+  const report = useEffectEvent(onCrop);
+  useEffect(() => {
+    report(visiblePart(settled, frame));
+  }, [settled, frame]);
+  return null;
+}
+
+/** One side of Compare: a photo with its own zoom, or the button that fills the slot. */
+function Pane({ side, item, annotations, decimals, onPick, onTapLine, onCrop }) {
+  const overlay = useRef(null);
+  if (item?.photo.uri) {
+    const lit = annotations.filter(({ quiet }) => !quiet);
+    // The order of the points matters only where a line has several angles.
+    const pointNumbers = lit.length === 1 && ["consecutive", "tilt"].includes(lit[0].measurement.kind);
+    return (
+      <PhotoStage
+        photo={item.photo}
+        label={SLOT_WORDS[side].photo}
+        column={bodyColumnOf(item)}
+        onTap={(place) => onTapLine(overlay.current.measurementAt(place))}
+      >
+        <StageOverlay
+          ref={overlay}
+          entries={annotations}
+          photo={item.photo}
+          decimals={decimals}
+          pointNumbers={pointNumbers}
+        />
+        <CropReporter onCrop={onCrop} />
+      </PhotoStage>
+    );
+  }
+  return (
+    <Touchable label={SLOT_WORDS[side].choose} onPress={onPick} style={styles.empty}>
+      <IconTile round icon={item ? "warning" : "add"} color={item ? colors.amber : colors.white} />
+      <Text variant="label" color={colors.white} centered>
+        {SLOT_WORDS[side].choose}
+      </Text>
+      <Text variant="caption" color={colors.mutedOnBlack} centered maxFontSizeMultiplier={textScales.table}>
+        {item ? "This photo’s file is missing" : "or a measurement image"}
+      </Text>
+    </Touchable>
+  );
+}
 
 // More badges than this would hide the body in half a phone's width.
 const MOST_BRIGHT = 2;
@@ -115,6 +170,16 @@ export default function CompareStage({ store, items, lit, alignment, decimals, o
 }
 
 const styles = StyleSheet.create({
+  empty: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.s,
+    marginHorizontal: space.xs,
+    padding: space.s,
+    borderRadius: radius.card,
+    backgroundColor: colors.ink,
+  },
   slots: {
     flexDirection: "row",
     alignItems: "flex-end",

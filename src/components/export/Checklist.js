@@ -3,17 +3,41 @@ import { useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
 import { shownReadings, titleOf } from "../../measure/readings";
-import useChecklist from "../../state/export/useChecklist";
+import { useChecklist } from "../../state/export/useExportChoices";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space, textScales } from "../../theme";
 import { formatTakenAt } from "../../utils/dates";
 import Thumbnail from "../people/Thumbnail";
+import Button from "../ui/Button";
+import EmptyState from "../ui/EmptyState";
+import ErrorState from "../ui/ErrorState";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
-import NothingToExport from "./NothingToExport";
+
+/** In place of the checklist: an `error`, a filter that hides everything (`onShowAll`), or no measurements at all. */
+export function NothingToExport({ error, onShowAll }) {
+  if (error) {
+    const title = "Could not read the measurements";
+    return <ErrorState title={title} error={error} />;
+  }
+  if (onShowAll) {
+    return (
+      <EmptyState icon="search" title="No measurements found" message="Search looks at names, labels and notes.">
+        <Button label="Show all" tone="neutral" onPress={onShowAll} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      icon="share-outline"
+      title="No measurements yet"
+      message="Open a photo, measure an angle and save it. You can then share it from here as a PDF or CSV."
+    />
+  );
+}
 
 const MARKS = { true: "checkmark-circle", mixed: "remove-circle", false: "ellipse-outline" };
 

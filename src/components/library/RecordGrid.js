@@ -1,7 +1,7 @@
 import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View, VirtualizedList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import useRecordWindow from "../../state/library/useRecordWindow";
+import { useRecordWindow } from "../../state/library/useLibrary";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space } from "../../theme";
 import ErrorState from "../ui/ErrorState";

@@ -2,8 +2,7 @@ import { openFile } from "../../utils/binaryFile";
 import { UserError } from "../../utils/errors";
 import { pendingPath } from "../paths";
 import { explainIfFull, requireRoom } from "../space";
-import inspectPhoto from "./inspectPhoto";
-import isComplete from "./isComplete";
+import inspectPhoto, { isComplete } from "./inspectPhoto";
 
 const PHOTO = { longSide: 3000, quality: 0.9 };
 const THUMBNAIL = { longSide: 480, quality: 0.8 };
