@@ -16,10 +16,11 @@ const confirming = (view) => ({ label: CONFIRMATIONS[view], action: "confirm", v
 const accepting = (problems) => ({ label: "Keep it", action: "accept", codes: problems.map(({ code }) => code) });
 
 function viewAnswers({ code, seen }, photo, visit) {
-  if (code === "unsureView") return [confirming(photo.view), confirming(seen), RETAKE];
-  // Another photo that shows that view well is not pushed out.
+  // A photo that is known to show that view is not pushed out, or two of one view would push each other for ever.
   const holder = photoOf(visit, seen);
-  return [RETAKE, confirming(photo.view), ...(holder && !isViewInDoubt(holder) ? [] : [confirming(seen)])];
+  const isHeld = code === "unsureView" ? holder?.analysis?.viewConfirmed : holder && !isViewInDoubt(holder);
+  const views = (isHeld ? [photo.view] : [photo.view, seen]).map(confirming);
+  return code === "unsureView" && !isHeld ? [...views, RETAKE] : [RETAKE, ...views];
 }
 
 /**

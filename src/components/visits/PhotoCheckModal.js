@@ -26,6 +26,9 @@ export default function PhotoCheckModal({ photo, problems, visit, onAnswer }) {
         onPress={() => onAnswer(photo, answer)}
       />
     ));
+  if (!answers.some(({ action }) => action === "accept")) {
+    buttons.push(<Button key="later" label="Later" tone="plain" size="compact" onPress={() => onAnswer(photo)} />);
+  }
   // It comes unbidden, so a tap that was meant for the shutter must not dismiss it.
   return (
     <Dialog

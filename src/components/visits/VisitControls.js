@@ -39,7 +39,7 @@ export default function VisitControls({ visit, view, spoken, ready, busy, onHand
             Hold still for the long beep. At each chime, make a quarter turn to your left.
           </Text>
         ) : (
-          <Button {...small} label="Hands-free" disabled={busy || !ready || !view} onPress={onHandsFree} />
+          <Button {...small} style={styles.wider} label="Hands-free" disabled={busy || !ready || !view} onPress={onHandsFree} />
         )}
         <Touchable
           label={`Review so far. ${steps.map(([title, state]) => `${title}: ${STEPS[state].words}`).join(", ")}`}
@@ -59,7 +59,8 @@ export default function VisitControls({ visit, view, spoken, ready, busy, onHand
 
 const styles = StyleSheet.create({
   controls: { width: "100%", maxWidth: scaled(360), gap: space.s },
-  row: { minHeight: TARGET, flexDirection: "row", alignItems: "center", gap: space.m },
+  row: { minHeight: TARGET, flexDirection: "row", alignItems: "center", gap: space.s },
   words: { flex: 1 },
+  wider: { flex: 1, minWidth: scaled(104) },
   steps: { minHeight: TARGET, flexDirection: "row", alignItems: "center", gap: 2 },
 });

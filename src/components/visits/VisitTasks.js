@@ -5,6 +5,7 @@ import { VIEWS } from "../../measure/named/views";
 import { titleOf } from "../../measure/readings";
 import { useHugeText } from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
+import counted from "../../utils/counted";
 import { isUndated } from "../../visits/plan";
 import questionAbout from "../../visits/questions";
 import Thumbnail from "../people/Thumbnail";
@@ -32,7 +33,7 @@ function problemTasks({ visit, views }, actions) {
     const buttons = answers
       .filter(({ action }) => alike.length === 1 || action !== "place")
       .map((answer) => ({
-        label: answer.label,
+        label: alike.length > 1 && answer.action === "accept" ? "Keep them" : answer.label,
         onPress: () => alike.forEach((each) => actions.answer(each.one, answer)),
       }));
     return { key, photo: one.photo, title: titlesOf(alike.map((each) => each.one)), text, buttons };
@@ -43,9 +44,9 @@ const placingTasks = ({ views }, actions) =>
   views.flatMap((one) => {
     const { view, photo, problems, unsure, asBefore } = one;
     if (problems.length > 0 || unsure.length + asBefore.length === 0) return [];
-    const points = listed(unsure.map((measurement) => promptsOf(measurement)[measurement.askIndex].label));
+    const points = new Set(unsure.map((measurement) => promptsOf(measurement)[measurement.askIndex].label));
     const text = [
-      unsure.length > 0 && `Not clear in the photo: ${points}. Place by hand to get: ${listed(unsure.map(titleOf))}.`,
+      unsure.length > 0 && `Detection is unsure of ${counted(points.size, "point")} (${listed(points)}), needed for ${listed(unsure.map(titleOf))}.`,
       asBefore.length > 0 && `Still to place, as last time: ${listed(asBefore.map(titleOf))}.`,
     ];
     const buttons = [{ label: "Place points", onPress: () => actions.place(one, [...unsure, ...asBefore]) }];

@@ -93,6 +93,11 @@ describe("front and back", () => {
     expect(shouldersOn(await app.review(visitId))).toEqual([1, 1]);
   });
 
+  test("of two fronts, the one that is left over cannot push out the one that was confirmed", async () => {
+    const { back, visit } = await answer(await app.visit(maya, "front", "right", "front"), "back", "It is the front");
+    expect(questionAbout(back, visit).answers.map(({ label }) => label)).toEqual(["Retake", "It is the back"]);
+  });
+
   test("a view that is confirmed in Measure answers the doubt", async () => {
     const visitId = await app.visit(maya, uneven("front", { mistaken: true }));
     await app.storage.measurements.revise((await app.review(visitId)).front.photo.id, { view: "front" });

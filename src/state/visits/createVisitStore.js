@@ -150,14 +150,10 @@ export default function createVisitStore({ storage, stores }) {
 
       /** Takes one of the answers of `questionAbout` a flawed photo. Without any, the question waits for the review. */
       async answer(photo, answer) {
-        set({ flawed: [], checking: get().checking + 1 });
         if (!answer) unheard.delete(photo.id);
         else if (answer.action === "retake") wanted = photo.view;
-        else
-          await dialogs.run({ failure: "Could not save the answer" }, () =>
-            stores.analysis.getState().answer(photo, answer),
-          );
-        await refresh({ checks: -1 });
+        else await stores.analysis.getState().answer(photo, answer);
+        await refresh();
       },
     };
   });

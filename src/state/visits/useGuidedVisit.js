@@ -19,7 +19,7 @@ export default function useGuidedVisit(camera, { visitId, personId, view: onlyVi
   const [spoken, setSpoken] = useState(null);
   const [busy, setBusy] = useState(false);
   const { visit, view, facing, checking, flawed, open, fill, skip, answer } = useStore(session);
-  const isOver = Boolean(visit) && !view && checking === 0 && flawed.length === 0 && !spoken;
+  const isOver = Boolean(visit) && !view && checking === 0 && flawed.length === 0 && !busy;
 
   useEffect(() => {
     dialogs
@@ -53,8 +53,9 @@ export default function useGuidedVisit(camera, { visitId, personId, view: onlyVi
   }
 
   return {
-    ...{ visit, view, facing, busy, spoken, answer, review },
+    ...{ visit, view, facing, busy, spoken, review },
     question: busy ? null : flawed[0],
+    answer: (photo, reply) => action("Could not save the answer", () => answer(photo, reply))(),
     shoot: action("Could not save the photo", () => fill(shoot, "camera")),
     importPhoto: action("Could not import", () =>
       fill((fields) => importMedia({ fields, photosOnly: true, open: false }), "import"),
