@@ -1,8 +1,9 @@
 import change from "./change";
 import { firstRun, recovery, settings } from "./firstRun";
-import { backup, exporting, importSeveral, library, people, visits } from "./records";
+import { backup, exporting, importSeveral, library, people } from "./records";
 import seed from "./seed";
 import { capture, compare, measure, savedImage, video } from "./stages";
+import visits from "./visits";
 
 /** Each starts and ends at the Library, and may need what an earlier one stored. */
 const CHAPTERS = {

@@ -75,19 +75,6 @@ export async function people({ page, taps, stop, dialog }) {
   await taps("Cancel", "Back", "Back");
 }
 
-export async function visits({ taps, stop, dialog }) {
-  await taps("People", LONG_NAME, "Visits");
-  await stop("Person, visits", /^Visit of/);
-  await taps(/^Visit of/);
-  await stop("Visit review", "Adjust");
-  await dialog("Delete visit question", "Delete visit");
-  await taps("Visit report");
-  await stop("Visit report", "Share PDF");
-  await taps("Back", "Back", "Start follow-up");
-  await stop("Guided visit", "Show last visit");
-  await taps("Back", "Back", "Back");
-}
-
 export async function exporting({ page, taps, stop }) {
   await taps("Export");
   await stop("Export", "Share PDF");

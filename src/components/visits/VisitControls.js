@@ -39,7 +39,13 @@ export default function VisitControls({ visit, view, spoken, ready, busy, onHand
             Hold still for the long beep. At each chime, make a quarter turn to your left.
           </Text>
         ) : (
-          <Button {...small} style={styles.wider} label="Hands-free" disabled={busy || !ready || !view} onPress={onHandsFree} />
+          <Button
+            {...small}
+            style={styles.wider}
+            label="Hands-free"
+            disabled={busy || !ready || !view}
+            onPress={onHandsFree}
+          />
         )}
         <Touchable
           label={`Review so far. ${steps.map(([title, state]) => `${title}: ${STEPS[state].words}`).join(", ")}`}

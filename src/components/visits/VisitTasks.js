@@ -46,7 +46,8 @@ const placingTasks = ({ views }, actions) =>
     if (problems.length > 0 || unsure.length + asBefore.length === 0) return [];
     const points = new Set(unsure.map((measurement) => promptsOf(measurement)[measurement.askIndex].label));
     const text = [
-      unsure.length > 0 && `Detection is unsure of ${counted(points.size, "point")} (${listed(points)}), needed for ${listed(unsure.map(titleOf))}.`,
+      unsure.length > 0 &&
+        `Detection is unsure of ${counted(points.size, "point")} (${listed(points)}), needed for ${listed(unsure.map(titleOf))}.`,
       asBefore.length > 0 && `Still to place, as last time: ${listed(asBefore.map(titleOf))}.`,
     ];
     const buttons = [{ label: "Place points", onPress: () => actions.place(one, [...unsure, ...asBefore]) }];

@@ -101,7 +101,9 @@ export default async function addToVisit(app, { visit, view, photo, source }) {
     return outcome;
   }
 
-  const daysDiffer = visit.id && !photo.undated && !isUndated(visit) && !isOnDayOf(visit, photo.capturedAt);
+  // Undated photos may be of any day up to that of their import.
+  const couldDateVisit = isUndated(visit) && photo.capturedAt < visit.startedAt;
+  const daysDiffer = visit.id && !photo.undated && !couldDateVisit && !isOnDayOf(visit, photo.capturedAt);
   const day = daysDiffer ? await ask(dayQuestion(visit, photo)) : "visit";
   if (!day) return leaveOut({ again: true });
   const joining = day === "both" ? newVisit(visit.personId) : visit;

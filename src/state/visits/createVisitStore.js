@@ -3,7 +3,7 @@ import { createStore } from "zustand";
 import { VIEWS } from "../../measure/named/views";
 import { formatDate } from "../../utils/dates";
 import { awaitsAnalysis, problemsOf } from "../../visits/doubts";
-import { isOnDayOf, isUndated, newVisit, nextView, openViews, photoOf } from "../../visits/plan";
+import { isOnDayOf, newVisit, nextView, openViews, photoOf } from "../../visits/plan";
 import addToVisit from "./addToVisit";
 
 // Another photo would not mend these, so they wait for the review.
@@ -91,7 +91,7 @@ export default function createVisitStore({ storage, stores }) {
        */
       async open({ visitId, personId, view } = {}) {
         const stored = await (visitId ? storage.visits.get(visitId) : unfinishedVisitOf(personId));
-        const isOld = stored && !isUndated(stored) && !isOnDayOf(stored, Date.now());
+        const isOld = stored && !isOnDayOf(stored, Date.now());
         const which = isOld ? await dialogs.ask(otherDayQuestion(stored)) : stored ? "old" : "new";
         if (!which) return false;
         if (stored && which === "new") await storage.visits.skip(stored.id, openViews(stored));

@@ -117,6 +117,14 @@ describe("a visit is one day", () => {
     expect([daysOf(visit), app.asked]).toEqual([[5, 5, 5, 5], []]);
     expect(named("shoulder_level").value.sources).toHaveLength(2);
   });
+
+  test("photos without a date do not take that of a photo from weeks after their import", async () => {
+    await (await app.open({ personId: maya })).import("front", { undated: true });
+    setDay(22);
+    app.answers = ["Continue the old visit"];
+    await (await app.open({ personId: maya })).take("right");
+    expect(app.asked).toEqual(["Start a new visit?", "Which day is right?"]);
+  });
 });
 
 describe("a retake", () => {

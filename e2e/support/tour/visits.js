@@ -1,0 +1,29 @@
+import { LONG_NAME } from "./seed";
+
+export default async function visits({ taps, stop, dialog, simulate }) {
+  await taps("People", LONG_NAME, "Visits");
+  await stop("Person, visits", /^Visit of/);
+  await taps(/^Visit of/, /^Front:/);
+  await stop("Visit review", "Adjust");
+  await dialog("Visit photo menu", "More", "Correct the view");
+  await stop("Correct the view", "Left side");
+  await taps("Cancel");
+  await dialog("Old visit question", "Retake");
+  await taps(/^Left side:/, "Library");
+  await stop("Visit photo picker", /^Photo, Standing/);
+  await dialog("Other day question", /^Photo, Standing/);
+  await taps("Back");
+  await dialog("Delete visit question", "Delete visit");
+  await taps("Visit report");
+  await stop("Visit report", "Share PDF");
+  await taps("Back", "Back", "Start follow-up");
+  await stop("Guided visit", "Show last visit");
+
+  await simulate({ detector: "empty" });
+  await taps("Take photo");
+  await stop("Photo check", "Keep it");
+  await simulate({ detector: "fixed" });
+  await taps("Retake", /^Review so far/);
+  await stop("Visit review, to check", "Place points");
+  await taps("Delete visit", "Delete", "Back", "Back");
+}
