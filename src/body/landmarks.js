@@ -58,9 +58,9 @@ export const bodyOf = (landmarks, photo) =>
   landmarksByName(landmarks.map((point) => ({ ...point, ...toPixels(point, photo) })));
 
 /** The body's scale as a torso's length in pixels. Foreshortening only shortens, so the longest estimate is taken. */
-export const torsoLength = (body) =>
+export const torsoLength = (body, least = 1) =>
   Math.max(
-    1,
+    least,
     ...SIZED_BONES.map(({ ends: [a, b], torsos }) => (body[a] && body[b] ? distance(body[a], body[b]) / torsos : 0)),
   );
 

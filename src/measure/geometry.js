@@ -20,6 +20,19 @@ export function distanceToSegment(point, [a, b]) {
   return distance(point, { x: a.x + along * x, y: a.y + along * y });
 }
 
+/** The unit vector from one point toward another. */
+export const directionTo = (from, to) => moved({ x: 0, y: 0 }, vector(from, to), 1 / distance(from, to));
+
+/** How far `to` lies from `from` in a direction. */
+export const along = (direction, from, to) => direction.x * (to.x - from.x) + direction.y * (to.y - from.y);
+
+export const moved = (point, direction, by) => ({ x: point.x + by * direction.x, y: point.y + by * direction.y });
+
+export function rotated({ x, y }, degrees) {
+  const [cos, sin] = [Math.cos(toRadians(degrees)), Math.sin(toRadians(degrees))];
+  return { x: x * cos - y * sin, y: x * sin + y * cos };
+}
+
 /** Into (−period/2, period/2], and never −0. */
 export const wrap = (degrees, period) => degrees - period * Math.ceil(degrees / period - 0.5) + 0;
 

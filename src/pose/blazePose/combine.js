@@ -4,42 +4,44 @@ import { landmarksByName, torsoLength } from "../../body/landmarks";
 import { LANDMARKS, OPPOSITE } from "./landmarks";
 
 const FIRST_OF_LEGS = LANDMARKS.indexOf("left_hip");
-// A point is as likely sure as not when the views scatter it by this many torsos, given a full heatmap peak.
-const DOUBTFUL_SPREAD = 0.115;
+// A point is as likely sure as not when the looks scatter it by this many torsos, given a full heatmap peak.
+// Hips and legs under clothes have broad peaks even when they are right, and their long lines forgive more.
+const DOUBTFUL_SPREAD = { upper: 0.115, legs: 0.2 };
 
-/** A view that has left and right the wrong way round, above or below the waist, is brought into line with the rest. */
-function withSidesAgreed(views) {
+/** A look that has left and right the wrong way round, above or below the waist, is brought into line with the rest. */
+function withSidesAgreed(looks) {
   const usual = LANDMARKS.map((_, index) => ({
-    x: median(views, ({ points }) => points[index].x),
-    y: median(views, ({ points }) => points[index].y),
+    x: median(looks, ({ points }) => points[index].x),
+    y: median(looks, ({ points }) => points[index].y),
   }));
-  return views.map((view) => {
-    const swapped = OPPOSITE.map((index) => view.points[index]);
+  return looks.map((look) => {
+    const swapped = OPPOSITE.map((index) => look.points[index]);
     function agreed(start, end) {
       const offBy = (points) => sum(points.slice(start, end), (point, index) => distance(point, usual[start + index]));
-      return (offBy(swapped) < offBy(view.points) ? swapped : view.points).slice(start, end);
+      return (offBy(swapped) < offBy(look.points) ? swapped : look.points).slice(start, end);
     }
-    return { ...view, points: [...agreed(0, FIRST_OF_LEGS), ...agreed(FIRST_OF_LEGS)] };
+    return { ...look, points: [...agreed(0, FIRST_OF_LEGS), ...agreed(FIRST_OF_LEGS)] };
   });
 }
 
 /** One sighting from several of the same body, each with a `weight`. Its points gain a `confidence`. */
 export function combine(sightings) {
-  const views = withSidesAgreed(sightings);
-  const total = sum(views, ({ weight }) => weight);
-  const blend = (valueOf) => sum(views, (view) => view.weight * valueOf(view)) / total;
+  const looks = withSidesAgreed(sightings);
+  const total = sum(looks, ({ weight }) => weight);
+  const blend = (valueOf) => sum(looks, (look) => look.weight * valueOf(look)) / total;
   const points = LANDMARKS.map((landmark, index) => {
-    const of = (key) => blend((view) => view.points[index][key]);
+    const of = (key) => blend((look) => look.points[index][key]);
     return { landmark, x: of("x"), y: of("y"), heat: of("heat"), visibility: of("visibility") };
   });
 
-  // The model calls most wrong points visible. Disagreement between views and a weak peak give them away.
+  // The model calls most wrong points visible. Disagreement between looks and a weak peak give them away.
   const torso = torsoLength(landmarksByName(points));
   function withConfidence(point, index) {
-    const spread = Math.sqrt(blend((view) => distance(view.points[index], point) ** 2)) / torso;
-    const doubt = spread / (DOUBTFUL_SPREAD * Math.max(point.heat, 0.01) ** 2);
+    const spread = Math.sqrt(blend((look) => distance(look.points[index], point) ** 2)) / torso;
+    const doubt =
+      spread / (DOUBTFUL_SPREAD[index < FIRST_OF_LEGS ? "upper" : "legs"] * Math.max(point.heat, 0.01) ** 2);
     return { ...point, spread, confidence: Math.min(point.visibility, 1 / (1 + doubt * doubt)) };
   }
 
-  return { ...views[0], presence: blend(({ presence }) => presence), points: points.map(withConfidence) };
+  return { ...looks[0], presence: blend(({ presence }) => presence), points: points.map(withConfidence) };
 }

@@ -5,38 +5,38 @@ import { combine } from "./combine";
 import { isSure, oppositeOf } from "../../body/landmarks";
 import { LANDMARKS } from "./landmarks";
 
-const figure = drawFigure({ view: "front" });
+const figure = drawFigure({ look: "front" });
 const truth = (name) => toPixels(figure.points[name], figure);
 const KNEE = LANDMARKS.indexOf("left_knee");
 
-const view = (change = () => ({}), weight = 1) => ({
+const look = (change = () => ({}), weight = 1) => ({
   weight,
   presence: 1,
   points: LANDMARKS.map((name) => ({ ...truth(name), heat: 0.9, visibility: 0.99, ...change(name) })),
 });
 const kneeOffBy = (pixels, more, weight) =>
-  view((name) => name === "left_knee" && { x: truth(name).x + pixels, ...more }, weight);
+  look((name) => name === "left_knee" && { x: truth(name).x + pixels, ...more }, weight);
 
-test("points are the weighted mean of the views", () => {
-  const { points } = combine([kneeOffBy(4, {}, 3), kneeOffBy(-4), view()]);
+test("points are the weighted mean of the looks", () => {
+  const { points } = combine([kneeOffBy(4, {}, 3), kneeOffBy(-4), look()]);
   expect(points[KNEE].x - truth("left_knee").x).toBeCloseTo(1.6);
   expect(points.every(isSure)).toBe(true);
 });
 
 test.each([
-  ["the views disagree on", [kneeOffBy(70), kneeOffBy(-70)]],
+  ["the looks disagree on", [kneeOffBy(70), kneeOffBy(-70)]],
   ["has a weak peak", [kneeOffBy(10, { heat: 0.3 }), kneeOffBy(-10, { heat: 0.3 })]],
   ["is hidden", [kneeOffBy(0, { visibility: 0.2 })]],
-])("only a point that %s is unsure", (_, views) => {
-  const unsure = combine(views).points.filter((point) => !isSure(point));
+])("only a point that %s is unsure", (_, looks) => {
+  const unsure = combine(looks).points.filter((point) => !isSure(point));
   expect(unsure.map(({ landmark }) => landmark)).toEqual(["left_knee"]);
 });
 
 test.each([/hip|knee|ankle|heel|foot/, /./])(
-  "a view that swaps the sides of %s does not pull them together",
+  "a look that swaps the sides of %s does not pull them together",
   (parts) => {
-    const swapped = view((name) => parts.test(name) && truth(oppositeOf(name)));
-    for (const point of combine([swapped, view(), view()]).points) {
+    const swapped = look((name) => parts.test(name) && truth(oppositeOf(name)));
+    for (const point of combine([swapped, look(), look()]).points) {
       expect(distance(point, truth(point.landmark))).toBeCloseTo(0);
     }
   },
@@ -47,7 +47,7 @@ test("confidence is always between 0 and 1", () => {
   const point = fc.record({ x: fc.nat(500), y: fc.nat(500), heat: share, visibility: share });
   fc.assert(
     fc.property(fc.array(point, { minLength: 1, maxLength: 4 }), (points) => {
-      const combined = combine(points.map((each) => view(() => each)));
+      const combined = combine(points.map((each) => look(() => each)));
       expect(combined.points.every(({ confidence }) => confidence >= 0 && confidence <= 1)).toBe(true);
     }),
   );

@@ -1,7 +1,7 @@
 import { createModels } from "./createModels";
 import { findFaces } from "./findFaces";
 import { locate } from "./locate";
-import { refine } from "./refine";
+import { finish, refine } from "./refine";
 import { toLandmarks } from "./sighting";
 import { withTimeLimit } from "../detect";
 import { track } from "./track";
@@ -34,7 +34,8 @@ export function createPose({ pixels, loadModel }) {
       const first = await locate(scene, near);
       if (!first) return [];
       if (first.isPerson) onFirst(offer(first));
-      return offer(await refine(scene, first.region, (soFar) => onBetter(() => offer(soFar()))));
+      const refined = await refine(scene, first.region, (soFar) => onBetter(() => offer(soFar())));
+      return offer(finish(scene, refined));
     });
 
   return {

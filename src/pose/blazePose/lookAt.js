@@ -1,5 +1,5 @@
 import { LANDMARKS, OPPOSITE } from "./landmarks";
-import { regionAround, toPhoto } from "./region";
+import { cropMatrix, regionAround, toPhoto } from "./region";
 import { inputTensor, sigmoid } from "./tensors";
 
 const INPUT = { side: 256, low: 0 };
@@ -17,10 +17,10 @@ const [BODY_CENTRE, BODY_TOP] = [33, 34];
 /**
  * One pass of a landmark model ("full" or "heavy") over a region. The sighting that it gives has `points`
  * (`{ x, y, visibility, heat }` in photo pixels, ordered as LANDMARKS), `presence` (the model's belief that a
- * person is there) and `region` (where to look next).
+ * person is there), `region` (where to look next) and `coverAt(point)`, which is 1 on the body and 0 beside it.
  */
 export async function lookAt({ photo, run }, model, region) {
-  const [values, [presence], , heatmap] = await run(model, () => inputTensor(photo, region, INPUT));
+  const [values, [presence], mask, heatmap] = await run(model, () => inputTensor(photo, region, INPUT));
 
   function pointAt(index) {
     const at = (offset) => values[index * VALUES_PER_POINT + offset];
@@ -32,6 +32,19 @@ export async function lookAt({ photo, run }, model, region) {
     presence,
     points: LANDMARKS.map((_, index) => pointAt(region.mirrored ? OPPOSITE[index] : index)),
     region: regionAround(pointAt(BODY_CENTRE), pointAt(BODY_TOP)),
+    coverAt: readerOf(mask, region),
+  };
+}
+
+function readerOf(mask, region) {
+  const { side } = INPUT;
+  const [a, b, left, c, d, top] = cropMatrix(region, side);
+  return (point) => {
+    const [x, y] = [a * point.x + b * point.y + left - 0.5, c * point.x + d * point.y + top - 0.5];
+    if (!(Math.min(x, y) >= 0 && Math.max(x, y) < side - 1)) return 0;
+    const at = Math.floor(y) * side + Math.floor(x);
+    const [upper, lower] = [at, at + side].map((cell) => mask[cell] + (x % 1) * (mask[cell + 1] - mask[cell]));
+    return sigmoid(upper + (y % 1) * (lower - upper));
   };
 }
 

@@ -1,53 +1,65 @@
-import { median, sum } from "d3-array";
+import { mean, median, sum } from "d3-array";
 import { toRadians } from "../../measure/geometry";
+import { viewOf } from "../../measure/named/orientation";
 import { throwIfCancelled } from "../../utils/errors";
+import alignEars from "../alignEars";
+import fitToOutline from "../fitToOutline";
 import { combine } from "./combine";
 import { PIPELINES } from "./landmarks";
 import { lookAt } from "./lookAt";
-import { clarityOf, evidenceOf, isHeadless, portraitOf } from "./sighting";
+import { clarityOf, evidenceOf, isHeadless, portraitOf, toLandmarks } from "./sighting";
 
-// A model's error changes with every crop, so the mean over many is steady. Each view is also taken mirrored, which
+// A model's error changes with every crop, so the mean over many is steady. Each look is also taken mirrored, which
 // makes a mirrored photo give mirrored points. The two models run side by side and finish at about the same time.
-const VIEWS = [
+const LOOKS = [
   { model: "heavy", weight: 3, scale: 0.95, degrees: 8 },
   { model: "heavy", weight: 3, scale: 0.82, degrees: -5 },
   { model: "full", weight: 1, scale: 0.9, degrees: -8 },
   { model: "full", weight: 1, scale: 1.05, degrees: 4 },
   { model: "full", weight: 1, scale: 0.85, degrees: 16 },
   { model: "full", weight: 1, scale: 0.97, degrees: -20 },
-].flatMap((view) => [view, { ...view, degrees: -view.degrees, mirrored: true }]);
+].flatMap((look) => [look, { ...look, degrees: -look.degrees, mirrored: true }]);
 
 const [LIKELY, CERTAIN] = [0.53, 0.73];
 // Short of certain, a body with its head in the photo must have a fair face too, which a toy or a pet has not.
-const FAIR_FACE = 0.48;
+const FAIR_FACE = 0.52;
 
 /** A body that the models only imagine has weak peaks, or moves with the crop. */
-function conclude(views, photo) {
-  const body = combine(views);
-  const clarity = sum(views, (view) => view.weight * clarityOf(view, photo)) / sum(views, ({ weight }) => weight);
+function conclude(looks, photo) {
+  const body = combine(looks);
+  const clarity = sum(looks, (look) => look.weight * clarityOf(look, photo)) / sum(looks, ({ weight }) => weight);
   const certainty = clarity - median(evidenceOf(body, photo).points, ({ spread }) => spread);
   const needed = isHeadless(body) || portraitOf(body, photo).heat >= FAIR_FACE ? LIKELY : CERTAIN;
   return { ...body, certainty, isPerson: certainty >= needed };
 }
 
 /**
- * A careful sighting of the body in a region, which says whether it `isPerson`. As views come in, `onProgress` is
+ * A careful sighting of the body in a region, which says whether it `isPerson`. As looks come in, `onProgress` is
  * given a function that makes the same from those so far.
  */
 export async function refine(scene, region, onProgress) {
   const done = [];
-  async function look({ model, weight, scale, degrees, mirrored }) {
+  async function take({ model, weight, scale, degrees, mirrored }) {
     const crop = { ...region, size: scale * region.size, turn: region.turn + toRadians(degrees), mirrored };
-    const view = { ...(await lookAt(scene, model, crop)), weight };
-    done.push(view);
+    const look = { ...(await lookAt(scene, model, crop)), model, weight };
+    done.push(look);
     onProgress?.(() => conclude(done, scene.photo));
-    return view;
+    return look;
   }
 
-  // A phone that has no memory for one model still gets the other's views.
-  const outcomes = await Promise.allSettled(VIEWS.map(look));
+  // A phone that has no memory for one model still gets the other's looks.
+  const outcomes = await Promise.allSettled(LOOKS.map(take));
   throwIfCancelled(scene.signal);
   if (done.length === 0) throw outcomes[0].reason;
-  const views = outcomes.flatMap(({ value }) => value ?? []);
-  return { ...conclude(views, scene.photo), ...(views.length === VIEWS.length && { pipeline: PIPELINES.refined }) };
+  const looks = outcomes.flatMap(({ value }) => value ?? []);
+  return { ...conclude(looks, scene.photo), looks };
+}
+
+/** A refined sighting with its points settled by the outline and the face. One that lacks a look stays as it is. */
+export function finish({ photo }, sighting) {
+  if (!sighting.isPerson || sighting.looks.length < LOOKS.length) return sighting;
+  const careful = sighting.looks.filter(({ model }) => model === "heavy");
+  const fitted = fitToOutline(sighting.points, (point) => mean(careful, (look) => look.coverAt(point)));
+  const showsFace = !isHeadless(sighting) && viewOf(toLandmarks(sighting, photo), photo) === "front";
+  return { ...sighting, points: showsFace ? alignEars(fitted, photo) : fitted, pipeline: PIPELINES.refined };
 }

@@ -9,7 +9,7 @@ const JOINTS_JUDGED = 6;
 // A close-up may show no more than these. Toys and pets have them too, so they count for less.
 const PORTRAIT = { parts: ["eye", "ear", "shoulder"], worth: 0.8 };
 // The model puts the ears on the cheeks, by about this share of the way from the nose.
-const EAR_SHORTFALL = 0.25;
+const EAR_SHORTFALL = 0.38;
 
 export const pairOf = ({ points }, part) =>
   ["left", "right"].map((side) => points[LANDMARKS.indexOf(`${side}_${part}`)]);

@@ -1,0 +1,103 @@
+// A model pulls joints toward the usual posture, so they show only about three quarters of a change. The body's outline
+// has no such pull. Every correction here fades in and out, since a hard edge would make a point jump between photos.
+import { mean, sum } from "d3-array";
+import { landmarksByName } from "../body/landmarks";
+import { along, directionTo, distance, moved, rotated, toRadians, vertexAngle } from "../measure/geometry";
+import { clamp } from "../utils/clamp";
+
+// Lengths are in torsos.
+const STEP = 0.015;
+const FURTHEST_EDGE = 0.45;
+// The buttocks, and a hand in front of the thigh, are in the outline too, so the hip goes only part of the way.
+const HIP_SHARE = 0.5;
+// The calf and the hamstrings lie behind the knee, so the joint is ahead of the leg's middle.
+const KNEE_AHEAD = 0.019;
+// Where the leg is read, as shares of the way from the knee to the hip, and to the ankle.
+const LEG_ROWS = [0.05, 0.2];
+// From upward toward outward: past the collar and the hair, to the cap that moves with the joint.
+const SHOULDER_RAYS_DEG = [33, 43, 53];
+// A larger correction comes from a bag, a skirt or hair, and not from the body.
+const PLAUSIBLE = [0.06, 0.12];
+const SIDES = { left: -1, right: 1 };
+
+/** 1 up to `full`, 0 from `none` on. */
+const fade = (value, [full, none]) => clamp((none - value) / (none - full), 0, 1);
+
+function createRuler(body, coverAt) {
+  const torso = distance(body.mid_hip, body.mid_shoulder);
+  const up = directionTo(body.mid_hip, body.mid_shoulder);
+  const across = rotated(up, 90);
+
+  /** How far the outline is from a point inside it, or NaN. */
+  function toEdge(from, direction) {
+    let before = coverAt(from);
+    for (let reach = STEP; before >= 0.5 && reach < FURTHEST_EDGE; reach += STEP) {
+      const cover = coverAt(moved(from, direction, reach * torso));
+      if (cover < 0.5) return reach - (STEP * (0.5 - cover)) / (before - cover);
+      before = cover;
+    }
+    return NaN;
+  }
+
+  return {
+    ...{ torso, up, across, toEdge },
+    toMiddle: (from) => (toEdge(from, across) - toEdge(from, rotated(across, 180))) / 2,
+    widthOf: (part) => along(across, body[`left_${part}`], body[`right_${part}`]) / torso,
+  };
+}
+
+const trusted = (shift, weight) => (Number.isNaN(shift) ? 0 : shift * weight * fade(Math.abs(shift), PLAUSIBLE));
+
+/** Side-on, with straight legs that hide each other, both hips and both knees move toward the outline's middle. */
+function legMoves(body, { across, toMiddle, widthOf }) {
+  const { mid_shoulder: shoulder, mid_hip: hip, mid_knee: knee, mid_ankle: ankle } = body;
+  const weight = Math.min(
+    ...["hip", "knee", "ankle"].map((part) => fade(Math.abs(widthOf(part)), [0.15, 0.25])),
+    fade(180 - vertexAngle(shoulder, hip, knee), [25, 45]),
+    fade(180 - vertexAngle(hip, knee, ankle), [25, 45]),
+  );
+  if (!(weight > 0)) return [];
+
+  const hipShift = HIP_SHARE * trusted(toMiddle(hip), weight);
+  const ahead = KNEE_AHEAD * Math.sign(along(across, body.mid_heel, body.mid_foot_index));
+  // A move of the knee moves each row by its `share`; least squares gives the move that centres them all.
+  const rowsToward = (end, endShift) =>
+    LEG_ROWS.map((way) => ({
+      share: 1 - way,
+      off: toMiddle(moved(knee, directionTo(knee, end), way * distance(knee, end))) - way * endShift,
+    }));
+  const rows = [...rowsToward(hip, hipShift), ...rowsToward(ankle, 0)];
+  const toCentre = sum(rows.map(({ share, off }) => share * off)) / sum(rows, ({ share }) => share * share);
+  const kneeShift = rows.some(({ off }) => Number.isNaN(off)) ? 0 : trusted(toCentre + ahead, weight);
+  return Object.keys(SIDES).flatMap((side) => [
+    [`${side}_hip`, across, hipShift],
+    [`${side}_knee`, across, kneeShift],
+  ]);
+}
+
+/** Square-on, with hanging arms, both shoulder joints lie equally deep under the outline. */
+function shoulderMoves(body, { up, toEdge, widthOf }) {
+  const raised = (side) => vertexAngle(body[`${side}_elbow`], body[`${side}_shoulder`], body[`${side}_hip`]);
+  const weight = Math.min(
+    1 - fade(Math.abs(widthOf("shoulder")), [0.4, 0.52]),
+    ...Object.keys(SIDES).map((side) => fade(raised(side), [30, 45])),
+  );
+  if (!(weight > 0)) return [];
+
+  const rightward = Math.sign(widthOf("shoulder"));
+  function riseAlong(degrees) {
+    const depthOf = (side) => toEdge(body[`${side}_shoulder`], rotated(up, SIDES[side] * rightward * degrees));
+    return (depthOf("right") - depthOf("left")) / 2 / Math.cos(toRadians(degrees));
+  }
+  const rise = mean(SHOULDER_RAYS_DEG, (degrees) => trusted(riseAlong(degrees), weight));
+  return Object.entries(SIDES).map(([side, sign]) => [`${side}_shoulder`, up, sign * rise]);
+}
+
+/** Landmarks in pixels, moved to agree with the outline. `coverAt(point)` is 1 on the body and 0 beside it. */
+export default function fitToOutline(landmarks, coverAt) {
+  const body = landmarksByName(landmarks);
+  const ruler = createRuler(body, coverAt);
+  const moves = [...legMoves(body, ruler), ...shoulderMoves(body, ruler)];
+  const places = new Map(moves.map(([name, way, torsos]) => [name, moved(body[name], way, torsos * ruler.torso)]));
+  return landmarks.map((point) => ({ ...point, ...places.get(point.landmark) }));
+}
