@@ -24,12 +24,14 @@ const USUAL_TORSO_SHARE = 0.25;
 /** The length of the torso that a point lies on, in pixels. */
 export const torsoPxOf = (point, photo) => point.torsoPx ?? USUAL_TORSO_SHARE * Math.max(photo.width, photo.height);
 
-function slackPx(point, photo, detectedSlack) {
-  const longSide = Math.max(photo.width, photo.height);
-  if (point.sticker) return STICKER_PX;
-  if (point.source === "pose") return detectedSlack * torsoPxOf(point, photo);
-  return Math.hypot(STICKER_PX, FINGER_POINTS / (point.zoom ?? USUAL_PHOTO_POINTS / longSide));
+/** How far a point that was placed by hand may lie from its mark. */
+export function handSlackPx({ sticker, zoom }, { width, height }) {
+  const finger = FINGER_POINTS / (zoom ?? USUAL_PHOTO_POINTS / Math.max(width, height));
+  return sticker ? STICKER_PX : Math.hypot(STICKER_PX, finger);
 }
+
+const slackPx = (point, photo, detectedSlack) =>
+  point.source === "pose" ? detectedSlack * torsoPxOf(point, photo) : handSlackPx(point, photo);
 
 /** For each value, what it does to it that each point may be off by its `slacks`, in pixels. */
 export function spreadOf(measurement, photo, slacks) {

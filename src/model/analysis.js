@@ -5,7 +5,11 @@ const view = (means) => ({ type: "text", oneOf: Object.keys(VIEWS), means });
 const listOf = (fields, means) => ({ type: "list", of: { type: "object", fields }, means });
 const code = { type: "text", max: 100, required: true, means: "What is in doubt: see visits/doubts.js" };
 
-const DOUBT = { code, seen: view("The view that the photo may show instead") };
+const DOUBT = {
+  code,
+  seen: view("The view that the photo may show instead"),
+  detail: { type: "text", oneOf: ["left", "right", "head", "feet"], means: "Where to turn, or what is cut off" },
+};
 
 const INCOMPLETE = {
   name: { type: "text", max: 100, required: true },

@@ -15,9 +15,11 @@ const number = (means) => ({ type: "number", required: true, means });
 
 /** Where the camera stood against the body whose points were detected (viewpoint/camera.js). */
 export const VIEWPOINT = {
-  pitchDeg: number("The camera's pitch"),
-  fovDeg: { ...number("Its field of view across the long side"), min: 0, max: 180 },
-  turnDeg: number("How far the body is turned from square"),
+  pitchDeg: number("The camera's pitch; negative looks down"),
+  fovDeg: { ...number("Its field of view across the long side"), min: 0.01, max: 179 },
+  assumed: { type: "boolean", means: "The photo does not record both of those" },
+  turnDeg: number("How far the body is turned to its own right, from square to the camera's heading"),
+  turnSdDeg: { ...number("The standard deviation of that estimate"), min: 0 },
   centre: { type: "object", fields: { x: number(), y: number() }, required: true, means: "The body's middle" },
-  stature: number("The body's height, in distances to the camera"),
+  stature: { ...number("The body's height, in distances to the camera"), min: 0.0001 },
 };

@@ -1,29 +1,29 @@
-import { toPixels, toRadians } from "../measure/geometry";
+import { rotated, toDegrees, toPixels, toRadians } from "../measure/geometry";
 
-// A viewpoint says where the camera stood against the body:
-//   pitchDeg, fovDeg  the camera, as the photo records it or as assumed
-//   turnDeg           how far the body's plane is turned from facing the camera; positive brings its right edge nearer
-//   centre            a point of the body's midline, in fractions of the photo
-//   stature           the person's height, in distances from the camera to that point
+// A pinhole camera and an upright body. src/model/point.js says what a viewpoint holds.
 
-/** The ray through a point of the photo, with the camera's roll and pitch taken out: `x` right, `y` down, `z` ahead. */
-export function rayThrough(point, photo, { pitchDeg, fovDeg }) {
-  const focal = Math.max(photo.width, photo.height) / 2 / Math.tan(toRadians(fovDeg / 2));
-  const { x, y } = levelled(point, photo);
-  const [down, ahead] = turned(y, focal, pitchDeg);
-  return { x, y: down, z: ahead };
-}
+const halfSide = ({ width, height }) => Math.max(width, height) / 2;
+
+export const focalPxOf = (photo, fovDeg) => halfSide(photo) / Math.tan(toRadians(fovDeg / 2));
+
+export const fovDegOf = (photo, focalPx) => 2 * toDegrees(Math.atan(halfSide(photo) / focalPx));
 
 /** A point in pixels from the photo's middle, as a level camera would have seen it. */
-export function levelled(point, photo) {
-  const fromMiddle = toPixels({ x: point.x - 0.5, y: point.y - 0.5 }, photo);
-  const [x, y] = turned(fromMiddle.x, fromMiddle.y, photo.levelDeg ?? 0);
-  return { x, y };
+export const levelled = (point, photo) =>
+  rotated(toPixels({ x: point.x - 0.5, y: point.y - 0.5 }, photo), photo.levelDeg ?? 0);
+
+/** The ray through a point of the photo, in the body's axes: `x` along its plane, `y` down and `z` into it. */
+export function rayThrough(point, photo, { pitchDeg, fovDeg, turnDeg }) {
+  const level = levelled(point, photo);
+  const { x: down, y: ahead } = rotated({ x: level.y, y: focalPxOf(photo, fovDeg) }, pitchDeg);
+  const { x, y: z } = rotated({ x: level.x, y: ahead }, turnDeg);
+  return { x, y: down, z };
 }
 
-function turned(a, b, degrees) {
-  const [cos, sin] = [Math.cos(toRadians(degrees)), Math.sin(toRadians(degrees))];
-  return [a * cos - b * sin, a * sin + b * cos];
+/** How far to the right of square the camera looks at the body: they are turned that far toward their own left. */
+export function bearingOf(photo, viewpoint) {
+  const { x, z } = rayThrough(viewpoint.centre, photo, viewpoint);
+  return toDegrees(Math.atan2(x, z));
 }
 
 /**
@@ -31,16 +31,11 @@ function turned(a, b, degrees) {
  * centre. `depth` is how far the point stands out of that plane toward the camera, in statures.
  */
 export function castOntoBody(photo, viewpoint) {
-  function rayOnBody(point) {
-    const ray = rayThrough(point, photo, viewpoint);
-    const [x, z] = turned(ray.x, ray.z, viewpoint.turnDeg);
-    return { x, y: ray.y, z };
-  }
-  const toCentre = rayOnBody(viewpoint.centre);
+  const toCentre = rayThrough(viewpoint.centre, photo, viewpoint);
   const scale = 1 / (Math.hypot(toCentre.x, toCentre.z) * viewpoint.stature);
 
   return (point, depth = 0) => {
-    const ray = rayOnBody(point);
+    const ray = rayThrough(point, photo, viewpoint);
     const reach = (scale * toCentre.z - depth) / ray.z;
     return { x: reach * ray.x - scale * toCentre.x, y: reach * ray.y - scale * toCentre.y };
   };

@@ -9,7 +9,9 @@ import { VIEWS } from "./views";
 function analyze(options, change = (landmarks) => landmarks, correction) {
   const figure = drawFigure(options);
   const analysis = analyzePosture(change(figure.landmarks), figure, correction);
-  const exactText = (each) => shownReading({ ...readingsOf(each, figure)[0], plusMinus: 0 }, 0).text;
+  // The figure's landmarks are its joints, and need none of the allowance for where a model sees them.
+  const onJoints = (each) => ({ ...each, points: each.points.map(({ x, y }) => ({ x, y })) });
+  const exactText = (each) => shownReading({ ...readingsOf(onJoints(each), figure)[0], plusMinus: 0 }, 0).text;
   const texts = analysis.measurements.map((each) => [titleOf(each), exactText(each)]);
   return { ...analysis, texts: Object.fromEntries(texts), titles: analysis.measurements.map(titleOf) };
 }

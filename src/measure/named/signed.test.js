@@ -4,7 +4,7 @@ import { placedOnFigure } from "../../../test/figureMeasurements";
 import { between, measurementAt, PHOTO, separatePixels, turned } from "../../../test/measurements";
 import { levelFromLine, levelFromRoll } from "../level";
 import { shownReadings } from "../readings";
-import { namingsFor, namedMeasurement } from "./catalog";
+import { bodyPointsOf, namingsFor, namedMeasurement } from "./catalog";
 import { signWordsOf } from "./signed";
 import { NAMED } from "./table";
 import { VIEWS } from "./views";
@@ -89,7 +89,7 @@ describe("for any points", () => {
   const anyMeasurement = (namings) =>
     fc.tuple(fc.constantFrom(...namings), separatePixels(5)).map(([naming, pixels]) => ({
       ...namedMeasurement(naming),
-      points: measurementAt(pixels).points.map((point, index) => turned(point, 0.37 * index)),
+      points: bodyPointsOf(naming).map((_, index) => turned(measurementAt(pixels).points[index], 0.37 * index)),
     }));
   const moved = (measurement, move) => ({ ...measurement, points: measurement.points.map(move) });
 

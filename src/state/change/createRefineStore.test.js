@@ -61,7 +61,14 @@ test("a sticker that is found late moves only a point that still lies where it w
 
 test("photos that would still be measured differently, or whose file is gone, are not offered", () => {
   const corrected = head(8, "left", 10, { by: "new" });
-  corrected.measurement.viewpoint = { pitchDeg: 0, fovDeg: 67, turnDeg: 0, centre: { x: 0.5, y: 0.5 }, stature: 1 };
+  corrected.measurement.viewpoint = {
+    pitchDeg: 0,
+    fovDeg: 67,
+    turnDeg: 0,
+    turnSdDeg: 2,
+    centre: { x: 0.5, y: 0.5 },
+    stature: 1,
+  };
   expect(refinablePairs(changeAmong([head(1, "left", 20), corrected]))).toEqual([]);
   expect(refinablePairs(changeAmong([head(1, "left", 20, { uri: null }), head(8, "left", 10)]))).toEqual([]);
 });
