@@ -1,0 +1,101 @@
+import { readFile } from "node:fs/promises";
+import path from "node:path";
+import { groups, sort } from "d3-array";
+import { addWeeks } from "date-fns/addWeeks";
+import { landmarksByName } from "../../../src/body/landmarks";
+import { changeBetween } from "../../../src/change/changeBetween";
+import { visitChanges } from "../../../src/change/history";
+import { shownValue } from "../../../src/measure/format";
+import { levelFromRoll } from "../../../src/measure/level";
+import { isFarLimb, namedMeasurement, namingsFor } from "../../../src/measure/named/catalog";
+import { landmarkNamesOf } from "../../../src/measure/named/proposals";
+import analyzePhoto, { detectInFull } from "../../../src/state/visits/analyzePhoto";
+import { readReview } from "../../../src/state/visits/readVisit";
+import createTestStorage from "../../../test/createTestStorage";
+
+const DECIMALS = 1;
+const FIRST_DAY = new Date(2020, 0, 1, 12);
+
+/** Gives a function that detects the pose on a stored photo. Each file is looked at once, however often it is stored. */
+export function createDetector(pose) {
+  const known = new Map();
+  return async (file, storedBytes) => {
+    if (!known.has(file)) known.set(file, await detectInFull(pose, { uri: storedBytes }));
+    return known.get(file);
+  };
+}
+
+/** Replaces a photo's measurements with all that `pixels`, by landmark, allow, as if each were a sticker. */
+async function placeStickers(storage, photo, pixels = {}) {
+  const { id, view, width, height, analysis } = photo;
+  const stickers = landmarksByName(
+    Object.entries(pixels).map(([landmark, [x, y]]) => ({ landmark, x: x / width, y: y / height })),
+  );
+  const placed = namingsFor(view)
+    .filter((naming) => !isFarLimb(naming) && landmarkNamesOf(naming).every((name) => stickers[name]))
+    .map((naming) => ({
+      ...namedMeasurement(naming),
+      mediaId: id,
+      viewpoint: analysis.viewpoint,
+      points: landmarkNamesOf(naming).map((name) => {
+        const { x, y } = stickers[name];
+        return { x, y, source: "manual", sticker: true };
+      }),
+    }));
+  const detected = await storage.measurements.forMedia(id);
+  const idOf = (one) => detected.find(({ name, side }) => name === one.name && side === one.side)?.id;
+  await storage.measurements.save(placed.map((one) => ({ ...one, id: idOf(one) })));
+}
+
+async function shownValues(storage, visitId) {
+  const { measured } = await readReview(storage, visitId);
+  const rows = visitChanges(measured, visitId, DECIMALS).map(({ value, sincePrevious }) => [
+    [value.name, value.side, value.index].filter(Boolean).join("."),
+    {
+      value: shownValue(value.value, DECIMALS, value.wraps),
+      // A first visit has nothing to differ from, so it gives what a like visit would have to.
+      changePlusMinus: shownValue((sincePrevious ?? changeBetween(value, value, DECIMALS)).plusMinus, 2),
+    },
+  ]);
+  return Object.fromEntries(rows);
+}
+
+async function readPerson(person, shots, { folder, detector, points }) {
+  const { device, storage } = await createTestStorage();
+  const { id: personId } = await storage.people.add({ name: String(person) });
+  const readings = [];
+  for (const [week, [visit, own]] of sort(
+    groups(shots, (shot) => shot.visit),
+    ([number]) => number,
+  ).entries()) {
+    let id;
+    for (const { file, view, rollDeg, pitchDeg, fovDeg } of own) {
+      const source = path.resolve(folder, file);
+      const camera = { camera: "back", deviceRollDeg: rollDeg, pitchDeg, fovDeg };
+      const photo = await storage.media.addPhoto(
+        { uri: await device.files.writeTemporary(path.basename(file), await readFile(source)) },
+        { ...camera, ...levelFromRoll(camera), personId, capturedAt: addWeeks(FIRST_DAY, week) },
+      );
+      id = await storage.visits.place({ id, personId, skipped: [] }, photo.id, view);
+      const detection = await detector(source, await device.files.read(photo.uri));
+      if (detection.outcome !== "found" || detection.rough)
+        console.error(`${file}: ${detection.cause ?? "no full pose"}`);
+      const pose = { detectPose: async (uri) => (await detector(uri, await device.files.read(uri))).landmarks };
+      await analyzePhoto({ storage, pose }, photo.id, { detection });
+      if (points) await placeStickers(storage, await storage.media.get(photo.id), points[file]);
+    }
+    readings.push({ person, visit, values: await shownValues(storage, id) });
+  }
+  return readings;
+}
+
+/**
+ * Takes a lab set's `shots` through the app's storage and visit analysis, a week between visits, and gives what each
+ * review shows. `points` are pixels by file and landmark.
+ */
+export async function readLabVisits(shots, options) {
+  const readings = [];
+  for (const [person, own] of groups(shots, (shot) => shot.person))
+    readings.push(...(await readPerson(person, own, options)));
+  return readings;
+}
