@@ -70,6 +70,27 @@ test.describe("on a small phone", () => {
   });
 });
 
+test.describe("at 320 points", () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test("every kind, Stickers, Redo and the person's name are in view", async ({ app, page }) => {
+    const measure = measuring(app);
+    await measure.openFigure();
+    await measure.measureAngle();
+    await page.evaluate(async () => {
+      const { people, media, measurements } = window.stanceline.storage;
+      const [{ photo }] = await measurements.withPhotos();
+      await media.update(photo.id, { personId: (await people.add({ name: "Ada Obi" })).id });
+    });
+    await measure.drag(CORNER, 20, 0);
+    await app.tap("Undo");
+    const stickers = page.getByRole("switch", { name: "Stickers" });
+    for (const part of [app.button("Named measurement"), app.button("Redo"), app.text("Ada Obi"), stickers]) {
+      await expect(part).toBeInViewport({ ratio: 1 });
+    }
+  });
+});
+
 test("pinch, pan, double tap and wheel zoom; a tap lands under the finger and dots keep their size", async ({
   app,
   page,
@@ -223,6 +244,7 @@ test("points can be placed while a slow detector runs out its time", async ({ ap
   await app.tap("Detect pose");
   await measure.tapAt(CORNER);
   await expect(app.text("No pose found — place points manually")).toBeVisible();
+  await expect(app.page.getByText("Detection took longer than 10 seconds.")).toBeVisible();
   await expect(app.text("1 point placed")).toBeVisible();
 });
 

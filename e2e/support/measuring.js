@@ -2,6 +2,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { expect } from "@playwright/test";
 import sharp from "sharp";
 import { drawFigure } from "../../dev/figure";
+import { SECOND_TAP_MS } from "../../src/utils/doubleTap";
 
 /** The drawn figure as a `file` to import, beside its true `points`. */
 export async function figurePhoto(options) {
@@ -57,6 +58,9 @@ export function measuring(app, pane = 0) {
   }
 
   async function tapAt(...places) {
+    // A tap as the photo opens is taken for the second half of the one that opened it.
+    const shownFor = await photo.evaluate((element) => performance.now() - (element.firstSeen ??= performance.now()));
+    await pause(Math.max(0, SECOND_TAP_MS - shownFor));
     for (const place of places) {
       const finger = await onPage(place);
       await stroke(() => [finger], { steps: 0 });

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from "react-native";
 import { KINDS } from "../../measure/kinds";
-import { displayNameOf, isSure } from "../../body/landmarks";
-import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
-import { selected } from "../../state/measure/selectors";
-import useOfferedLandmarks from "../../state/measure/useOfferedLandmarks";
+import { displayNameOf, isSure, offerOrder } from "../../body/landmarks";
+import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
+import { offeredPose, selected } from "../../state/measure/selectors";
 import { colors, radius, space, TARGET } from "../../theme";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";
@@ -18,7 +17,7 @@ function Landmark({ point, order, onPress }) {
     <Touchable
       label={isSure(point) ? name : `${name}, unsure`}
       selected={order > 0}
-      haptic="heavy"
+      haptic={null}
       onPress={onPress}
       style={[styles.landmark, !isSure(point) && styles.unsure]}
     >
@@ -36,7 +35,9 @@ function Landmark({ point, order, onPress }) {
 /** The detected landmarks by name, to pick in order. Picking one again takes it back. */
 export default function LandmarkModal({ onClose }) {
   const actions = useMeasureActions();
-  const landmarks = useOfferedLandmarks();
+  const pose = useMeasure(offeredPose);
+  const refining = useMeasure(({ search }) => Boolean(search?.quick));
+  const landmarks = pose ? offerOrder(pose.landmarks, pose.view) : [];
   const { kind, points } = useMeasure(selected);
   const { minPoints, maxPoints } = KINDS[kind];
   const count = minPoints === maxPoints ? minPoints : `${minPoints} to ${maxPoints}`;
@@ -50,8 +51,14 @@ export default function LandmarkModal({ onClose }) {
           return <Landmark key={point.landmark} point={point} order={index + 1} onPress={onPress} />;
         })}
       </View>
-      <Button label="Choose another person" icon="people" tone="plain" onPress={() => actions.setMode("person")} />
-      <Button label="Hide landmarks" icon="eye-off" tone="plain" onPress={actions.hideLandmarks} />
+      <Button
+        label="Choose another person"
+        icon="people"
+        tone="plain"
+        disabled={refining}
+        onPress={actions.askForPerson}
+      />
+      <Button label="Hide landmarks" icon="eye-off" tone="plain" onPress={actions.cancel} />
     </ChooserModal>
   );
 }

@@ -1,69 +1,99 @@
+import { useRef } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { saveProblem } from "../../measure/angles";
-import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
-import { savable, selected } from "../../state/measure/selectors";
-import useAndroidBack from "../../state/useAndroidBack";
+import { canSave, isFinished, savable, selected } from "../../state/measure/selectors";
+import { now, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useTextScale from "../../state/useTextScale";
-import { isTablet } from "../../theme";
+import { isTablet, TARGET } from "../../theme";
+import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 
 // A narrower row, or one under large text, has room only for "Save"; the whole name is still spoken.
 const WHOLE_NAME_FROM = 375;
 
-export default function MeasureActions({ wide, detection, saving, levelling }) {
-  const actions = useMeasureActions();
-  const mode = useMeasure((state) => state.mode);
-  const detecting = useMeasure((state) => state.detecting?.purpose);
-  const toSave = useMeasure((state) => savable(state).length);
-  const finished = useMeasure((state) => !saveProblem(selected(state), state.photo));
-  const cramped = useWindowDimensions().width / useTextScale() < WHOLE_NAME_FROM;
-  const leave = () => actions.setMode("measure");
-  const cancel = mode === "level" ? levelling.cancel : leave;
-  useAndroidBack(mode === "measure" ? null : cancel);
+/** These buttons replace one another, and the second half of a double tap must not press the one that came. */
+function useFirstTapOnly() {
+  const last = useRef({});
+  return (action) =>
+    ({ nativeEvent: { pageX, pageY } = {} } = {}) => {
+      const { time, x, y, action: before } = last.current;
+      const isSecondTap = now() - time < SECOND_TAP_MS && Math.hypot(pageX - x, pageY - y) < TARGET / 2;
+      if (isSecondTap && action !== before) return;
+      last.current = { time: now(), x: pageX, y: pageY, action };
+      action();
+    };
+}
 
-  if (mode !== "measure") {
+/** The panel's last row. One button is filled: Analyze, until there is something to save. */
+export default function MeasureActions({ step, wide }) {
+  const actions = useMeasureActions();
+  const mode = useMeasure((state) => state.mode.type);
+  const purpose = useMeasure(({ search }) => search?.purpose);
+  const saving = useMeasure((state) => Boolean(state.saving));
+  const toSave = useMeasure((state) => savable(state).length);
+  const isSavable = useMeasure(canSave);
+  const finished = useMeasure((state) => isFinished(selected(state), state.photo));
+  const refining = useMeasure(({ search }) => Boolean(search?.quick));
+  const cramped = useWindowDimensions().width / useTextScale() < WHOLE_NAME_FROM;
+  const once = useFirstTapOnly();
+
+  if (mode === "level" || mode === "person") {
     return (
       <ActionRow>
-        <Button label="Cancel" tone="neutral" size="compact" onPress={cancel} />
-        {mode === "level" && <Button label="Done" icon="checkmark" tone="success" size="compact" onPress={leave} />}
+        <Button label="Cancel" tone="neutral" size="compact" onPress={once(actions.cancel)} />
+        {mode === "level" && (
+          <Button
+            label="Done"
+            icon="checkmark"
+            tone="success"
+            size="compact"
+            disabled={step.id !== "levelled"}
+            onPress={once(actions.finishLevel)}
+          />
+        )}
       </ActionRow>
     );
   }
 
-  const button = (label, props) => (
+  const button = (label, icon, action, props) => (
     <Button
-      key={props.icon}
+      key={icon}
       label={label}
+      icon={icon}
+      tone="neutral"
       size="stacked"
-      style={[styles.button, !wide && !cramped && styles.fitted]}
+      onPress={once(action)}
+      style={[styles.button, !wide && styles.fitted]}
       {...props}
     />
   );
+  const reviewing = mode === "review";
+  const analyzing = reviewing ? refining || purpose === "review" : purpose === "review" && !refining;
   const finding = [
-    button("Detect pose", { icon: "scan", busy: detecting === "offer", onPress: detection.detectPose }),
-    button(wide || isTablet ? "Analyze posture" : "Analyze", {
-      "aria-label": "Analyze posture",
-      icon: "body",
-      busy: detecting === "analyze",
-      onPress: detection.analyze,
-    }),
+    reviewing && !analyzing
+      ? button("Other person", "people", actions.askForPerson, { "aria-label": "Choose another person" })
+      : button(wide || isTablet ? "Analyze posture" : "Analyze", "body", actions.analyze, {
+          "aria-label": "Analyze posture",
+          tone: isSavable ? "neutral" : "action",
+          busy: analyzing,
+        }),
+    reviewing
+      ? button("Cancel", "close-circle", actions.cancel)
+      : button("Detect pose", "scan", actions.detectPose, { busy: purpose === "pick" }),
   ];
   const keeping = [
-    button("Save image", {
-      icon: "image",
-      tone: "neutral",
-      disabled: !finished || saving.busy,
-      onPress: saving.saveImage,
-    }),
-    button(toSave > 1 ? `Save all ${toSave}` : cramped ? "Save" : "Save measurement", {
-      "aria-label": toSave > 1 ? `Save all ${toSave} measurements` : "Save measurement",
-      icon: "checkmark-circle",
-      tone: "success",
-      busy: saving.busy,
-      disabled: toSave === 0,
-      onPress: saving.save,
-    }),
+    button("Save image", "image", actions.saveImage, { disabled: !finished || saving }),
+    button(
+      toSave > 1 ? `Save all ${toSave}` : cramped ? "Save" : "Save measurement",
+      "checkmark-circle",
+      actions.save,
+      {
+        "aria-label": toSave > 1 ? `Save all ${toSave} measurements` : "Save measurement",
+        tone: isSavable ? "success" : "neutral",
+        busy: saving,
+        disabled: !isSavable,
+      },
+    ),
   ];
 
   const rows = wide ? [finding, keeping] : [[...finding, ...keeping]];

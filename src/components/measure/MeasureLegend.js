@@ -1,26 +1,47 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
-import { isSaved } from "../../state/measure/selectors";
-import { useEntries, useDragged } from "../../state/measure/useEntries";
+import { isAsked } from "../../state/measure/draft";
+import { isMeasuring, isSaved, selected } from "../../state/measure/selectors";
+import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useSettings from "../../state/useSettings";
 import { colors, radius } from "../../theme";
 import Legend from "../stage/Legend";
 import LegendReadings from "../stage/LegendReadings";
 import LegendRow from "../stage/LegendRow";
-import DeleteButton from "./DeleteButton";
+import IconButton from "../ui/IconButton";
+import Text from "../ui/Text";
+import { pointName } from "./PointTargets";
 
-function LiveReadings({ measurement, ...rest }) {
-  return <LegendReadings measurement={useDragged(measurement) ?? measurement} {...rest} />;
+export function DeleteButton(props) {
+  const { remove } = useMeasureActions();
+  const { name, points } = useMeasure(selected);
+  const measuring = useMeasure(isMeasuring);
+  const disabled = !measuring || (points.length === 0 && !name);
+  return (
+    <IconButton
+      label="Delete measurement"
+      icon="trash-outline"
+      color={colors.white}
+      disabled={disabled}
+      onPress={remove}
+      {...props}
+    />
+  );
 }
 
-const LiveRow = memo(function LiveRow({ open, onDelete, ...entry }) {
+function LiveReadings({ measurement, ...rest }) {
+  const dragged = useDragged(measurement);
+  if (!isAsked(measurement)) return <LegendReadings measurement={dragged ?? measurement} {...rest} />;
+  return <Text variant="label" color={colors.white}>{`${pointName(measurement, measurement.askIndex)} needed`}</Text>;
+}
+
+const LiveRow = memo(function LiveRow({ open, withDelete, ...entry }) {
   const { measurement, quiet } = entry;
   const actions = useMeasureActions();
   const photo = useMeasure((state) => state.photo);
   const decimals = useSettings((settings) => settings.decimals);
   const saved = useMeasure((state) => isSaved(state, measurement));
-  const started = measurement.points.length > 0;
+  const started = measurement.points.length > 0 && !isAsked(measurement);
   return (
     <LegendRow
       entry={entry}
@@ -32,15 +53,15 @@ const LiveRow = memo(function LiveRow({ open, onDelete, ...entry }) {
       selected={!quiet}
       onPress={open ? () => actions.select(measurement.id) : undefined}
     >
-      {onDelete && <DeleteButton tone="plain" onPress={onDelete} />}
+      {withDelete && <DeleteButton tone="plain" />}
     </LegendRow>
   );
 });
 
 /** Every measurement on the photo when `open`; otherwise only the selected one. */
-export default function MeasureLegend({ open, onDelete, style }) {
-  const entries = useEntries();
-  const renderRow = (entry) => <LiveRow {...entry} open={open} onDelete={entry.quiet ? null : onDelete} />;
+export default function MeasureLegend({ open, withDelete, style }) {
+  const entries = useAnnotations();
+  const renderRow = (entry) => <LiveRow {...entry} open={open} withDelete={withDelete && !entry.quiet} />;
   if (open) return <Legend entries={entries} renderRow={renderRow} style={style} />;
   return (
     <View role="group" aria-label="Angles" style={[styles.closed, style]}>

@@ -1,55 +1,52 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { VIEWS } from "../../measure/named/views";
 import { PRECISION_NOTE } from "../../measure/precision";
 import useRecordActions from "../../state/library/useRecordActions";
-import { useMeasure, useMeasureStore } from "../../state/measure/MeasureContext";
-import { savable } from "../../state/measure/selectors";
-import useSettings from "../../state/useSettings";
-import { formatDateTime } from "../../utils/dates";
+import { canSave, isMeasuring, needsView } from "../../state/measure/selectors";
+import { useMeasure, useMeasureStore } from "../../state/measure/useMeasure";
+import { formatTakenAt } from "../../utils/dates";
+import ViewChooserModal from "../named/ViewChooserModal";
 import Card from "../ui/Card";
 import ChooserModal from "../ui/ChooserModal";
 import Row from "../ui/Row";
-import SwitchRow from "../ui/SwitchRow";
 import Text from "../ui/Text";
 
+const VIEWPOINT_NOTE =
+  "A value marked with a cube is corrected for viewpoint, so it can differ from the angle in the picture.";
+
 /** What is needed too seldom to take room from the photo. */
-export default function MeasureMenu({ onSave, onClose }) {
+export default function MeasureMenu({ onClose }) {
+  const store = useMeasureStore();
+  const { save, chooseView } = store.getState().actions;
   const photo = useMeasure((state) => state.photo);
-  const stickers = useSettings((settings) => settings.stickers);
-  const update = useSettings((settings) => settings.update);
+  const view = useMeasure(({ draft }) => draft.view);
+  const hasView = useMeasure((state) => isMeasuring(state) && (Boolean(state.draft.view) || needsView(state)));
+  const hasSaved = useMeasure(({ saved }) => Object.keys(saved).length > 0);
+  const mustSave = useMeasure(canSave);
+  const corrected = useMeasure(({ draft }) => draft.measurements.some(({ viewpoint }) => viewpoint));
   const { textOptions } = useRecordActions();
   const navigation = useNavigation();
-  const store = useMeasureStore();
-  const hasSaved = useMeasure((state) => Object.keys(state.saved).length > 0);
-  const mustSave = useMeasure((state) => savable(state).length > 0);
+  const [choosingView, setChoosingView] = useState(false);
 
   async function exportAll() {
-    if (mustSave && !(await onSave())) return;
+    if (mustSave && !(await save())) return;
     navigation.navigate("Export", { measurementIds: Object.keys(store.getState().saved) });
   }
 
-  const closeAnd = (action) => () => {
+  const closeAnd = (action) => (choice) => {
     onClose();
-    action(photo);
+    action(choice);
   };
 
+  if (choosingView) return <ViewChooserModal view={view} onChoose={closeAnd(chooseView)} onClose={onClose} />;
   return (
-    <ChooserModal
-      title={photo.label || "Photo"}
-      message={formatDateTime(photo.capturedAt)}
-      closeLabel="Done"
-      onClose={onClose}
-    >
+    <ChooserModal title={photo.label || "Photo"} message={formatTakenAt(photo)} closeLabel="Done" onClose={onClose}>
       {photo.note && <Text centered>{photo.note}</Text>}
       <Card rows>
-        <SwitchRow
-          icon="radio-button-on"
-          title="Stickers"
-          subtitle="Snap points to the centre of round stickers"
-          value={stickers}
-          onChange={(value) => update({ stickers: value })}
-        />
-      </Card>
-      <Card rows>
+        {hasView && (
+          <Row icon="eye" title="Change view" subtitle={VIEWS[view]?.title} onPress={() => setChoosingView(true)} />
+        )}
         {(hasSaved || mustSave) && (
           <Row
             icon="share-outline"
@@ -63,7 +60,7 @@ export default function MeasureMenu({ onSave, onClose }) {
         ))}
       </Card>
       <Text variant="caption" centered>
-        {PRECISION_NOTE}
+        {corrected ? `${PRECISION_NOTE} ${VIEWPOINT_NOTE}` : PRECISION_NOTE}
       </Text>
     </ChooserModal>
   );

@@ -1,25 +1,144 @@
-import { useRef } from "react";
-import { useMeasure } from "../../state/measure/MeasureContext";
-import usePlacing from "../../state/measure/usePlacing";
+import keyBy from "lodash/keyBy";
+import { useMemo, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { isSure } from "../../body/landmarks";
+import { BONES } from "../../body/parts";
+import { circle, handlesOf, lineTo, moveTo } from "../../overlay/steps";
+import { lineSteps, strokesOf } from "../../overlay/strokes";
+import { isAsked, isComplete } from "../../state/measure/draft";
+import { levelLineOf } from "../../state/measure/levelling";
+import { isMeasuring, offeredPose, selected, shownLandmarks } from "../../state/measure/selectors";
+import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
+import useSettings from "../../state/useSettings";
+import { colors } from "../../theme";
+import LiveStrokes from "../stage/LiveStrokes";
+import Loupe from "../stage/Loupe";
 import PhotoStage from "../stage/PhotoStage";
-import EditOverlay from "./EditOverlay";
-import LandmarkLayer from "./LandmarkLayer";
-import LevelOverlay from "./LevelOverlay";
+import { STAGE_SCALE, useStage } from "../stage/StageContext";
+import StageOverlay from "../stage/StageOverlay";
 import PointTargets from "./PointTargets";
 
-export default function MeasureStage({ insets, detection, levelling }) {
-  const photo = useMeasure((state) => state.photo);
-  const mode = useMeasure((state) => state.mode);
-  const overlay = useRef(null);
-  const placing = usePlacing({ overlay, detection, levelling });
+const SKELETON = ["shoulders", "pelvis", "flank", "upperArm", "forearm", "thigh", "shin", "foot"].flatMap((name) =>
+  BONES[name].map(({ ends }) => ends),
+);
+
+function landmarkStrokes(pose, box) {
+  const sure = keyBy(pose.landmarks.filter(isSure), "landmark");
+  const bones = SKELETON.filter(([a, b]) => sure[a] && sure[b]).flatMap(([a, b]) => [moveTo(sure[a]), lineTo(sure[b])]);
+  const shown = shownLandmarks(pose, box);
+  const dots = (wanted) =>
+    shown.filter((one) => isSure(one) === wanted).map((one) => moveTo(one, circle(4.5 * STAGE_SCALE)));
+  return [
+    {
+      key: "bones",
+      steps: bones,
+      paint: { fill: "none", stroke: colors.white, strokeOpacity: 0.55, strokeWidth: 1.25 },
+    },
+    { key: "unsure", steps: dots(false), paint: { fill: colors.muted, stroke: colors.mutedOnBlack, opacity: 0.7 } },
+    { key: "sure", steps: dots(true), paint: { fill: colors.white, stroke: colors.action, strokeWidth: 2 } },
+  ].filter(({ steps }) => steps.length > 0);
+}
+
+/** The detected landmarks that can be picked, on a faint skeleton. Unsure ones are grey and stand alone. */
+function Landmarks() {
+  const { box, settled } = useStage();
+  const pose = useMeasure(offeredPose);
+  const strokes = useMemo(() => pose && landmarkStrokes(pose, settled), [pose, settled]);
+  if (!strokes) return null;
   return (
-    <PhotoStage photo={photo} insets={insets} label={photo.label || "Photo"} {...placing}>
-      {mode === "level" && <LevelOverlay />}
-      {mode === "measure" && (
+    <View testID="landmarks" aria-hidden style={StyleSheet.absoluteFill}>
+      <LiveStrokes strokes={strokes} box={box} />
+    </View>
+  );
+}
+
+/** A measurement that waits for one point: dashed, with a ring around detection's guess, and without a value. */
+function AskedLines({ measurement, color }) {
+  const { box, drag } = useStage();
+  const handles = handlesOf(measurement);
+  const guess = handles[measurement.askIndex];
+  const ring = [moveTo(guess, circle(13 * STAGE_SCALE))];
+  const dashed = { fill: "none", strokeWidth: 2.5, strokeDasharray: "5 5", strokeLinecap: "round" };
+  const dots = handles.filter((one) => one !== guess).map((one) => moveTo(one, circle(4 * STAGE_SCALE)));
+  const strokes = [
+    { key: "line", steps: lineSteps(measurement, handles), paint: { ...dashed, stroke: color } },
+    { key: "dots", steps: dots, paint: { fill: color, stroke: colors.white } },
+    { key: "shade", steps: ring, paint: { fill: "none", stroke: colors.legend, strokeWidth: 5 } },
+    { key: "guess", steps: ring, paint: { ...dashed, stroke: colors.amber } },
+  ];
+  return <LiveStrokes strokes={strokes} box={box} drag={drag} />;
+}
+
+const unlessAsked = (annotation) =>
+  isAsked(annotation.measurement)
+    ? { ...annotation, measurement: { ...annotation.measurement, points: [] } }
+    : annotation;
+
+function Measurements({ overlayRef }) {
+  const photo = useMeasure((state) => state.photo);
+  const decimals = useSettings((settings) => settings.decimals);
+  const annotations = useAnnotations();
+  const drawn = useMemo(() => annotations.map(unlessAsked), [annotations]);
+  const bright = annotations.find(({ quiet }) => !quiet);
+  const { measurement, color } = bright;
+  const dragged = useDragged(measurement);
+  return (
+    <>
+      <StageOverlay
+        ref={overlayRef}
+        entries={drawn}
+        moving={dragged && unlessAsked({ ...bright, measurement: { ...measurement, points: dragged.points } })}
+        photo={photo}
+        decimals={decimals}
+        // Other measurements' numbers could hide the spot that is being looked for.
+        quietLabels={isComplete(measurement)}
+      />
+      {isAsked(measurement) && <AskedLines measurement={measurement} color={color} />}
+      <Loupe photo={photo} measurement={measurement} color={color} />
+    </>
+  );
+}
+
+/** The line along a door frame that levels the photo. */
+function LevelLine({ photo, line }) {
+  const { box, drag } = useStage();
+  const annotation = { measurement: levelLineOf(line), color: colors.level };
+  const strokes = strokesOf(annotation, handlesOf(annotation.measurement), [], STAGE_SCALE);
+  return (
+    <>
+      <LiveStrokes strokes={strokes} box={box} drag={drag} />
+      <Loupe photo={photo} {...annotation} />
+    </>
+  );
+}
+
+/** The photo, with what the mode draws on it. */
+export default function MeasureStage({ insets }) {
+  const actions = useMeasureActions();
+  const photo = useMeasure((state) => state.photo);
+  const line = useMeasure(({ mode }) => mode.line);
+  const measurement = useMeasure((state) => isMeasuring(state) && selected(state));
+  const handles = useMemo(() => handlesOf(measurement || levelLineOf(line ?? [])), [measurement, line]);
+  const overlay = useRef(null);
+  return (
+    <PhotoStage
+      photo={photo}
+      insets={insets}
+      label={photo.label || "Photo"}
+      handles={handles}
+      onTap={(tap) => actions.tap({ ...tap, touchedId: overlay.current?.measurementAt(tap) })}
+      onTapTakenBack={actions.takeTapBack}
+      onGrab={actions.grab}
+      onDrag={actions.drag}
+      onDragTakenBack={actions.putBack}
+      onDrop={actions.drop}
+    >
+      {line && <LevelLine photo={photo} line={line} />}
+      {measurement && (
         <>
-          <LandmarkLayer />
+          <Landmarks />
           <PointTargets />
-          <EditOverlay overlayRef={overlay} />
+          <Measurements overlayRef={overlay} />
         </>
       )}
     </PhotoStage>

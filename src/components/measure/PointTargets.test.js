@@ -3,11 +3,11 @@ import { AccessibilityInfo } from "react-native";
 import { makeMutable } from "react-native-reanimated";
 import { createStore } from "zustand";
 import { AppContext } from "../../state/AppContext";
+import createDialogStore from "../../state/createDialogStore";
 import createMeasureStore from "../../state/measure/createMeasureStore";
-import { MeasureContext } from "../../state/measure/MeasureContext";
+import { MeasureContext } from "../../state/measure/useMeasure";
 import { StageContext } from "../stage/StageContext";
-import Announcer from "./Announcer";
-import PointTargets from "./PointTargets";
+import PointTargets, { Announcer } from "./PointTargets";
 
 test("a screen reader moves a point by one pixel and hears the new angle", () => {
   const photo = { id: "photo", width: 200, height: 200 };
@@ -16,8 +16,8 @@ test("a screen reader moves a point by one pixel and hears the new angle", () =>
     [0, 0.5],
     [0.5, 0.5],
   ].map(([x, y]) => ({ x, y, source: "manual" }));
-  const store = createMeasureStore({ photo, measurements: [{ id: "a", kind: "angle", points }] });
-  const app = { device: {}, stores: { settings: createStore(() => ({ decimals: 1 })) } };
+  const app = { device: {}, stores: { dialogs: createDialogStore(), settings: createStore(() => ({ decimals: 1 })) } };
+  const store = createMeasureStore(app, { photo, measurements: [{ id: "a", kind: "angle", points }] });
   const stage = { box: makeMutable({ x: 0, y: 0, width: 200, height: 200 }), drag: makeMutable(null) };
   const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
   render(

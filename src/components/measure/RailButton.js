@@ -4,8 +4,9 @@ import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
-/** A square control beside the photo, with a few characters of `text` over an icon. */
-export default function RailButton({ icon, text, fill = colors.fillOnBlack, ink = colors.white, ...rest }) {
+/** A small control in the header or beside the photo: a word of `text` over an icon. Green when `on`. */
+export default function RailButton({ icon, text, on, ...rest }) {
+  const [fill, ink] = on ? [colors.level, colors.black] : [colors.fillOnBlack, colors.white];
   return (
     <Touchable style={[styles.button, { backgroundColor: fill }]} {...rest}>
       <Text variant="small" color={ink} maxFontSizeMultiplier={1.3} figures>
@@ -22,6 +23,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     alignItems: "center",
     justifyContent: "center",
+    paddingHorizontal: 3,
     borderRadius: radius.field,
   },
 });

@@ -1,21 +1,28 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import { REFERENCES } from "../../measure/kinds";
-import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
-import nextStep from "../../state/measure/nextStep";
+import { nextIndexOf } from "../../state/measure/draft";
 import { offersLandmarks, selected } from "../../state/measure/selectors";
+import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useTextScale from "../../state/useTextScale";
-import { scaled, space, type } from "../../theme";
+import { hintColors, radius, scaled, space, TARGET, type } from "../../theme";
 import PointDiagram from "../named/PointDiagram";
+import ViewChooserModal from "../named/ViewChooserModal";
+import NudgePad from "../stage/NudgePad";
+import Button from "../ui/Button";
 import Hint from "../ui/Hint";
 import IconButton from "../ui/IconButton";
 import Pills from "../ui/Pills";
+import Text from "../ui/Text";
+import Touchable from "../ui/Touchable";
 import Glyph from "./Glyph";
 import LandmarkModal from "./LandmarkModal";
+import { pointName } from "./PointTargets";
 
-/** Two lines of a hint. */
-export const STEP_HEIGHT = 46;
+// Two lines of a hint.
+const STEP_HEIGHT = 46;
+// A longer hint needs the room of its icon.
+const ICON_UP_TO = 44;
 
 const REFERENCE_OPTIONS = Object.entries(REFERENCES).map(([value, label]) => ({
   value,
@@ -23,52 +30,164 @@ const REFERENCE_OPTIONS = Object.entries(REFERENCES).map(([value, label]) => ({
   glyph: (ink) => <Glyph name={value} color={ink} />,
 }));
 
-/** What to do next, with the few controls that belong to that step. */
-export default function StepRow() {
+/** Moves the chosen point a pixel at a time. */
+function NudgeRow({ step }) {
   const actions = useMeasureActions();
-  const step = useMeasure(useShallow(nextStep));
   const measurement = useMeasure(selected);
-  const withControls = useMeasure((state) => state.mode === "measure") && !step.fillsRow;
-  const picking = useMeasure(offersLandmarks);
-  const detected = useMeasure((state) => state.picking || Boolean(state.sheet.analysis));
-  const textScale = useTextScale();
-  const room = {
-    flexBasis: scaled(120) * textScale,
-    minHeight: scaled(STEP_HEIGHT) + 1 + 2 * type.caption.lineHeight * (textScale - 1),
-  };
-  const [listOpen, setListOpen] = useState(false);
-  if (listOpen && !picking) setListOpen(false);
+  const index = useMeasure((state) => state.pointIndex);
+  const enlarged = useTextScale() > 1;
+  const { text, fill } = hintColors[step.tone];
 
-  const isTilt = measurement.kind === "tilt" && !measurement.name;
   return (
-    <View style={styles.row}>
-      {withControls && <PointDiagram measurement={measurement} size={STEP_HEIGHT} />}
-      <Hint tone={step.tone} icon={step.text.length > 44 || isTilt ? null : undefined} style={[styles.hint, room]}>
-        {step.text}
-      </Hint>
-      {withControls && isTilt && (
+    <View style={[styles.nudging, { backgroundColor: fill }]}>
+      <Touchable
+        label={`Next after point ${index + 1}`}
+        onPress={() => actions.selectPoint((index + 1) % measurement.points.length)}
+        style={[styles.name, enlarged && styles.ownLine]}
+      >
+        <Text variant="label" color={text}>
+          Point {index + 1}
+        </Text>
+        <Text variant="small" color={text} numberOfLines={enlarged ? undefined : 1}>
+          {step.text ?? pointName(measurement, index) ?? "1 pixel a tap"}
+        </Text>
+      </Touchable>
+      <NudgePad color={text} onNudge={(dx, dy) => actions.nudge(index, dx, dy)} />
+      <IconButton
+        label="Done nudging"
+        icon="checkmark-circle"
+        tone="plain"
+        color={text}
+        onPress={() => actions.selectPoint(null)}
+      />
+    </View>
+  );
+}
+
+function StopButton() {
+  const { stopSearch } = useMeasureActions();
+  return <IconButton label="Stop detecting" icon="close" tone="neutral" onPress={stopSearch} />;
+}
+
+function ViewButton() {
+  const { chooseView } = useMeasureActions();
+  const hasPills = useMeasure(({ mode }) => mode.type === "review");
+  const [open, setOpen] = useState(false);
+  function choose(view) {
+    setOpen(false);
+    chooseView(view);
+  }
+  if (hasPills) return null;
+  return (
+    <>
+      <Button label="View" aria-label="Choose view" tone="neutral" size="compact" onPress={() => setOpen(true)} />
+      {open && <ViewChooserModal onChoose={choose} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function LandmarkButton() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton label="Landmark list" icon="list" tone="neutral" onPress={() => setOpen(true)} />
+      {open && <LandmarkModal onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const isTilt = ({ kind, name }) => kind === "tilt" && !name;
+
+/** A Tilt's reference, and what goes with detected landmarks. */
+function PlainControls() {
+  const actions = useMeasureActions();
+  const measurement = useMeasure(selected);
+  const detected = useMeasure(({ mode }) => mode.type === "pick");
+  const refining = useMeasure(({ search }) => Boolean(search?.quick));
+  const picking = useMeasure(offersLandmarks);
+  return (
+    <>
+      {isTilt(measurement) && (
         <Pills
+          fitted
           label="Reference"
           options={REFERENCE_OPTIONS}
           value={measurement.reference}
           onChange={actions.chooseReference}
         />
       )}
-      {withControls && detected && !isTilt && (
+      {detected && !isTilt(measurement) && (
         <IconButton
           label="Choose another person"
           icon="people"
           tone="neutral"
-          onPress={() => actions.setMode("person")}
+          disabled={refining}
+          onPress={actions.askForPerson}
         />
       )}
-      {picking && <IconButton label="Landmark list" icon="list" tone="neutral" onPress={() => setListOpen(true)} />}
-      {listOpen && <LandmarkModal onClose={() => setListOpen(false)} />}
+      {picking && <LandmarkButton />}
+    </>
+  );
+}
+
+const CONTROLS = {
+  search: StopButton,
+  view: ViewButton,
+  ...Object.fromEntries(["place", "adjust", "saved", "notice"].map((id) => [id, PlainControls])),
+};
+
+function HintRow({ step: { id, tone, text, cause } }) {
+  const measurement = useMeasure(selected);
+  const textScale = useTextScale();
+  const room = {
+    flexBasis: scaled(120) * textScale,
+    minHeight: scaled(STEP_HEIGHT) + 1 + 2 * type.caption.lineHeight * (textScale - 1),
+  };
+  const Controls = CONTROLS[id];
+  const crowded = text.length > ICON_UP_TO || cause || Controls;
+  return (
+    <View style={styles.row}>
+      {id === "point" && <PointDiagram measurement={measurement} index={nextIndexOf(measurement)} size={STEP_HEIGHT} />}
+      <Hint tone={tone} icon={crowded ? null : undefined} style={[styles.hint, room]}>
+        {cause ? (
+          <>
+            <Text variant="caption" color={hintColors[tone].text}>
+              {text}
+            </Text>
+            {`\n${cause}`}
+          </>
+        ) : (
+          text
+        )}
+      </Hint>
+      {Controls && <Controls />}
     </View>
   );
+}
+
+/** What to do next, with the few controls that belong to that step. */
+export default function StepRow({ step }) {
+  return step.id === "nudge" ? <NudgeRow step={step} /> : <HintRow step={step} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs + 2 },
   hint: { flexGrow: 1, flexShrink: 1 },
+  nudging: {
+    minHeight: scaled(STEP_HEIGHT) + 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    alignItems: "center",
+    borderRadius: radius.hint,
+  },
+  name: { flexGrow: 1, flexBasis: 0, minHeight: TARGET, justifyContent: "center", paddingLeft: space.s + 2 },
+  ownLine: {
+    flexBasis: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    alignItems: "baseline",
+    columnGap: space.s,
+  },
 });

@@ -1,33 +1,110 @@
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useMeasure, useMeasureActions } from "../../state/measure/MeasureContext";
-import { offersLandmarks } from "../../state/measure/selectors";
-import { scaled, space } from "../../theme";
+import { useState } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
+import { KINDS } from "../../measure/kinds";
+import { ANGLE_COLORS, LINE_COLORS } from "../../overlay/palette";
+import { isWork } from "../../state/measure/draft";
+import { isMeasuring, knownView, selected } from "../../state/measure/selectors";
+import stepOf from "../../state/measure/step";
+import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
+import useTextScale from "../../state/useTextScale";
+import { scaled, space, textScales } from "../../theme";
+import NamedChooserModal from "../named/NamedChooserModal";
 import ViewPills from "../named/ViewPills";
 import IconButton from "../ui/IconButton";
-import KindPills from "./KindPills";
+import Pills from "../ui/Pills";
+import Glyph from "./Glyph";
 import MeasureActions from "./MeasureActions";
-import NudgeRow from "./NudgeRow";
 import StepRow from "./StepRow";
 
 // Room for the chosen pill's glow, which the scroller would cut off.
 const GLOW = scaled(6);
+// On a narrower screen, Redo would hide the last kind.
+const REDO_IN_PANEL_FROM = 360;
 
-/** The panel's three rows. Their content changes with the work, but their height does not, so the photo holds still. */
-export default function Tools(props) {
+const plain = (kind, color) => ({
+  value: kind,
+  label: KINDS[kind].title,
+  color,
+  glyph: (ink) => <Glyph name={kind} color={ink} />,
+});
+
+const KIND_OPTIONS = [
+  plain("angle", ANGLE_COLORS[0]),
+  plain("consecutive", ANGLE_COLORS[1]),
+  plain("tilt", LINE_COLORS[0]),
+  {
+    value: "named",
+    label: "Named",
+    name: "Named measurement",
+    color: LINE_COLORS[2],
+    glyph: (ink) => <Glyph name="named" color={ink} />,
+  },
+];
+
+function NamedChooser({ onClose }) {
+  const { startNamed } = useMeasureActions();
+  const view = useMeasure(knownView);
+  const measuredView = useMeasure(({ draft }) => draft.measurements.find((one) => one.name && isWork(one))?.view);
+  function onChoose(naming) {
+    onClose();
+    startNamed(naming);
+  }
+  return <NamedChooserModal view={view} measuredView={measuredView} onChoose={onChoose} onClose={onClose} />;
+}
+
+function KindPills({ disabled }) {
+  const { chooseKind } = useMeasureActions();
+  const value = useMeasure((state) => (selected(state).name ? "named" : selected(state).kind));
+  const [choosing, setChoosing] = useState(false);
+  const onChange = (kind) => (kind === "named" ? setChoosing(true) : chooseKind(kind));
+  return (
+    <>
+      <Pills
+        oneRow
+        label="Kind of measurement"
+        options={KIND_OPTIONS}
+        value={value}
+        disabled={disabled}
+        onChange={onChange}
+      />
+      {choosing && <NamedChooser onClose={() => setChoosing(false)} />}
+    </>
+  );
+}
+
+const useRedoInPanel = () =>
+  useWindowDimensions().width / Math.min(useTextScale(), textScales.bar) >= REDO_IN_PANEL_FROM;
+const canRedo = (state) => isMeasuring(state) && state.future.length > 0;
+
+function Redo(props) {
+  const { redo } = useMeasureActions();
+  return <IconButton label="Redo" icon="arrow-redo" disabled={!useMeasure(canRedo)} onPress={redo} {...props} />;
+}
+
+/** Redo where the panel has no room for it: above the panel, while there is something to redo. */
+export function FloatingRedo({ style }) {
+  const inPanel = useRedoInPanel();
+  return useMeasure(canRedo) && !inPanel && <Redo tone="dark" style={style} />;
+}
+
+/** The panel's three rows. Their content changes with the step, but their height does not, so the photo holds still. */
+export default function Tools({ wide }) {
   const actions = useMeasureActions();
-  const measuring = useMeasure((state) => state.mode === "measure");
-  const view = useMeasure((state) => !offersLandmarks(state) && state.sheet.analysis?.view);
-  const nudging = useMeasure((state) => state.pointIndex !== null);
-  const canUndo = useMeasure((state) => state.past.length > 0);
-  const canRedo = useMeasure((state) => state.future.length > 0);
+  const step = useMeasure(useShallow(stepOf));
+  const measuring = useMeasure(isMeasuring);
+  const reviewing = useMeasure(({ mode }) => mode.type === "review");
+  const view = useMeasure(({ draft }) => draft.view);
+  const canUndo = useMeasure(({ past }) => past.length > 0);
+  const withRedo = useRedoInPanel();
 
   return (
     <>
       <View style={styles.row}>
         {/* Under large text the pills scroll, since more rows of them would shrink the photo. */}
         <ScrollView horizontal bounces={false} style={styles.pills} contentContainerStyle={styles.strip}>
-          {view && measuring ? (
-            <ViewPills value={view} onChange={actions.correctView} style={styles.views} />
+          {reviewing ? (
+            <ViewPills oneRow value={view} onChange={actions.chooseView} style={styles.views} />
           ) : (
             <KindPills disabled={!measuring} />
           )}
@@ -39,16 +116,10 @@ export default function Tools(props) {
           disabled={!measuring || !canUndo}
           onPress={actions.undo}
         />
-        <IconButton
-          label="Redo"
-          icon="arrow-redo"
-          tone="plain"
-          disabled={!measuring || !canRedo}
-          onPress={actions.redo}
-        />
+        {withRedo && <Redo tone="plain" />}
       </View>
-      {nudging ? <NudgeRow /> : <StepRow />}
-      <MeasureActions {...props} />
+      <StepRow step={step} />
+      <MeasureActions step={step} wide={wide} />
     </>
   );
 }

@@ -1,24 +1,56 @@
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { useMeasure } from "../../state/measure/MeasureContext";
-import useDetection from "../../state/measure/useDetection";
-import useLeaveGuard from "../../state/measure/useLeaveGuard";
-import useLevelling from "../../state/measure/useLevelling";
-import useSaving from "../../state/measure/useSaving";
-import { SHORT_SCREEN } from "../../theme";
-import { formatDate } from "../../utils/dates";
+import { formatSigned } from "../../measure/format";
+import { isLevelled } from "../../measure/level";
+import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
+import useDialogs from "../../state/useDialogs";
+import useSettings from "../../state/useSettings";
+import { SHORT_SCREEN, space } from "../../theme";
+import { formatTaken } from "../../utils/dates";
+import OwnerChip from "../stage/OwnerChip";
 import IconButton from "../ui/IconButton";
 import StagePage from "../ui/StagePage";
-import Announcer from "./Announcer";
 import Disclaimer from "./Disclaimer";
-import LevelChip from "./LevelChip";
 import MeasureMenu from "./MeasureMenu";
 import MeasureStage from "./MeasureStage";
-import SidePanel from "./SidePanel";
-import StackedPanels from "./StackedPanels";
-import Tools from "./Tools";
+import { SidePanel, StackedPanels } from "./Panels";
+import { Announcer } from "./PointTargets";
+import RailButton from "./RailButton";
 
 const WIDE_FROM = 700;
+
+/** The level correction in force, if any. */
+function LevelButton() {
+  const { chooseLevel } = useMeasureActions();
+  const photo = useMeasure((state) => state.photo);
+  const decimals = useSettings((settings) => settings.decimals);
+  const correction = isLevelled(photo) ? formatSigned(photo.levelDeg, decimals) : null;
+  const label = correction ? `Level ${correction}` : "Set level";
+  return (
+    <RailButton label={label} text={correction ?? "Level"} icon="git-commit" on={correction} onPress={chooseLevel} />
+  );
+}
+
+function StickersSwitch() {
+  const on = useSettings((settings) => settings.stickers);
+  const update = useSettings((settings) => settings.update);
+  const { toast } = useDialogs();
+  function toggle() {
+    update({ stickers: !on });
+    if (!on) toast("Points snap to round stickers");
+  }
+  return (
+    <RailButton
+      role="switch"
+      aria-checked={on}
+      label="Stickers"
+      text="Stickers"
+      icon={on ? "radio-button-on" : "radio-button-off"}
+      on={on}
+      onPress={toggle}
+    />
+  );
+}
 
 /** The Measure screen once its photo is loaded. */
 export default function Workspace() {
@@ -30,43 +62,46 @@ export default function Workspace() {
   const [menuOpen, setMenuOpen] = useState(false);
   const [insets, setInsets] = useState(null);
 
-  const detection = useDetection();
-  const levelling = useLevelling();
-  const saving = useSaving(detection);
-  useLeaveGuard(saving.save);
-
-  const tools = <Tools wide={wide} detection={detection} saving={saving} levelling={levelling} />;
-  const actions = (
+  const controls = (
     <>
-      <LevelChip inRail={short} onPress={levelling.open} />
-      <IconButton label="More" icon="ellipsis-horizontal" tone="dark" onPress={() => setMenuOpen(true)} />
+      <LevelButton />
+      <StickersSwitch />
+      <IconButton
+        label="More"
+        icon="ellipsis-horizontal"
+        tone="dark"
+        style={styles.more}
+        onPress={() => setMenuOpen(true)}
+      />
     </>
   );
+  // The person's name takes the date's line, and the date stands in for a missing label.
+  const heading = photo.personId
+    ? {
+        title: photo.label || (photo.undated ? "Measure" : formatTaken(photo)),
+        chip: <OwnerChip personId={photo.personId} />,
+      }
+    : { title: photo.label || "Measure", subtitle: formatTaken(photo) };
 
   return (
     <StagePage
       headless={short}
-      title={photo.label || "Measure"}
-      subtitle={formatDate(photo.capturedAt)}
-      actions={actions}
+      {...heading}
+      actions={<View style={styles.controls}>{controls}</View>}
       footer={<Disclaimer />}
     >
       <View style={styles.row}>
-        {(wide || insets) && <MeasureStage insets={wide ? null : insets} detection={detection} levelling={levelling} />}
-        {wide ? (
-          <SidePanel onDelete={saving.remove}>{tools}</SidePanel>
-        ) : (
-          <StackedPanels rail={short && actions} onInsets={setInsets} onDelete={saving.remove}>
-            {tools}
-          </StackedPanels>
-        )}
+        {(wide || insets) && <MeasureStage insets={wide ? null : insets} />}
+        {wide ? <SidePanel /> : <StackedPanels rail={short && controls} onInsets={setInsets} />}
       </View>
       <Announcer />
-      {menuOpen && <MeasureMenu onSave={saving.save} onClose={() => setMenuOpen(false)} />}
+      {menuOpen && <MeasureMenu onClose={() => setMenuOpen(false)} />}
     </StagePage>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row" },
+  controls: { flexDirection: "row", gap: space.xs },
+  more: { alignSelf: "center" },
 });

@@ -1,74 +1,60 @@
 import { Fragment, useState } from "react";
 import { isDetectable, namedTitle, namesFor } from "../../measure/named/catalog";
 import { NAMED } from "../../measure/named/table";
-import { SIDES, VIEWS } from "../../measure/named/views";
+import { SIDES } from "../../measure/named/views";
 import ChooserCard from "../ui/ChooserCard";
 import ChooserModal from "../ui/ChooserModal";
+import Hint from "../ui/Hint";
 import Pills from "../ui/Pills";
 import Text from "../ui/Text";
-import BodyPicture from "./BodyPicture";
 import MeasurementPicture from "./MeasurementPicture";
+import ViewChooserModal from "./ViewChooserModal";
 import ViewPills from "./ViewPills";
 
-const BUST = { x: 0, y: 21, side: 52 };
 const LIMBS = Object.entries(SIDES).map(([value, side]) => ({ value, label: `${side} limb` }));
 const GROUPS = [
-  { title: "On bony points", detectable: false },
-  { title: "Joints and body lines", detectable: true },
+  { title: "By hand only", detectable: false },
+  { title: "By hand or with Detect pose", detectable: true },
 ];
+const ADVICE = { hip_level: "Detection cannot follow it. Use Pelvic level, whose points can be felt" };
 
-// Every sign depends on the view, so an unknown one is asked for and never assumed.
-function ViewChooser({ onChoose, onClose }) {
-  return (
-    <ChooserModal title="Which side does the photo show?" onClose={onClose}>
-      {Object.entries(VIEWS).map(([view, { title, facing }]) => (
-        <ChooserCard
-          key={view}
-          title={title}
-          label={`${title} view`}
-          subtitle={facing}
-          glyph={<BodyPicture view={view} frame={BUST} />}
-          onPress={() => onChoose(view)}
-        />
-      ))}
-    </ChooserModal>
-  );
-}
-
-function Chooser({ view: knownView, onChoose, onClose }) {
+/**
+ * Picks a `{ name, side, view }` to place. `view` is the photo's, where it is known, and `measuredView` is that of the
+ * named measurements on it.
+ */
+export default function NamedChooserModal({ view: knownView, measuredView, onChoose, onClose }) {
   const [{ view, limb }, setChosen] = useState({ view: knownView });
   const chooseView = (chosen) => setChosen({ view: chosen });
-  if (!view) return <ViewChooser onChoose={chooseView} onClose={onClose} />;
+  // Every sign depends on the view, so an unknown one is asked for and never assumed.
+  if (!view) return <ViewChooserModal onChoose={chooseView} onClose={onClose} />;
 
   const side = limb ?? (view === "left" ? "left" : "right");
-  const choices = namesFor(view).map((name) => ({ name, side: NAMED[name].sided ? side : null, view }));
+  const namings = namesFor(view).map((name) => ({ name, side: NAMED[name].sided ? side : null, view }));
   return (
     <ChooserModal title="Named measurements" onClose={onClose}>
       <ViewPills value={view} onChange={chooseView} />
+      {measuredView && measuredView !== view && (
+        <Hint tone="caution">A photo has one view, so this changes it for every measurement on the photo.</Hint>
+      )}
       <Pills label="Limb" options={LIMBS} value={side} onChange={(chosen) => setChosen({ view, limb: chosen })} />
       {GROUPS.map(({ title, detectable }) => (
         <Fragment key={title}>
           <Text role="heading" aria-level={3} variant="small">
             {title}
           </Text>
-          {choices
-            .filter(({ name }) => isDetectable(name) === detectable)
-            .map((choice) => (
+          {namings
+            .filter(({ name }) => isDetectable(name, view) === detectable)
+            .map((naming) => (
               <ChooserCard
-                key={choice.name}
-                title={namedTitle(choice)}
-                subtitle={NAMED[choice.name].summary}
-                glyph={<MeasurementPicture choice={choice} />}
-                onPress={() => onChoose(choice)}
+                key={naming.name}
+                title={namedTitle(naming)}
+                subtitle={ADVICE[naming.name] ?? NAMED[naming.name].summary}
+                glyph={<MeasurementPicture choice={naming} />}
+                onPress={() => onChoose(naming)}
               />
             ))}
         </Fragment>
       ))}
     </ChooserModal>
   );
-}
-
-/** Picks a `{ name, side, view }` to place by hand. `view` is the photo's, where it is known. */
-export default function NamedChooserModal({ visible = true, ...props }) {
-  return visible ? <Chooser {...props} /> : null;
 }

@@ -1,8 +1,10 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { needsReference } from "../../measure/kinds";
 import { shownReadings } from "../../measure/readings";
 import { colors, space, textScales } from "../../theme";
 import counted from "../../utils/counted";
+import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 
 const Aside = memo(function Aside({ children }) {
@@ -13,7 +15,7 @@ const Aside = memo(function Aside({ children }) {
   );
 });
 
-const Reading = memo(function Reading({ place, value, plusMinus, variant }) {
+const Reading = memo(function Reading({ place, value, plusMinus, corrected, variant }) {
   return (
     <View style={styles.reading}>
       {place && <Aside>{place}</Aside>}
@@ -27,15 +29,23 @@ const Reading = memo(function Reading({ place, value, plusMinus, variant }) {
       >
         {value}
       </Text>
-      <Aside>{plusMinus}</Aside>
+      <View style={styles.margin}>
+        <Aside>{plusMinus}</Aside>
+        {corrected && (
+          <View accessible role="img" aria-label="Corrected for viewpoint">
+            <Icon name="cube-outline" size={12} color={colors.mutedOnBlack} />
+          </View>
+        )}
+      </View>
     </View>
   );
 });
 
 /** A measurement's angles with their ±. When `brief`, a named chain gives figures in place of its phrases. */
 export default function LegendReadings({ measurement, photo, decimals, brief }) {
-  const { name, points } = measurement;
+  const { name, points, viewpoint } = measurement;
   const readings = shownReadings(measurement, photo, decimals);
+  const placeOf = (index) => (needsReference(measurement.kind) ? `P${index + 1}–${index + 2}` : `P${index + 1}`);
   const alone = readings.length === 1;
   const inWords = Boolean(name) && (alone || !brief);
   return (
@@ -48,9 +58,10 @@ export default function LegendReadings({ measurement, photo, decimals, brief }) 
       {readings.map(({ pointIndex, text, valueText, levelledText, plusMinusText }) => (
         <Reading
           key={pointIndex}
-          place={alone || inWords ? null : `P${pointIndex + 1}`}
+          place={alone || inWords ? null : placeOf(pointIndex)}
           value={name && !inWords ? valueText : text}
           plusMinus={plusMinusText}
+          corrected={Boolean(viewpoint)}
           variant={alone && !name && !levelledText ? "subtitle" : "label"}
         />
       ))}
@@ -62,4 +73,5 @@ const styles = StyleSheet.create({
   readings: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s },
   reading: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: space.xs },
   value: { flexShrink: 1 },
+  margin: { flexDirection: "row", alignItems: "center", gap: 3 },
 });

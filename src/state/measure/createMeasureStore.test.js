@@ -1,230 +1,372 @@
-import fc from "fast-check";
-import { drawFigure } from "../../../dev/figure";
-import { KINDS } from "../../measure/kinds";
-import { identityOf, namedMeasurement } from "../../measure/named/catalog";
-import { shownReadings } from "../../measure/readings";
-import { LANDMARKS } from "../../pose/blazePose/landmarks";
-import createMeasureStore from "./createMeasureStore";
-import nextStep from "./nextStep";
-import { offersLandmarks, savable, selected, unsaved } from "./selectors";
+import createTestStorage from "../../../test/createTestStorage";
+import openMeasure, { figureAt } from "../../../test/openMeasure";
+import { namedMeasurement } from "../../measure/named/catalog";
+import { SECOND_TAP_MS } from "../../utils/doubleTap";
+import { canSave, hasUnsaved, offersLandmarks } from "./selectors";
 
-const photo = { id: "photo", width: 1200, height: 1600, levelDeg: null };
-const at = (x, y) => ({ x, y, source: "manual" });
-const detect = (options) => drawFigure(options).landmarks.filter(({ landmark }) => LANDMARKS.includes(landmark));
-const front = detect({ view: "front", pose: { shoulderLevel: 4 } });
-const side = detect({ view: "right" });
-const shifted = (landmarks, dx) => landmarks.map((point) => ({ ...point, x: point.x + dx }));
-const xOf = (landmarks, name) => landmarks.find(({ landmark }) => landmark === name).x;
+const at = (x, y) => ({ x, y });
+const FIVE = [at(0.1, 0.1), at(0.1, 0.3), at(0.3, 0.3), at(0.3, 0.5), at(0.1, 0.6)];
+const THREE = FIVE.slice(0, 3);
+const OTHER_THREE = [at(0.8, 0.1), at(0.8, 0.3), at(0.9, 0.5)];
+const front = figureAt(0, { view: "front" });
+const side = figureAt(0, { view: "right" });
 
-function open(options) {
-  let lastId = 0;
-  const store = createMeasureStore({ photo, measurements: [], createId: () => `m${++lastId}`, ...options });
-  const { actions } = store.getState();
-  return {
-    ...actions,
-    state: store.getState,
-    current: () => selected(store.getState()),
-    all: () => store.getState().sheet.measurements,
-    placeAngle: () => [at(0.2, 0.2), at(0.2, 0.5), at(0.7, 0.5)].forEach(actions.place),
-    save() {
-      const sent = savable(store.getState());
-      actions.markSaved(
-        sent,
-        sent.map((one) => ({ ...one })),
-      );
-    },
-  };
-}
+let library;
+beforeAll(async () => {
+  library = await createTestStorage();
+});
+const open = async (options) => openMeasure(library, (await library.addPhoto()).id, options);
 
-test("undo and redo step through each placement and drag, and undoing an edit leaves nothing unsaved", () => {
-  const work = open();
-  work.placeAngle();
-  work.drop(1, at(0.3, 0.5));
-  work.undo();
-  expect(work.current().points[1].x).toBe(0.2);
-  work.undo();
-  expect(work.current().points).toHaveLength(2);
-  work.redo();
-  work.redo();
-  expect(work.current().points[1].x).toBe(0.3);
+describe("placing by hand", () => {
+  test("only the actions can change the store", async () => {
+    expect((await open()).store.setState).toBeUndefined();
+  });
 
-  work.save();
-  work.nudge(0, 1, 0);
-  expect(work.current().points[0].x * photo.width).toBeCloseTo(241);
-  expect(unsaved(work.state())).toHaveLength(1);
-  work.undo();
-  expect(unsaved(work.state())).toEqual([]);
+  test("undo and redo step through each placement and drag, and undoing an edit leaves nothing unsaved", async () => {
+    const work = await open();
+    work.tap(...THREE);
+    work.drag(1, at(0.2, 0.4));
+    work.undo();
+    expect(work.current().points).toMatchObject(THREE);
+    work.undo();
+    expect(work.current().points).toHaveLength(2);
+    work.redo();
+    work.redo();
+    expect(work.current().points[1]).toMatchObject(at(0.2, 0.4));
+
+    await work.press("save");
+    work.nudge(0, 1, 0);
+    expect(work.current().points[0].x * work.state().photo.width).toBeCloseTo(31);
+    expect(hasUnsaved(work.state())).toBe(true);
+    work.undo();
+    expect(hasUnsaved(work.state())).toBe(false);
+  });
+
+  test("Horizontal after a saved vertical Tilt starts a second one", async () => {
+    const work = await open();
+    work.chooseKind("tilt");
+    work.tap(...THREE);
+    await work.press("save");
+    work.chooseReference("horizontal");
+    work.tap(...OTHER_THREE);
+    await work.press("save");
+    expect(await work.stored()).toMatchObject([
+      { kind: "tilt", reference: "vertical", points: THREE },
+      { kind: "tilt", reference: "horizontal", points: OTHER_THREE },
+    ]);
+  });
+
+  test("a saved Tilt takes no further points, even after a nudge", async () => {
+    const work = await open();
+    work.chooseKind("tilt");
+    work.tap(...THREE);
+    await work.press("save");
+    work.nudge(0, 1, 0);
+    work.tap(...OTHER_THREE);
+    expect(work.all()[0].points).toHaveLength(3);
+  });
+
+  test("changing the kind and back keeps points 4 and 5", async () => {
+    const work = await open();
+    work.chooseKind("consecutive");
+    work.tap(...FIVE);
+    work.chooseKind("angle");
+    expect(work.all()).toMatchObject([{ kind: "angle", points: THREE }]);
+    work.chooseKind("tilt");
+    expect(work.all()).toMatchObject([{ kind: "tilt", reference: "vertical", points: FIVE }]);
+  });
+
+  test("a point moved while its measurement is being written stays unsaved", async () => {
+    const work = await open();
+    work.tap(...THREE);
+    const stop = library.storage.subscribe(() => work.drag(0, at(0.2, 0.2)));
+    await work.press("save");
+    stop();
+    expect([work.current().points[0], (await work.stored())[0].points[0]]).toMatchObject([at(0.2, 0.2), THREE[0]]);
+    expect(canSave(work.state())).toBe(true);
+  });
+
+  test("a snap to a sticker is one undo, and leaves the prompt for the next point in view", async () => {
+    const work = await open({ findSticker: async (point) => ({ ...point, x: 0.41, sticker: true }) });
+    work.startNamed({ name: "pelvic_tilt", view: "right" });
+    work.tap(at(0.4, 0.5));
+    await work.settle();
+    expect(work.current().points).toMatchObject([{ x: 0.41, sticker: true }]);
+    expect(work.step().text).toMatch(/^Tap the right ASIS/);
+    work.undo();
+    expect(work.current().points).toMatchObject([{ x: 0.4 }]);
+  });
+
+  test("prompted measurements follow one another as each is saved or skipped, and can replace a saved one", async () => {
+    const names = ["craniovertebral_angle", "thoracic_curve", "pelvic_tilt"];
+    const prompts = names.map((name) => namedMeasurement({ name, view: "right" }));
+    const work = await open({ prompts });
+    expect(work.step().text).toMatch(/^Tap the C7/);
+    work.tap(...side.spots("c7", "right_ear"));
+    await work.press("save");
+    expect(work.current().name).toBe("thoracic_curve");
+    await work.press("remove");
+    expect(work.all().map(({ name }) => name)).toEqual(["craniovertebral_angle", "pelvic_tilt"]);
+
+    const [{ id, mediaId }] = await work.stored();
+    const again = await openMeasure(library, mediaId, { prompts: [{ ...prompts[0], id }] });
+    again.tap(at(0.4, 0.3), at(0.5, 0.2));
+    await again.press("save");
+    expect(await again.stored()).toMatchObject([{ points: [at(0.4, 0.3), at(0.5, 0.2)] }]);
+  });
+
+  test("what is saved or deleted elsewhere shows, beside the work in progress", async () => {
+    const work = await open();
+    const elsewhere = await openMeasure(library, work.state().photo.id);
+    work.tap(THREE[0]);
+    elsewhere.tap(...OTHER_THREE);
+    await elsewhere.press("save");
+    work.receive(await work.read());
+    expect(work.all()).toMatchObject([{ points: [THREE[0]] }, { points: OTHER_THREE }]);
+    await elsewhere.press("remove", "Delete");
+    work.receive(await work.read());
+    expect(work.all()).toMatchObject([{ points: [THREE[0]] }]);
+  });
 });
 
-test("a draft changes kind with its points, while a saved measurement is left alone", () => {
-  const work = open();
-  work.placeAngle();
-  work.chooseKind("tilt");
-  expect(work.all()).toMatchObject([{ kind: "tilt", reference: "vertical", points: { length: 3 } }]);
-  work.save();
-  work.chooseKind("angle");
-  expect(work.all()).toMatchObject([{ kind: "tilt" }, { kind: "angle", reference: null, points: [] }]);
+describe("leaving", () => {
+  test("one stray point leaves Save and leave on offer, and says that it is left out", async () => {
+    const work = await open();
+    work.tap(...THREE);
+    work.chooseKind("angle");
+    work.tap(at(0.9, 0.9));
+    const leaving = work.mayLeave();
+    expect(work.dialog().message).toMatch(/leaves out the unfinished/);
+    await work.answer("Save and leave");
+    expect(await leaving).toBe(true);
+    expect(await work.stored()).toMatchObject([{ points: THREE }]);
+  });
+
+  test("closing the screen stops the detector", async () => {
+    const work = await open({ late: true });
+    work.analyze();
+    work.close();
+    expect(work.searches[0].signal.aborted).toBe(true);
+  });
 });
 
-test("a point moved while its measurement is being written stays unsaved", () => {
-  const work = open();
-  work.placeAngle();
-  const sent = savable(work.state());
-  work.drop(0, at(0.1, 0.1));
-  work.markSaved(sent, [{ ...sent[0] }]);
-  expect(unsaved(work.state())).toMatchObject([{ points: { 0: { x: 0.1 } } }]);
+describe("double taps", () => {
+  test("the second half of the one that opened the photo places nothing", async () => {
+    const work = await open({ openedAt: 0 });
+    work.clock.now = 300;
+    work.tap(THREE[0]);
+    work.clock.now = SECOND_TAP_MS;
+    work.tap(THREE[1]);
+    expect(work.current().points).toMatchObject([THREE[1]]);
+  });
+
+  test("one on the bin deletes one proposal", async () => {
+    const work = await open({ people: [front] });
+    await work.press("analyze");
+    const { length } = work.all();
+    for (const time of [0, 200]) {
+      work.clock.now = time;
+      await work.press("remove");
+    }
+    expect(work.all()).toHaveLength(length - 1);
+    work.clock.now = 1000;
+    await work.press("remove");
+    expect(work.all()).toHaveLength(length - 2);
+  });
+
+  test("one on the photo leaves no point, and loses no detection that arrived between its halves", async () => {
+    const work = await open({ people: [front], late: true });
+    work.analyze();
+    work.tap(THREE[0]);
+    await work.finish();
+    work.takeTapBack();
+    expect(work.step().id).toBe("review");
+    expect(work.all().filter(({ name }) => !name)).toEqual([]);
+  });
 });
 
-test("the refined pose moves picked points, also in the history, but not one that the user has moved", () => {
-  const work = open();
-  work.offer(shifted(side, 0.01));
-  ["right_hip", "right_knee", "right_ankle"].forEach(work.pick);
-  work.drop(1, at(0.6, 0.7));
-  work.refine(side);
-  expect(work.current().points.map(({ x }) => x)).toEqual([xOf(side, "right_hip"), 0.6, xOf(side, "right_ankle")]);
-  work.undo();
-  expect(work.current().points[1]).toMatchObject({ x: xOf(side, "right_knee"), source: "pose" });
+describe("level", () => {
+  const DOOR_FRAME = [at(0.1, 0.1), at(0.14, 0.9)];
+
+  test("Done refuses a line that is missing or too short", async () => {
+    const work = await open();
+    await work.press("chooseLevel");
+    for (const end of [at(0.1, 0.1), at(0.11, 0.15)]) {
+      work.tap(end);
+      expect(await work.press("finishLevel")).toBe(false);
+      expect(work.step().id).toBe("level");
+    }
+    expect(work.step().text).toBe("Place the two points further apart");
+    expect((await work.read()).photo.levelDeg).toBeNull();
+  });
+
+  test.each([
+    ["cancel", [], null],
+    ["finishLevel", [], expect.closeTo(2.15)],
+    ["mayLeave", ["Save and leave"], expect.closeTo(2.15)],
+  ])("a usable line shows at once, and %s settles it", async (action, answers, levelDeg) => {
+    const work = await open();
+    await work.press("chooseLevel");
+    work.tap(...DOOR_FRAME);
+    expect([work.state().photo.levelDeg, (await work.read()).photo.levelDeg]).toEqual([expect.closeTo(2.15), null]);
+    await work.press(action, ...answers);
+    expect([work.state().photo, (await work.read()).photo]).toMatchObject([{ levelDeg }, { levelDeg }]);
+    expect(work.step().id).toBe("place");
+  });
 });
 
-test("refining proposals keeps the moved points, the deletions and the selection", () => {
-  const work = open();
-  work.analyze(shifted(front, 0.01));
-  const [head, shoulders] = work.all();
-  work.remove(head);
-  work.select(shoulders.id);
-  work.drop(0, at(0.3, 0.3));
-  work.refine(front);
-  expect(work.all().map(({ name }) => name)).not.toContain("head_tilt");
-  expect(work.current()).toMatchObject({ id: shoulders.id, points: [{ x: 0.3 }, { x: xOf(front, "left_shoulder") }] });
+describe("detection", () => {
+  test.each([
+    ["nobody", (work) => work.finish([]), null],
+    ["a failure", (work) => work.fail(new Error("no model")), "Detection could not run (no model)."],
+  ])("after %s, points can be placed by hand", async (_, end, cause) => {
+    for (const action of ["detectPose", "analyze"]) {
+      const work = await open({ late: true });
+      work[action]();
+      await end(work);
+      expect(work.step()).toMatchObject({ text: "No pose found — place points manually", cause });
+      work.tap(...THREE);
+      expect(await work.press("save")).toBe(true);
+    }
+  });
+
+  test.each(["detectPose", "analyze"])("a late result of %s waits for the end of a drag", async (action) => {
+    const work = await open({ people: [front], late: true });
+    work.tap(...THREE);
+    work[action]();
+    const drop = work.hold(1);
+    await work.first();
+    await work.finish();
+    expect(work.state().mode.type).toBe("edit");
+    drop(at(0.2, 0.4));
+    await work.settle();
+    expect(work.state().draft.pose.landmarks).toEqual(front.landmarks);
+    expect(work.current().points).toMatchObject([THREE[0], at(0.2, 0.4), THREE[2]]);
+  });
+
+  test("the refined pose moves picked points, also in the history, but not one that the user has moved", async () => {
+    const work = await open({ people: [side], late: true });
+    const leg = ["right_hip", "right_knee", "right_ankle"];
+    const [hip, knee, ankle] = side.spots(...leg);
+    work.detectPose();
+    await work.first();
+    leg.forEach(work.pick);
+    work.drag(1, at(0.6, 0.7));
+    await work.finish();
+    expect(work.current().points).toMatchObject([hip, at(0.6, 0.7), ankle]);
+    work.undo();
+    expect(work.current().points[1]).toMatchObject({ ...knee, source: "pose" });
+  });
+
+  test("refining keeps moved points, deletions and the selection, and Save waits for it", async () => {
+    const work = await open({ people: [front], late: true });
+    work.analyze();
+    await work.first();
+    work.select(work.named("head_tilt").id);
+    await work.press("remove");
+    work.select(work.named("shoulder_level").id);
+    work.drag(0, at(0.4, 0.3));
+    await work.press("save");
+    expect(await work.stored()).toEqual([]);
+    await work.finish();
+    expect((await work.stored()).map(({ name }) => name)).not.toContain("head_tilt");
+    expect(await work.stored()).toContainEqual(work.current());
+    expect(work.current().points).toMatchObject([at(0.4, 0.3), ...front.spots("left_shoulder")]);
+  });
+
+  test("when the closer look finds nobody, only a proposal that was adjusted stays", async () => {
+    const work = await open({ people: [front], late: true });
+    work.analyze();
+    await work.first();
+    work.drag(0, at(0.45, 0.15));
+    await work.finish([]);
+    expect(work.all()).toMatchObject([{ points: { 0: at(0.45, 0.15) } }]);
+    expect(work.step().text).toMatch(/^No pose found/);
+  });
+
+  test("Analyze can be stopped while it searches, and cancelled once it has proposed", async () => {
+    const work = await open({ people: [front], late: true });
+    work.tap(...THREE);
+    const before = work.all();
+    work.analyze();
+    work.stopSearch();
+    await work.finish();
+    expect([work.searches[0].signal.aborted, work.all()]).toEqual([true, before]);
+
+    work.analyze();
+    await work.finish();
+    work.chooseView("back");
+    work.cancel();
+    expect([work.step().id, work.state().draft.view, work.all()]).toEqual(["adjust", null, before]);
+    work.undo();
+    expect([work.step().id, work.state().draft.view]).toEqual(["review", "back"]);
+  });
+
+  test("the detector runs once for Analyze and Detect pose together", async () => {
+    const work = await open({ people: [front] });
+    await work.press("analyze");
+    await work.press("save");
+    work.detectPose();
+    expect([offersLandmarks(work.state()), work.searches.length]).toEqual([true, 1]);
+  });
+
+  test("Detect pose fills a joint angle, but never bony points or Hip level", async () => {
+    const work = await open({ people: [side] });
+    work.startNamed({ name: "craniovertebral_angle", view: "right" });
+    await work.press("detectPose");
+    expect([work.current().points, offersLandmarks(work.state())]).toEqual([[], false]);
+    expect(work.step().text).toMatch(/^Detection cannot find these points/);
+    work.startNamed({ name: "knee_angle", side: "right", view: "right" });
+    expect(work.current().points.map(({ landmark }) => landmark)).toEqual(["right_hip", "right_knee", "right_ankle"]);
+
+    const facing = await open({ people: [front] });
+    await facing.press("detectPose");
+    facing.startNamed({ name: "hip_level", view: "front" });
+    expect(facing.current().points).toEqual([]);
+  });
 });
 
-test("proposals go when the closer look finds nobody, and another person inherits no moved point", () => {
-  const work = open();
-  work.analyze(front);
-  work.drop(0, at(0.3, 0.3));
-  work.analyze(shifted(front, 0.25), { anotherPerson: true });
-  expect(work.all().flatMap(({ points }) => points.map(({ source }) => source))).not.toContain("manual");
-  work.refine([]);
-  expect(unsaved(work.state())).toEqual([]);
-});
+describe("one unsure point", () => {
+  const hidden = (point) => (point.landmark === "right_hip" ? { ...point, confidence: 0.3 } : point);
+  const people = [{ landmarks: side.landmarks.map(hidden) }];
+  const [hip] = side.spots("right_hip");
 
-test("correcting the view swaps left and right, and analysing again repeats nothing that is saved", () => {
-  const work = open();
-  const shoulders = () =>
-    shownReadings(
-      work.all().find(({ name }) => name === "shoulder_level"),
-      photo,
-      0,
-    )[0].text;
-  work.analyze(front);
-  expect(shoulders()).toBe("Right shoulder lower 4°");
-  work.correctView("back");
-  expect(shoulders()).toBe("Left shoulder lower 4°");
-  work.save();
-  work.analyze(front);
-  expect(work.all()).toHaveLength(6);
-  expect(nextStep(work.state()).text).toBe("Nothing more to propose for this view");
-});
+  test("is asked for once, and finishes every measurement that lacked it", async () => {
+    const work = await open({ people });
+    await work.press("analyze");
+    expect(work.step()).toMatchObject({ id: "point", text: expect.stringMatching(/^Right hip not seen clearly/) });
+    work.tap(at(hip.x + 0.02, hip.y));
+    work.drag(
+      work.current().points.findIndex(({ source }) => source === "manual"),
+      hip,
+    );
+    await work.press("save");
+    const byName = Object.fromEntries((await work.stored()).map((one) => [one.name, one.points]));
+    const placed = { ...hip, source: "manual" };
+    expect(byName).toMatchObject({ trunk_lean: [placed, { source: "pose" }], knee_angle: { 0: placed } });
+  });
 
-test.each([
-  ["back", front],
-  ["left", side],
-])("correcting the view to %s after saving gives what correcting it before would have", (view, landmarks) => {
-  const [before, after] = [open(), open()];
-  for (const work of [before, after]) work.analyze(landmarks);
-  after.save();
-  after.analyze(landmarks);
-  for (const work of [before, after]) work.correctView(view);
+  test("is never saved as it was guessed", async () => {
+    const work = await open({ people });
+    await work.press("analyze");
+    work.nudge(1, 1, 0);
+    await work.press("save");
+    const points = (await work.stored()).flatMap((one) => one.points);
+    expect(points.length).toBeGreaterThan(0);
+    expect(points.filter(({ landmark }) => landmark === "right_hip")).toEqual([]);
+  });
 
-  const byIdentity = (work) => Object.fromEntries(work.all().map((one) => [identityOf(one), [one.view, one.points]]));
-  expect(byIdentity(after)).toEqual(byIdentity(before));
-  expect(savable(after.state()).map(({ id }) => id)).toEqual(Object.keys(after.state().saved));
-});
+  test("is asked for in a measurement chosen by name, and when a visit's review sends for it", async () => {
+    const work = await open({ people });
+    await work.press("detectPose");
+    work.startNamed({ name: "knee_angle", side: "right", view: "right" });
+    expect(work.step().text).toBe("Right hip not seen clearly. Tap where it is.");
 
-test("a corrected view holds when the photo is opened again, and leaves another person's measurements alone", () => {
-  const first = open();
-  first.analyze(shifted(front, -0.25));
-  first.correctView("back");
-  const work = open({ measurements: first.all().map((one) => ({ ...one, id: `saved ${one.id}` })) });
-  work.analyze(shifted(front, -0.25));
-  expect(work.state().sheet.analysis.view).toBe("back");
-
-  work.analyze(shifted(detect({ view: "back" }), 0.25), { anotherPerson: true });
-  work.correctView("front");
-  expect(unsaved(work.state()).map(({ id }) => id)).toEqual(work.state().sheet.analysis.ids);
-});
-
-test("a snap to a sticker leaves the prompt for the next point in view", () => {
-  const work = open();
-  work.startNamed({ name: "pelvic_tilt", view: "right" });
-  const tap = at(0.4, 0.5);
-  work.place(tap);
-  work.snap(tap, { x: 0.41, y: 0.5 });
-  expect(nextStep(work.state()).text).toMatch(/^Tap the right ASIS/);
-});
-
-test("detection fills a joint angle but never a bony point", () => {
-  const work = open();
-  work.startNamed({ name: "craniovertebral_angle", view: "right" });
-  work.offer(side);
-  expect([work.current().points, offersLandmarks(work.state())]).toEqual([[], false]);
-  expect(nextStep(work.state()).text).toMatch(/cannot find bony points/);
-  work.startNamed({ name: "knee_angle", side: "right", view: "right" });
-  work.fillNamed();
-  expect(work.current().points.map(({ landmark }) => landmark)).toEqual(["right_hip", "right_knee", "right_ankle"]);
-});
-
-test("prompted measurements follow one another as each is saved or skipped", () => {
-  const names = ["craniovertebral_angle", "thoracic_curve", "pelvic_tilt"];
-  const work = open({ prompts: names.map((name) => namedMeasurement({ name, view: "right" })) });
-  expect(nextStep(work.state()).text).toMatch(/^Tap the C7/);
-  work.placeAngle();
-  work.save();
-  expect(work.current().name).toBe("thoracic_curve");
-  work.remove(work.current());
-  expect(work.all().map(({ name }) => name)).toEqual(["craniovertebral_angle", "pelvic_tilt"]);
-});
-
-test("no order of actions loses a saved measurement, the selection or the way back", () => {
-  const fraction = fc.integer({ min: 0, max: 10 }).map((step) => step / 10);
-  const point = fc.tuple(fraction, fraction).map(([x, y]) => at(x, y));
-  const STEPS = {
-    place: (work, place) => work.place(place),
-    placeAngle: (work) => work.placeAngle(),
-    startAt: (work, place) => work.startAt(place),
-    drop: (work, place) => work.current().points.length > 0 && work.drop(0, place),
-    tilt: (work) => work.chooseKind("tilt"),
-    angle: (work) => work.chooseKind("angle"),
-    named: (work) => work.startNamed({ name: "hip_level", view: "front" }),
-    selectFirst: (work) => work.select(work.all()[0].id),
-    remove: (work) => work.remove(work.current()),
-    offer: (work) => work.offer(front),
-    analyze: (work) => work.analyze(front),
-    refine: (work, { x }) => work.refine(x > 0.5 ? side : x > 0 ? shifted(front, 0.01) : []),
-    correctView: (work) => work.state().sheet.analysis && work.correctView("back"),
-    save: (work) => work.save(),
-    undo: (work) => work.undo(),
-    redo: (work) => work.redo(),
-  };
-  const steps = fc.array(fc.tuple(fc.constantFrom(...Object.keys(STEPS)), point), { maxLength: 30, size: "max" });
-  fc.assert(
-    fc.property(steps, (list) => {
-      const work = open();
-      for (const [name, place] of list) {
-        STEPS[name](work, place);
-        const { sheet, saved, past, pointIndex } = work.state();
-        const ids = sheet.measurements.map(({ id }) => id);
-        expect(ids).toEqual(expect.arrayContaining([sheet.selectedId, ...Object.keys(saved)]));
-        expect(new Set(ids).size).toBe(ids.length);
-        expect(sheet.measurements.filter(({ kind, points }) => points.length > KINDS[kind].maxPoints)).toEqual([]);
-        expect(pointIndex ?? -1).toBeLessThan(work.current().points.length);
-        expect(nextStep(work.state()).text).toBeTruthy();
-        if (past.length === 0) continue;
-        work.undo();
-        work.redo();
-        expect(work.state().sheet).toBe(sheet);
-      }
-    }),
-    { numRuns: 40 },
-  );
+    const sent = await open({ prompts: [{ ...work.current(), id: undefined }] });
+    expect([sent.step().text, hasUnsaved(sent.state())]).toEqual([work.step().text, false]);
+    sent.tap(hip);
+    await sent.press("save");
+    const { viewpoint, points } = work.current();
+    expect(await sent.stored()).toMatchObject([{ viewpoint, points: [{ source: "manual" }, ...points.slice(1)] }]);
+  });
 });

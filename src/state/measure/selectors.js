@@ -1,26 +1,68 @@
+import { offerOrder } from "../../body/landmarks";
 import { saveProblem } from "../../measure/angles";
-import { handlesOf } from "../../overlay/steps";
-import { poseOf } from "./fromPose";
-import { hasRoom, selectedOf } from "./sheet";
+import { levelLineProblem } from "../../measure/level";
+import { nearestWithin } from "../../overlay/hit";
+import { toOutput } from "../../overlay/steps";
+import { isViewInDoubt } from "../../visits/doubts";
+import { allOf, hasRoom, isAsked, isWork, selectedOf } from "./draft";
+import { readPose, withSubject } from "./subject";
 
-export const selected = ({ sheet }) => selectedOf(sheet);
-
-/** Undo or a refined pose can take a point away in mid-drag. */
-export const ownsHandle = (state, { handle }) => handlesOf(selected(state)).some((one) => one.handle === handle);
+export const selected = ({ draft }) => selectedOf(draft);
 
 export const isSaved = ({ saved }, measurement) => saved[measurement.id] === measurement;
 
-export const unsaved = (state) =>
-  state.sheet.measurements.filter((one) => one.points.length > 0 && !isSaved(state, one));
+/** Whether the mode is one in which the measurements show and can be edited. */
+export const isMeasuring = ({ mode }) => !mode.from;
 
-export const savable = (state) => unsaved(state).filter((one) => !saveProblem(one, state.photo));
+/** A stored measurement takes no further points, so that the next one cannot grow out of it. */
+export const takesPoint = (state) => hasRoom(selected(state)) && !state.saved[state.draft.selectedId];
+
+export const isFinished = (measurement, photo) => !isAsked(measurement) && !saveProblem(measurement, photo);
+
+export const savable = (state) =>
+  state.draft.measurements.filter((one) => !isSaved(state, one) && isFinished(one, state.photo));
+
+/** Whether a visit has yet to hear of its photo's view: a corrected one, or the answer to its doubt. */
+export const hasViewForVisit = ({ draft: { view, viewChosen }, photo }) =>
+  Boolean(photo.visitId && view) && (view !== photo.view || (viewChosen && isViewInDoubt(photo)));
+
+export const canSave = (state) =>
+  savable(state).length > 0 || state.draft.aside.some(({ id }) => state.saved[id]) || hasViewForVisit(state);
+
+/** The user's points that a save would leave out. */
+export const unfinished = (state) =>
+  state.draft.measurements.filter((one) => isWork(one) && !isSaved(state, one) && !isFinished(one, state.photo));
+
+export const hasLevelLine = ({ mode, photo }) => mode.line?.length === 2 && !levelLineProblem(mode.line, photo);
+
+export const hasUnsaved = (state) =>
+  canSave(state) || hasLevelLine(state) || allOf(state.draft).some((one) => isWork(one) && !isSaved(state, one));
 
 /** Named measurements ask for particular points, so landmarks are offered only to the plain kinds. */
-export const offersLandmarks = (state) =>
-  state.picking && state.mode === "measure" && !selected(state).name && hasRoom(selected(state));
+export const offersLandmarks = (state) => state.mode.type === "pick" && !selected(state).name && takesPoint(state);
 
-/** The side of the body that the photo shows, as far as anything has told; otherwise null. */
-export function knownView({ sheet, found, photo }) {
-  if (found.length > 0) return poseOf(sheet, found, photo).view;
-  return sheet.chosenView ?? [...sheet.measurements].reverse().find(({ view }) => view)?.view ?? photo.view ?? null;
+/** The `{ landmarks, view }` that can be picked from now, or null. */
+export const offeredPose = (state) => (offersLandmarks(state) ? readPose(state.draft, state.photo) : null);
+
+/**
+ * Those of them that can be told apart with the photo at this size. So a tap on a crowded spot gets the main joint or
+ * the near limb, and zooming in brings out the rest.
+ */
+export function shownLandmarks({ landmarks, view }, box, spacing = 15) {
+  const shown = [];
+  for (const landmark of offerOrder(landmarks, view)) {
+    if (!nearestWithin(shown, box, toOutput(landmark, box), spacing)) shown.push(landmark);
+  }
+  return shown;
+}
+
+/** Whether the user has to say which view the photo shows: its measurements disagree, or its visit is unsure. */
+export const needsView = ({ draft, photo }) =>
+  draft.view ? isViewInDoubt(photo) && !draft.viewChosen : draft.measurements.some(({ name }) => name);
+
+/** The view in which a new named measurement would be made, or null if it has to be asked for. */
+export function knownView(state) {
+  const { draft, photo } = state;
+  if (needsView(state)) return null;
+  return (draft.pose ? withSubject(draft, draft.pose, photo) : draft).view;
 }

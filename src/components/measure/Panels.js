@@ -1,0 +1,141 @@
+import { useLayoutEffect, useMemo, useState } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useMeasure } from "../../state/measure/useMeasure";
+import useLayoutSize from "../../state/useLayoutSize";
+import useTextScale from "../../state/useTextScale";
+import { scaled, space, TARGET } from "../../theme";
+import { clamp } from "../../utils/clamp";
+import OwnerChip from "../stage/OwnerChip";
+import BackButton from "../ui/BackButton";
+import Glass from "../ui/Glass";
+import ToolPanel from "../ui/ToolPanel";
+import MeasureLegend, { DeleteButton } from "./MeasureLegend";
+import RailButton from "./RailButton";
+import Tools, { FloatingRedo } from "./Tools";
+
+// Half a row shows that the list scrolls.
+const OPEN_ROWS = 3.5;
+// Proposals open the list where this many rows' height is left for the list and the photo.
+const ROOMY_ROWS = 11;
+const RAIL = TARGET + space.l;
+
+/**
+ * Shares out a stage between the legend and the photo, as { open, listHeight, insets }. It never depends on what the
+ * legend lists, so the photo holds still from one tap to the next.
+ */
+function legendRoom({ size, cover, aspect, row, short, proposing, toggled }) {
+  const room = size.height - cover;
+  const spare = room - size.width * aspect - 2 * space.xs;
+  const fitsFreely = spare >= 2 * row;
+  const open = toggled ?? (fitsFreely || (proposing && room >= ROOMY_ROWS * row));
+  const listHeight = Math.min(
+    OPEN_ROWS * row,
+    fitsFreely && !proposing && !toggled ? Math.max(2 * row, spare - TARGET) : room / 2,
+  );
+
+  const top = (open ? listHeight : row) + (short ? 2 : 1) * space.xs;
+  // Where height is left over, the photo also keeps clear of the panel's tab.
+  const bottom = cover + space.xs + clamp(spare - top, 0, TARGET);
+  const right = short ? RAIL : 0;
+  // Balances the rail as far as that costs the photo nothing.
+  const left = clamp(size.width - right - (size.height - top - bottom) / aspect, 0, right);
+  return { open, listHeight, insets: { top, right, bottom, left } };
+}
+
+/**
+ * The legend above the photo and the tool panel below it; `onInsets` is told what room they need. With a `rail`, the
+ * screen has no header: Back shares the legend's row and the header's other controls run down beside the photo.
+ */
+export function StackedPanels({ rail, onInsets }) {
+  const row = TARGET * useTextScale();
+  const aspect = useMeasure(({ photo }) => photo.height / photo.width);
+  const personId = useMeasure(({ photo }) => photo.personId);
+  const count = useMeasure(({ draft }) => draft.measurements.length);
+  const proposing = useMeasure(({ mode }) => (mode.from ?? mode).type === "review");
+  const [size, onLayout] = useLayoutSize();
+  const [cover, setCover] = useState(null);
+  const [toggled, setToggled] = useState(null);
+
+  const short = Boolean(rail);
+  const { open, listHeight, insets } = useMemo(
+    () => (size && cover !== null ? legendRoom({ size, cover, aspect, row, short, proposing, toggled }) : {}),
+    [size, cover, aspect, row, short, proposing, toggled],
+  );
+  useLayoutEffect(() => {
+    if (insets) onInsets(insets);
+  }, [onInsets, insets]);
+
+  return (
+    <View style={styles.layer} onLayout={onLayout}>
+      <View style={[styles.top, short && styles.topOfScreen]}>
+        <View style={styles.heading}>
+          <View style={styles.row}>
+            {short && <BackButton onBlack />}
+            <MeasureLegend open={open} withDelete={!short} style={[styles.legend, open && { maxHeight: listHeight }]} />
+          </View>
+          {short && <OwnerChip personId={personId} style={styles.owner} />}
+        </View>
+        {(short || count > 1 || toggled) && (
+          <View style={styles.rail}>
+            <RailButton
+              label="All measurements"
+              aria-expanded={Boolean(open)}
+              icon={open ? "chevron-up" : "chevron-down"}
+              text={count}
+              onPress={() => setToggled(!open)}
+            />
+            {rail}
+            {short && <DeleteButton tone="dark" style={styles.centred} />}
+          </View>
+        )}
+      </View>
+      {cover > 0 && <FloatingRedo style={[styles.redo, { bottom: cover + space.xs }]} />}
+      <ToolPanel gap={space.xs} onCover={setCover}>
+        <Tools />
+      </ToolPanel>
+    </View>
+  );
+}
+
+/** The legend and the tools beside the photo, where the screen is wide. */
+export function SidePanel() {
+  return (
+    <View style={styles.side}>
+      <View style={styles.sideLegend}>
+        <MeasureLegend open withDelete />
+      </View>
+      <Glass style={styles.glass}>
+        <ScrollView bounces={false} contentContainerStyle={styles.tools}>
+          <Tools wide />
+        </ScrollView>
+      </Glass>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  top: {
+    width: "100%",
+    maxWidth: scaled(480),
+    alignSelf: "center",
+    flexDirection: "row",
+    alignItems: "flex-start",
+    gap: space.xs,
+    paddingHorizontal: space.s,
+    pointerEvents: "box-none",
+  },
+  topOfScreen: { padding: space.xs, paddingHorizontal: space.xs },
+  heading: { flex: 1, gap: space.xs, pointerEvents: "box-none" },
+  row: { flexDirection: "row", alignItems: "flex-start", gap: space.xs, pointerEvents: "box-none" },
+  legend: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  // It lies on the photo's corner, and must stay clear of the head.
+  owner: { maxWidth: "45%" },
+  rail: { gap: space.xs, pointerEvents: "box-none" },
+  centred: { alignSelf: "center" },
+  redo: { position: "absolute", left: space.xs },
+  side: { width: scaled(368), gap: space.s, paddingHorizontal: space.m, paddingBottom: space.xs },
+  sideLegend: { flex: 1, minHeight: scaled(60) },
+  glass: { flexShrink: 1 },
+  tools: { padding: scaled(10), gap: space.s },
+});

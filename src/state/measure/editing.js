@@ -1,0 +1,189 @@
+import throttle from "lodash/throttle";
+import { detectedPoint } from "../../body/landmarks";
+import { KINDS, needsReference } from "../../measure/kinds";
+import { namedMeasurement } from "../../measure/named/catalog";
+import { nearestWithin } from "../../overlay/hit";
+import { covers } from "../../overlay/placement";
+import { handlesOf } from "../../overlay/steps";
+import { SECOND_TAP_MS } from "../../utils/doubleTap";
+import { add, hasRoom, isComplete, movePoint, nextIndexOf, replace, select, selectedOf, setPoint } from "./draft";
+import { byHand, nudged } from "./points";
+import { isMeasuring, isSaved, offeredPose, selected, shownLandmarks, takesPoint } from "./selectors";
+import { NOTICES } from "./step";
+import { withoutAnalysis, withProposals, withSubject, withView } from "./subject";
+
+/** The kinds that the pills offer. */
+export const PLAIN_KINDS = ["angle", "consecutive", "tilt"];
+
+const REACH = { landmark: 16, point: 22, edge: 4 };
+// Lines follow a drag every frame; figures that changed faster than this could not be read.
+const FIGURES_EVERY_MS = 80;
+
+/** What taps and drags on the photo do, and the choice of a kind or a view. */
+export default function editing(kit, detection, level) {
+  const { get, set, create, blank, show, commit, deliver, findSticker, now, openedAt, EDIT } = kit;
+  const { haptics } = kit.device;
+  const showDragged = throttle((held) => get().dragged.setState(held, true), FIGURES_EVERY_MS);
+
+  function release() {
+    showDragged.cancel();
+    get().dragged.setState(null, true);
+  }
+
+  /** A step of its own, so that one Undo puts the point back under the finger. */
+  async function snap(point) {
+    const snapped = await findSticker(point);
+    if (!snapped) return;
+    await deliver(() => {
+      const { draft } = get();
+      if (!draft.measurements.some(({ points }) => points.includes(point))) return;
+      commit(movePoint(draft, point, snapped), { notice: { ...NOTICES.snapped, snapped } });
+      haptics.light();
+    });
+  }
+
+  function place(point, draft = get().draft) {
+    const before = selectedOf(draft);
+    commit(setPoint(draft, nextIndexOf(before), point));
+    const after = get().draft.measurements.find(({ id }) => id === before.id);
+    haptics[isComplete(after) && !isComplete(before) ? "success" : "heavy"]();
+    if (point.source === "manual") snap(point);
+  }
+
+  function pick(landmark) {
+    const pose = offeredPose(get());
+    if (pose) place(detectedPoint(landmark, pose.landmarks, get().photo));
+  }
+
+  /** The arrows take the hint's place, so they wait until no more points are being asked for. */
+  function move(draft, index, point) {
+    const next = setPoint(draft, index, point);
+    const isDone = next.selectedId === draft.selectedId && (isComplete(selectedOf(next)) || get().pointIndex === index);
+    commit(next, { pointIndex: isDone ? index : null });
+  }
+
+  const selectPoint = (pointIndex) => set({ pointIndex, notice: null });
+
+  function tapToMeasure({ at, box, touchedId }, point) {
+    const state = get();
+    const current = selected(state);
+    const handle = nearestWithin(handlesOf(current), box, at, REACH.point);
+    if (point && takesPoint(state) && !(handle && isComplete(current))) {
+      const pose = offeredPose(state);
+      const offered = pose && nearestWithin(shownLandmarks(pose, box), box, at, REACH.landmark);
+      if (offered) pick(offered.landmark);
+      else place(point);
+    } else if (handle) selectPoint(handle.index);
+    else if (touchedId) show(select(state.draft, touchedId));
+    else if (state.pointIndex !== null) selectPoint(null);
+    else if (point && isSaved(state, current) && state.mode.type !== "review") {
+      takeTool(current);
+      place(point, add(state.draft, blank()));
+    }
+  }
+
+  /** The next measurement is like this one, where the pills offer its kind. */
+  function takeTool({ name, kind, reference }) {
+    const { tool } = get();
+    if (!name && PLAIN_KINDS.includes(kind)) set({ tool: { kind, reference: reference ?? tool.reference } });
+  }
+
+  /** A plain measurement that was never saved takes the new tool and keeps its points. Any other is left alone. */
+  function chooseTool(choice) {
+    set({ tool: { ...get().tool, ...choice } });
+    const { draft, saved, tool } = get();
+    const current = selectedOf(draft);
+    const shape = { kind: tool.kind, reference: needsReference(tool.kind) ? tool.reference : null };
+    const isSame = current.kind === shape.kind && current.reference === shape.reference;
+    const isFixed = current.name || saved[current.id] || !PLAIN_KINDS.includes(current.kind);
+    if (isFixed || (isSame && !hasRoom(current))) return show(add(draft, blank()));
+    if (isSame) return undefined;
+    const points = [...current.points, ...(current.spare ?? [])];
+    const spare = points.splice(KINDS[tool.kind].maxPoints);
+    return (points.length > 0 ? commit : show)(replace(draft, { ...current, ...shape, points, spare }));
+  }
+
+  return {
+    pick,
+    selectPoint,
+    select: (id) => isMeasuring(get()) && show(select(get().draft, id)),
+    chooseKind: (kind) => chooseTool({ kind }),
+    chooseReference: (reference) => chooseTool({ kind: "tilt", reference }),
+
+    /** `tap` is what a PhotoStage reports, with the `touchedId` of the measurement that is drawn there. */
+    tap(tap) {
+      kit.rememberTap();
+      // The second half of the double tap that opened the photo.
+      if (now() - openedAt < SECOND_TAP_MS) return;
+      const { mode, photo } = get();
+      const point = covers(tap.box, tap.at, REACH.edge) ? byHand(tap, tap.box, photo) : null;
+      if (isMeasuring(get())) tapToMeasure(tap, point);
+      else if (point && mode.type === "person") detection.findPersonAt(point);
+      else if (point && mode.line.length < 2) {
+        level.setLine([...mode.line, point]);
+        haptics.heavy();
+      }
+    },
+
+    grab() {
+      set({ dragging: true });
+      haptics.medium();
+    },
+
+    drag: (handle, box) => showDragged({ ...handle, point: byHand(handle, box, get().photo) }),
+
+    putBack() {
+      release();
+      set({ dragging: false });
+    },
+
+    drop(handle, box) {
+      release();
+      const { mode, draft, photo } = get();
+      const point = byHand(handle, box, photo);
+      if (mode.type === "level")
+        return level.setLine(mode.line.map((end, index) => (index === handle.index ? point : end)));
+      // The selection can have moved on between the finger's landing and its first move.
+      const owner = draft.measurements.find((one) => handlesOf(one)[handle.index]?.handle === handle.handle);
+      if (!owner || !isMeasuring(get())) return set({ dragging: false });
+      move(select(draft, owner.id), handle.index, point);
+      return snap(point);
+    },
+
+    nudge(index, dx, dy) {
+      const { draft, photo } = get();
+      selectPoint(index);
+      move(draft, index, nudged(selectedOf(draft).points[index], dx, dy, photo));
+    },
+
+    removePoint(index) {
+      const current = selected(get());
+      commit(replace(get().draft, { ...current, points: current.points.filter((_, other) => other !== index) }));
+    },
+
+    /** The naming's view becomes the photo's. After a detection that the user asked for, its points are filled in. */
+    startNamed(naming) {
+      const { draft, photo } = get();
+      const adopted = draft.pose ? withSubject(draft, draft.pose, photo) : draft;
+      commit(add(withView(adopted, naming.view, photo), create(namedMeasurement(naming))));
+      if (draft.pose?.offered) detection.fillSelected();
+    },
+
+    chooseView(view) {
+      const { draft, photo, mode } = get();
+      if (!isMeasuring(get()) || (view === draft.view && draft.viewChosen)) return;
+      const next = withView(draft, view, photo);
+      commit(mode.type === "review" ? withProposals(next, photo, { dismissed: mode.dismissed, create }) : next);
+    },
+
+    /** The way out of every mode. */
+    cancel() {
+      const { mode, draft } = get();
+      if (mode.type === "level") return level.leave();
+      if (mode.type === "person") return set({ mode: mode.from });
+      detection.actions.stopSearch();
+      if (mode.type === "review") return commit(withoutAnalysis(draft, mode.before), { mode: EDIT });
+      return show(draft, { mode: EDIT });
+    },
+  };
+}
