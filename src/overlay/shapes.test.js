@@ -1,4 +1,6 @@
+import { minIndex } from "d3-array";
 import fc from "fast-check";
+import { distanceToSegment } from "../measure/geometry";
 import { annotationsOf } from "./annotations";
 import { measurementAt } from "./hit";
 import { overlayMarkup } from "./markup";
@@ -49,6 +51,26 @@ test("every measurement keeps a label, inside the photo and clear of all others,
       expect(labels.filter((a, index) => labels.slice(index + 1).some((b) => overlaps(a, b)))).toEqual([]);
       expect(overlayMarkup(shapes)).not.toMatch(/NaN|undefined|null/);
     }),
+  );
+});
+
+test("each value of a Tilt lies nearest to its own segment, also on a zigzag and when zoomed in", () => {
+  // Upward in steps, so that no two segments cross.
+  const zigzags = fc.array(fc.integer({ min: 3, max: 17 }), { minLength: 3, maxLength: 5 });
+  fc.assert(
+    fc.property(zigzags, fc.integer({ min: 8, max: 20 }), fc.constantFrom(1, 3), (columns, rise, zoom) => {
+      const points = columns.map((column, index) => at(column / 20, 0.9 - (index * rise) / 100));
+      const [width, height] = [box.width * zoom, box.height * zoom];
+      const zoomed = { x: (box.width - width) * points[1].x, y: (box.height - height) * points[1].y, width, height };
+      const tilt = annotationsOf([{ id: "a", kind: "tilt", reference: "vertical", points }]);
+      const [{ labels, lines }] = overlayShapes(tilt, photo, { box: zoomed, bounds: box });
+      const badges = labels.filter(({ role }) => role === "badge");
+      const nearest = ({ x, y, width, height }) =>
+        minIndex(lines, (line) => distanceToSegment({ x: x + width / 2, y: y + height / 2 }, line));
+      expect(badges.length).toBeGreaterThanOrEqual(zoom === 1 ? lines.length : 2);
+      expect(badges.map(nearest)).toEqual(badges.map(({ anchor }) => anchor.index));
+    }),
+    { numRuns: 300 },
   );
 });
 

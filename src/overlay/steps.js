@@ -14,11 +14,15 @@ export function toFraction({ x, y }, box) {
   return { x: (x - box.x) / box.width, y: (y - box.y) / box.height };
 }
 
-/** Where a place is drawn. `drag` ({ handle, x, y }) stands in for the point that is being moved. */
+/**
+ * Where a place is drawn: at a point, or a `share` of the way from it `toward` another. `drag` ({ handle, x, y }) stands
+ * in for the point that is being moved.
+ */
 export function locate(place, box, drag) {
   "worklet";
-  const ends = [place, place.halfwayTo ?? place].map((end) => (drag && drag.handle === end.handle ? drag : end));
-  return toOutput({ x: (ends[0].x + ends[1].x) / 2, y: (ends[0].y + ends[1].y) / 2 }, box);
+  const [a, b] = [place, place.toward ?? place].map((end) => (drag && drag.handle === end.handle ? drag : end));
+  const share = place.share ?? 0;
+  return toOutput({ x: a.x + share * (b.x - a.x), y: a.y + share * (b.y - a.y) }, box);
 }
 
 function pair(x, y) {
