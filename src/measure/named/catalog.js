@@ -1,5 +1,4 @@
 import { capitalise } from "../../utils/capitalise";
-import { oppositeOf } from "../../body/landmarks";
 import { PARTS } from "../../body/parts";
 import { NAMED } from "./table";
 import { planeOf, SIDES, VIEWS } from "./views";
@@ -36,19 +35,6 @@ export const isFarLimb = ({ side, view }) => side === VIEWS[view].opposite;
 export function namedMeasurement({ name, side, view }) {
   const { kind, reference, sided } = NAMED[name];
   return { kind, reference, points: [], name, side: sided ? side : null, view };
-}
-
-/** A detected measurement as it is in the opposite view: a model that mistook the view also took left for right. */
-export function turnedRound(measurement) {
-  const { side, view, points } = measurement;
-  const swapped = points.map((point) => (point.landmark ? { ...point, landmark: oppositeOf(point.landmark) } : point));
-  const [first, second] = bodyPointsOf(measurement);
-  return {
-    ...measurement,
-    side: side && oppositeOf(side),
-    view: VIEWS[view].opposite,
-    points: first.part === second.part ? swapped.reverse() : swapped,
-  };
 }
 
 /** The view on which a photo's named measurements agree, or null. */

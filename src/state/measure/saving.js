@@ -15,7 +15,7 @@ import {
   unfinished,
 } from "./selectors";
 import { NOTICES } from "./step";
-import { isNewlyNamed, subjectOf } from "./subject";
+import { isNewlyNamed, subjectOf, withProposals, withSubject } from "./subject";
 
 const lacksSubject = (state) =>
   savable(state).some((one) => isNewlyNamed(one, state.saved)) && !subjectOf(state.draft, state.photo);

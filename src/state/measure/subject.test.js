@@ -1,6 +1,6 @@
 import createTestStorage from "../../../test/createTestStorage";
 import openMeasure, { figureAt } from "../../../test/openMeasure";
-import { identityOf } from "../../measure/named/catalog";
+import { identityOf, namedMeasurement } from "../../measure/named/catalog";
 import { analyzePosture } from "../../measure/named/proposals";
 import { readingsOf } from "../../measure/readings";
 import { viewpointOf } from "../../viewpoint/viewpointOf";
@@ -184,6 +184,23 @@ describe("one view", () => {
     expect([work.dialog().message, await work.read()]).toEqual(["Points overlap", before]);
   });
 
+  test.each([
+    ["deleting the odd one", (work) => work.press("remove", "Delete")],
+    ["choosing one", (work) => work.chooseView("right")],
+  ])("two views stored for one person are settled by %s, and nothing is proposed before", async (_, settle) => {
+    const photo = await library.addPhoto();
+    const stored = ["left", "right"].map(
+      (view, index) => analyzePosture(side.landmarks, photo, { view }).measurements[index],
+    );
+    await library.storage.measurements.save(stored.map((one) => ({ ...one, mediaId: photo.id })));
+    const work = await open([side], { photo });
+    await work.press("analyze");
+    expect([work.step().id, work.all()]).toEqual(["view", await work.stored()]);
+    await settle(work);
+    await work.press("save");
+    expect(contentOf(await work.stored())).toEqual(contentOf((await analyzed([side])).all()));
+  });
+
   test("it is forgotten with the last measurement that held it", async () => {
     const work = await open([]);
     work.startNamed({ name: "trunk_lean", view: "left" });
@@ -363,6 +380,14 @@ describe("the viewpoint", () => {
       await work.press("save");
       expect((await work.stored()).at(-1)).toMatchObject({ name: "craniovertebral_angle", viewpoint });
     }
+  });
+
+  test("is left out where a visit asks for the method of its earlier photo", async () => {
+    const prompts = [{ ...namedMeasurement({ name: "trunk_lean", view: "right" }), viewpoint: null }];
+    const work = await open([side], { prompts });
+    work.tap(...side.spots("right_hip", "right_shoulder"));
+    await work.press("save");
+    expect(await work.stored()).toMatchObject([{ viewpoint: null }]);
   });
 
   test("is never given to a measurement that was saved without one", async () => {
