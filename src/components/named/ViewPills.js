@@ -1,13 +1,12 @@
 import { VIEWS } from "../../measure/named/views";
-import { capitalise } from "../../utils/capitalise";
 import Pills from "../ui/Pills";
 import BodyPicture from "./BodyPicture";
 
 const HEAD = { x: 0, y: 13, side: 30 };
 
-const OPTIONS = Object.entries(VIEWS).map(([view, { title }]) => ({
+const OPTIONS = Object.entries(VIEWS).map(([view, { title, short }]) => ({
   value: view,
-  label: capitalise(view),
+  label: short,
   name: `${title} view`,
   glyph: () => <BodyPicture view={view} frame={HEAD} size={26} />,
 }));

@@ -124,8 +124,8 @@ export default function saving(kit, level) {
     const rest = prompted(without(draft, ({ id }) => id === measurement.id));
     if (mode.type !== "review" || !measurement.name) return { draft: rest, mode };
     const dismissed = [...mode.dismissed, measurement];
-    // It may have been the one that kept the view in dispute.
-    const next = draft.view ? rest : withProposals(withSubject(rest, draft.pose, photo), photo, { dismissed, create });
+    // It may have been the one that held the view, or kept it in dispute.
+    const next = withProposals(withSubject(rest, draft.pose, photo), photo, { dismissed, create });
     return { draft: next, mode: { ...mode, dismissed } };
   }
 

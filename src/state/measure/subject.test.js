@@ -185,21 +185,24 @@ describe("one view", () => {
   });
 
   test.each([
-    ["deleting the odd one", (work) => work.press("remove", "Delete")],
-    ["choosing one", (work) => work.chooseView("right")],
-  ])("two views stored for one person are settled by %s, and nothing is proposed before", async (_, settle) => {
-    const photo = await library.addPhoto();
-    const stored = ["left", "right"].map(
-      (view, index) => analyzePosture(side.landmarks, photo, { view }).measurements[index],
-    );
-    await library.storage.measurements.save(stored.map((one) => ({ ...one, mediaId: photo.id })));
-    const work = await open([side], { photo });
-    await work.press("analyze");
-    expect([work.step().id, work.all()]).toEqual(["view", await work.stored()]);
-    await settle(work);
-    await work.press("save");
-    expect(contentOf(await work.stored())).toEqual(contentOf((await analyzed([side])).all()));
-  });
+    ["deleting the odd one", (work) => work.press("remove", "Delete"), 1],
+    ["choosing one", (work) => work.chooseView("right"), 0],
+  ])(
+    "two views stored for one person are settled by %s, and nothing is proposed before",
+    async (_, settle, deleted) => {
+      const photo = await library.addPhoto();
+      const stored = ["left", "right"].map(
+        (view, index) => analyzePosture(side.landmarks, photo, { view }).measurements[index],
+      );
+      await library.storage.measurements.save(stored.map((one) => ({ ...one, mediaId: photo.id })));
+      const work = await open([side], { photo });
+      await work.press("analyze");
+      expect([work.step().id, work.all()]).toEqual(["view", await work.stored()]);
+      await settle(work);
+      await work.press("save");
+      expect(contentOf(await work.stored())).toEqual(contentOf((await analyzed([side])).all().slice(deleted)));
+    },
+  );
 
   test("it is forgotten with the last measurement that held it", async () => {
     const work = await open([]);
