@@ -1,4 +1,6 @@
 import { drawFigure } from "../dev/figure";
+import { trialOf } from "../src/bodyTests/catalog";
+import { STANDING_POSTURE } from "../src/bodyTests/table";
 import { landmarkNamesOf } from "../src/measure/named/proposals";
 import { placedOnFigure } from "./figureMeasurements";
 
@@ -17,6 +19,7 @@ export default function measuredFigure(day, naming, pose, { by = "hand", savedAt
     width: figure.width,
     height: figure.height,
     capturedAt: new Date(2026, 2, day, 12).toISOString(),
+    ...trialOf(STANDING_POSTURE),
     ...fields,
   };
   const placed = placedOnFigure(naming, figure);

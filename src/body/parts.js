@@ -10,7 +10,7 @@ export const PARTS = {
   nose: { noun: "nose", detected: true, midline: true, face: true },
   eye_inner: { noun: "inner eye", detected: true, face: true },
   eye: { noun: "eye", detected: true, face: true },
-  eye_outer: { noun: "outer eye", detected: true, face: true },
+  eye_outer: { noun: "outer eye", out: 0.027, detected: true, face: true, where: "the corner nearest the ear" },
   ear: { noun: "ear", out: 0.04, detected: true, limb: "head", face: true, where: "level with its opening" },
   mouth: { noun: "mouth corner", detected: true, face: true },
   shoulder: {

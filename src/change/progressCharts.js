@@ -1,6 +1,6 @@
-import { greatest, groups, least } from "d3-array";
+import { greatest, groups, least, sort } from "d3-array";
+import { eitherSideOf, trialKey } from "../bodyTests/catalog";
 import { isSameMethod, methodKey } from "../measure/method";
-import { valueTitle } from "../measure/named/catalog";
 import { signWordsOf } from "../measure/named/signed";
 import { VIEWS } from "../measure/named/views";
 import { LINE_COLORS } from "../overlay/palette";
@@ -24,26 +24,26 @@ const seriesOf = ({ values, ...look }) =>
  * the `series` that draw them, whose points keep their value as `counted`.
  */
 export function progressCharts(history) {
-  return groups(history, ([{ name, index }]) => `${name} ${index}`).map(([key, sides]) => {
+  return groups(history, ([value]) => eitherSideOf(value).key).map(([key, sides]) => {
     const [[{ name, index, plane, unit }]] = sides;
     const lines = sides.map((values) => ({ ...LOOKS[values[0].side ?? "neither"], values }));
     return {
       ...{ key, plane, unit, lines },
-      title: valueTitle({ name, index }),
+      title: eitherSideOf(sides[0][0]).title,
       signWords: signWordsOf(name, index),
       series: lines.flatMap(seriesOf),
     };
   });
 }
 
-/** For each view that the charts hold two or more photos of, the `first` and the `latest` of them. */
+/** For each trial and view that the charts hold two or more photos of, the `first` and the `latest` of them. */
 export function thenAndNow(charts) {
   const sources = charts.flatMap(({ lines }) => lines.flatMap(({ values }) => values.flatMap((one) => one.sources)));
-  return Object.keys(VIEWS)
-    .map((view) => {
-      const photos = sources.filter(({ measurement }) => measurement.view === view).map(({ photo }) => photo);
-      const [first, latest] = [least, greatest].map((pick) => pick(photos, ({ capturedAt }) => capturedAt));
-      return { view, first, latest };
+  const inOrder = sort(sources, ({ measurement }) => Object.keys(VIEWS).indexOf(measurement.view));
+  return groups(inOrder, ({ measurement, photo }) => `${trialKey(photo)} ${measurement.view}`)
+    .map(([key, own]) => {
+      const [first, latest] = [least, greatest].map((pick) => pick(own, ({ photo }) => photo.capturedAt).photo);
+      return { key, view: own[0].measurement.view, first, latest };
     })
-    .filter(({ first, latest }) => first?.id !== latest?.id);
+    .filter(({ first, latest }) => first.id !== latest.id);
 }

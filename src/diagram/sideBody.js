@@ -19,6 +19,7 @@ export const SIDE = {
   ],
   spots: {
     ear: [-0.4, 12.6],
+    eye_outer: [6.4, 11.2],
     tragus: [0.7, 12.8],
     c7: [-6.2, 25.5],
     thoracic_apex: [-11, 41],

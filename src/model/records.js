@@ -1,4 +1,5 @@
 import mapValues from "lodash/mapValues";
+import { POSITIONS, TESTS } from "../bodyTests/table";
 import { KINDS, REFERENCES } from "../measure/kinds";
 import { SIDES, VIEWS } from "../measure/named/views";
 import { ANALYSIS } from "./analysis";
@@ -17,6 +18,8 @@ const id = { type: "id", required: true, fixed: true, means: "The same on every 
 const label = written(200, " / ", "What the user calls it");
 const note = written(10000, "\n\n— — —\n\n", "What the user wrote about it");
 const personId = { type: "id", link: "people", editable: true, means: "Whose it is" };
+
+const ofTrial = { editable: true, snapshot: true };
 
 const history = {
   type: "map",
@@ -83,6 +86,10 @@ export const MEDIA = {
     editable: true,
     means: "How measuring it in a visit went",
   },
+  position: { ...keyOf(POSITIONS), ...ofTrial, means: "How the body is placed. While null, its points tell the test" },
+  test: { ...keyOf(TESTS), ...ofTrial, with: "position", means: "The test of the body that it shows, if any" },
+  testSide: { ...keyOf(SIDES), ...ofTrial, with: "position", means: "The side that is tested. Null for both or none" },
+  testBy: { type: "text", oneOf: ["user", "pose"], editable: true, with: "position", means: "Who set those three" },
   retriedBy: { type: "text", max: 100, editable: true, means: "The pipeline that analyzed it again in vain" },
 
   camera: { type: "text", oneOf: ["back", "front"], given: true, means: "Which camera took it. Null if imported" },

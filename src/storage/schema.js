@@ -119,6 +119,10 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD undated INTEGER NOT NULL DEFAULT 0;
   ALTER TABLE media ADD analysis TEXT;
   ALTER TABLE media ADD retriedBy TEXT;
+  ALTER TABLE media ADD position TEXT;
+  ALTER TABLE media ADD test TEXT;
+  ALTER TABLE media ADD testSide TEXT;
+  ALTER TABLE media ADD testBy TEXT;
   ALTER TABLE measurements ADD viewpoint TEXT;
 
   ALTER TABLE people ADD history TEXT;

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { photoTitle } from "../../bodyTests/catalog";
 import { VIEWS } from "../../measure/named/views";
 import { thenAndNow } from "../../change/progressCharts";
 import useChangeLinks from "../../state/change/useChangeLinks";
@@ -17,9 +18,9 @@ export default function ThenAndNow({ charts }) {
   const alone = pairs.length === 1;
   return (
     <View style={styles.row}>
-      {pairs.map(({ view, first, latest }) => (
+      {pairs.map(({ key, view, first, latest }) => (
         <Touchable
-          key={view}
+          key={key}
           label={`Compare first and latest, ${VIEWS[view].phrase}`}
           onPress={() => compare(first, latest)}
           style={[styles.card, alone && styles.line]}
@@ -30,7 +31,7 @@ export default function ThenAndNow({ charts }) {
           </View>
           <View style={[styles.line, styles.words, alone && styles.share]}>
             <View style={styles.share}>
-              <Text variant="label">{VIEWS[view].title}</Text>
+              <Text variant="label">{photoTitle(first, view)}</Text>
               <Text variant="caption">
                 {alone ? `${formatDate(first.capturedAt)}\n${formatDate(latest.capturedAt)}` : "First and latest"}
               </Text>

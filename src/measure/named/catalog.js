@@ -21,12 +21,16 @@ export function isDetectable(name, view) {
   return hasPoints && (view ? detectedFrom.includes(view) : detectedFrom.length > 0);
 }
 
-export const namesFor = (view) => Object.keys(NAMED).filter((name) => NAMED[name].views.includes(view));
+/** The names that a view allows. Those that belong to one test of the body are left out unless asked for. */
+export const namesFor = (view, { testOnly = false } = {}) =>
+  Object.keys(NAMED).filter((name) => NAMED[name].views.includes(view) && (testOnly || !NAMED[name].testOnly));
 
 /** Every naming that a view allows, a near limb before the far one. */
-export function namingsFor(view) {
+export function namingsFor(view, options) {
   const sides = view === "right" ? ["right", "left"] : ["left", "right"];
-  return namesFor(view).flatMap((name) => (NAMED[name].sided ? sides : [null]).map((side) => ({ name, side, view })));
+  return namesFor(view, options).flatMap((name) =>
+    (NAMED[name].sided ? sides : [null]).map((side) => ({ name, side, view })),
+  );
 }
 
 export const isFarLimb = ({ side, view }) => side === VIEWS[view].opposite;

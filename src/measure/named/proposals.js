@@ -1,6 +1,7 @@
 import { saveProblem } from "../angles";
 import { readingsOf } from "../readings";
 import { detectedPoints, isSure, oppositeOf } from "../../body/landmarks";
+import { namingsOf } from "../../bodyTests/catalog";
 import { viewpointOf } from "../../viewpoint/viewpointOf";
 import { bodyPointsOf, namingsFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
@@ -41,25 +42,26 @@ const swapSides = (landmarks) => landmarks.map((point) => ({ ...point, landmark:
 
 /**
  * The `measurements` that suit the view and have sure points, all with the body's `viewpoint`, and the `incomplete`
- * ones, whose point at `askIndex` is only a guess. `view` is the user's correction, and `standing` asks for a standing
- * visit's list. The `landmarks` that come back agree with the view: a model that took a back for a front has also
+ * ones, whose point at `askIndex` is only a guess. `view` is the user's correction, a `trial` with a test asks for that
+ * test's list, and `standing` for a standing visit's. The `landmarks` that come back agree with the view: a model that took a back for a front has also
  * taken left for right.
  */
-export function analyzePosture(found, photo, { view: chosenView, standing = false } = {}) {
+export function analyzePosture(found, photo, { view: chosenView, standing = false, trial } = {}) {
   const detectedView = viewOf(found, photo);
   const view = chosenView ?? detectedView;
   const landmarks = view === VIEWS[detectedView].opposite ? swapSides(found) : found;
   const upright = isUpright(landmarks, photo);
   const viewpoint = viewpointOf(landmarks, photo, view);
-  const candidates = namingsFor(view)
+  const general = namingsFor(view)
     .filter(({ name }) => (standing ? isStanding(name) : NAMED[name].standing !== "only"))
-    .filter((naming) => !isFarLimb(naming) && (upright || !NAMED[naming.name].reference))
+    .filter((naming) => !isFarLimb(naming) && (upright || !NAMED[naming.name].reference));
+  const candidates = (trial?.test ? namingsOf(trial, view) : general)
     .flatMap((naming) => filled(naming, landmarks, photo) ?? [])
     .map((measurement) => ({ ...measurement, viewpoint }))
     .filter((measurement) => suitsPose(measurement, photo));
   const withUnsure = (count) => candidates.filter((measurement) => unsureIn(measurement).length === count);
   const incomplete = withUnsure(1).map((measurement) => ({ measurement, askIndex: unsureIn(measurement)[0] }));
   const square = found.length === 0 || isSquare(landmarks, photo, view);
-  const warnings = [!square && NOT_SQUARE, !upright && NOT_UPRIGHT].filter(Boolean);
+  const warnings = [!square && NOT_SQUARE, !upright && !trial?.test && NOT_UPRIGHT].filter(Boolean);
   return { view, detectedView, landmarks, viewpoint, measurements: withUnsure(0), incomplete, warnings };
 }

@@ -10,6 +10,7 @@
 //   hingeLimit       the furthest that a hinge can bend backward; beyond it the limb is flexed and rotated
 //   detectedFrom     the views in which detected points show at least 80% of a true change, where that is not all
 //   standing         a standing visit proposes it; "only" where nothing else does
+//   testOnly         only a test that has it proposes it (../../bodyTests)
 //   proposedUpTo     larger values are not proposed, as they come from a pose that the measurement is not meant for
 //   words            what stands before a value that is `positive`, `negative`, `zero`, or `unclear` as it lies inside
 //                    its own ±; and what stands after the size of a change that is a `rise` or a `fall`
@@ -29,6 +30,13 @@ const DROPS = { rise: "lower on the right", fall: "lower on the left" };
 const FORE_AND_AFT = { rise: "further forward", fall: "further back" };
 const BENDS = { rise: "more flexed", fall: "more extended" };
 const GROWS = { rise: "larger", fall: "smaller" };
+
+const REACH = { ...JOINT, kind: "twoLines", testOnly: true };
+const reaching = (positive, negative) => ({ positive, negative, zero: positive, unclear: positive, ...GROWS });
+const sideTitles = (title) => ({ left: `Left ${title}`, right: `Right ${title}` });
+
+// With a level gaze, the eye's outer corner lies this far above the ear's opening.
+const EYE_LINE_DEG = 12;
 
 export const NAMED = {
   head_tilt: {
@@ -370,5 +378,86 @@ export const NAMED = {
       rise: "more everted",
       fall: "more inverted",
     },
+  },
+  leg_raise: {
+    ...LEVEL,
+    title: "Leg raise",
+    titles: sideTitles("leg raise"),
+    summary: "Hip to ankle, from horizontal, lying on the back",
+    views: SAGITTAL,
+    points: ["hip", "ankle"],
+    sided: true,
+    positive: ANTICLOCKWISE,
+    from: -30,
+    testOnly: true,
+    words: { ...reaching("Leg raised", "Leg lowered"), rise: "higher", fall: "lower" },
+  },
+  shin_lean: {
+    ...LEAN,
+    title: "Shin lean",
+    titles: sideTitles("shin lean"),
+    summary: "Ankle to knee, from vertical, with the heel down",
+    points: ["ankle", "knee"],
+    sided: true,
+    testOnly: true,
+    words: { ...reaching("Shin forward", "Shin back"), ...FORE_AND_AFT },
+  },
+  shoulder_abduction: {
+    ...REACH,
+    title: "Shoulder abduction",
+    titles: sideTitles("shoulder abduction"),
+    summary: "The upper arm against the trunk’s midline",
+    views: FRONTAL,
+    points: ["mid_shoulder", "mid_hip", "shoulder", "elbow"],
+    from: -120,
+    words: reaching("Shoulder abduction", "Shoulder adduction"),
+  },
+  shoulder_external_rotation: {
+    ...REACH,
+    title: "Shoulder external rotation",
+    titles: sideTitles("shoulder external rotation"),
+    summary: "The forearm turned up, with the elbow pointing at the camera",
+    points: ["hip", "shoulder", "elbow", "wrist"],
+    zero: 90,
+    words: reaching("External rotation", "Internal rotation"),
+  },
+  shoulder_internal_rotation: {
+    ...REACH,
+    title: "Shoulder internal rotation",
+    titles: sideTitles("shoulder internal rotation"),
+    summary: "The forearm turned down, with the elbow pointing at the camera",
+    points: ["hip", "shoulder", "elbow", "wrist"],
+    zero: 90,
+    positive: CLOCKWISE,
+    words: reaching("Internal rotation", "External rotation"),
+  },
+  neck_flexion: {
+    ...REACH,
+    title: "Neck flexion",
+    summary: "The head bent forward on the trunk, from a level gaze",
+    points: ["hip", "shoulder", "ear", "eye_outer"],
+    sided: false,
+    zero: 90 - EYE_LINE_DEG,
+    positive: CLOCKWISE,
+    words: reaching("Neck flexion", "Neck extension"),
+  },
+  neck_extension: {
+    ...REACH,
+    title: "Neck extension",
+    summary: "The head tipped back on the trunk, from a level gaze",
+    points: ["hip", "shoulder", "ear", "eye_outer"],
+    sided: false,
+    zero: 90 - EYE_LINE_DEG,
+    words: reaching("Neck extension", "Neck flexion"),
+  },
+  neck_side_flexion: {
+    ...REACH,
+    title: "Neck side flexion",
+    titles: sideTitles("neck side flexion"),
+    summary: "The line of the ears against that of the shoulders",
+    views: ["front"],
+    points: ["right_shoulder", "left_shoulder", "right_ear", "left_ear"],
+    positive: CLOCKWISE,
+    words: reaching("Neck side flexion", "Neck bent the other way"),
   },
 };
