@@ -11,6 +11,7 @@ import { matchItems } from "./pairs";
 
 // An item is what fills a slot: `{ photo, measurements }`, and where they are known its `landmarks`, the `cause` of a
 // failed detection, the values that its measurements have `counted` toward, and whether it has its `viewInDoubt`.
+// A photo and the measurement images that were made from it share a `sourceId`.
 
 export const SLOTS = ["left", "right"];
 
@@ -36,6 +37,7 @@ function viewGap(pair, items) {
 function obstacleOf(pair, left, right) {
   const owners = [left, right].map(({ photo }) => photo.personId);
   if (owners.every(Boolean) && owners[0] !== owners[1]) return notComparable("These are photos of two people");
+  if (left.sourceId && left.sourceId === right.sourceId) return notComparable("Both sides show the same photo");
   if (pair.left.name && (left.viewInDoubt || right.viewInDoubt)) {
     return notComparable("A view is not confirmed in its visit, so left and right may be swapped");
   }

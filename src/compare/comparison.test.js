@@ -114,8 +114,9 @@ describe("a difference is shown, but never as a change in the person", () => {
     [/perhaps on one day/, itemOf(shoulders(9, "back", -8, { undated: true }))],
     [/two people/, itemOf(shoulders(9, "front", -8, { personId: "bo" }))],
     [/not confirmed/, { ...itemOf(shoulders(9, "front", -8)), viewInDoubt: true }],
+    [/same photo/, { ...itemOf(shoulders(1, "front", -8)), sourceId: "before" }],
   ])("%s", (words, other) => {
-    expect(compare(itemOf(before), other)).toMatchObject([
+    expect(compare({ ...itemOf(before), sourceId: "before" }, other)).toMatchObject([
       { obstacle: { detail: expect.stringMatching(words) }, rows: [{ difference: "-20.0°", verdict: null }] },
     ]);
   });

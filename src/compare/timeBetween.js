@@ -19,9 +19,9 @@ function spanOf(start, end) {
   return { years, months };
 }
 
-/** When the second photo was taken, seen from the first: "6 weeks 2 days later", "20 minutes earlier". Null if unknown. */
+/** When the second photo was taken, seen from the first: "6 weeks 2 days later", "20 minutes earlier". */
 export function timeBetween(...photos) {
-  if (photos.some(({ undated }) => undated)) return null;
+  if (photos.some(({ undated }) => undated)) return "Undated: read left to right";
   const [left, right] = photos.map(({ capturedAt }) => new Date(capturedAt));
   if (differenceInMinutes(right, left) === 0) return "Under a minute apart";
   return left < right

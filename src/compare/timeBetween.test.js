@@ -13,5 +13,7 @@ test.each([
 });
 
 test("there is no time to an undated photo", () => {
-  expect(timeBetween({ capturedAt: "2026-03-01" }, { capturedAt: "2026-04-01", undated: true })).toBeNull();
+  expect(timeBetween({ capturedAt: "2026-03-01" }, { capturedAt: "2026-04-01", undated: true })).toBe(
+    "Undated: read left to right",
+  );
 });

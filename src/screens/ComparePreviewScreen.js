@@ -46,7 +46,7 @@ export default function ComparePreviewScreen({ route }) {
           image={drawn.image}
           name={fileName(["Stanceline comparison", from, "to", to], "jpg")}
           faces={faces}
-          mayShare={() => !detailed || mayShare({ mediaIds: photos.map(({ id }) => id) })}
+          mayShare={() => !detailed || mayShare({ mediaIds: [items.left.sourceId, items.right.sourceId] })}
         />
       </StageLayout>
     </StagePage>

@@ -11,6 +11,7 @@ import useFlattened from "../state/flatten/useFlattened";
 import useRecordActions from "../state/library/useRecordActions";
 import useSettings from "../state/useSettings";
 import useStored from "../state/useStored";
+import useDoubtCheck from "../state/visits/useDoubtCheck";
 import { space } from "../theme";
 import { formatDate, formatTakenAt, takenOn } from "../utils/dates";
 import { UserError } from "../utils/errors";
@@ -47,7 +48,8 @@ function ImageDetails({ record: { snapshot, note }, decimals }) {
 const MISSING = { error: new UserError("Its file is missing. Restore a backup, or delete this record.") };
 
 function ImageViewer({ record }) {
-  const { id, snapshot, cleanUri, label } = record;
+  const { id, snapshot, cleanUri, label, sourceMediaId } = record;
+  const mayShare = useDoubtCheck();
   const decimals = useSettings((settings) => settings.decimals);
   const photo = { ...snapshot, id, uri: cleanUri };
   const faces = useCoverFaces([photo]);
@@ -61,7 +63,12 @@ function ImageViewer({ record }) {
   return (
     <StageLayout stage={<ImageStage {...shown} label="Measurement image" />}>
       <ImageDetails record={record} decimals={decimals} />
-      <ImageActions image={shown.image} name={name} faces={faces} />
+      <ImageActions
+        image={shown.image}
+        name={name}
+        faces={faces}
+        mayShare={() => !sourceMediaId || mayShare({ mediaIds: [sourceMediaId] })}
+      />
     </StageLayout>
   );
 }

@@ -9,16 +9,16 @@ import { among } from "./sql";
 import { joinVisit, patchWithVisits, removeEmptiedVisits } from "./visitRules";
 
 /**
- * The same person's record of a pending photo, if it is stored already. One file always gives the same JPEG. An undated
- * copy matches any date, since its twin may have been dated by hand.
+ * The same person's record of a pending photo, if it is stored already. One file always gives the same JPEG. Dates tell
+ * two photos apart only where both came from their files.
  */
 async function findTwin(sql, files, photo) {
   const alike = await sql.select("media", [
     ["personId IS ? AND type = 'photo'", photo.personId ?? null],
     ["bytes = ? AND width = ? AND height = ?", photo.bytes, photo.width, photo.height],
-    !photo.undated && ["capturedAt = ?", photo.capturedAt],
   ]);
-  for (const other of alike) {
+  const fitsDate = (other) => photo.undated || other.history?.capturedAt || other.capturedAt === photo.capturedAt;
+  for (const other of alike.filter(fitsDate)) {
     const stored = await files.read(other.thumbnailFile).catch(() => null);
     const same = isEqual(stored, await files.read(pendingPath(photo.thumbnailFile)));
     if (same && (await files.sizeOf(other.fileUri))) return other;

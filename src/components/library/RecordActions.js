@@ -86,6 +86,8 @@ export function RecordMenu({ record, onClose }) {
   );
 }
 
+const takenAt = (record) => (record.snapshot ?? record).capturedAt;
+
 /** What can be done to the selected records of the list that `filter` gives. */
 export function SelectionBar({ records, filter, onDone, onCover }) {
   const navigation = useNavigation();
@@ -95,7 +97,7 @@ export function SelectionBar({ records, filter, onDone, onCover }) {
 
   function compare() {
     const [left, right] = [...records]
-      .sort((a, b) => a.date.localeCompare(b.date))
+      .sort((a, b) => takenAt(a).localeCompare(takenAt(b)))
       .map(({ id, type }) => ({ id, type }));
     onDone();
     navigation.navigate("Compare", { left, right });

@@ -1,6 +1,7 @@
 import { useLayoutEffect } from "react";
 import useImport from "../../state/library/useImport";
 import useLibrary, { UNFILTERED } from "../../state/library/useLibrary";
+import IconButton from "../ui/IconButton";
 import Page from "../ui/Page";
 import EmptyList from "./EmptyList";
 import LibraryFilters from "./LibraryFilters";
@@ -30,7 +31,12 @@ export default function RecordPicker({ title, types, personId, onChoose }) {
   );
 
   return (
-    <Page wide scroll={false} title={title}>
+    <Page
+      wide
+      scroll={false}
+      title={title}
+      actions={listIsEmpty === false && <IconButton label="Import" icon="images-outline" onPress={importAndChoose} />}
+    >
       <LibraryFilters types={types} filter={filter} person={person} onChange={setFilter} />
       <RecordGrid filter={filter} empty={empty} onPress={onChoose} onMenu={onChoose} />
     </Page>

@@ -26,12 +26,14 @@ async function readItem(storage, slot) {
   if (!record) return null;
   const { id, label, personId, visitId, view, snapshot } = record;
   const photo = { ...valuesOf(PHOTO_SNAPSHOT, snapshot ?? record), id, label, personId, visitId, view };
-  if (isImage) return { photo: { ...photo, uri: record.cleanUri }, measurements: [{ ...snapshot, id }] };
+  const source = isImage ? await storage.media.get(record.sourceMediaId) : record;
+  const origin = { sourceId: source?.id ?? id, viewInDoubt: Boolean(source) && isViewInDoubt(source) };
+  if (isImage) return { ...origin, photo: { ...photo, uri: record.cleanUri }, measurements: [{ ...snapshot, id }] };
   return {
+    ...origin,
     photo: { ...photo, uri: record.uri },
     measurements: await storage.measurements.forMedia(id),
     counted: await readCounted(storage, record),
-    viewInDoubt: isViewInDoubt(record),
   };
 }
 

@@ -89,11 +89,11 @@ describe("importing", () => {
     expect([app.copies(), app.phone.awake, app.shown("question")]).toEqual([[], 0, undefined]);
   });
 
-  test("a photo that the person has is not doubled, even after it was dated by hand", async () => {
+  test("a photo that the person has is not doubled, even after its date was set or corrected by hand", async () => {
     const app = await startApp();
     const files = [await photoFile(601, 1), await photoFile(602)];
     await app.openBatch().choose(files);
-    await app.storage.media.update((await app.photos())[1].id, { capturedAt: "2025-01-01T10:00:00Z" });
+    for (const { id } of await app.photos()) await app.storage.media.update(id, { capturedAt: "2025-01-01T10:00:00Z" });
     const before = await app.photos();
 
     const again = app.openBatch();
