@@ -31,7 +31,9 @@ function laterOf(pair, keys, field) {
     // Deleting what a record links to is no edit of that record, so the link returns with its target.
     first((one, other) => isNeverEdited(other) && !one.rebuilt && !(field.link && isBlank(one))) ??
     first((one, other) => follows(one, other, keys)) ??
-    first((_, other) => isBlank(other) || (field.link && other.rebuilt)) ??
+    first((_, other) => isBlank(other)) ??
+    // A person, date or view that was set after Rebuild is a guess at the lost one.
+    first((one, other) => other.rebuilt && !one.rebuilt && !field.separator) ??
     null
   );
 }

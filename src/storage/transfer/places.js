@@ -1,5 +1,6 @@
 import { group } from "d3-array";
 import { addMilliseconds } from "date-fns/addMilliseconds";
+import partition from "lodash/partition";
 import { identityOf } from "../../measure/named/catalog";
 import { formerKey, withEdit } from "../../model/history";
 import { rebuiltIdsOf } from "../rebuildStorage";
@@ -124,6 +125,23 @@ export function keepRemeasured({ ours, theirs, next }) {
     out.push(...refused);
   }
   return out;
+}
+
+/** What Analyze found on a rebuilt photo, knowing neither its view nor its camera, gives way to the real record's. */
+export function dropRebuiltProposals({ ours, theirs, next }) {
+  for (const [mediaId, all] of byField(next.measurements, "mediaId")) {
+    const sideWhere = (rebuilt) => [ours, theirs].find(({ media }) => media.get(mediaId)?.rebuilt === rebuilt);
+    const real = sideWhere(false);
+    if (!real || !sideWhere(true)) continue;
+    const { view } = real.media.get(mediaId);
+    const [known, found] = partition(
+      all.filter(({ name }) => name),
+      ({ id }) => real.measurements.has(id),
+    );
+    for (const one of found) {
+      if (!isNewHandWork(one) && (known.length > 0 || (view && view !== one.view))) next.measurements.delete(one.id);
+    }
+  }
 }
 
 /**

@@ -11,7 +11,14 @@ import { fileColumns } from "../paths";
 import { imageIdOf, rebuiltIdsOf } from "../rebuildStorage";
 import { SEARCH_COLUMNS } from "../search";
 import { among, anyOf, where } from "../sql";
-import { dropEmptiedVisits, dropRebuiltImages, followVisitDates, keepRemeasured, settleViews } from "./places";
+import {
+  dropEmptiedVisits,
+  dropRebuiltImages,
+  dropRebuiltProposals,
+  followVisitDates,
+  keepRemeasured,
+  settleViews,
+} from "./places";
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 const valuesIn = (records, ...keys) => keys.flatMap((key) => records.flatMap((record) => record[key] ?? []));
@@ -147,6 +154,7 @@ export default async function planMerge(sql, incoming) {
   followVisitDates(sides);
   followParents(sides, "media", "visitId", ["personId"]);
   followParents(sides, "media", "sourceVideoId", ["personId", "capturedAt", "undated"]);
+  dropRebuiltProposals(sides);
   const leftOut = [...keepRemeasured(sides), ...settleViews(sides)].length;
   dropEmptiedVisits(sides);
   followParents(sides, "images", "sourceMediaId", ["personId"]);

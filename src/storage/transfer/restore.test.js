@@ -185,6 +185,18 @@ test("a photo that was renamed after its person was deleted gets back its person
   expect(await storage.media.get(photo.id)).toMatchObject({ label: "Whose?", personId: ana.id, visitId: visit.id });
 });
 
+test("a photo that went to someone else after its person was deleted does not return to that visit", async () => {
+  const practice = await createPractice();
+  const { storage, photo, ana, ben } = practice;
+  const [zip] = await backUp(practice);
+  await storage.people.remove(ana.id, { keepRecords: true });
+  await storage.media.update(photo.id, { personId: ben.id });
+
+  await restoreZip(practice, zip);
+
+  expect(await storage.media.get(photo.id)).toMatchObject({ personId: ben.id, visitId: null });
+});
+
 test("a visit that was emptied does not return, or stay on another phone, without its photos", async () => {
   const [first, second] = await twoPhones();
   await first.storage.media.update(first.photo.id, { visitId: null });
@@ -213,10 +225,11 @@ test("wrongly dated photos that were deleted do not take their visit back to tha
 });
 
 describe("after Rebuild", () => {
-  let practice, zip, app;
+  let practice, real, zip, app;
   const drawnPhoto = async () => app.storage.media.get(`${practice.image.id}-drawn`);
   beforeEach(async () => {
     practice = await createPractice();
+    [real] = await practice.storage.measurements.save([shouldersOn(practice.photo, 0.1)]);
     [zip] = await backUp(practice);
     app = await rebuilt(practice);
   });
@@ -232,6 +245,24 @@ describe("after Rebuild", () => {
       ...{ personId, visitId, capturedAt, levelDeg },
       ...{ undated: false, rebuilt: false, label: `Found / ${label}` },
     });
+  });
+
+  test("a guessed date, and the view and angles of Analyze, give way to the real ones; hand work stays", async () => {
+    const { photo, visit } = practice;
+    await app.storage.media.update(photo.id, { capturedAt: "2020-01-01T12:00:00Z", view: "back" });
+    const [, byHand] = await app.storage.measurements.save([
+      shouldersOn(photo, 0.2, { view: "back" }),
+      rightAngleOn(photo),
+    ]);
+
+    await restoreZip(app, zip);
+
+    const { view, capturedAt } = photo;
+    expect(await app.storage.media.get(photo.id)).toMatchObject({ view, capturedAt, visitId: visit.id });
+    expect((await app.storage.visits.get(visit.id)).startedAt).not.toContain("2020");
+    expect(idsOf(await namedOn(app, photo))).toEqual([real.id]);
+    expect(idsOf(await app.storage.measurements.forMedia(photo.id))).toContain(byHand.id);
+    expect((await openZip(app, zip)).hasEffect).toBe(false);
   });
 
   test("a photo made of a saved image stays if it was worked on, and then goes with its person", async () => {
