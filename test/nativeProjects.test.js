@@ -5,7 +5,17 @@ import path from "node:path";
 import plist from "plist";
 import { projectRoot, runExpo } from "./runExpo";
 
-const ALLOWED = ["CAMERA", "HIGH_SAMPLING_RATE_SENSORS", "MODIFY_AUDIO_SETTINGS", "VIBRATE", "WRITE_EXTERNAL_STORAGE"];
+const ALLOWED = [
+  "CAMERA",
+  // expo-screen-capture registers for screenshots as it starts, which Android 14 answers with an exception without this.
+  "DETECT_SCREEN_CAPTURE",
+  "HIGH_SAMPLING_RATE_SENSORS",
+  "MODIFY_AUDIO_SETTINGS",
+  "USE_BIOMETRIC",
+  "USE_FINGERPRINT",
+  "VIBRATE",
+  "WRITE_EXTERNAL_STORAGE",
+];
 
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), "stanceline-prebuild-"));
 afterAll(() => fs.rmSync(scratch, { recursive: true }));
@@ -104,6 +114,7 @@ describe("the iOS release", () => {
     const keys = Object.keys(info).filter((key) => key.endsWith("UsageDescription"));
     expect(keys).toEqual([
       "NSCameraUsageDescription",
+      "NSFaceIDUsageDescription",
       "NSMicrophoneUsageDescription",
       // expo-sensors links the pedometer and altimeter, and the App Store asks for a text for whatever is linked.
       "NSMotionUsageDescription",
