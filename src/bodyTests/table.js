@@ -9,6 +9,7 @@
 //   measures       its named measurements
 //   posture        it is held as usual. The others go as far as they can, and their first measurement is the result
 //   pose           the outline's joint angles: of the tested limb, with the `other` one's where they differ
+//   closeUp        how much of the outline's top a small picture shows, in centimetres
 
 export const POSITIONS = {
   standing: { title: "Standing", phrase: "standing", icon: "man-outline" },
@@ -21,8 +22,9 @@ export const STANDING_POSTURE = "standing_posture";
 
 const PROFILE = ["right", "left"];
 const LEG = { region: "Leg", position: "lying", views: PROFILE, sided: true };
-const ARM = { region: "Arm", position: "standing", views: PROFILE, sided: true };
+const ARM = { region: "Arm", position: "standing", views: PROFILE, sided: true, closeUp: 95 };
 const SPINE = { region: "Neck and back", position: "standing", views: PROFILE };
+const NECK = { ...SPINE, closeUp: 45 };
 
 export const TESTS = {
   standing_posture: {
@@ -92,7 +94,7 @@ export const TESTS = {
     instruction: "Step your {side} foot forward, side-on to the camera, and push the knee ahead with the heel down.",
     measures: ["shin_lean"],
     pose: {
-      ...{ trunkLean: 8, hipFlexion: 44, kneeFlexion: 72, ankleFlexion: 36 },
+      ...{ trunkLean: 8, hipFlexion: 44, kneeFlexion: 72, ankleFlexion: 36, shoulderFlexion: 45, elbowFlexion: 70 },
       other: { hipFlexion: -4, kneeFlexion: 52, ankleFlexion: 20 },
     },
   },
@@ -148,7 +150,7 @@ export const TESTS = {
   },
 
   neck_flexion: {
-    ...SPINE,
+    ...NECK,
     title: "Neck flexion",
     icon: "arrow-down-circle-outline",
     instruction: "Stand side-on to the camera with your back still, and lower your chin toward your chest.",
@@ -156,7 +158,7 @@ export const TESTS = {
     pose: { neckFlexion: 45 },
   },
   neck_extension: {
-    ...SPINE,
+    ...NECK,
     title: "Neck extension",
     icon: "arrow-up-circle-outline",
     instruction: "Stand side-on to the camera with your back still, and tip your head back to look up.",
@@ -164,7 +166,7 @@ export const TESTS = {
     pose: { neckFlexion: -45 },
   },
   neck_side_flexion: {
-    ...SPINE,
+    ...NECK,
     title: "Neck side flexion",
     icon: "ear-outline",
     views: ["front"],

@@ -1,15 +1,14 @@
 import { extent } from "d3-array";
 import { bodyPointsOf } from "../measure/named/catalog";
 import { VIEWS } from "../measure/named/views";
-import { closedCurve, flipped, knots, openCurve } from "./curves";
+import { closedCurve, flipped, knots, openCurve, whole } from "./curves";
 import { BACK, FRONT, HALF_OUTLINE } from "./frontalBody";
 import { SIDE } from "./sideBody";
 
 function frontalDrawing({ hair, lines }) {
-  const whole = (half) => closedCurve([...half, ...flipped(half.slice(1, -1)).reverse()]);
   return {
-    outline: whole(knots(HALF_OUTLINE)),
-    hair: whole(knots(hair)),
+    outline: closedCurve(whole(knots(HALF_OUTLINE))),
+    hair: closedCurve(whole(knots(hair))),
     lines: lines.map((text) => openCurve(knots(text)) + openCurve(flipped(knots(text)))).join(""),
     arm: null,
   };

@@ -12,5 +12,9 @@ export const knots = (text) =>
 
 export const flipped = (points) => points.map(([x, y]) => [-x, y]);
 
+/** A symmetric shape from the half that starts and ends on the midline. */
+export const whole = (half) => [...half, ...flipped(half.slice(1, -1)).reverse()];
+
+export const straightLine = line().digits(1);
 export const openCurve = line().curve(curveCatmullRom).digits(1);
 export const closedCurve = line().curve(curveCatmullRomClosed).digits(1);
