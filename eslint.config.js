@@ -1,15 +1,16 @@
+const { readdirSync } = require("node:fs");
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expo = require("eslint-config-expo/flat");
 const globals = require("globals");
 const workletCalls = require("./scripts/workletCallsRule");
 
-// The rules of the field, on plain data. They know neither React nor Expo.
-const RULES = [
-  ...["body", "capture", "change", "charts", "compare", "diagram", "faces", "measure", "model", "overlay"],
-  ...["stickers", "utils", "video", "viewpoint", "visits"],
-];
+const UPPER_LAYERS = [["screens"], ["components"], ["state"], ["storage", "backup", "reports", "pose", "movement"]];
+// Every other folder, also a new one, holds rules of the field on plain data. They know neither React nor Expo.
+const RULES = readdirSync(`${__dirname}/src`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && ![...UPPER_LAYERS.flat(), "device"].includes(entry.name))
+  .map(({ name }) => name);
 // Imports run downward: a folder may import its own layer and the ones below it.
-const LAYERS = [["screens"], ["components", "state"], ["storage", "backup", "reports", "pose", "movement"], RULES];
+const LAYERS = [...UPPER_LAYERS, RULES];
 const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
 const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({
@@ -22,6 +23,8 @@ const zones = [
     from: "./src/device",
     message: "Phone services are handed in by an entry.",
   },
+  { target: "./src/device", from: inSrc(["screens", "components", "state"]), message: "A service knows no screen." },
+  { target: inSrc(RULES), from: "./src/theme.js", message: "The theme needs React Native." },
   { target: ["./src", "./App.js", "./index.js"], from: ["./dev", "./test"], message: "This must not ship." },
 ];
 

@@ -42,7 +42,8 @@ test("a lean is never turned away", () => {
 });
 
 test.each(["right", "front"])("a squat seen from the %s is not enlarged to standing height", (view) => {
-  const sizeAt = (scale) => scale * alignmentOf(item({ view }), item({ view, scale, pose: squatPose(70) })).box.height;
+  const standing = item({ view, scale: 1 });
+  const sizeAt = (scale) => scale * alignmentOf(standing, item({ view, scale, pose: squatPose(70) })).box.height;
   expect(sizeAt(1)).toBeCloseTo(1, 6);
   // From a camera that has moved, there are only the bones to go by.
   expect(Math.abs(sizeAt(0.7) - 1)).toBeLessThan(0.1);
