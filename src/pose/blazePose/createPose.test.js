@@ -10,8 +10,11 @@ import { drawFigure } from "../../../dev/figure";
 import { squatPose } from "../../../dev/figure/pose";
 import describeWithData from "../../../test/describeWithData";
 import { sharedData } from "../../../test/sharedData";
+import { changeBetween } from "../../change/changeBetween";
 import { createPixels } from "../../device/pixels";
 import { distance, toPixels, vertexAngle } from "../../measure/geometry";
+import { analyzePosture } from "../../measure/named/proposals";
+import { readingsOf } from "../../measure/readings";
 import { isSure, landmarksByName } from "../../body/landmarks";
 import { createPose } from "./createPose";
 
@@ -48,6 +51,25 @@ test("measures a bent knee from the side, after a quick first result", async () 
   expect(leg.map((name) => isSure(landmarksByName(found)[name]))).toEqual([true, true, true]);
   expect(onFirst).toHaveBeenCalledTimes(1);
   expect(onFirst.mock.calls[0][0]).toHaveLength(33);
+});
+
+async function readingOn(name, options) {
+  const photo = await photograph({ width: 768, height: 1024, ...options });
+  const { measurements } = analyzePosture(await pose.detectPose(photo), photo);
+  return readingsOf(
+    measurements.find((one) => one.name === name),
+    photo,
+  )[0];
+}
+
+test.each([
+  ["head_position", "right", "forwardHead", [24, 10]],
+  ["head_tilt", "front", "headTilt", [4, -4]],
+])("a true change of %s shows in full, and is called one", async (name, view, angle, [from, to]) => {
+  const earlier = await readingOn(name, { view, pose: { [angle]: from } });
+  const change = changeBetween(earlier, await readingOn(name, { view, pose: { [angle]: to } }), 1);
+  expect(Math.abs(change.difference / (to - from) - 1)).toBeLessThan(0.2);
+  expect(change.verdict).toBe("changed");
 });
 
 test.each([

@@ -1,0 +1,53 @@
+import { drawFigure, squatPose } from "../../dev/figure";
+import { bodyOf, landmarksByName } from "../body/landmarks";
+import { distance, distanceToSegment, lineTilt } from "../measure/geometry";
+import { clamp } from "../utils/clamp";
+import fitToOutline from "./fitToOutline";
+
+function landmarksOf(options) {
+  const figure = drawFigure(options);
+  return Object.values(bodyOf(figure.landmarks, figure)).filter(({ landmark }) => !landmark.startsWith("mid_"));
+}
+
+/** An outline of rounded rods, each given as two landmarks and its radius in torsos. */
+function outlineOf(landmarks, rods) {
+  const body = landmarksByName(landmarks);
+  const torso = distance(body.mid_hip, body.mid_shoulder);
+  const depthIn = (point, [a, b, radius]) => radius * torso - distanceToSegment(point, [body[a], body[b]]);
+  return (point) => clamp(0.5 + Math.max(...rods.map((rod) => depthIn(point, rod))) / 20, 0, 1);
+}
+
+const LEG = [
+  ["mid_shoulder", "mid_hip", 0.2],
+  ["mid_hip", "mid_knee", 0.13],
+  ["mid_knee", "mid_ankle", 0.13],
+];
+const shifted = (landmarks, pattern, dx, dy = 0) =>
+  landmarks.map((point) => (pattern.test(point.landmark) ? { ...point, x: point.x + dx, y: point.y + dy } : point));
+
+test("a knee ends up in one place, on whichever side of the leg's middle the model put it", () => {
+  const truth = landmarksOf({ view: "right", pose: { kneeFlexion: 10 } });
+  const kneeFrom = (dx) => landmarksByName(fitToOutline(shifted(truth, /knee/, dx), outlineOf(truth, LEG))).mid_knee;
+  expect(distance(kneeFrom(-10), kneeFrom(10))).toBeLessThan(1);
+});
+
+test("shoulders that the model levelled tip as their outline does", () => {
+  const truth = landmarksOf({ view: "front", pose: { shoulderLevel: 4 } });
+  const levelled = landmarksOf({ view: "front" });
+  const fitted = landmarksByName(fitToOutline(levelled, outlineOf(truth, [["left_shoulder", "right_shoulder", 0.12]])));
+  expect(-lineTilt(fitted.left_shoulder, fitted.right_shoulder, "horizontal")).toBeCloseTo(4, 0);
+});
+
+test.each([
+  ["a skirt hides the knees", {}, () => () => 1],
+  ["the points lie outside it", {}, () => () => 0],
+  [
+    "a bag pulls it far aside",
+    {},
+    (truth) => outlineOf(shifted(truth, /./, 60), [["mid_shoulder", "mid_ankle", 0.25]]),
+  ],
+  ["the person squats", squatPose(90), (truth) => outlineOf(shifted(truth, /./, 10), LEG)],
+])("the outline moves nothing where %s", (_, pose, outlineFor) => {
+  const truth = landmarksOf({ view: "right", pose });
+  expect(fitToOutline(truth, outlineFor(truth))).toEqual(truth);
+});
