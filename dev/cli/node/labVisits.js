@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { groups, sort } from "d3-array";
@@ -9,19 +10,21 @@ import { shownValue } from "../../../src/measure/format";
 import { levelFromRoll } from "../../../src/measure/level";
 import { isFarLimb, namedMeasurement, namingsFor } from "../../../src/measure/named/catalog";
 import { landmarkNamesOf } from "../../../src/measure/named/proposals";
-import analyzePhoto, { detectInFull } from "../../../src/state/visits/analyzePhoto";
+import analyzePhoto from "../../../src/state/visits/analyzePhoto";
 import { readReview } from "../../../src/state/visits/readVisit";
 import createTestStorage from "../../../test/createTestStorage";
 
 const DECIMALS = 1;
 const FIRST_DAY = new Date(2020, 0, 1, 12);
 
-/** Gives a function that detects the pose on a stored photo. Each file is looked at once, however often it is stored. */
+/** Gives `detectPose` for a photo's bytes. Each is looked at once, however often it is stored. */
 export function createDetector(pose) {
   const known = new Map();
-  return async (file, storedBytes) => {
-    if (!known.has(file)) known.set(file, await detectInFull(pose, { uri: storedBytes }));
-    return known.get(file);
+  return async (bytes) => {
+    const key = hash("sha1", bytes);
+    const landmarks = known.get(key) ?? (await pose.detectPose(bytes));
+    if (!landmarks.some(({ rough }) => rough)) known.set(key, landmarks);
+    return landmarks;
   };
 }
 
@@ -62,26 +65,24 @@ async function shownValues(storage, visitId) {
 
 async function readPerson(person, shots, { folder, detector, points }) {
   const { device, storage } = await createTestStorage();
+  const pose = { detectPose: async (uri) => detector(await device.files.read(uri)) };
   const { id: personId } = await storage.people.add({ name: String(person) });
+  const visits = groups(
+    sort(shots, ({ visit }) => visit),
+    ({ visit }) => visit,
+  );
   const readings = [];
-  for (const [week, [visit, own]] of sort(
-    groups(shots, (shot) => shot.visit),
-    ([number]) => number,
-  ).entries()) {
+  for (const [week, [visit, own]] of visits.entries()) {
     let id;
     for (const { file, view, rollDeg, pitchDeg, fovDeg } of own) {
-      const source = path.resolve(folder, file);
       const camera = { camera: "back", deviceRollDeg: rollDeg, pitchDeg, fovDeg };
       const photo = await storage.media.addPhoto(
-        { uri: await device.files.writeTemporary(path.basename(file), await readFile(source)) },
+        { uri: await device.files.writeTemporary(path.basename(file), await readFile(path.resolve(folder, file))) },
         { ...camera, ...levelFromRoll(camera), personId, capturedAt: addWeeks(FIRST_DAY, week) },
       );
       id = await storage.visits.place({ id, personId, skipped: [] }, photo.id, view);
-      const detection = await detector(source, await device.files.read(photo.uri));
-      if (detection.outcome !== "found" || detection.rough)
-        console.error(`${file}: ${detection.cause ?? "no full pose"}`);
-      const pose = { detectPose: async (uri) => (await detector(uri, await device.files.read(uri))).landmarks };
-      await analyzePhoto({ storage, pose }, photo.id, { detection });
+      const { outcome, rough, cause } = await analyzePhoto({ storage, pose }, photo.id);
+      if (outcome !== "found" || rough) console.error(`${file}: ${cause ?? "No full pose was found."}`);
       if (points) await placeStickers(storage, await storage.media.get(photo.id), points[file]);
     }
     readings.push({ person, visit, values: await shownValues(storage, id) });
