@@ -59,12 +59,13 @@ test("the viewer shows, renames, shares, exports and deletes an image, which car
   await openMeasure(app, { ...file, buffer: await sharp(file.buffer).withExif(exif).toBuffer() });
   const { bytes } = await saveImage(app);
   await openViewer(app);
-  await expect(page.getByRole("group", { name: "Details" })).toContainText(/Angle · taken 2 Mar 2026.*90\.0°/);
+  await expect(page.getByRole("group", { name: "Details" })).toContainText(/Angle · 2 Mar 2026.*90\.0°/);
 
   for (const [button, field, text] of [
     ["Rename", "Label", "../Zoë: knee?"],
     ["Add note", "Note", "<b>After warm-up</b>"],
   ]) {
+    await app.tap("Label and note");
     await app.tap(button);
     await page.getByRole("textbox", { name: field }).fill(text);
     await app.tap("Save");

@@ -23,7 +23,7 @@ export function headingsOf(items) {
 
 /** The three cells of a row from `differencesOf`. An angle's direction is said once. */
 export function cellsOf({ left, right, difference, hasTruer }) {
-  const valueCell = (reading) =>
-    reading ? { text: reading.valueText, note: hasTruer ? null : reading.direction } : ABSENT;
+  const noteOf = ({ direction, label }) => (hasTruer || direction === label ? null : direction);
+  const valueCell = (reading) => (reading ? { text: reading.valueText, note: noteOf(reading) } : ABSENT);
   return [valueCell(left), valueCell(right), difference ? { text: difference } : ABSENT];
 }

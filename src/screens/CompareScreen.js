@@ -7,7 +7,7 @@ import { headingsOf } from "../compare/table";
 import { timeBetween } from "../compare/timeBetween";
 import BlendControls from "../components/compare/BlendControls";
 import CompareStage from "../components/compare/CompareStage";
-import MatchList from "../components/compare/MatchList";
+import MatchList, { NoMatches } from "../components/compare/MatchList";
 import StageLayout from "../components/stage/StageLayout";
 import ActionRow from "../components/ui/ActionRow";
 import Button from "../components/ui/Button";
@@ -19,7 +19,7 @@ import useCompareItems from "../state/compare/useCompareItems";
 import useSettings from "../state/useSettings";
 
 /** The Compare screen once its slots are loaded. */
-function CompareView({ store, items, detection, onPick, onExport }) {
+function CompareView({ store, items, loading, detection, measurable, onPick, onMeasure, onExport }) {
   const [matching, overlaid, about, { pairings, selected, size }] = useStore(
     store,
     useShallow((state) => [state.matching, state.overlaid, state.about, workOn(state, items)]),
@@ -41,7 +41,8 @@ function CompareView({ store, items, detection, onPick, onExport }) {
   return (
     <StageLayout stage={<CompareStage {...{ store, items, lit, alignment, decimals, onPick }} />}>
       {alignment && <BlendControls {...{ store, alignment, size, detection }} onResize={(to) => resize(items, to)} />}
-      {listing && (
+      {listing && lines.length === 0 && <NoMatches sides={measurable} onMeasure={onMeasure} />}
+      {lines.length > 0 && (
         <MatchList
           {...{ lines, lit, detection }}
           total={matches.length}
@@ -75,7 +76,7 @@ function CompareView({ store, items, detection, onPick, onExport }) {
           icon="share-outline"
           tone={listing ? "action" : "neutral"}
           disabled={!ready}
-          busy={detection.running}
+          busy={loading || detection.running}
           onPress={onExport}
         />
       </ActionRow>
@@ -91,7 +92,7 @@ export default function CompareScreen({ navigation, route }) {
   const slots = route.params ?? {};
   const [store] = useState(() => createCompareStore(route.params));
   const overlaid = useStore(store, (state) => state.overlaid);
-  const { items, error, detection } = useCompareItems(slots, overlaid);
+  const { items, error, loading, detection } = useCompareItems(slots, overlaid);
   const { left, right } = items ?? {};
 
   function swap() {
@@ -114,10 +115,26 @@ export default function CompareScreen({ navigation, route }) {
     <StagePage
       title="Compare"
       subtitle={left && right && timeBetween(left.photo, right.photo)}
-      actions={<IconButton tone="dark" label="Swap" icon="swap-horizontal" disabled={!left && !right} onPress={swap} />}
+      actions={
+        <IconButton
+          tone="dark"
+          label="Swap"
+          icon="swap-horizontal"
+          disabled={loading || (!left && !right)}
+          onPress={swap}
+        />
+      }
     >
       {error && <ErrorState onBlack title="Could not open the photos" error={error} />}
-      {items && <CompareView {...{ store, items, detection }} onPick={pick} onExport={preview} />}
+      {items && (
+        <CompareView
+          {...{ store, items, loading, detection }}
+          measurable={SLOTS.filter((side) => slots[side]?.type === "photo")}
+          onPick={pick}
+          onMeasure={(side) => navigation.push("Measure", { mediaId: slots[side].id })}
+          onExport={preview}
+        />
+      )}
     </StagePage>
   );
 }

@@ -9,6 +9,7 @@ import { shownReadings, titleOf } from "../measure/readings";
 import useCoverFaces from "../state/faces/useCoverFaces";
 import useFlattened from "../state/flatten/useFlattened";
 import useRecordActions from "../state/library/useRecordActions";
+import useDialogs from "../state/useDialogs";
 import useSettings from "../state/useSettings";
 import useStored from "../state/useStored";
 import useDoubtCheck from "../state/visits/useDoubtCheck";
@@ -76,26 +77,23 @@ function ImageViewer({ record }) {
 export default function ImageViewerScreen({ navigation, route }) {
   const { imageId } = route.params;
   const { data, error } = useStored((storage) => storage.images.get(imageId), [imageId]);
+  const dialogs = useDialogs();
   const { textOptions, remove } = useRecordActions();
   if (!data) return <StagePage title="Measurement image">{error && <ImageStage error={error} />}</StagePage>;
 
   const record = { ...data, type: "image" };
   const deleteAndLeave = async () => (await remove([record])) && navigation.goBack();
+  const title = record.label || "Saved image";
+  const editText = async () => (await dialogs.choose({ title, options: textOptions(record) }))?.();
   const actions = (
     <>
-      {textOptions(record).map(({ icon, title, value }) => (
-        <IconButton key={icon} tone="dark" label={title} icon={`${icon}-outline`} onPress={value} />
-      ))}
+      <IconButton tone="dark" label="Label and note" icon="create-outline" onPress={editText} />
       <IconButton tone="dark" label="Delete" icon="trash-outline" onPress={deleteAndLeave} />
     </>
   );
 
   return (
-    <StagePage
-      title={record.label || "Saved image"}
-      subtitle={`Saved ${formatDate(record.createdAt)}`}
-      actions={actions}
-    >
+    <StagePage title={title} subtitle={`Saved ${formatDate(record.createdAt)}`} actions={actions}>
       <ImageViewer record={record} />
     </StagePage>
   );

@@ -31,9 +31,7 @@ function AlignmentHint({ alignment: { caution, byEdges }, detection }) {
       </HintWithAction>
     );
   }
-  return (
-    <Hint tone={caution ? "caution" : "editing"}>{caution ?? "Lined up by position and size, never rotated."}</Hint>
-  );
+  return <Hint tone={caution ? "caution" : "editing"}>{caution ?? "Moved and sized to fit, never rotated."}</Hint>;
 }
 
 function SizeRow({ size, onResize }) {

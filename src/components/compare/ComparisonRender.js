@@ -71,8 +71,8 @@ const Cells = ({ label, cells }) => (
   </View>
 );
 
-const VerdictText = ({ verdict: { verdictText, detail, plusMinusText } }) => (
-  <RenderText variant={plusMinusText ? "label" : "caution"} style={styles.verdict}>
+const VerdictText = ({ verdict: { verdictText, detail, plusMinusText, moveText } }) => (
+  <RenderText variant={moveText ? "value" : plusMinusText ? "label" : "caution"} style={styles.verdict}>
     {`${verdictText} · ${detail}`}
   </RenderText>
 );

@@ -1,9 +1,11 @@
+import { useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { CHANGE_NOTE } from "../../change/phrases";
 import { cellsOf } from "../../compare/table";
 import { colors, radius, space, TARGET, textScales } from "../../theme";
 import Verdict from "../change/Verdict";
 import NumberDisc from "../stage/NumberDisc";
+import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Hint from "../ui/Hint";
 import HintWithAction from "../ui/HintWithAction";
@@ -54,13 +56,13 @@ function Values({ row, headline }) {
 }
 
 /** One line of the comparison. Pressing it lights the pair on both photos. */
-function MatchRow({ line, headings, selected, onSelect, onChange }) {
+function MatchRow({ line, headings, selected, onSelect, onChange, onLayout }) {
   const { number, color, title, pair, rows, obstacle, cautions } = line;
   // A line's only verdict comes first, where a small screen shows it without scrolling.
   const verdicts = rows.map(({ verdict }) => verdict).filter(Boolean);
   const headline = obstacle ?? (verdicts.length === 1 && verdicts[0]);
   return (
-    <View testID="match" style={[styles.line, selected && styles.selected]}>
+    <View testID="match" onLayout={onLayout} style={[styles.line, selected && styles.selected]}>
       <Touchable label={spokenLine(line, headings)} selected={selected} onPress={onSelect} style={styles.body}>
         <View style={styles.title}>
           <NumberDisc number={number} color={color} />
@@ -96,23 +98,36 @@ function DetectionState({ running, cause, retry }) {
   );
 }
 
+const MEASURE_LABELS = { left: "Measure left photo", right: "Measure right photo" };
+
+/** `sides` are those that hold a photo, which unlike a measurement image can still be measured. */
+export function NoMatches({ sides, onMeasure }) {
+  return (
+    <View style={styles.none}>
+      <Text aria-live="polite" spokenAtOnce variant="subtitle" centered>
+        No matching measurements
+      </Text>
+      <Text variant="caption" centered>
+        Measure the same angle on both photos: the same name, or the same kind, reference and number of points.
+      </Text>
+      <ActionRow>
+        {sides.map((side) => (
+          <Button key={side} size="compact" tone="plain" label={MEASURE_LABELS[side]} onPress={() => onMeasure(side)} />
+        ))}
+      </ActionRow>
+    </View>
+  );
+}
+
 /** `lines` of the `total` that there are, under the `headings` of their columns. */
 export default function MatchList({ lines, total, headings, lit, detection, onSelect, onChange, onShowAll }) {
   const { width, height } = useWindowDimensions();
   const maxHeight = height * (width > height ? HEIGHT_SHARE.beside : HEIGHT_SHARE.under);
 
-  if (lines.length === 0) {
-    return (
-      <View style={styles.none}>
-        <Text aria-live="polite" spokenAtOnce variant="subtitle" centered>
-          No matching measurements
-        </Text>
-        <Text variant="caption" centered>
-          Both photos need a measurement with the same kind, reference, number of points and name.
-        </Text>
-      </View>
-    );
-  }
+  // The lit line can lie far down once Show all has put the others before it.
+  const list = useRef(null);
+  const reveal = ({ nativeEvent }) => list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+
   return (
     <TextScaleLimit most={textScales.table}>
       <View role="group" aria-label="Matches">
@@ -129,6 +144,8 @@ export default function MatchList({ lines, total, headings, lit, detection, onSe
           ))}
         </View>
         <ScrollView
+          key={lines.length === total}
+          ref={list}
           nestedScrollEnabled
           persistentScrollbar
           bounces={false}
@@ -141,6 +158,7 @@ export default function MatchList({ lines, total, headings, lit, detection, onSe
               key={line.number}
               {...{ line, headings }}
               selected={line === lit}
+              onLayout={line === lit && line !== lines[0] ? reveal : undefined}
               onSelect={() => onSelect(line)}
               onChange={() => {
                 onSelect(line);

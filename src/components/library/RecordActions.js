@@ -109,7 +109,13 @@ export function SelectionBar({ records, filter, onDone, onCover }) {
   }
 
   const actions = [
-    { label: "Assign to person", icon: "person", disabled: none, onPress: () => setEditing("person") },
+    {
+      label: "Assign",
+      "aria-label": "Assign to person",
+      icon: "person",
+      disabled: none,
+      onPress: () => setEditing("person"),
+    },
     filter.undated && { label: "Set date", icon: "calendar", disabled: none, onPress: () => setEditing("date") },
     filter.type === "photo" && { label: "Analyze", icon: "body", disabled: none, onPress: analyze },
     !filter.undated && {

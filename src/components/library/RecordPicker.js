@@ -37,7 +37,7 @@ export default function RecordPicker({ title, types, personId, onChoose }) {
       title={title}
       actions={listIsEmpty === false && <IconButton label="Import" icon="images-outline" onPress={importAndChoose} />}
     >
-      <LibraryFilters types={types} filter={filter} person={person} onChange={setFilter} />
+      <LibraryFilters types={types} filter={filter} person={person} searchable={!listIsEmpty} onChange={setFilter} />
       <RecordGrid filter={filter} empty={empty} onPress={onChoose} onMenu={onChoose} />
     </Page>
   );

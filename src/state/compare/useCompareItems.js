@@ -64,10 +64,10 @@ const hasUnnamedPair = ([left, right]) =>
 /**
  * The items (or null) in two slots of `{ id, type }`. Their `landmarks` follow where they are needed: to tell which
  * body part an unnamed measurement is on, or because the photos are to be `aligned`. Their `detection` may be
- * `running`, or have failed for a `cause`, after which it can `retry`.
+ * `running`, or have failed for a `cause`, after which it can `retry`. While `loading`, they are still the earlier ones.
  */
 export default function useCompareItems(slots, aligned) {
-  const { data, error } = useStored(
+  const { data, error, loading } = useStored(
     (storage) => Promise.all([slots.left, slots.right].map((slot) => readItem(storage, slot))),
     [slots.left, slots.right],
     { keepPrevious: true },
@@ -85,5 +85,5 @@ export default function useCompareItems(slots, aligned) {
   }, [data, detections]);
 
   const cause = uris.map((uri) => detections[uri]?.cause).find(Boolean);
-  return { items, error, detection: { running: detecting, cause, retry } };
+  return { items, error, loading, detection: { running: detecting, cause, retry } };
 }
