@@ -1,5 +1,7 @@
 import { isSameDay } from "date-fns/isSameDay";
 import { PARTS } from "../body/parts";
+import { trialKey, trialTitle } from "../bodyTests/catalog";
+import { trialOn } from "../bodyTests/guess";
 import { needsReference, spansOf } from "../measure/kinds";
 import { isLevelled } from "../measure/level";
 import { VIEWS } from "../measure/named/views";
@@ -33,6 +35,16 @@ function viewGap(pair, items) {
   return isSameDay(a.capturedAt, b.capturedAt) || (a.visitId && a.visitId === b.visitId) ? `${seen} on one day` : null;
 }
 
+function trialGap(items) {
+  const [left, right] = items.map(({ photo, measurements }) => trialOn(photo, measurements));
+  // A test of both limbs at once is a test of each.
+  const sideless = !left.testSide || !right.testSide ? { testSide: null } : {};
+  const differ = trialKey({ ...left, ...sideless }) !== trialKey({ ...right, ...sideless });
+  return left.position && right.position && differ
+    ? `Different tests: ${trialTitle(left)} and ${trialTitle(right)}`
+    : null;
+}
+
 /** Why a pair's differences cannot be a change in the person, in the shape of a verdict; or null. */
 function obstacleOf(pair, left, right) {
   const owners = [left, right].map(({ photo }) => photo.personId);
@@ -41,14 +53,16 @@ function obstacleOf(pair, left, right) {
   if (pair.left.name && (left.viewInDoubt || right.viewInDoubt)) {
     return notComparable("A view is not confirmed in its visit, so left and right may be swapped");
   }
-  const detail = PLACE_GAPS[pair.place] ?? viewGap(pair, [left, right]);
+  const detail = PLACE_GAPS[pair.place] ?? viewGap(pair, [left, right]) ?? (pair.left.name && trialGap([left, right]));
   return detail ? notComparable(detail) : null;
 }
 
 /** What else a reader must know before trusting the differences of a pair on two items, as sentences. */
 function cautionsOf(pair, ...items) {
   const [left, right] = items.map(({ photo }) => isLevelled(photo));
+  const tests = !pair.left.name && trialGap(items);
   return [
+    tests && `${tests}.`,
     pair.reversed &&
       spansOf(pair.left).length > 1 &&
       "Tapped in opposite orders, so the right photo’s is read backward.",

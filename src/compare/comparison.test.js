@@ -1,6 +1,7 @@
 import { drawFigure } from "../../dev/figure";
-import { head, shoulders } from "../../test/measuredFigure";
+import { head, knee, shoulders } from "../../test/measuredFigure";
 import { PHOTO } from "../../test/measurements";
+import { trialOf } from "../bodyTests/catalog";
 import { visitChanges } from "../change/history";
 import { countedValues } from "../change/values";
 import { proposeMeasurement } from "../measure/named/proposals";
@@ -60,6 +61,15 @@ test("the difference is right − left, while the verdict runs forward in time",
   const verdict = { verdictText: "Changed", moveText: "14.0° lower on the left" };
   expect(lineOf(before, after).rows).toMatchObject([{ difference: "-14.0°", verdict }]);
   expect(lineOf(after, before).rows).toMatchObject([{ difference: "+14.0°", verdict }]);
+});
+
+test("photos of two tests have a difference but no verdict", () => {
+  const bent = knee(1, "right", 72.1, trialOf("knee_flexion", "right"));
+  expect(lineOf(bent, knee(9, "right", 3.3, trialOf("knee_extension", "right")))).toMatchObject({
+    obstacle: { detail: "Different tests: Right knee flexion and Right knee extension" },
+    rows: [{ difference: "-68.8°", verdict: null }],
+  });
+  expect(lineOf(bent, knee(9, "right", 112, trialOf("knee_flexion", "right"))).obstacle).toBeNull();
 });
 
 test("columns are headed by dates and views, and by times within a day", () => {

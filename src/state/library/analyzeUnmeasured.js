@@ -1,3 +1,5 @@
+import { guessTrial, trialFields } from "../../bodyTests/guess";
+import { TESTS } from "../../bodyTests/table";
 import { analyzePosture } from "../../measure/named/proposals";
 import detect from "../../pose/detect";
 import { adviceFor, photoDoubts } from "../../viewpoint/photoDoubts";
@@ -36,8 +38,12 @@ export default async function analyzeUnmeasured({ device, storage }, id, signal)
 
   const photo = await unmeasuredPhoto(storage, id);
   if (!photo) return { outcome: "leftAlone" };
-  const { view, landmarks, measurements } = analyzePosture(found.landmarks, photo, { view: photo.view });
-  await storage.media.update(id, { view });
+  const { view, landmarks } = analyzePosture(found.landmarks, photo, { view: photo.view });
+  const trial = photo.position ? photo : guessTrial(landmarks, photo, view);
+  // A posture gets every angle that suits it, and a range only its result.
+  const asked = TESTS[trial.test]?.posture ? { view } : { view, trial };
+  const { measurements } = analyzePosture(found.landmarks, photo, asked);
+  await storage.media.update(id, { view, ...trialFields(trial, photo.testBy ?? "pose") });
 
   // What shows of a cropped person is measured as well as ever.
   const doubts = photoDoubts(landmarks, photo, view).filter(({ code }) => code !== "cutOff");
