@@ -23,8 +23,8 @@ async function unmeasuredPhoto(storage, id) {
 }
 
 /**
- * Gives an unmeasured photo its view and measurements. Nobody checks them before they are charted, so a doubtful photo
- * gets its view alone. Gives `{ outcome, cause }`: "measured", "leftAlone", "nobody", "doubtful" or "failed".
+ * Gives an unmeasured photo its view, test and measurements. Nobody checks them before they are charted, so a doubtful
+ * photo gets none. Gives `{ outcome, cause }`: "measured", "leftAlone", "nobody", "doubtful" or "failed".
  */
 export default async function analyzeUnmeasured({ device, storage }, id, signal) {
   const before = await unmeasuredPhoto(storage, id);
@@ -43,7 +43,6 @@ export default async function analyzeUnmeasured({ device, storage }, id, signal)
   // A posture gets every angle that suits it, and a range only its result.
   const asked = TESTS[trial.test]?.posture ? { view } : { view, trial };
   const { measurements } = analyzePosture(found.landmarks, photo, asked);
-  await storage.media.update(id, { view, ...trialFields(trial, photo.testBy ?? "pose") });
 
   // What shows of a cropped person is measured as well as ever.
   const doubts = photoDoubts(landmarks, photo, view).filter(({ code }) => code !== "cutOff");
@@ -51,6 +50,7 @@ export default async function analyzeUnmeasured({ device, storage }, id, signal)
   if (causes.length > 0) return { outcome: "doubtful", cause: causes.join(" ") };
   if (measurements.length === 0) return { outcome: "doubtful", cause: NO_SURE_POINTS };
 
+  await storage.media.update(id, { view, ...trialFields(trial, photo.testBy ?? "pose") });
   await storage.measurements.save(measurements.map((measurement) => ({ ...measurement, mediaId: id })));
   return { outcome: "measured" };
 }

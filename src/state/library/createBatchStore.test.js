@@ -214,7 +214,7 @@ describe("Analyze all", () => {
       ...views.map((view) => ({ outcome: "measured", view })),
       without("nobody", "No pose found"),
       without("failed", "the model did not load"),
-      without("doubtful", "too small", "left"),
+      without("doubtful", "too small"),
       without("failed", "ran out of time"),
     ]);
     const measured = await app.storage.measurements.withPhotos();
