@@ -1,3 +1,4 @@
+import { typedProblem } from "../bodyTests/typed";
 import { computeAngles, saveProblem } from "../measure/angles";
 import { filesOf, LISTED } from "../model/records";
 import { NEVER_SAVED } from "../storage/rebuildStorage";
@@ -12,6 +13,7 @@ const UPGRADES = [
   (manifest) => ({
     ...manifest,
     full: false,
+    typed: [],
     media: manifest.media?.map?.((one) =>
       one?.updatedAt === NEVER_SAVED ? { ...one, rebuilt: true, undated: true } : one,
     ),
@@ -48,6 +50,14 @@ function measurementProblem(measurement, photo) {
   return agree ? null : "a measurement’s angles do not follow from its points";
 }
 
+function readingProblem(reading, { people, visits }) {
+  const { visitId, personId, takenAt } = reading;
+  const isPlaced = visitId
+    ? visits.some(({ id }) => id === visitId)
+    : takenAt && people.some(({ id }) => id === personId);
+  return isPlaced && !typedProblem(reading) ? null : "a goniometer reading is not valid";
+}
+
 function contradictionIn(manifest) {
   const media = new Map(manifest.media.map((record) => [record.id, record]));
   const hasRepeats = (list) => new Set(list.map(({ id }) => id)).size < list.length;
@@ -58,6 +68,7 @@ function contradictionIn(manifest) {
     ...manifest.tracks.map(({ id }) => media.get(id)?.type !== "video" && "a track has no video"),
     ...manifest.measurements.map((measurement) => measurementProblem(measurement, media.get(measurement.mediaId))),
     ...manifest.images.map(({ snapshot }) => measurementProblem(snapshot, snapshot)),
+    ...manifest.typed.map((reading) => readingProblem(reading, manifest)),
   ].find(Boolean);
 }
 

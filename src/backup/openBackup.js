@@ -9,12 +9,12 @@ import { createMeter } from "./zipFile";
 // Rows take about this many times their JSON, with their indexes and the journal.
 const DATABASE_FACTOR = 3;
 
-function contentsOf({ createdAt, part, parts, people, visits, media, measurements, images, tracks, settings }) {
+function contentsOf({ createdAt, part, parts, people, visits, media, measurements, images, typed, tracks, settings }) {
   const videos = media.filter(({ type }) => type === "video").length;
   return {
     ...{ createdAt, part, parts, names: people.map(({ name }) => name), visits: visits.length },
     ...{ photos: media.length - videos, videos, measurements: measurements.length, images: images.length },
-    ...{ tracks: tracks.length, settings: settings.length },
+    ...{ typed: typed.length, tracks: tracks.length, settings: settings.length },
   };
 }
 

@@ -2,6 +2,7 @@ import lowerFirst from "lodash/lowerFirst";
 import { valueTitle } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
 import { SIDES, VIEWS } from "../measure/named/views";
+import { ownIdentityOf, ownTitle } from "../measure/own";
 import { POSITIONS, STANDING_POSTURE, TESTS } from "./table";
 
 // A "trial" is `{ test, testSide, position }`: what a photo shows being done. A photo and a counted value are trials
@@ -60,7 +61,8 @@ export function isResult({ test, testSide, name, side }) {
 
 /** The title of a `{ name, side, index }` of a trial: "Right knee flexion", "Head position, seated at a desk". */
 export function titleInTrial(value) {
-  const { test, position } = value;
+  const { test, position, ownName, partLabel } = value;
+  if (ownName) return [ownTitle(value), lowerFirst(partLabel)].filter(Boolean).join(", ");
   if (test === STANDING_POSTURE) return valueTitle(value);
   if (isResult(value)) return trialTitle(value);
   if (!test) return `${valueTitle(value)}, ${POSITIONS[position].phrase}`;
@@ -70,5 +72,6 @@ export function titleInTrial(value) {
 /** What a value has in common with its mirror image, the same thing on the other side: a `key` and a `title`. */
 export function eitherSideOf(value) {
   const sideless = { ...value, side: null, testSide: value.side === value.testSide ? null : value.testSide };
-  return { key: [trialKey(sideless), value.name, value.index].join(":"), title: titleInTrial(sideless) };
+  const thing = value.ownName ? ownIdentityOf(sideless) : `${trialKey(sideless)}:${value.name}`;
+  return { key: `${thing}:${value.index}`, title: titleInTrial(sideless) };
 }

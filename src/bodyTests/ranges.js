@@ -1,4 +1,5 @@
 import { formatAngle, formatNumber, roundAngle, shownDifference } from "../measure/format";
+import { isTyped, markedTitle } from "../measure/method";
 import { isResult, withSide } from "./catalog";
 import { RANGES } from "./table";
 
@@ -8,7 +9,8 @@ import { RANGES } from "./table";
 export const rangeOfTest = (test) =>
   Object.keys(RANGES).find((range) => [RANGES[range].from, RANGES[range].to].includes(test));
 
-const straightens = ({ test }) => Object.values(RANGES).some(({ from, opposed }) => from === test && !opposed);
+/** Whether a test's result is how far a joint is short of straight. */
+export const straightens = ({ test }) => Object.values(RANGES).some(({ from, opposed }) => from === test && !opposed);
 
 /** A test's result: "112°", or for a knee or elbow that straightens "3° short of straight", "5° past straight". */
 export function resultText(result, decimals) {
@@ -27,6 +29,9 @@ export function rangeText({ range, from, to }, decimals) {
   return start < 0 ? `${first}–0–${last}°` : `${first}–${last}°`;
 }
 
+// A goniometer and a photo put a joint's zero in different places.
+const isReadAlike = (a, b) => isTyped(a) === isTyped(b);
+
 /** The ranges that have both ends among one occasion's values: `[{ range, side, title, from, to }]`. */
 export function rangesAmong(values) {
   const results = values.filter(isResult);
@@ -34,15 +39,21 @@ export function rangesAmong(values) {
     results
       .filter(({ test }) => test === row.to)
       .flatMap((to) => {
-        const from = results.find(({ test, testSide }) => test === row.from && testSide === to.testSide);
-        return from ? [{ range, side: to.testSide, title: withSide(row.title, to.testSide), from, to }] : [];
+        const from = results.find(
+          (one) => one.test === row.from && one.testSide === to.testSide && isReadAlike(one, to),
+        );
+        const title = markedTitle(withSide(row.title, to.testSide), to);
+        return from ? [{ range, side: to.testSide, title, from, to }] : [];
       }),
   );
 }
 
 /** The result of the same test on the other side, the last among `values`. */
 export const otherSideOf = (result, values) =>
-  values.findLast((other) => isResult(other) && other.test === result.test && other.testSide !== result.testSide);
+  values.findLast(
+    (other) =>
+      isResult(other) && other.test === result.test && other.testSide !== result.testSide && isReadAlike(other, result),
+  );
 
 /** A result beside the other side's: "18° less than the left", "4° less straight than the left". */
 export function sideGapText(result, other, decimals) {

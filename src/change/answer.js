@@ -15,7 +15,7 @@ export const clarityOf = (change) =>
 export function answerOf(changes) {
   const all = changes.filter(Boolean);
   const names = new Set(all.map(({ later }) => later.name));
-  const distinct = all.filter(({ later: { name, index } }) => !names.has(NAMED[name].parts?.[index].repeats));
+  const distinct = all.filter(({ later: { name, index } }) => !names.has(NAMED[name]?.parts?.[index].repeats));
   if (distinct.length === 0) return null;
 
   const inOrder = sort(distinct, (change) => -clarityOf(change));

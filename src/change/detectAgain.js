@@ -19,7 +19,7 @@ export function detectAgain(measurement, { landmarks, viewpoint }, photo) {
     const found = detectedPoint(point.landmark, landmarks, photo);
     return isSure(found) && distance(toPixels(found, photo), toPixels(point, photo)) <= reach ? found : null;
   });
-  const again = { ...measurement, points, viewpoint };
+  const again = { ...measurement, points, viewpoint: measurement.name ? viewpoint : null };
   return points.every(Boolean) && !saveProblem(again, photo) ? again : null;
 }
 

@@ -1,11 +1,26 @@
-import { groups } from "d3-array";
+import { groups, sort } from "d3-array";
 import { isSameDay } from "date-fns/isSameDay";
-import { isSameMethod } from "../measure/method";
+import { isSameMethod, isTyped } from "../measure/method";
 import { changeBetween } from "./changeBetween";
-import { countedValues } from "./values";
+import { typedValues } from "./typedValues";
+import { countedValues, inTableOrder } from "./values";
 
-/** One person's `[{ measurement, photo }]` as a list of values for each named thing, oldest first. */
-export const historyOf = (measured) => groups(countedValues(measured), ({ key }) => key).map(([, values]) => values);
+/** Where an occasion has a value by two methods, its last speaks for it: one that can be compared, or else the typed. */
+function leadingLast(values) {
+  const inOrder = [];
+  for (const [, own] of groups(values, ({ occasion }) => occasion)) {
+    inOrder.push(
+      ...(own.length > 1 ? sort(own, (one) => inOrder.some((earlier) => isSameMethod(earlier, one)), isTyped) : own),
+    );
+  }
+  return inOrder;
+}
+
+/** One person's `[{ measurement, photo }]` and `typed` readings as a list of values for each thing, oldest first. */
+export function historyOf(measured, typed = []) {
+  const all = inTableOrder([...countedValues(measured), ...typedValues(typed)]);
+  return groups(all, ({ key }) => key).map(([, values]) => leadingLast(values));
+}
 
 /** Whether the last day before had shown the same change already, and nothing has gone back since. */
 function hasHeld({ earlier, later, difference }, alike, decimals) {
@@ -41,9 +56,9 @@ export const hasTwoChanges = ({ sinceFirst, sincePrevious }) => sinceFirst?.earl
 /** A history as it stood at a visit: only the things that it measured, and nothing after it. */
 export const historyUpTo = (history, visitId) =>
   history
-    .map((values) => values.slice(0, values.findIndex((value) => value.visitId === visitId) + 1))
+    .map((values) => values.slice(0, values.findLastIndex((value) => value.visitId === visitId) + 1))
     .filter((values) => values.length > 0);
 
-/** Each value of a visit with its changes, as `changesAt` gives them. `measured` is all that its person has. */
-export const visitChanges = (measured, visitId, decimals) =>
-  historyUpTo(historyOf(measured), visitId).map((values) => latestChanges(values, decimals));
+/** Each value of a visit with its changes, as `changesAt` gives them. `measured` and `typed` are its person's. */
+export const visitChanges = (measured, visitId, decimals, typed) =>
+  historyUpTo(historyOf(measured, typed), visitId).map((values) => latestChanges(values, decimals));

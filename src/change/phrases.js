@@ -1,5 +1,5 @@
 import { formatPlusMinus, formatSigned, formatValue } from "../measure/format";
-import { methodGapOf } from "../measure/method";
+import { isTyped, methodGapOf } from "../measure/method";
 import { signWordsOf } from "../measure/named/signed";
 import { shownReading } from "../measure/readings";
 import { hasChanged } from "./changeBetween";
@@ -12,12 +12,18 @@ export const VERDICTS = {
   otherMethod: "Measured differently",
 };
 
+/** The words for a change's verdict. Goniometer readings have no photos. */
+export const verdictTextOf = ({ verdict, later }) =>
+  verdict === "tooSmall" && isTyped(later) ? "Too small to tell with a goniometer" : VERDICTS[verdict];
+
 export const CHANGE_NOTE =
   "The ± of a change assumes like clothing, and leaves out how a person’s stance varies from day to day.";
 
 export const VIEWS_DISAGREE = "The two views disagree, which widens the ±";
 
 const METHOD_GAPS = {
+  typed: "One is a goniometer reading and the other is from a photo",
+  setting: "The photos show different tests or views",
   hand: "One was placed by hand and the other detected",
   points: "Not the same points were placed by hand",
   pipeline: "Detected by different versions of the app",
@@ -63,7 +69,7 @@ export function shownChange(change, decimals) {
   return {
     ...change,
     ...{ earlier, later, ends, detail, plusMinusText },
-    verdictText: VERDICTS[verdict],
+    verdictText: verdictTextOf(change),
     differenceText: alike ? formatSigned(difference, decimals, later.unit) : null,
     moveText: move,
     fromTo: ends.join(" → "),

@@ -30,7 +30,7 @@ export function progressCharts(history) {
     return {
       ...{ key, plane, unit, lines },
       title: eitherSideOf(sides[0][0]).title,
-      signWords: signWordsOf(name, index),
+      signWords: name && signWordsOf(name, index),
       series: lines.flatMap(seriesOf),
     };
   });
@@ -39,7 +39,10 @@ export function progressCharts(history) {
 /** For each trial and view that the charts hold two or more photos of, the `first` and the `latest` of them. */
 export function thenAndNow(charts) {
   const sources = charts.flatMap(({ lines }) => lines.flatMap(({ values }) => values.flatMap((one) => one.sources)));
-  const inOrder = sort(sources, ({ measurement }) => Object.keys(VIEWS).indexOf(measurement.view));
+  const inOrder = sort(
+    sources.filter(({ measurement }) => measurement.name),
+    ({ measurement }) => Object.keys(VIEWS).indexOf(measurement.view),
+  );
   return groups(inOrder, ({ measurement, photo }) => `${trialKey(photo)} ${measurement.view}`)
     .map(([key, own]) => {
       const [first, latest] = [least, greatest].map((pick) => pick(own, ({ photo }) => photo.capturedAt).photo);

@@ -2,6 +2,7 @@ import { cross, groups, mean, min, sort } from "d3-array";
 import { isResult, titleInTrial, trialKey } from "../bodyTests/catalog";
 import { trialOn } from "../bodyTests/guess";
 import { POSITIONS, TESTS } from "../bodyTests/table";
+import { formOf } from "../measure/kinds";
 import { isSameMethod, shareByHand } from "../measure/method";
 import { identityOf, isDetectable } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
@@ -40,12 +41,17 @@ function trialBehind({ measurement, photo: { test = null, testSide, position } }
   return { test, testSide: (TESTS[test]?.sided && (testSide ?? measurement.side)) || null, position };
 }
 
-const thingOf = (one) => `${trialKey(trialBehind(one))}:${identityOf(one.measurement)}`;
+// A name of the user's own says by itself what was done.
+const thingOf = (one) =>
+  [one.measurement.name && trialKey(trialBehind(one)), identityOf(one.measurement)].filter(Boolean).join(":");
+
+/** The `key` of the value at `index` of something measured. */
+export const valueKey = (one, index) => `${thingOf(one)}:${index}`;
 
 const dayOf = ({ id, personId, capturedAt }) => (personId ? `${personId} ${new Date(capturedAt).toDateString()}` : id);
 
 /** A photo's visit or, outside visits, its person's day. */
-const occasionOf = (photo) => photo.visitId ?? dayOf(photo);
+export const occasionOf = (photo) => photo.visitId ?? dayOf(photo);
 
 /** On the day of a visit, other photos add only what the visit lacks: one that it replaced is no second occasion. */
 function besideVisits(measured) {
@@ -56,9 +62,8 @@ function besideVisits(measured) {
 
 const lastOfEach = (list, keyOf) => [...new Map(list.map((one) => [keyOf(one), one])).values()];
 
-/** Of one occasion: on a photo, the measurement saved last for its identity; and of a view, the latest photo with it. */
-function latestAmong(measured) {
-  const inOrder = sort(
+const oldestFirst = (measured) =>
+  sort(
     measured,
     ({ photo }) => photo.capturedAt,
     ({ photo }) => photo.id,
@@ -66,6 +71,10 @@ function latestAmong(measured) {
     ({ measurement }) => measurement.createdAt,
     ({ measurement }) => measurement.id,
   );
+
+/** Of one occasion: on a photo, the measurement saved last for its identity; and of a view, the latest photo with it. */
+function latestAmong(measured) {
+  const inOrder = oldestFirst(measured);
   const onPhotos = new Set(lastOfEach(inOrder, ({ measurement, photo }) => `${identityOf(measurement)} ${photo.id}`));
   return lastOfEach(
     inOrder.filter((one) => onPhotos.has(one)),
@@ -113,14 +122,78 @@ function valuesOn(occasion, measured) {
   const read = sort(latestAmong(measured), ({ measurement }) => VIEW_ORDER.indexOf(measurement.view)).flatMap(
     ({ measurement, photo }) => readingsOf(measurement, photo).map((reading) => ({ measurement, photo, reading })),
   );
-  return groups(read, (one) => `${thingOf(one)}:${one.reading.index}`).map(([key, views]) => ({
+  return groups(read, (one) => valueKey(one, one.reading.index)).map(([key, views]) => ({
     ...{ key, occasion, visitId, at },
     ...combined(views),
   }));
 }
 
 /**
- * One value for each named thing and occasion, in the table's order and then oldest first. It can be shown and compared
+ * What is measured under one name of the user's own, each with its `setting` if that is known to differ from the first.
+ * An angle reads the same from the opposite view, but a tilt changes its sign.
+ */
+function withSettings(measured) {
+  const partsOf = ({ measurement, photo, trial }) => [
+    trialKey(trial),
+    measurement.reference ? photo.view : planeOf(photo),
+  ];
+  const known = sort(measured, ({ photo }) => photo.capturedAt).map(partsOf);
+  const usual = known[0].map((_, at) => known.find((parts) => parts[at])?.[at]);
+  return measured.map((one) => {
+    const setting = partsOf(one)
+      .map((part, at) => part ?? usual[at])
+      .join();
+    return setting === usual.join() ? one : { ...one, setting };
+  });
+}
+
+function ownValuesOf({ measurement, photo, setting }) {
+  const readings = readingsOf(measurement, photo);
+  return readings.map((reading) => {
+    const { kind, name, ownName, side, index, span, unit, wraps, value, noise, plusMinus } = reading;
+    const partLabel = readings.length > 1 ? formOf(reading).labelOf(span.map((at) => at + 1)) : null;
+    const what = { kind, reference: measurement.reference, name, ownName, side, index, span, partLabel };
+    return {
+      ...what,
+      ...{ test: null, testSide: null, position: null, isResult: false, plane: null },
+      ...{ unit, wraps, value, levelled: null, noise, plusMinus, disagree: false, setAside: [] },
+      key: valueKey({ measurement, photo }, index),
+      title: titleInTrial(what),
+      occasion: occasionOf(photo),
+      visitId: photo.visitId ?? null,
+      at: Date.parse(photo.capturedAt),
+      method: { ...reading.method, ...(setting && { setting }) },
+      sources: [{ measurement, photo, reading }],
+    };
+  });
+}
+
+/** The user's own measurements need neither a view nor a test. The latest of an occasion counts. */
+function ownValues(measured) {
+  const photoIds = new Set(measured.filter(({ measurement }) => measurement.ownName).map(({ photo }) => photo.id));
+  const own = photoTrials(measured.filter(({ photo }) => photoIds.has(photo.id) && !photo.undated)).flatMap(
+    ({ measurements, ...rest }) =>
+      measurements.filter(({ ownName }) => ownName).map((measurement) => ({ measurement, ...rest })),
+  );
+  const inSettings = groups(besideVisits(own), thingOf).flatMap(([, alike]) => withSettings(alike));
+  const placeOf = (one) => `${occasionOf(one.photo)} ${one.setting} ${thingOf(one)}`;
+  return lastOfEach(oldestFirst(inSettings), placeOf).flatMap(ownValuesOf);
+}
+
+/** In the order of the tables, with the user's own measurements last, and then oldest first. */
+export const inTableOrder = (values) =>
+  sort(
+    values,
+    ({ name }) => !name,
+    ({ test, position }) => TRIAL_ORDER.indexOf(test ?? position),
+    ({ name }) => NAME_ORDER.indexOf(name),
+    ({ key }) => key,
+    ({ at }) => at,
+    ({ occasion }) => occasion,
+  );
+
+/**
+ * One value for each named or own thing and occasion, `inTableOrder`. It can be shown and compared
  * like a reading, and also has:
  *
  * - `key`, equal for values of the same thing in the same test, with its `title` and `plane`
@@ -131,14 +204,8 @@ function valuesOn(occasion, measured) {
  */
 export function countedValues(measured) {
   const counting = besideVisits(sorted(measured).filter(canCount));
-  return sort(
-    groups(counting, ({ photo }) => occasionOf(photo)).flatMap(([occasion, own]) => valuesOn(occasion, own)),
-    ({ test, position }) => TRIAL_ORDER.indexOf(test ?? position),
-    ({ name }) => NAME_ORDER.indexOf(name),
-    ({ key }) => key,
-    ({ at }) => at,
-    ({ occasion }) => occasion,
-  );
+  const occasions = groups(counting, ({ photo }) => occasionOf(photo));
+  return inTableOrder([...occasions.flatMap(([occasion, own]) => valuesOn(occasion, own)), ...ownValues(measured)]);
 }
 
 /** Every `{ measurement, photo, reading }` that a value's occasion has of it, those that count first. */

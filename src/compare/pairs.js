@@ -37,7 +37,7 @@ function pairMaker(...items) {
     const backward = gapBetween(left.points, [...right.points].reverse());
     const reversed = order ?? backward < forward;
     const gap = reversed ? backward : forward;
-    const place = placeOf(left, right, gap);
+    const place = left.ownName ? "samePart" : placeOf(left, right, gap);
     return { left, right, reversed, place, doubtful: place === "otherSide" || place === "otherPart", gap };
   };
 }

@@ -5,10 +5,21 @@ import { bySpan } from "./kinds";
 //   placedBy   for each of its points, HAND or the pipeline that detected it. One point corrected by hand already
 //              removes the model's bias there, so a partly corrected value is like only one with the same points corrected
 //   corrected  whether it is read in the body's own plane
+//   setting    for the user's own measurement, its photo's test and view where they are not the usual ones
 
 export const HAND = "hand";
 // Points from the first release do not name their pipeline.
 const UNNAMED_PIPELINE = "unnamed";
+
+const GONIOMETER = "goniometer";
+
+/** The method of a reading that was taken on the body and typed in. It has no points. */
+export const TYPED_METHOD = { placedBy: [GONIOMETER], corrected: false };
+
+export const isTyped = ({ method }) => method?.placedBy[0] === GONIOMETER;
+
+/** A title that says so if its value was typed. */
+export const markedTitle = (title, value) => (isTyped(value) ? `${title} (goniometer)` : title);
 
 /** A finger and a sticker aim at the same spot, and differ only in their ±. */
 export const placedBy = ({ source, pipeline }) => (source === "pose" ? (pipeline ?? UNNAMED_PIPELINE) : HAND);
@@ -21,7 +32,7 @@ export const methodsOf = (measurement) =>
   }));
 
 /** Equal for values that were made alike. */
-export const methodKey = (method) => [...method.placedBy, method.corrected].join();
+export const methodKey = (method) => [...method.placedBy, method.corrected, method.setting].join();
 
 export const isSameMethod = (a, b) => methodKey(a.method) === methodKey(b.method);
 
@@ -30,9 +41,12 @@ export const shareByHand = (method) => method.placedBy.filter((way) => way === H
 
 /**
  * What sets two unlike methods apart: "hand" (one is wholly placed, the other wholly detected), "points" (not the same
- * points are placed), "pipeline" or "viewpoint". The first two take a hand to mend, the others a new analysis.
+ * points are placed), "pipeline" or "viewpoint". The first two take a hand to mend, the others a new analysis. Nothing
+ * mends "typed" and "setting".
  */
 export function methodGapOf(a, b) {
+  if ([a, b].some((method) => isTyped({ method }))) return "typed";
+  if (a.setting !== b.setting) return "setting";
   if (Math.abs(shareByHand(a) - shareByHand(b)) === 1) return "hand";
   if (a.placedBy.some((way, index) => (way === HAND) !== (b.placedBy[index] === HAND))) return "points";
   return a.placedBy.some((way, index) => way !== b.placedBy[index]) ? "pipeline" : "viewpoint";

@@ -3,37 +3,42 @@ import { computeAngles } from "./angles";
 import { formatPlusMinus, formatSigned, formatValue, shownValue } from "./format";
 import { contextOf, formOf, KINDS, spansOf } from "./kinds";
 import { isLevelled, levelledTilt } from "./level";
-import { methodsOf } from "./method";
+import { isTyped, methodsOf } from "./method";
 import { namedTitle } from "./named/catalog";
 import { signedValuesOf, signWordsOf } from "./named/signed";
 import { NAMED } from "./named/table";
+import { ownTitle } from "./own";
 import { plusMinusOf } from "./precision";
 
-export function titleOf({ kind, reference, name, side }) {
+export function titleOf({ kind, reference, name, ownName, side }) {
   if (name) return namedTitle({ name, side });
+  if (ownName) return ownTitle({ ownName, side });
   return KINDS[kind].titles?.[reference] ?? KINDS[kind].title;
 }
 
 /**
  * Each value of a measurement, finished or not, at full precision. Every screen and export starts from these.
  *
- * - `kind`, `name`, `side`, `view`, `index`, `span`: what it is a value of; `pointIndex`: the point it is listed at
+ * - `kind`, `name` or `ownName`, `side`, `view`, `index`, `span`: what it is a value of; `pointIndex`: where it is listed
  * - `value`, in `unit`, is what is shown and compared. It `wraps` if half a turn more is the same
- * - `geometric`: the plain value in the picture; `levelled`: a plain tilt from the true level, or null
+ * - `geometric`: the plain value in the picture; `levelled`: a plain tilt from the true level, or null. One with
+ *   a name of either sort is followed over time, so its `value` is the levelled one
  * - `plusMinus`: its own ±; `noise`: its share of the ± of a change; `method`: see ./method.js
  */
 export function readingsOf(measurement, photo) {
-  const { kind, name = null, side = null, view = null } = measurement;
+  const { kind, name = null, ownName = null, side = null, view = null } = measurement;
   const form = formOf(measurement);
   const context = contextOf(measurement, photo);
   const geometric = computeAngles(measurement, photo);
-  const values = name ? signedValuesOf(measurement, photo) : geometric;
+  const levelled =
+    !name && form.needsReference && isLevelled(photo) && geometric.map((tilt) => levelledTilt(tilt, photo));
+  const values = name ? signedValuesOf(measurement, photo) : (ownName && levelled) || geometric;
   const [plusMinus, noise, methods] = [plusMinusOf, noiseOf, methodsOf].map((of) => of(measurement, photo));
   const wraps = form.periodOf?.(context) === 180 && context.row?.from === undefined;
-  const hasLevelled = !name && form.needsReference && isLevelled(photo);
   return spansOf(measurement).map((span, index) => ({
     kind,
     name,
+    ownName,
     side,
     view,
     index,
@@ -43,7 +48,7 @@ export function readingsOf(measurement, photo) {
     unit: form.unit,
     wraps,
     geometric: geometric[index],
-    levelled: hasLevelled ? levelledTilt(geometric[index], photo) : null,
+    levelled: levelled && !ownName ? levelled[index] : null,
     plusMinus: plusMinus[index],
     noise: noise[index],
     method: methods[index],
@@ -69,7 +74,7 @@ function namedTexts(reading, decimals) {
   const { name, index, value, plusMinus, unit, wraps } = reading;
   const shown = shownValue(value, decimals, wraps);
   // Inside its own ± a value may lie on either side, so it keeps its sign and is given no direction.
-  const unclear = shown !== 0 && Math.abs(value) <= plusMinus;
+  const unclear = shown !== 0 && Math.abs(value) <= plusMinus && !isTyped(reading);
   const sense = unclear ? "unclear" : shown === 0 ? "zero" : shown > 0 ? "positive" : "negative";
   const direction = signWordsOf(name, index)[sense];
   const sizeText = unclear ? formatSigned(shown, decimals, unit) : formatValue(Math.abs(shown), decimals, unit);

@@ -1,7 +1,9 @@
 import mapValues from "lodash/mapValues";
 import { POSITIONS, TESTS } from "../bodyTests/table";
+import { TYPED_DEGREES } from "../bodyTests/typed";
 import { KINDS, REFERENCES } from "../measure/kinds";
 import { SIDES, VIEWS } from "../measure/named/views";
+import { OWN_NAME_LENGTH } from "../measure/own";
 import { ANALYSIS } from "./analysis";
 import { fieldsMarked } from "./fields";
 import { POINT, VIEWPOINT } from "./point";
@@ -156,7 +158,8 @@ export const MEASURED = {
   points: { type: "list", of: { type: "object", fields: POINT }, required: true, means: "In the order placed" },
   angles: { type: "list", of: { type: "number" }, required: true, means: "The plain angles in the picture" },
   name: { type: "text", max: 100, means: "Its key in the table of named measurements. Null for a plain one" },
-  side: { ...keyOf(SIDES), means: "The side of the body that a named one is on" },
+  ownName: { type: "text", max: OWN_NAME_LENGTH, means: "What the user calls a plain one, to follow it over time" },
+  side: { ...keyOf(SIDES), means: "The side of the body that one with either name is on" },
   view: { ...keyOf(VIEWS), means: "The view from which a named one takes its sign" },
   viewpoint: {
     type: "object",
@@ -196,6 +199,17 @@ export const IMAGE = {
   },
 };
 
+/** A goniometer reading. It has either a visit, whose person and date are then its own, or those two. */
+export const TYPED = {
+  ...STAMPS,
+  visitId: { type: "id", link: "visits", given: true, means: "The visit at which it was read" },
+  personId: { ...personId, with: "visitId" },
+  takenAt: { type: "time", editable: true, with: "visitId", means: "When it was read" },
+  degrees: { type: "number", ...TYPED_DEGREES, required: true, editable: true, means: "The test's result" },
+  test: { ...keyOf(TESTS), required: true, editable: true, with: "degrees", means: "What was tested" },
+  testSide: { ...keyOf(SIDES), editable: true, with: "degrees", means: "On which side, where the test has two" },
+};
+
 const TRACK_STAMPS = {
   id: { ...id, link: "media", means: "The id of its video" },
   updatedAt: { type: "time", required: true, means: "When it was analyzed. In a restore it stands for the track" },
@@ -209,6 +223,7 @@ export const TABLES = {
   media: MEDIA,
   measurements: MEASUREMENT,
   images: IMAGE,
+  typed: TYPED,
   tracks: {
     ...TRACK_STAMPS,
     track: { type: "object", fields: TRACK, required: true, means: "The movement in that video" },

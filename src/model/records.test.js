@@ -45,6 +45,9 @@ test("every declared field of every record, point, track and portable setting su
     { ...measurement, id: undefined, kind: "tilt", reference: "vertical" },
     { ...measurement, id: undefined, mediaId: frame.id, name: "knee_angle", side: "left", view: "left" },
   ]);
+  const knee = { test: "knee_flexion", testSide: "left", degrees: 112 };
+  await practice.storage.typed.save({ ...knee, visitId: practice.visit.id });
+  await practice.storage.typed.save({ ...knee, personId: practice.ben.id });
   const sparse = await dumpStorage(practice);
   const full = mapValues(RECORDS, (fields, table) => sparse[table].map((record) => filled({ fields }, record)));
   const database = createDatabase(await practice.device.database.open());

@@ -1,6 +1,7 @@
 import keyBy from "lodash/keyBy";
 import { computeAngles, saveProblem } from "../measure/angles";
 import { needsReference } from "../measure/kinds";
+import cleanValue from "../model/cleanValue";
 import { valuesOf } from "../model/fields";
 import { MEASURED } from "../model/records";
 import { UserError } from "../utils/errors";
@@ -17,6 +18,7 @@ export function checkedFields(measurement, photo) {
   return {
     ...valuesOf(MEASURED, measurement),
     reference: needsReference(measurement.kind) ? measurement.reference : null,
+    ownName: measurement.name ? null : cleanValue(measurement.ownName ?? null, "name", MEASURED.ownName),
     angles: computeAngles(measurement, photo),
   };
 }
@@ -36,9 +38,10 @@ export async function putMeasurements(sql, stamps, measurements) {
 
 const onPhoto = (sql, mediaId) => sql.select("measurements", [["mediaId = ?", mediaId]], "ORDER BY createdAt, id");
 
-const matching = ({ ids, personId, visitId, search }) => [
+const matching = ({ ids, personId, visitId, search, own }) => [
   ...recordSearch(search),
   ids && among("m.id", ids),
+  own && ["m.ownName IS NOT NULL AND p.personId IS ?", personId ?? null],
   personId && ["p.personId = ?", personId],
   visitId && ["p.visitId = ?", visitId],
   !ids && !visitId && ["p.type = 'photo'"],
@@ -78,7 +81,10 @@ export default function createMeasurements({ database, vault, stamps }) {
 
     remove: (ids) => vault.remove((sql) => sql.remove("measurements", among("id", ids))),
 
-    /** `[{ measurement, photo }]`, newest photo first. With `uris` false, no file is looked for. */
+    /**
+     * `[{ measurement, photo }]`, newest photo first. With `uris` false, no file is looked for. `own` gives those that
+     * the user named, of that person or of nobody.
+     */
     withPhotos: ({ uris = true, ...filter } = {}) =>
       database.read(async (sql) => {
         const { clause, params } = where(matching(filter));

@@ -12,6 +12,7 @@ import { createStamps } from "./records";
 import createShots from "./shots";
 import createIncoming from "./transfer/incoming";
 import createOutgoing from "./transfer/outgoing";
+import createTyped from "./typed";
 import createVisits from "./visits";
 
 function createSettings({ database }) {
@@ -58,6 +59,7 @@ export default async function openStorage(device) {
     images: createImages(parts),
     people: createPeople(parts),
     visits: createVisits(parts),
+    typed: createTyped(parts),
     tracks: createTracks(parts),
     settings: createSettings(parts),
     backups: createBackups(parts),

@@ -49,7 +49,9 @@ export default function createPeople({ database, vault, stamps }) {
         sql.first(
           `SELECT ${COUNTS},
              (SELECT count(*) FROM measurements WHERE mediaId IN (SELECT id FROM media WHERE personId = people.id))
-             AS measurementCount
+             AS measurementCount,
+             (SELECT count(*) FROM typed
+              WHERE personId = people.id OR visitId IN (SELECT id FROM visits WHERE personId = people.id)) AS typedCount
            FROM people WHERE id = ?`,
           [id],
         ),

@@ -26,7 +26,7 @@ test("people are listed by name with their counts, and need a name", async () =>
 
 test("deleting a person with their records takes exactly what was counted", async () => {
   const { device, storage, person, other } = await withClient();
-  const counts = { photoCount: 1, videoCount: 1, imageCount: 1, visitCount: 1, measurementCount: 2 };
+  const counts = { photoCount: 1, videoCount: 1, imageCount: 1, visitCount: 1, measurementCount: 2, typedCount: 0 };
   expect(await storage.people.contents(person.id)).toEqual(counts);
 
   await storage.people.remove(person.id, { keepRecords: false });

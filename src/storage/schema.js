@@ -124,6 +124,7 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD testSide TEXT;
   ALTER TABLE media ADD testBy TEXT;
   ALTER TABLE measurements ADD viewpoint TEXT;
+  ALTER TABLE measurements ADD ownName TEXT;
 
   ALTER TABLE people ADD history TEXT;
   ALTER TABLE visits ADD history TEXT;
@@ -135,6 +136,22 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD former TEXT;
   ALTER TABLE media ADD rebuilt INTEGER NOT NULL DEFAULT 0;
   CREATE INDEX mediaUndated ON media (type, personId) WHERE undated = 1;
+
+  CREATE TABLE typed (
+    id TEXT PRIMARY KEY NOT NULL,
+    visitId TEXT REFERENCES visits ON DELETE CASCADE,
+    personId TEXT REFERENCES people ON DELETE CASCADE,
+    takenAt TEXT,
+    test TEXT NOT NULL,
+    testSide TEXT CHECK (testSide IN ('left', 'right')),
+    degrees REAL NOT NULL,
+    createdAt TEXT NOT NULL,
+    updatedAt TEXT NOT NULL,
+    history TEXT
+  );
+  CREATE INDEX typedByVisit ON typed (visitId);
+  CREATE INDEX typedByPerson ON typed (personId);
+  CREATE INDEX measurementsOwn ON measurements (mediaId) WHERE ownName IS NOT NULL;
 
   -- EXIF of the year 9999 could be stored as +010000, which no backup takes.
   UPDATE media SET capturedAt = createdAt, undated = 1 WHERE capturedAt LIKE '+%';

@@ -1,14 +1,4 @@
-import deburr from "lodash/deburr";
-
-// Keyboards put these in place of the plain mark as one types.
-const TYPESET_MARKS = { "'": "‘’ʼ`", '"': "“”„", "-": "‐–—−" };
-const MARK_PATTERNS = Object.entries(TYPESET_MARKS).map(([plain, marks]) => [new RegExp(`[${marks}]`, "g"), plain]);
-
-const withPlainMarks = (text) => MARK_PATTERNS.reduce((plainer, swap) => plainer.replace(...swap), text);
-
-// Upper case, because it also folds ß, the dotless i and the final sigma. Stored text is folded too, so a change here
-// needs a migration.
-const fold = (text) => withPlainMarks(deburr(text.normalize("NFKD"))).toUpperCase();
+import { fold, TYPESET_MARKS } from "../utils/fold";
 
 /** The folded copies of a row's text that searches run on. */
 export const SEARCH_COLUMNS = {

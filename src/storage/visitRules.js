@@ -7,11 +7,12 @@ import { among } from "./sql";
 // A visit is one person on one day, with one photo a view. Every edit of a photo or a visit passes through here, inside
 // the caller's transaction. Records that arrive whole, by a migration or a restore, pass through settleVisits.
 
-const HOLDS_NOTHING = "note IS NULL AND NOT EXISTS (SELECT 1 FROM media WHERE visitId = visits.id)";
+const HOLDS_NOTHING = `note IS NULL AND NOT EXISTS (SELECT 1 FROM media WHERE visitId = visits.id)
+  AND NOT EXISTS (SELECT 1 FROM typed WHERE visitId = visits.id)`;
 
 export const photosIn = (sql, visitId) => sql.select("media", [["visitId = ?", visitId]], "ORDER BY createdAt");
 
-/** Deletes the visits that these records, as they were before they went, left with neither a photo nor a note. */
+/** Deletes the visits that these records, as they were before they went, left with no photo, reading or note. */
 export function removeEmptiedVisits(sql, gone) {
   const visitIds = gone.map(({ visitId }) => visitId);
   const [theirs, ids] = among("id", visitIds);

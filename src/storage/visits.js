@@ -10,6 +10,7 @@ import { openViews } from "../visits/plan";
 import { putMeasurements } from "./measurements";
 import { cleanNew, cleanPatch } from "./records";
 import { among } from "./sql";
+import { keepTypedOf } from "./typed";
 import { patchVisit, patchWithVisits, photosIn } from "./visitRules";
 
 async function withMeasurements(sql, photos) {
@@ -128,7 +129,11 @@ export default function createVisits({ database, vault, stamps }) {
         return (await withMeasurements(sql, photos)).filter(isOpen);
       }),
 
-    /** Its photos stay in the Library. */
-    remove: (id) => vault.remove((sql) => sql.remove("visits", ["id = ?", id])),
+    /** Its photos stay in the Library, and its goniometer readings with its person. */
+    remove: (id) =>
+      vault.remove(async (sql) => {
+        await keepTypedOf(sql, stamps, id);
+        return sql.remove("visits", ["id = ?", id]);
+      }),
   };
 }

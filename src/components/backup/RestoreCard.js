@@ -14,7 +14,7 @@ import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
 
-const linesOf = ({ names, visits, photos, videos, tracks, measurements, images, settings }) =>
+const linesOf = ({ names, visits, photos, videos, tracks, measurements, typed, images, settings }) =>
   [
     names.length === 1 ? ["Person", names[0]] : ["People", names.length],
     ["Visits", visits],
@@ -22,6 +22,7 @@ const linesOf = ({ names, visits, photos, videos, tracks, measurements, images, 
     ["Videos", videos],
     ["Movement analyses", tracks],
     ["Measurements", measurements],
+    ["Goniometer readings", typed],
     ["Measurement images", images],
     ["Settings", settings],
   ].filter(([, value]) => value);

@@ -1,5 +1,6 @@
 import { capitalise } from "../../utils/capitalise";
 import { PARTS } from "../../body/parts";
+import { ownIdentityOf } from "../own";
 import { NAMED } from "./table";
 import { planeOf, SIDES, VIEWS } from "./views";
 
@@ -58,8 +59,10 @@ export function namingProblem({ name, side, view, kind, reference, points }) {
 }
 
 /** Equal for measurements of the same thing: the same name, side and plane. Null for an unnamed one. */
-export const identityOf = (measurement) =>
-  measurement.name ? [measurement.name, measurement.side ?? "", planeOf(measurement)].join(":") : null;
+export function identityOf(measurement) {
+  if (measurement.name) return [measurement.name, measurement.side ?? "", planeOf(measurement)].join(":");
+  return measurement.ownName ? ownIdentityOf(measurement) : null;
+}
 
 /** "Head tilt", "Right knee angle" */
 export const namedTitle = ({ name, side }) => NAMED[name].titles?.[side] ?? NAMED[name].title;

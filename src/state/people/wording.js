@@ -33,7 +33,14 @@ export const namesakeQuestion = (namesake) => ({
 
 /** The question before deleting a person: exactly what goes. Its answer is `{ keepRecords }`. */
 export function personDeletionQuestion(person, contents) {
-  const always = ["name", ...(person.note ? ["note"] : []), ...countsOf([[contents.visitCount, "visit"]])];
+  const always = [
+    "name",
+    ...(person.note ? ["note"] : []),
+    ...countsOf([
+      [contents.visitCount, "visit"],
+      [contents.typedCount, "goniometer reading"],
+    ]),
+  ];
   const records = countsOf([
     [contents.photoCount, "photo"],
     [contents.videoCount, "video"],

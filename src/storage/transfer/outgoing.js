@@ -19,6 +19,9 @@ const OUTLINE = `
   SELECT r.id, 'image', r.personId, NULL, coalesce(${familyOf("p")}, r.id), r.bytes, ${rowBytes("snapshot")}
   FROM images r LEFT JOIN media p ON p.id = r.sourceMediaId
   UNION ALL
+  SELECT r.id, 'typed', ifnull(v.personId, r.personId), r.visitId, ifnull(r.visitId, r.id), 0, ${ROW_BYTES}
+  FROM typed r LEFT JOIN visits v ON v.id = r.visitId
+  UNION ALL
   SELECT id, 'visit', personId, NULL, id, 0, ${rowBytes("former")} FROM visits r
   UNION ALL
   SELECT id, 'person', id, NULL, id, 0, ${rowBytes()} FROM people r`;
@@ -53,6 +56,7 @@ export default function createOutgoing({ database, vault }) {
           media: await sql.select("media", chosen),
           measurements: await sql.select("measurements", [among("mediaId", ids)]),
           images: await sql.select("images", chosen),
+          typed: await sql.select("typed", chosen),
           tracks: await sql.all(`SELECT id, updatedAt, history FROM tracks ${clause}`, params),
           settings: withSettings ? await sql.select("settings") : [],
         };

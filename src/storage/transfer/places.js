@@ -77,11 +77,12 @@ export function settleViews({ ours, theirs, next }) {
   return out;
 }
 
-/** As when its last photo is taken out by hand, a visit that is left with neither a photo nor a note goes. */
+/** As when its last photo is taken out by hand, a visit that is left with no photo, reading or note goes. */
 export function dropEmptiedVisits({ ours, theirs, next }) {
   const [here, there, left] = [ours, theirs, next].map(({ media }) => byField(media, "visitId"));
+  const typed = byField(next.typed, "visitId");
   for (const [id, { note }] of next.visits) {
-    if ((here.has(id) || there.has(id)) && !left.has(id) && !note) next.visits.delete(id);
+    if ((here.has(id) || there.has(id)) && !left.has(id) && !typed.has(id) && !note) next.visits.delete(id);
   }
 }
 

@@ -59,6 +59,7 @@ async function readOurs(sql, incoming) {
       among("sourceMediaId", mediaIds),
       among("id", valuesIn(incoming.media, "id").map(imageIdOf)),
     ),
+    typed: await select("typed", among("visitId", valuesIn(visits, "id"))),
     tracks: await select("tracks"),
     settings: await select("settings"),
   };
