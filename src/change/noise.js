@@ -17,11 +17,11 @@ const COVERAGE = 1.96;
 // lies a little `offPlane`, however it was placed, and further if it was `detected`.
 const WANDER = {
   head_tilt: { offPlane: 0.001, detected: 0.004 },
-  shoulder_level: { offPlane: 0.003, detected: 0.015 },
-  trunk_side_lean: { offPlane: 0.012, detected: 0.009 },
+  shoulder_level: { offPlane: 0.003, detected: 0.016 },
+  trunk_side_lean: { offPlane: 0.012, detected: 0.01 },
   knee_alignment: { offPlane: 0.006, detected: 0.0115 },
-  head_position: { offPlane: 0.005, detected: 0.017 },
-  trunk_lean: { offPlane: 0.008, detected: 0.0235 },
+  head_position: { offPlane: 0.005, detected: 0.015 },
+  trunk_lean: { offPlane: 0.008, detected: 0.022 },
   hip_position: { offPlane: 0.012, detected: 0.022 },
   knee_angle: { offPlane: 0.003, detected: 0.013 },
 };
