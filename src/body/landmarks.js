@@ -18,6 +18,8 @@ export const partOf = (landmark) => landmark.replace(/^(left|right|mid)_|_(left|
 
 export const isOnFace = (landmark) => Boolean(PARTS[partOf(landmark)]?.face);
 
+export const isOnOutline = (landmark) => Boolean(PARTS[partOf(landmark)]?.outline);
+
 /** The name that users read: "Left knee", "Mid-hips". */
 export function displayNameOf(landmark) {
   const { noun } = PARTS[partOf(landmark)];
@@ -30,7 +32,9 @@ export function displayNameOf(landmark) {
  * "right", those of the other side are marked `far` and follow the near ones.
  */
 export function offerOrder(landmarks, view) {
-  const marked = landmarks.map((point) => ({ ...point, far: !!view && sideOf(oppositeOf(point.landmark)) === view }));
+  const marked = landmarks
+    .filter(({ landmark }) => !isOnOutline(landmark))
+    .map((point) => ({ ...point, far: !!view && sideOf(oppositeOf(point.landmark)) === view }));
   return sort(
     marked,
     ({ landmark }) => !JOINTS.includes(partOf(landmark)),

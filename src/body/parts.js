@@ -1,7 +1,10 @@
+const ON_OUTLINE = { detected: true, outline: true, midline: true };
+
 // The body's parts, whichever model finds them. A landmark is a part on a side: `left_knee`, `mid_hip`, or `nose`.
 //   noun      what users read
 //   midline   it has no left and right
 //   detected  detection proposes it; the others are palpated and placed by hand
+//   outline   detection finds it on a photo's outline, so a video does not track it
 //   limb      for the main joints, the chain that they belong to, in order from the trunk
 //   face      it is part of the face
 //   out       how far it lies to the side of the midline, in statures, on someone who stands
@@ -53,6 +56,23 @@ export const PARTS = {
   heel: { noun: "heel", out: 0.06, detected: true, limb: "leg", where: "its back, just above the sole" },
   foot_index: { noun: "toes", out: 0.07, detected: true, limb: "leg", where: "their tip, just above the sole" },
 
+  sacrum: {
+    ...ON_OUTLINE,
+    noun: "sacrum",
+    where: {
+      sagittal: "on the outline, just above the hip joint’s height",
+      back: "the middle of the flat bone that ends the spine",
+    },
+  },
+  lower_back: { ...ON_OUTLINE, noun: "lower back", where: "on the outline, a third of the way from hip to shoulder" },
+  upper_back: { ...ON_OUTLINE, noun: "upper back", where: "on the outline, at the middle of the shoulder blade" },
+  neck_base: { ...ON_OUTLINE, noun: "base of the neck", where: "on the outline, level with the top of the shoulder" },
+  crown: { ...ON_OUTLINE, noun: "top of the head" },
+  sole: { ...ON_OUTLINE, noun: "sole", midline: false },
+
+  ribs: { noun: "ribs", where: "on the outline, a hand’s width below the armpit" },
+  waist: { noun: "waist", where: "on the outline, where it is narrowest" },
+  flank: { noun: "side of the hip", where: "on the outline, at the hip joint’s height" },
   tragus: { noun: "tragus", out: 0.04, where: "the flap in front of the ear’s opening" },
   c7: { noun: "C7 vertebra", midline: true, where: "the bump at the base of the neck" },
   thoracic_apex: { noun: "curve’s apex", midline: true, where: "where the upper spine stands out most" },

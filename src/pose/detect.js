@@ -11,11 +11,11 @@ export const TIME_LIMIT_MS = 9700;
 class TimedOutError extends Error {}
 
 /**
- * Makes `detectPose(uri, { onFirst, near, signal })` from a search, which reports `onFirst(landmarks)` and then
+ * Makes `detectPose(uri, { onFirst, onOutline, near, signal })` from a search, which reports `onFirst(landmarks)` and then
  * `onBetter(() => landmarks)`. At the limit it gives the best of those, marked `rough`, or fails if there are none.
  */
 export function withTimeLimit(search) {
-  return async (uri, { onFirst, near, signal } = {}) => {
+  return async (uri, { onFirst, signal, ...options } = {}) => {
     throwIfCancelled(signal);
     const work = new AbortController();
     let first = [];
@@ -35,7 +35,7 @@ export function withTimeLimit(search) {
       return best.map((landmark) => ({ ...landmark, rough: true }));
     }
 
-    const searching = search(uri, { ...progress, near, signal: work.signal });
+    const searching = search(uri, { ...options, ...progress, signal: work.signal });
     return withDeadline(searching, { ms: TIME_LIMIT_MS, onLate, signal }).finally(() => work.abort());
   };
 }

@@ -23,18 +23,19 @@ const SIDES = { left: -1, right: 1 };
 /** 1 up to `full`, 0 from `none` on. */
 const fade = (value, [full, none]) => clamp((none - value) / (none - full), 0, 1);
 
-function createRuler(body, coverAt) {
+/** Measures a body's outline, in torsos. */
+export function createRuler(body, coverAt) {
   const torso = distance(body.mid_hip, body.mid_shoulder);
   const up = directionTo(body.mid_hip, body.mid_shoulder);
   const across = rotated(up, 90);
 
-  /** How far the outline is from a point inside it, or NaN. */
-  function toEdge(from, direction) {
+  /** How far it is from a point inside the outline to where the body's share falls to `cover`, or NaN. */
+  function toEdge(from, direction, { furthest = FURTHEST_EDGE, cover = 0.5 } = {}) {
     let before = coverAt(from);
-    for (let reach = STEP; before >= 0.5 && reach < FURTHEST_EDGE; reach += STEP) {
-      const cover = coverAt(moved(from, direction, reach * torso));
-      if (cover < 0.5) return reach - (STEP * (0.5 - cover)) / (before - cover);
-      before = cover;
+    for (let reach = STEP; before >= cover && reach < furthest; reach += STEP) {
+      const here = coverAt(moved(from, direction, reach * torso));
+      if (here < cover) return reach - (STEP * (cover - here)) / (before - here);
+      before = here;
     }
     return NaN;
   }

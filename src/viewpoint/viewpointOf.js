@@ -1,6 +1,6 @@
 import { mean, median, sum } from "d3-array";
 import mapValues from "lodash/mapValues";
-import { bodyOf, landmarksByName, torsoLength } from "../body/landmarks";
+import { bodyOf, isSure, landmarksByName, torsoLength } from "../body/landmarks";
 import { toDegrees } from "../measure/geometry";
 import { isUpright, viewsOf } from "../measure/named/orientation";
 import { VIEWS } from "../measure/named/views";
@@ -60,6 +60,16 @@ function turnOf(places, view, facing, bearingDeg) {
   };
 }
 
+// How far the lowest point of a foot's outline stands out toward the camera, in statures: its toes, heel or outer edge.
+const SOLE_DEPTH = { front: 0.104, back: 0.01, left: 0.082, right: 0.082 };
+
+/** From the crown to the floor, in the viewpoint's rough statures. Null unless both ends are seen. */
+function tallOf(byName, photo, view, viewpoint) {
+  const sole = byName[VIEWS[view].plane === "frontal" ? "mid_sole" : `${view}_sole`];
+  const cast = castOntoBody(photo, viewpoint);
+  return isSure(sole) && isSure(byName.crown) ? cast(sole, SOLE_DEPTH[view]).y - cast(byName.crown).y : null;
+}
+
 /** Where the camera stood against an upright body that is seen from `view`, or null. */
 export function viewpointOf(landmarks, photo, view) {
   const byName = landmarksByName(landmarks);
@@ -76,5 +86,7 @@ export function viewpointOf(landmarks, photo, view) {
   }
   const stature = TORSOS_PER_STATURE * torsoLength(placesAt(1), 0);
   const facing = VIEWS[viewsOf(landmarks, photo).sagittal].mirror;
-  return { ...camera, centre, stature, ...turnOf(placesAt(stature), view, facing, bearingDeg) };
+  const viewpoint = { ...camera, centre, stature, ...turnOf(placesAt(stature), view, facing, bearingDeg) };
+  const tall = tallOf(byName, photo, view, viewpoint);
+  return tall ? { ...viewpoint, tall } : viewpoint;
 }

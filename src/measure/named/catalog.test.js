@@ -33,8 +33,8 @@ test("bony points are never taken from the model", () => {
     "q_angle",
     "rearfoot_angle",
   ]);
-  for (const [part, { detected = false }] of Object.entries(PARTS)) {
-    expect(LANDMARKS.map(partOf).includes(part)).toBe(detected);
+  for (const [part, { detected = false, outline }] of Object.entries(PARTS)) {
+    expect(LANDMARKS.map(partOf).includes(part)).toBe(detected && !outline);
   }
 });
 

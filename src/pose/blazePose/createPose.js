@@ -4,6 +4,7 @@ import { locate } from "./locate";
 import { finish, refine } from "./refine";
 import { toLandmarks } from "./sighting";
 import { withTimeLimit } from "../detect";
+import { traceOutline } from "../markOutline";
 import { track } from "./track";
 
 // The models see 256 pixels, so a person a quarter of the photo high loses nothing at this size.
@@ -26,7 +27,7 @@ export function createPose({ pixels, loadModel }) {
     }
   }
 
-  const detect = (uri, { near, onFirst, onBetter, signal }) =>
+  const detect = (uri, { near, onFirst, onBetter, onOutline, signal }) =>
     inScene(uri, { longSide: WORKING_SIDE, signal }, async (scene) => {
       const offer = (sighting) =>
         sighting.isPerson ? toLandmarks(sighting, scene.photo).filter(({ confidence }) => confidence > 0) : [];
@@ -35,7 +36,9 @@ export function createPose({ pixels, loadModel }) {
       if (!first) return [];
       if (first.isPerson) onFirst(offer(first));
       const refined = await refine(scene, first.region, (soFar) => onBetter(() => offer(soFar())));
-      return offer(finish(scene, refined));
+      const finished = finish(scene, refined);
+      if (finished.coverAt) onOutline?.(traceOutline(finished.points, finished.coverAt, scene.photo));
+      return offer(finished);
     });
 
   return {

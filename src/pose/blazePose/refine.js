@@ -4,6 +4,7 @@ import { viewOf } from "../../measure/named/orientation";
 import { throwIfCancelled } from "../../utils/errors";
 import alignEars from "../alignEars";
 import fitToOutline from "../fitToOutline";
+import markOutline from "../markOutline";
 import { combine } from "./combine";
 import { PIPELINES } from "./landmarks";
 import { lookAt } from "./lookAt";
@@ -55,11 +56,21 @@ export async function refine(scene, region, onProgress) {
   return { ...conclude(looks, scene.photo), looks };
 }
 
-/** A refined sighting with its points settled by the outline and the face. One that lacks a look stays as it is. */
+/**
+ * A refined sighting with its points settled by the outline and the face, the `marks` on that outline, and its
+ * `coverAt`. One that lacks a look stays as it is.
+ */
 export function finish({ photo }, sighting) {
   if (!sighting.isPerson || sighting.looks.length < LOOKS.length) return sighting;
   const careful = sighting.looks.filter(({ model }) => model === "heavy");
-  const fitted = fitToOutline(sighting.points, (point) => mean(careful, (look) => look.coverAt(point)));
-  const showsFace = !isHeadless(sighting) && viewOf(toLandmarks(sighting, photo), photo) === "front";
-  return { ...sighting, points: showsFace ? alignEars(fitted, photo) : fitted, pipeline: PIPELINES.refined };
+  const coverAt = (point) => mean(careful, (look) => look.coverAt(point));
+  const fitted = fitToOutline(sighting.points, coverAt);
+  const view = isHeadless(sighting) ? null : viewOf(toLandmarks(sighting, photo), photo);
+  return {
+    ...sighting,
+    points: view === "front" ? alignEars(fitted, photo) : fitted,
+    marks: view ? markOutline(fitted, coverAt, view) : [],
+    coverAt,
+    pipeline: PIPELINES.refined,
+  };
 }

@@ -1,5 +1,5 @@
 import { greatest, mean, sort } from "d3-array";
-import { isInside, midpoint, vector } from "../../measure/geometry";
+import { isInside, midpoint, moved, vector } from "../../measure/geometry";
 import { partOf } from "../../body/landmarks";
 import { LANDMARKS, PIPELINES } from "./landmarks";
 
@@ -41,17 +41,16 @@ export const clarityOf = (sighting, photo) => sighting.presence * evidenceOf(sig
 /** A sighting's points as the app knows them: named, in fractions of the photo, and with no confidence outside it. */
 export function toLandmarks(sighting, photo) {
   const backward = vector(sighting.points[LANDMARKS.indexOf("nose")], middleOf(sighting, "ear"));
-  return LANDMARKS.map((landmark, index) => {
+  const joints = LANDMARKS.map((landmark, index) => {
     const point = sighting.points[index];
-    const shift = partOf(landmark) === "ear" ? EAR_SHORTFALL : 0;
-    const [x, y] = [point.x + shift * backward.x, point.y + shift * backward.y];
-    const confidence = isInside({ x, y }, photo) ? (point.confidence ?? point.visibility) : 0;
-    return {
-      landmark,
-      x: x / photo.width,
-      y: y / photo.height,
-      confidence,
-      pipeline: sighting.pipeline ?? PIPELINES.quick,
-    };
+    const place = moved(point, backward, partOf(landmark) === "ear" ? EAR_SHORTFALL : 0);
+    return { landmark, ...place, confidence: point.confidence ?? point.visibility };
   });
+  return [...joints, ...(sighting.marks ?? [])].map((point) => ({
+    ...point,
+    x: point.x / photo.width,
+    y: point.y / photo.height,
+    confidence: isInside(point, photo) ? point.confidence : 0,
+    pipeline: sighting.pipeline ?? PIPELINES.quick,
+  }));
 }
