@@ -77,11 +77,20 @@ export default function createDialogStore() {
         ask,
         alert,
         confirm,
+        confirmDiscard: () =>
+          confirm({
+            title: "Discard what you typed?",
+            confirmLabel: "Discard",
+            cancelLabel: "Keep editing",
+            danger: true,
+          }),
         showError,
         run,
         /** `options` are ChooserCard props, each with the `value` that it answers. */
         choose: answerTo("options"),
         prompt: answerTo("prompt"),
+        /** Takes the props of TypedReadingModal. */
+        typeReading: answerTo("typed"),
         toast: (text) => set({ shownToast: { text } }),
       },
     };

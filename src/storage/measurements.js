@@ -59,18 +59,19 @@ export default function createMeasurements({ database, vault, stamps }) {
     save: (measurements) => database.write((sql) => putMeasurements(sql, stamps, measurements)),
 
     /**
-     * Saves some of a photo's measurements, removes others by id, and sets its `view` if one is given, all or nothing.
-     * Gives the `photo` and its `measurements` as they then are.
+     * Saves some of a photo's measurements, removes others by id, and sets its `view` and `trial` fields if they are
+     * given, all or nothing. Gives the `photo` and its `measurements` as they then are.
      */
-    async revise(mediaId, { save = [], remove = [], view }) {
+    async revise(mediaId, { save = [], remove = [], view, trial }) {
       let revised;
       async function write(sql) {
         const removed = await sql.remove("measurements", among("id", remove));
         await putMeasurements(sql, stamps, save);
         const measurements = await onPhoto(sql, mediaId);
-        if (view !== undefined) {
-          if (measurements.some((one) => one.name && one.view !== view)) throw new UserError(VIEWS_DIFFER);
-          await patchWithVisits(sql, stamps, [await sql.require("media", mediaId)], { view });
+        const viewed = view !== undefined && { view };
+        if (viewed && measurements.some((one) => one.name && one.view !== view)) throw new UserError(VIEWS_DIFFER);
+        if (viewed || trial) {
+          await patchWithVisits(sql, stamps, [await sql.require("media", mediaId)], { ...viewed, ...trial });
         }
         revised = { photo: await sql.require("media", mediaId), measurements };
         return removed;

@@ -1,11 +1,18 @@
 import { useStore } from "zustand";
 import { useApp } from "../../state/AppContext";
+import TypedReadingModal from "../typed/TypedReadingModal";
 import BusyModal from "./BusyModal";
 import OptionsModal from "./OptionsModal";
 import PromptModal from "./PromptModal";
 import QuestionModal from "./QuestionModal";
 
-const MODALS = { question: QuestionModal, options: OptionsModal, prompt: PromptModal, busy: BusyModal };
+const MODALS = {
+  question: QuestionModal,
+  options: OptionsModal,
+  prompt: PromptModal,
+  busy: BusyModal,
+  typed: TypedReadingModal,
+};
 
 /** Draws what the dialog store has been asked to show. */
 export default function OpenDialogs() {

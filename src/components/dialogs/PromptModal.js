@@ -27,8 +27,7 @@ export default function PromptModal({ title, message, value, confirmLabel = "Sav
   }
 
   async function dismiss() {
-    const question = { title: "Discard what you typed?", confirmLabel: "Discard", cancelLabel: "Keep editing" };
-    if (text === initial || (await dialogs.confirm({ ...question, danger: true }))) onAnswer(undefined);
+    if (text === initial || (await dialogs.confirmDiscard())) onAnswer(undefined);
   }
 
   const buttons = (

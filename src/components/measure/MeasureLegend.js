@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { isAsked } from "../../state/measure/draft";
-import { isMeasuring, isSaved, selected } from "../../state/measure/selectors";
+import { isMeasuring, isNameable, isSaved, selected } from "../../state/measure/selectors";
 import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useSettings from "../../state/useSettings";
 import { colors, radius } from "../../theme";
@@ -10,22 +10,37 @@ import LegendReadings from "../stage/LegendReadings";
 import LegendRow from "../stage/LegendRow";
 import IconButton from "../ui/IconButton";
 import Text from "../ui/Text";
+import { Opener, OwnNameChooser } from "./Choosers";
 import { pointName } from "./PointTargets";
 
-export function DeleteButton(props) {
+/** What can be done with the selected measurement: name it, if it is a plain one, and delete it. */
+export function SelectionButtons(props) {
   const { remove } = useMeasureActions();
-  const { name, points } = useMeasure(selected);
+  const { name, ownName, points } = useMeasure(selected);
+  const nameable = useMeasure(isNameable);
   const measuring = useMeasure(isMeasuring);
-  const disabled = !measuring || (points.length === 0 && !name);
+  const disabled = !measuring || (points.length === 0 && !name && !ownName);
   return (
-    <IconButton
-      label="Delete measurement"
-      icon="trash-outline"
-      color={colors.white}
-      disabled={disabled}
-      onPress={remove}
-      {...props}
-    />
+    <>
+      {measuring && nameable && (
+        <Opener
+          as={IconButton}
+          opens={OwnNameChooser}
+          label={ownName ? "Rename measurement" : "Name this measurement"}
+          icon={ownName ? "pricetag" : "pricetag-outline"}
+          color={colors.white}
+          {...props}
+        />
+      )}
+      <IconButton
+        label="Delete measurement"
+        icon="trash-outline"
+        color={colors.white}
+        disabled={disabled}
+        onPress={remove}
+        {...props}
+      />
+    </>
   );
 }
 
@@ -35,7 +50,7 @@ function LiveReadings({ measurement, ...rest }) {
   return <Text variant="label" color={colors.white}>{`${pointName(measurement, measurement.askIndex)} needed`}</Text>;
 }
 
-const LiveRow = memo(function LiveRow({ open, withDelete, ...entry }) {
+const LiveRow = memo(function LiveRow({ open, withButtons, ...entry }) {
   const { measurement, quiet } = entry;
   const actions = useMeasureActions();
   const photo = useMeasure((state) => state.photo);
@@ -53,15 +68,15 @@ const LiveRow = memo(function LiveRow({ open, withDelete, ...entry }) {
       selected={!quiet}
       onPress={open ? () => actions.select(measurement.id) : undefined}
     >
-      {withDelete && <DeleteButton tone="plain" />}
+      {withButtons && <SelectionButtons tone="plain" />}
     </LegendRow>
   );
 });
 
 /** Every measurement on the photo when `open`; otherwise only the selected one. */
-export default function MeasureLegend({ open, withDelete, style }) {
+export default function MeasureLegend({ open, withButtons, style }) {
   const entries = useAnnotations();
-  const renderRow = (entry) => <LiveRow {...entry} open={open} withDelete={withDelete && !entry.quiet} />;
+  const renderRow = (entry) => <LiveRow {...entry} open={open} withButtons={withButtons && !entry.quiet} />;
   if (open) return <Legend entries={entries} renderRow={renderRow} style={style} />;
   return (
     <View role="group" aria-label="Angles" style={[styles.closed, style]}>

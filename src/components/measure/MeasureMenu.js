@@ -6,11 +6,11 @@ import useRecordActions from "../../state/library/useRecordActions";
 import { canSave, isMeasuring, needsView } from "../../state/measure/selectors";
 import { useMeasure, useMeasureStore } from "../../state/measure/useMeasure";
 import { formatTakenAt } from "../../utils/dates";
-import ViewChooserModal from "../named/ViewChooserModal";
 import Card from "../ui/Card";
 import ChooserModal from "../ui/ChooserModal";
 import Row from "../ui/Row";
 import Text from "../ui/Text";
+import { ViewChooser } from "./Choosers";
 
 const VIEWPOINT_NOTE =
   "A value marked with a cube is corrected for viewpoint, so it can differ from the angle in the picture.";
@@ -18,7 +18,7 @@ const VIEWPOINT_NOTE =
 /** What is needed too seldom to take room from the photo. */
 export default function MeasureMenu({ onClose }) {
   const store = useMeasureStore();
-  const { save, chooseView } = store.getState().actions;
+  const { save } = store.getState().actions;
   const photo = useMeasure((state) => state.photo);
   const view = useMeasure(({ draft }) => draft.view);
   const hasView = useMeasure((state) => isMeasuring(state) && (Boolean(state.draft.view) || needsView(state)));
@@ -39,7 +39,7 @@ export default function MeasureMenu({ onClose }) {
     action(choice);
   };
 
-  if (choosingView) return <ViewChooserModal view={view} onChoose={closeAnd(chooseView)} onClose={onClose} />;
+  if (choosingView) return <ViewChooser view={view} onClose={onClose} />;
   return (
     <ChooserModal title={photo.label || "Photo"} message={formatTakenAt(photo)} closeLabel="Done" onClose={onClose}>
       {photo.note && <Text centered>{photo.note}</Text>}

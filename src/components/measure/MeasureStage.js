@@ -5,7 +5,7 @@ import { isSure } from "../../body/landmarks";
 import { BONES } from "../../body/parts";
 import { circle, handlesOf, lineTo, moveTo } from "../../overlay/steps";
 import { lineSteps, strokesOf } from "../../overlay/strokes";
-import { isAsked, isComplete } from "../../state/measure/draft";
+import { isAsked, isComplete, movableOf } from "../../state/measure/draft";
 import { levelLineOf } from "../../state/measure/levelling";
 import { isMeasuring, offeredPose, selected, shownLandmarks } from "../../state/measure/selectors";
 import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
@@ -74,7 +74,7 @@ const unlessAsked = (annotation) =>
     ? { ...annotation, measurement: { ...annotation.measurement, points: [] } }
     : annotation;
 
-function Measurements({ overlayRef }) {
+function Measurements({ overlayRef, listed }) {
   const photo = useMeasure((state) => state.photo);
   const decimals = useSettings((settings) => settings.decimals);
   const annotations = useAnnotations();
@@ -90,8 +90,9 @@ function Measurements({ overlayRef }) {
         moving={dragged && unlessAsked({ ...bright, measurement: { ...measurement, points: dragged.points } })}
         photo={photo}
         decimals={decimals}
-        // Other measurements' numbers could hide the spot that is being looked for.
-        quietLabels={isComplete(measurement)}
+        // Others' numbers lead to their rows in the legend, and could hide the spot that is being looked for.
+        quietLabels={listed && isComplete(measurement)}
+        pointNumbers={!measurement.name}
       />
       {isAsked(measurement) && <AskedLines measurement={measurement} color={color} />}
       <Loupe photo={photo} measurement={measurement} color={color} />
@@ -112,13 +113,13 @@ function LevelLine({ photo, line }) {
   );
 }
 
-/** The photo, with what the mode draws on it. */
-export default function MeasureStage({ insets }) {
+/** The photo, with what the mode draws on it. Its measurements are `listed` while the legend shows them all. */
+export default function MeasureStage({ insets, listed }) {
   const actions = useMeasureActions();
   const photo = useMeasure((state) => state.photo);
   const line = useMeasure(({ mode }) => mode.line);
   const measurement = useMeasure((state) => isMeasuring(state) && selected(state));
-  const handles = useMemo(() => handlesOf(measurement || levelLineOf(line ?? [])), [measurement, line]);
+  const handles = useMemo(() => movableOf(measurement || levelLineOf(line ?? [])), [measurement, line]);
   const overlay = useRef(null);
   return (
     <PhotoStage
@@ -138,7 +139,7 @@ export default function MeasureStage({ insets }) {
         <>
           <Landmarks />
           <PointTargets />
-          <Measurements overlayRef={overlay} />
+          <Measurements overlayRef={overlay} listed={listed} />
         </>
       )}
     </PhotoStage>

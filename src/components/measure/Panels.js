@@ -1,5 +1,6 @@
 import { useLayoutEffect, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { isReviewing } from "../../state/measure/selectors";
 import { useMeasure } from "../../state/measure/useMeasure";
 import useLayoutSize from "../../state/useLayoutSize";
 import useTextScale from "../../state/useTextScale";
@@ -9,7 +10,8 @@ import OwnerChip from "../stage/OwnerChip";
 import BackButton from "../ui/BackButton";
 import Glass from "../ui/Glass";
 import ToolPanel from "../ui/ToolPanel";
-import MeasureLegend, { DeleteButton } from "./MeasureLegend";
+import { TestChip } from "./Choosers";
+import MeasureLegend, { SelectionButtons } from "./MeasureLegend";
 import RailButton from "./RailButton";
 import Tools, { FloatingRedo } from "./Tools";
 
@@ -25,7 +27,8 @@ const RAIL = TARGET + space.l;
  */
 function legendRoom({ size, cover, aspect, row, short, proposing, toggled }) {
   const room = size.height - cover;
-  const spare = room - size.width * aspect - 2 * space.xs;
+  const chip = short ? 0 : TARGET;
+  const spare = room - size.width * aspect - 2 * space.xs - chip;
   const fitsFreely = spare >= 2 * row;
   const open = toggled ?? (fitsFreely || (proposing && room >= ROOMY_ROWS * row));
   const listHeight = Math.min(
@@ -33,9 +36,9 @@ function legendRoom({ size, cover, aspect, row, short, proposing, toggled }) {
     fitsFreely && !proposing && !toggled ? Math.max(2 * row, spare - TARGET) : room / 2,
   );
 
-  const top = (open ? listHeight : row) + (short ? 2 : 1) * space.xs;
+  const top = (open ? listHeight : row) + chip + (short ? 2 : 1) * space.xs;
   // Where height is left over, the photo also keeps clear of the panel's tab.
-  const bottom = cover + space.xs + clamp(spare - top, 0, TARGET);
+  const bottom = cover + space.xs + clamp(spare + chip - top, 0, TARGET);
   const right = short ? RAIL : 0;
   // Balances the rail as far as that costs the photo nothing.
   const left = clamp(size.width - right - (size.height - top - bottom) / aspect, 0, right);
@@ -43,15 +46,16 @@ function legendRoom({ size, cover, aspect, row, short, proposing, toggled }) {
 }
 
 /**
- * The legend above the photo and the tool panel below it; `onInsets` is told what room they need. With a `rail`, the
- * screen has no header: Back shares the legend's row and the header's other controls run down beside the photo.
+ * The legend above the photo and the tool panel below it; `onRoom` is told the `insets` that they need, and
+ * whether the legend is `open`. With a `rail`, the screen has no header:
+ * Back shares the legend's row and the header's other controls run down beside the photo.
  */
-export function StackedPanels({ rail, onInsets }) {
+export function StackedPanels({ rail, onRoom }) {
   const row = TARGET * useTextScale();
   const aspect = useMeasure(({ photo }) => photo.height / photo.width);
   const personId = useMeasure(({ photo }) => photo.personId);
   const count = useMeasure(({ draft }) => draft.measurements.length);
-  const proposing = useMeasure(({ mode }) => (mode.from ?? mode).type === "review");
+  const proposing = useMeasure(isReviewing);
   const [size, onLayout] = useLayoutSize();
   const [cover, setCover] = useState(null);
   const [toggled, setToggled] = useState(null);
@@ -62,8 +66,8 @@ export function StackedPanels({ rail, onInsets }) {
     [size, cover, aspect, row, short, proposing, toggled],
   );
   useLayoutEffect(() => {
-    if (insets) onInsets(insets);
-  }, [onInsets, insets]);
+    if (insets) onRoom({ insets, open });
+  }, [onRoom, insets, open]);
 
   return (
     <View style={styles.layer} onLayout={onLayout}>
@@ -71,9 +75,14 @@ export function StackedPanels({ rail, onInsets }) {
         <View style={styles.heading}>
           <View style={styles.row}>
             {short && <BackButton onBlack />}
-            <MeasureLegend open={open} withDelete={!short} style={[styles.legend, open && { maxHeight: listHeight }]} />
+            <MeasureLegend
+              open={open}
+              withButtons={!short}
+              style={[styles.legend, open && { maxHeight: listHeight }]}
+            />
           </View>
-          {short && <OwnerChip personId={personId} style={styles.owner} />}
+          {short && <OwnerChip personId={personId} style={[styles.corner, styles.owner]} />}
+          <TestChip lines={short ? 2 : 1} style={[styles.chip, short && styles.corner]} />
         </View>
         {(short || count > 1 || toggled) && (
           <View style={styles.rail}>
@@ -85,7 +94,11 @@ export function StackedPanels({ rail, onInsets }) {
               onPress={() => setToggled(!open)}
             />
             {rail}
-            {short && <DeleteButton tone="dark" style={styles.centred} />}
+            {short && (
+              <View style={styles.selection}>
+                <SelectionButtons tone="dark" />
+              </View>
+            )}
           </View>
         )}
       </View>
@@ -102,7 +115,8 @@ export function SidePanel() {
   return (
     <View style={styles.side}>
       <View style={styles.sideLegend}>
-        <MeasureLegend open withDelete />
+        <TestChip style={styles.chip} />
+        <MeasureLegend open withButtons />
       </View>
       <Glass style={styles.glass}>
         <ScrollView bounces={false} contentContainerStyle={styles.tools}>
@@ -126,13 +140,16 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   topOfScreen: { padding: space.xs, paddingHorizontal: space.xs },
-  heading: { flex: 1, gap: space.xs, pointerEvents: "box-none" },
+  heading: { flex: 1, pointerEvents: "box-none" },
   row: { flexDirection: "row", alignItems: "flex-start", gap: space.xs, pointerEvents: "box-none" },
   legend: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-  // It lies on the photo's corner, and must stay clear of the head.
-  owner: { maxWidth: "45%" },
+  chip: { alignSelf: "flex-start" },
+  // These lie on the photo's corner, and must stay clear of the head.
+  corner: { maxWidth: "40%" },
+  owner: { marginTop: space.xs },
   rail: { gap: space.xs, pointerEvents: "box-none" },
-  centred: { alignSelf: "center" },
+  // Delete keeps its place when the other comes.
+  selection: { flexDirection: "column-reverse", alignItems: "center", gap: space.xs },
   redo: { position: "absolute", left: space.xs },
   side: { width: scaled(368), gap: space.s, paddingHorizontal: space.m, paddingBottom: space.xs },
   sideLegend: { flex: 1, minHeight: scaled(60) },

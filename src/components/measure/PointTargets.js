@@ -2,8 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { displayNameOf } from "../../body/landmarks";
 import { promptsOf } from "../../measure/named/catalog";
 import { spokenReadings } from "../../overlay/spoken";
-import { handlesOf } from "../../overlay/steps";
-import { isComplete } from "../../state/measure/draft";
+import { isComplete, movableOf } from "../../state/measure/draft";
 import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import { selected } from "../../state/measure/selectors";
 import useSettings from "../../state/useSettings";
@@ -39,7 +38,7 @@ export default function PointTargets() {
     else actions.selectPoint(index);
   }
 
-  return handlesOf(measurement).map((anchor, index) => (
+  return movableOf(measurement).map((anchor, index) => (
     <Pinned key={index} anchor={anchor} dx={-TARGET / 2} dy={-TARGET / 2}>
       <Touchable
         label={[`Point ${index + 1}`, pointName(measurement, index)].filter(Boolean).join(", ")}

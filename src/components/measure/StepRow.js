@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { REFERENCES } from "../../measure/kinds";
 import { nextIndexOf } from "../../state/measure/draft";
@@ -7,7 +6,6 @@ import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useTextScale from "../../state/useTextScale";
 import { hintColors, radius, scaled, space, TARGET, type } from "../../theme";
 import PointDiagram from "../named/PointDiagram";
-import ViewChooserModal from "../named/ViewChooserModal";
 import NudgePad from "../stage/NudgePad";
 import Button from "../ui/Button";
 import Hint from "../ui/Hint";
@@ -15,6 +13,7 @@ import IconButton from "../ui/IconButton";
 import Pills from "../ui/Pills";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
+import { Opener, TestChooser, ViewChooser } from "./Choosers";
 import Glyph from "./Glyph";
 import LandmarkModal from "./LandmarkModal";
 import { pointName } from "./PointTargets";
@@ -69,34 +68,16 @@ function StopButton() {
   return <IconButton label="Stop detecting" icon="close" tone="neutral" onPress={stopSearch} />;
 }
 
+const Choose = (props) => <Opener as={Button} tone="neutral" size="compact" {...props} />;
+
 function ViewButton() {
-  const { chooseView } = useMeasureActions();
   const hasPills = useMeasure(({ mode }) => mode.type === "review");
-  const [open, setOpen] = useState(false);
-  function choose(view) {
-    setOpen(false);
-    chooseView(view);
-  }
-  if (hasPills) return null;
-  return (
-    <>
-      <Button label="View" aria-label="Choose view" tone="neutral" size="compact" onPress={() => setOpen(true)} />
-      {open && <ViewChooserModal onChoose={choose} onClose={() => setOpen(false)} />}
-    </>
-  );
+  return !hasPills && <Choose label="View" aria-label="Choose view" opens={ViewChooser} />;
 }
 
-function LandmarkButton() {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <IconButton label="Landmark list" icon="list" tone="neutral" onPress={() => setOpen(true)} />
-      {open && <LandmarkModal onClose={() => setOpen(false)} />}
-    </>
-  );
-}
+const TestButton = () => <Choose label="Test" aria-label="Choose test" opens={TestChooser} />;
 
-const isTilt = ({ kind, name }) => kind === "tilt" && !name;
+const isTilt = ({ kind, name, ownName }) => kind === "tilt" && !name && !ownName;
 
 /** A Tilt's reference, and what goes with detected landmarks. */
 function PlainControls() {
@@ -125,7 +106,7 @@ function PlainControls() {
           onPress={actions.askForPerson}
         />
       )}
-      {picking && <LandmarkButton />}
+      {picking && <Opener as={IconButton} opens={LandmarkModal} label="Landmark list" icon="list" tone="neutral" />}
     </>
   );
 }
@@ -133,6 +114,7 @@ function PlainControls() {
 const CONTROLS = {
   search: StopButton,
   view: ViewButton,
+  trial: TestButton,
   ...Object.fromEntries(["place", "adjust", "saved", "notice"].map((id) => [id, PlainControls])),
 };
 

@@ -2,17 +2,17 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { KINDS } from "../../measure/kinds";
+import { identityOf } from "../../measure/named/catalog";
 import { ANGLE_COLORS, LINE_COLORS } from "../../overlay/palette";
-import { isWork } from "../../state/measure/draft";
-import { isMeasuring, knownView, selected } from "../../state/measure/selectors";
+import { isMeasuring, selected } from "../../state/measure/selectors";
 import stepOf from "../../state/measure/step";
 import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useTextScale from "../../state/useTextScale";
 import { scaled, space, textScales } from "../../theme";
-import NamedChooserModal from "../named/NamedChooserModal";
 import ViewPills from "../named/ViewPills";
 import IconButton from "../ui/IconButton";
 import Pills from "../ui/Pills";
+import { NamedChooser } from "./Choosers";
 import Glyph from "./Glyph";
 import MeasureActions from "./MeasureActions";
 import StepRow from "./StepRow";
@@ -42,20 +42,9 @@ const KIND_OPTIONS = [
   },
 ];
 
-function NamedChooser({ onClose }) {
-  const { startNamed } = useMeasureActions();
-  const view = useMeasure(knownView);
-  const measuredView = useMeasure(({ draft }) => draft.measurements.find((one) => one.name && isWork(one))?.view);
-  function onChoose(naming) {
-    onClose();
-    startNamed(naming);
-  }
-  return <NamedChooserModal view={view} measuredView={measuredView} onChoose={onChoose} onClose={onClose} />;
-}
-
 function KindPills({ disabled }) {
   const { chooseKind } = useMeasureActions();
-  const value = useMeasure((state) => (selected(state).name ? "named" : selected(state).kind));
+  const value = useMeasure((state) => (identityOf(selected(state)) ? "named" : selected(state).kind));
   const [choosing, setChoosing] = useState(false);
   const onChange = (kind) => (kind === "named" ? setChoosing(true) : chooseKind(kind));
   return (

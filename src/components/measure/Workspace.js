@@ -60,7 +60,7 @@ export default function Workspace() {
   // An upright photo on a short screen needs the header's height and leaves a margin for its controls.
   const short = !wide && height < SHORT_SCREEN && photo.height > 1.1 * photo.width;
   const [menuOpen, setMenuOpen] = useState(false);
-  const [insets, setInsets] = useState(null);
+  const [room, setRoom] = useState(null);
 
   const controls = (
     <>
@@ -91,8 +91,8 @@ export default function Workspace() {
       footer={<Disclaimer />}
     >
       <View style={styles.row}>
-        {(wide || insets) && <MeasureStage insets={wide ? null : insets} />}
-        {wide ? <SidePanel /> : <StackedPanels rail={short && controls} onInsets={setInsets} />}
+        {(wide || room) && <MeasureStage insets={wide ? null : room.insets} listed={wide || room.open} />}
+        {wide ? <SidePanel /> : <StackedPanels rail={short && controls} onRoom={setRoom} />}
       </View>
       <Announcer />
       {menuOpen && <MeasureMenu onClose={() => setMenuOpen(false)} />}

@@ -20,13 +20,26 @@ const ADVICE = { hip_level: "Detection cannot follow it. Use Pelvic level, whose
 
 /**
  * Picks a `{ name, side, view }` to place. `view` is the photo's, where it is known, and `measuredView` is that of the
- * named measurements on it.
+ * named measurements on it. `onOwn` leads to a measurement of the user's own, which needs no view.
  */
-export default function NamedChooserModal({ view: knownView, measuredView, onChoose, onClose }) {
+export default function NamedChooserModal({ view: knownView, measuredView, onChoose, onOwn, onClose }) {
   const [{ view, limb }, setChosen] = useState({ view: knownView });
   const chooseView = (chosen) => setChosen({ view: chosen });
+  const own = (
+    <ChooserCard
+      icon="pricetag"
+      title="Your own measurement"
+      subtitle="An angle or line that you name"
+      onPress={onOwn}
+    />
+  );
   // Every sign depends on the view, so an unknown one is asked for and never assumed.
-  if (!view) return <ViewChooserModal onChoose={chooseView} onClose={onClose} />;
+  if (!view)
+    return (
+      <ViewChooserModal onChoose={chooseView} onClose={onClose}>
+        {own}
+      </ViewChooserModal>
+    );
 
   const side = limb ?? (view === "left" ? "left" : "right");
   const namings = namesFor(view).map((name) => ({ name, side: NAMED[name].sided ? side : null, view }));
@@ -37,6 +50,7 @@ export default function NamedChooserModal({ view: knownView, measuredView, onCho
         <Hint tone="caution">A photo has one view, so this changes it for every measurement on the photo.</Hint>
       )}
       <Pills label="Limb" options={LIMBS} value={side} onChange={(chosen) => setChosen({ view, limb: chosen })} />
+      {own}
       {GROUPS.map(({ title, detectable }) => (
         <Fragment key={title}>
           <Text role="heading" aria-level={3} variant="small">

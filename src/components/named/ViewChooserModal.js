@@ -5,8 +5,8 @@ import BodyPicture from "./BodyPicture";
 
 const BUST = { x: 0, y: 21, side: 52 };
 
-/** Asks for the photo's view, with the present `view` ticked. */
-export default function ViewChooserModal({ view: present, onChoose, onClose }) {
+/** Asks for the photo's view, with the present `view` ticked. `children` follow the views. */
+export default function ViewChooserModal({ view: present, onChoose, onClose, children }) {
   return (
     <ChooserModal title="Which side does the photo show?" onClose={onClose}>
       {Object.entries(VIEWS).map(([view, { title, facing }]) => (
@@ -20,6 +20,7 @@ export default function ViewChooserModal({ view: present, onChoose, onClose }) {
           onPress={() => onChoose(view)}
         />
       ))}
+      {children}
     </ChooserModal>
   );
 }

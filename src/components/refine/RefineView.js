@@ -122,7 +122,11 @@ export default function RefineView({ change, decimals }) {
   const nudge = (dx, dy) => (state.side === 0 ? earlierPane : laterPane).current?.nudge(dx, dy);
 
   return (
-    <StagePage title={change.later.title} subtitle={`${VIEWS[view].title} · ${progress}`} actions={stickerSwitch}>
+    <StagePage
+      title={change.later.title}
+      subtitle={[VIEWS[view]?.title, progress].filter(Boolean).join(" · ")}
+      actions={stickerSwitch}
+    >
       <StageLayout stage={stage}>
         {index === null ? (
           <Result state={state} decimals={decimals} previous={previous} onSave={save} />

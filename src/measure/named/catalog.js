@@ -80,6 +80,8 @@ const POINT_PHRASES = {
 
 /** For each point, its `label` ("Right knee") and the `text` that asks for it. Left and right are the person's. */
 export function promptsOf(naming) {
+  if (!naming.name)
+    return naming.points.map((_, index) => ({ label: `Point ${index + 1}`, text: `Tap point ${index + 1}` }));
   return bodyPointsOf(naming).map(({ part, side }) => {
     const { noun, where } = PARTS[part];
     return POINT_PHRASES[side ?? "midline"](noun, where[naming.view] ?? where[planeOf(naming)] ?? where);

@@ -10,6 +10,7 @@ import { add, allOf, changeEach, isAsked, select, selectedOf, without } from "./
 import editing from "./editing";
 import levelling, { withLevelPreview } from "./levelling";
 import saving from "./saving";
+import { isReviewing } from "./selectors";
 import { fitted, heldView, withViewpoints } from "./subject";
 
 // | State        | Holds                                                                                             |
@@ -66,7 +67,7 @@ export default function createMeasureStore(services, { photo, measurements, sele
   let lastTap = null;
 
   const create = (fields, id = services.device.ids.create()) => ({
-    ...{ name: null, side: null, view: null, viewpoint: null },
+    ...{ name: null, ownName: null, side: null, view: null, viewpoint: null },
     ...fields,
     ...{ id, mediaId: photo.id },
   });
@@ -81,8 +82,7 @@ export default function createMeasureStore(services, { photo, measurements, sele
     const { photo, saved } = get();
     const last = draft.measurements[draft.measurements.length - 1];
     const chosen = selectedOf(draft) ? draft : last ? select(draft, last.id) : add(draft, blank());
-    const isHeld =
-      (mode.from ?? mode).type === "review" || Boolean(photo.visitId) || allOf(chosen).some(({ name }) => name);
+    const isHeld = isReviewing({ mode }) || Boolean(photo.visitId) || allOf(chosen).some(({ name }) => name);
     const view = (isHeld ? chosen.view : null) ?? heldView(chosen.measurements, photo);
     const viewed = withViewpoints({ ...chosen, view, viewChosen: isHeld && chosen.viewChosen }, saved, photo);
     return changeEach(viewed, (one) => (saved[one.id] && saysTheSame(one, saved[one.id]) ? saved[one.id] : one));
@@ -164,12 +164,13 @@ export default function createMeasureStore(services, { photo, measurements, sele
 
   const detection = detecting(kit);
   const level = levelling(kit);
+  const keeping = saving(kit, level);
   set({
     actions: {
-      ...editing(kit, detection, level),
+      ...editing(kit, { detection, level, save: keeping.save }),
       ...detection.actions,
       ...level.actions,
-      ...saving(kit, level),
+      ...keeping,
       receive,
 
       /** Goes back to before the last tap, and applies again what arrived since. */
@@ -200,7 +201,7 @@ export default function createMeasureStore(services, { photo, measurements, sele
   });
 
   const asked = prompts.filter(isAsked).map((prompt) => create({ ...prompt, prompt, proposed: true }));
-  const opening = { aside: [], view: null, viewChosen: false, pose: null, strangers: [] };
+  const opening = { aside: [], view: null, viewChosen: false, trial: null, pose: null, strangers: [] };
   show(
     prompted(
       fitted({

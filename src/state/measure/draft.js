@@ -1,10 +1,12 @@
 import { KINDS } from "../../measure/kinds";
+import { handlesOf } from "../../overlay/steps";
 
 // A draft is everything on a photo that Undo steps through.
 //   measurements  what is drawn and listed; `selectedId` is always one of them
 //   aside         named measurements that do not fit the view or the subject. They return when they fit again
 //   view          the photo's one view; null while it is unknown, or while stored measurements disagree about it
 //   viewChosen    the user picked that view since the last save
+//   trial         the test or position that the user picked since the last save, with the view that it was picked in
 //   pose          null, or the detected person: { landmarks, rough, tapped, offered }
 //   strangers     the ids of named measurements that are not on the person who was tapped
 //   prompts       measurements without points that are still to be asked for
@@ -26,6 +28,9 @@ export const hasRoom = (one) => isAsked(one) || one.points.length < KINDS[one.ki
 export const isComplete = (one) => !isAsked(one) && one.points.length >= KINDS[one.kind].minPoints;
 export const nextIndexOf = ({ askIndex, points }) => askIndex ?? points.length;
 export const isManual = (point) => point?.source === "manual";
+
+/** The points that can be moved. An estimate comes from a whole video, so its points do not make its value. */
+export const movableOf = (one) => (one.estimate ? [] : handlesOf(one));
 
 /** Whether the user placed, asked for or saved it, so that it must not go without their word. */
 export const isWork = ({ proposed, points }) => !proposed && points.length > 0;

@@ -1,14 +1,35 @@
 import throttle from "lodash/throttle";
 import { detectedPoint } from "../../body/landmarks";
+import { viewsOfTrial } from "../../bodyTests/catalog";
+import { TESTS } from "../../bodyTests/table";
 import { KINDS, needsReference } from "../../measure/kinds";
 import { namedMeasurement } from "../../measure/named/catalog";
 import { nearestWithin } from "../../overlay/hit";
 import { covers } from "../../overlay/placement";
-import { handlesOf } from "../../overlay/steps";
 import { SECOND_TAP_MS } from "../../utils/doubleTap";
-import { add, hasRoom, isComplete, movePoint, nextIndexOf, replace, select, selectedOf, setPoint } from "./draft";
+import {
+  add,
+  hasRoom,
+  isComplete,
+  movableOf,
+  movePoint,
+  nextIndexOf,
+  replace,
+  select,
+  selectedOf,
+  setPoint,
+} from "./draft";
 import { byHand, nudged } from "./points";
-import { isMeasuring, isSaved, offeredPose, selected, shownLandmarks, takesPoint } from "./selectors";
+import {
+  hasUnsaved,
+  isMeasuring,
+  isNameable,
+  isSaved,
+  offeredPose,
+  selected,
+  shownLandmarks,
+  takesPoint,
+} from "./selectors";
 import { NOTICES } from "./step";
 import { withoutAnalysis, withProposals, withSubject, withView } from "./subject";
 
@@ -20,7 +41,7 @@ const REACH = { landmark: 16, point: 22, edge: 4 };
 const FIGURES_EVERY_MS = 80;
 
 /** What taps and drags on the photo do, and the choice of a kind or a view. */
-export default function editing(kit, detection, level) {
+export default function editing(kit, { detection, level, save }) {
   const { get, set, create, blank, show, commit, deliver, findSticker, now, openedAt, EDIT } = kit;
   const { haptics } = kit.device;
   const showDragged = throttle((held) => get().dragged.setState(held, true), FIGURES_EVERY_MS);
@@ -67,7 +88,7 @@ export default function editing(kit, detection, level) {
   function tapToMeasure({ at, box, touchedId }, point) {
     const state = get();
     const current = selected(state);
-    const handle = nearestWithin(handlesOf(current), box, at, REACH.point);
+    const handle = nearestWithin(movableOf(current), box, at, REACH.point);
     if (point && takesPoint(state) && !(handle && isComplete(current))) {
       const pose = offeredPose(state);
       const offered = pose && nearestWithin(shownLandmarks(pose, box), box, at, REACH.landmark);
@@ -95,12 +116,25 @@ export default function editing(kit, detection, level) {
     const current = selectedOf(draft);
     const shape = { kind: tool.kind, reference: needsReference(tool.kind) ? tool.reference : null };
     const isSame = current.kind === shape.kind && current.reference === shape.reference;
-    const isFixed = current.name || saved[current.id] || !PLAIN_KINDS.includes(current.kind);
+    const isFixed = current.name || current.ownName || saved[current.id] || !PLAIN_KINDS.includes(current.kind);
     if (isFixed || (isSame && !hasRoom(current))) return show(add(draft, blank()));
     if (isSame) return undefined;
     const points = [...current.points, ...(current.spare ?? [])];
     const spare = points.splice(KINDS[tool.kind].maxPoints);
     return (points.length > 0 ? commit : show)(replace(draft, { ...current, ...shape, points, spare }));
+  }
+
+  /** In a review, what is proposed follows the view and the trial. */
+  function proposing(draft) {
+    const { mode, photo } = get();
+    return mode.type === "review" ? withProposals(draft, photo, { dismissed: mode.dismissed, create }) : draft;
+  }
+
+  /** A choice made in a dialog is stored at once, unless that would also store work that is still in hand. */
+  function commitChoice(draft) {
+    const isAlone = !hasUnsaved(get()) && get().mode.type !== "review" && draft.view === get().draft.view;
+    commit(draft);
+    return isAlone && save();
   }
 
   return {
@@ -144,7 +178,7 @@ export default function editing(kit, detection, level) {
       if (mode.type === "level")
         return level.setLine(mode.line.map((end, index) => (index === handle.index ? point : end)));
       // The selection can have moved on between the finger's landing and its first move.
-      const owner = draft.measurements.find((one) => handlesOf(one)[handle.index]?.handle === handle.handle);
+      const owner = draft.measurements.find((one) => movableOf(one)[handle.index]?.handle === handle.handle);
       if (!owner || !isMeasuring(get())) return set({ dragging: false });
       move(select(draft, owner.id), handle.index, point);
       return snap(point);
@@ -170,10 +204,29 @@ export default function editing(kit, detection, level) {
     },
 
     chooseView(view) {
-      const { draft, photo, mode } = get();
+      const { draft, photo } = get();
       if (!isMeasuring(get()) || (view === draft.view && draft.viewChosen)) return;
-      const next = withView(draft, view, photo);
-      commit(mode.type === "review" ? withProposals(next, photo, { dismissed: mode.dismissed, create }) : next);
+      commit(proposing(withView(draft, view, photo)));
+    },
+
+    /** A test that cannot be seen from the photo's view also says what the view is. */
+    chooseTrial({ test = null, testSide = null, position }) {
+      const { draft, photo } = get();
+      if (!isMeasuring(get())) return undefined;
+      const isSeen = !test || !draft.view || TESTS[test].views.includes(draft.view);
+      const next = isSeen ? draft : withView(draft, viewsOfTrial({ test, testSide })[0], photo);
+      return commitChoice(proposing({ ...next, trial: { test, testSide, position, view: next.view } }));
+    },
+
+    /** Starts on an `{ ownName, side, kind, reference }`, perhaps with where its points lay `earlier`. */
+    startOwn: (own) => commit(add(get().draft, create({ ...own, points: [] }))),
+
+    /** Names the selected measurement, or with null takes its name away. */
+    nameSelected({ ownName, side }) {
+      if (!isNameable(get())) return undefined;
+      const current = selected(get());
+      const kind = isComplete(current) ? current.kind : "line";
+      return commitChoice(replace(get().draft, { ...current, kind, ownName, side: ownName && side }));
     },
 
     /** The way out of every mode. */

@@ -23,7 +23,7 @@ const LEG = {
 
 const CANCEL = { label: "Cancel", tone: "neutral" };
 
-const asPlain = (one) => ({ ...one, name: null, side: null, view: null, viewpoint: null });
+const asPlain = (one) => ({ ...one, name: null, side: null, view: null, viewpoint: null, estimate: null });
 const titlesOf = (measurements) => measurements.map(namedTitle).join(", ");
 
 const newlyNamed = ({ draft, saved }) =>

@@ -1,3 +1,5 @@
+import isMatch from "lodash/isMatch";
+import { trialFields } from "../../bodyTests/guess";
 import { agreedView } from "../../measure/named/catalog";
 import { titleOf } from "../../measure/readings";
 import { SECOND_TAP_MS } from "../../utils/doubleTap";
@@ -12,6 +14,7 @@ import {
   isSaved,
   savable,
   selected,
+  shownTrial,
   unfinished,
 } from "./selectors";
 import { NOTICES } from "./step";
@@ -30,6 +33,15 @@ function viewAfter({ saved, photo }, { save = [], remove }) {
   const untouched = Object.values(saved).filter(({ id }) => !remove.includes(id) && !save.some((one) => one.id === id));
   const named = [...untouched, ...save].filter(({ name }) => name);
   return named.length === 0 ? null : (agreedView(named) ?? undefined);
+}
+
+/** The fields that store the photo's trial, or undefined. A guess goes with the `view`, when that is forgotten. */
+function trialAfter(state, view) {
+  const { draft, photo } = state;
+  const trial = shownTrial(state);
+  const isKept = trial.testBy === "user" || (trial.testBy && (view === undefined ? photo.view : view));
+  const fields = trialFields(isKept ? trial : {}, trial.testBy);
+  return draft.trial || !isMatch(photo, fields) ? fields : undefined;
 }
 
 /** Writing the draft to storage. A failure is shown and leaves every point where it is. */
@@ -75,11 +87,11 @@ export default function saving(kit, level) {
       (id) => saved[id],
     );
     const view = hasViewForVisit(state) ? draft.view : viewAfter(state, { save, remove });
-    receive(await storage.measurements.revise(photo.id, { save, remove, view }), save);
+    receive(await storage.measurements.revise(photo.id, { save, remove, view, trial: trialAfter(state, view) }), save);
 
     const { draft: written, mode } = get();
     const aside = written.aside.filter(({ id }) => !draft.aside.some((one) => one.id === id));
-    const next = without({ ...written, aside, viewChosen: false }, (one) => one.proposed && !one.prompt);
+    const next = without({ ...written, aside, viewChosen: false, trial: null }, (one) => one.proposed && !one.prompt);
     update(prompted(next), {
       mode: mode.from ? { ...mode, from: EDIT } : EDIT,
       past: [],
@@ -108,7 +120,7 @@ export default function saving(kit, level) {
     return true;
   }
 
-  /** Saves every finished measurement with the photo's view, and says whether that worked. */
+  /** Saves every finished measurement with the photo's view and trial, and says whether that worked. */
   function save() {
     running ??= dialogs.run({ failure: "Could not save the measurement" }, saveAll).then((worked) => {
       running = null;
@@ -140,7 +152,10 @@ export default function saving(kit, level) {
     // Behind a dialog, since a save in the meantime would bring the measurement back.
     await dialogs.run({ busy: "Deleting", failure: "Could not delete the measurement" }, async () => {
       const remove = [measurement.id];
-      receive(await storage.measurements.revise(get().photo.id, { remove, view: viewAfter(get(), { remove }) }));
+      const { photo } = get();
+      const view = viewAfter(get(), { remove });
+      const trial = view === null && photo.testBy === "pose" ? trialFields({}) : undefined;
+      receive(await storage.measurements.revise(photo.id, { remove, view, trial }));
       const { draft, mode } = discard(measurement);
       show(draft, { mode, past: [], future: [] });
     });

@@ -1,11 +1,14 @@
 import { offerOrder } from "../../body/landmarks";
+import { trialKey } from "../../bodyTests/catalog";
+import { trialOn } from "../../bodyTests/guess";
 import { saveProblem } from "../../measure/angles";
 import { levelLineProblem } from "../../measure/level";
 import { nearestWithin } from "../../overlay/hit";
 import { toOutput } from "../../overlay/steps";
 import { isViewInDoubt } from "../../visits/doubts";
-import { allOf, hasRoom, isAsked, isWork, selectedOf } from "./draft";
-import { readPose, withSubject } from "./subject";
+import { allOf, hasRoom, isAsked, isComplete, isWork, selectedOf } from "./draft";
+import { guessedTrial, isNewlyNamed, readPose, withSubject } from "./subject";
+import { trialFor } from "./trial";
 
 export const selected = ({ draft }) => selectedOf(draft);
 
@@ -26,8 +29,35 @@ export const savable = (state) =>
 export const hasViewForVisit = ({ draft: { view, viewChosen }, photo }) =>
   Boolean(photo.visitId && view) && (view !== photo.view || (viewChosen && isViewInDoubt(photo)));
 
+export const isReviewing = ({ mode }) => (mode.from ?? mode).type === "review";
+
+/** The trial that the chip shows. A pose speaks only where Save would store its word. */
+export function shownTrial(state) {
+  const { draft, photo, saved } = state;
+  const isGuessing = isReviewing(state) || draft.measurements.some((one) => isNewlyNamed(one, saved));
+  return isGuessing ? guessedTrial(draft, photo) : trialFor(draft, photo);
+}
+
+/** Whether Analyze has found another trial for the stored measurements. */
+function hasNewGuess(state) {
+  const stored = Object.values(state.saved);
+  if (!isReviewing(state) || !stored.some(({ name }) => name)) return false;
+  const trial = shownTrial(state);
+  return Boolean(trial.testBy) && trialKey(trial) !== trialKey(trialOn(state.photo, stored));
+}
+
+/** Whether the selected measurement can be given a name of the user's own. Two points of a Tilt then make a line. */
+export function isNameable(state) {
+  const one = selected(state);
+  return !one.name && (isComplete(one) || (one.kind === "tilt" && one.points.length === 2));
+}
+
 export const canSave = (state) =>
-  savable(state).length > 0 || state.draft.aside.some(({ id }) => state.saved[id]) || hasViewForVisit(state);
+  savable(state).length > 0 ||
+  state.draft.aside.some(({ id }) => state.saved[id]) ||
+  hasViewForVisit(state) ||
+  Boolean(state.draft.trial) ||
+  hasNewGuess(state);
 
 /** The user's points that a save would leave out. */
 export const unfinished = (state) =>

@@ -1,7 +1,10 @@
 import fc from "fast-check";
+import pick from "lodash/pick";
 import createTestStorage from "../../../test/createTestStorage";
 import openMeasure, { figureAt } from "../../../test/openMeasure";
 import { landmarksByName } from "../../body/landmarks";
+import { trialOf } from "../../bodyTests/catalog";
+import { TESTS } from "../../bodyTests/table";
 import { namingsFor } from "../../measure/named/catalog";
 import { analyzePosture, landmarkNamesOf } from "../../measure/named/proposals";
 import { VIEWS } from "../../measure/named/views";
@@ -10,6 +13,7 @@ import { isMeasuring, knownView, savable } from "./selectors";
 
 const PEOPLE = [figureAt(-0.25, { view: "front" }), figureAt(0.28, { view: "left" })];
 const JOINTS = ["left_ear", "left_shoulder", "right_shoulder", "left_hip", "left_knee", "right_knee", "left_ankle"];
+const TRIALS = [trialOf("knee_flexion", "left"), trialOf("shoulder_abduction", "right"), { position: "lying" }];
 
 const nth = (list, n) => list[n % list.length];
 const spotFor = (n) => ({ ...nth(PEOPLE, n).spots(nth(JOINTS, n))[0], y: 0.15 + (n % 71) / 100 });
@@ -65,6 +69,14 @@ const STEPS = {
     when: (work) => work.state().draft.view,
     run: (work, n) => work.chooseView(nth(Object.keys(VIEWS), n)),
   },
+  trial: {
+    may: "view",
+    writes: true,
+    weight: 2,
+    run: (work, n) => void work.chooseTrial(nth(TRIALS, n)),
+  },
+  own: { when: hasKinds, run: (work) => work.startOwn({ ownName: "Heel", kind: "line", reference: "vertical" }) },
+  name: { writes: true, when: hasPoints, run: (work) => void work.nameSelected({ ownName: "Wrist", side: "left" }) },
   select: { weight: 2, run: (work, n) => work.select(nth(work.all(), n).id) },
   pick: { run: (work, n) => work.pick(nth(JOINTS, n)) },
   detectPose: { run: (work) => work.detectPose() },
@@ -182,6 +194,10 @@ test("no sequence changes the user's work unasked, or leaves a photo with two vi
           expectStoredAsAsked(stored, now, { ...asked, answers, deletedId: selectedId });
           expectOneViewAndSubject(now.measurements, now.photo.view, photo);
           expect(Boolean(now.photo.view)).toBe(now.measurements.some((one) => one.name));
+          const { test, view } = now.photo;
+          if (test && view) expect(TESTS[test].views).toContain(view);
+          const isUsers = stored.photo.testBy === "user" && !asked.viewAsked;
+          if (isUsers) expect(now.photo).toMatchObject(pick(stored.photo, ["test", "testSide", "position", "testBy"]));
         } else expect(now.measurements).toEqual(stored.measurements);
         stored = now;
 

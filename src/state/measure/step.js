@@ -1,3 +1,4 @@
+import { trialTitle } from "../../bodyTests/catalog";
 import { POINTS_OVERLAP, pointsOverlap } from "../../measure/angles";
 import { KINDS } from "../../measure/kinds";
 import { levelLineProblem } from "../../measure/level";
@@ -6,8 +7,8 @@ import { PRECISION_NOTE } from "../../measure/precision";
 import { VIEWS } from "../../measure/named/views";
 import { askingAlike, isAsked, isComplete, nextIndexOf } from "./draft";
 import { QUESTIONS } from "./questions";
-import { canSave, isSaved, needsView, offersLandmarks, savable, selected, takesPoint } from "./selectors";
-import { analysisOf } from "./subject";
+import { canSave, isSaved, needsView, offersLandmarks, savable, selected, shownTrial, takesPoint } from "./selectors";
+import { offersOf } from "./subject";
 
 const placing = (id, text) => ({ id, tone: "placing", text });
 const editing = (id, text) => ({ id, tone: "editing", text });
@@ -61,9 +62,11 @@ function doubtStep(state) {
   return question && caution(question.aboutView ? "view" : "notice", question.hint);
 }
 
+const isCalled = (name) => (one) => one.name === name;
+
 function reviewStep(state) {
   const { draft, photo, saved } = state;
-  const { measurements, warnings, detectedView } = analysisOf(draft.pose, photo, draft.view);
+  const { measurements, warnings, detectedView } = offersOf(draft, photo);
   const proposals = savable(state).filter(({ id, name }) => name && !saved[id]);
   // Models take a back for a front, but they are sure of which way a profile points.
   const { plane, opposite } = VIEWS[draft.view];
@@ -71,12 +74,16 @@ function reviewStep(state) {
     return caution("review", "The person seems to face the other way. Check the view.");
   if (measurements.length + proposals.length === 0)
     return caution("review", "No measurement has clear points in this view");
+  if (!shownTrial(state).position) return caution("trial", "The test is not clear, and charts need it.");
   if (warnings.length > 0) return caution("review", warnings[0]);
   if (proposals.length === 0)
-    return editing("review", canSave(state) ? "Check the view, then save" : "Nothing more to propose for this view");
-  return proposals.some(({ viewpoint }) => viewpoint)
-    ? editing("review", `${proposals.length} proposed and corrected for viewpoint. Check the view, then save.`)
-    : editing("review", `${proposals.length} proposed. Check the view, then save.`);
+    return editing(
+      "review",
+      canSave(state) ? "Check the test and view, then save" : "Nothing more to propose for this photo",
+    );
+  const lacksPelvis = proposals.some(isCalled("shoulder_level")) && !draft.measurements.some(isCalled("pelvic_level"));
+  const advice = lacksPelvis ? "For the hips, place Pelvic level by hand." : "Adjust any point, then save.";
+  return editing("review", `Check the test and view. ${advice}`);
 }
 
 function plainStep(state, measurement) {
@@ -84,12 +91,16 @@ function plainStep(state, measurement) {
   const { minPoints, maxPoints } = KINDS[kind];
   const next = points.length + 1;
   if (isComplete(measurement)) return placing("place", `Save, or tap to add point ${next}`);
+  const trial = Object.keys(state.saved).length + points.length === 0 && state.photo.testBy === "user" && state.photo;
+  if (trial?.test && kind === "angle" && !measurement.ownName && !offersLandmarks(state))
+    return placing("place", `${trialTitle(trial)}: tap Analyze, or place points`);
   const count = minPoints === maxPoints ? minPoints : `${minPoints}–${maxPoints}`;
   if (offersLandmarks(state)) return placing("place", `Tap a landmark for point ${next} of ${count}`);
   return placing("place", kind === "angle" ? ANGLE_STEPS[points.length] : `Tap point ${next} of ${count}`);
 }
 
 function restingStep(state, measurement) {
+  if (measurement.estimate) return editing("saved", "Estimated from the video, so its points cannot be moved.");
   const corrected = Boolean(measurement.viewpoint);
   if (!isSaved(state, measurement)) {
     const text = corrected
@@ -103,7 +114,7 @@ function restingStep(state, measurement) {
 
 /**
  * The step that the user is at, as `{ id, tone, text, cause? }`. The panel shows the controls that go with its id:
- * level, levelled, person, nudge, search, wait, news, notice, point, view, review, place, adjust or saved.
+ * level, levelled, person, nudge, search, wait, news, notice, point, view, trial, review, place, adjust or saved.
  */
 export default function stepOf(state) {
   const { mode, search, saving, notice, pointIndex, photo } = state;

@@ -1,6 +1,8 @@
 import { mean, sort } from "d3-array";
 import isEqual from "lodash/isEqual";
 import { detectedPoint, detectedPoints, isSure, landmarksByName, oppositeOf } from "../../body/landmarks";
+import { trialKey } from "../../bodyTests/catalog";
+import { guessTrial } from "../../bodyTests/guess";
 import { distance } from "../../measure/geometry";
 import { agreedView, identityOf } from "../../measure/named/catalog";
 import inView, { withSidesSwapped } from "../../measure/named/inView";
@@ -9,6 +11,7 @@ import { viewOf } from "../../measure/named/orientation";
 import { analyzePosture, landmarkNamesOf, proposeMeasurement } from "../../measure/named/proposals";
 import { VIEWS } from "../../measure/named/views";
 import { allOf, changeEach, isComplete, isManual, isWork, withoutProposals } from "./draft";
+import { trialFor, viewForTrial } from "./trial";
 
 // A photo has one view and one subject. These rules keep a draft's named measurements in line with both.
 
@@ -16,11 +19,17 @@ const isNamedWork = (one) => Boolean(one.name) && isWork(one);
 
 const analyses = new WeakMap();
 
-/** The landmarks as a view reads them, with what they propose. Every edit asks, so each answer is kept. */
-export function analysisOf({ landmarks }, photo, view) {
-  if (analyses.get(landmarks)?.photo !== photo) analyses.set(landmarks, { photo, byView: {} });
-  const options = { view: view ?? undefined, standing: Boolean(photo.visitId) };
-  return (analyses.get(landmarks).byView[view] ??= analyzePosture(landmarks, photo, options));
+/**
+ * The landmarks as a view reads them, with the trial that they suggest as `guess`, and what they propose for a `trial`.
+ * Every edit asks, so each answer is kept.
+ */
+export function analysisOf({ landmarks }, photo, view, trial) {
+  if (analyses.get(landmarks)?.photo !== photo) analyses.set(landmarks, { photo, answers: {} });
+  function analyze() {
+    const posture = analyzePosture(landmarks, photo, { view: view ?? undefined, trial });
+    return { ...posture, guess: guessTrial(posture.landmarks, photo, posture.view) };
+  }
+  return (analyses.get(landmarks).answers[`${view} ${trial && trialKey(trial)}`] ??= analyze());
 }
 
 /** Whether these can be the landmarks of the person whom the named measurements are on. */
@@ -42,13 +51,22 @@ export function subjectSpotOf(draft) {
 /** How the draft's pose is read: in the photo's view if it is the subject's, and otherwise as it was detected. */
 export const readPose = (draft, photo) => analysisOf(draft.pose, photo, subjectOf(draft, photo) && draft.view);
 
+/** The photo's trial, with the subject's pose taken into account. */
+export function guessedTrial(draft, photo) {
+  const pose = draft.view && subjectOf(draft, photo);
+  return trialFor(draft, photo, pose && analysisOf(pose, photo, draft.view).guess);
+}
+
+/** What the draft's pose proposes for the photo's view and trial. */
+export const offersOf = (draft, photo) => analysisOf(draft.pose, photo, draft.view, guessedTrial(draft, photo));
+
 /** The view that named measurements and a place in a visit agree on. A view that neither holds is forgotten. */
 export const heldView = (measurements, photo) =>
   agreedView([...measurements.filter(({ name }) => name), ...(photo.visitId ? [photo] : [])]);
 
 /** A visit's photo keeps its view, unless another person in it plainly shows another: a back passes for a front. */
-function likelyView({ landmarks, tapped }, photo) {
-  const detected = viewOf(landmarks, photo);
+function likelyView({ landmarks, tapped }, draft, photo) {
+  const detected = viewForTrial(viewOf(landmarks, photo), draft, photo);
   const filed = heldView([], photo);
   const bothFrontal = [detected, filed].every((view) => VIEWS[view]?.plane === "frontal");
   return filed && (!tapped || bothFrontal) ? filed : detected;
@@ -77,7 +95,7 @@ export function withSubject(draft, pose, photo) {
   const isFirm = draft.viewChosen || theirs.some((one) => draft.measurements.includes(one));
   // Their work can lie aside in two views that were both tried. A dispute from storage is the user's to settle.
   const theirView = () => agreedView(theirs) ?? (draft.view && theirs[theirs.length - 1].view);
-  const view = (isFirm ? draft.view : null) ?? (theirs.length > 0 ? theirView() : likelyView(pose, photo));
+  const view = (isFirm ? draft.view : null) ?? (theirs.length > 0 ? theirView() : likelyView(pose, draft, photo));
   return fitted({ ...draft, pose, strangers, view });
 }
 
@@ -114,7 +132,7 @@ export function withView(draft, view, photo) {
 /** Renews the untouched proposals from the draft's pose, and adds those that are neither there nor `dismissed`. */
 export function withProposals(draft, photo, { dismissed, create }) {
   if (!draft.view) return withoutProposals(draft);
-  const { measurements, incomplete } = analysisOf(draft.pose, photo, draft.view);
+  const { measurements, incomplete } = offersOf(draft, photo);
   const asked = incomplete.map(({ measurement, askIndex }) => ({ ...measurement, askIndex }));
   const offers = new Map([...measurements, ...asked].map((one) => [identityOf(one), { ...one, proposed: true }]));
   const unwanted = dismissed.flatMap((one) => inView(one, draft.view) ?? []);

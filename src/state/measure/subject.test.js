@@ -48,7 +48,7 @@ describe("one view", () => {
     await work.press("save");
     const again = await work.reopen();
     await again.press("analyze");
-    expect([again.state().photo.view, again.step().text]).toEqual(["back", "Nothing more to propose for this view"]);
+    expect([again.state().photo.view, again.step().text]).toEqual(["back", "Nothing more to propose for this photo"]);
   });
 
   test.each([

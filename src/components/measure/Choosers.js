@@ -1,0 +1,95 @@
+import { useState } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { trialTitle } from "../../bodyTests/catalog";
+import { isWork } from "../../state/measure/draft";
+import { isMeasuring, knownView, selected, shownTrial } from "../../state/measure/selectors";
+import { useMeasure, useMeasureActions, useMeasureStore } from "../../state/measure/useMeasure";
+import NamedChooserModal from "../named/NamedChooserModal";
+import OwnNameModal from "../named/OwnNameModal";
+import TestChooserModal from "../named/TestChooserModal";
+import ViewChooserModal from "../named/ViewChooserModal";
+import Chip from "../ui/Chip";
+
+// The choosers of ../named, each joined to the open photo.
+
+const closing = (onClose, action) => ({
+  onClose,
+  onChoose(choice) {
+    onClose();
+    action(choice);
+  },
+});
+
+/** A control, given as `as`, that opens a chooser. */
+export function Opener({ as: Control, opens: Chooser, ...props }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Control {...props} onPress={() => setOpen(true)} />
+      {open && <Chooser onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+export function ViewChooser({ view, onClose }) {
+  return <ViewChooserModal view={view} {...closing(onClose, useMeasureActions().chooseView)} />;
+}
+
+export function TestChooser({ onClose }) {
+  const state = useMeasureStore().getState();
+  return (
+    <TestChooserModal
+      trial={shownTrial(state)}
+      view={state.draft.view}
+      {...closing(onClose, state.actions.chooseTrial)}
+    />
+  );
+}
+
+/** Names the selected measurement, or with `isNew` starts one. */
+export function OwnNameChooser({ isNew, onClose }) {
+  const state = useMeasureStore().getState();
+  const { photo, draft, actions } = state;
+  const measurement = isNew ? undefined : selected(state);
+  return (
+    <OwnNameModal
+      photo={photo}
+      measurement={measurement}
+      others={draft.measurements.filter((one) => one !== measurement && isWork(one))}
+      {...closing(onClose, isNew ? actions.startOwn : actions.nameSelected)}
+    />
+  );
+}
+
+export function NamedChooser({ onClose }) {
+  const { startNamed } = useMeasureActions();
+  const view = useMeasure(knownView);
+  const measuredView = useMeasure(({ draft }) => draft.measurements.find((one) => one.name && isWork(one))?.view);
+  const [isOwn, setOwn] = useState(false);
+  if (isOwn) return <OwnNameChooser isNew onClose={onClose} />;
+  return (
+    <NamedChooserModal
+      view={view}
+      measuredView={measuredView}
+      onOwn={() => setOwn(true)}
+      {...closing(onClose, startNamed)}
+    />
+  );
+}
+
+function chipOf(state) {
+  const trial = shownTrial(state);
+  if (trial.position) return { label: trialTitle(trial), "aria-label": `Test: ${trialTitle(trial)}` };
+  // Named measurements count for nothing until this is answered.
+  const isNeeded = state.draft.measurements.some(({ name, points }) => name && points.length > 0);
+  return { label: "Which test?", ...(isNeeded && { tone: "amber" }) };
+}
+
+/** Shows the photo's test or position, and changes it. */
+export function TestChip(props) {
+  const chip = useMeasure(useShallow(chipOf));
+  const measuring = useMeasure(isMeasuring);
+  return (
+    measuring && <Opener as={Chip} opens={TestChooser} tone="action" endIcon="chevron-down" {...chip} {...props} />
+  );
+}
