@@ -147,3 +147,25 @@ test("any label comes back as it was, behind an apostrophe if it could start a f
     }),
   );
 });
+
+test("the user's own name stays text, and goniometer readings follow in either layout, marked so", async () => {
+  const { storage, addPhoto } = await createTestStorage();
+  const { id: personId } = await storage.people.add({ name: "Ana" });
+  const own = rightAngleOn(await addPhoto({ personId }), { ownName: '=1+1,"x"', side: "left" });
+  const [{ id }] = await storage.measurements.save([own]);
+  const knee = { personId, test: "knee_flexion", testSide: "right" };
+  await storage.typed.save({ ...knee, degrees: 72, takenAt: "2026-03-01T12:00:00Z" });
+  await storage.typed.save({ ...knee, degrees: 112, takenAt: "2026-03-08T12:00:00Z" });
+  const typed = await storage.typed.list({ personId });
+  const fileOf = async (layout) => parsed(await measurementsCsv(storage, [id], { layout, decimals: 1, typed }));
+
+  expect(await fileOf("angles")).toMatchObject([
+    { title: `'=1+1,"x", left`, name: `'=1+1,"x"`, side: "left", angle_deg: "90.0", method: "hand" },
+    { person: "Ana", title: "Right knee flexion (goniometer)", change_deg: "40.0", change_plus_minus_deg: "10.0" },
+    { angle_deg: "72.0", method: "goniometer", change_deg: "" },
+  ]);
+  expect((await fileOf("points")).slice(2, 4)).toMatchObject([
+    { kind: `'=1+1,"x".left` },
+    { kind: "goniometer.knee_flexion.right", x: "", angle_deg: "112.0" },
+  ]);
+});

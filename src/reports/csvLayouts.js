@@ -1,8 +1,10 @@
-import { VERDICTS } from "../change/phrases";
+import zipObject from "lodash/zipObject";
+import { trialKey } from "../bodyTests/catalog";
+import { verdictTextOf } from "../change/phrases";
 import { shownPlusMinus, shownValue } from "../measure/format";
 import { needsReference } from "../measure/kinds";
-import { HAND } from "../measure/method";
-import { readingsOf, shownReadings, titleOf } from "../measure/readings";
+import { HAND, isTyped } from "../measure/method";
+import { readingsOf, shownReading, shownReadings, titleOf } from "../measure/readings";
 import { doubtsOf } from "../visits/doubts";
 import { degreesCell, takenCell } from "./csv";
 
@@ -12,14 +14,16 @@ const shownCell = (value, decimals, wraps) =>
 const plusMinusCell = (value, decimals) => degreesCell(shownPlusMinus(value, decimals), decimals);
 
 /** Equal for values that can be compared: "hand", "detected:1 corrected", or point by point "hand+detected:1". */
-function methodCell({ placedBy, corrected }) {
+function methodCell(method) {
+  const { placedBy, corrected } = method;
+  if (isTyped({ method })) return "goniometer";
   const ways = placedBy.map((way) => (way === HAND ? "hand" : `detected:${way}`));
   return (new Set(ways).size === 1 ? ways[0] : ways.join("+")) + (corrected ? " corrected" : "");
 }
 
 function pointRows({ measurement, photo }, decimals) {
-  const { id, kind, name, side, reference, points } = measurement;
-  const what = name ? [name, side].filter(Boolean).join(".") : kind;
+  const { id, kind, name, ownName, side, reference, points } = measurement;
+  const what = [name ?? ownName ?? kind, side].filter(Boolean).join(".");
   const readings = readingsOf(measurement, photo);
   return points.map(({ x, y }, index) => {
     const reading = readings.find(({ pointIndex }) => pointIndex === index);
@@ -43,16 +47,16 @@ const CHANGE_COLUMNS = {
   change_since: ({ earlier }) => new Date(earlier.at).toISOString(),
   change_deg: ifAlike(({ difference }, decimals) => degreesCell(difference, decimals)),
   change_plus_minus_deg: ifAlike(({ plusMinus }, decimals) => plusMinusCell(plusMinus, decimals)),
-  change_verdict: ({ verdict }) => VERDICTS[verdict],
+  change_verdict: verdictTextOf,
 };
 
 const cellsOf = (columns, subject, decimals) =>
   Object.values(columns).map((cellOf) => (subject ? cellOf(subject, decimals) : null));
 
 function angleRows({ measurement, photo, personName, counted }, decimals) {
-  const { id, kind, reference, name, side, view } = measurement;
+  const { id, kind, reference, name, ownName, side, view } = measurement;
   return shownReadings(measurement, photo, decimals).map((reading, index) => [
-    ...[id, personName, photo.label, takenCell(photo), titleOf(measurement), name, side, view ?? photo.view],
+    ...[id, personName, photo.label, takenCell(photo), titleOf(measurement), name ?? ownName, side, view ?? photo.view],
     ...[kind, reference, index + 1, reading.text],
     shownCell(reading.value, decimals, reading.wraps),
     plusMinusCell(reading.plusMinus, decimals),
@@ -69,14 +73,43 @@ function angleRows({ measurement, photo, personName, counted }, decimals) {
   ]);
 }
 
+const typedCells = ({ value }, decimals) => ({
+  record_id: value.typed.id,
+  captured_at: value.typed.takenAt,
+  angle_index: 1,
+  angle_deg: degreesCell(value.value, decimals),
+});
+
+const typedPointCells = (typed, decimals) => ({
+  ...typedCells(typed, decimals),
+  kind: `goniometer.${trialKey(typed.value)}`,
+});
+
+function typedAngleCells(typed, decimals) {
+  const { value, sincePrevious, personName } = typed;
+  const named = (columns, subject) => zipObject(Object.keys(columns), cellsOf(columns, subject, decimals));
+  return {
+    ...typedCells(typed, decimals),
+    ...{ person: personName, title: value.title, name: value.name, side: value.side, visit_id: value.visitId },
+    kind: "goniometer",
+    reading: shownReading(value, decimals).text,
+    plus_minus_deg: plusMinusCell(value.plusMinus, decimals),
+    method: methodCell(value.method),
+    ...named(VISIT_COLUMNS, value),
+    ...named(CHANGE_COLUMNS, sincePrevious),
+  };
+}
+
 /**
  * `rowsOf({ measurement, photo, personName }, decimals)` gives a measurement's rows. One that `needsHistory` also takes
- * `counted`: for each angle, what `changesAt` gives for its visit. docs/export.md has the columns.
+ * `counted`: for each angle, what `changesAt` gives for its visit. `typedCellsOf` gives a goniometer reading's one
+ * row by column, from its `changesAt` and `personName`. docs/export.md has the columns.
  */
 export const CSV_LAYOUTS = {
   points: {
     header: "record_id,label,captured_at,kind,reference,point_index,x,y,angle_index,angle_deg".split(","),
     rowsOf: pointRows,
+    typedCellsOf: typedPointCells,
   },
   angles: {
     header: [
@@ -86,6 +119,7 @@ export const CSV_LAYOUTS = {
       ...["method", "doubts", "visit_id", ...Object.keys(VISIT_COLUMNS), ...Object.keys(CHANGE_COLUMNS)],
     ],
     rowsOf: angleRows,
+    typedCellsOf: typedAngleCells,
     needsHistory: true,
   },
 };

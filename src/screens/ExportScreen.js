@@ -25,13 +25,16 @@ const Option = (props) => (
   </Card>
 );
 
-function ExportOptions({ format, layout, dialect, offersDialect, coverFaces, onChange }) {
+function ExportOptions({ format, layout, dialect, offersDialect, coverFaces, withTyped, typedCount, onChange }) {
   const sets = (key) => (value) => onChange({ [key]: value });
   return (
     <>
       <Pills label="Format" options={FORMATS} value={format} onChange={sets("format")} />
       {format === "PDF" && <Option title="Cover faces" value={coverFaces} onChange={sets("coverFaces")} />}
       {format === "CSV" && <Pills label="Layout" options={LAYOUTS} value={layout} onChange={sets("layout")} />}
+      {format === "CSV" && typedCount > 0 && (
+        <Option title={counted(typedCount, "goniometer reading")} value={withTyped} onChange={sets("withTyped")} />
+      )}
       {format === "CSV" && offersDialect && (
         <Option
           title="Decimal commas"
@@ -47,11 +50,12 @@ function ExportOptions({ format, layout, dialect, offersDialect, coverFaces, onC
 /** Its params: `measurementIds` to list alone and tick, a `personId` to filter by, and a CSV `layout` to open on. */
 export default function ExportScreen({ route }) {
   const choices = useExportChoices(route.params);
-  const { filter, person, listed, total, ticked, hiddenCount, options, error, setFilter } = choices;
+  const { filter, person, listed, total, ticked, hiddenCount, options, error, setFilter, typed = [] } = choices;
   const share = useShareMeasurements();
   // On a small phone, the options and the keyboard together would leave the list no room.
   const typing = useKeyboardShown();
   const any = listed?.length > 0;
+  const sharedTyped = options.format === "CSV" && options.withTyped ? typed : [];
   const filtered = Boolean(filter.personId || filter.search);
   const showAll = () => setFilter({ personId: undefined, search: "" });
 
@@ -63,19 +67,25 @@ export default function ExportScreen({ route }) {
       onPress={choices.toggleAll}
     />
   );
-  const footer = (any || hiddenCount > 0) && (
+  const footer = (any || hiddenCount + typed.length > 0) && (
     <>
       {hiddenCount > 0 && (
         <HintWithAction label="Show the whole list" icon="eye-outline" onPress={showAll}>
           {`Also in the file: ${counted(hiddenCount, "ticked measurement")} that this list hides.`}
         </HintWithAction>
       )}
-      {!typing && <ExportOptions {...options} onChange={choices.setOptions} />}
+      {!typing && <ExportOptions {...options} typedCount={typed.length} onChange={choices.setOptions} />}
       <Button
         label={`Share ${options.format}`}
         icon="share-outline"
-        disabled={ticked.size === 0 || choices.loading}
-        onPress={() => share([...ticked.keys()], { ...options, personName: hiddenCount === 0 ? person?.name : null })}
+        disabled={ticked.size + sharedTyped.length === 0 || choices.loading}
+        onPress={() =>
+          share([...ticked.keys()], {
+            ...options,
+            typed: sharedTyped,
+            personName: hiddenCount === 0 ? person?.name : null,
+          })
+        }
       />
     </>
   );

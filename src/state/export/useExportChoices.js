@@ -31,13 +31,16 @@ function createExportStore({ measurementIds, personId, layout }, { device, store
       format: layout ? "CSV" : "PDF",
       layout: layout ?? csvLayout,
       dialect: csvDialect,
+      withTyped: Boolean(personId),
       offersDialect: csvDialect === "semicolon" || device.print.decimalSeparator() === ",",
     },
 
     // What is ticked already can lie anywhere in the new list.
     setFilter: (patch) =>
-      set(({ filter, ticked }) => ({
+      set(({ filter, ticked, options }) => ({
         filter: { ...filter, ...patch },
+        // Another person's readings go into the file only if they are asked for.
+        options: "personId" in patch && patch.personId !== filter.personId ? { ...options, withTyped: false } : options,
         limit: ticked.size > 0 ? ALL : LISTED_AT_FIRST,
       })),
     listMore: () => set(({ limit }) => ({ limit: Math.min(ALL, 4 * limit) })),
@@ -62,6 +65,7 @@ function createExportStore({ measurementIds, personId, layout }, { device, store
 /**
  * The Export screen's choices. `listed` is the start of a list of `total`, as `{ id, mediaId }`, and grows with
  * `listMore`. All that is `ticked` is exported, including the `hiddenCount` that the filter keeps off the list.
+ * `typed` are the goniometer readings of the person listed, or of everyone.
  */
 export default function useExportChoices(params = {}) {
   const app = useApp();
@@ -75,6 +79,7 @@ export default function useExportChoices(params = {}) {
     async () => ({
       ...(await readList(storage, filter, limit)),
       person: filter.personId && (await storage.people.get(filter.personId)),
+      typed: filter.ids ? [] : await storage.typed.list({ personId: filter.personId }),
       listKey: JSON.stringify(filter),
     }),
     [filter, limit],

@@ -20,7 +20,7 @@ const subjectOf = (measured) =>
     new Set(measured.map(read)).size === 1 ? read(measured[0]) : null,
   );
 
-/** Gives `share(ids, { format, layout, dialect, coverFaces, personName })`. */
+/** Gives `share(ids, { format, layout, dialect, coverFaces, personName, typed })`. */
 export default function useShareMeasurements() {
   const { storage } = useApp();
   const dialogs = useDialogs();
@@ -38,7 +38,7 @@ export default function useShareMeasurements() {
     );
   }
 
-  return async (ids, { format, layout, dialect, coverFaces, personName }) => {
+  return async (ids, { format, layout, dialect, coverFaces, personName, typed }) => {
     const few = ids.length <= MOST_PAGES;
     if (format === "PDF" && !few) return dialogs.alert(tooManyPages(ids.length));
     if (!(await mayShare({ measurementIds: ids }))) return undefined;
@@ -46,8 +46,15 @@ export default function useShareMeasurements() {
     const measured = few ? await dialogs.run(words, () => readMeasured(storage, ids)) : [];
     if (!measured) return undefined;
 
-    const named = (contents) => ["Stanceline", ...(few ? subjectOf(measured) : [personName]), contents, new Date()];
+    const named = (contents) => [
+      "Stanceline",
+      ...(few && typed.length === 0 ? subjectOf(measured) : [personName]),
+      contents,
+      new Date(),
+    ];
     if (format === "PDF") return shareReport(measured, named("report"), coverFaces);
-    return shareCsv(named(layout), (work) => measurementsCsv(storage, ids, { layout, dialect, decimals, ...work }));
+    return shareCsv(named(layout), (work) =>
+      measurementsCsv(storage, ids, { layout, dialect, decimals, typed, ...work }),
+    );
   };
 }
