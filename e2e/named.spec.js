@@ -31,6 +31,30 @@ test("Analyze posture proposes a view's measurements, takes a correction, and sa
   await expect(app.text("Saved. Tap the photo to start another.")).toBeVisible();
 });
 
+test("the chip shows the test that Analyze guessed, and the user's choice replaces it for good", async ({
+  app,
+  page,
+}) => {
+  const measure = measuring(app);
+  await measure.openFigure();
+  await app.simulate({ detector: "fixed" });
+  await app.tap("Analyze posture");
+  await expect(page.getByText(/place Pelvic level by hand/)).toBeVisible();
+  await app.tap("All measurements");
+  await expect(page.getByTestId("label-number")).toHaveCount(0);
+
+  await app.tap("Test: Standing posture");
+  await app.tap("Right shoulder abduction");
+  await measure.save();
+  await app.reload();
+  await app.simulate({ detector: "fixed" });
+  await measure.reopen();
+  await app.tap("Analyze posture");
+  await expect(app.text("Nothing more to propose for this photo")).toBeVisible();
+  await expect(app.button("Test: Right shoulder abduction")).toBeVisible();
+  expect(await measure.stored()).toMatchObject([{ name: "shoulder_abduction", side: "right" }]);
+});
+
 test("a tap moves the real detector from the most prominent person to another", async ({ app }) => {
   const half = async (scale) => (await figurePhoto({ width: 800, height: 1200, scale })).file;
   const [large, small] = [await half(1), await half(0.75)];

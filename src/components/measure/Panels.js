@@ -4,15 +4,17 @@ import { isReviewing } from "../../state/measure/selectors";
 import { useMeasure } from "../../state/measure/useMeasure";
 import useLayoutSize from "../../state/useLayoutSize";
 import useTextScale from "../../state/useTextScale";
-import { scaled, space, TARGET } from "../../theme";
+import { colors, radius, scaled, space, TARGET } from "../../theme";
 import { clamp } from "../../utils/clamp";
 import OwnerChip from "../stage/OwnerChip";
 import BackButton from "../ui/BackButton";
 import Glass from "../ui/Glass";
+import Icon from "../ui/Icon";
+import Text from "../ui/Text";
 import ToolPanel from "../ui/ToolPanel";
+import Touchable from "../ui/Touchable";
 import { TestChip } from "./Choosers";
 import MeasureLegend, { SelectionButtons } from "./MeasureLegend";
-import RailButton from "./RailButton";
 import Tools, { FloatingRedo } from "./Tools";
 
 // Half a row shows that the list scrolls.
@@ -20,6 +22,19 @@ const OPEN_ROWS = 3.5;
 // Proposals open the list where this many rows' height is left for the list and the photo.
 const ROOMY_ROWS = 11;
 const RAIL = TARGET + space.l;
+
+/** A small control in the header or beside the photo: a word of `text` over an icon. Green when `on`. */
+export function RailButton({ icon, text, on, ...rest }) {
+  const [fill, ink] = on ? [colors.level, colors.black] : [colors.fillOnBlack, colors.white];
+  return (
+    <Touchable style={[styles.railButton, { backgroundColor: fill }]} {...rest}>
+      <Text variant="small" color={ink} maxFontSizeMultiplier={1.3} figures>
+        {text}
+      </Text>
+      <Icon name={icon} size={15} color={ink} />
+    </Touchable>
+  );
+}
 
 /**
  * Shares out a stage between the legend and the photo, as { open, listHeight, insets }. It never depends on what the
@@ -155,4 +170,12 @@ const styles = StyleSheet.create({
   sideLegend: { flex: 1, minHeight: scaled(60) },
   glass: { flexShrink: 1 },
   tools: { padding: scaled(10), gap: space.s },
+  railButton: {
+    minWidth: TARGET,
+    minHeight: TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 3,
+    borderRadius: radius.field,
+  },
 });

@@ -1,23 +1,99 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { DISCLAIMER } from "../../measure/disclaimer";
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
-import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
+import { VIEWS } from "../../measure/named/views";
+import { PRECISION_NOTE } from "../../measure/precision";
+import useRecordActions from "../../state/library/useRecordActions";
+import { canSave, isMeasuring, needsView } from "../../state/measure/selectors";
+import { useMeasure, useMeasureActions, useMeasureStore } from "../../state/measure/useMeasure";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
-import { SHORT_SCREEN, space } from "../../theme";
-import { formatTaken } from "../../utils/dates";
+import { colors, fonts, SHORT_SCREEN, space, textScales } from "../../theme";
+import { formatTaken, formatTakenAt } from "../../utils/dates";
 import OwnerChip from "../stage/OwnerChip";
+import Card from "../ui/Card";
+import ChooserModal from "../ui/ChooserModal";
 import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
 import StagePage from "../ui/StagePage";
-import Disclaimer from "./Disclaimer";
-import MeasureMenu from "./MeasureMenu";
+import Text from "../ui/Text";
+import { ViewChooser } from "./Choosers";
 import MeasureStage from "./MeasureStage";
-import { SidePanel, StackedPanels } from "./Panels";
+import { RailButton, SidePanel, StackedPanels } from "./Panels";
 import { Announcer } from "./PointTargets";
-import RailButton from "./RailButton";
 
 const WIDE_FROM = 700;
+
+const VIEWPOINT_NOTE =
+  "A value marked with a cube is corrected for viewpoint, so it can differ from the angle in the picture.";
+
+export function Disclaimer() {
+  return (
+    <Text
+      variant="small"
+      color={colors.mutedOnBlack}
+      centered
+      maxFontSizeMultiplier={textScales.bar}
+      style={styles.footer}
+    >
+      {DISCLAIMER}
+    </Text>
+  );
+}
+
+/** What is needed too seldom to take room from the photo. */
+function MeasureMenu({ onClose }) {
+  const store = useMeasureStore();
+  const { save } = store.getState().actions;
+  const photo = useMeasure((state) => state.photo);
+  const view = useMeasure(({ draft }) => draft.view);
+  const hasView = useMeasure((state) => isMeasuring(state) && (Boolean(state.draft.view) || needsView(state)));
+  const hasSaved = useMeasure(({ saved }) => Object.keys(saved).length > 0);
+  const mustSave = useMeasure(canSave);
+  const corrected = useMeasure(({ draft }) => draft.measurements.some(({ viewpoint }) => viewpoint));
+  const { textOptions } = useRecordActions();
+  const navigation = useNavigation();
+  const [choosingView, setChoosingView] = useState(false);
+
+  async function exportAll() {
+    if (mustSave && !(await save())) return;
+    navigation.navigate("Export", { measurementIds: Object.keys(store.getState().saved) });
+  }
+
+  const closeAnd = (action) => (choice) => {
+    onClose();
+    action(choice);
+  };
+
+  if (choosingView) return <ViewChooser view={view} onClose={onClose} />;
+  return (
+    <ChooserModal title={photo.label || "Photo"} message={formatTakenAt(photo)} closeLabel="Done" onClose={onClose}>
+      {photo.note && <Text centered>{photo.note}</Text>}
+      <Card rows>
+        {hasView && (
+          <Row icon="eye" title="Change view" subtitle={VIEWS[view]?.title} onPress={() => setChoosingView(true)} />
+        )}
+        {(hasSaved || mustSave) && (
+          <Row
+            icon="share-outline"
+            title={mustSave ? "Save and export" : "Export"}
+            subtitle="A PDF report or CSV file"
+            onPress={closeAnd(exportAll)}
+          />
+        )}
+        {textOptions(photo).map(({ value, ...row }) => (
+          <Row key={row.icon} {...row} onPress={closeAnd(value)} />
+        ))}
+      </Card>
+      <Text variant="caption" centered>
+        {corrected ? `${PRECISION_NOTE} ${VIEWPOINT_NOTE}` : PRECISION_NOTE}
+      </Text>
+    </ChooserModal>
+  );
+}
 
 /** The level correction in force, if any. */
 function LevelButton() {
@@ -104,4 +180,6 @@ const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: "row" },
   controls: { flexDirection: "row", gap: space.xs },
   more: { alignSelf: "center" },
+  // Tracked in slightly, to stay on one line on a small phone.
+  footer: { padding: space.xs, paddingTop: 2, fontFamily: fonts.medium, letterSpacing: -0.25 },
 });
