@@ -90,6 +90,6 @@ export function TestChip(props) {
   const chip = useMeasure(useShallow(chipOf));
   const measuring = useMeasure(isMeasuring);
   return (
-    measuring && <Opener as={Chip} opens={TestChooser} tone="action" endIcon="chevron-down" {...chip} {...props} />
+    measuring && <Opener as={Chip} opens={TestChooser} tone="raised" endIcon="chevron-down" {...chip} {...props} />
   );
 }

@@ -2,6 +2,7 @@ import { groups } from "d3-array";
 import { Fragment, useState } from "react";
 import { testsFor, trialKey, trialOf, trialTitle, viewsOfTrial } from "../../bodyTests/catalog";
 import { POSITIONS, TESTS } from "../../bodyTests/table";
+import { NAMED } from "../../measure/named/table";
 import { SIDES, VIEWS } from "../../measure/named/views";
 import ChooserCard from "../ui/ChooserCard";
 import ChooserModal from "../ui/ChooserModal";
@@ -13,35 +14,52 @@ const SIDE_OPTIONS = Object.entries(SIDES).map(([value, label]) => ({ value, lab
 const PHOTO_TESTS = Object.keys(TESTS).filter((test) => testsFor(TESTS[test].views[0]).includes(test));
 const BARE_POSITIONS = Object.keys(POSITIONS).map((position) => ({ test: null, testSide: null, position }));
 
+const showsBothLimbs = (test) =>
+  TESTS[test].sided && TESTS[test].views.includes("front") && NAMED[TESTS[test].measures[0]].sided;
+
 /**
  * Picks a trial, with the present `trial` ticked and its likeliest `choices` first. Tests that the photo's `view` does
- * not show say where they are seen from. With `testsOnly`, a bare position cannot be chosen.
+ * not show come last. With `testsOnly`, the choice is one test with one result.
  */
 export default function TestChooserModal({ trial, view, tests = PHOTO_TESTS, testsOnly, onChoose, ...modal }) {
   const likeliest = trial?.position ? [] : (trial?.choices ?? []);
   const [side, setSide] = useState(trial?.testSide ?? likeliest[0]?.testSide ?? (view === "left" ? "left" : "right"));
-  const isLikely = (test) => likeliest.some((one) => one.test === test);
-  const trialsOf = (some) => some.map((test) => trialOf(test, side));
+  const isUnseen = ({ test }) => Boolean(test && view) && !TESTS[test].views.includes(view);
+  const isLikely = ({ test }) => likeliest.some((one) => one.test === test);
+  const trials = tests.flatMap((test) => [
+    trialOf(test, side),
+    ...(showsBothLimbs(test) && !testsOnly ? [trialOf(test)] : []),
+  ]);
   const sections = [
-    ["Likeliest", trialsOf(tests.filter(isLikely))],
-    ...groups(trialsOf(tests.filter((test) => !isLikely(test))), ({ test }) => TESTS[test].region),
+    ["Likeliest", trials.filter(isLikely)],
+    ...groups(
+      trials.filter((one) => !isLikely(one) && !isUnseen(one)),
+      ({ test }) => TESTS[test].region,
+    ),
     ["No test, only a position", testsOnly ? [] : BARE_POSITIONS],
-  ].filter(([, trials]) => trials.length > 0);
-  const isUnseen = ({ test }) => test && view && !TESTS[test].views.includes(view);
+    ["If the photo shows another view", trials.filter(isUnseen)],
+  ].filter(([, some]) => some.length > 0);
+  const subtitleOf = (one) =>
+    [
+      TESTS[one.test]?.sided && !one.testSide && "Both sides at once",
+      isUnseen(one) && `Seen ${VIEWS[viewsOfTrial(one)[0]].phrase}`,
+    ]
+      .filter(Boolean)
+      .join(". ");
 
   return (
     <ChooserModal title="Which test does the photo show?" {...modal}>
       <Pills label="Side tested" options={SIDE_OPTIONS} value={side} onChange={setSide} />
-      {sections.map(([heading, trials]) => (
+      {sections.map(([heading, some]) => (
         <Fragment key={heading}>
           <Text role="heading" aria-level={3} variant="small">
             {heading}
           </Text>
-          {trials.map((one) => (
+          {some.map((one) => (
             <ChooserCard
               key={one.test ?? one.position}
               title={trialTitle(one)}
-              subtitle={isUnseen(one) && `Seen ${VIEWS[viewsOfTrial(one)[0]].phrase}`}
+              subtitle={subtitleOf(one)}
               selected={Boolean(trial) && trialKey(one) === trialKey(trial)}
               glyph={<TrialPicture trial={one} view={view} />}
               onPress={() => onChoose(one)}
