@@ -86,6 +86,7 @@ describe("a visit's value", () => {
   async function rowsFor(measured, ...places) {
     const among = ({ ids }) => measured.filter(({ measurement }) => ids?.includes(measurement.id) ?? true);
     const storage = {
+      typed: { list: async () => [] },
       people: { get: async () => ({ name: "Ada" }) },
       measurements: {
         withPhotos: async (filter) => among(filter),

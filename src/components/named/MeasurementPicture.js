@@ -3,10 +3,12 @@ import { spotsOf, windowOn } from "../../diagram/bodyDrawing";
 import { segmentsOf } from "../../measure/kinds";
 import { NAMED } from "../../measure/named/table";
 import { colors } from "../../theme";
+import Icon from "../ui/Icon";
 import BodyPicture from "./BodyPicture";
 
-/** A named measurement on the drawn body. With `index`, that point is marked and kept in view. */
+/** A named measurement on the drawn body, or a tag for the user's own. With `index`, that point is marked and in view. */
 export default function MeasurementPicture({ choice, index, size = 64 }) {
+  if (!choice.name) return <Icon name="pricetag" size={size / 2} color={colors.action} />;
   const spots = spotsOf(choice);
   const frame = windowOn(spots, index);
   const point = frame.side / size;

@@ -1,9 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { photoPairs, viewsBehind } from "../../change/values";
+import useDialogs from "../useDialogs";
 
-/** The ways from a value, or from a change between two, to the photos behind it. */
+/** The ways from a value, or from a change between two, to the photos or the typed reading behind it. */
 export default function useChangeLinks() {
   const navigation = useNavigation();
+  const dialogs = useDialogs();
 
   /** The earlier photo goes left, so that a difference is the change over time. */
   function compare(a, b, measurementIds) {
@@ -11,14 +13,21 @@ export default function useChangeLinks() {
     navigation.navigate("Compare", { left, right, measurementIds });
   }
 
-  return {
-    open: (photo, measurement) => navigation.navigate("Measure", { mediaId: photo.id, measurementId: measurement.id }),
+  const open = (photo, measurement) =>
+    navigation.navigate("Measure", { mediaId: photo.id, measurementId: measurement.id });
 
+  const openValue = ({ typed, sources: [source] }) =>
+    typed ? dialogs.typeReading({ reading: typed }) : open(source.photo, source.measurement);
+
+  return {
+    open,
+    openValue,
     compare,
 
     compareValues({ earlier, later }) {
-      const [[then, now]] = photoPairs(earlier, later);
-      compare(then.photo, now.photo, [then.measurement.id, now.measurement.id]);
+      const [[then, now] = []] = photoPairs(earlier, later);
+      if (!then) return openValue(later);
+      return compare(then.photo, now.photo, [then.measurement.id, now.measurement.id]);
     },
 
     refine({ earlier, later }) {
