@@ -12,6 +12,9 @@ export const simulation = createStore(() => ({
   lens: "26 mm",
   figureView: "front",
   figurePose: { shoulderLevel: 2, hipLevel: -1, headTilt: 2, forwardHead: 8, trunkLean: 2 },
+  // How far the figure goes in a test of the body, by test, and the scene of the one that it is doing.
+  testAngles: {},
+  testScene: null,
   photoAccessDenied: false,
   storageFull: false,
   addPhotosPermission: "granted",

@@ -191,7 +191,7 @@ test("a visit opens its review, and an interrupted one resumes", async ({ app, p
   await app.tap("Unfinished visit of 1 Dec 2026");
   await expect(page.getByRole("heading", { name: "Visit review" })).toBeVisible();
   await app.tap("Back");
-  await app.tap("Start follow-up");
+  await app.tap("Repeat");
   await app.tap("Continue the old visit");
   await expect(page.getByRole("heading", { name: "Right side" })).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { capturing } from "./support/capturing";
 import { expect, test } from "./support/fixtures";
 import { figurePhoto, measuring } from "./support/measuring";
 import { sharedFile } from "./support/pictures";
+import tapsIn from "./support/tapsIn";
 
 const TITLES = { front: "Front", right: "Right side", back: "Back", left: "Left side" };
 const VIEWS = Object.keys(TITLES);
@@ -27,17 +28,6 @@ async function poseFigure(app, pose) {
 /** What the next photos show, whichever view was asked for. */
 const showNext = (app, ...views) => app.page.evaluate((shown) => window.shown.push(...shown), views);
 
-/** Counts every press on the page while `work` runs. */
-async function tapsIn({ page }, work) {
-  await page.evaluate(() => {
-    window.taps = 0;
-    window.countTap ??= () => (window.taps += 1);
-    window.addEventListener("pointerdown", window.countTap, true);
-  });
-  await work();
-  return page.evaluate(() => window.taps);
-}
-
 async function atEach(app, views, button) {
   for (const view of views) {
     await heading(app, TITLES[view]).waitFor();
@@ -56,6 +46,12 @@ async function startForNewPerson(app) {
   await app.page.getByRole("textbox", { name: "Name" }).fill("Maya");
   await app.tap("Add");
   await app.tap("Start visit");
+  await heading(app, "Choose tests").waitFor();
+  await app.tap("Start visit");
+}
+
+async function startForNobody(app) {
+  for (const button of ["Visit", "Not now", "Start visit"]) await app.tap(button);
 }
 
 async function frontOnly(app) {
@@ -89,7 +85,7 @@ test("from the Library to the shared report, a first visit takes at most 15 taps
   const followUp = await tapsIn(app, async () => {
     await app.tap("People");
     await page.getByRole("button", { name: /^Maya/ }).click();
-    await app.tap("Start follow-up");
+    await app.tap("Repeat");
     await atEach(app, VIEWS, "Take photo");
     await expectMeasured(app, VIEWS);
     await expect(page.getByTestId("answer").last()).toContainText("Changed in 1 of");
@@ -105,7 +101,7 @@ test("from the Library to the shared report, a first visit takes at most 15 taps
 test("hands-free takes four views with no tap after the start, and sounds each turn", async ({ app, page }) => {
   await poseFigure(app, {});
   await page.clock.install();
-  await app.tap("Visit");
+  await startForNobody(app);
   await app.tap("Hands-free");
   const taps = await tapsIn(app, async () => {
     while (!(await heading(app, "Visit review").isVisible())) await page.clock.fastForward(1000);
@@ -156,12 +152,13 @@ test("the ghost is mirrored with the front camera's preview and is never saved",
   await app.tap("Back");
 
   await poseFigure(app, {});
-  await app.tap("Start follow-up");
+  await app.tap("Repeat");
   await expect(ghost.locator("img")).toHaveAttribute("src", (await stored())[0].uri);
   expect(await isMirrored(ghost)).toBe(false);
   await app.tap("Switch to front camera");
   expect([await isMirrored(ghost), await isMirrored(page.getByTestId("outline-front"))]).toEqual([true, true]);
-  await frontOnly(app);
+  await atEach(app, ["front"], "Take photo");
+  await expectMeasured(app, ["front"]);
   const withGhost = await bytesOf((await stored())[0]);
 
   await app.tap("Front: Measured");
@@ -187,8 +184,8 @@ test("a follow-up prompts for the points that were placed by hand", async ({ app
   await app.tap("Back");
 
   await poseFigure(app, { hipLevel: 15 });
-  await app.tap("Start follow-up");
-  await frontOnly(app);
+  await app.tap("Repeat");
+  await atEach(app, ["front"], "Take photo");
   await expect(app.button("Front: 1 to place")).toBeVisible();
   await app.tap("Place points");
   await expect(page.getByText("Tap the right ASIS")).toBeVisible();
@@ -203,7 +200,7 @@ test("a double tap moves on by one view, and a photo that missed the person is b
   app,
 }) => {
   await poseFigure(app, {});
-  await app.tap("Visit");
+  await startForNobody(app);
   await app.button("Skip").dblclick({ delay: 60 });
   await app.button("Take photo").dblclick({ delay: 60 });
   await atEach(app, ["back"], "Skip");
@@ -224,7 +221,7 @@ test("a doubt comes up before an export and is answered in Measure; a Library ph
   await poseFigure(app, { shoulderLevel: 12 });
   await app.importFile((await figurePhoto({ view: "front" })).file);
   await app.tap("Back");
-  await app.tap("Visit");
+  await startForNobody(app);
   await showNext(app, "back");
   await atEach(app, ["front"], "Take photo");
   await app.tap(/^Review so far/);

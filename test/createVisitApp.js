@@ -7,6 +7,7 @@ import createDialogStore from "../src/state/createDialogStore";
 import createAnalysisStore from "../src/state/visits/createAnalysisStore";
 import createVisitStore from "../src/state/visits/createVisitStore";
 import { readReview } from "../src/state/visits/readVisit";
+import { ROUND } from "../src/visits/places";
 import createTestStorage, { createTestDevice, plainJpeg } from "./createTestStorage";
 import freezeDevice from "./faults/freezeDevice";
 
@@ -84,11 +85,11 @@ export default async function createVisitApp({ device = createTestDevice(), scen
       };
     },
 
-    /** A finished visit in which the person shows these scenes in turn. Gives its id. */
+    /** A finished visit of standing posture in which the person shows these scenes in turn. Gives its id. */
     async visit(personId, ...shown) {
-      const camera = await app.open({ personId });
+      const camera = await app.open({ personId, plan: ROUND });
       await camera.take(...shown);
-      while (camera.state().view) await camera.skip();
+      while (camera.state().place) await camera.skip();
       return camera.id();
     },
 
@@ -97,7 +98,7 @@ export default async function createVisitApp({ device = createTestDevice(), scen
       while (Object.keys(stores.analysis.getState().pending).length > 0);
     },
 
-    /** What `readReview` gives, with its `values`, each view by name, and the `states` of the four in words. */
+    /** What `readReview` gives, with its `values`, each place by name, and their `states` in words. */
     async review(visitId, decimals = 1) {
       const review = await readReview(storage, visitId);
       const stateOf = ({ progress, problems, measurements }) =>
@@ -105,8 +106,8 @@ export default async function createVisitApp({ device = createTestDevice(), scen
       const values = visitChanges(review.measured, visitId, decimals);
       return {
         ...review,
-        ...Object.fromEntries(review.views.map((one) => [one.view, one])),
-        states: review.views.map(stateOf).join(" "),
+        ...Object.fromEntries(review.places.map((one) => [one.place, one])),
+        states: review.places.map(stateOf).join(" "),
         values,
         named: (name) => values.find(({ value }) => value.name === name),
       };

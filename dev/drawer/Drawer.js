@@ -1,4 +1,5 @@
 import { useStore } from "zustand";
+import addSampleKnee from "../samples/addSampleKnee";
 import addSamplePerson from "../samples/addSamplePerson";
 import addSamplePhotos from "../samples/addSamplePhotos";
 import { simulation } from "../simulation";
@@ -28,6 +29,7 @@ export default function Drawer({ app }) {
           <Section title="Samples">
             <Action label="Add sample photos" run={() => addSamplePhotos(app)} />
             <Action label="Add a sample person" run={() => addSamplePerson(app)} />
+            <Action label="Add a sample knee" run={() => addSampleKnee(app)} />
             <Action label="Add a squat video" run={() => addSampleVideo(app)} />
           </Section>
           <Section title="Screen">

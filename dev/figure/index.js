@@ -2,7 +2,7 @@ import { disc } from "./brush";
 import frontBody from "./frontBody";
 import frontSkeleton from "./frontSkeleton";
 import { completePose } from "./pose";
-import { DOOR_EDGE, floorShadow, ROOM, SHADOW_FILL } from "./room";
+import { DOOR_EDGE, floorShadow, FURNITURE, ROOM, SHADOW_FILL } from "./room";
 import sideBody from "./sideBody";
 import sideSkeleton from "./sideSkeleton";
 import { STICKER } from "./tones";
@@ -37,6 +37,7 @@ function namedJoints(skeleton) {
  * - `x`, `y`, `scale`: the middle of the standing figure, and its height, as fractions of the picture.
  * - `rollDeg`, `camera`: the phone's roll, + clockwise as its screen is faced, and which (unmirrored) camera shoots.
  * - `turnDeg`: turns the body alone, clockwise; ±90 lays it down.
+ * - `furniture`: a "couch" to lie on, or a "desk" with its chair.
  * - `stickers`: names of the points that wear one.
  * - `room`, `person`: false leaves that out. Without the room the ground is transparent.
  *
@@ -54,6 +55,7 @@ export function drawFigure({
   rollDeg = 0,
   camera = "back",
   turnDeg = 0,
+  furniture,
   stickers = [],
   room = true,
   person = true,
@@ -78,9 +80,10 @@ export function drawFigure({
   const worn = joints.filter(([name]) => stickers.includes(name)).map(([, at]) => disc(at, 0.95, STICKER));
   const parts = [shadow, ...bodyOf(skeleton, view).flat(2), ...worn];
   const body = `<g transform="rotate(${-turnDeg} ${MIDDLE}) scale(${flip} 1)">${parts.join("")}</g>`;
+  const furnished = furniture ? `<g transform="scale(${flip} 1)">${FURNITURE[furniture]}</g>` : "";
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 ${width} ${height}">
 <g transform="rotate(${sceneDeg} ${centre}) translate(${feet}) scale(${pixelsPerCm} ${-pixelsPerCm})" stroke-linecap="round" stroke-linejoin="round">
-${SHADOW_FILL}${room ? ROOM : ""}${person ? body : ""}</g></svg>`;
+${SHADOW_FILL}${room ? ROOM : ""}${furnished}${person ? body : ""}</g></svg>`;
 
   return {
     svg,

@@ -3,6 +3,7 @@ const NEUTRAL = {
   // Exact from the side; from the front and back they only bend and shorten the limbs.
   trunkLean: 0, // hip to shoulder against vertical, + forward
   forwardHead: undefined, // shoulder to ear against vertical, + forward; unset, in line with the trunk
+  neckFlexion: 0, // the head's nod, + chin down
   thoracicCurve: 28, // the bend of C7, apex, T12
   pelvicTilt: 10, // PSIS to ASIS against horizontal when upright, + anterior
   // Seen from the front and back only.
@@ -19,6 +20,7 @@ const NEUTRAL_LIMBS = {
   ankleFlexion: undefined, // + dorsiflexion; unset, the foot stays flat
   shoulderFlexion: 0,
   elbowFlexion: 0,
+  shoulderRotation: undefined, // the elbow points at the camera, and the forearm this far above level
   // Seen from the front and back only.
   shoulderAbduction: 9,
   kneeValgus: 0, // + knee inward

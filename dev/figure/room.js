@@ -61,6 +61,25 @@ const print = [
   patch(knots("50,139! 50,143! 58,143.6 66,147 72,144.6! 72,139!"), "#93AEA6"),
 ];
 
+const STEEL = "#858B90";
+
+/** For a figure that faces +x: one that is laid down, or one that sits with its knees bent square. */
+export const FURNITURE = {
+  couch: [
+    ...[-76, 72].map((x) => box(x, 0, x + 4, 64, STEEL)),
+    box(-88, 61, 88, 65, STEEL),
+    box(-93, 65, 93, 76, "#4F6D7A"),
+  ].join(""),
+  desk: [
+    floorShadow(-12, 0, 55),
+    ...[-56, -18].map((x) => box(x, 0, x + 3, 37, STEEL)),
+    box(-57, 36, -13, 41, "#4F6D7A"),
+    box(-57, 36, -52.5, 86, "#4F6D7A"),
+    box(42, 0, 45, 63, STEEL),
+    box(-10, 62.5, 50, 66, "#A8957B"),
+  ].join(""),
+};
+
 export const ROOM = [
   box(-FAR, WALL_FOOT, FAR, FAR, "#E4E9E5"),
   box(-FAR, -FAR, FAR, WALL_FOOT, "#DBCAB1"),

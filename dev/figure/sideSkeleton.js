@@ -28,10 +28,11 @@ function poseLeg(hip, trunkLean, { hipFlexion, kneeFlexion, ankleFlexion }) {
   return { warp, joints: { hip, knee, ankle, heel: warp(HEEL), foot_index: warp(TOE) } };
 }
 
-function poseArm(shoulder, trunkLean, { shoulderFlexion, elbowFlexion }) {
-  const armDeg = shoulderFlexion - trunkLean;
-  const elbow = hang(shoulder, SHOULDER, ELBOW, armDeg);
-  const wrist = hang(elbow, ELBOW, WRIST, armDeg + elbowFlexion);
+function poseArm(shoulder, trunkLean, { shoulderFlexion, elbowFlexion, shoulderRotation }) {
+  const isEndOn = shoulderRotation !== undefined;
+  const armDeg = isEndOn ? 90 + shoulderRotation : shoulderFlexion - trunkLean;
+  const elbow = between(shoulder, hang(shoulder, SHOULDER, ELBOW, armDeg), isEndOn ? 0.2 : 1);
+  const wrist = hang(elbow, ELBOW, WRIST, isEndOn ? armDeg : armDeg + elbowFlexion);
   const joints = [
     { rest: SHOULDER, posed: shoulder, soft: 1 },
     { rest: ELBOW, posed: elbow, soft: 4 },
@@ -57,7 +58,7 @@ export default function sideSkeleton(pose, near) {
   const trunk = rigid(HIP, hip, -pose.trunkLean);
   const shoulder = trunk(SHOULDER);
   // The gaze stays nearly level as the trunk leans.
-  const head = rigid(EAR, hang(shoulder, SHOULDER, EAR, -pose.forwardHead), -pose.trunkLean * 0.35);
+  const head = rigid(EAR, hang(shoulder, SHOULDER, EAR, -pose.forwardHead), -pose.trunkLean * 0.35 - pose.neckFlexion);
   const neck = blend(trunk, head, 139, 156);
 
   const [c7, t12] = [neck(C7), trunk(T12)];

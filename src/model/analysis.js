@@ -1,13 +1,16 @@
 import { SIDES, VIEWS } from "../measure/named/views";
+import { PLACES } from "../visits/places";
 import { POINT } from "./point";
 
 const view = (means) => ({ type: "text", oneOf: Object.keys(VIEWS), means });
+export const place = (means) => ({ type: "text", oneOf: Object.keys(PLACES), means });
 const listOf = (fields, means) => ({ type: "list", of: { type: "object", fields }, means });
 const code = { type: "text", max: 100, required: true, means: "What is in doubt: see visits/doubts.js" };
 
 const DOUBT = {
   code,
   seen: view("The view that the photo may show instead"),
+  shows: place("The place of the test that the photo may show instead"),
   detail: { type: "text", oneOf: ["left", "right", "head", "feet"], means: "Where to turn, or what is cut off" },
 };
 
@@ -21,9 +24,9 @@ const INCOMPLETE = {
 
 /** How measuring a visit's photo went. */
 export const ANALYSIS = {
-  asked: view("The view that it was taken for"),
+  asked: place("The place that it was taken for"),
   seen: view("The view that detection took it for"),
-  measuredAs: view("The view in which it was last measured. While that is not the photo's, it is due"),
+  measuredAs: place("The place for which it was last measured. While that is not the photo's, it is due"),
   viewConfirmed: { type: "boolean", means: "The user has said which view it shows" },
   outcome: { type: "text", oneOf: ["found", "nobody", "timedOut", "failed"], means: "How detection ended" },
   cause: { type: "text", means: "Why it timed out or failed, as a sentence" },

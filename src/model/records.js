@@ -4,7 +4,8 @@ import { TYPED_DEGREES } from "../bodyTests/typed";
 import { KINDS, REFERENCES } from "../measure/kinds";
 import { SIDES, VIEWS } from "../measure/named/views";
 import { OWN_NAME_LENGTH } from "../measure/own";
-import { ANALYSIS } from "./analysis";
+import { ROUND } from "../visits/places";
+import { ANALYSIS, place } from "./analysis";
 import { fieldsMarked } from "./fields";
 import { POINT, VIEWPOINT } from "./point";
 import { TRACK } from "./track";
@@ -55,7 +56,8 @@ export const VISIT = {
   ...STAMPS,
   personId,
   note,
-  skipped: { type: "list", of: keyOf(VIEWS), default: [], editable: true, means: "The views left out on purpose" },
+  plan: { type: "list", of: place(), default: ROUND, editable: true, means: "The places to take, in order" },
+  skipped: { type: "list", of: place(), default: [], editable: true, means: "The places left out on purpose" },
   startedAt: { type: "time", required: true, editable: true, means: "The visit's date" },
   finishedAt: { type: "time", editable: true, means: "Null while the visit can be resumed" },
   former: { type: "map", of: { type: "boolean" }, fixed: true, means: "The photos that have left it, by formerKey" },
@@ -79,7 +81,7 @@ export const MEDIA = {
     means: "capturedAt is only the time of import. Setting a date clears it",
   },
 
-  visitId: { type: "id", link: "visits", editable: true, means: "The visit in which it fills a view" },
+  visitId: { type: "id", link: "visits", editable: true, means: "The visit in which it fills a place" },
   view: { ...keyOf(VIEWS), editable: true, means: "The side of the body that the camera sees" },
   analysis: {
     type: "object",

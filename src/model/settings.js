@@ -24,6 +24,7 @@ export const SETTINGS = {
   },
   cameraFacing: { type: "text", oneOf: ["back", "front"], default: "back", means: "The camera used last" },
   timerSeconds: { type: "integer", min: 0, default: 0, means: "The shutter's delay" },
+  myPersonId: { type: "id", means: "The person whom “Me” stands for" },
 };
 
 /** What storage notes for itself, in the same table. */

@@ -48,7 +48,7 @@ export default function LibraryScreen({ navigation, route }) {
     onPress: opens("ImportSeveral", { personId }),
   };
   const tools = [
-    { label: "Visit", icon: "body", onPress: opens("Visit", { personId }) },
+    { label: "Visit", icon: "body", onPress: opens("NewVisit", { personId }) },
     { label: "Compare", icon: "git-compare", onPress: opens("Compare") },
     { label: "Export", icon: "share-outline", onPress: opens("Export", { personId }) },
   ];
@@ -97,7 +97,12 @@ export default function LibraryScreen({ navigation, route }) {
               actions={waysToAdd}
               onShowAll={() => setFilter(UNFILTERED)}
             >
-              {filter.type === "photo" && <Button tone="plain" {...importSeveral} />}
+              {filter.type === "photo" && (
+                <>
+                  <Button tone="neutral" label="Check my posture" icon="body" onPress={opens("SelfCheck")} />
+                  <Button tone="plain" {...importSeveral} />
+                </>
+              )}
             </EmptyList>
           )
         }

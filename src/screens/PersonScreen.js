@@ -1,11 +1,11 @@
 import PersonHistory from "../components/people/PersonHistory";
-import Button from "../components/ui/Button";
 import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import Page from "../components/ui/Page";
+import RepeatButton from "../components/visits/RepeatButton";
 import usePerson from "../state/people/usePerson";
 import usePersonMenu from "../state/people/usePersonMenu";
-import { nextVisitLabel, personSummary } from "../state/people/wording";
+import { personSummary } from "../state/people/wording";
 import { messageFor } from "../utils/errors";
 
 export default function PersonScreen({ navigation, route }) {
@@ -33,7 +33,7 @@ export default function PersonScreen({ navigation, route }) {
       title={person.name}
       subtitle={personSummary(contents)}
       actions={actions}
-      footer={<Button label={nextVisitLabel(visits)} icon="body" onPress={opens("Visit")} />}
+      footer={<RepeatButton personId={personId} visits={visits} />}
     >
       <PersonHistory person={person} history={history} undated={undated} visits={visits} />
     </Page>

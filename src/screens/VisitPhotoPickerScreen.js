@@ -1,22 +1,22 @@
 import { useRef } from "react";
 import RecordPicker from "../components/library/RecordPicker";
-import { VIEWS } from "../measure/named/views";
 import { useApp } from "../state/AppContext";
 import useDialogs from "../state/useDialogs";
 import addToVisit from "../state/visits/addToVisit";
+import { placeTitle } from "../visits/places";
 
 const TYPES = ["photo"];
 
-/** Fills one `view` of a visit with a photo from the Library. */
+/** Fills one `place` of a visit with a photo from the Library. */
 export default function VisitPhotoPickerScreen({ navigation, route }) {
-  const { visitId, view } = route.params;
+  const { visitId, place } = route.params;
   const app = useApp();
   const dialogs = useDialogs();
   const adding = useRef(false);
 
   async function add({ id }) {
     const [visit, photo] = [await app.storage.visits.get(visitId), await app.storage.media.get(id)];
-    const added = await addToVisit(app, { visit, view, photo, source: "library" });
+    const added = await addToVisit(app, { visit, place, photo, source: "library" });
     if (added.again) return;
     if (navigation.isFocused()) navigation.popTo("VisitReview", { visitId: added.visitId ?? visitId });
     await added.analyzed;
@@ -29,5 +29,5 @@ export default function VisitPhotoPickerScreen({ navigation, route }) {
     adding.current = false;
   }
 
-  return <RecordPicker title={`Photo ${VIEWS[view].phrase}`} types={TYPES} onChoose={choose} />;
+  return <RecordPicker title={placeTitle(place)} types={TYPES} onChoose={choose} />;
 }

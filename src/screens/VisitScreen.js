@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { useStore } from "zustand";
 import CameraPage from "../components/capture/CameraPage";
 import HelpButton from "../components/help/HelpButton";
 import Button from "../components/ui/Button";
@@ -8,17 +7,16 @@ import StagePage from "../components/ui/StagePage";
 import PhotoCheckModal from "../components/visits/PhotoCheckModal";
 import VisitControls from "../components/visits/VisitControls";
 import VisitGuide from "../components/visits/VisitGuide";
-import { VIEWS } from "../measure/named/views";
 import useCamera from "../state/capture/useCamera";
 import useStored from "../state/useStored";
 import { readEarlier } from "../state/visits/readVisit";
 import useGuidedVisit from "../state/visits/useGuidedVisit";
+import { placeTitle } from "../visits/places";
 
 export default function VisitScreen({ route }) {
   const camera = useCamera();
-  const ready = useStore(camera, ({ status }) => status === "ready");
   const guided = useGuidedVisit(camera, route.params);
-  const { visit, view, busy, spoken, question } = guided;
+  const { visit, place, ready, busy, spoken, question } = guided;
   const [ghostShown, setGhostShown] = useState(true);
   const { id, personId, startedAt } = visit ?? {};
   const { data: person } = useStored((storage) => personId && storage.people.get(personId), [personId]);
@@ -28,7 +26,7 @@ export default function VisitScreen({ route }) {
     { keepPrevious: true },
   );
   // The camera stays while the last photo is checked, as it may have to be taken again.
-  const shown = view ?? guided.facing;
+  const shown = place ?? guided.lastPlace;
   if (!shown) return <StagePage />;
 
   const ghost = earlier[shown]?.photo.uri ? earlier[shown].photo : null;
@@ -52,16 +50,16 @@ export default function VisitScreen({ route }) {
     <>
       <CameraPage
         camera={camera}
-        header={{ title: VIEWS[shown].title, subtitle: [kind, person?.name].filter(Boolean).join(" · "), actions }}
-        renderOverlay={(size) => <VisitGuide size={size} view={shown} ghost={ghostShown ? ghost : null} />}
-        fallback={view && <Button label="Skip" tone="dark" disabled={busy} onPress={guided.skip} />}
+        header={{ title: placeTitle(shown), subtitle: [kind, person?.name].filter(Boolean).join(" · "), actions }}
+        renderOverlay={(size) => <VisitGuide size={size} place={shown} ghost={ghostShown ? ghost : null} />}
+        fallback={place && <Button label="Skip" tone="dark" disabled={busy} onPress={guided.skip} />}
         label="Take photo"
-        waiting={!spoken && (busy || !view)}
+        waiting={!spoken && (busy || !place)}
         onShoot={guided.shoot}
         onImport={guided.importPhoto}
       >
         <VisitControls
-          {...{ visit, view, spoken, ready, busy }}
+          {...{ visit, place, spoken, ready, busy }}
           onHandsFree={guided.startHandsFree}
           onSkip={guided.skip}
           onReview={guided.review}

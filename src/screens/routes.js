@@ -22,6 +22,8 @@ export default {
   Backup: { getComponent: () => require("./BackupScreen").default },
   About: { getComponent: () => require("./AboutScreen").default },
   Licences: { getComponent: () => require("./LicencesScreen").default },
+  NewVisit: { getComponent: () => require("./NewVisitScreen").default },
+  SelfCheck: { getComponent: () => require("./SelfCheckScreen").default },
   Visit: { getComponent: () => require("./VisitScreen").default, options: STAGE },
   VisitReview: { getComponent: () => require("./VisitReviewScreen").default },
   VisitPhotoPicker: { getComponent: () => require("./VisitPhotoPickerScreen").default },

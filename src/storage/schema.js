@@ -125,6 +125,7 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD testBy TEXT;
   ALTER TABLE measurements ADD viewpoint TEXT;
   ALTER TABLE measurements ADD ownName TEXT;
+  ALTER TABLE visits ADD "plan" TEXT NOT NULL DEFAULT '["front","right","back","left"]';
 
   ALTER TABLE people ADD history TEXT;
   ALTER TABLE visits ADD history TEXT;

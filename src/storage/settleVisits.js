@@ -1,4 +1,5 @@
 import { greatest, group, min, sort } from "d3-array";
+import { placeOf } from "../visits/places";
 import { among, where } from "./sql";
 
 // The longest calendar day. Times are compared, not dates, so that a library settles alike in every time zone.
@@ -14,7 +15,7 @@ function startOf(visit, photos) {
   return start === visit.startedAt ? start : min(near(start));
 }
 
-/** What stays in a visit: its `startedAt`, and one of its person's `photos` of that day for each view. */
+/** What stays in a visit: its `startedAt`, and one of its person's `photos` of that day for each place. */
 export function settled(visit, photos, preferred) {
   const theirs = photos.filter(({ view, personId }) => view && (personId === null || personId === visit.personId));
   const startedAt = startOf(visit, theirs);
@@ -24,19 +25,19 @@ export function settled(visit, photos, preferred) {
     ({ measured }) => measured,
     ({ createdAt }) => createdAt,
   );
-  return { startedAt, photos: [...new Map(bestLast.map((photo) => [photo.view, photo])).values()] };
+  return { startedAt, photos: [...new Map(bestLast.map((photo) => [placeOf(photo), photo])).values()] };
 }
 
 /**
- * Makes each visit one person on one day, with one photo a view. Call it inside the transaction that changed visits or
+ * Makes each visit one person on one day, with one photo a place. Call it inside the transaction that changed visits or
  * their photos; without `visitIds` it covers all. A photo that does not fit only leaves its visit. Of several in one
- * view, one whose id is `preferred` stays, or else a measured one, the newest first. Nothing is stamped as an edit.
+ * place, one whose id is `preferred` stays, or else a measured one, the newest first. Nothing is stamped as an edit.
  * Gives the ids of the photos that left.
  */
 export default async function settleVisits(sql, { visitIds, preferred = [] } = {}) {
   const { clause, params } = where([visitIds ? among("visitId", visitIds) : ["visitId IS NOT NULL"]]);
   const rows = await sql.all(
-    `SELECT id, visitId, personId, "view", capturedAt, createdAt,
+    `SELECT id, visitId, personId, "view", position, test, testSide, capturedAt, createdAt,
        EXISTS (SELECT 1 FROM measurements WHERE mediaId = media.id) AS measured
      FROM media ${clause} ORDER BY id`,
     params,

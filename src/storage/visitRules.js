@@ -1,10 +1,11 @@
 import isMatch from "lodash/isMatch";
 import pick from "lodash/pick";
-import { withViewConfirmed, withViewTraded } from "../visits/doubts";
+import { withPlaceTraded, withWordOn } from "../visits/doubts";
+import { movedTo, placeOf } from "../visits/places";
 import { isOnDayOf, isUndated } from "../visits/plan";
 import { among } from "./sql";
 
-// A visit is one person on one day, with one photo a view. Every edit of a photo or a visit passes through here, inside
+// A visit is one person on one day, with one photo a place. Every edit of a photo or a visit passes through here, inside
 // the caller's transaction. Records that arrive whole, by a migration or a restore, pass through settleVisits.
 
 const HOLDS_NOTHING = `note IS NULL AND NOT EXISTS (SELECT 1 FROM media WHERE visitId = visits.id)
@@ -62,12 +63,12 @@ export async function patchVisit(sql, stamps, id, patch) {
 }
 
 /**
- * Makes room for a photo in its view of a visit, and gives the fields with which it belongs there. The photo that had
- * the view leaves the visit. The newcomer takes the visit's date, unless it `datesVisit` or the visit has none.
+ * Makes room for a photo in its place of a visit, and gives the fields with which it belongs there. The photo that had
+ * the place leaves the visit. The newcomer takes the visit's date, unless it `datesVisit` or the visit has none.
  */
 async function admit(sql, stamps, visit, photo, { datesVisit } = {}) {
   const photos = await photosIn(sql, visit.id);
-  const replaced = photos.find(({ view }) => view === photo.view);
+  const replaced = photos.find((one) => placeOf(one) === placeOf(photo));
   if (replaced) await editRecord(sql, stamps, replaced, { visitId: null });
 
   const taken = {
@@ -83,12 +84,13 @@ async function admit(sql, stamps, visit, photo, { datesVisit } = {}) {
   };
 }
 
-/** A photo that moves to a filled view trades places, so that correcting both of a swapped pair loses neither. */
-async function vacate(sql, stamps, photo, view) {
-  const other = (await photosIn(sql, photo.visitId)).find((one) => one.view === view);
+/** A photo that moves to a filled place trades it for its own, so that correcting both of a swapped pair loses neither. */
+async function vacate(sql, stamps, photo, place) {
+  const other = (await photosIn(sql, photo.visitId)).find((one) => placeOf(one) === place);
   if (!other) return;
   const measured = await sql.first("SELECT id FROM measurements WHERE mediaId = ? AND name IS NOT NULL", [other.id]);
-  await editRecord(sql, stamps, other, { view: photo.view, analysis: withViewTraded(other, measured) });
+  const left = placeOf(photo);
+  await editRecord(sql, stamps, other, { ...movedTo(other, left), analysis: withPlaceTraded(other, left, measured) });
 }
 
 /** Brings a record's visit in line with a patch, and gives the fields that the record needs besides. */
@@ -104,20 +106,20 @@ async function patchAround(sql, stamps, record, patch, options) {
     ...(patch.capturedAt && { startedAt: new Date(Date.parse(visit.startedAt) + movedBy).toISOString() }),
   };
   if (Object.keys(following).length > 0) await patchVisit(sql, stamps, visit.id, following);
-  if (next.view !== record.view) await vacate(sql, stamps, record, next.view);
+  if (placeOf(next) !== placeOf(record)) await vacate(sql, stamps, record, placeOf(next));
   return {};
 }
 
 /**
  * Edits photos and videos. A photo takes its whole visit along to another person or day, unless the patch also takes
- * it out with `visitId: null`. A `view` that comes without an `analysis` is the user's word, and answers any doubt.
+ * it out with `visitId: null`. A view or test that comes without an `analysis` is the user's word, and answers a doubt.
  */
 export async function patchWithVisits(sql, stamps, records, patch, options) {
   for (const { id, visitId } of records) {
     // Editing one photo of a visit can change the others.
     const record = await sql.require("media", id);
-    const isAnswer = patch.view && (record.analysis || record.visitId);
-    const answered = isAnswer && { analysis: withViewConfirmed(record, patch.view) };
+    const isAnswer = (patch.view || patch.testBy === "user") && (record.analysis || record.visitId);
+    const answered = isAnswer && { analysis: withWordOn(record, patch) };
     const around = await patchAround(sql, stamps, record, patch, options);
     const current = visitId ? await sql.require("media", id) : record;
     await editRecord(sql, stamps, current, { ...answered, ...patch, ...around });

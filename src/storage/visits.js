@@ -6,7 +6,8 @@ import partition from "lodash/partition";
 import { valuesOf } from "../model/fields";
 import { VISIT } from "../model/records";
 import { awaitingAnalysis, awaitsAnalysis, isViewInDoubt, problemsOf, withDoubtsAccepted } from "../visits/doubts";
-import { openViews } from "../visits/plan";
+import { movedTo } from "../visits/places";
+import { openPlaces } from "../visits/plan";
 import { putMeasurements } from "./measurements";
 import { cleanNew, cleanPatch } from "./records";
 import { among } from "./sql";
@@ -46,7 +47,7 @@ export default function createVisits({ database, vault, stamps }) {
     const visit = await sql.find("visits", id);
     if (!visit || visit.finishedAt) return;
     const photos = await photosIn(sql, id);
-    if (openViews({ ...visit, photos }).length > 0 || photos.some(awaitsAnalysis)) return;
+    if (openPlaces({ ...visit, photos }).length > 0 || photos.some(awaitsAnalysis)) return;
     await patchVisit(sql, stamps, id, { finishedAt: new Date().toISOString() });
   }
 
@@ -68,24 +69,36 @@ export default function createVisits({ database, vault, stamps }) {
         await patchVisit(sql, stamps, id, cleanPatch(VISIT, patch));
       }),
 
-    /** Leaves views out on purpose. A visit with none left to take is finished. */
-    skip: (id, views) =>
+    /** Leaves places out on purpose. A visit with none left to take is finished. */
+    skip: (id, places) =>
       database.write(async (sql) => {
         const visit = await sql.require("visits", id);
-        await patchVisit(sql, stamps, id, { skipped: [...new Set([...visit.skipped, ...views])] });
+        await patchVisit(sql, stamps, id, { skipped: [...new Set([...visit.skipped, ...places])] });
+        await finishIfDone(sql, id);
+      }),
+
+    /** Gives a visit another plan. Those of its places that have no photo are open, also if they were skipped. */
+    replan: (id, plan) =>
+      database.write(async (sql) => {
+        await patchVisit(sql, stamps, id, { ...cleanPatch(VISIT, { plan }), skipped: [], finishedAt: null });
         await finishIfDone(sql, id);
       }),
 
     /**
-     * Puts a stored photo in a view of `visit`, which is added if it is not stored, and gives the visit's id. The photo
-     * that had the view goes to the Library. With `datesVisit` the visit moves to the photo's day, else the reverse.
+     * Puts a stored photo in a place of `visit`, which is added if it is not stored, and gives the visit's id. The photo
+     * that had the place goes to the Library. With `datesVisit` the visit moves to the photo's day, else the reverse.
      */
-    place: ({ id, personId, skipped }, photoId, view, { datesVisit } = {}) =>
+    place: ({ id, personId, plan, skipped }, photoId, place, { datesVisit } = {}) =>
       database.write(async (sql) => {
         const photo = await sql.require("media", photoId);
-        const fields = { personId: (await sql.find("people", personId))?.id, skipped, startedAt: photo.capturedAt };
+        const fields = {
+          personId: (await sql.find("people", personId))?.id,
+          plan,
+          skipped,
+          startedAt: photo.capturedAt,
+        };
         const visit = (await sql.find("visits", id)) ?? (await create(sql, fields));
-        const patch = { visitId: visit.id, view, analysis: awaitingAnalysis(view) };
+        const patch = { visitId: visit.id, ...movedTo(photo, place), analysis: awaitingAnalysis(place) };
         await patchWithVisits(sql, stamps, [photo], patch, { datesVisit });
         return visit.id;
       }),

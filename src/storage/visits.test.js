@@ -2,7 +2,9 @@ import fc from "fast-check";
 import createTestStorage, { rightAngleOn } from "../../test/createTestStorage";
 import inTimeZone from "../../test/inTimeZone";
 import expectVisitsWhole from "../../test/storage/expectVisitsWhole";
-import { VISIT_VIEWS } from "../visits/plan";
+import { trialOf } from "../bodyTests/catalog";
+import { trialFields } from "../bodyTests/guess";
+import { placeOf, ROUND } from "../visits/places";
 import { settled } from "./settleVisits";
 
 const at = (month, minute = 0) => new Date(2025, month, 10, 9, minute).toISOString();
@@ -60,7 +62,8 @@ test("whatever is added or edited, visits stay whole and no photo or measurement
     photos: fc.uniqueArray(fc.nat(9), { minLength: 1, maxLength: 3 }),
     person: some(fc.nat(2)),
     visit: some(fc.nat(3)),
-    view: some(fc.constantFrom(...VISIT_VIEWS, null)),
+    view: some(fc.constantFrom(...ROUND, null)),
+    test: some(fc.constantFrom("standing_posture", "knee_flexion", "knee_extension")),
     month: some(fc.nat(7)),
   });
   const property = fc.asyncProperty(fc.array(step, { minLength: 6, maxLength: 14 }), async (steps) => {
@@ -74,13 +77,16 @@ test("whatever is added or edited, visits stay whole and no photo or measurement
       const ids = photos.map((index) => all[index % all.length].id);
       const personId = [ana, ben, null][person];
       const capturedAt = month === undefined ? undefined : at(month);
-      const fields = { personId, view, capturedAt, visitId: chosen.visit === 3 ? null : visit?.id };
+      const trial = chosen.test && trialFields(trialOf(chosen.test, "right"), "user");
+      const fields = { ...trial, personId, view, capturedAt, visitId: chosen.visit === 3 ? null : visit?.id };
       if (way === "add") all.push(await addPhoto({ ...fields, undated: !capturedAt }));
       if (way === "update") await storage.media.update(ids, fields);
       if (way === "video") await storage.media.update(video.id, { personId, capturedAt });
       if (way === "visit" && visit) await storage.visits.update(visit.id, { personId, startedAt: capturedAt });
       if (way === "place")
-        await storage.visits.place(visit ?? { personId }, ids[0], view ?? "front", { datesVisit: month > 3 });
+        await storage.visits.place(visit ?? { personId }, ids[0], placeOf({ ...trial, view: view ?? "front" }), {
+          datesVisit: month > 3,
+        });
       await expectVisitsWhole(storage);
     }
     expect([await storage.library.count({}), await storage.measurements.count()]).toEqual([all.length, 3]);

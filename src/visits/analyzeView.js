@@ -1,13 +1,15 @@
 import isEqual from "lodash/isEqual";
+import { guessTrial } from "../bodyTests/guess";
 import { detectAgain } from "../change/detectAgain";
 import { identityOf, isDetectable } from "../measure/named/catalog";
 import inView from "../measure/named/inView";
 import { isUpright, viewOf } from "../measure/named/orientation";
 import { analyzePosture } from "../measure/named/proposals";
 import { photoDoubts } from "../viewpoint/photoDoubts";
-import { doubtsOf, isViewInDoubt } from "./doubts";
+import { doubtsOf, isAboutTest, isViewInDoubt, withWordOn } from "./doubts";
 import { followUp, hasHandWork } from "./followUp";
-import judgeView from "./judgeView";
+import { judgeTest, judgeView } from "./judgePhoto";
+import { isInRound, isSameTrial, movedTo, placeOf } from "./places";
 
 const keyOf = (measurement) => (measurement.name ? `${identityOf(measurement)}:${measurement.view}` : "plain");
 
@@ -45,17 +47,31 @@ const withoutPose = ({ outcome, cause }, { photo, measurements }) => ({
   measurements: isViewInDoubt(photo) ? measurements : turnedTo(photo.view, measurements),
 });
 
+function flawsOf(place, { landmarks, view, measurements }, photo) {
+  if (isInRound(place))
+    return isUpright(landmarks, photo) ? photoDoubts(landmarks, photo, view) : [{ code: "notUpright" }];
+  // Any other test needs only its own part of the body.
+  return photoDoubts(landmarks, photo, view).filter(({ code }) => code !== "cutOff" || measurements.length === 0);
+}
+
 function withPose({ outcome, landmarks, rough }, { photo, measurements }, { others, earlier }) {
   const seen = viewOf(landmarks, photo);
-  const { view, doubt } = photo.analysis?.viewConfirmed ? photo : judgeView(photo.view, seen, others);
+  const { view, doubt } = photo.analysis?.viewConfirmed ? photo : judgeView(placeOf(photo), seen, others);
   const analysis = { ...photo.analysis, outcome, cause: null, seen, viewpoint: null, incomplete: [] };
   if (doubt?.code === "otherView") return { view, analysis: { ...analysis, doubts: [doubt] }, measurements };
 
-  const posture = analyzePosture(landmarks, photo, { view, standing: true });
+  const place = placeOf({ ...photo, view });
+  const posture = analyzePosture(
+    landmarks,
+    photo,
+    isInRound(place) ? { view, standing: true } : { view, trial: photo },
+  );
   const detected = followUp(posture, photo, earlier);
+  const otherTest = !doubt && judgeTest(place, guessTrial(posture.landmarks, photo, view));
   const doubts = [
     doubt,
-    ...(isUpright(landmarks, photo) ? photoDoubts(posture.landmarks, photo, view) : [{ code: "notUpright" }]),
+    otherTest,
+    ...flawsOf(place, posture, photo).filter(({ code }) => !(otherTest && code === "notUpright")),
     rough && { code: "rough" },
   ].filter(Boolean);
   const incomplete = detected.incomplete.map(({ measurement: { name, side, points }, askIndex }) => ({
@@ -74,13 +90,35 @@ function withPose({ outcome, landmarks, rough }, { photo, measurements }, { othe
   };
 }
 
+/** The patch by which the user says that a photo belongs in a place, and so also answers a doubt about its test. */
+function toldTo(photo, place) {
+  const patch = movedTo(photo, place);
+  const testBy = doubtsOf(photo).some(isAboutTest) ? "user" : patch.testBy;
+  return { ...patch, analysis: withWordOn(photo, { ...patch, testBy }) };
+}
+
+/** What detection gave a photo for another test goes, unless it has been worked on. */
+function forItsTest({ photo, measurements }, { measuredAs, given } = {}) {
+  if (!measuredAs || isSameTrial(measuredAs, placeOf(photo))) return { photo, measurements };
+  return {
+    photo: { ...photo, analysis: { ...photo.analysis, given: [] } },
+    measurements: measurements.filter((one) => hasHandWork(one) || !one.name || !given?.includes(keyOf(one))),
+  };
+}
+
 /**
- * What a `detection` makes of one of a visit's `{ photo, measurements }`: its `view`, its `analysis`, and all of its
- * `measurements`. The visit's `others` have the same shape, and `earlier` is what `earlierViews` gives.
+ * What a `detection` makes of one of a visit's `{ photo, measurements }`: all of its `measurements`, and a patch for
+ * the photo with its `view` and `analysis`. The visit's `others` have the same shape, `earlier` is what `earlierViews`
+ * gives, and `place` is the user's word on what the photo shows.
  */
-export default function analyzeView(detection, current, { others = [], earlier = {} } = {}) {
-  const analyzed = detection.outcome === "found" ? withPose : withoutPose;
-  const { view, analysis, measurements } = analyzed(detection, current, { others, earlier });
+export default function analyzeView(detection, { photo, measurements }, { others = [], earlier = {}, place } = {}) {
+  const told = place && toldTo(photo, place);
+  const current = forItsTest({ photo: { ...photo, ...told }, measurements }, photo.analysis ?? undefined);
+  const { analysis, ...made } = (detection.outcome === "found" ? withPose : withoutPose)(detection, current, {
+    others,
+    earlier,
+  });
   const doubts = analysis.doubts.filter(({ code }) => !analysis.accepted?.includes(code));
-  return { view, measurements, analysis: { asked: current.photo.view, ...analysis, measuredAs: view, doubts } };
+  const measuredAs = placeOf({ ...current.photo, view: made.view });
+  return { ...told, ...made, analysis: { asked: placeOf(photo), ...analysis, measuredAs, doubts } };
 }

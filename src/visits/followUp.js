@@ -10,6 +10,7 @@ import { isStanding, proposeMeasurement } from "../measure/named/proposals";
 import { VIEWS } from "../measure/named/views";
 import { readingsOf } from "../measure/readings";
 import { isViewInDoubt } from "./doubts";
+import { placeOf } from "./places";
 
 // A follow-up measures as the earlier visit did, since the gap between two methods would pass for a change.
 // `earlier` is what `earlierViews` gives, and `current` is a `{ photo, measurements }` of the follow-up.
@@ -33,7 +34,7 @@ function isFollowed({ measurement, photo }) {
 }
 
 /**
- * For each view, the `{ photo, measurements }` of the latest visit before `visit` that measured it. `measured` is the
+ * For each place, the `{ photo, measurements }` of the latest visit before `visit` that measured it. `measured` is the
  * person's `{ measurement, photo }`, newest photo first.
  */
 export function earlierViews(measured, { id, startedAt }) {
@@ -56,22 +57,27 @@ export function earlierViews(measured, { id, startedAt }) {
       .filter(({ name, view, points }) => isDetectable(name, view) && points.every(isByHand));
     return { photo, measurements: [...last, ...older] };
   }
-  return Object.fromEntries(groups(before, ({ photo }) => photo.view).map(([view, own]) => [view, latestOf(own)]));
+  return Object.fromEntries(
+    groups(before, ({ photo }) => placeOf(photo)).map(([place, own]) => [place, latestOf(own)]),
+  );
 }
 
 /** Whether every earlier measurement of the same thing is read in the picture's plane, and `isAlike` otherwise. */
-function wasUncorrected(naming, earlier, isAlike) {
+function wasUncorrected(naming, photo, earlier, isAlike) {
   const before = [naming.view, VIEWS[naming.view].opposite]
-    .map((view) => byIdentity(earlier[view]?.measurements ?? []).get(identityOf(naming)))
+    .map((view) => byIdentity(earlier[placeOf({ ...photo, view })]?.measurements ?? []).get(identityOf(naming)))
     .filter((one) => one && isAlike(one));
   return before.length > 0 && before.every(({ viewpoint }) => !viewpoint);
 }
 
 /** A measurement with the photo's viewpoint, unless only that would set it apart from the earlier ones. */
-function correctedAsBefore(measurement, viewpoint, earlier) {
+function correctedAsBefore(measurement, viewpoint, photo, earlier) {
   const [way = HAND] = measurement.points.map(placedBy);
   const isAlike = ({ points }) => (way === HAND ? points.every(isByHand) : points.map(placedBy).includes(way));
-  return { ...measurement, viewpoint: wasUncorrected(measurement, earlier, isAlike) ? null : (viewpoint ?? null) };
+  return {
+    ...measurement,
+    viewpoint: wasUncorrected(measurement, photo, earlier, isAlike) ? null : (viewpoint ?? null),
+  };
 }
 
 function repeatPlain({ kind, reference, points }, landmarks, photo) {
@@ -85,7 +91,7 @@ function repeatPlain({ kind, reference, points }, landmarks, photo) {
  * added to it last time, less what was placed wholly by hand then. Gives `{ measurements, incomplete }`.
  */
 export function followUp(posture, photo, earlier) {
-  const before = earlier[posture.view]?.measurements ?? [];
+  const before = earlier[placeOf({ ...photo, view: posture.view })]?.measurements ?? [];
   const named = byIdentity(before);
   const isForDetection = (naming) => !named.get(identityOf(naming))?.points.every(isByHand);
   const listed = new Set(posture.measurements.map(identityOf));
@@ -97,7 +103,7 @@ export function followUp(posture, photo, earlier) {
     measurements: [
       ...[...posture.measurements, ...added]
         .filter((measurement) => measurement && isForDetection(measurement))
-        .map((measurement) => correctedAsBefore(measurement, posture.viewpoint, earlier)),
+        .map((measurement) => correctedAsBefore(measurement, posture.viewpoint, photo, earlier)),
       ...plain.filter(Boolean),
     ],
     incomplete: posture.incomplete.filter(({ measurement }) => isForDetection(measurement)),
@@ -121,9 +127,9 @@ export function plainChanges(measurement, current, before, decimals) {
 
 function namedToPlace(earlier, { photo, measurements }) {
   const present = byIdentity(measurements.filter(({ view }) => view === photo.view));
-  return [...byIdentity(earlier[photo.view].measurements)].flatMap(([identity, before]) => {
+  return [...byIdentity(earlier[placeOf(photo)].measurements)].flatMap(([identity, before]) => {
     const now = present.get(identity);
-    const afresh = correctedAsBefore(namedMeasurement(before), photo.analysis?.viewpoint, earlier);
+    const afresh = correctedAsBefore(namedMeasurement(before), photo.analysis?.viewpoint, photo, earlier);
     if (!now) return [afresh];
     const isDue = before.points.map((point, index) => isByHand(point) && !isByHand(now.points[index]));
     if (isDue.every(Boolean)) return [{ ...afresh, id: now.id }];
@@ -149,9 +155,9 @@ export function stillToPlace(earlier, current) {
   const present = byIdentity(measurements.filter(({ view }) => view === photo.view));
   const unsure = (photo.analysis?.incomplete ?? [])
     .filter((one) => one.view === photo.view && !present.has(identityOf(one)))
-    .map((one) => correctedAsBefore({ ...namedMeasurement(one), ...one }, photo.analysis.viewpoint, earlier));
+    .map((one) => correctedAsBefore({ ...namedMeasurement(one), ...one }, photo.analysis.viewpoint, photo, earlier));
   const isOffered = (one) => unsure.some((other) => identityOf(other) === identityOf(one));
-  const before = earlier[photo.view];
+  const before = earlier[placeOf(photo)];
   const asBefore = before ? [...namedToPlace(earlier, current), ...plainToPlace(before, current)] : [];
   return { unsure, asBefore: asBefore.filter((one) => !isOffered(one)) };
 }

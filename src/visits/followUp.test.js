@@ -7,7 +7,7 @@ import { identityOf, namingsFor } from "../measure/named/catalog";
 import { analyzePosture, proposeMeasurement } from "../measure/named/proposals";
 import analyzeView from "./analyzeView";
 import { earlierViews, plainChanges, stillToPlace } from "./followUp";
-import { VISIT_VIEWS } from "./plan";
+import { ROUND } from "./places";
 
 const photoFor = (view) => ({ width: 1200, height: 1600, view });
 const withIds = (measurements) => measurements.map((one, id) => ({ id: `${id}`, ...one }));
@@ -30,7 +30,7 @@ function analyzed(landmarks, view, earlier, current = { photo: photoFor(view), m
   return { photo: { ...current.photo, analysis }, measurements: withIds(measurements) };
 }
 
-test.each(VISIT_VIEWS)("placing what a follow-up from the %s asks for gives each value its earlier method", (view) => {
+test.each(ROUND)("placing what a follow-up from the %s asks for gives each value its earlier method", (view) => {
   const figure = drawFigure({ view });
   const { viewpoint } = analyzePosture(figure.landmarks, photoFor(view), { view });
   const standing = identities(analyzed(figure.landmarks, view).measurements);

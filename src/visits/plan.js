@@ -1,16 +1,6 @@
 import { least } from "d3-array";
 import { isSameDay } from "date-fns/isSameDay";
-import { VIEWS } from "../measure/named/views";
-
-/** Each is a quarter turn to the person's left from the one before. */
-export const VISIT_VIEWS = Object.keys(VIEWS);
-
-export const INSTRUCTIONS = {
-  front: "Face the camera, arms relaxed",
-  right: "Right shoulder toward the camera",
-  back: "Back to the camera",
-  left: "Left shoulder toward the camera",
-};
+import { isInRound, isSameTrial, placeOf, ROUND } from "./places";
 
 // A visit may run past midnight.
 const SITTING_MS = 2 * 3600 * 1000;
@@ -22,23 +12,49 @@ export const isOnDayOf = ({ startedAt }, time) =>
 export const isUndated = ({ photos }) => photos.length > 0 && photos.every(({ undated }) => undated);
 
 /** A visit has no id until its first photo, so that backing out of the camera leaves nothing behind. */
-export const newVisit = (personId = null) => ({ personId, photos: [], skipped: [] });
+export const newVisit = (personId = null, plan = ROUND) => ({ personId, plan, photos: [], skipped: [] });
 
-export const photoOf = (visit, view) => visit.photos.find((photo) => photo.view === view);
+export const photoOf = (visit, place) => visit.photos.find((photo) => placeOf(photo) === place);
 
-/** "taken", "skipped" or "open". */
-export function progressOf(visit, view) {
-  if (photoOf(visit, view)) return "taken";
-  return visit.skipped.includes(view) ? "skipped" : "open";
+/** A visit's planned places, and then any others that hold a photo. A test that needs one view may have had another. */
+export function placesOf({ plan, photos }) {
+  const taken = photos.map(placeOf);
+  const asTaken = (place) =>
+    isInRound(place) || taken.includes(place) ? place : (taken.find((other) => isSameTrial(place, other)) ?? place);
+  return [...new Set([...plan.map(asTaken), ...taken])];
 }
 
-export const openViews = (visit) => VISIT_VIEWS.filter((view) => progressOf(visit, view) === "open");
+/** "taken", "skipped" or "open". */
+export function progressOf(visit, place) {
+  if (photoOf(visit, place)) return "taken";
+  return visit.skipped.includes(place) ? "skipped" : "open";
+}
 
-const leftTurns = (from, to) => (VISIT_VIEWS.indexOf(to) - VISIT_VIEWS.indexOf(from) + 4) % 4;
+export const openPlaces = (visit) => placesOf(visit).filter((place) => progressOf(visit, place) === "open");
 
-/** The fewest quarter turns from one view to another. */
-export const quarterTurns = (from, to) => Math.min(leftTurns(from, to), leftTurns(to, from));
+export const isUnfinished = (visit) => !visit.finishedAt && openPlaces(visit).length > 0;
 
-/** The open view that someone who shows `facing` reaches soonest, by choice to their left. Null if none is open. */
-export const nextView = (visit, facing) =>
-  least(openViews(visit), (view) => (facing ? 4 * quarterTurns(facing, view) + leftTurns(facing, view) : 0)) ?? null;
+/** Whether the camera carries on with it unasked. */
+export const isUnderWay = (visit) => isUnfinished(visit) && isOnDayOf(visit, Date.now());
+
+/** What the next visit takes after this one, if there is one: all that was not left out on purpose. */
+export function planAfter(visit) {
+  const had = visit ? placesOf(visit).filter((place) => progressOf(visit, place) !== "skipped") : [];
+  return had.length > 0 ? had : ROUND;
+}
+
+/** What opening the camera for a person does, given their latest visit. */
+export const nextVisitLabel = (latest) => (!latest ? "Start visit" : isUnderWay(latest) ? "Resume visit" : "Repeat");
+
+const leftTurns = (from, to) => (ROUND.indexOf(to) - ROUND.indexOf(from) + 4) % 4;
+
+/** The fewest quarter turns from one place to another, where turning is all that there is to do. */
+export const quarterTurns = (from, to) =>
+  [from, to].every(isInRound) ? Math.min(leftTurns(from, to), leftTurns(to, from)) : 0;
+
+/** The open place to take after `last`, or null. Of standing views it is the nearest, by choice to the person's left. */
+export function nextPlace(visit, last) {
+  const open = openPlaces(visit);
+  const turns = isInRound(last) ? open.filter(isInRound) : [];
+  return least(turns, (place) => 4 * quarterTurns(last, place) + leftTurns(last, place)) ?? open[0] ?? null;
+}

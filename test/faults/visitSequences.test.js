@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import Papa from "papaparse";
+import trialScene, { heelSlide } from "../../dev/figure/trialScene";
 import { changesAt, historyOf } from "../../src/change/history";
 import { VERDICTS } from "../../src/change/phrases";
 import { progressCharts } from "../../src/change/progressCharts";
@@ -8,7 +9,7 @@ import measurementsCsv from "../../src/reports/measurementsCsv";
 import readContents from "../../src/reports/visit/readContents";
 import addToVisit from "../../src/state/visits/addToVisit";
 import assignRecords from "../../src/state/visits/assignRecords";
-import { VISIT_VIEWS } from "../../src/visits/plan";
+import { isInRound, placeOf, PLACES, ROUND } from "../../src/visits/places";
 import createVisitApp, { onDay, setDay } from "../createVisitApp";
 import { backUp, restoreZip } from "../storage/backupFiles";
 import expectVisitsWhole from "../storage/expectVisitsWhole";
@@ -17,51 +18,60 @@ import { expectWhole } from "../storage/inspectStorage";
 // The model is the world: what each photo truly shows and when it was taken, and what the user has agreed to.
 // The person improves from day to day, and is often not standing as asked.
 const poseOn = (day) => ({ shoulderLevel: 14 - day / 3, forwardHead: 34 - day });
+const KNEE = ["knee_flexion.right:right", "knee_extension.right:right", "knee_flexion.left:left"];
+const kneeOn = (day, place) => (place === KNEE[1] ? 15 - day / 2 : 70 + 2 * day);
+const PLANS = [undefined, undefined, ROUND, KNEE, ["right", ...KNEE]];
 const MISHAPS = [0, 0, 0, 0, 0, 1, 2, 2, "nobody", "failure"];
 
 const pick = (list, n) => list[n % list.length];
 const dayOf = (time) => new Date(time).getDate();
 const allPhotos = async ({ storage }) => (await storage.library.page({ limit: 1000 })).items;
 
-function sceneFor(view, day, n) {
+const sceneOf = (place, day) => ({
+  ...(isInRound(place) ? { view: place, pose: poseOn(day) } : trialScene(PLACES[place], heelSlide(kneeOn(day, place)))),
+  place,
+});
+
+function sceneFor(place, day, n) {
   const mishap = pick(MISHAPS, n);
   if (mishap === "nobody") return { person: false };
   if (mishap === "failure") return { failure: "No model" };
-  return { view: pick(VISIT_VIEWS, VISIT_VIEWS.indexOf(view) + mishap), pose: poseOn(day) };
+  const alike = isInRound(place) ? ROUND : KNEE;
+  return sceneOf(pick(alike, alike.indexOf(place) + mishap), day);
 }
 
 async function atCamera(world, params, shots, day = world.day) {
   const { app, next, takenOn } = world;
   const camera = await app.open(params);
-  for (let shot = 0; shot < shots && camera?.state().view; shot += 1) {
+  for (let shot = 0; shot < shots && camera?.state().place; shot += 1) {
     const known = new Set(app.scenes.keys());
-    const scene = sceneFor(camera.state().view, day, next());
+    const scene = sceneFor(camera.state().place, day, next());
     await (day === world.day ? camera.take(scene) : camera.import(scene, { capturedAt: onDay(day) }));
     for (const id of app.scenes.keys()) if (!known.has(id)) takenOn.set(id, day);
   }
 }
 
 const placesOf = (visits) =>
-  visits.flatMap(({ id, photos }) => photos.map((photo) => `${id} ${photo.view} ${photo.id}`));
+  visits.flatMap(({ id, photos }) => photos.map((photo) => `${id} ${placeOf(photo)} ${photo.id}`));
 
 const ACTIONS = {
-  visit: (world, { personId, n }) => atCamera(world, { personId }, pick([2, 4, 4], n)),
+  visit: (world, { personId, n }) => atCamera(world, { personId, plan: pick(PLANS, n) }, pick([2, 4, 4], n)),
   resume: (world, { visit }) => atCamera(world, { visitId: visit?.id }, 2),
-  retake: (world, { visit, view }) => atCamera(world, { visitId: visit?.id, view }, 1),
-  import: (world, { visit, view, day }) => atCamera(world, { visitId: visit?.id, view }, 1, day),
+  retake: (world, { visit, place }) => atCamera(world, { visitId: visit?.id, place }, 1),
+  import: (world, { visit, place, day }) => atCamera(world, { visitId: visit?.id, place }, 1, day),
 
-  async takeFromLibrary({ app }, { visit, view, photo }) {
-    // Moving a photo within its visit is the user's word on its view, which `answer` gives truthfully.
+  async takeFromLibrary({ app }, { visit, place, photo }) {
+    // Moving a photo within its visit is the user's word on its place, which `answer` gives truthfully.
     if (!visit || !photo || photo.visitId === visit.id) return;
     await (
-      await addToVisit(app, { visit, view, photo, source: "library" })
+      await addToVisit(app, { visit, place, photo, source: "library" })
     ).analyzed;
   },
 
   async answer({ app }, { visit, n }) {
     const photo = visit && pick(visit.photos, n);
-    const { view } = app.scenes.get(photo?.id) ?? {};
-    if (view) await app.stores.analysis.getState().answer(photo, { action: "confirm", view });
+    const { place } = app.scenes.get(photo?.id) ?? {};
+    if (place) await app.stores.analysis.getState().answer(photo, { action: "confirm", place });
   },
 
   async redate(world, { visit, photo, day, n }) {
@@ -88,7 +98,7 @@ const ACTIONS = {
     if (camera) {
       // The power goes while a photo is being measured.
       app.device.pose.detectPose = () => new Promise(() => {});
-      const scene = { view: camera.state().view, pose: poseOn(world.day) };
+      const scene = sceneOf(camera.state().place, world.day);
       await camera.state().fill((fields) => app.shoot(scene, fields), "camera");
     }
     const before = await app.storage.visits.list();
@@ -145,16 +155,17 @@ async function expectOneAnswer(app, visits) {
 /** What counts is what the photo truly shows, and each change runs from an earlier day or visit. */
 async function expectTrue({ app, takenOn, datesAreTrue }, visits) {
   for (const { id } of visits) {
-    const { values, views } = await app.review(id);
-    for (const { photo, measurements, problems } of views.filter((one) => one.photo)) {
+    const { values, places } = await app.review(id);
+    for (const { photo, measurements, problems } of places.filter((one) => one.photo)) {
       expect(measurements.length + problems.length).toBeGreaterThan(0);
       if (datesAreTrue && takenOn.has(photo.id)) expect(dayOf(photo.capturedAt)).toBe(takenOn.get(photo.id));
     }
     for (const { value, sincePrevious } of values) {
       expect(sincePrevious?.earlier.visitId).not.toBe(id);
       for (const { photo, reading } of value.sources) {
-        const { view, pose } = app.scenes.get(photo.id);
-        expect(photo.view).toBe(view);
+        const { place, pose } = app.scenes.get(photo.id);
+        expect(placeOf(photo)).toBe(place);
+        if (value.isResult) expect(reading.value).toBeCloseTo(pose.kneeFlexion[value.side], 0);
         if (value.name === "shoulder_level") expect(Math.abs(reading.value - pose.shoulderLevel)).toBeLessThan(3);
       }
     }
@@ -165,7 +176,7 @@ const step = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS)),
   dice: fc.array(fc.nat(999), { minLength: 12, maxLength: 12 }),
 });
-const OPENING = ["visit", "backUp", "wait", "visit"].map((action) => ({ action, dice: Array(12).fill(40) }));
+const OPENING = ["visit", "backUp", "wait", "visit"].map((action) => ({ action, dice: Array(12).fill(44) }));
 
 test("retakes, imports, other days and people, restarts and restores leave visits whole, with one true answer", async () => {
   const seen = new Set();
@@ -190,7 +201,7 @@ test("retakes, imports, other days and people, restarts and restores leave visit
         visit: pick(await world.app.storage.visits.list(), next()),
         photo: pick(photos, next()),
         personId: pick([maya.id, maya.id, tom.id, null], next()),
-        view: pick(VISIT_VIEWS, next()),
+        place: pick([...ROUND, ...KNEE], next()),
         day: 1 + (next() % world.day),
         n: next(),
       });

@@ -13,9 +13,9 @@ import { paintThroughLens } from "./lens";
 
 const SQUAT_MS = 3000;
 
-const sceneOf = ({ rollDeg, pitchDeg, lens, figureView, figurePose }) => ({
+const sceneOf = ({ rollDeg, pitchDeg, lens, figureView, figurePose, testScene }) => ({
   ...{ rollDeg, pitchDeg, lensMm: parseInt(lens, 10) || 0 },
-  ...(figureView === "nobody" ? { person: false } : { view: figureView, pose: figurePose }),
+  ...(figureView === "nobody" ? { person: false } : { pose: figurePose, ...testScene, view: figureView }),
 });
 
 // A phone saves a landscape shot upright.

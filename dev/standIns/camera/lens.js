@@ -14,7 +14,8 @@ export async function paintThroughLens(canvas, { pitchDeg, lensMm, ...scene }) {
   if (!pitchDeg) return void (await paintFigure(canvas, scene));
   const { width, height } = canvas;
   const flat = canvasOf(4 * width, 2 * height);
-  await paintFigure(flat, { ...scene, rollDeg: 0, y: 0.51, scale: 0.39 });
+  const { x = 0.5, y = 0.52, scale = 0.78 } = scene;
+  await paintFigure(flat, { ...scene, rollDeg: 0, x: (x + 1.5) / 4, y: (y + 0.5) / 2, scale: scale / 2 });
 
   const sign = scene.camera === "front" ? -1 : 1;
   const down = toRadians(sign * clamp(pitchDeg, -STEEPEST_DEG, STEEPEST_DEG));

@@ -17,7 +17,7 @@ export default async function change({ page, taps, stop, dialog, button }) {
   }
   await stop("Refine, result", "Save");
   await dialog("Refine, leaving", "Back", "Discard");
-  await button("Start follow-up").waitFor();
+  await button("Repeat").waitFor();
   await taps("Back");
 
   const visits = [

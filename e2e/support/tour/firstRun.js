@@ -1,6 +1,8 @@
 export async function firstRun({ page, taps, stop, text, importFile }) {
   await stop("Library, empty", text("No records yet"));
-  await taps("Compare");
+  await taps("Check my posture");
+  await stop("Check my posture", "Start");
+  await taps("Back", "Compare");
   await stop("Compare, empty", "Choose left photo");
   await taps("Back", "Export");
   await stop("Export, empty", text("No measurements yet"));

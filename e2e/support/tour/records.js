@@ -66,7 +66,7 @@ export async function people({ page, taps, stop, dialog }) {
   await stop("People", LONG_NAME);
   await dialog("Add person", "Add person");
   await taps(LONG_NAME, "Side");
-  await stop("Person", "Start follow-up");
+  await stop("Person", "Repeat");
   const chart = page.getByRole("img", { name: /^Chart of/ }).first();
   await chart.evaluate((element) => element.scrollIntoView({ block: "center" }));
   await stop("Person, chart", chart);

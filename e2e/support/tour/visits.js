@@ -16,7 +16,7 @@ export default async function visits({ taps, stop, dialog, simulate }) {
   await dialog("Delete visit question", "Delete visit");
   await taps("Visit report");
   await stop("Visit report", "Share PDF");
-  await taps("Back", "Back", "Start follow-up");
+  await taps("Back", "Back", "Repeat");
   await stop("Guided visit", "Show last visit");
 
   await simulate({ detector: "empty" });
@@ -26,4 +26,12 @@ export default async function visits({ taps, stop, dialog, simulate }) {
   await taps("Retake", /^Review so far/);
   await stop("Visit review, to check", "Place points");
   await taps("Delete visit", "Delete", "Back", "Back");
+
+  await taps("Visit");
+  await stop("Who is this visit for", "Not now");
+  await taps("Not now", "Standing posture", "Knee flexion", "Left knee flexion");
+  await stop("Choose tests", "Right knee flexion");
+  await taps("Start visit");
+  await stop("Guided visit, lying", "Hands-free");
+  await taps("Back");
 }

@@ -1,18 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import useShotReminder from "../../state/capture/useShotReminder";
+import useSettings from "../../state/useSettings";
 import useStored from "../../state/useStored";
 import { space } from "../../theme";
-import { isOnDayOf, openViews } from "../../visits/plan";
+import { isInRound } from "../../visits/places";
+import { isUnderWay } from "../../visits/plan";
 import Chip from "../ui/Chip";
 
 /** Quiet pointers to what is left undone. */
 export default function Reminders() {
   const navigation = useNavigation();
   const { data: [visit] = [] } = useStored((storage) => storage.visits.list({ unfinished: true, limit: 1 }));
+  const { data: [latest] = [] } = useStored((storage) => storage.visits.list({ limit: 1 }));
+  const myPersonId = useSettings((settings) => settings.myPersonId);
   const { data: backupIsDue } = useStored((storage) => storage.backups.isDue());
   const unsavedShots = useShotReminder();
-  const canResume = visit && isOnDayOf(visit, new Date()) && openViews(visit).length > 0;
+  const canResume = visit && isUnderWay(visit);
+  const checksOwn = Boolean(myPersonId) && latest?.personId === myPersonId && latest.plan.some(isInRound);
 
   const reminders = [
     unsavedShots,
@@ -22,6 +27,13 @@ export default function Reminders() {
       tone: "tinted",
       onPress: () => navigation.navigate(canResume ? "Visit" : "VisitReview", { visitId: visit.id }),
     },
+    checksOwn &&
+      !canResume && {
+        label: "Check my posture",
+        icon: "body",
+        tone: "tinted",
+        onPress: () => navigation.navigate("SelfCheck"),
+      },
     backupIsDue && {
       label: "A month of records has no backup",
       icon: "archive",

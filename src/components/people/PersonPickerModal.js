@@ -11,7 +11,16 @@ import PersonCard from "./PersonCard";
 
 const MOST_SHOWN = 30;
 
-function Picker({ title = "Choose a person", selectedId, noneLabel, canCreate = true, onChoose, onClose }) {
+function Picker({
+  title = "Choose a person",
+  selectedId,
+  hiddenId,
+  noneLabel,
+  canCreate = true,
+  onChoose,
+  onClose,
+  children,
+}) {
   const actions = usePersonActions();
   const { people, error, search, setSearch } = usePeople();
   const creating = useRef(false);
@@ -27,7 +36,7 @@ function Picker({ title = "Choose a person", selectedId, noneLabel, canCreate = 
 
   // The dialog is centred, so opening it before the list is read would move its cards under the finger.
   if (!people && !error) return null;
-  const found = people ?? [];
+  const found = (people ?? []).filter(({ id }) => name || id !== hiddenId);
   return (
     <ChooserModal title={title} onClose={onClose}>
       <SearchField
@@ -36,6 +45,7 @@ function Picker({ title = "Choose a person", selectedId, noneLabel, canCreate = 
         onChange={setSearch}
       />
       {error && <Hint tone="caution">{messageFor(error)}</Hint>}
+      {!name && children}
       {canCreate && !name && <ChooserCard icon="person-add" title="New person" onPress={create} />}
       {noneLabel && !name && (
         <ChooserCard
@@ -61,7 +71,10 @@ function Picker({ title = "Choose a person", selectedId, noneLabel, canCreate = 
   );
 }
 
-/** Chooses a person or, unless `canCreate` is false, adds one. With a `noneLabel`, that card chooses null. */
+/**
+ * Chooses a person or, unless `canCreate` is false, adds one. With a `noneLabel`, that card chooses null. Children are
+ * cards to come first, and the person with the `hiddenId` is one whom they already offer.
+ */
 export default function PersonPickerModal({ visible = true, ...props }) {
   return visible ? <Picker {...props} /> : null;
 }

@@ -1,17 +1,22 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
+import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space } from "../../theme";
 import { formatDate } from "../../utils/dates";
+import { isInRound, placeTitle } from "../../visits/places";
+import { photoOf, placesOf } from "../../visits/plan";
 import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import Thumbnail from "./Thumbnail";
 
-/** A visit's four views. It opens the visit's review. */
-export default function VisitCard({ visit: { id, startedAt, finishedAt, note, photos } }) {
+/** A visit's photos. It opens the visit's review. */
+export default function VisitCard({ visit }) {
+  const { id, startedAt, finishedAt, note } = visit;
   const navigation = useNavigation();
+  const wide = { width: useTextScale() > 1 ? "50%" : "33%" };
   const date = formatDate(startedAt);
   return (
     <Touchable
@@ -26,14 +31,14 @@ export default function VisitCard({ visit: { id, startedAt, finishedAt, note, ph
         {!finishedAt && <Chip tone="caution" label="Unfinished" />}
         <Icon name="chevron-forward" size={18} color={colors.muted} />
       </View>
-      <View style={styles.row}>
-        {Object.keys(VIEWS).map((view) => {
-          const photo = photos.findLast((each) => each.view === view);
+      <View style={styles.places}>
+        {placesOf(visit).map((place) => {
+          const photo = photoOf(visit, place);
           return (
-            <View key={view} style={styles.view}>
+            <View key={place} style={[styles.place, !isInRound(place) && wide]}>
               {photo ? <Thumbnail photo={photo} /> : <View style={styles.untaken} />}
               <Text variant="small" centered color={colors.muted}>
-                {VIEWS[view].short}
+                {isInRound(place) ? VIEWS[place].short : placeTitle(place)}
               </Text>
             </View>
           );
@@ -48,7 +53,8 @@ const styles = StyleSheet.create({
   card: { gap: space.s, padding: space.l, borderRadius: radius.card, backgroundColor: colors.card },
   row: { flexDirection: "row", alignItems: "center", gap: space.s },
   date: { flex: 1 },
-  view: { flex: 1, gap: space.xs },
+  places: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
+  place: { width: "25%", padding: space.xs, gap: space.xs },
   untaken: {
     aspectRatio: 3 / 4,
     borderRadius: radius.hint,

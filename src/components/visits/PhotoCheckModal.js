@@ -1,8 +1,8 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
-import { VIEWS } from "../../measure/named/views";
 import { useApp } from "../../state/AppContext";
 import { scaled, space } from "../../theme";
+import { placeOf, placePhrase } from "../../visits/places";
 import questionAbout from "../../visits/questions";
 import Thumbnail from "../people/Thumbnail";
 import Button from "../ui/Button";
@@ -32,7 +32,7 @@ export default function PhotoCheckModal({ photo, problems, visit, onAnswer }) {
   // It comes unbidden, so a tap that was meant for the shutter must not dismiss it.
   return (
     <Dialog
-      title={`Check the photo ${VIEWS[photo.view].phrase}`}
+      title={`Check the photo ${placePhrase(placeOf(photo))}`}
       buttons={buttons}
       onClose={() => onAnswer(photo)}
       onBackdrop={null}

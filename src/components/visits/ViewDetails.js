@@ -1,7 +1,6 @@
 import { Image } from "expo-image";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { shownChange } from "../../change/phrases";
-import { VIEWS } from "../../measure/named/views";
 import { shownReadings, titleOf } from "../../measure/readings";
 import { annotationsOf } from "../../overlay/annotations";
 import { fitBox } from "../../overlay/viewport";
@@ -9,6 +8,7 @@ import useLayoutSize from "../../state/useLayoutSize";
 import useSettings from "../../state/useSettings";
 import { colors, space, TARGET } from "../../theme";
 import { plainChanges } from "../../visits/followUp";
+import { placeOf, placePhrase } from "../../visits/places";
 import Verdict from "../change/Verdict";
 import NumberDisc from "../stage/NumberDisc";
 import Overlay from "../stage/Overlay";
@@ -29,7 +29,7 @@ function AnnotatedPhoto({ photo, annotations, decimals }) {
       {room > 0 && (
         <View style={{ width, height }}>
           <Image
-            accessibilityLabel={`Photo ${VIEWS[photo.view].phrase}`}
+            accessibilityLabel={`Photo ${placePhrase(placeOf(photo))}`}
             source={{ uri: photo.uri }}
             contentFit="contain"
             cachePolicy="none"
@@ -64,17 +64,17 @@ function MeasurementRow({ annotation: { measurement, number, color }, shown, dec
   );
 }
 
-/** The view of a review that is `shown`: its photo and angles, or the ways to fill it. */
+/** The place of a review that is `shown`: its photo and angles, or the ways to fill it. */
 export default function ViewDetails({ shown, pending, actions }) {
   const decimals = useSettings((settings) => settings.decimals);
-  const { view, photo, measurements, problems } = shown;
+  const { place, photo, measurements, problems } = shown;
 
   if (!photo?.uri) {
     const way = { size: "stacked", tone: "neutral" };
     return (
       <Card>
         <Text centered>
-          {photo ? "This photo’s file is missing." : `This visit has no photo ${VIEWS[view].phrase}.`}
+          {photo ? "This photo’s file is missing." : `This visit has no photo ${placePhrase(place)}.`}
         </Text>
         <ActionRow>
           <Button {...way} label="Take it" icon="camera" onPress={() => actions.take(shown)} />

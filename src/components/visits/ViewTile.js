@@ -1,12 +1,12 @@
 import { Image } from "expo-image";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { VIEWS } from "../../measure/named/views";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space, textScales } from "../../theme";
+import { isInRound, PLACES, placeTitle } from "../../visits/places";
+import TrialPicture from "../named/TrialPicture";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import StandingOutline from "./StandingOutline";
 
 function statusOf({ photo, progress, measurements, problems, unsure, asBefore }, pending) {
   if (!photo) return { words: progress === "skipped" ? "Skipped" : "Not taken" };
@@ -19,10 +19,10 @@ function statusOf({ photo, progress, measurements, problems, unsure, asBefore },
   return { words: "Measured", icon: "checkmark-circle", color: colors.success };
 }
 
-/** One view of a visit, small, with its state. */
-export default function ViewTile({ shown, pending, selected, onPress }) {
-  const twoAcross = useTextScale() > textScales.bar;
-  const { title } = VIEWS[shown.view];
+/** One place of a visit, small, with its state. Where a visit has few, they are `roomy`. */
+export default function ViewTile({ shown, pending, selected, roomy, onPress }) {
+  const twoAcross = useTextScale() > (isInRound(shown.place) ? textScales.bar : 1) || roomy;
+  const [title, trial] = [placeTitle(shown.place), PLACES[shown.place]];
   const { words, icon, color } = statusOf(shown, pending);
   return (
     <Touchable
@@ -41,7 +41,7 @@ export default function ViewTile({ shown, pending, selected, onPress }) {
               style={StyleSheet.absoluteFill}
             />
           ) : (
-            <StandingOutline faint view={shown.view} width="100%" height="100%" />
+            <TrialPicture trial={trial} view={trial.view} size={60} />
           )}
           {shown.photo && (
             <View style={styles.badge}>
@@ -65,7 +65,14 @@ const styles = StyleSheet.create({
   half: { width: "50%", maxWidth: scaled(140), paddingBottom: space.s },
   ring: { padding: 2, borderWidth: 2.5, borderColor: colors.clear, borderRadius: radius.tile + 2, marginBottom: 2 },
   selected: { borderColor: colors.action },
-  picture: { aspectRatio: 3 / 4, borderRadius: radius.field, overflow: "hidden", backgroundColor: colors.fill },
+  picture: {
+    aspectRatio: 3 / 4,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.field,
+    overflow: "hidden",
+    backgroundColor: colors.fill,
+  },
   badge: {
     position: "absolute",
     right: space.xs,

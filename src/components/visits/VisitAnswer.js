@@ -10,12 +10,12 @@ import Card from "../ui/Card";
 import Hint from "../ui/Hint";
 import Text from "../ui/Text";
 
-function whyNoAnswer({ visit, person, views, values, pending }) {
+function whyNoAnswer({ visit, person, places, values, pending }) {
   if (pending) return ["Measuring the photos", "The values follow in a moment."];
   if (isUndated(visit)) return ["No date yet", "These photos count once the visit has a date."];
   if (values.length === 0) return ["No values yet", "A photo counts once it is measured and its view is sure."];
   if (!person) return ["Whose visit is this?", "Assign it to a person to see whether they have changed."];
-  if (views.some(({ earlier }) => earlier))
+  if (places.some(({ earlier }) => earlier))
     return ["Nothing to compare", "The earlier visits hold none of these values."];
   return ["First visit", "These values are the baseline. A follow-up will show what has changed."];
 }

@@ -1,9 +1,10 @@
 import { StyleSheet, View } from "react-native";
-import { VIEWS } from "../../measure/named/views";
-import { colors, scaled, space, TARGET } from "../../theme";
+import { colors, scaled, space, TARGET, textScales } from "../../theme";
 import { awaitsAnalysis, problemsOf } from "../../visits/doubts";
-import { INSTRUCTIONS, photoOf, progressOf, VISIT_VIEWS } from "../../visits/plan";
+import { isInRound, placeInstruction, placeTitle } from "../../visits/places";
+import { photoOf, placesOf, progressOf } from "../../visits/plan";
 import Button from "../ui/Button";
+import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -17,33 +18,44 @@ const STEPS = {
   open: { words: "still to take", icon: "ellipse-outline", color: colors.mutedOnBlack },
 };
 
-function stateOf(visit, view) {
-  const photo = photoOf(visit, view);
-  if (!photo) return progressOf(visit, view);
+// As many dots as there is room for, and as many letters as fit one line.
+const MOST_DOTS = 4;
+const LONG = 36;
+
+function stateOf(visit, place) {
+  const photo = photoOf(visit, place);
+  if (!photo) return progressOf(visit, place);
   if (awaitsAnalysis(photo)) return "checking";
   return problemsOf({ photo, measurements: [] }).length > 0 ? "flawed" : "taken";
 }
 
 /** Over a visit's shutter: how to stand, how far the visit has come, and the ways on without a tap on the shutter. */
-export default function VisitControls({ visit, view, spoken, ready, busy, onHandsFree, onSkip, onReview }) {
-  const steps = VISIT_VIEWS.map((step) => [VIEWS[step].title, step === view ? "now" : stateOf(visit, step)]);
+export default function VisitControls({ visit, place, spoken, ready, busy, onHandsFree, onSkip, onReview }) {
+  const steps = placesOf(visit).map((step) => [placeTitle(step), step === place ? "now" : stateOf(visit, step)]);
+  const words = spoken ?? (place ? placeInstruction(place) : "Checking the photos");
   const small = { tone: "dark", size: "compact", style: styles.words };
   return (
     <View style={styles.controls}>
-      <Text aria-live={spoken ? undefined : "polite"} variant="subtitle" color={colors.white} centered>
-        {spoken ?? INSTRUCTIONS[view] ?? "Checking the photos"}
+      <Text
+        aria-live={spoken ? undefined : "polite"}
+        variant={words.length > LONG ? "label" : "subtitle"}
+        maxFontSizeMultiplier={textScales.bar}
+        color={colors.white}
+        centered
+      >
+        {words}
       </Text>
       <View style={styles.row}>
         {spoken ? (
           <Text variant="caption" color={colors.mutedOnBlack} style={styles.words}>
-            Hold still for the long beep. At each chime, make a quarter turn to your left.
+            Hold still for the long beep.{isInRound(place) && " At each chime, make a quarter turn to your left."}
           </Text>
         ) : (
           <Button
             {...small}
             style={styles.wider}
             label="Hands-free"
-            disabled={busy || !ready || !view}
+            disabled={busy || !ready || !place}
             onPress={onHandsFree}
           />
         )}
@@ -53,11 +65,15 @@ export default function VisitControls({ visit, view, spoken, ready, busy, onHand
           onPress={onReview}
           style={styles.steps}
         >
-          {steps.map(([title, state]) => (
-            <Icon key={title} size={18} name={STEPS[state].icon} color={STEPS[state].color} />
-          ))}
+          {steps.length > MOST_DOTS ? (
+            <Chip tone="raised" icon="checkmark-circle" label={`${visit.photos.length} of ${steps.length}`} />
+          ) : (
+            steps.map(([title, state]) => (
+              <Icon key={title} size={18} name={STEPS[state].icon} color={STEPS[state].color} />
+            ))
+          )}
         </Touchable>
-        {!spoken && <Button {...small} label="Skip" disabled={busy || !view} onPress={onSkip} />}
+        {!spoken && <Button {...small} label="Skip" disabled={busy || !place} onPress={onSkip} />}
       </View>
     </View>
   );

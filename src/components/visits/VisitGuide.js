@@ -1,9 +1,69 @@
 import { Image } from "expo-image";
-import { StyleSheet } from "react-native";
-import StandingOutline from "./StandingOutline";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import Svg, { G, Path } from "react-native-svg";
+import { bodyDrawing } from "../../diagram/bodyDrawing";
+import trialOutline from "../../diagram/trialOutline";
+import useSettings from "../../state/useSettings";
+import { colors, space } from "../../theme";
+import { isInRound, PLACES } from "../../visits/places";
+import Chip from "../ui/Chip";
 
-/** Over the preview: where to stand and, as a `ghost`, an earlier photo as a level phone would have seen it. */
-export default function VisitGuide({ size, view, ghost }) {
+// In the drawing's centimetres: a standing body of 170, with room above the head and below the feet.
+const STANDING_BOX = { x: -40, y: 0, width: 80, height: 170 };
+const [ABOVE, BELOW, BESIDE] = [28, 20, 5];
+// Someone who lies is just above the middle, where the lens is truest and the level's reading does not cover them.
+const COUCH_BELOW_MIDDLE = 6;
+
+const HOLDING = {
+  lying: "Keep the phone upright and as low as the body. Step back until all of it fits.",
+  sitting: "Hold the phone as low as the chest.",
+};
+
+function viewBoxOf({ x, y, width, height }, position) {
+  const floor = y + height;
+  const tall = Math.max(height, STANDING_BOX.height);
+  const [top, span] =
+    position === "lying"
+      ? [floor - COUCH_BELOW_MIDDLE - height, 2 * height]
+      : [floor - tall - ABOVE, tall + ABOVE + BELOW];
+  return [x - BESIDE, top, width + 2 * BESIDE, span].join(" ");
+}
+
+/** Where to stand, sit or lie for a place, as the saved photo will show it. */
+function Outline({ place, size, faint }) {
+  const { path, fine, tested, box } = useMemo(() => {
+    if (isInRound(place)) {
+      const { outline, hair, arm } = bodyDrawing(place);
+      return { path: outline, fine: hair + (arm ?? ""), box: STANDING_BOX };
+    }
+    const outline = trialOutline(PLACES[place], PLACES[place].view);
+    return { ...outline, fine: outline.hair + outline.supports };
+  }, [place]);
+  return (
+    <Svg
+      aria-hidden
+      testID={`outline-${place}`}
+      {...size}
+      viewBox={viewBoxOf(box, PLACES[place].position)}
+      style={StyleSheet.absoluteFill}
+    >
+      <G fill="none" strokeLinejoin="round" opacity={faint ? 0.5 : 1}>
+        {tested ? <Path d={tested} fill={colors.action} fillOpacity={0.25} /> : null}
+        <Path d={path} stroke={colors.action} strokeOpacity={0.2} strokeWidth={4} />
+        <Path d={path} stroke={colors.action} strokeOpacity={0.8} strokeWidth={1.8} />
+        <Path d={path} stroke={colors.white} strokeWidth={0.7} />
+        <Path d={fine} stroke={colors.white} strokeOpacity={0.6} strokeWidth={0.4} />
+      </G>
+    </Svg>
+  );
+}
+
+/** Over the preview: a place's outline and, as a `ghost`, an earlier photo as a level phone would have seen it. */
+export default function VisitGuide({ size, place, ghost }) {
+  // The viewfinder mirrors all this for the front camera, and words must be turned back.
+  const mirrored = useSettings(({ cameraFacing }) => cameraFacing === "front");
+  const holding = HOLDING[PLACES[place].position];
   return (
     <>
       {ghost && (
@@ -17,7 +77,17 @@ export default function VisitGuide({ size, view, ghost }) {
           style={[StyleSheet.absoluteFill, { opacity: 0.4, transform: [{ rotate: `${ghost.levelDeg ?? 0}deg` }] }]}
         />
       )}
-      <StandingOutline {...size} view={view} faint={Boolean(ghost)} />
+      <Outline place={place} size={size} faint={Boolean(ghost)} />
+      {holding && (
+        <View style={[styles.holding, mirrored && styles.mirrored]}>
+          <Chip icon="phone-portrait-outline" label={holding} />
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  holding: { position: "absolute", left: space.s, right: space.s, top: space.s, alignItems: "center" },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -5,11 +5,10 @@ import useSettings from "../../state/useSettings";
 import useMeasuring from "../../state/visits/useMeasuring";
 import useReviewActions from "../../state/visits/useReviewActions";
 import { formatTaken } from "../../utils/dates";
-import { isUndated, openViews } from "../../visits/plan";
+import { isUndated, isUnfinished } from "../../visits/plan";
 import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
 import ChangeRow from "../change/ChangeRow";
 import DateModal from "../library/DateModal";
-import PersonPickerModal from "../people/PersonPickerModal";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -19,13 +18,14 @@ import ViewDetails from "./ViewDetails";
 import ViewTile from "./ViewTile";
 import VisitAnswer from "./VisitAnswer";
 import VisitTasks, { tasksOf } from "./VisitTasks";
+import WhoModal from "./WhoModal";
 
 /** A visit as `readReview` gives it: whether the person has changed, what is left to check, the photos, the values. */
-export default function VisitReview({ visit, person, views, measured }) {
+export default function VisitReview({ visit, person, places, measured }) {
   const decimals = useSettings((settings) => settings.decimals);
   const isMeasuring = useMeasuring(visit);
   const actions = useReviewActions({ visit });
-  const [chosenView, setChosenView] = useState(null);
+  const [chosenPlace, setChosenPlace] = useState(null);
   const [pickingPerson, setPickingPerson] = useState(false);
   const [changingDate, setChangingDate] = useState(false);
 
@@ -33,14 +33,14 @@ export default function VisitReview({ visit, person, views, measured }) {
   const values = useMemo(() => history.map((own) => latestChanges(own, decimals)), [history, decimals]);
   const firsts = values.filter(({ sincePrevious }) => !sincePrevious).map(({ value }) => value);
 
-  const settled = views.filter(({ photo }) => !isMeasuring(photo));
-  const pending = settled.length < views.length;
+  const settled = places.filter(({ photo }) => !isMeasuring(photo));
+  const pending = settled.length < places.length;
   const tasks = tasksOf(
-    { visit, views: settled, values: pending ? [] : values },
+    { visit, places: settled, values: pending ? [] : values },
     { ...actions, setDate: () => setChangingDate(true) },
   );
-  const shown = views.find(({ view }) => view === chosenView);
-  const unfinished = !visit.finishedAt && openViews(visit).length > 0;
+  const shown = places.find(({ place }) => place === chosenPlace);
+  const unfinished = isUnfinished(visit);
   const date = formatTaken({ capturedAt: visit.startedAt, undated: isUndated(visit) });
 
   return (
@@ -61,20 +61,21 @@ export default function VisitReview({ visit, person, views, measured }) {
       }
     >
       <VisitAnswer
-        {...{ visit, person, views, values, pending }}
+        {...{ visit, person, places, values, pending }}
         hasTasks={tasks.length > 0}
         onAssign={() => setPickingPerson(true)}
       />
       <VisitTasks tasks={tasks} />
       {!pending && <AnalyzeAgainCard history={history} />}
-      <View role="group" aria-label="Views" style={styles.tiles}>
-        {views.map((one) => (
+      <View role="group" aria-label="Photos" style={styles.tiles}>
+        {places.map((one) => (
           <ViewTile
-            key={one.view}
+            key={one.place}
             shown={one}
             pending={isMeasuring(one.photo)}
+            roomy={places.length < 3}
             selected={one === shown}
-            onPress={() => setChosenView(one === shown ? null : one.view)}
+            onPress={() => setChosenPlace(one === shown ? null : one.place)}
           />
         ))}
       </View>
@@ -83,7 +84,7 @@ export default function VisitReview({ visit, person, views, measured }) {
         <Card
           rows
           title={firsts.length < values.length ? "Measured for the first time" : "This visit’s values"}
-          footer="Opposite views give one value between them."
+          footer="Opposite places give one value between them."
         >
           {firsts.map((value) => (
             <ChangeRow key={value.key} value={value} />
@@ -91,29 +92,33 @@ export default function VisitReview({ visit, person, views, measured }) {
         </Card>
       )}
       <Card rows>
+        {history.some((own) => own.length > 1) && (
+          <Row icon="trending-up" title="Charts" subtitle="Every value over time" onPress={actions.openPerson} />
+        )}
         <Row icon="create" title={visit.note ? "Note" : "Add note"} subtitle={visit.note} onPress={actions.editNote} />
+        <Row icon="add-circle" title="Add a test" onPress={actions.changeTests} />
         <Row icon="calendar" title="Change date" subtitle={date} onPress={() => setChangingDate(true)} />
         {person && <Row icon="person" title="Person" subtitle={person.name} onPress={() => setPickingPerson(true)} />}
         {unfinished && (
-          <Row icon="flag" title="Finish visit" subtitle="Skips the views that are left" onPress={actions.finish} />
+          <Row icon="flag" title="Finish visit" subtitle="Skips the photos that are left" onPress={actions.finish} />
         )}
       </Card>
       <Button label="Delete visit" tone="plainDanger" onPress={actions.remove} />
       {changingDate && (
         <DateModal ofVisit value={visit.startedAt} save={actions.changeDate} onClose={() => setChangingDate(false)} />
       )}
-      <PersonPickerModal
-        visible={pickingPerson}
-        canCreate
-        title="Whose visit is this?"
-        noneLabel={person ? "Nobody" : undefined}
-        selectedId={person?.id}
-        onClose={() => setPickingPerson(false)}
-        onChoose={(choice) => {
-          setPickingPerson(false);
-          actions.assign(choice);
-        }}
-      />
+      {pickingPerson && (
+        <WhoModal
+          title="Whose visit is this?"
+          noneLabel={person ? "Nobody" : undefined}
+          selectedId={person?.id}
+          onClose={() => setPickingPerson(false)}
+          onChoose={(choice) => {
+            setPickingPerson(false);
+            actions.assign(choice);
+          }}
+        />
+      )}
     </Page>
   );
 }

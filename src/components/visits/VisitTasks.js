@@ -1,11 +1,11 @@
 import { groups } from "d3-array";
 import { StyleSheet, View } from "react-native";
 import { promptsOf } from "../../measure/named/catalog";
-import { VIEWS } from "../../measure/named/views";
 import { titleOf } from "../../measure/readings";
 import { useHugeText } from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
 import counted from "../../utils/counted";
+import { placeOf, placeTitle } from "../../visits/places";
 import { isUndated } from "../../visits/plan";
 import questionAbout from "../../visits/questions";
 import Thumbnail from "../people/Thumbnail";
@@ -18,16 +18,16 @@ const RETAKES = { front: "Retake front", right: "Retake right side", back: "Reta
 const DISAGREEMENTS = { frontal: "Front and back disagree", sagittal: "The two sides disagree" };
 
 const listed = (words) => [...new Set(words)].join(", ");
-const titlesOf = (views) => listed(views.map(({ view }) => VIEWS[view].title));
+const titlesOf = (places) => listed(places.map(({ place }) => placeTitle(place)));
 
 // A task is `{ key, title, text, buttons }`, with a `photo` or an `icon`.
 
-function problemTasks({ visit, views }, actions) {
-  const asked = views
+function problemTasks({ visit, places }, actions) {
+  const asked = places
     .filter(({ problems }) => problems.length > 0)
     .map((one) => ({ one, ...questionAbout(one, visit) }));
   // A detector that cannot run fails on every photo alike, and one press tries them all.
-  const keyOf = ({ one, text, answers }) => (answers[0].action === "analyze" ? text : one.view);
+  const keyOf = ({ one, text, answers }) => (answers[0].action === "analyze" ? text : one.place);
   return groups(asked, keyOf).map(([key, alike]) => {
     const [{ one, text, answers }] = alike;
     const buttons = answers
@@ -40,9 +40,9 @@ function problemTasks({ visit, views }, actions) {
   });
 }
 
-const placingTasks = ({ views }, actions) =>
-  views.flatMap((one) => {
-    const { view, photo, problems, unsure, asBefore } = one;
+const placingTasks = ({ places }, actions) =>
+  places.flatMap((one) => {
+    const { place, photo, problems, unsure, asBefore } = one;
     if (problems.length > 0 || unsure.length + asBefore.length === 0) return [];
     const points = new Set(unsure.map((measurement) => promptsOf(measurement)[measurement.askIndex].label));
     const text = [
@@ -50,18 +50,21 @@ const placingTasks = ({ views }, actions) =>
         `Detection is unsure of ${counted(points.size, "point")} (${listed(points)}), needed for ${listed(unsure.map(titleOf))}.`,
       asBefore.length > 0 && `Still to place, as last time: ${listed(asBefore.map(titleOf))}.`,
     ];
-    const buttons = [{ label: "Place points", onPress: () => actions.place(one, [...unsure, ...asBefore]) }];
-    return { key: `place ${view}`, photo, title: VIEWS[view].title, text: text.filter(Boolean).join(" "), buttons };
+    const buttons = [{ label: "Place points", onPress: () => actions.placePoints(one, [...unsure, ...asBefore]) }];
+    return { key: `points ${place}`, photo, title: placeTitle(place), text: text.filter(Boolean).join(" "), buttons };
   });
 
 function disagreementTasks({ values }, actions) {
   const disputed = values.map(({ value }) => value).filter(({ disagree }) => disagree);
-  return groups(disputed, ({ plane }) => plane).map(([plane, own]) => ({
-    key: plane,
+  return groups(disputed, ({ test, plane }) => `${test} ${plane}`).map(([key, own]) => ({
+    key,
     icon: "git-compare",
-    title: DISAGREEMENTS[plane],
+    title: DISAGREEMENTS[own[0].plane],
     text: `That widens the ± of: ${listed(own.map(({ title }) => title))}. Retake the view in which the person had moved or turned.`,
-    buttons: own[0].sources.map(({ photo }) => ({ label: RETAKES[photo.view], onPress: () => actions.take(photo) })),
+    buttons: own[0].sources.map(({ photo }) => ({
+      label: RETAKES[photo.view],
+      onPress: () => actions.take({ place: placeOf(photo) }),
+    })),
   }));
 }
 

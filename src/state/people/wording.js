@@ -1,7 +1,6 @@
 import { colors } from "../../theme";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
-import { isOnDayOf, openViews } from "../../visits/plan";
 
 const countsOf = (pairs) => pairs.filter(([count]) => count > 0).map(([count, noun]) => counted(count, noun));
 
@@ -15,12 +14,6 @@ export function personSummary({ visitCount, photoCount, videoCount, lastRecordAt
     [videoCount, "video"],
   ]);
   return [...counts, lastRecordAt && formatDate(lastRecordAt)].filter(Boolean).join(" · ") || "No records yet";
-}
-
-export function nextVisitLabel([latest]) {
-  if (!latest) return "Start visit";
-  const underWay = !latest.finishedAt && openViews(latest).length > 0 && isOnDayOf(latest, new Date());
-  return underWay ? "Resume visit" : "Start follow-up";
 }
 
 export const namesakeQuestion = (namesake) => ({

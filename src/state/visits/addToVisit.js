@@ -2,6 +2,7 @@ import { formatDate, formatTaken } from "../../utils/dates";
 import analyzeView from "../../visits/analyzeView";
 import { awaitingAnalysis, doubtText, gravityOf, problemsOf } from "../../visits/doubts";
 import { hasHandWork } from "../../visits/followUp";
+import { isInRound, movedTo, placeOf } from "../../visits/places";
 import { isOnDayOf, isUndated, newVisit, photoOf } from "../../visits/plan";
 
 function dayQuestion(visit, photo) {
@@ -53,24 +54,26 @@ async function mayTake({ storage, dialogs }, visit, photo) {
   });
 }
 
-/** Sets a photo beside the one that it would replace: the `view` that it fits, its `problems`, and whether it `isWorse`. */
-async function tryOut({ storage, stores }, { id }, view, photo) {
+/** Sets a photo beside the one that it would replace: the `place` that it fits, its `problems`, and whether it `isWorse`. */
+async function tryOut({ storage, stores }, { id }, place, photo) {
   // This also waits for the visit's other photos to be measured.
   const detection = await stores.analysis.getState().detect(photo);
   const taken = await storage.visits.withMeasurements((await storage.visits.get(id))?.photos ?? []);
-  const holding = (wanted) => taken.find((one) => one.photo.view === wanted);
-  const old = holding(view);
-  const candidate = { photo: { ...photo, view, analysis: awaitingAnalysis(view) }, measurements: [] };
-  const trial = analyzeView(detection, candidate, { others: taken.filter((one) => one !== old) });
-  if (!old || !holding(trial.view)) return { detection, view: old ? trial.view : view };
+  const holding = (wanted) => taken.find((one) => placeOf(one.photo) === wanted);
+  const old = holding(place);
+  const candidate = { ...photo, ...movedTo(photo, place), analysis: awaitingAnalysis(place) };
+  const others = taken.filter((one) => one !== old);
+  const tried = analyzeView(detection, { photo: candidate, measurements: [] }, { others });
+  const shown = isInRound(place) ? tried.view : place;
+  if (!old || !holding(shown)) return { detection, place: old ? shown : place };
 
   const own = await storage.measurements.forMedia(photo.id);
   const problems =
-    trial.view !== view
-      ? [{ code: "otherView", seen: trial.view }]
-      : problemsOf({ photo: trial, measurements: [...own, ...trial.measurements] });
+    shown !== place
+      ? [{ code: "otherView", seen: tried.view }]
+      : problemsOf({ photo: tried, measurements: [...own, ...tried.measurements] });
   const oldGravity = old.photo.uri ? gravityOf(problemsOf(old)) : Infinity;
-  return { detection, view, old, problems, isWorse: gravityOf(problems) > oldGravity };
+  return { detection, place, old, problems, isWorse: gravityOf(problems) > oldGravity };
 }
 
 /** Only a photo of today's visit, stored today and never worked on, goes without a question. */
@@ -83,16 +86,16 @@ async function deleteReplaced(storage, old, photo) {
 }
 
 /**
- * Puts a stored photo in a view of a visit, asking where that would change a date or cost a photo. Its `source` is
+ * Puts a stored photo in a place of a visit, asking where that would change a date or cost a photo. Its `source` is
  * "camera", "handsFree", "import" or "library". Gives the `visitId` that it joined and the promise that it is
- * `analyzed`; or, if it stayed out, any `problems` that it had and whether the view is to be taken `again`.
+ * `analyzed`; or, if it stayed out, any `problems` that it had and whether the place is to be taken `again`.
  */
-export default async function addToVisit(app, { visit, view, photo, source }) {
+export default async function addToVisit(app, { visit, place, photo, source }) {
   const { storage, stores } = app;
   const dialogs = stores.dialogs.getState().actions;
   const { ask } = dialogs;
   const { analyze } = stores.analysis.getState();
-  if (visit.id && photo.visitId === visit.id) return { visitId: visit.id, analyzed: analyze(photo, { view }) };
+  if (visit.id && photo.visitId === visit.id) return { visitId: visit.id, analyzed: analyze(photo, { place }) };
   if (!(await mayTake({ storage, dialogs }, visit, photo))) return { again: true };
 
   async function leaveOut({ unwanted, ...outcome }) {
@@ -106,24 +109,26 @@ export default async function addToVisit(app, { visit, view, photo, source }) {
   const daysDiffer = visit.id && !photo.undated && !couldDateVisit && !isOnDayOf(visit, photo.capturedAt);
   const day = daysDiffer ? await ask(dayQuestion(visit, photo)) : "visit";
   if (!day) return leaveOut({ again: true });
-  const joining = day === "both" ? newVisit(visit.personId) : visit;
+  const joining = day === "both" ? newVisit(visit.personId, visit.plan) : visit;
 
   // The camera shows by itself that it is at work.
   const words = {
     busy: !photo.camera || source === "library" ? "Checking the photo" : null,
     failure: "Could not check the photo",
   };
-  const trial = photoOf(joining, view) ? await dialogs.run(words, () => tryOut(app, joining, view, photo)) : { view };
-  if (!trial) return leaveOut({ again: true });
-  const { old, problems, detection } = trial;
-  if (trial.isWorse) {
+  const tried = photoOf(joining, place)
+    ? await dialogs.run(words, () => tryOut(app, joining, place, photo))
+    : { place };
+  if (!tried) return leaveOut({ again: true });
+  const { old, problems, detection } = tried;
+  if (tried.isWorse) {
     const wanted = source === "handsFree" ? "again" : await ask(worseQuestion(problems, source));
     if (wanted !== "new") return leaveOut({ unwanted: Boolean(wanted), problems, again: wanted !== "earlier" });
   }
   const fate = old && (source !== "library" && isSpare(visit, old) ? "delete" : await ask(replaceQuestion(old)));
   if (old && !fate) return leaveOut({ again: true });
 
-  const visitId = await storage.visits.place(joining, photo.id, trial.view, { datesVisit: day === "photo" });
+  const visitId = await storage.visits.place(joining, photo.id, tried.place, { datesVisit: day === "photo" });
   if (fate === "delete") await deleteReplaced(storage, old.photo, photo);
   return { visitId, analyzed: analyze(photo, { detection }) };
 }

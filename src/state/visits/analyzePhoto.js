@@ -1,7 +1,8 @@
 import detect from "../../pose/detect";
 import analyzeView from "../../visits/analyzeView";
-import { awaitsAnalysis, doubtsOf, isAboutView, withViewConfirmed } from "../../visits/doubts";
-import judgeView from "../../visits/judgeView";
+import { awaitsAnalysis, doubtsOf, isAboutView } from "../../visits/doubts";
+import { judgeView } from "../../visits/judgePhoto";
+import { placeOf } from "../../visits/places";
 import { readEarlier } from "./readVisit";
 
 const MISSING = { outcome: "failed", landmarks: [], cause: "The photo’s file is missing." };
@@ -20,27 +21,26 @@ function isMisjudged({ photo }, others) {
   const { seen, viewConfirmed, measuredAs } = photo.analysis ?? {};
   if (awaitsAnalysis(photo)) return Boolean(measuredAs);
   if (!seen || viewConfirmed) return false;
-  const { view, doubt } = judgeView(photo.view, seen, others);
+  const { view, doubt } = judgeView(placeOf(photo), seen, others);
   return view !== photo.view || doubt?.code !== doubtsOf(photo).find(isAboutView)?.code;
 }
 
-async function measure({ storage, pose }, photoId, { view, detection }) {
+async function measure({ storage, pose }, photoId, { place, detection }) {
   const stored = await storage.media.get(photoId);
   if (!stored?.visitId) return null;
   detection ??= await detectInFull(pose, stored);
   // The visit may have been deleted, assigned or dated meanwhile.
   const visit = await storage.visits.get(stored.visitId);
   const { earlier } = await readEarlier(storage, visit ?? {});
-  const views = await storage.visits.saveAnalysis(photoId, ({ photo, measurements }, others) => {
-    const told = view ? { ...photo, view, analysis: withViewConfirmed(photo, view) } : photo;
-    return analyzeView(detection, { photo: told, measurements }, { others, earlier });
-  });
+  const views = await storage.visits.saveAnalysis(photoId, (own, others) =>
+    analyzeView(detection, own, { others, earlier, place }),
+  );
   return views && { detection, views };
 }
 
 /**
  * Detects the pose on a visit's photo, and stores its view, analysis and measurements. Hand-placed points stay. Other
- * photos of the visit whose view it settles or puts in doubt are measured again. `view` is the user's word on what it
+ * photos of the visit whose view it settles or puts in doubt are measured again. `place` is the user's word on what it
  * shows, and a `detection` of it spares making one. Gives the detection, or null for a photo that is in no visit.
  */
 export default async function analyzePhoto(services, photoId, options = {}) {

@@ -133,16 +133,17 @@ test("the same side shown twice gives one value, and the missing side is asked f
 
   const [flawed] = camera.state().flawed;
   await camera.answer(flawed.photo, questionAbout(flawed, camera.state().visit).answers[0]);
-  expect(camera.state().view).toBe("left");
+  expect(camera.state().place).toBe("left");
   await camera.take("left");
-  expect(camera.state()).toMatchObject({ view: null, flawed: [], checking: 0 });
+  expect(camera.state()).toMatchObject({ place: null, flawed: [], checking: 0 });
   expect((await app.review(camera.id())).states).toBe(ALL_MEASURED);
 });
 
 test.each([
   ["cutOff", { y: 0.9 }],
   ["small", { scale: 0.15 }],
-  ["notUpright", { turnDeg: 90, scale: 0.6 }],
+  ["notUpright", { turnDeg: 50, scale: 0.6 }],
+  ["otherTest", { turnDeg: 90, scale: 0.6 }],
 ])("a photo that is %s is brought up at the camera, and not again once it is kept", async (code, scene) => {
   const camera = await app.open();
   await camera.take({ view: "front", ...scene });
@@ -151,7 +152,7 @@ test.each([
 
   await camera.answer(flawed.photo, questionAbout(flawed, camera.state().visit).answers.at(-1));
   await app.stores.analysis.getState().analyze(flawed.photo);
-  expect(camera.state()).toMatchObject({ view: "right", flawed: [] });
+  expect(camera.state()).toMatchObject({ place: "right", flawed: [] });
   expect(await beforeSharing(camera.id())).toEqual([]);
 });
 
@@ -237,7 +238,7 @@ describe("a follow-up", () => {
     setDay(15);
     await app.visit(maya, "back");
     setDay(22);
-    const lookedBackTo = async (id) => (await app.review(id)).views.map(({ earlier }) => earlier?.photo.visitId);
+    const lookedBackTo = async (id) => (await app.review(id)).places.map(({ earlier }) => earlier?.photo.visitId);
     expect(await lookedBackTo(await app.visit(maya, "front"))).toEqual([second, first, undefined, undefined]);
     expect(await lookedBackTo(second)).toEqual([first, first, undefined, undefined]);
   });

@@ -34,13 +34,13 @@ export default function createAnalysisStore({ device, storage }) {
       analyze: (photo, options) => inTurn(photo, () => analyze(photo, options)),
 
       /** Stores one of the answers of `questionAbout` that need no other screen. */
-      answer: (photo, { action, codes, view }) =>
-        action === "accept" ? storage.visits.acceptDoubts(photo.id, codes) : get().analyze(photo, { view }),
+      answer: (photo, { action, codes, place }) =>
+        action === "accept" ? storage.visits.acceptDoubts(photo.id, codes) : get().analyze(photo, { place }),
 
       /** Only detects, for a photo that is not in its visit yet. */
       detect: (photo) => inTurn(photo, () => detectInFull(device.pose, photo)),
 
-      /** Measures those of a visit's photos that a restart or a change of view left unmeasured. */
+      /** Measures those of a visit's photos that a restart or a change of place left unmeasured. */
       catchUp: ({ photos }) =>
         Promise.all(
           photos.map(async (photo) => {

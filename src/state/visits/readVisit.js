@@ -1,6 +1,7 @@
 import { problemsOf } from "../../visits/doubts";
 import { earlierViews, stillToPlace } from "../../visits/followUp";
-import { progressOf, VISIT_VIEWS } from "../../visits/plan";
+import { placeOf } from "../../visits/places";
+import { placesOf, progressOf } from "../../visits/plan";
 
 /** All that a visit's person has `measured`, and what the visit looks back to: `earlier`, as `earlierViews` gives it. */
 export async function readEarlier(storage, visit, { uris = false } = {}) {
@@ -11,7 +12,7 @@ export async function readEarlier(storage, visit, { uris = false } = {}) {
   return { measured, earlier };
 }
 
-/** A visit as its review shows it: its `person`, its four `views`, and all that it is `measured` among. Null once deleted. */
+/** A visit as its review shows it: its `person`, its `places`, and all that it is `measured` among. Null once deleted. */
 export async function readReview(storage, visitId) {
   const visit = await storage.visits.get(visitId);
   if (!visit) return null;
@@ -19,16 +20,16 @@ export async function readReview(storage, visitId) {
   const taken = await storage.visits.withMeasurements(visit.photos);
   const own = taken.flatMap(({ photo, measurements }) => measurements.map((measurement) => ({ measurement, photo })));
 
-  const views = VISIT_VIEWS.map((view) => {
-    const current = taken.find(({ photo }) => photo.view === view);
+  const places = placesOf(visit).map((place) => {
+    const current = taken.find(({ photo }) => placeOf(photo) === place);
     const details = current
       ? { ...current, problems: problemsOf(current), ...stillToPlace(earlier, current) }
       : { photo: null, measurements: [], problems: [], unsure: [], asBefore: [] };
-    return { view, progress: progressOf(visit, view), earlier: earlier[view], ...details };
+    return { place, progress: progressOf(visit, place), earlier: earlier[place], ...details };
   });
   return {
     visit,
-    views,
+    places,
     person: visit.personId && (await storage.people.get(visit.personId)),
     measured: visit.personId ? measured : own,
   };

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useStore } from "zustand";
 import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import { useApp } from "../AppContext";
@@ -8,8 +8,8 @@ import useDialogs from "../useDialogs";
 import createVisitStore from "./createVisitStore";
 import runHandsFree from "./runHandsFree";
 
-/** The guided visit's state and what its buttons do. Once the last view is taken and checked, it leads to the review. */
-export default function useGuidedVisit(camera, { visitId, personId, view: onlyView } = {}) {
+/** The guided visit's state and what its buttons do. Once the last photo is checked, it leads to the review. */
+export default function useGuidedVisit(camera, { visitId, personId, plan, place: only, handsFree } = {}) {
   const { device, storage, stores } = useApp();
   const dialogs = useDialogs();
   const navigation = useNavigation();
@@ -18,14 +18,16 @@ export default function useGuidedVisit(camera, { visitId, personId, view: onlyVi
   // What hands-free said last, for as long as it runs.
   const [spoken, setSpoken] = useState(null);
   const [busy, setBusy] = useState(false);
-  const { visit, view, facing, checking, flawed, open, fill, skip, answer } = useStore(session);
-  const isOver = Boolean(visit) && !view && checking === 0 && flawed.length === 0 && !busy;
+  const { visit, place, lastPlace, checking, flawed, open, fill, skip, answer } = useStore(session);
+  const ready = useStore(camera, ({ status }) => status === "ready");
+  const startsAlone = useRef(handsFree);
+  const isOver = Boolean(visit) && !place && checking === 0 && flawed.length === 0 && !busy;
 
   useEffect(() => {
     dialogs
-      .run({ failure: "Could not open the visit" }, () => open({ visitId, personId, view: onlyView }))
+      .run({ failure: "Could not open the visit" }, () => open({ visitId, personId, plan, place: only }))
       .then((opened) => opened || navigation.goBack());
-  }, [dialogs, navigation, open, visitId, personId, onlyView]);
+  }, [dialogs, navigation, open, visitId, personId, plan, only]);
 
   // Goes back to the review that asked for a retake, or else takes this screen's place.
   const review = () => navigation.popTo("VisitReview", { visitId: visit.id });
@@ -52,20 +54,25 @@ export default function useGuidedVisit(camera, { visitId, personId, view: onlyVi
     device.speech.say(words);
   }
 
+  const startHandsFree = action("Could not save the photo", (signal) => {
+    signal.addEventListener("abort", device.speech.stop);
+    return runHandsFree({ camera, session, shoot, say, sounds: device.sounds, signal }).finally(() => setSpoken(null));
+  });
+
+  useEffect(() => {
+    if (!startsAlone.current || !ready || !place) return;
+    startsAlone.current = false;
+    startHandsFree();
+  });
+
   return {
-    ...{ visit, view, facing, busy, spoken, review },
+    ...{ visit, place, lastPlace, ready, busy, spoken, review, startHandsFree },
     question: busy ? null : flawed[0],
     answer: (photo, reply) => action("Could not save the answer", () => answer(photo, reply))(),
     shoot: action("Could not save the photo", () => fill(shoot, "camera")),
     importPhoto: action("Could not import", () =>
       fill((fields) => importMedia({ fields, photosOnly: true, open: false }), "import"),
     ),
-    skip: action("Could not skip this view", skip),
-    startHandsFree: action("Could not save the photo", (signal) => {
-      signal.addEventListener("abort", device.speech.stop);
-      return runHandsFree({ camera, session, shoot, say, sounds: device.sounds, signal }).finally(() =>
-        setSpoken(null),
-      );
-    }),
+    skip: action("Could not skip this photo", skip),
   };
 }

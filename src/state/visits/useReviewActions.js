@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { VIEWS } from "../../measure/named/views";
 import { colors } from "../../theme";
-import { openViews, VISIT_VIEWS } from "../../visits/plan";
+import { PLACES, placeTitle, ROUND, seenFrom } from "../../visits/places";
+import { openPlaces } from "../../visits/plan";
 import { useApp } from "../AppContext";
 import useImport from "../library/useImport";
 import { noteOption } from "../textOptions";
 import useDialogs from "../useDialogs";
 import addToVisit from "./addToVisit";
 
-/** What the buttons of a visit's review do. Most take one of its `views`, as `readReview` gives them. */
+/** What the buttons of a visit's review do. Most take one of its `places`, as `readReview` gives them. */
 export default function useReviewActions({ visit }) {
   const { storage, stores } = useApp();
   const dialogs = useDialogs();
@@ -19,8 +20,8 @@ export default function useReviewActions({ visit }) {
   const attempt = (failure, task) => dialogs.run({ failure }, task);
 
   const adjust = ({ photo }, measurementId) => navigation.navigate("Measure", { mediaId: photo.id, measurementId });
-  const take = ({ view }) => navigation.navigate("Visit", { visitId, view });
-  const chooseFromLibrary = ({ view }) => navigation.navigate("VisitPhotoPicker", { visitId, view });
+  const take = ({ place }) => navigation.navigate("Visit", { visitId, place });
+  const chooseFromLibrary = ({ place }) => navigation.navigate("VisitPhotoPicker", { visitId, place });
 
   function answer(one, reply) {
     if (reply.action === "retake") return take(one);
@@ -28,24 +29,23 @@ export default function useReviewActions({ visit }) {
     return attempt("Could not measure the photo", () => analysis.answer(one.photo, reply));
   }
 
-  const importPhoto = ({ view }) =>
+  const importPhoto = ({ place }) =>
     attempt("Could not add the photo", async () => {
-      const photo = await importMedia({ fields: { personId: visit.personId, view }, photosOnly: true, open: false });
-      const added = photo && (await addToVisit({ storage, stores }, { visit, view, photo, source: "import" }));
+      const fields = { personId: visit.personId, view: PLACES[place].view };
+      const photo = await importMedia({ fields, photosOnly: true, open: false });
+      const added = photo && (await addToVisit({ storage, stores }, { visit, place, photo, source: "import" }));
       if (!added?.visitId) return;
       navigation.setParams({ visitId: added.visitId });
       await added.analyzed;
     });
 
   async function correctView(one) {
-    const view = await dialogs.choose({
-      title: "Which view is this?",
-      options: VISIT_VIEWS.map((value) => {
-        const { title, facing } = VIEWS[value];
-        return { icon: "body", title, subtitle: facing, value, selected: value === one.view };
-      }),
+    const options = ROUND.flatMap((view) => {
+      const [{ title, facing }, value] = [VIEWS[view], seenFrom(one.place, view)];
+      return value ? { icon: "body", title, subtitle: facing, value, selected: value === one.place } : [];
     });
-    if (view) await answer(one, { action: "confirm", view });
+    const place = await dialogs.choose({ title: "Which view is this?", options });
+    if (place) await answer(one, { action: "confirm", place });
   }
 
   const takeOut = ({ photo }) =>
@@ -58,14 +58,16 @@ export default function useReviewActions({ visit }) {
   return {
     ...{ adjust, take, importPhoto, chooseFromLibrary, answer },
     analyze: (one) => answer(one, { action: "analyze" }),
-    place: ({ photo }, place) => navigation.navigate("Measure", { mediaId: photo.id, place }),
+    placePoints: ({ photo }, place) => navigation.navigate("Measure", { mediaId: photo.id, place }),
     openReport: () => navigation.navigate("VisitReport", { visitId }),
     resume: () => navigation.navigate("Visit", { visitId }),
-    finish: () => attempt("Could not finish the visit", () => storage.visits.skip(visitId, openViews(visit))),
+    changeTests: () => navigation.navigate("NewVisit", { visitId }),
+    openPerson: () => navigation.navigate("Person", { personId: visit.personId }, { pop: true }),
+    finish: () => attempt("Could not finish the visit", () => storage.visits.skip(visitId, openPlaces(visit))),
 
     async openMenu(one) {
       const action = await dialogs.choose({
-        title: VIEWS[one.view].title,
+        title: placeTitle(one.place),
         options: [
           { icon: "images", title: "Import another photo", value: importPhoto },
           { icon: "albums", title: "Use a Library photo", value: chooseFromLibrary },

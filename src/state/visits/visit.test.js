@@ -37,7 +37,7 @@ describe("a visit is one day", () => {
     const first = await app.visit(maya, "front", head(30));
     setDay(22);
     app.answers = ["Start a new visit"];
-    const camera = await app.open({ visitId: first, view: "right" });
+    const camera = await app.open({ visitId: first, place: "right" });
     await camera.take("front", head(4));
 
     expect((await storage.visits.list()).map(daysOf)).toEqual([
@@ -52,13 +52,13 @@ describe("a visit is one day", () => {
   test("an unfinished visit is resumed unasked on its own day only", async () => {
     const camera = await app.open({ personId: maya });
     await camera.take("front");
-    expect((await app.open({ personId: maya })).state()).toMatchObject({ view: "right", visit: { id: camera.id() } });
+    expect((await app.open({ personId: maya })).state()).toMatchObject({ place: "right", visit: { id: camera.id() } });
     expect(app.asked).toEqual([]);
 
     setDay(22);
     expect(await app.open({ visitId: camera.id() })).toBeNull();
     app.answers = ["Start a new visit"];
-    expect((await app.open({ personId: maya })).state()).toMatchObject({ view: "front", visit: { personId: maya } });
+    expect((await app.open({ personId: maya })).state()).toMatchObject({ place: "front", visit: { personId: maya } });
     expect(await storage.visits.list({ unfinished: true })).toEqual([]);
   });
 
@@ -93,7 +93,7 @@ describe("a visit is one day", () => {
     setDay(2);
     await camera.take("back");
     expect(app.asked).toEqual(["Which day is right?"]);
-    expect([camera.state().view, await photoCount()]).toEqual(["back", 3]);
+    expect([camera.state().place, await photoCount()]).toEqual(["back", 3]);
   });
 
   test("a wrong first photo does not date the visit for good", async () => {
@@ -101,7 +101,7 @@ describe("a visit is one day", () => {
     const camera = await app.open();
     await camera.import("front", { capturedAt: onDay(2) });
     app.answers = ["Continue the old visit", "All from 20 Mar 2026", "Delete it"];
-    await (await app.open({ visitId: camera.id(), view: "front" })).take("front");
+    await (await app.open({ visitId: camera.id(), place: "front" })).take("front");
     expect((await storage.visits.list()).map(daysOf)).toEqual([[20, 20]]);
   });
 
@@ -128,8 +128,8 @@ describe("a visit is one day", () => {
 });
 
 describe("a retake", () => {
-  const retake = async (visitId, view, ...scenes) => {
-    const camera = await app.open({ visitId, view });
+  const retake = async (visitId, place, ...scenes) => {
+    const camera = await app.open({ visitId, place });
     await camera.take(...scenes);
     return camera;
   };
@@ -139,7 +139,7 @@ describe("a retake", () => {
     const words = { label: "Barefoot", note: "Left heel hurts" };
     const old = (await app.review(visitId)).front.photo;
     await storage.media.update(old.id, words);
-    expect((await retake(visitId, "front", "front")).state().view).toBeNull();
+    expect((await retake(visitId, "front", "front")).state().place).toBeNull();
     expect((await storage.library.page({})).items).toMatchObject([{ ...words, visitId }]);
     expect([await storage.media.get(old.id), app.asked]).toEqual([null, []]);
   });
@@ -176,7 +176,7 @@ describe("a retake", () => {
     const visitId = await app.visit(maya, shoulders(12));
     const { photo } = (await app.review(visitId)).front;
     app.answers = ["Take another"];
-    expect((await retake(visitId, "front", null)).state().view).toBe("front");
+    expect((await retake(visitId, "front", null)).state().place).toBe("front");
     expect([(await app.review(visitId)).front.photo, await photoCount()]).toEqual([photo, 1]);
 
     setDay(8);
@@ -227,7 +227,7 @@ describe("a visit is one person", () => {
 
     const photo = await storage.media.get(back.photo.id);
     await (
-      await addToVisit(app, { visit, view: "back", photo, source: "library" })
+      await addToVisit(app, { visit, place: "back", photo, source: "library" })
     ).analyzed;
     expect((await app.review(visitId)).back).toMatchObject({
       photo: { personId: maya },
@@ -257,11 +257,11 @@ test("a photo that is stored late joins its visit only where its view is still e
   const visitId = await app.visit(maya, "front");
   for (const view of ["front", "right"]) {
     const photo = await app.shoot(view, { personId: maya, view });
-    for (const again of [photo, photo]) await adoptLatePhoto(app, again, { visitId, personId: maya, view });
+    for (const again of [photo, photo]) await adoptLatePhoto(app, again, { visitId, personId: maya, place: view });
   }
   await app.idle();
   expect([(await app.review(visitId)).states, await photoCount()]).toEqual(["measured measured skipped skipped", 3]);
 
-  await adoptLatePhoto(app, await app.shoot("front"), { personId: maya, view: "front" });
+  await adoptLatePhoto(app, await app.shoot("front"), { personId: maya, place: "front" });
   expect(await storage.visits.list({ personId: maya })).toHaveLength(2);
 });

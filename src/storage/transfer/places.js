@@ -3,6 +3,7 @@ import { addMilliseconds } from "date-fns/addMilliseconds";
 import partition from "lodash/partition";
 import { identityOf } from "../../measure/named/catalog";
 import { formerKey, withEdit } from "../../model/history";
+import { placeOf } from "../../visits/places";
 import { rebuiltIdsOf } from "../rebuildStorage";
 import { settled } from "../settleVisits";
 
@@ -13,6 +14,7 @@ import { settled } from "../settleVisits";
 const SAME_SPOT = 0.05;
 
 const hasLeft = (record, parent) => formerKey(record) in (parent?.former ?? {});
+const isRival = (one, other) => placeOf(one) === placeOf(other);
 const byField = (records, key) => group(records.values(), (record) => record[key]);
 const measuredIn = ({ measurements }) => new Set([...measurements.values()].map(({ mediaId }) => mediaId));
 
@@ -34,7 +36,7 @@ export function followVisitDates({ ours, theirs, next }) {
 }
 
 /**
- * Of two photos in one view this phone's stays, unless the backup replaced it. The other goes to the Library, or stays
+ * Of two photos in one place this phone's stays, unless the backup replaced it. The other goes to the Library, or stays
  * out if it was retaken here.
  */
 export function settleViews({ ours, theirs, next }) {
@@ -48,7 +50,7 @@ export function settleViews({ ours, theirs, next }) {
     const wasIn = (photo) => ours.media.get(photo.id)?.visitId === visitId;
     const isReturning = (photo) => !wasIn(photo) && hasLeft(photo, ourVisit) && !wasPutBack(photo);
     const replacementOf = (photo) =>
-      hasLeft(photo, theirVisit) && photos.find((one) => one.view === photo.view && !wasIn(one) && !isReturning(one));
+      hasLeft(photo, theirVisit) && photos.find((one) => isRival(one, photo) && !wasIn(one) && !isReturning(one));
     const preferred = new Set(photos.filter(wasIn).map((photo) => (replacementOf(photo) || photo).id));
 
     // Photos that were taken out for their date must not take the visit back to it.
@@ -60,7 +62,7 @@ export function settleViews({ ours, theirs, next }) {
     next.visits.set(visitId, { ...visit, startedAt });
 
     for (const photo of photos) {
-      const holder = staying.find(({ view }) => view === photo.view);
+      const holder = staying.find((one) => isRival(one, photo));
       // What somebody wrote on a retaken photo may be news to this phone.
       const isRetaken = holder && isReturning(photo) && !ours.media.has(photo.id) && !photo.label && !photo.note;
       if (holder?.id === photo.id) {
