@@ -37,13 +37,13 @@ function scalesOfBones(bodies, seen) {
   return (share) => inOrder[weights.findIndex((soFar) => soFar >= share * weights[weights.length - 1])].scale;
 }
 
-/** "left", "right" or "mid" for both: the foot that fills the same part of both pictures, if one does. */
+/** "left", "right" or "mid" for both: the foot that has at most pivoted between the two pictures, if there is one. */
 function plantedFoot([left, right], seen, frameScale) {
   const stays = (name) =>
     seen(name) &&
     distance(left[name], { x: right[name].x * frameScale, y: right[name].y * frameScale }) <=
       STILL.torsos * torsoLength(left);
-  const sides = ["left", "right"].filter((side) => FOOT.every((part) => stays(`${side}_${part}`)));
+  const sides = ["left", "right"].filter((side) => FOOT.some((part) => stays(`${side}_${part}`)));
   return sides.length > 1 ? "mid" : sides[0];
 }
 

@@ -61,6 +61,15 @@ test("someone who bows toward a camera that has not moved keeps their size, thou
   expect(alignmentOf(standing, bowing).box.height).toBe(1);
 });
 
+test("a foot that pivots on its toes still shows that the camera has not moved", () => {
+  const standing = item({ view: "front" });
+  const reaching = moved(
+    standing,
+    ({ landmark, x, y }, ankle) => landmark !== "left_foot_index" && { x: x + 0.05, y: ankle.y + 0.85 * (y - ankle.y) },
+  );
+  expect(alignmentOf(standing, reaching).box.height).toBe(1);
+});
+
 test("feet in the same place do not hide a camera that has stepped back", () => {
   const near = item({ view: "front" });
   const far = moved(near, ({ x, y }, ankle) => ({
