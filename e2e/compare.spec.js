@@ -90,7 +90,8 @@ test("with nothing to match, a photo is measured from Compare and its pair is th
   for (const button of ["Match", "Measure right photo"]) await app.tap(button);
   await expect(app.button("Save measurement")).toBeVisible();
   await measuring(app).tapAt(...RIGHT_ANGLE);
-  for (const button of ["Save measurement", "Back"]) await app.tap(button);
+  await measuring(app).save();
+  await app.tap("Back");
   await expect(matchColumn(page, "difference")).toHaveText([/^[+-]?0\.\d°/]);
 });
 
