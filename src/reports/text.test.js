@@ -14,13 +14,12 @@ function reportsWith(text) {
     [100, 400, 900].map((y) => [y % 300, y]),
     { updatedAt: DATE },
   );
-  const photo = { ...PHOTO, capturedAt: DATE, label: text, note: text };
-  const slots = [{ view: "front", photo, measurements: [measurement] }];
-  const review = { visit: { startedAt: DATE, note: text }, person: { name: text }, slots };
+  const photo = { ...PHOTO, id: "photo", visitId: "visit", view: "front", capturedAt: DATE, label: text, note: text };
+  const review = { visit: { id: "visit", startedAt: DATE, note: text, photos: [photo] }, person: { name: text } };
   const options = { sources: [null], paper: A4, decimals: 1 };
   return [
     measurementReport([{ measurement, photo, personName: text }], options),
-    visitReport(contentsOf(review, [], 1), options),
+    visitReport(contentsOf(review, [{ measurement, photo }], 1), options),
   ];
 }
 
