@@ -21,7 +21,7 @@ function ticksOf(scale, room, textOf) {
 
 function dateText(first, last) {
   if (first === last) return formatDate;
-  const pattern = isSameDay(first, last) ? "HH:mm" : last - first > YEARLESS_MS ? "MMM yyyy" : "d MMM";
+  const pattern = isSameDay(first, last) ? "d MMM, HH:mm" : last - first > YEARLESS_MS ? "MMM yyyy" : "d MMM";
   return (date) => format(date, pattern);
 }
 

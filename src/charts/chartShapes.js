@@ -58,17 +58,30 @@ function bandMark({ color, dashed, points }, x, y) {
 }
 
 function axisMarks({ x, y, plot, width, words }) {
-  const inside = ({ at, text }) => clamp(at, 0, width - (LETTER_WIDTH * text.length) / 2);
+  function inside({ at, text }) {
+    const half = (LETTER_WIDTH * text.length) / 2;
+    return clamp(at, half, width - half);
+  }
   return [
     ...y.ticks.flatMap(({ value, at, text }) => [
       path(`M${plot.left - 6} ${at}H${width}`, { stroke: BLACK, strokeOpacity: value === 0 ? 0.4 : 0.08 }),
       label(text, plot.left - 10, at + 4, "end"),
     ]),
-    ...x.ticks.map((tick) =>
-      label(tick.text, inside(tick), plot.bottom + (words.below ? WORDS_HEIGHT : 0) + 17, "middle"),
-    ),
+    ...x.ticks.flatMap((tick) => [
+      path(`M${tick.at} ${plot.bottom}v4`, { stroke: BLACK, strokeOpacity: 0.4 }),
+      label(tick.text, inside(tick), plot.bottom + 17, "middle"),
+    ]),
     words.above && label(`↑ ${words.above} (+)`, 0, FONT_SIZE + 2, "start"),
-    words.below && label(`↓ ${words.below} (−)`, 0, plot.bottom + WORDS_HEIGHT - 2, "start"),
+    words.below && label(`↓ ${words.below} (−)`, 0, plot.bottom + WORDS_HEIGHT + 16, "start"),
+  ];
+}
+
+/** Two goals are named at opposite ends, since they are often the same number. */
+function goalMarks({ value, color, text }, index, { y, plot }) {
+  const [x, anchor] = index === 0 ? [plot.left, "start"] : [plot.right, "end"];
+  return [
+    path(`M${plot.left} ${y.scale(value)}H${plot.right}`, { stroke: color, strokeWidth: 1.5, strokeDasharray: "7 5" }),
+    label(text, x, y.scale(value) + (y.scale(value) < FONT_SIZE + 4 ? FONT_SIZE + 3 : -4), anchor),
   ];
 }
 
@@ -78,11 +91,13 @@ function axisMarks({ x, y, plot, width, words }) {
  * - `series`: `{ color, dashed?, symbol?, points: [{ x, value, plusMinus? }] }`, in x order. A null value is a gap.
  * - `axis`: "date", with a dot on every point, or "seconds", with none. `domain` defaults to the points' own.
  * - `markers`: `{ x, value, label, color? }`, drawn as numbered discs.
+ * - `goals`: `{ value, color, text }`, drawn as dashed levels.
  * - `signWords`: `{ positive, negative }`, written at the ends of the value axis that its values reach.
  */
-export function chartShapes({ series, width, height, axis = "date", domain, markers = [], signWords, unit = DEGREES }) {
+export function chartShapes({ series, width, height, axis = "date", domain, signWords, unit = DEGREES, ...extras }) {
+  const { markers = [], goals = [] } = extras;
   const points = series.flatMap((one) => one.points);
-  const limits = [...points.filter(hasValue), ...markers].flatMap(limitsOf);
+  const limits = [...points.filter(hasValue), ...markers, ...goals].flatMap(limitsOf);
   const words = {
     above: limits.some((value) => value > 0) && signWords?.positive,
     below: limits.some((value) => value < 0) && signWords?.negative,
@@ -109,6 +124,7 @@ export function chartShapes({ series, width, height, axis = "date", domain, mark
   const marks = [
     ...axisMarks({ x, y, plot, width, words }),
     ...series.map((one) => bandMark(one, x.scale, y.scale)),
+    ...goals.flatMap((goal, index) => goalMarks(goal, index, { y, plot })),
     ...series.map((one) => path(curve(one.points), strokeOf(one))),
     // The first series ends up on top, as it is the one that a tap on coinciding dots finds.
     ...series.map((one, index) => dotsMark(one, dots[index], dotRadius(dots[index].length))).reverse(),

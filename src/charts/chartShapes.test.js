@@ -55,3 +55,17 @@ test("the date axis names the first and the last date, and those between that fi
   const points = [0, 1, 20, 39, 40].map((number) => ({ x: day(number), value: 0 }));
   expect(textsOf(shapesOf(points)).filter((text) => !text.endsWith("°"))).toEqual(["1 Jan", "21 Jan", "10 Feb"]);
 });
+
+test("values of one day still have their date on the axis", () => {
+  const points = [9, 15].map((hour) => ({ x: new Date(2026, 0, 5, hour).getTime(), value: 0 }));
+  expect(textsOf(shapesOf(points))).toEqual(expect.arrayContaining(["5 Jan, 09:00", "5 Jan, 15:00"]));
+});
+
+test("a goal far from the values is in view", () => {
+  const goals = [{ value: 120, color: "#EC4899", text: "Goal 120°" }];
+  const shapes = shapesOf([{ x: day(0), value: 40 }], { goals });
+  const level = Number(shapes.marks.find(({ stroke }) => stroke === "#EC4899").d.match(/ (.+)H/)[1]);
+  expect(level).toBeGreaterThan(shapes.plot.top);
+  expect(level).toBeLessThan(shapes.dots[0].y);
+  expect(textsOf(shapes)).toContain("Goal 120°");
+});

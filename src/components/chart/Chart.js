@@ -44,12 +44,12 @@ function ChartTargets({ dots, labelOf, onPress }) {
  * names them. `cursor` is a point to mark.
  */
 export default function Chart({ label, height, cursor, labelOf, onPressPoint, ...chart }) {
-  const { series, axis, domain, markers, signWords, unit } = chart;
+  const { series, axis, domain, markers, goals, signWords, unit } = chart;
   const [size, onLayout] = useLayoutSize();
   const width = size?.width;
   const shapes = useMemo(
-    () => (width ? chartShapes({ series, axis, domain, markers, signWords, unit, width, height }) : null),
-    [series, axis, domain, markers, signWords, unit, width, height],
+    () => (width ? chartShapes({ series, axis, domain, markers, goals, signWords, unit, width, height }) : null),
+    [series, axis, domain, markers, goals, signWords, unit, width, height],
   );
   const marked = shapes?.dots.find(({ point }) => point === cursor);
   return (
