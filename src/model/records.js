@@ -46,9 +46,28 @@ const PICTURE = {
   height: { type: "integer", min: 1, required: true, snapshot: true, means: "In pixels" },
 };
 
+const PIN = {
+  key: { type: "text", max: 1000, required: true, means: "The key of the values that it pins" },
+  title: { type: "text", max: 1000, required: true, means: "What they were called, in case none is left" },
+  goal: { type: "number", min: -1000, max: 1000, means: "The value that the user aims at" },
+  rising: { type: "boolean", means: "Whether the goal is met from below" },
+};
+
 export const PERSON = {
   ...STAMPS,
   name: { ...label, required: true, means: "Any name. Two people may share one" },
+  recordNumber: written(40, " / ", "The number of their record in a clinic's own system"),
+  byNumber: { type: "boolean", default: false, editable: true, means: "Shared files leave the name out" },
+  consentAt: { type: "time", editable: true, means: "When they agreed to being photographed" },
+  pins: {
+    type: "list",
+    of: { type: "object", fields: PIN },
+    max: 3,
+    default: [],
+    editable: true,
+    means: "The measurements that lead their summary",
+  },
+  reportNote: { ...note, means: "What their progress report says. The other note is never printed" },
   note,
 };
 

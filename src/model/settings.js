@@ -8,6 +8,7 @@ export const SETTINGS = {
   guideSave: portableSwitch(false, "The guide is drawn into the photo"),
   stickers: portableSwitch(false, "A placed point snaps to a sticker beside it"),
   decimals: { type: "integer", oneOf: [0, 1], default: 1, portable: true, means: "Decimal places of an angle" },
+  clinician: { type: "text", max: 200, portable: true, means: "The line that signs a progress report" },
   csvLayout: {
     type: "text",
     oneOf: ["points", "angles"],

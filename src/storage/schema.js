@@ -128,6 +128,11 @@ export const MIGRATIONS = [
   ALTER TABLE visits ADD "plan" TEXT NOT NULL DEFAULT '["front","right","back","left"]';
 
   ALTER TABLE people ADD history TEXT;
+  ALTER TABLE people ADD recordNumber TEXT;
+  ALTER TABLE people ADD byNumber INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE people ADD consentAt TEXT;
+  ALTER TABLE people ADD pins TEXT NOT NULL DEFAULT '[]';
+  ALTER TABLE people ADD reportNote TEXT;
   ALTER TABLE visits ADD history TEXT;
   ALTER TABLE media ADD history TEXT;
   ALTER TABLE measurements ADD history TEXT;

@@ -3,7 +3,8 @@ import { fold, TYPESET_MARKS } from "../utils/fold";
 /** The folded copies of a row's text that searches run on. */
 export const SEARCH_COLUMNS = {
   searchName: ({ name }) => fold(name),
-  searchText: ({ name, label, note }) => fold([name, label, note].filter(Boolean).join("\n")),
+  searchText: ({ name, recordNumber, label, note }) =>
+    fold([name, recordNumber, label, note].filter(Boolean).join("\n")),
 };
 
 /** Database 1 kept typeset marks in its folded copies. Writing a row folds it again. */

@@ -1,7 +1,7 @@
 import { among, where } from "../sql";
 
 // Roughly what a row takes as JSON, besides the columns that can be long.
-const ROW_BYTES = 750;
+const ROW_BYTES = 850;
 
 const bytesIn = (...texts) => texts.map((text) => `ifnull(length(CAST(${text} AS BLOB)), 0)`).join(" + ");
 const rowBytes = (...columns) => `${ROW_BYTES} + ${bytesIn("json_quote(r.note)", "r.history", ...columns)}`;
@@ -24,7 +24,7 @@ const OUTLINE = `
   UNION ALL
   SELECT id, 'visit', personId, NULL, id, 0, ${rowBytes("former")} FROM visits r
   UNION ALL
-  SELECT id, 'person', id, NULL, id, 0, ${rowBytes()} FROM people r`;
+  SELECT id, 'person', id, NULL, id, 0, ${rowBytes("pins", "json_quote(reportNote)")} FROM people r`;
 
 /** Reads records out for a backup. A scope is `{ personId, videos }`; without a person it covers everyone. */
 export default function createOutgoing({ database, vault }) {
