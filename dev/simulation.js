@@ -1,4 +1,5 @@
 import { createStore } from "zustand";
+import { kneeBend } from "./figure/trialScene";
 
 /** What the stand-ins pretend about the phone. The dev drawer and the browser tests set it. */
 export const simulation = createStore(() => ({
@@ -13,7 +14,7 @@ export const simulation = createStore(() => ({
   figureView: "front",
   figurePose: { shoulderLevel: 2, hipLevel: -1, headTilt: 2, forwardHead: 8, trunkLean: 2 },
   // How far the figure goes in a test of the body, by test, and the scene of the one that it is doing.
-  testAngles: {},
+  testAngles: { knee_flexion: kneeBend(112), knee_extension: kneeBend(3) },
   testScene: null,
   photoAccessDenied: false,
   storageFull: false,

@@ -23,3 +23,10 @@ test("the sample person has twelve weeks of measured four-view visits", async ({
   for (const { photos } of visits) expect(photos.map(({ view }) => view)).toEqual(["front", "right", "back", "left"]);
   await expect(page.getByRole("button", { name: /^Photo, .*Maya Lindqvist.*\d+ measurements/ }).first()).toBeVisible();
 });
+
+test("the sample knee is ready to be repeated, over its last photo", async ({ app, page }) => {
+  await addFromDrawer(app, "Add a sample knee");
+  for (const button of ["People", /^Ines Okafor/, "Repeat"]) await app.tap(button);
+  await expect(page.getByRole("heading", { name: "Right knee flexion" })).toBeVisible();
+  await expect(page.getByTestId("ghost")).toBeVisible();
+});

@@ -31,5 +31,5 @@ export default function trialScene({ test, testSide, view }, angles = {}) {
   return { view, pose, ...framing(TESTS[test].position, { view, pose }) };
 }
 
-/** The angles of a knee that is bent so far with the heel on the couch. */
-export const heelSlide = (kneeFlexion) => ({ kneeFlexion, hipFlexion: kneeFlexion / 2 });
+/** A lying knee's angles. The foot is held clear, as the model is unsure of a drawn ankle that lies over the other leg. */
+export const kneeBend = (kneeFlexion) => ({ kneeFlexion, hipFlexion: 0.62 * kneeFlexion, ankleFlexion: 0 });

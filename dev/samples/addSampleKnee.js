@@ -1,6 +1,6 @@
 import analyzePhoto from "../../src/state/visits/analyzePhoto";
 import { PLACES } from "../../src/visits/places";
-import trialScene, { heelSlide } from "../figure/trialScene";
+import trialScene, { kneeBend } from "../figure/trialScene";
 import { addShot, detectedOn, morningOf } from "./addShot";
 
 const PERSON = { name: "Ines Okafor", note: "Right knee replaced seven weeks ago." };
@@ -27,7 +27,7 @@ export default async function addSampleKnee({ storage }) {
     const visit = await storage.visits.add({ personId: person.id, note, plan, startedAt: morningOf(weeksAgo * 7) });
     for (const [index, place] of plan.entries()) {
       const { figure, photo } = await addShot(storage, {
-        scene: { ...trialScene(PLACES[place], heelSlide(knees[index])), rollDeg: Math.sin(7 * weeksAgo + index) },
+        scene: { ...trialScene(PLACES[place], kneeBend(knees[index])), rollDeg: Math.sin(7 * weeksAgo + index) },
         capturedAt: morningOf(weeksAgo * 7, index),
       });
       await storage.visits.place(visit, photo.id, place);

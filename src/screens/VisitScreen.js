@@ -11,7 +11,12 @@ import useCamera from "../state/capture/useCamera";
 import useStored from "../state/useStored";
 import { readEarlier } from "../state/visits/readVisit";
 import useGuidedVisit from "../state/visits/useGuidedVisit";
-import { placeTitle } from "../visits/places";
+import { PLACES, placeTitle } from "../visits/places";
+
+const TIPS = {
+  lying: "Phone upright, as low as the body",
+  sitting: "Phone as low as the chest",
+};
 
 export default function VisitScreen({ route }) {
   const camera = useCamera();
@@ -52,6 +57,7 @@ export default function VisitScreen({ route }) {
         camera={camera}
         header={{ title: placeTitle(shown), subtitle: [kind, person?.name].filter(Boolean).join(" · "), actions }}
         renderOverlay={(size) => <VisitGuide size={size} place={shown} ghost={ghostShown ? ghost : null} />}
+        tip={TIPS[PLACES[shown].position]}
         fallback={place && <Button label="Skip" tone="dark" disabled={busy} onPress={guided.skip} />}
         label="Take photo"
         waiting={!spoken && (busy || !place)}

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import Papa from "papaparse";
-import trialScene, { heelSlide } from "../../dev/figure/trialScene";
+import trialScene, { kneeBend } from "../../dev/figure/trialScene";
 import { changesAt, historyOf } from "../../src/change/history";
 import { VERDICTS } from "../../src/change/phrases";
 import { progressCharts } from "../../src/change/progressCharts";
@@ -28,7 +28,7 @@ const dayOf = (time) => new Date(time).getDate();
 const allPhotos = async ({ storage }) => (await storage.library.page({ limit: 1000 })).items;
 
 const sceneOf = (place, day) => ({
-  ...(isInRound(place) ? { view: place, pose: poseOn(day) } : trialScene(PLACES[place], heelSlide(kneeOn(day, place)))),
+  ...(isInRound(place) ? { view: place, pose: poseOn(day) } : trialScene(PLACES[place], kneeBend(kneeOn(day, place)))),
   place,
 });
 

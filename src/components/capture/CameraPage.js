@@ -9,6 +9,7 @@ import useDialogs from "../../state/useDialogs";
 import useLayoutSize from "../../state/useLayoutSize";
 import { colors, space } from "../../theme";
 import Button from "../ui/Button";
+import Chip from "../ui/Chip";
 import EmptyState from "../ui/EmptyState";
 import Header from "../ui/Header";
 import StagePage from "../ui/StagePage";
@@ -52,9 +53,18 @@ function CameraUnavailable({ camera, onImport, children }) {
 
 /**
  * A camera screen: the viewfinder, a `header` (Header props) above it, and the children over the shutter.
- * `renderOverlay(size)` draws on the picture; `fallback` adds buttons for when there is no camera.
+ * `renderOverlay(size)` draws on the picture and a `tip` lies over it; `fallback` adds buttons for when there is no camera.
  */
-export default function CameraPage({ camera, mode = "photo", header, renderOverlay, fallback, children, ...shutter }) {
+export default function CameraPage({
+  camera,
+  mode = "photo",
+  header,
+  renderOverlay,
+  tip,
+  fallback,
+  children,
+  ...shutter
+}) {
   const permission = useStore(camera, (state) => state.permission);
   const failed = useStore(camera, (state) => state.status === "failed");
   const focused = useIsFocused();
@@ -88,6 +98,7 @@ export default function CameraPage({ camera, mode = "photo", header, renderOverl
         <Viewfinder camera={camera} mode={mode} size={size}>
           {renderOverlay?.(size)}
         </Viewfinder>
+        {tip && <Chip icon="phone-portrait-outline" label={tip} style={styles.tip} />}
       </View>
     );
   }
@@ -113,5 +124,6 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: colors.black },
   inside: { flex: 1, justifyContent: "space-between" },
   picture: { position: "absolute", left: 0, right: 0, alignItems: "center" },
+  tip: { position: "absolute", top: space.s, left: space.m, right: space.m, alignItems: "center" },
   controls: { alignItems: "center", gap: space.m, padding: space.m },
 });

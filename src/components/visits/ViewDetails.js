@@ -1,12 +1,14 @@
 import { Image } from "expo-image";
+import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { shownChange } from "../../change/phrases";
 import { shownReadings, titleOf } from "../../measure/readings";
 import { annotationsOf } from "../../overlay/annotations";
 import { fitBox } from "../../overlay/viewport";
+import { useApp } from "../../state/AppContext";
 import useLayoutSize from "../../state/useLayoutSize";
 import useSettings from "../../state/useSettings";
-import { colors, space, TARGET } from "../../theme";
+import { colors, hintColors, space, TARGET } from "../../theme";
 import { plainChanges } from "../../visits/followUp";
 import { placeOf, placePhrase } from "../../visits/places";
 import Verdict from "../change/Verdict";
@@ -43,10 +45,16 @@ function AnnotatedPhoto({ photo, annotations, decimals }) {
 }
 
 /** What a measurement reads on this photo. A plain one has no value for the visit, so its change is given here. */
-function MeasurementRow({ annotation: { measurement, number, color }, shown, decimals, onPress }) {
+function MeasurementRow({ annotation: { measurement, number, color, quiet }, shown, decimals, onPress }) {
   const changes = plainChanges(measurement, shown, shown.earlier, decimals).map((one) => shownChange(one, decimals));
   return (
-    <Touchable testID="visit-measurement" accessibilityHint="Adjust its points" onPress={onPress} style={styles.row}>
+    <Touchable
+      testID="visit-measurement"
+      accessibilityHint="Shows it on the photo"
+      selected={!quiet}
+      onPress={onPress}
+      style={[styles.row, !quiet && styles.read]}
+    >
       <NumberDisc number={number} color={color} />
       <View style={styles.fill}>
         <Text variant="caption">{titleOf(measurement)}</Text>
@@ -64,9 +72,11 @@ function MeasurementRow({ annotation: { measurement, number, color }, shown, dec
   );
 }
 
-/** The place of a review that is `shown`: its photo and angles, or the ways to fill it. */
+/** The place of a review that is `shown`: its photo with the angle that is being read, or the ways to fill it. */
 export default function ViewDetails({ shown, pending, actions }) {
   const decimals = useSettings((settings) => settings.decimals);
+  const { clientId } = useApp();
+  const [chosenId, setChosenId] = useState(null);
   const { place, photo, measurements, problems } = shown;
 
   if (!photo?.uri) {
@@ -76,37 +86,53 @@ export default function ViewDetails({ shown, pending, actions }) {
         <Text centered>
           {photo ? "This photo’s file is missing." : `This visit has no photo ${placePhrase(place)}.`}
         </Text>
-        <ActionRow>
-          <Button {...way} label="Take it" icon="camera" onPress={() => actions.take(shown)} />
-          <Button {...way} label="Import" icon="images" onPress={() => actions.importPhoto(shown)} />
-          <Button {...way} label="Library" icon="albums" onPress={() => actions.chooseFromLibrary(shown)} />
-        </ActionRow>
+        {!clientId && (
+          <ActionRow>
+            <Button {...way} label="Take it" icon="camera" onPress={() => actions.take(shown)} />
+            <Button {...way} label="Import" icon="images" onPress={() => actions.importPhoto(shown)} />
+            <Button {...way} label="Library" icon="albums" onPress={() => actions.chooseFromLibrary(shown)} />
+          </ActionRow>
+        )}
       </Card>
     );
   }
 
-  const annotations = annotationsOf(measurements);
+  const readId = (measurements.find(({ id }) => id === chosenId) ?? measurements[0])?.id;
+  const annotations = annotationsOf(measurements, readId);
   const small = { size: "compact", tone: "neutral" };
   return (
     <Card rows>
-      <View style={styles.tools}>
-        {!pending && problems.length === 0 && annotations.length === 0 && (
-          <Button size="compact" label="Analyze posture" icon="body" onPress={() => actions.analyze(shown)} />
-        )}
-        <View style={styles.buttons}>
-          <ActionRow style={styles.fill}>
-            <Button {...small} label="Adjust" icon="move" busy={pending} onPress={() => actions.adjust(shown)} />
-            <Button {...small} label="Retake" icon="camera" onPress={() => actions.take(shown)} />
-          </ActionRow>
-          <IconButton label="More" icon="ellipsis-horizontal" tone="neutral" onPress={() => actions.openMenu(shown)} />
+      {!clientId && (
+        <View style={styles.tools}>
+          {!pending && problems.length === 0 && annotations.length === 0 && (
+            <Button size="compact" label="Analyze posture" icon="body" onPress={() => actions.analyze(shown)} />
+          )}
+          <View style={styles.buttons}>
+            <ActionRow style={styles.fill}>
+              <Button
+                {...small}
+                label="Adjust"
+                icon="move"
+                busy={pending}
+                onPress={() => actions.adjust(shown, readId)}
+              />
+              <Button {...small} label="Retake" icon="camera" onPress={() => actions.take(shown)} />
+            </ActionRow>
+            <IconButton
+              label="More"
+              icon="ellipsis-horizontal"
+              tone="neutral"
+              onPress={() => actions.openMenu(shown)}
+            />
+          </View>
         </View>
-      </View>
+      )}
       <AnnotatedPhoto key={photo.id} {...{ photo, annotations, decimals }} />
       {annotations.map((annotation) => (
         <MeasurementRow
           key={annotation.measurement.id}
           {...{ annotation, shown, decimals }}
-          onPress={() => actions.adjust(shown, annotation.measurement.id)}
+          onPress={() => setChosenId(annotation.measurement.id)}
         />
       ))}
     </Card>
@@ -126,5 +152,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     paddingVertical: space.s,
   },
+  read: { backgroundColor: hintColors.editing.fill },
   reading: { gap: space.xs },
 });

@@ -1,24 +1,17 @@
 import { Image } from "expo-image";
 import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Svg, { G, Path } from "react-native-svg";
 import { bodyDrawing } from "../../diagram/bodyDrawing";
 import trialOutline from "../../diagram/trialOutline";
-import useSettings from "../../state/useSettings";
-import { colors, space } from "../../theme";
+import { colors } from "../../theme";
 import { isInRound, PLACES } from "../../visits/places";
-import Chip from "../ui/Chip";
 
 // In the drawing's centimetres: a standing body of 170, with room above the head and below the feet.
 const STANDING_BOX = { x: -40, y: 0, width: 80, height: 170 };
 const [ABOVE, BELOW, BESIDE] = [28, 20, 5];
 // Someone who lies is just above the middle, where the lens is truest and the level's reading does not cover them.
 const COUCH_BELOW_MIDDLE = 6;
-
-const HOLDING = {
-  lying: "Keep the phone upright and as low as the body. Step back until all of it fits.",
-  sitting: "Hold the phone as low as the chest.",
-};
 
 function viewBoxOf({ x, y, width, height }, position) {
   const floor = y + height;
@@ -61,9 +54,6 @@ function Outline({ place, size, faint }) {
 
 /** Over the preview: a place's outline and, as a `ghost`, an earlier photo as a level phone would have seen it. */
 export default function VisitGuide({ size, place, ghost }) {
-  // The viewfinder mirrors all this for the front camera, and words must be turned back.
-  const mirrored = useSettings(({ cameraFacing }) => cameraFacing === "front");
-  const holding = HOLDING[PLACES[place].position];
   return (
     <>
       {ghost && (
@@ -78,16 +68,6 @@ export default function VisitGuide({ size, place, ghost }) {
         />
       )}
       <Outline place={place} size={size} faint={Boolean(ghost)} />
-      {holding && (
-        <View style={[styles.holding, mirrored && styles.mirrored]}>
-          <Chip icon="phone-portrait-outline" label={holding} />
-        </View>
-      )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  holding: { position: "absolute", left: space.s, right: space.s, top: space.s, alignItems: "center" },
-  mirrored: { transform: [{ scaleX: -1 }] },
-});

@@ -1,4 +1,4 @@
-import trialScene, { heelSlide } from "../../../dev/figure/trialScene";
+import trialScene, { kneeBend } from "../../../dev/figure/trialScene";
 import createVisitApp, { setDay } from "../../../test/createVisitApp";
 import { backUp, restoreZip } from "../../../test/storage/backupFiles";
 import { trialOf } from "../../bodyTests/catalog";
@@ -12,7 +12,7 @@ const [BENT, STRAIGHT, LEFT_BENT] = [
   "knee_flexion.left:left",
 ];
 const KNEE = [BENT, STRAIGHT];
-const knee = (degrees, place = BENT) => trialScene(PLACES[place], heelSlide(degrees));
+const knee = (degrees, place = BENT) => trialScene(PLACES[place], kneeBend(degrees));
 const resultsOf = ({ values }) =>
   values.filter(({ value }) => value.isResult).map(({ value }) => `${value.title} ${Math.round(value.value)}`);
 

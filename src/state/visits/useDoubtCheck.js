@@ -1,16 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
-import { VIEWS } from "../../measure/named/views";
 import { colors } from "../../theme";
 import counted from "../../utils/counted";
 import { formatTaken } from "../../utils/dates";
 import { doubtText, problemsOf } from "../../visits/doubts";
+import { placeOf, placeTitle } from "../../visits/places";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 
 const MOST_LISTED = 3;
 
 const lineAbout = (one) =>
-  `${VIEWS[one.photo.view].title}, ${formatTaken(one.photo)}: ${doubtText(problemsOf(one)[0])}`;
+  `${placeTitle(placeOf(one.photo))}, ${formatTaken(one.photo)}: ${doubtText(problemsOf(one)[0])}`;
 
 /**
  * Gives `mayShare({ mediaIds })` or `mayShare({ measurementIds })`, which brings up any unanswered doubt about those
