@@ -34,7 +34,7 @@ const HEIGHT_FOR_DRAWING = 700;
 
 /** The phone on a table, and what it sees of someone 250 cm away. */
 function SetUpDrawing() {
-  const { outline, hair, arm } = bodyDrawing("left");
+  const { outline, hair } = bodyDrawing("left");
   return (
     <Svg aria-hidden width="100%" height={scaled(190)} viewBox="-290 -30 330 204">
       <Path d="M-250 58L22 -28V170H-22Z" fill={colors.action} fillOpacity={0.12} />
@@ -42,7 +42,6 @@ function SetUpDrawing() {
         <Path d="M-288 170H38" />
         <Path d="M-280 74H-226M-274 74V170M-232 74V170" strokeWidth={3} />
         <Path d={outline} />
-        <Path d={arm} />
         <Path d={hair} fill={colors.muted} />
       </G>
       <Rect x={-254} y={52} width={5} height={21} rx={2} fill={colors.action} />
@@ -64,7 +63,7 @@ export default function SelfCheckScreen({ navigation }) {
   return (
     <Page title="Check my posture" footer={<Button label="Start" icon="camera" onPress={() => asMe(start)} />}>
       {height >= HEIGHT_FOR_DRAWING && <SetUpDrawing />}
-      <Card rows title="Four photos in about a minute" footer="The photos stay on this device, under the name “Me”.">
+      <Card rows title="Four photos in about a minute" footer="The photos stay on this device, under “Me”.">
         {ADVICE.map((advice) => (
           <Row key={advice.icon} {...advice} />
         ))}

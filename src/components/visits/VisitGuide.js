@@ -27,8 +27,8 @@ function viewBoxOf({ x, y, width, height }, position) {
 function Outline({ place, size, faint }) {
   const { path, fine, tested, box } = useMemo(() => {
     if (isInRound(place)) {
-      const { outline, hair, arm } = bodyDrawing(place);
-      return { path: outline, fine: hair + (arm ?? ""), box: STANDING_BOX };
+      const { outline, hair } = bodyDrawing(place);
+      return { path: outline, fine: hair, box: STANDING_BOX };
     }
     const outline = trialOutline(PLACES[place], PLACES[place].view);
     return { ...outline, fine: outline.hair + outline.supports };
