@@ -130,6 +130,17 @@ export function keepRemeasured({ ours, theirs, next }) {
   return out;
 }
 
+/** A visit, or a person's day, holds one goniometer reading of a test. This phone's stays. */
+export function keepRetyped({ ours, next }) {
+  const placeOf = ({ visitId, personId, takenAt, test, testSide }) =>
+    [visitId ?? `${personId} ${new Date(takenAt).toDateString()}`, test, testSide].join();
+  const [here, arriving] = partition([...next.typed.values()], ({ id }) => ours.typed.has(id));
+  const filled = new Set(here.map(placeOf));
+  const out = arriving.filter((one) => filled.has(placeOf(one)));
+  for (const { id } of out) next.typed.delete(id);
+  return out;
+}
+
 /** What Analyze found on a rebuilt photo, knowing neither its view nor its camera, gives way to the real record's. */
 export function dropRebuiltProposals({ ours, theirs, next }) {
   for (const [mediaId, all] of byField(next.measurements, "mediaId")) {

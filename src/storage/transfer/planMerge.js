@@ -17,6 +17,7 @@ import {
   dropRebuiltProposals,
   followVisitDates,
   keepRemeasured,
+  keepRetyped,
   settleViews,
 } from "./places";
 
@@ -59,7 +60,11 @@ async function readOurs(sql, incoming) {
       among("sourceMediaId", mediaIds),
       among("id", valuesIn(incoming.media, "id").map(imageIdOf)),
     ),
-    typed: await select("typed", among("visitId", valuesIn(visits, "id"))),
+    typed: await select(
+      "typed",
+      among("visitId", valuesIn(visits, "id")),
+      among("personId", valuesIn(incoming.typed, "personId")),
+    ),
     tracks: await select("tracks"),
     settings: await select("settings"),
   };
@@ -156,7 +161,7 @@ export default async function planMerge(sql, incoming) {
   followParents(sides, "media", "visitId", ["personId"]);
   followParents(sides, "media", "sourceVideoId", ["personId", "capturedAt", "undated"]);
   dropRebuiltProposals(sides);
-  const leftOut = [...keepRemeasured(sides), ...settleViews(sides)].length;
+  const leftOut = [...keepRemeasured(sides), ...keepRetyped(sides), ...settleViews(sides)].length;
   dropEmptiedVisits(sides);
   followParents(sides, "images", "sourceMediaId", ["personId"]);
   dropRebuiltImages(sides, missing);

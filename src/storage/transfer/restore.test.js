@@ -136,6 +136,20 @@ describe("a measurement that was placed again", () => {
   });
 });
 
+test.each(["visitId", "personId"])("a reading that was typed again under its %s is not doubled", async (link) => {
+  const practice = await createPractice();
+  const { storage, ana, visit } = practice;
+  const place = { [link]: { visitId: visit.id, personId: ana.id }[link], test: "knee_flexion", testSide: "left" };
+  const mistyped = await storage.typed.save({ ...place, degrees: 19 });
+  const [older] = await backUp(practice);
+  await storage.typed.remove(mistyped.id);
+  await storage.typed.save({ ...place, degrees: 91 });
+
+  expect(await restoreZip(practice, older)).toMatchObject({ added: 0, leftOut: 1 });
+
+  expect(await storage.typed.list({ personId: ana.id })).toMatchObject([{ degrees: 91 }]);
+});
+
 test.each([-YEAR_MS, YEAR_MS])("each field keeps its own edit when the other clock is off by %i ms", async (skew) => {
   const [first, second] = await twoPhones();
   const { photo, video, measurement } = first;
