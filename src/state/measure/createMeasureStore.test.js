@@ -130,6 +130,14 @@ describe("placing by hand", () => {
 });
 
 describe("leaving", () => {
+  test("Back during a save waits for it, and asks nothing", async () => {
+    const work = await open();
+    work.tap(...THREE);
+    work.save();
+    expect([await work.mayLeave(), work.dialog()]).toEqual([true, undefined]);
+    expect(await work.stored()).toHaveLength(1);
+  });
+
   test("one stray point leaves Save and leave on offer, and says that it is left out", async () => {
     const work = await open();
     work.tap(...THREE);

@@ -8,6 +8,7 @@ import { QUESTIONS } from "./questions";
 import {
   canSave,
   hasLevelLine,
+  hasUnsaved,
   hasViewForVisit,
   isFinished,
   isMeasuring,
@@ -193,6 +194,8 @@ export default function saving(kit, level) {
 
     /** Asks what to do with unsaved work, and says whether the screen may close. */
     async mayLeave() {
+      if (running && !(await running)) return false;
+      if (!hasUnsaved(get())) return true;
       const keepsSome = canSave(get()) || hasLevelLine(get());
       const answer = await dialogs.ask({
         icon: "help-circle",

@@ -34,7 +34,8 @@ export function useOpenPhoto(stored, opening) {
 
   useAndroidBack(useStore(store, ({ mode }) => ["review", "person", "level"].includes(mode.type)) ? cancel : null);
   usePreventRemove(useStore(store, hasUnsaved), async ({ data }) => {
-    if (await mayLeave()) navigation.dispatch(data.action);
+    // Back may have been pressed twice during a save.
+    if ((await mayLeave()) && navigation.isFocused()) navigation.dispatch(data.action);
   });
   return store;
 }
