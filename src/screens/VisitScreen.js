@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { TYPED_TESTS } from "../bodyTests/typed";
 import CameraPage from "../components/capture/CameraPage";
 import HelpButton from "../components/help/HelpButton";
 import Button from "../components/ui/Button";
@@ -38,6 +39,9 @@ export default function VisitScreen({ route }) {
   const kind = Object.keys(earlier).length > 0 ? "Follow-up" : "Guided visit";
   const actions = (
     <>
+      {place && TYPED_TESTS.includes(PLACES[place].test) && (
+        <IconButton label="Type a goniometer reading" icon="keypad" tone="dark" disabled={busy} onPress={guided.type} />
+      )}
       {ghost && (
         <IconButton
           label="Show last visit"

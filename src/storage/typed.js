@@ -30,6 +30,27 @@ async function hasRival(sql, { id, visitId, personId, takenAt, test, testSide })
   return alike.some((one) => visitId || isSameDay(one.takenAt, takenAt));
 }
 
+/** Adds a reading to a visit or a person's day, or corrects the one with this `id`. Either holds one of a test. */
+export async function putTyped(sql, stamps, { id, ...fields }) {
+  const before = id && (await sql.require("typed", id));
+  const { visitId } = before || fields;
+  const own = visitId ? { ...fields, personId: null, takenAt: null } : fields;
+  const created = stamps.created();
+  const reading = before
+    ? stamps.edited(before, cleanPatch(TYPED, own))
+    : valuesOf(TYPED, { takenAt: created.createdAt, ...cleanNew(TYPED, own), ...created });
+  const problem = typedProblem(reading);
+  if (problem) throw new UserError(problem.message);
+  await (visitId ? sql.require("visits", visitId) : sql.require("people", reading.personId));
+  if (await hasRival(sql, reading)) {
+    throw new UserError(
+      `This test has a reading ${visitId ? "in this visit" : "on that day"} already. Correct that one.`,
+    );
+  }
+  await sql.put("typed", [reading]);
+  return reading;
+}
+
 /** Goniometer readings. */
 export default function createTyped({ database, vault, stamps }) {
   return {
@@ -40,27 +61,7 @@ export default function createTyped({ database, vault, stamps }) {
         return sql.all(`SELECT * FROM (${WITH_VISITS}) ${clause} ORDER BY takenAt, createdAt`, params);
       }),
 
-    /** Adds a reading to a visit or a person's day, or corrects the one with this `id`. Either holds one of a test. */
-    save: ({ id, ...fields }) =>
-      database.write(async (sql) => {
-        const before = id && (await sql.require("typed", id));
-        const { visitId } = before || fields;
-        const own = visitId ? { ...fields, personId: null, takenAt: null } : fields;
-        const created = stamps.created();
-        const reading = before
-          ? stamps.edited(before, cleanPatch(TYPED, own))
-          : valuesOf(TYPED, { takenAt: created.createdAt, ...cleanNew(TYPED, own), ...created });
-        const problem = typedProblem(reading);
-        if (problem) throw new UserError(problem.message);
-        await (visitId ? sql.require("visits", visitId) : sql.require("people", reading.personId));
-        if (await hasRival(sql, reading)) {
-          throw new UserError(
-            `This test has a reading ${visitId ? "in this visit" : "on that day"} already. Correct that one.`,
-          );
-        }
-        await sql.put("typed", [reading]);
-        return reading;
-      }),
+    save: (fields) => database.write((sql) => putTyped(sql, stamps, fields)),
 
     remove: (id) => vault.remove((sql) => sql.remove("typed", ["id = ?", id])),
   };

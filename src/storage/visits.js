@@ -11,7 +11,7 @@ import { openPlaces } from "../visits/plan";
 import { putMeasurements } from "./measurements";
 import { cleanNew, cleanPatch } from "./records";
 import { among } from "./sql";
-import { keepTypedOf } from "./typed";
+import { keepTypedOf, putTyped } from "./typed";
 import { patchVisit, patchWithVisits, photosIn } from "./visitRules";
 
 async function withMeasurements(sql, photos) {
@@ -32,7 +32,15 @@ export default function createVisits({ database, vault, stamps }) {
       const ids = visits.map(({ id }) => id);
       const media = await sql.select("media", [among("visitId", ids)], "ORDER BY createdAt");
       const photos = group(await Promise.all(media.map(vault.resolve)), ({ visitId }) => visitId);
-      return visits.map((visit) => ({ ...visit, photos: photos.get(visit.id) ?? [] }));
+      const typed = group(
+        await sql.select("typed", [among("visitId", ids)], "ORDER BY createdAt"),
+        (one) => one.visitId,
+      );
+      return visits.map((visit) => ({
+        ...visit,
+        photos: photos.get(visit.id) ?? [],
+        typed: typed.get(visit.id) ?? [],
+      }));
     });
 
   async function create(sql, fields) {
@@ -47,14 +55,15 @@ export default function createVisits({ database, vault, stamps }) {
     const visit = await sql.find("visits", id);
     if (!visit || visit.finishedAt) return;
     const photos = await photosIn(sql, id);
-    if (openPlaces({ ...visit, photos }).length > 0 || photos.some(awaitsAnalysis)) return;
+    const typed = await sql.select("typed", [["visitId = ?", id]]);
+    if (openPlaces({ ...visit, photos, typed }).length > 0 || photos.some(awaitsAnalysis)) return;
     await patchVisit(sql, stamps, id, { finishedAt: new Date().toISOString() });
   }
 
   return {
     get: async (id) => (await read([["id = ?", id ?? null]]))[0] ?? null,
 
-    /** Newest first, each with its `photos`. A `personId` of null gives the visits that belong to nobody. */
+    /** Newest first, each with its `photos` and `typed` readings. A `personId` of null gives nobody's visits. */
     list: ({ personId, unfinished, limit } = {}) =>
       read([personId !== undefined && ["personId IS ?", personId], unfinished && ["finishedAt IS NULL"]], limit),
 
@@ -100,6 +109,17 @@ export default function createVisits({ database, vault, stamps }) {
         const visit = (await sql.find("visits", id)) ?? (await create(sql, fields));
         const patch = { visitId: visit.id, ...movedTo(photo, place), analysis: awaitingAnalysis(place) };
         await patchWithVisits(sql, stamps, [photo], patch, { datesVisit });
+        return visit.id;
+      }),
+
+    /** Saves a goniometer reading in `visit`, which is added if it is not stored, and gives the visit's id. */
+    saveReading: ({ id, personId, plan, skipped }, reading) =>
+      database.write(async (sql) => {
+        const visit = id
+          ? await sql.require("visits", id)
+          : await create(sql, { personId: (await sql.find("people", personId))?.id, plan, skipped });
+        await putTyped(sql, stamps, { ...reading, visitId: visit.id });
+        await finishIfDone(sql, visit.id);
         return visit.id;
       }),
 

@@ -52,7 +52,7 @@ export function earlierViews(measured, { id, startedAt }) {
     const last = own.filter((one) => one.photo.id === photo.id).map(({ measurement }) => measurement);
     // Hand work that was left undone last time must not pass to detection now.
     const older = groups(own, ({ measurement }) => identityOf(measurement))
-      .filter(([identity, [newest]]) => identity && newest.photo.id !== photo.id)
+      .filter(([, [newest]]) => newest.measurement.name && newest.photo.id !== photo.id)
       .map(([, [{ measurement }]]) => measurement)
       .filter(({ name, view, points }) => isDetectable(name, view) && points.every(isByHand));
     return { photo, measurements: [...last, ...older] };
@@ -80,9 +80,9 @@ function correctedAsBefore(measurement, viewpoint, photo, earlier) {
   };
 }
 
-function repeatPlain({ kind, reference, points }, landmarks, photo) {
+function repeatPlain({ kind, reference, ownName, side, points }, landmarks, photo) {
   const names = points.map(({ landmark }) => landmark);
-  const measurement = { kind, reference, points: detectedPoints(names, landmarks, photo) };
+  const measurement = { kind, reference, ownName, side, points: detectedPoints(names, landmarks, photo) };
   return measurement.points.every(isSure) && !saveProblem(measurement, photo) ? measurement : null;
 }
 
@@ -139,10 +139,15 @@ function namedToPlace(earlier, { photo, measurements }) {
 
 function plainToPlace(before, current) {
   const paired = plainPairs(before, current).flatMap(({ left, right }) => [left, right]);
-  const isSingle = (measurement) => !measurement.name && !paired.includes(measurement);
+  const hasNamesake = (one) => one.ownName && current.measurements.map(identityOf).includes(identityOf(one));
+  const isSingle = (measurement) => !measurement.name && !paired.includes(measurement) && !hasNamesake(measurement);
   return before.measurements
     .filter((one) => isSingle(one) && !current.measurements.some((other) => isSingle(other) && canMatch(other, one)))
-    .map(({ kind, reference, points }) => ({ kind, reference, points: [], earlier: { photo: before.photo, points } }));
+    .map(({ kind, reference, ownName, side, points }) => ({
+      ...{ kind, reference, ownName, side },
+      points: [],
+      earlier: { photo: before.photo, points },
+    }));
 }
 
 /**

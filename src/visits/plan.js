@@ -1,5 +1,6 @@
 import { least } from "d3-array";
 import { isSameDay } from "date-fns/isSameDay";
+import { trialOf, viewsOfTrial } from "../bodyTests/catalog";
 import { isInRound, isSameTrial, placeOf, ROUND } from "./places";
 
 // A visit may run past midnight.
@@ -16,17 +17,27 @@ export const newVisit = (personId = null, plan = ROUND) => ({ personId, plan, ph
 
 export const photoOf = (visit, place) => visit.photos.find((photo) => placeOf(photo) === place);
 
-/** A visit's planned places, and then any others that hold a photo. A test that needs one view may have had another. */
-export function placesOf({ plan, photos }) {
+function placeOfReading({ test, testSide }) {
+  const trial = trialOf(test, testSide);
+  return placeOf({ ...trial, view: viewsOfTrial(trial)[0] });
+}
+
+/** The goniometer reading that a visit has for the test of a place. */
+export const readingOf = ({ typed = [] }, place) => typed.find((one) => isSameTrial(placeOfReading(one), place));
+
+/** A visit's planned places, then any others with a photo or reading. A test that needs one view may have had another. */
+export function placesOf({ plan, photos, typed = [] }) {
   const taken = photos.map(placeOf);
   const asTaken = (place) =>
     isInRound(place) || taken.includes(place) ? place : (taken.find((other) => isSameTrial(place, other)) ?? place);
-  return [...new Set([...plan.map(asTaken), ...taken])];
+  const places = [...new Set([...plan.map(asTaken), ...taken])];
+  return [...places, ...typed.map(placeOfReading).filter((one) => !places.some((other) => isSameTrial(one, other)))];
 }
 
-/** "taken", "skipped" or "open". */
+/** "taken", "typed", "skipped" or "open". */
 export function progressOf(visit, place) {
   if (photoOf(visit, place)) return "taken";
+  if (readingOf(visit, place)) return "typed";
   return visit.skipped.includes(place) ? "skipped" : "open";
 }
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { trialTitle } from "../../bodyTests/catalog";
 import { isWork } from "../../state/measure/draft";
-import { isMeasuring, knownView, selected, shownTrial } from "../../state/measure/selectors";
+import { isMeasuring, knownView, selected, shownTrial, testDoubtOf } from "../../state/measure/selectors";
 import { useMeasure, useMeasureActions, useMeasureStore } from "../../state/measure/useMeasure";
 import NamedChooserModal from "../named/NamedChooserModal";
 import OwnNameModal from "../named/OwnNameModal";
@@ -79,17 +79,16 @@ export function NamedChooser({ onClose }) {
 
 function chipOf(state) {
   const trial = shownTrial(state);
-  if (trial.position) return { label: trialTitle(trial), "aria-label": `Test: ${trialTitle(trial)}` };
+  const hasNamed = state.draft.measurements.some(({ name, points }) => name && points.length > 0);
   // Named measurements count for nothing until this is answered.
-  const isNeeded = state.draft.measurements.some(({ name, points }) => name && points.length > 0);
-  return { label: "Which test?", ...(isNeeded && { tone: "amber" }) };
+  const tone = testDoubtOf(state) || (hasNamed && !trial.position) ? "amber" : "raised";
+  if (!trial.position) return { tone, label: "Which test?" };
+  return { tone, label: trialTitle(trial), "aria-label": `Test: ${trialTitle(trial)}` };
 }
 
 /** Shows the photo's test or position, and changes it. */
 export function TestChip(props) {
   const chip = useMeasure(useShallow(chipOf));
   const measuring = useMeasure(isMeasuring);
-  return (
-    measuring && <Opener as={Chip} opens={TestChooser} tone="raised" endIcon="chevron-down" {...chip} {...props} />
-  );
+  return measuring && <Opener as={Chip} opens={TestChooser} endIcon="chevron-down" {...chip} {...props} />;
 }

@@ -1,9 +1,10 @@
 import { groups } from "d3-array";
 import { Fragment, useState } from "react";
-import { testsFor, trialKey, trialOf, trialTitle, viewsOfTrial } from "../../bodyTests/catalog";
+import { trialKey, trialOf, trialTitle, viewsOfTrial } from "../../bodyTests/catalog";
 import { POSITIONS, TESTS } from "../../bodyTests/table";
 import { NAMED } from "../../measure/named/table";
 import { SIDES, VIEWS } from "../../measure/named/views";
+import { PHOTO_TESTS } from "../../visits/places";
 import ChooserCard from "../ui/ChooserCard";
 import ChooserModal from "../ui/ChooserModal";
 import Pills from "../ui/Pills";
@@ -11,7 +12,6 @@ import Text from "../ui/Text";
 import TrialPicture from "./TrialPicture";
 
 const SIDE_OPTIONS = Object.entries(SIDES).map(([value, label]) => ({ value, label, name: `${label} side tested` }));
-const PHOTO_TESTS = Object.keys(TESTS).filter((test) => testsFor(TESTS[test].views[0]).includes(test));
 const BARE_POSITIONS = Object.keys(POSITIONS).map((position) => ({ test: null, testSide: null, position }));
 
 const showsBothLimbs = (test) =>

@@ -19,16 +19,16 @@ import Row from "../ui/Row";
 import Text from "../ui/Text";
 import TextField from "../ui/TextField";
 
-const formOf = ({ test = null, testSide = null, degrees, takenAt = new Date().toISOString() }) => ({
-  ...{ test, testSide, takenAt },
+const formOf = ({ test = null, testSide = null, degrees, takenAt }) => ({
+  ...{ test, testSide, takenAt: takenAt ?? new Date().toISOString() },
   // A phone's number pad may have no minus, and clinicians say the side of zero in words.
   text: degrees === undefined ? "" : String(Math.abs(degrees)),
   side: degrees < 0 ? "below" : "above",
 });
 
 /**
- * Corrects or deletes a stored goniometer `reading`, or adds one that has only a `personId` or `visitId` and perhaps a
- * test. `save` stands in for storage's own. Answers whether anything was written.
+ * Corrects or deletes a stored goniometer `reading`, or adds one, of which the test may be known. A new one has a
+ * `personId`, or else `save` puts it in its visit. Answers whether anything was written.
  */
 export default function TypedReadingModal({ reading, save, onAnswer }) {
   const { storage, device } = useApp();
@@ -105,7 +105,7 @@ export default function TypedReadingModal({ reading, save, onAnswer }) {
           accessibilityHint="Changes the test"
           onPress={() => setAsking("test")}
         />
-        {!reading.visitId && (
+        {reading.personId && !reading.visitId && (
           <Row
             icon="calendar"
             title={formatDate(takenAt)}

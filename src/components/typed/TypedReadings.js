@@ -1,6 +1,5 @@
 import { trialTitle } from "../../bodyTests/catalog";
 import { resultText } from "../../bodyTests/ranges";
-import { typedValue } from "../../change/typedValues";
 import { useApp } from "../../state/AppContext";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
@@ -10,25 +9,25 @@ import Row from "../ui/Row";
 
 /** A visit's goniometer readings, each one tap from its correction, and the way to add another. */
 export default function TypedReadings({ visitId }) {
-  const { clientId } = useApp();
+  const { clientId, storage } = useApp();
   const { typeReading } = useDialogs();
   const decimals = useSettings((settings) => settings.decimals);
-  const { data = [] } = useStored((storage) => storage.typed.list({ visitId }), [visitId]);
-  if (clientId && data.length === 0) return null;
+  const { data: typed = [] } = useStored(() => storage.typed.list({ visitId }), [visitId]);
+  const opens = (reading) => () =>
+    typeReading({ reading, save: (fields) => storage.visits.saveReading({ id: visitId }, fields) });
+  if (clientId && typed.length === 0) return null;
   return (
     <Card rows>
-      {data.map(typedValue).map((value) => (
+      {typed.map((reading) => (
         <Row
-          key={value.typed.id}
+          key={reading.id}
           icon="keypad"
-          title={trialTitle(value)}
-          subtitle={`${resultText(value, decimals)} by goniometer`}
-          onPress={clientId ? undefined : () => typeReading({ reading: value.typed })}
+          title={trialTitle(reading)}
+          subtitle={`${resultText({ ...reading, value: reading.degrees }, decimals)} by goniometer`}
+          onPress={clientId ? undefined : opens(reading)}
         />
       ))}
-      {!clientId && (
-        <Row icon="add" title="Type a goniometer reading" onPress={() => typeReading({ reading: { visitId } })} />
-      )}
+      {!clientId && <Row icon="keypad-outline" title="Type a goniometer reading" onPress={opens({})} />}
     </Card>
   );
 }

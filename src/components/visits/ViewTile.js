@@ -8,8 +8,10 @@ import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
+const WITHOUT_PHOTO = { typed: "Goniometer", skipped: "Skipped", open: "Not taken" };
+
 function statusOf({ photo, progress, measurements, problems, unsure, asBefore }, pending) {
-  if (!photo) return { words: progress === "skipped" ? "Skipped" : "Not taken" };
+  if (!photo) return { words: WITHOUT_PHOTO[progress] };
   if (pending) return { words: "Analyzing" };
   const caution = { icon: "alert-circle", color: colors.caution };
   if (problems.length > 0 || photo.missing) return { words: "Check", ...caution };

@@ -14,6 +14,7 @@ const STEPS = {
   checking: { words: "being checked", icon: "ellipsis-horizontal-circle", color: colors.white },
   flawed: { words: "to check", icon: "alert-circle", color: colors.amber },
   taken: { words: "taken", icon: "checkmark-circle", color: colors.level },
+  typed: { words: "typed", icon: "checkmark-circle", color: colors.level },
   skipped: { words: "skipped", icon: "remove-circle-outline", color: colors.mutedOnBlack },
   open: { words: "still to take", icon: "ellipse-outline", color: colors.mutedOnBlack },
 };

@@ -5,7 +5,7 @@ import { saveProblem } from "../../measure/angles";
 import { levelLineProblem } from "../../measure/level";
 import { nearestWithin } from "../../overlay/hit";
 import { toOutput } from "../../overlay/steps";
-import { isViewInDoubt } from "../../visits/doubts";
+import { doubtsOf, isAboutTest, isAboutView } from "../../visits/doubts";
 import { allOf, hasRoom, isAsked, isComplete, isWork, selectedOf } from "./draft";
 import { guessedTrial, isNewlyNamed, readPose, withSubject } from "./subject";
 import { trialFor } from "./trial";
@@ -27,7 +27,7 @@ export const savable = (state) =>
 
 /** Whether a visit has yet to hear of its photo's view: a corrected one, or the answer to its doubt. */
 export const hasViewForVisit = ({ draft: { view, viewChosen }, photo }) =>
-  Boolean(photo.visitId && view) && (view !== photo.view || (viewChosen && isViewInDoubt(photo)));
+  Boolean(photo.visitId && view) && (view !== photo.view || (viewChosen && doubtsOf(photo).some(isAboutView)));
 
 export const isReviewing = ({ mode }) => (mode.from ?? mode).type === "review";
 
@@ -37,6 +37,9 @@ export function shownTrial(state) {
   const isGuessing = isReviewing(state) || draft.measurements.some((one) => isNewlyNamed(one, saved));
   return isGuessing ? guessedTrial(draft, photo) : trialFor(draft, photo);
 }
+
+/** A visit's doubt about the photo's test, until the user has chosen one. */
+export const testDoubtOf = ({ draft, photo }) => (draft.trial ? undefined : doubtsOf(photo).find(isAboutTest));
 
 /** Whether Analyze has found another trial for the stored measurements. */
 function hasNewGuess(state) {
@@ -88,7 +91,7 @@ export function shownLandmarks({ landmarks, view }, box, spacing = 15) {
 
 /** Whether the user has to say which view the photo shows: its measurements disagree, or its visit is unsure. */
 export const needsView = ({ draft, photo }) =>
-  draft.view ? isViewInDoubt(photo) && !draft.viewChosen : draft.measurements.some(({ name }) => name);
+  draft.view ? doubtsOf(photo).some(isAboutView) && !draft.viewChosen : draft.measurements.some(({ name }) => name);
 
 /** The view in which a new named measurement would be made, or null if it has to be asked for. */
 export function knownView(state) {

@@ -5,9 +5,20 @@ import { levelLineProblem } from "../../measure/level";
 import { promptsOf } from "../../measure/named/catalog";
 import { PRECISION_NOTE } from "../../measure/precision";
 import { VIEWS } from "../../measure/named/views";
+import { doubtText } from "../../visits/doubts";
 import { askingAlike, isAsked, isComplete, nextIndexOf } from "./draft";
 import { QUESTIONS } from "./questions";
-import { canSave, isSaved, needsView, offersLandmarks, savable, selected, shownTrial, takesPoint } from "./selectors";
+import {
+  canSave,
+  isSaved,
+  needsView,
+  offersLandmarks,
+  savable,
+  selected,
+  shownTrial,
+  takesPoint,
+  testDoubtOf,
+} from "./selectors";
 import { offersOf } from "./subject";
 
 const placing = (id, text) => ({ id, tone: "placing", text });
@@ -58,6 +69,7 @@ function doubtStep(state) {
     const reason = state.draft.view ? "This photo’s view is in doubt." : "These measurements differ in their view.";
     return caution("view", `${reason} Choose the right one.`);
   }
+  if (testDoubtOf(state)) return caution("trial", doubtText(testDoubtOf(state)));
   const question = QUESTIONS.reduce((found, questionOf) => found ?? questionOf(state), null);
   return question && caution(question.aboutView ? "view" : "notice", question.hint);
 }

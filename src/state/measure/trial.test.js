@@ -78,6 +78,24 @@ describe("the photo's test", () => {
     expect(await work.charted()).toEqual(["Right elbow flexion"]);
   });
 
+  test("a visit's test outranks the guess, and choosing it again answers the visit's doubt", async () => {
+    const knee = trialOf("knee_extension", "right");
+    const analysis = { doubts: [{ code: "otherTest", shows: "elbow_flexion.right:right" }] };
+    const { id: visitId } = await library.storage.visits.add();
+    const work = await open(
+      elbowBent,
+      (await library.addPhoto({ visitId, view: "right", ...knee, testBy: "user", analysis })).id,
+    );
+    await work.press("analyze");
+    await work.press("save");
+    expect([work.step().text, await work.charted()]).toEqual([
+      "This looks like another test: right elbow flexion.",
+      [],
+    ]);
+    await work.chooseTrial(knee);
+    expect([work.step().id, await work.charted()]).toEqual(["saved", ["Right knee extension"]]);
+  });
+
   test("one that the pose does not tell is asked for, and charted only once it is known", async () => {
     const work = await open(headOnly);
     await work.press("analyze");

@@ -4,7 +4,16 @@ import { VIEWS } from "../../measure/named/views";
 import { formatDate } from "../../utils/dates";
 import { awaitsAnalysis, problemsOf } from "../../visits/doubts";
 import { isInRound, placeOf, PLACES } from "../../visits/places";
-import { isOnDayOf, isUnfinished, newVisit, nextPlace, openPlaces, photoOf, planAfter } from "../../visits/plan";
+import {
+  isOnDayOf,
+  isUnfinished,
+  newVisit,
+  nextPlace,
+  openPlaces,
+  photoOf,
+  planAfter,
+  readingOf,
+} from "../../visits/plan";
 import addToVisit from "./addToVisit";
 
 // Another photo would not mend these, so they wait for the review.
@@ -150,6 +159,18 @@ export default function createVisitStore({ storage, stores }) {
         else if (visit.id) await storage.visits.skip(visit.id, [place]);
         else set({ visit: { ...visit, skipped: [...visit.skipped, place] } });
         await refresh();
+      },
+
+      /** Asks for a goniometer reading of the current place's test, which then needs no photo. */
+      async type() {
+        const { visit, place } = get();
+        if (!place) return;
+        const { test, testSide } = PLACES[place];
+        let visitId = visit.id;
+        const save = async (reading) => (visitId = await storage.visits.saveReading(visit, reading));
+        if (!(await dialogs.typeReading({ reading: readingOf(visit, place) ?? { test, testSide }, save }))) return;
+        [wanted, last] = [null, { place }];
+        await refresh({ visitId });
       },
 
       /** Asks for a place again; null goes back to the places in turn. */

@@ -18,7 +18,7 @@ export default function useGuidedVisit(camera, { visitId, personId, plan, place:
   // What hands-free said last, for as long as it runs.
   const [spoken, setSpoken] = useState(null);
   const [busy, setBusy] = useState(false);
-  const { visit, place, lastPlace, checking, flawed, open, fill, skip, answer } = useStore(session);
+  const { visit, place, lastPlace, checking, flawed, open, fill, skip, type, answer } = useStore(session);
   const ready = useStore(camera, ({ status }) => status === "ready");
   const startsAlone = useRef(handsFree);
   const isOver = Boolean(visit) && !place && checking === 0 && flawed.length === 0 && !busy;
@@ -73,6 +73,7 @@ export default function useGuidedVisit(camera, { visitId, personId, plan, place:
     importPhoto: action("Could not import", () =>
       fill((fields) => importMedia({ fields, photosOnly: true, open: false }), "import"),
     ),
+    type: action("Could not save the reading", type),
     skip: action("Could not skip this photo", skip),
   };
 }

@@ -1,0 +1,58 @@
+import trialScene, { kneeBend } from "../../../dev/figure/trialScene";
+import { rightAngleOn } from "../../../test/createTestStorage";
+import createVisitApp, { setDay } from "../../../test/createVisitApp";
+import { titleOf } from "../../measure/readings";
+import { PLACES } from "../../visits/places";
+
+const KNEE = ["knee_flexion.right:right", "knee_extension.right:right"];
+
+let app, personId;
+beforeEach(async () => {
+  setDay(1);
+  app = await createVisitApp();
+  personId = (await app.storage.people.add({ name: "Maya" })).id;
+});
+
+/** Presses the camera's keypad, and saves `degrees` in its dialog or, without any, cancels. */
+async function type(camera, degrees) {
+  const typing = camera.state().type();
+  const { reading, save, onAnswer } = app.stores.dialogs.getState().open.at(-1).props;
+  onAnswer(degrees !== undefined && (await save({ ...reading, degrees })));
+  await typing;
+}
+
+test("readings alone make a finished visit, whose tests Repeat takes again", async () => {
+  const camera = await app.open({ personId, plan: KNEE });
+  await type(camera);
+  expect([camera.state().place, await app.storage.visits.list()]).toEqual([KNEE[0], []]);
+  await type(camera, 72);
+  await type(camera, 8);
+  const { states, visit } = await app.review(camera.id());
+  expect([states, Boolean(visit.finishedAt)]).toEqual(["typed typed", true]);
+
+  setDay(8);
+  const next = await app.open({ personId });
+  await next.take(trialScene(PLACES[KNEE[0]], kneeBend(112)));
+  await type(next, 3);
+  expect((await app.review(next.id())).states).toBe("measured typed");
+});
+
+test("the user's own measurements return by name: placed ones are asked for, and picked ones detected", async () => {
+  async function visitOn(day) {
+    setDay(day);
+    const camera = await app.open({ personId, plan: ["right"] });
+    await camera.take("right");
+    return (await app.review(camera.id())).right;
+  }
+  const { photo, measurements } = await visitOn(1);
+  const { points } = measurements.find(({ name }) => name === "knee_angle");
+  await app.storage.measurements.save([
+    rightAngleOn(photo, { ownName: "Wrist", side: "left" }),
+    rightAngleOn(photo, { ownName: "Leg", points }),
+  ]);
+
+  const second = await visitOn(8);
+  expect(second.asBefore).toMatchObject([{ ownName: "Wrist", side: "left", earlier: { photo: { id: photo.id } } }]);
+  expect(second.measurements.map(titleOf)).toContain("Leg");
+  expect((await visitOn(15)).asBefore).toEqual([]);
+});
