@@ -23,6 +23,8 @@ const common = {
 };
 
 const PHONE_ENTRY = "**/test/phoneEntry.test.js";
+const IOS = [PHONE_ENTRY, "**/test/layout/{iPhone,iPad}.test.js"];
+const ANDROID = [PHONE_ENTRY, "**/test/layout/{android,layoutFaults}.test.js"];
 const BUNDLES = "**/test/phoneBundles.test.js";
 
 module.exports = {
@@ -32,10 +34,10 @@ module.exports = {
       ...common,
       displayName: "unit",
       preset: "jest-expo",
-      testMatch: ["**/*.test.js", `!${PHONE_ENTRY}`, `!${BUNDLES}`],
+      testMatch: ["**/*.test.js", ...[...IOS, ...ANDROID, BUNDLES].map((others) => `!${others}`)],
     },
-    { ...common, displayName: "ios", preset: "jest-expo/ios", testMatch: [PHONE_ENTRY] },
-    { ...common, displayName: "android", preset: "jest-expo/android", testMatch: [PHONE_ENTRY] },
+    { ...common, displayName: "ios", preset: "jest-expo/ios", testMatch: IOS },
+    { ...common, displayName: "android", preset: "jest-expo/android", testMatch: ANDROID },
     { ...common, displayName: "bundles", preset: "jest-expo", testMatch: [BUNDLES] },
   ],
 };

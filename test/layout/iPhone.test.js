@@ -1,0 +1,4 @@
+/** @jest-environment ./test/layout/environment.js */
+import { PHONE, tourOn } from "./displays";
+
+tourOn({ iPhone: PHONE });

@@ -1,0 +1,45 @@
+// Records for the stops. Their words are long, since short ones fit anywhere.
+import { drawFigure } from "../../dev/figure";
+import { analyzePosture } from "../../src/measure/named/proposals";
+import { plainJpeg, rightAngleOn } from "../createTestStorage";
+
+export const NAME = "Maximiliana Featherstone-Oyelaran de la Cruz";
+export const LABEL = "Standing barefoot before the morning class";
+const NOTE = "Works at a desk. Neck and right shoulder are stiff by the afternoon, and more so after a drive.";
+const SIZE = { width: 450, height: 600 };
+
+const VISITS = [
+  { day: "2025-09-22", pose: { forwardHead: 34, shoulderLevel: 6, trunkLean: 9 } },
+  { day: "2025-11-24", pose: { forwardHead: 4, shoulderLevel: 1 } },
+];
+
+export const pictureUri = async ({ files }) => files.writeTemporary("picture.jpg", await plainJpeg(SIZE));
+
+export const addPhoto = async ({ device, storage }, fields = { label: LABEL }) =>
+  storage.media.addPhoto({ uri: await pictureUri(device) }, fields);
+
+/** A saved measurement image, of a new photo with one angle. */
+export async function addImage(app) {
+  const photo = await addPhoto(app);
+  const [measurement] = await app.storage.measurements.save([rightAngleOn(photo)]);
+  return app.storage.images.add({ renderUri: await pictureUri(app.device), photo, measurement });
+}
+
+/** A person with two analyzed visits, each `{ id, photos }` with a front and a right view. */
+export async function addPerson(app) {
+  const { people, visits, measurements } = app.storage;
+  const person = { ...(await people.add({ name: NAME, note: NOTE })), visits: [] };
+  for (const { day, pose } of VISITS) {
+    const at = new Date(`${day}T12:00`).toISOString();
+    const { id } = await visits.add({ personId: person.id, note: NOTE, startedAt: at, finishedAt: at });
+    const photos = [];
+    for (const view of ["front", "right"]) {
+      const photo = await addPhoto(app, { view, visitId: id, personId: person.id, capturedAt: at });
+      const proposed = analyzePosture(drawFigure({ ...SIZE, view, pose }).landmarks, photo, { view }).measurements;
+      await measurements.save(proposed.map((measurement) => ({ ...measurement, mediaId: photo.id })));
+      photos.push(photo);
+    }
+    person.visits.push({ id, photos });
+  }
+  return person;
+}
