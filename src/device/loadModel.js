@@ -1,5 +1,6 @@
 import { Mutex } from "async-mutex";
 import { Asset } from "expo-asset";
+import { loadLibrary } from "./loadLibrary";
 import { MODEL_FILES } from "./modelFiles";
 
 // Every interpreter of a model unpacks it into the same file, which expo-asset does not lock.
@@ -7,7 +8,7 @@ const locks = Object.fromEntries(Object.keys(MODEL_FILES).map((name) => [name, n
 
 async function unpackAndLoad(name) {
   // Importing the library sets up its native side, which start-up does not need.
-  const { loadTensorflowModel } = require("react-native-fast-tflite");
+  const { loadTensorflowModel } = loadLibrary(() => require("react-native-fast-tflite"));
   // It cannot read an Android release build's resources, so expo-asset first copies the file out of the app.
   const { localUri } = await Asset.fromModule(MODEL_FILES[name]).downloadAsync();
   return loadTensorflowModel({ url: localUri }, []);

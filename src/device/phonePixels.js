@@ -1,3 +1,4 @@
+import { loadSkia } from "./loadLibrary";
 import { createPixels } from "./pixels";
 
 /** The pixel service on a phone, where the `resizer` service shrinks a photo off the JavaScript thread. */
@@ -12,5 +13,5 @@ export function createPhonePixels({ files, resizer }) {
     }
   }
 
-  return createPixels({ loadSkia: () => require("@shopify/react-native-skia"), readPhoto });
+  return createPixels({ loadSkia, readPhoto });
 }

@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import { UserError } from "../utils/errors";
 import { files } from "./files";
+import { loadSkia } from "./loadLibrary";
 import { jpegOver } from "./pixels";
 
 // expo-image scales while it decodes; the manipulator alone would hold 800 MB for a 200 MP photo.
@@ -20,8 +21,8 @@ async function save(image, { quality, background }) {
   if (!background) return (await image.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri;
   const { uri } = await image.saveAsync({ format: SaveFormat.PNG });
   try {
-    const skia = require("@shopify/react-native-skia");
-    return await files.writeTemporary("photo.jpg", jpegOver(skia, await files.read(uri), { background, quality }));
+    const jpeg = jpegOver(loadSkia(), await files.read(uri), { background, quality });
+    return await files.writeTemporary("photo.jpg", jpeg);
   } finally {
     await files.remove(uri);
   }
