@@ -1,3 +1,4 @@
+import difference from "lodash/difference";
 import { MEDIA_FOLDER, PENDING_FOLDER } from "../../src/storage/paths";
 
 // How many of each call's first arguments may be paths. A call that is not listed here cannot be made.
@@ -13,11 +14,13 @@ export default function sandbox(device, name) {
     call,
     (...args) => device.files[call](...args.map((arg, index) => (index < paths ? inside(arg) : arg))),
   ];
+  // What the camera wrote earlier is the app's to save.
+  const appsShots = device.camera.listFiles();
   return {
     ...device,
     files: Object.fromEntries(Object.entries(PATHS_TAKEN).map(confined)),
     database: device.database.named(`${name}.db`),
-    camera: { ...device.camera, listFiles: async () => [] },
+    camera: { ...device.camera, listFiles: async () => difference(await device.camera.listFiles(), await appsShots) },
   };
 }
 
