@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useHugeText } from "../../state/useTextScale";
 import { space } from "../../theme";
 import PersonPickerModal from "../people/PersonPickerModal";
 import Chip from "../ui/Chip";
@@ -21,6 +22,8 @@ const ActiveFilter = (chip) => (
 export default function LibraryFilters({ filter, person, types, undatedCount, searchable = true, onChange, children }) {
   const [choosing, setChoosing] = useState(false);
   const lists = LISTS.filter(({ value }) => !types || types.includes(value));
+  // Over a keyboard, two rows of huge pills would leave a search no room for its results.
+  const crowded = useHugeText() && Boolean(filter.search);
   const undatedChip = { icon: "calendar", label: `${undatedCount} without a date` };
 
   function choose(chosen) {
@@ -30,7 +33,7 @@ export default function LibraryFilters({ filter, person, types, undatedCount, se
 
   return (
     <View style={styles.filters}>
-      {lists.length > 1 && (
+      {lists.length > 1 && !crowded && (
         <Pills label="List" options={lists} value={filter.type} onChange={(type) => onChange({ type })} />
       )}
       {searchable && (
