@@ -1,16 +1,23 @@
 import { mean } from "d3-array";
-import { segmentsOf } from "../measure/kinds";
+import { bySpan, contextOf, formOf, segmentsOf } from "../measure/kinds";
 import { shownReadings } from "../measure/readings";
-import { marksOf } from "./marks";
+import { labelWishes } from "./labels";
 import { covers, createPlacer } from "./placement";
 import { handlesOf, pathData, toOutput } from "./steps";
 import { strokesOf } from "./strokes";
-import { labelWishes } from "./wishes";
 
 // Labels are placed in this order, so the first get the best places.
 const LABEL_ROLES = ["badge", "point", "number"];
 
 const offset = (from, to) => ({ dx: Math.round(to.x - from.x), dy: Math.round(to.y - from.y) });
+
+/**
+ * What is drawn at each of a measurement's values. Its badge belongs to the point at its `tip`. A mark that has a side
+ * from there `toward` a point is a wedge, with an arc to its other side, which runs `along` two points or on an `axis`.
+ * Where no line of the measurement shows that side, the wedge is `guided` by a dashed one.
+ */
+const marksOf = (measurement, photo, points) =>
+  bySpan(measurement, points).map((own) => formOf(measurement).markOf(own, contextOf(measurement, photo)));
 
 function sketch(annotation, photo, options) {
   const { measurement, quiet } = annotation;
@@ -18,7 +25,7 @@ function sketch(annotation, photo, options) {
   const points = handlesOf(measurement);
   const placed = points.map((point) => toOutput(point, box));
   const readings = quiet ? [] : shownReadings(measurement, photo, decimals);
-  const marks = quiet ? [] : marksOf(measurement, photo, points, readings);
+  const marks = quiet ? [] : marksOf(measurement, photo, points);
   return {
     id: measurement.id,
     quiet,

@@ -6,8 +6,7 @@ import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../..
 import useSettings from "../../state/useSettings";
 import { colors, radius } from "../../theme";
 import Legend from "../stage/Legend";
-import LegendReadings from "../stage/LegendReadings";
-import LegendRow from "../stage/LegendRow";
+import LegendRow, { LegendReadings } from "../stage/LegendRow";
 import IconButton from "../ui/IconButton";
 import Text from "../ui/Text";
 import { Opener, OwnNameChooser } from "./Choosers";

@@ -6,7 +6,7 @@ import { circle, handlesOf, toOutput } from "../../overlay/steps";
 import { lineSteps } from "../../overlay/strokes";
 import { loupeCentre } from "../../overlay/viewport";
 import { colors, scaled, shadows } from "../../theme";
-import LivePath from "./LivePath";
+import { LivePath } from "./LiveStrokes";
 import { useStage } from "./StageContext";
 import StagePhoto from "./StagePhoto";
 

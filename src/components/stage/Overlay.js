@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { overlayShapes } from "../../overlay/shapes";
-import PlacedLabels from "./PlacedLabels";
+import { PlacedLabels } from "./Labels";
 
 /**
  * Measurements (`annotationsOf`) over a picture of `width` by `height` that does not zoom: a saved image, a video or

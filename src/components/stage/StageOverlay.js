@@ -5,9 +5,8 @@ import { measurementAt } from "../../overlay/hit";
 import { overlayShapes } from "../../overlay/shapes";
 import { toOutput } from "../../overlay/steps";
 import { intersection } from "../../overlay/viewport";
-import LiveLabel from "./LiveLabel";
+import { LiveLabel, RestingLabels } from "./Labels";
 import LiveStrokes from "./LiveStrokes";
-import RestingLabels from "./RestingLabels";
 import { STAGE_SCALE, useStage } from "./StageContext";
 
 const layerOf = (shapes) => ({

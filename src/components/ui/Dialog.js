@@ -3,7 +3,7 @@ import { useHugeText } from "../../state/useTextScale";
 import { scaled, space } from "../../theme";
 import Glass from "./Glass";
 import IconTile from "./IconTile";
-import ModalLayer from "./ModalLayer";
+import { ModalLayer } from "./ModalHost";
 import Text from "./Text";
 
 /** A glass card over the app. The children scroll when tall; `buttons` stay in view under them. */

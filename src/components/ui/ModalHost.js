@@ -1,12 +1,12 @@
 import { BlurView } from "expo-blur";
-import { createContext, useState } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { createContext, useContext, useId, useLayoutEffect, useState } from "react";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import useAndroidBack from "../../state/useAndroidBack";
 import { colors, space } from "../../theme";
 import FadeIn from "./FadeIn";
 
-export const SetLayersContext = createContext(null);
+const SetLayersContext = createContext(null);
 
 /**
  * Shows the newest ModalLayer over the app. React Native's Modal is not used because iOS drops one that opens while
@@ -38,6 +38,28 @@ export default function ModalHost({ children }) {
       )}
     </SetLayersContext>
   );
+}
+
+/** While mounted, shows its children in the ModalHost. `onClose` answers Android's Back and a tap outside. */
+export function ModalLayer({ onClose, onBackdrop = onClose, delay, children }) {
+  const setLayers = useContext(SetLayersContext);
+  const id = useId();
+
+  // A layer makes room only for a keyboard that opens after it; one that is already up would hide its buttons.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
+  useLayoutEffect(() => {
+    setLayers((layers) => new Map(layers).set(id, { onClose, onBackdrop, delay, children }));
+  }, [setLayers, id, onClose, onBackdrop, delay, children]);
+
+  useLayoutEffect(
+    () => () => setLayers((layers) => new Map([...layers].filter(([other]) => other !== id))),
+    [setLayers, id],
+  );
+
+  return null;
 }
 
 const styles = StyleSheet.create({

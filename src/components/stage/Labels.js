@@ -1,0 +1,72 @@
+import isEqual from "lodash/isEqual";
+import { memo } from "react";
+import { StyleSheet } from "react-native";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import Svg, { G, Rect, Text } from "react-native-svg";
+import { fonts } from "../../theme";
+import Pinned from "./Pinned";
+import { useStage } from "./StageContext";
+
+const Plate = memo(Rect);
+const Figures = memo(Text);
+
+/** The parts of a badge or point number, from its own corner. */
+function LabelShape({ plates, texts }) {
+  return (
+    <>
+      {plates.map((plate, index) => (
+        <Plate key={index} {...plate} />
+      ))}
+      {texts.map(({ text, ...place }, index) => (
+        <Figures key={index} {...place} fontFamily={fonts.bold} textAnchor="middle">
+          {text}
+        </Figures>
+      ))}
+    </>
+  );
+}
+
+/** Labels from `overlayShapes`, each where it was placed, inside an Svg. */
+export function PlacedLabels({ labels }) {
+  return labels.map(({ key, role, x, y, plates, texts }) => (
+    <G key={key} testID={`label-${role}`} transform={`translate(${x} ${y})`}>
+      <LabelShape plates={plates} texts={texts} />
+    </G>
+  ));
+}
+
+/** Any number of labels as one sheet: it pans with the photo and steps aside for a zoom, until laid out again. */
+export const RestingLabels = memo(function RestingLabels({ labels }) {
+  const { box, settled } = useStage();
+  const follow = useAnimatedStyle(() => {
+    const { x, y, width } = box.get();
+    return {
+      opacity: Math.abs(width - settled.width) < 2 ? 1 : 0,
+      transform: [{ translateX: x - settled.x }, { translateY: y - settled.y }],
+    };
+  });
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, follow]}>
+      <Svg width="100%" height="100%">
+        <PlacedLabels labels={labels} />
+      </Svg>
+    </Animated.View>
+  );
+});
+
+const Face = memo(function Face({ width, height, ...label }) {
+  return (
+    <Svg width={Math.ceil(width)} height={Math.ceil(height)}>
+      <LabelShape {...label} />
+    </Svg>
+  );
+}, isEqual);
+
+/** A label from `overlayShapes` that rides on the photo through every zoom and drag. */
+export const LiveLabel = memo(function LiveLabel({ label: { role, anchor, dx, dy, width, height, plates, texts } }) {
+  return (
+    <Pinned testID={`label-${role}`} anchor={anchor} dx={dx} dy={dy}>
+      <Face width={width} height={height} plates={plates} texts={texts} />
+    </Pinned>
+  );
+}, isEqual);
