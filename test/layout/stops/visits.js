@@ -1,3 +1,4 @@
+import { act } from "@testing-library/react-native";
 import { addPerson, addPhoto, NAME } from "../records";
 
 export async function review({ app, open, press, see }) {
@@ -5,6 +6,20 @@ export async function review({ app, open, press, see }) {
   await open("VisitReview", { visitId: visits[1].id });
   await press("Delete visit", "Cancel", "Visit report");
   await see("Share PDF");
+}
+
+export async function typedReading({ app, press, see }) {
+  const reading = { personId: (await app.storage.people.add({ name: NAME })).id };
+  await act(async () => void app.stores.dialogs.getState().actions.typeReading({ reading }));
+  await press(/^Right knee flexion/, "Save");
+  await see("Goniometer reading");
+}
+
+export async function selfCheckAndPlan({ press, see }) {
+  await press("Check my posture", "Back", "Visit");
+  await see("Not now");
+  await press("Not now", "Standing posture", "Knee flexion", "Left knee flexion", "Start visit");
+  await see("Hands-free");
 }
 
 export async function followUp({ app, open, see }) {
@@ -15,8 +30,8 @@ export async function followUp({ app, open, see }) {
 export async function photoFromLibrary({ app, open, see }) {
   const { visits } = await addPerson(app);
   await addPhoto(app);
-  await open("VisitPhotoPicker", { visitId: visits[1].id, view: "back" });
-  await see(/Photo from the back/);
+  await open("VisitPhotoPicker", { visitId: visits[1].id, place: "back" });
+  await see(/^Photo, Standing/);
 }
 
 export async function emptyRoom({ app, open, press, see }) {
