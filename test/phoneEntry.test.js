@@ -3,6 +3,7 @@ import launch, { errors, PATIENT } from "./phone/launch";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 import PhotoStage from "../src/components/stage/PhotoStage";
+import { SECOND_TAP_MS } from "../src/utils/doubleTap";
 import { plainJpeg, rightAngleOn } from "./createTestStorage";
 import { gallery } from "./phone/expoImagePicker";
 
@@ -24,6 +25,8 @@ test("a photo is imported and measured, and its angle is there after a restart",
   await press("Import");
   await findButton("Detect pose");
   await layOut();
+  // An earlier tap would pass for the tail of the one that opened the photo.
+  await act(() => new Promise((resume) => setTimeout(resume, SECOND_TAP_MS)));
   for (const { x, y } of rightAngleOn({}).points) {
     const tap = { x, y, at: { x: x * 300, y: y * 400 }, box: { x: 0, y: 0, width: 300, height: 400 } };
     await act(async () => screen.UNSAFE_getByType(PhotoStage).props.onTap(tap));
