@@ -1,3 +1,4 @@
+import { clipboard } from "../src/device/clipboard";
 import { ids } from "../src/device/ids";
 import { player } from "../src/device/player";
 import { camera } from "./standIns/camera";
@@ -24,6 +25,7 @@ import { speech } from "./standIns/speech";
 export default function createDevice() {
   return {
     camera,
+    clipboard,
     database,
     documents,
     files,

@@ -1,4 +1,4 @@
-import addPerson from "./support/addPerson";
+import addPerson, { kneePhotos } from "./support/addPerson";
 import { expect, test } from "./support/fixtures";
 import { measuring } from "./support/measuring";
 
@@ -116,6 +116,51 @@ test("a chart follows a change made while it was covered", async ({ app, page })
   await expect(change(page, "1 Sep 2026")).toContainText("2.5°");
 });
 
+test("a pinned knee with a goal leads the page, is copied as text, and outlives a restart", async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["clipboard-read", "clipboard-write"]);
+  const sentences = page.getByTestId("sentence");
+  const pin = (name) => page.getByRole("checkbox", { name, exact: true });
+  await openPerson(app, { ...ZOE, photos: [...kneePhotos("2026-10-02", 3, 72), ...kneePhotos("2026-11-20", 3, 112)] });
+
+  await app.tap("Pins and goals");
+  await pin("Right knee flexion").click();
+  await app.tap("Set goal");
+  await page.getByRole("textbox", { name: "Goal in degrees" }).fill("1200");
+  await app.tap("Save");
+  await expect(page.getByText(/^Enter a number from 0 to 360/)).toBeVisible();
+  await page.getByRole("textbox", { name: "Goal in degrees" }).fill("120");
+  await app.tap("Save");
+  for (const name of ["Head tilt", "Trunk side lean", "Shoulder level"]) await pin(name).click();
+  await expect(app.dialog("Could not change the pins")).toContainText("At most 3");
+  await app.tap("OK");
+  await pin("Trunk side lean").click();
+  await expect(pin("Trunk side lean")).not.toBeChecked();
+
+  await app.reload();
+  await app.tap("People");
+  await app.tap(ZOE.name);
+  await expect(sentences).toHaveText(["Right knee 3–112°, up 40°, 8° to goal", /^Head tilt: /, /^Shoulder level: /]);
+  await expect(page.getByRole("img", { name: "Chart of Knee flexion" })).toContainText(/2 Oct.*20 Nov.*Goal 120°/);
+  await app.tap("Copy as text");
+  await expect(app.text("Copied")).toBeVisible();
+  const copied = await page.evaluate(() => navigator.clipboard.readText());
+  expect(copied).toMatch(
+    /^Right knee 3–112°, up 40°, 8° to goal\. Changed: 72\.0° on 2 Oct 2026, 112\.0° on 20 Nov 2026/,
+  );
+  expect(copied.split("\n")).toHaveLength(4);
+  expect(copied).not.toContain("Zoë");
+
+  await app.tap(/^Right knee 3–112°/);
+  await app.tap("Unpin");
+  await app.dialog("Unpin Right knee flexion?").getByRole("button", { name: "Unpin" }).click();
+  await expect(sentences.first()).toHaveText(/^Head tilt: /);
+  await expect(app.text("Right knee 3–112°, up 40°")).toBeVisible();
+});
+
 const visitsOf = (...fields) => fields.map((own, index) => ({ date: `2026-1${index}-01`, views: ["front"], ...own }));
 
 test("Refine shows a change that detection could not, and saves nothing halfway", async ({ app, page }) => {
@@ -131,7 +176,9 @@ test("Refine shows a change that detection could not, and saves nothing halfway"
     await expect(page.getByRole("button", { name: `on the ${photo} photo, placed` })).toBeVisible();
   }
 
-  await app.tap("Refine Shoulder level");
+  await app.tap("All 5 measurements");
+  const refine = () => app.button("Refine Shoulder level").first().click();
+  await refine();
   await place("earlier");
   await expect(app.button("Next")).toBeDisabled();
   await app.tap("Back");
@@ -139,7 +186,7 @@ test("Refine shows a change that detection could not, and saves nothing halfway"
   await expect(page.getByRole("heading", { name: "Too small to tell from these photos" })).toBeVisible();
   expect(await measuring(app).stored()).toEqual(before);
 
-  await app.tap("Refine Shoulder level");
+  await refine();
   for (const down of [40, 0]) {
     await place("earlier", down);
     await place("later");

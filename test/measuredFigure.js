@@ -40,3 +40,9 @@ export const head = (day, view, forwardHead, options) =>
 
 export const knee = (day, side, kneeFlexion, options) =>
   measuredFigure(day, { name: "knee_angle", side, view: side }, { kneeFlexion }, options);
+
+/** A visit's two photos of a knee: as straight and as bent as it goes. */
+export const kneeCheck = (day, straightest, furthest, side = "right") =>
+  Object.entries({ knee_extension: straightest, knee_flexion: furthest }).map(([test, degrees]) =>
+    knee(day, side, degrees, { id: `${day} ${test} ${side}`, ...trialOf(test, side) }),
+  );

@@ -1,15 +1,26 @@
+import trialScene, { kneeBend } from "../../dev/figure/trialScene";
+import { trialOf } from "../../src/bodyTests/catalog";
+import { trialFields } from "../../src/bodyTests/guess";
 import { analyzePosture } from "../../src/measure/named/proposals";
 import { figurePhoto } from "./measuring";
 
-async function shoot({ date, view, pose, uncorrected }) {
-  const figure = await figurePhoto({ view, pose, width: 450, height: 600 });
-  const { measurements } = analyzePosture(figure.landmarks, figure);
+async function shoot({ date, view, pose, uncorrected, trial }) {
+  const scene = trial ? trialScene({ ...trial, view }, pose) : { view, pose };
+  const figure = await figurePhoto({ width: 450, height: 600, ...scene });
+  const { measurements } = analyzePosture(figure.landmarks, figure, trial && { view, trial });
   return {
     bytes: new Uint8Array(figure.file.buffer),
-    fields: { view, capturedAt: new Date(`${date}T12:00`).toISOString() },
+    fields: { view, capturedAt: new Date(`${date}T12:00`).toISOString(), ...(trial && trialFields(trial, "user")) },
     measurements: measurements.map((measurement) => (uncorrected ? { ...measurement, viewpoint: null } : measurement)),
   };
 }
+
+/** Two photos outside any visit, of the right knee as straight and as bent as it goes. */
+export const kneePhotos = (date, straightest, furthest) =>
+  Object.entries({ knee_extension: straightest, knee_flexion: furthest }).map(([test, degrees]) => ({
+    ...{ date, view: "right", pose: kneeBend(degrees), uncorrected: true },
+    trial: trialOf(test, "right"),
+  }));
 
 async function store({ person, visits, photos }) {
   const { storage } = window.stanceline;

@@ -190,13 +190,14 @@ export const TESTS = {
  * other end; a knee that is 3° short of straight is already 3° on its way.
  */
 export const RANGES = {
-  knee: { title: "Knee", from: "knee_extension", to: "knee_flexion" },
+  knee: { title: "Knee", from: "knee_extension", to: "knee_flexion", toWord: "flexion" },
   shoulder_rotation: {
     title: "Shoulder rotation",
     from: "shoulder_external_rotation",
     to: "shoulder_internal_rotation",
+    toWord: "internal rotation",
     opposed: true,
   },
-  elbow: { title: "Elbow", from: "elbow_extension", to: "elbow_flexion" },
-  neck: { title: "Neck", from: "neck_extension", to: "neck_flexion", opposed: true },
+  elbow: { title: "Elbow", from: "elbow_extension", to: "elbow_flexion", toWord: "flexion" },
+  neck: { title: "Neck", from: "neck_extension", to: "neck_flexion", toWord: "flexion", opposed: true },
 };

@@ -1,5 +1,6 @@
+import { resultText, straightens } from "../bodyTests/ranges";
 import { formatPlusMinus, formatSigned, formatValue } from "../measure/format";
-import { isTyped, methodGapOf } from "../measure/method";
+import { isTyped, methodGapOf, shareByHand } from "../measure/method";
 import { signWordsOf } from "../measure/named/signed";
 import { shownReading } from "../measure/readings";
 import { hasChanged } from "./changeBetween";
@@ -30,14 +31,55 @@ const METHOD_GAPS = {
   viewpoint: "Only one is corrected for where the camera stood",
 };
 
-const PLAIN_MOVES = {
+const PLAIN_WORDS = {
   angle: { rise: "larger", fall: "smaller" },
-  tilt: { rise: "further clockwise", fall: "further anticlockwise" },
+  tilt: { positive: "Clockwise", negative: "Anticlockwise", rise: "further clockwise", fall: "further anticlockwise" },
+};
+const STRAIGHTENING = {
+  positive: "Short of straight",
+  negative: "Past straight",
+  rise: "less straight",
+  fall: "straighter",
 };
 
-function moveText({ later: { name, index, unit, wraps }, difference }, decimals) {
-  const { rise, fall } = name ? signWordsOf(name, index) : PLAIN_MOVES[wraps ? "tilt" : "angle"];
-  return `${formatValue(Math.abs(difference), decimals, unit)} ${difference > 0 ? rise : fall}`;
+/** Null for a result that is simply more or less of its movement. */
+function wordsOf(value) {
+  const { words, isResult, name, index, wraps } = value;
+  if (isResult) return straightens(value) ? STRAIGHTENING : null;
+  return words ?? (name ? signWordsOf(name, index) : PLAIN_WORDS[wraps ? "tilt" : "angle"]);
+}
+
+/** What a value's two signs mean, as `{ positive, negative }`, or undefined if it has only a size. */
+export function signWordsFor(value) {
+  const words = wordsOf(value);
+  return words?.positive === words?.negative ? undefined : words;
+}
+
+/** "14.0° further back", "up 40°" */
+export function moveText({ later, difference }, decimals) {
+  const words = wordsOf(later);
+  const size = formatValue(Math.abs(difference), decimals, later.unit);
+  return words ? `${size} ${difference > 0 ? words.rise : words.fall}` : `${difference > 0 ? "up" : "down"} ${size}`;
+}
+
+/** As `shownReading`, with a test's result as clinicians write it. */
+export function shownCounted(value, decimals) {
+  const shown = shownReading(value, decimals);
+  const text = value.isResult && resultText(value, decimals);
+  return text ? { ...shown, text, sizeText: text, direction: null, sense: null } : shown;
+}
+
+/** How a counted value was made: "Points detected in 2 photos, corrected for viewpoint". */
+export function methodText(value) {
+  const { method, sources, videoId } = value;
+  if (isTyped(value)) return "Goniometer reading, typed in";
+  if (videoId) return "Points detected in a video";
+  const points = sources.flatMap(({ measurement, reading }) => reading.span.map((at) => measurement.points[at]));
+  const byHand = points.every(({ sticker }) => sticker) ? "Points placed on stickers" : "Points placed by hand";
+  const how =
+    { 0: "Points detected", 1: byHand }[shareByHand(method)] ?? "Points partly detected and partly placed by hand";
+  const photos = sources.length === 1 ? "a photo" : `${sources.length} photos`;
+  return `${how} in ${photos}${method.corrected ? ", corrected for viewpoint" : ""}`;
 }
 
 function endsOf(earlier, later, changed) {
@@ -47,7 +89,7 @@ function endsOf(earlier, later, changed) {
 }
 
 /**
- * A change with its words, and with `earlier` and `later` as `shownReading` gives them.
+ * A change with its words, and with `earlier` and `later` as `shownCounted` gives them.
  *
  * - `verdictText`, and the `detail` behind it: "14.0° further back (±5.0°)", "1.2° apart, within ±5.0°"
  * - `fromTo`: "Head forward 20.0° → 6.0°", and its two `ends`; `spoken`: all three, for screen readers
@@ -56,7 +98,7 @@ function endsOf(earlier, later, changed) {
  */
 export function shownChange(change, decimals) {
   const { verdict, difference } = change;
-  const [earlier, later] = [change.earlier, change.later].map((value) => shownReading(value, decimals));
+  const [earlier, later] = [change.earlier, change.later].map((value) => shownCounted(value, decimals));
   const alike = verdict !== "otherMethod";
   const plusMinusText = alike ? formatPlusMinus(change.plusMinus, decimals, later.unit) : null;
   const move = hasChanged(change) ? moveText(change, decimals) : null;

@@ -1,4 +1,4 @@
-import measuredFigure, { head, knee, shoulders } from "../../test/measuredFigure";
+import measuredFigure, { head, knee, kneeCheck, shoulders } from "../../test/measuredFigure";
 import { historyOf } from "./history";
 import { progressCharts, thenAndNow } from "./progressCharts";
 
@@ -38,5 +38,18 @@ test("no line joins two methods", () => {
 
 test("first and latest photos are paired within a view", () => {
   const charts = chartsOf(...[1, 8, 15].map((day) => shoulders(day, "front", 1)), shoulders(20, "back", 1));
-  expect(thenAndNow(charts)).toMatchObject([{ view: "front", first: { id: "1 front" }, latest: { id: "15 front" } }]);
+  expect(thenAndNow(charts).map(({ title, first, latest }) => [title, first.photo.id, latest.photo.id])).toEqual([
+    ["Front", "1 front", "15 front"],
+    ["Back", "20 back", "20 back"],
+  ]);
+});
+
+test("one joint in different tests has charts of different titles, and a goal is on its own chart", () => {
+  const history = historyOf([knee(1, "right", 2), ...kneeCheck(1, 3, 72)]);
+  const pins = [{ key: history.find(([{ title }]) => title === "Right knee flexion")[0].key, goal: 120 }];
+  expect(progressCharts(history, pins).map(({ title, goals }) => [title, ...goals.map(({ text }) => text)])).toEqual([
+    ["Knee angle"],
+    ["Knee flexion", "Goal 120°"],
+    ["Knee extension"],
+  ]);
 });

@@ -17,7 +17,7 @@ const typed = (day, degrees, test = "knee_flexion") => ({
 const latestOf = (measured, readings) => shownChange(latestChanges(historyOf(measured, readings)[0], 0).sinceFirst, 0);
 
 test("two goniometer readings show a change only beyond the published 10°", () => {
-  expect(latestOf([], [typed(1, 72), typed(8, 83)]).spoken).toMatch("Changed: 11° more flexed (±10°)");
+  expect(latestOf([], [typed(1, 72), typed(8, 83)]).spoken).toMatch("Changed: up 11° (±10°)");
   expect(latestOf([], [typed(1, 72), typed(8, 82)]).verdictText).toBe("Too small to tell with a goniometer");
 });
 

@@ -1,5 +1,6 @@
 import { createPose } from "../pose/blazePose/createPose";
 import { camera } from "./camera";
+import { clipboard } from "./clipboard";
 import { database } from "./database";
 import { documents } from "./documents";
 import { files } from "./files";
@@ -26,6 +27,7 @@ const pixels = createPhonePixels({ files, resizer });
 /** The phone's services. */
 export const device = {
   camera,
+  clipboard,
   database,
   documents,
   files,

@@ -3,6 +3,7 @@ import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import Page from "../components/ui/Page";
 import RepeatButton from "../components/visits/RepeatButton";
+import { useApp } from "../state/AppContext";
 import usePerson from "../state/people/usePerson";
 import usePersonMenu from "../state/people/usePersonMenu";
 import { personSummary } from "../state/people/wording";
@@ -10,7 +11,9 @@ import { messageFor } from "../utils/errors";
 
 export default function PersonScreen({ navigation, route }) {
   const { personId } = route.params;
-  const { person, contents, visits, history, undated, error } = usePerson(personId);
+  const { error, ...records } = usePerson(personId);
+  const { person, contents, visits } = records;
+  const { clientId } = useApp();
   const openMenu = usePersonMenu(person, contents);
 
   if (!person) {
@@ -21,7 +24,7 @@ export default function PersonScreen({ navigation, route }) {
   const opens = (screen, params) => () => navigation.navigate(screen, { personId, ...params });
   const actions = (
     <>
-      {contents.measurementCount > 0 && (
+      {contents.measurementCount + contents.typedCount > 0 && (
         <IconButton label="Export" icon="share-outline" onPress={opens("Export", { layout: "angles" })} />
       )}
       <IconButton label="More" icon="ellipsis-horizontal" onPress={openMenu} />
@@ -32,10 +35,10 @@ export default function PersonScreen({ navigation, route }) {
       scroll={false}
       title={person.name}
       subtitle={personSummary(contents)}
-      actions={actions}
-      footer={<RepeatButton personId={personId} visits={visits} />}
+      actions={!clientId && actions}
+      footer={!clientId && <RepeatButton personId={personId} visits={visits} />}
     >
-      <PersonHistory person={person} history={history} undated={undated} visits={visits} />
+      <PersonHistory {...records} />
     </Page>
   );
 }

@@ -38,10 +38,13 @@ export default function createPeople({ database, vault, stamps }) {
     add: (fields) =>
       database.write((sql) => putPerson(sql, valuesOf(PERSON, { ...cleanNew(PERSON, fields), ...stamps.created() }))),
 
+    /** `patch` may be a function of the person as stored, so that two quick edits of a list both count. */
     update: (id, patch) =>
-      database.write(async (sql) =>
-        putPerson(sql, stamps.edited(await sql.require("people", id), cleanPatch(PERSON, patch))),
-      ),
+      database.write(async (sql) => {
+        const person = await sql.require("people", id);
+        const fields = cleanPatch(PERSON, typeof patch === "function" ? patch(person) : patch);
+        return putPerson(sql, stamps.edited(person, fields));
+      }),
 
     /** What deleting the person with their records would take. */
     contents: (id) =>

@@ -11,6 +11,7 @@ jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent:
 jest.mock("expo-audio", () => require("./expoAudio"));
 jest.mock("expo-speech", () => require("./expoSpeech"));
 jest.mock("expo-camera", () => require("./expoCamera"));
+jest.mock("expo-clipboard", () => require("./expoClipboard"));
 jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-file-system", () => require("./expoFileSystem"));
 jest.mock("expo-image", () => require("./expoImage"));

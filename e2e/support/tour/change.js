@@ -5,7 +5,14 @@ export default async function change({ page, taps, stop, dialog, button }) {
   await taps("People", "Add person");
   await page.getByRole("textbox", { name: "Name" }).fill(LONG_NAME);
   await dialog("Name in use", "Add", "Change the name");
-  await taps("Cancel", LONG_NAME, /^Too small to tell from these photos:/);
+  await taps("Cancel", LONG_NAME, /^Head position: /);
+  await stop("Summary line", "Compare the photos");
+  await taps("Set goal", "Save");
+  await stop("Goal, refused", page.getByText(/^Enter a number/));
+  await page.getByRole("textbox", { name: "Goal in degrees" }).fill("2");
+  await taps("Save");
+  await dialog("Pins and goals", "Pins and goals", "Done");
+  await taps(/^All \d+ measurements/);
   await stop("Person, every change", "Refine Head tilt");
 
   await taps("Refine Head position");

@@ -65,7 +65,7 @@ export async function people({ page, taps, stop, dialog }) {
   await taps("People");
   await stop("People", LONG_NAME);
   await dialog("Add person", "Add person");
-  await taps(LONG_NAME, "Side");
+  await taps(LONG_NAME);
   await stop("Person", "Repeat");
   const chart = page.getByRole("img", { name: /^Chart of/ }).first();
   await chart.evaluate((element) => element.scrollIntoView({ block: "center" }));

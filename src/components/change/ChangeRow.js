@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
-import { shownChange, VIEWS_DISAGREE } from "../../change/phrases";
+import { shownChange, shownCounted, VIEWS_DISAGREE } from "../../change/phrases";
 import { refinablePairs } from "../../change/refining";
-import { shownReading } from "../../measure/readings";
+import { useApp } from "../../state/AppContext";
 import useChangeLinks from "../../state/change/useChangeLinks";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
@@ -19,21 +19,22 @@ export default function ChangeRow({ value, change, title = value.title, since, s
   const decimals = useSettings((settings) => settings.decimals);
   const refineWidth = 2 * space.l + scaled(46) * useTextScale(textScales.table);
   const links = useChangeLinks();
-  const { text, plusMinusText } = shownReading(value, decimals);
+  const { text, plusMinusText } = shownCounted(value, decimals);
   const shown = change && shownChange(change, decimals);
   // An arrow between two methods would read as a change in the person.
   const compared = change && change.verdict !== "otherMethod";
   const date = change && formatDate(change.earlier.at);
   const caution = value.disagree && VIEWS_DISAGREE;
   const spoken = shown ? `${value.title}, since ${date}. ${shown.spoken}` : `${value.title}. ${text} ${plusMinusText}`;
-  const [{ photo, measurement }] = value.sources;
-  const refinable = change && refinablePairs(change).length > 0;
+  const refinable = !useApp().clientId && change && refinablePairs(change).length > 0;
   return (
     <View testID="change-row" {...rest}>
       <Touchable
         label={caution ? `${spoken}. ${caution}` : spoken}
-        accessibilityHint={onPress ? undefined : change ? "Compares the two photos" : "Opens its photo"}
-        onPress={onPress ?? (() => (change ? links.compareValues(change) : links.open(photo, measurement)))}
+        accessibilityHint={
+          onPress || value.sources.length === 0 ? undefined : change ? "Compares the two photos" : "Opens its photo"
+        }
+        onPress={onPress ?? (() => (change ? links.compareValues(change) : links.openValue(value)))}
         style={[styles.row, style]}
       >
         <View style={[styles.heading, refinable && { paddingRight: refineWidth - space.m }]}>

@@ -1,17 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { answerOf } from "../../change/answer";
-import { hasTwoChanges, latestChanges } from "../../change/history";
-import { progressCharts } from "../../change/progressCharts";
+import { summaryCharts, thenAndNow } from "../../change/progressCharts";
+import { summaryOf } from "../../change/summary";
+import { useApp } from "../../state/AppContext";
+import useChangeLinks from "../../state/change/useChangeLinks";
 import usePersonActions from "../../state/people/usePersonActions";
 import useSettings from "../../state/useSettings";
-import { colors, radius, space, TARGET } from "../../theme";
+import { colors, radius, scaled, space, TARGET } from "../../theme";
 import counted from "../../utils/counted";
-import { formatDate } from "../../utils/dates";
+import { formatDate, formatTaken } from "../../utils/dates";
+import formatClock from "../../video/formatClock";
 import { isViewInDoubt } from "../../visits/doubts";
 import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
-import Answer from "../change/Answer";
+import Summary from "../change/Summary";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import EmptyState from "../ui/EmptyState";
@@ -21,19 +23,16 @@ import Row from "../ui/Row";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import ProgressCard from "./ProgressCard";
-import ThenAndNow from "./ThenAndNow";
+import Thumbnail from "./Thumbnail";
 import VisitCard from "./VisitCard";
 
 const TABS = [
-  { value: "progress", label: "Progress" },
+  { value: "charts", label: "Charts" },
   { value: "visits", label: "Visits" },
-];
-const PLANE_TABS = [
-  { value: "frontal", label: "Front and back" },
-  { value: "sagittal", label: "Side" },
+  { value: "videos", label: "Videos" },
 ];
 const EMPTY = {
-  progress: {
+  charts: {
     icon: "analytics",
     title: "Nothing to chart yet",
     message: "Start a visit, or use Analyze posture on one of their photos. Each named measurement gets a chart here.",
@@ -41,8 +40,9 @@ const EMPTY = {
   visits: {
     icon: "body",
     title: "No visits yet",
-    message: "A visit guides you through four photos and measures them as you go.",
+    message: "A visit guides you through this person’s tests and measures them as you go.",
   },
+  videos: { icon: "videocam", title: "No videos yet", message: "Record or import one under More." },
 };
 
 function Note({ person }) {
@@ -92,57 +92,109 @@ function Waiting({ person, undated, visits }) {
   );
 }
 
-/** Whether the person has changed, `since` the first values or the previous ones. */
-function Summary({ history, since, onSince }) {
-  const decimals = useSettings((settings) => settings.decimals);
-  const latest = history.map((values) => latestChanges(values, decimals));
-  const answer = answerOf(latest.map((one) => one[since]));
-  if (answer) return <Answer answer={answer} since={since} onSince={latest.some(hasTwoChanges) && onSince} />;
+/** The first and latest photo of each test and view in the charts, one tap from Compare. */
+function ThenAndNow({ charts }) {
+  const { compare } = useChangeLinks();
+  const pairs = thenAndNow(charts).filter(({ first, latest }) => first.photo.id !== latest.photo.id);
+  if (pairs.length === 0) return null;
   return (
-    <Card rows>
-      <Row icon="flag" title="Nothing to compare yet" subtitle="A follow-up will show what has changed." />
+    <Card rows title="First and latest photos">
+      {pairs.map(({ key, title, first: { photo: first }, latest: { photo: latest } }) => (
+        <Row
+          key={key}
+          label={`Compare first and latest: ${title}`}
+          title={title}
+          subtitle={`${formatTaken(first)}\n${formatTaken(latest)}`}
+          start={
+            <View style={styles.photos}>
+              <Thumbnail photo={first} style={styles.photo} />
+              <Thumbnail photo={latest} style={styles.photo} />
+            </View>
+          }
+          onPress={() => compare(first, latest)}
+        />
+      ))}
     </Card>
   );
 }
 
-/** A person's note over either their progress, with the charts of one plane at a time, or their visits. */
-export default function PersonHistory({ person, history, undated, visits }) {
+function VideoCard({ video }) {
   const navigation = useNavigation();
-  const [tab, setTab] = useState("progress");
-  const [since, setSince] = useState("sinceFirst");
-  const [plane, setPlane] = useState("frontal");
-  const charts = useMemo(() => progressCharts(history), [history]);
-  const hasBothPlanes = new Set(charts.map((chart) => chart.plane)).size > 1;
-  const shown = hasBothPlanes ? charts.filter((chart) => chart.plane === plane) : charts;
-  const charting = tab === "progress";
+  const title = video.label ?? "Video";
+  return (
+    <Card rows>
+      <Row
+        label={`${title}, ${formatTaken(video)}`}
+        title={title}
+        subtitle={`${formatTaken(video)} · ${formatClock(video.durationMs ?? 0)}`}
+        start={<Thumbnail photo={video} style={styles.photo} />}
+        onPress={() => navigation.navigate("VideoViewer", { mediaId: video.id })}
+      />
+    </Card>
+  );
+}
 
+/** A person's summary, over the charts of its lines, their visits or their videos. */
+export default function PersonHistory({ person, history, undated, visits, videos }) {
+  const navigation = useNavigation();
+  const { clientId } = useApp();
+  const decimals = useSettings((settings) => settings.decimals);
+  const [tab, setTab] = useState(history.length === 0 && videos.length > 0 ? "videos" : "charts");
+  const [since, setSince] = useState("sinceFirst");
+  const [showsAll, setShowsAll] = useState(false);
+  const { pins, consentAt } = person;
+  const allCharts = useMemo(() => {
+    const summary = summaryOf(history, { pins, since, decimals });
+    return summary ? summaryCharts(summary) : [];
+  }, [history, pins, since, decimals]);
+  const charts = showsAll ? allCharts : allCharts.filter(({ leading }) => leading);
+
+  const lists = {
+    charts: { data: charts, renderItem: ({ item }) => <ProgressCard chart={item} since={since} /> },
+    visits: { data: visits, renderItem: ({ item }) => <VisitCard visit={item} /> },
+    videos: { data: videos, renderItem: ({ item }) => <VideoCard video={item} /> },
+  };
   const header = (
     <View style={styles.stack}>
-      {person.note ? <Note person={person} /> : null}
-      <Pills label="Show" options={TABS} value={tab} onChange={setTab} />
-      {charting && charts.length > 0 && <Summary history={history} since={since} onSince={setSince} />}
-      {charting && <AnalyzeAgainCard history={history} />}
-      {charting && <Waiting person={person} undated={undated} visits={visits} />}
-      {charting && hasBothPlanes && <Pills label="Seen from" options={PLANE_TABS} value={plane} onChange={setPlane} />}
-      {charting && <ThenAndNow charts={shown} />}
-      {charting && charts.length > 0 && (
-        <Text variant="caption" style={styles.aside}>
-          The band is how far a value moves between photos of one posture. Tap a point to open its photo.
-        </Text>
+      <Summary history={history} person={person} onSince={setSince} />
+      {!clientId && (
+        <>
+          <AnalyzeAgainCard history={history} />
+          <Waiting person={person} undated={undated} visits={visits} />
+          {person.note ? <Note person={person} /> : null}
+        </>
       )}
+      {consentAt && <Text variant="caption" style={styles.aside}>{`Consent given on ${formatDate(consentAt)}`}</Text>}
+      <Pills label="Show" options={TABS} value={tab} onChange={setTab} />
+    </View>
+  );
+  const footer = tab === "charts" && charts.length > 0 && (
+    <View style={styles.stack}>
+      <Text variant="caption" style={styles.aside}>
+        The band is how far a value moves between photos of one posture. Tap a point to open its photo.
+      </Text>
+      {charts.length < allCharts.length && (
+        <Button
+          tone="neutral"
+          size="compact"
+          label={`Show all ${allCharts.length} charts`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      <ThenAndNow charts={charts} />
     </View>
   );
   return (
     <FlatList
       testID="history"
-      data={charting ? shown : visits}
-      renderItem={({ item }) => (charting ? <ProgressCard chart={item} since={since} /> : <VisitCard visit={item} />)}
+      {...lists[tab]}
       initialNumToRender={2}
-      maxToRenderPerBatch={2}
+      maxToRenderPerBatch={tab === "charts" ? 2 : 10}
       ListHeaderComponent={header}
+      ListFooterComponent={footer || null}
       ListEmptyComponent={
         <EmptyState {...EMPTY[tab]}>
-          {charting && (
+          {tab === "charts" && !clientId && (
             <Button
               tone="neutral"
               icon="albums"
@@ -172,4 +224,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   words: { flex: 1 },
+  photos: { flexDirection: "row", gap: space.xs },
+  photo: { width: scaled(48) },
 });

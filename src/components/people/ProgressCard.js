@@ -1,8 +1,10 @@
 import { memo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { latestChanges } from "../../change/history";
+import { shownCounted } from "../../change/phrases";
 import { viewsBehind } from "../../change/values";
 import { swatchMarks } from "../../charts/chartShapes";
+import { markedTitle } from "../../measure/method";
 import { PLANES, SIDES, VIEWS } from "../../measure/named/views";
 import { shownReading } from "../../measure/readings";
 import { useApp } from "../../state/AppContext";
@@ -15,7 +17,9 @@ import ChangeRow from "../change/ChangeRow";
 import Chart from "../chart/Chart";
 import ChartMarks from "../chart/ChartMarks";
 import MeasurementPicture from "../named/MeasurementPicture";
+import TrialPicture from "../named/TrialPicture";
 import Card from "../ui/Card";
+import Icon from "../ui/Icon";
 import IconButton from "../ui/IconButton";
 import IconTile from "../ui/IconTile";
 import Text from "../ui/Text";
@@ -32,13 +36,13 @@ function usePointPicking(decimals) {
   async function open(value) {
     const options = viewsBehind(value).map((source) => ({
       icon: "image",
-      title: VIEWS[source.measurement.view].title,
+      title: VIEWS[source.measurement.view]?.title,
       subtitle: shownReading(source.reading, decimals).text,
       value: source,
     }));
-    const chosen =
-      options.length === 1 ? options[0].value : await dialogs.choose({ title: formatDate(value.at), options });
-    if (chosen) links.open(chosen.photo, chosen.measurement);
+    if (options.length < 2) return links.openValue(value);
+    const chosen = await dialogs.choose({ title: formatDate(value.at), options });
+    return chosen && links.open(chosen.photo, chosen.measurement);
   }
 
   function press(point) {
@@ -55,19 +59,38 @@ function usePointPicking(decimals) {
   return { picking, first, press, toggle: () => setState({ picking: !picking, first: null }) };
 }
 
+function ValuePicture({ value, size }) {
+  if (value.videoId) return <Icon name="videocam" size={size / 2} color={colors.action} />;
+  if (value.isResult) return <TrialPicture trial={value} size={size} />;
+  return <MeasurementPicture choice={value.sources[0].measurement} size={size} />;
+}
+
+function originText({ videoId, ownName, isResult, plane }) {
+  if (videoId) return "From videos";
+  if (ownName) return "Your own measurement";
+  return isResult ? "Range of motion" : PLANES[plane];
+}
+
 /** One of `progressCharts`, over each line's latest value. `since` says which of its changes to show. */
-function ProgressCard({ chart: { title, plane, unit, lines, series, signWords }, since }) {
+function ProgressCard({ chart: { title, unit, lines, series, goals, signWords }, since }) {
   const decimals = useSettings((settings) => settings.decimals);
   const { picking, first, press, toggle } = usePointPicking(decimals);
+  const latest = lines[0].values.at(-1);
   const nextStep = first ? "Now tap a second point" : "Tap two points";
   const pointName = ({ counted }) =>
-    `${counted.title}, ${formatDate(counted.at)}: ${shownReading(counted, decimals).text}`;
+    `${counted.title}, ${formatDate(counted.at)}: ${shownCounted(counted, decimals).text}`;
 
   function rowOf(line) {
     const { value, [since]: change } = latestChanges(line.values, decimals);
     const swatch = <ChartMarks marks={swatchMarks(line)} width={24} height={12} />;
     return (
-      <ChangeRow key={value.key} value={value} change={change} title={SIDES[value.side] ?? "Latest"} start={swatch} />
+      <ChangeRow
+        key={value.key}
+        value={value}
+        change={change}
+        title={markedTitle(SIDES[value.side] ?? "Latest", value)}
+        start={swatch}
+      />
     );
   }
 
@@ -76,14 +99,14 @@ function ProgressCard({ chart: { title, plane, unit, lines, series, signWords },
       <View style={styles.top}>
         <View style={styles.heading}>
           <IconTile size={44}>
-            <MeasurementPicture choice={lines[0].values[0].sources[0].measurement} size={44} />
+            <ValuePicture value={latest} size={44} />
           </IconTile>
           <View style={styles.words}>
             <Text role="heading" aria-level={2} variant="subtitle">
               {title}
             </Text>
             <Text aria-live="polite" variant="caption" color={picking ? colors.actionText : undefined}>
-              {picking ? nextStep : PLANES[plane]}
+              {picking ? nextStep : originText(latest)}
             </Text>
           </View>
           {lines.some(({ values }) => values.length > 1) && (
@@ -100,6 +123,7 @@ function ProgressCard({ chart: { title, plane, unit, lines, series, signWords },
           label={`Chart of ${title}`}
           height={scaled(196)}
           series={series}
+          goals={goals}
           unit={unit}
           signWords={signWords}
           cursor={first}

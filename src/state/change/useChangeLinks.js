@@ -16,8 +16,10 @@ export default function useChangeLinks() {
   const open = (photo, measurement) =>
     navigation.navigate("Measure", { mediaId: photo.id, measurementId: measurement.id });
 
-  const openValue = ({ typed, sources: [source] }) =>
-    typed ? dialogs.typeReading({ reading: typed }) : open(source.photo, source.measurement);
+  function openValue({ typed, videoId, sources: [source] }) {
+    if (videoId) return navigation.navigate("VideoViewer", { mediaId: videoId });
+    return typed ? dialogs.typeReading({ reading: typed }) : open(source.photo, source.measurement);
+  }
 
   return {
     open,

@@ -1,3 +1,4 @@
+import { hasGoal, pinOf, withoutPin, withPin } from "../../change/pins";
 import { UserError } from "../../utils/errors";
 import { useApp } from "../AppContext";
 import { noteOption, renameOption } from "../textOptions";
@@ -46,6 +47,18 @@ export default function usePersonActions() {
       }),
       noteOption(dialogs, { value: person.note, save: (note) => people.update(person.id, { note }) }),
     ],
+
+    /** Pins a latest value, or unpins it. Asks before a goal is lost. */
+    togglePin: (personId, value) =>
+      dialogs.run({ failure: "Could not change the pins" }, async () => {
+        const pin = pinOf((await people.get(personId)).pins, value);
+        const question = { title: `Unpin ${value.title}?`, message: "Its goal goes too.", confirmLabel: "Unpin" };
+        if (hasGoal(pin) && !(await dialogs.confirm(question))) return;
+        await people.update(personId, ({ pins }) => ({ pins: (pin ? withoutPin : withPin)(pins, value) }));
+      }),
+
+    /** `aim` is `{ goal, rising }`. It rejects with the cause, for a form to show. */
+    setGoal: (personId, value, aim) => people.update(personId, ({ pins }) => ({ pins: withPin(pins, value, aim) })),
 
     /** Asks first. Gives whether the person was deleted. */
     async remove(person, contents) {

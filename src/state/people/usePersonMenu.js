@@ -17,6 +17,7 @@ export default function usePersonMenu(person, contents) {
     const chosen = await dialogs.choose({
       title: person.name,
       options: [
+        { icon: "body", title: "Choose other tests", value: () => navigation.navigate("NewVisit", fields) },
         { icon: "camera", title: "Take a photo", value: () => navigation.navigate("Capture", fields) },
         { icon: "images", title: "Import a photo or video", value: () => importMedia({ fields }) },
         { icon: "duplicate", title: "Import several", value: () => navigation.navigate("ImportSeveral", fields) },

@@ -1,0 +1,61 @@
+import lowerFirst from "lodash/lowerFirst";
+import { formatValue, shownDifference } from "../measure/format";
+import { PERSON } from "../model/records";
+import { UserError } from "../utils/errors";
+import { signWordsFor } from "./phrases";
+
+// A person's pins (model/records.js) and their goals. Only the user says which way is forward.
+
+export const MOST_PINS = PERSON.pins.max;
+const LARGEST_GOAL = 360;
+
+export const pinOf = (pins, value) => pins.find(({ key }) => key === value.key);
+
+export const hasGoal = (pin) => Number.isFinite(pin?.goal);
+
+export const withoutPin = (pins, value) => pins.filter(({ key }) => key !== value.key);
+
+/** The pins with a value among them. `aim` is its new `{ goal, rising }`, if any. */
+export function withPin(pins, { key, title }, aim) {
+  if (pinOf(pins, { key })) return pins.map((pin) => (pin.key === key ? { ...pin, ...aim } : pin));
+  if (pins.length >= MOST_PINS) throw new UserError(`At most ${MOST_PINS} can be pinned. Unpin another one first.`);
+  return [...pins, { key, title, ...aim }];
+}
+
+/** A pin's goal as the user gives it: the `size` as typed, whether it is `negative`, and whether it is `atLeast` that. */
+export function goalFormOf(pin, value) {
+  if (!hasGoal(pin)) return { size: "", negative: Boolean(signWordsFor(value)) && value.value < 0 };
+  const negative = pin.goal === 0 ? Boolean(signWordsFor(value) && pin.rising) : pin.goal < 0;
+  return { size: String(Math.abs(pin.goal)), negative, atLeast: Boolean(pin.rising) !== negative };
+}
+
+const sizeOf = (typed) => (/^\d+([.,]\d)?$/.test(typed.trim()) ? Number(typed.replace(",", ".")) : NaN);
+
+/** Until the user says otherwise, a goal lies ahead of the latest value. */
+export const isAtLeast = ({ size, negative, atLeast }, { value }) =>
+  atLeast ?? !(sizeOf(size) < (negative ? -value : value));
+
+/** The `{ goal, rising }` that a form says. Refuses what is not a number. */
+export function aimOf(form, value) {
+  const size = sizeOf(form.size);
+  if (!(size <= LARGEST_GOAL)) throw new UserError(`Enter a number from 0 to ${LARGEST_GOAL}, such as 120 or 2.5.`);
+  return { goal: form.negative ? 0 - size : size, rising: isAtLeast(form, value) !== form.negative };
+}
+
+export const goalNumber = (goal, unit) => formatValue(goal, Number.isInteger(goal) ? 0 : 1, unit);
+
+/** "at least 120°", "at most 5° (head forward)", "0°" */
+export function goalText(pin, value) {
+  const size = goalNumber(Math.abs(pin.goal), value.unit);
+  if (pin.goal === 0) return size;
+  const { negative, atLeast } = goalFormOf(pin, value);
+  const direction = signWordsFor(value)?.[negative ? "negative" : "positive"];
+  return `${atLeast ? "at least" : "at most"} ${size}${direction ? ` (${lowerFirst(direction)})` : ""}`;
+}
+
+/** "8° to goal", "at goal", "3° past goal" */
+export function goalGapText({ goal, rising }, value, decimals) {
+  const ahead = (rising ? 1 : -1) * shownDifference(value.value, goal, decimals);
+  if (ahead === 0) return "at goal";
+  return `${formatValue(Math.abs(ahead), decimals, value.unit)} ${ahead > 0 ? "to" : "past"} goal`;
+}

@@ -1,0 +1,169 @@
+import { max, sort } from "d3-array";
+import lowerFirst from "lodash/lowerFirst";
+import { otherSideOf, rangesAmong, rangeText, sideGapText } from "../bodyTests/ranges";
+import { RANGES } from "../bodyTests/table";
+import { capitalise } from "../utils/capitalise";
+import { formatDate } from "../utils/dates";
+import { doubtFinding, doubtsOf } from "../visits/doubts";
+import { answerOf, clarityOf } from "./answer";
+import { hasChanged } from "./changeBetween";
+import { hasTwoChanges, latestChanges } from "./history";
+import { CHANGE_NOTE, methodText, moveText, shownChange, shownCounted, VIEWS_DISAGREE } from "./phrases";
+import { goalGapText, goalText, hasGoal, pinOf } from "./pins";
+
+// The answer in a few plain lines, worded here alone for the review, the person's page, copied text and reports.
+
+export const MOST_LINES = 5;
+const LINES_WITHOUT_NEWS = 3;
+const SINCE = { sinceFirst: "Since the first values", sincePrevious: "Since the previous values" };
+
+/** The range that a value leads, if its other end was measured on the same occasion. */
+const rangeLedBy = (value, latest) =>
+  value.isResult &&
+  rangesAmong(latest.filter(({ occasion }) => occasion === value.occasion)).find(({ to }) => to === value);
+
+/** Each thing's latest value: the pinned first, then the changed, then what was measured on purpose, then the rest. */
+function rankedEntries(history, { pins, since, decimals }) {
+  const all = history.map((values) => ({ values, ...latestChanges(values, decimals) }));
+  const answer = answerOf(all.map((one) => one[since]));
+  const latest = all.map(({ value }) => value);
+  const entries = all.map(({ values, value, [since]: change }) => ({
+    ...{ values, value, change, pin: pinOf(pins, value), range: rangeLedBy(value, latest) },
+    isNews: Boolean(pinOf(pins, value) || answer?.changed.includes(change)),
+    isAsked: value.isResult || !value.name,
+  }));
+  return {
+    answer,
+    hasChoice: all.some(hasTwoChanges),
+    entries: sort(
+      entries,
+      ({ pin }) => (pin ? pins.indexOf(pin) : pins.length),
+      ({ isNews }) => !isNews,
+      ({ isAsked }) => !isAsked,
+      ({ value }) => -new Date(value.at).setHours(0, 0, 0, 0),
+      ({ change }) => -clarityOf(change) || 0,
+      ({ value }) => Math.abs(value.value) <= value.plusMinus,
+    ),
+  };
+}
+
+function subjectText({ value, range }, decimals) {
+  if (range) return `${range.title} ${rangeText(range, decimals)}`;
+  const { text, direction } = shownCounted(value, decimals);
+  return direction ? `${value.title}: ${lowerFirst(text)}` : `${value.title} ${text}`;
+}
+
+/** "Right knee 3–112°, up 40°, 8° to goal". Beside a range whose other end matters too, it says which end it means. */
+function sentenceOf(entry, listed, settingsDecimals) {
+  const { value, change, pin, range } = entry;
+  // Clinicians write ranges in whole degrees.
+  const decimals = value.isResult ? 0 : settingsDecimals;
+  const news = [hasChanged(change) && moveText(change, decimals), hasGoal(pin) && goalGapText(pin, value, decimals)]
+    .filter(Boolean)
+    .join(", ");
+  const isTwoEnded = range && (RANGES[range.range].opposed || listed.some((other) => other.value === range.from));
+  const end = isTwoEnded ? `${RANGES[range.range].toWord} ` : "";
+  return subjectText(entry, decimals) + (news && `, ${end}${news}`);
+}
+
+/** "18° less than the left", on the first line of a pair. */
+function sideGapOf({ value }, earlierLines, latest) {
+  const other = value.isResult && value.testSide && otherSideOf(value, latest);
+  if (!other || earlierLines.some((line) => line.value === other)) return null;
+  const date = formatDate(other.at);
+  return sideGapText(value, other, 0) + (date === formatDate(value.at) ? "" : ` on ${date}`);
+}
+
+/** What a reader must know before trusting a line, as sentences. */
+function cautionsOf({ value, change }) {
+  const values = change && change.verdict !== "otherMethod" ? [change.earlier, value] : [value];
+  const doubts = values.flatMap(({ sources, at }) =>
+    sources.flatMap(({ photo }) =>
+      doubtsOf(photo).map((doubt) => `Photo of ${formatDate(at)}: ${doubtFinding(doubt)}`),
+    ),
+  );
+  return [...new Set([...doubts, ...(value.disagree ? [`${VIEWS_DISAGREE}.`] : [])])];
+}
+
+const datesOf = ({ value, change }) =>
+  [...new Set([change?.earlier, value].filter(Boolean).map(({ at }) => formatDate(at)))].join(" to ");
+
+/** The numbers behind a sentence: `figures` to stand under it, and `dated` to stand alone. */
+function evidenceOf({ value, change }, decimals) {
+  const { text, plusMinusText } = shownCounted(value, decimals);
+  const alone = `${text} ${plusMinusText} on ${formatDate(value.at)}`;
+  if (!change) return { verdict: null, verdictText: "First value", figures: plusMinusText, dated: alone };
+
+  const { verdict, verdictText, earlier, fromTo, detail, ...shown } = shownChange(change, decimals);
+  const since = formatDate(earlier.at);
+  if (verdict === "otherMethod") {
+    return { verdict, verdictText, figures: detail, dated: `${alone}, not compared with ${since}. ${detail}` };
+  }
+  return {
+    ...{ verdict, verdictText },
+    figures: `${fromTo} (${shown.plusMinusText})`,
+    dated: `${earlier.text} on ${since}, ${lowerFirst(text)} on ${formatDate(value.at)}, ${detail}`,
+  };
+}
+
+function headingOf(answer, lines, since) {
+  const dates = new Set(lines.map(({ dates: own }) => own));
+  if (!answer) {
+    const date = formatDate(max(lines, ({ value }) => value.at));
+    return { headline: "First values", period: dates.size === 1 ? date : `Up to ${date}`, isDated: dates.size === 1 };
+  }
+  const isDated =
+    dates.size === 1 && lines[0].change && formatDate(lines[0].change.earlier.at) === formatDate(answer.since);
+  return { headline: answer.headline, period: isDated ? lines[0].dates : SINCE[since], isDated: Boolean(isDated) };
+}
+
+/**
+ * A `historyOf` summed up, `since` the first values or the previous ones. Null for an empty one.
+ *
+ * - `headline`, its `verdict` (null with nothing to compare) and `period`, which `isDated` if it holds for every line
+ * - `lines`: at most five, each with its `sentence`, `verdictText`, `figures`, `dates`, `sideGap` and `cautions`
+ * - `everyLine`: those, and any further ones that have changed
+ * - `entries`: all things in the same order, each with its `values`, latest `value`, `change` and `pin`, as lines have
+ * - `hasChoice`: whether the other `since` would say something else
+ */
+export function summaryOf(history, { pins = [], since = "sinceFirst", decimals }) {
+  if (history.length === 0) return null;
+  const { answer, entries, hasChoice } = rankedEntries(history, { pins, since, decimals });
+  const latest = entries.map(({ value }) => value);
+  const inRanges = new Set(entries.map(({ range }) => range?.from));
+  const candidates = entries.filter(({ isNews, value }) => isNews || !inRanges.has(value));
+  const newsCount = candidates.filter(({ isNews }) => isNews).length;
+  const wanted = candidates.filter(({ isNews, isAsked }) => isNews || isAsked).length;
+  const count = answer ? Math.min(MOST_LINES, wanted || LINES_WITHOUT_NEWS) : MOST_LINES;
+
+  const listed = candidates.slice(0, Math.max(count, newsCount));
+  const everyLine = listed.map((entry, index) => ({
+    ...entry,
+    ...evidenceOf(entry, decimals),
+    sentence: sentenceOf(entry, listed, decimals),
+    dates: datesOf(entry),
+    sideGap: sideGapOf(entry, listed.slice(0, index), latest),
+    cautions: cautionsOf(entry),
+  }));
+  const lines = everyLine.slice(0, count);
+  return { ...headingOf(answer, lines, since), verdict: answer?.verdict ?? null, lines, everyLine, entries, hasChoice };
+}
+
+/** All that there is to say after a line's sentence, with dates, method and ±. */
+export const lineDetails = ({ value, pin, verdictText, dated, sideGap, cautions }) =>
+  [
+    `${verdictText}: ${lowerFirst(dated)}.`,
+    sideGap && `${capitalise(sideGap)}.`,
+    hasGoal(pin) && `Goal: ${goalText(pin, value)}.`,
+    `${methodText(value)}.`,
+    ...cautions,
+  ]
+    .filter(Boolean)
+    .join(" ");
+
+/** A summary for someone's notes. It names nobody, since other apps can read the clipboard. */
+export const summaryText = ({ everyLine, verdict }) =>
+  [
+    ...everyLine.map((line) => `${line.sentence}. ${lineDetails(line)}`),
+    ...(["changed", "tooSmall"].includes(verdict) ? [CHANGE_NOTE] : []),
+  ].join("\n");
