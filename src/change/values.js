@@ -18,7 +18,7 @@ const NAME_ORDER = Object.keys(NAMED);
 const VIEW_ORDER = Object.keys(VIEWS);
 
 // A photo without a date has no place in time, and a wrong view swaps left and right.
-const canCount = ({ measurement, photo }) =>
+export const canCount = ({ measurement, photo }) =>
   measurement.name && !photo.undated && !isViewInDoubt(photo) && (!photo.visitId || measurement.view === photo.view);
 
 /** Each photo with its `measurements` and the `trial` that it shows. */
