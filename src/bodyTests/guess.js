@@ -1,96 +1,120 @@
 import { greatest, max } from "d3-array";
-import { isSure, landmarksByName } from "../body/landmarks";
+import uniqBy from "lodash/uniqBy";
+import { isSure, landmarksByName, oppositeOf } from "../body/landmarks";
 import { AXES, distance, turnBetween, vector, vertexAngle, wrapTilt } from "../measure/geometry";
 import { agreedView, bodyPointsOf } from "../measure/named/catalog";
 import { viewOf } from "../measure/named/orientation";
 import { NAMED } from "../measure/named/table";
 import { SIDES, VIEWS } from "../measure/named/views";
 import { levelled } from "../viewpoint/camera";
-import { namingsOf, testsFor, trialOf } from "./catalog";
+import { testsFor, trialKey, trialOf } from "./catalog";
 import { STANDING_POSTURE, TESTS } from "./table";
 
-// A point that is not known makes its angles NaN, which meets no condition here.
+// Each rule gives the tests that a pose may be: one if that is clear, and none if it is only a position. A point that
+// is not known makes its angles NaN, which meets no condition.
 
 const UNCLEAR = { test: null, testSide: null, position: null };
 const NOWHERE = { x: NaN, y: NaN };
+// A knee or elbow between these may be one that hardly bends, or one that is far from straightening.
+const [STRAIGHT, BENT] = [30, 45];
 
-const fromUpright = (low, high) => Math.abs(turnBetween(AXES.vertical, vector(low, high)));
 const bendAt = (a, b, c) => 180 - vertexAngle(a, b, c);
 
-/** One side of a body in degrees: how far its segments are from upright, and how far its joints are bent. */
-function anglesOf(body, side) {
-  const at = (part) => body[`${side}_${part}`] ?? body[`mid_${part}`] ?? NOWHERE;
-  const [shoulder, elbow, wrist, hip, knee, ankle] = ["shoulder", "elbow", "wrist", "hip", "knee", "ankle"].map(at);
+/** One side of a body in degrees: how far its segments are from how they stand or hang, and its joints from straight. */
+function anglesOf(body, side, view) {
+  const at = (part, own = side) => body[`${own}_${part}`] ?? body[`mid_${part}`] ?? NOWHERE;
+  const [shoulder, elbow, wrist, hip, knee, ankle] = ["shoulder", "elbow", "wrist", "hip", "knee", "ankle"].map(
+    (part) => at(part),
+  );
+  const forward = (low, high) => VIEWS[view].mirror * turnBetween(AXES.vertical, vector(low, high));
+  const lean = (low, high) => Math.abs(forward(low, high));
+  const other = (part) => at(part, oppositeOf(side));
   return {
-    side,
-    trunk: fromUpright(hip, shoulder),
-    thigh: fromUpright(knee, hip),
-    shin: fromUpright(ankle, knee),
-    leg: fromUpright(ankle, hip),
-    arm: fromUpright(elbow, shoulder),
-    knee: bendAt(hip, knee, ankle),
-    elbow: bendAt(shoulder, elbow, wrist),
+    ...{ side, trunk: lean(hip, shoulder), thigh: lean(knee, hip), leg: lean(ankle, hip), arm: lean(elbow, shoulder) },
+    ...{ knee: bendAt(hip, knee, ankle), elbow: bendAt(shoulder, elbow, wrist) },
+    otherThigh: lean(other("knee"), other("hip")),
+    stride: forward(other("ankle"), other("hip")) - forward(ankle, hip),
+    shinForward: forward(ankle, knee),
+    armBack: forward(elbow, shoulder),
+    forearmDown: forward(elbow, wrist) - 90,
+    gazeDown: forward(at("ear"), at("eye_outer")) - NAMED.neck_flexion.zero,
     thighInShins: distance(hip, knee) / distance(knee, ankle),
     armInForearms: distance(shoulder, elbow) / distance(elbow, wrist),
-    forearmRises: wrist.y < elbow.y,
-    gaze: fromUpright(at("ear"), at("eye_outer")),
   };
 }
 
-function positionOf({ trunk, thigh, leg, thighInShins }) {
-  if (leg > 65 && !(trunk < 55)) return "lying";
-  if ((thigh > 58 || thighInShins < 0.55) && !(trunk > 50)) return "sitting";
-  if (thigh > 58) return "other";
-  return thigh <= 58 || leg < 20 ? "standing" : null;
+function positionOf({ trunk, thigh, otherThigh, leg, thighInShins }) {
+  if (leg > 65 ? !(trunk < 55) : trunk > 70 && thigh > 65 && Number.isNaN(leg)) return "lying";
+  // A thigh that points at the camera is short.
+  if ((thigh > 58 && !(otherThigh < 30)) || thighInShins < 0.55) return trunk > 50 ? "other" : "sitting";
+  return thigh >= 0 || leg < 20 ? "standing" : null;
 }
+
+const endsFor = (bend, straight, bent) => [...(bend < BENT ? [straight] : []), ...(bend > STRAIGHT ? [bent] : [])];
 
 function lyingTests({ thigh, leg, knee }) {
-  if (knee < 35 && leg > 108) return ["straight_leg_raise"];
-  if (knee < 30) return ["knee_extension"];
-  if (knee < 45) return ["knee_extension", "knee_flexion"];
-  if (thigh > 100 && leg > 112) return ["hip_flexion", "knee_flexion"];
-  return knee >= 45 ? ["knee_flexion"] : [];
+  if (Number.isNaN(knee)) return ["hip_flexion"];
+  if (leg > 108 && knee < STRAIGHT) return ["straight_leg_raise"];
+  if (leg > 108 && thigh > 110) return ["hip_flexion", "knee_flexion"];
+  return endsFor(knee, "knee_extension", "knee_flexion");
 }
 
-function upperBodyTests({ arm, elbow, armInForearms, forearmRises, gaze }) {
-  if (armInForearms < 0.55) return [forearmRises ? "shoulder_external_rotation" : "shoulder_internal_rotation"];
+/** Undefined where the arms and the head are at rest. */
+function upperBodyTests({ arm, armBack, elbow, armInForearms, forearmDown, gazeDown }) {
+  if (armInForearms < 0.55) return [forearmDown > 0 ? "shoulder_internal_rotation" : "shoulder_external_rotation"];
+  if (armBack > 30 && armBack < 120) return [];
   if (arm > 48 && !(elbow > 50)) return ["shoulder_flexion"];
-  if (gaze > 112) return ["neck_flexion"];
-  return gaze < 48 ? ["neck_extension"] : null;
+  return Math.abs(gazeDown) > 30 ? [gazeDown > 0 ? "neck_flexion" : "neck_extension"] : undefined;
+}
+
+function sittingTests(angles) {
+  const { trunk, knee, shinForward } = angles;
+  if (knee < STRAIGHT) return ["knee_extension"];
+  if (Number.isNaN(trunk) || shinForward > 25) return ["knee_flexion", "seated_desk"];
+  // People reach and look down at a desk too.
+  return ["seated_desk", ...(upperBodyTests(angles) ?? [])];
 }
 
 function standingTests(angles) {
-  const { trunk, thigh, shin, knee, arm, elbow } = angles;
+  const { trunk, thigh, shinForward, stride, knee, arm, elbow } = angles;
   if (trunk > 35) return knee > 35 ? [] : ["forward_bend"];
-  if (knee > 45 && thigh < 25 && shin > 45) return ["knee_flexion"];
-  if (knee > 30) return [];
-  return upperBodyTests(angles) ?? (elbow > 45 && arm < 48 ? ["elbow_flexion"] : [STANDING_POSTURE]);
+  if (knee > BENT && thigh < 25 && shinForward > 55) return ["knee_flexion"];
+  if (knee > STRAIGHT || thigh > 40) return stride > 12 && shinForward > 12 ? ["ankle_lunge"] : [];
+  const moved = upperBodyTests(angles);
+  if (moved) return moved;
+  // Arms are often folded or held forward, to leave the hips in sight.
+  if (elbow > BENT) return elbow > 115 ? ["elbow_flexion"] : ["elbow_flexion", STANDING_POSTURE];
+  return arm > 22 ? ["elbow_extension", "shoulder_flexion", STANDING_POSTURE] : [STANDING_POSTURE];
 }
 
+const leglessTests = (angles) =>
+  Number.isNaN(angles.trunk) && angles.elbow >= 0
+    ? endsFor(angles.elbow, "elbow_extension", "elbow_flexion")
+    : upperBodyTests(angles);
+
+const TESTS_IN = { lying: lyingTests, sitting: sittingTests, standing: standingTests, other: () => [] };
+
+// Without a seat, the trunk has to lean over knees that are so far forward.
+const squats = ({ trunk, shinForward, knee }) => knee > 60 && trunk > 22 && trunk < 70 && shinForward > 18;
+
 function guessInProfile(body, view) {
-  const angles = anglesOf(body, view);
-  const position = positionOf(angles);
-  const tests = {
-    lying: lyingTests,
-    standing: standingTests,
-    sitting: () => (angles.knee < 30 ? ["knee_extension"] : (upperBodyTests(angles) ?? ["seated_desk"])),
-    other: () => [],
-  }[position]?.(angles);
-  return { position, trials: (tests ?? upperBodyTests(angles))?.map((test) => trialOf(test, view)) };
+  const known = (side) => Object.keys(body).filter((name) => name.startsWith(side)).length;
+  const angles = anglesOf(body, known(view) < 2 && known(oppositeOf(view)) >= 2 ? oppositeOf(view) : view, view);
+  const position = squats(angles) && angles.leg < 45 ? "other" : positionOf(angles);
+  return { position, trials: (TESTS_IN[position] ?? leglessTests)(angles)?.map((test) => trialOf(test, angles.side)) };
 }
 
 function guessFaceOn(body, view) {
-  const sides = Object.keys(SIDES).map((side) => anglesOf(body, side));
-  const position = positionOf(greatest(sides, ({ thigh }) => -thigh) ?? sides[0]);
+  const sides = Object.keys(SIDES).map((side) => anglesOf(body, side, view));
+  const position = positionOf(greatest(sides, ({ thighInShins }) => thighInShins) ?? sides[0]);
   const across = (part) => vector(body[`right_${part}`] ?? NOWHERE, body[`left_${part}`] ?? NOWHERE);
   const neck = VIEWS[view].mirror * wrapTilt(turnBetween(across("shoulder"), across("ear")));
   const raised = sides.filter(({ arm, elbow }) => arm > 35 && !(elbow > 50));
   function trials() {
-    if (position === "lying" || position === "other") return [];
+    if (position === "lying" || max(sides, ({ trunk }) => trunk) > 35) return [];
     if (raised.length > 0) return [trialOf("shoulder_abduction", raised.length === 1 ? raised[0].side : null)];
     if (Math.abs(neck) > 15 && view === "front") return [trialOf("neck_side_flexion", neck > 0 ? "right" : "left")];
-    const stands = position !== "sitting" && !(max(sides, ({ trunk }) => trunk) > 35);
-    return stands ? [trialOf(STANDING_POSTURE)] : [];
+    return position === "sitting" ? [] : [trialOf(STANDING_POSTURE)];
   }
   return { position, trials: trials() };
 }
@@ -103,7 +127,7 @@ function guessFrom(landmarks, photo, view) {
 
 function settled(position, choices) {
   if (choices.length === 1) return { ...choices[0], position: position ?? choices[0].position, choices };
-  return { ...UNCLEAR, position: choices.length === 0 ? position : null, choices };
+  return { ...UNCLEAR, position: choices.length === 0 ? (position ?? "other") : null, choices };
 }
 
 const posturesIn = (view) => testsFor(view).flatMap((test) => (TESTS[test].posture ? trialOf(test) : []));
@@ -122,19 +146,29 @@ const landmarksOf = (measurement) =>
     .slice(0, measurement.points.length)
     .map(({ part, side }, index) => ({ ...measurement.points[index], landmark: side ? `${side}_${part}` : part }));
 
-/** The same from the points of a photo's measurements, however they were placed. */
+const trialsMeasuring = ({ name, side, view }) =>
+  testsFor(view).flatMap((test) => (TESTS[test].measures.includes(name) ? trialOf(test, side ?? view) : []));
+
+const isOfUpperBody = ({ test }) => TESTS[test].region === "Arm" || test.startsWith("neck_");
+
+/** The same from the points of a photo's measurements, however they were placed, and from what they measure. */
 function guessFromPoints(photo, measurements) {
   const named = measurements.filter(({ name }) => NAMED[name]);
-  const view = photo.view ?? agreedView(named) ?? named[0]?.view;
-  if (!view) return { ...UNCLEAR, choices: [] };
+  if (named.length === 0)
+    return photo.visitId ? settled(null, [trialOf(STANDING_POSTURE)]) : { ...UNCLEAR, choices: [] };
+  const view = agreedView(named) ?? photo.view ?? named[0].view;
   const { position, trials } = guessFrom(named.flatMap(landmarksOf), photo, view);
-  if (trials) return settled(position, trials);
-  if (photo.visitId) return settled(position, [trialOf(STANDING_POSTURE)]);
-  const measuresIt = (trial) => namingsOf(trial, view).some(({ name }) => named.some((one) => one.name === name));
-  const byName = testsFor(view)
-    .map((test) => trialOf(test, view))
-    .filter(measuresIt);
-  return settled(position, byName.length > 0 ? byName : posturesIn(view));
+  const measuring = (some) => uniqBy(some.flatMap(trialsMeasuring), trialKey);
+  const told = measuring(named.filter(({ name }) => NAMED[name].testOnly));
+  if (told.length > 0) return settled(position, told);
+
+  // A visit that stored no test asked for standing posture, whatever the arms and the head then did.
+  if (photo.visitId && (!trials || (position !== "sitting" && trials.some(isOfUpperBody)))) {
+    return settled(position, [trialOf(STANDING_POSTURE)]);
+  }
+  if (!trials) return settled(position, uniqBy([...posturesIn(view), ...measuring(named)], trialKey));
+  const measured = trials.filter((trial) => measuring(named).some(({ test }) => test === trial.test));
+  return settled(position, measured.length > 0 ? measured : trials);
 }
 
 /** A photo's trial: as it is stored, and otherwise as the points of its `measurements` tell it. */
