@@ -70,12 +70,17 @@ function tallOf(byName, photo, view, viewpoint) {
   return isSure(sole) && isSure(byName.crown) ? cast(sole, SOLE_DEPTH[view]).y - cast(byName.crown).y : null;
 }
 
-/** Where the camera stood against an upright body that is seen from `view`, or null. */
+// From higher up, someone seen in profile lies on their side.
+const STEEPEST_PITCH_DEG = 50;
+
+/** Where the camera stood against a body that is seen from `view`. Null unless the plane that it shows is vertical. */
 export function viewpointOf(landmarks, photo, view) {
   const byName = landmarksByName(landmarks);
   const middle = byName.mid_hip ?? byName.mid_shoulder;
   const torsoPx = torsoLength(bodyOf(landmarks, photo));
-  if (!middle || torsoPx <= 1 || !isUpright(landmarks, photo)) return null;
+  const upright = isUpright(landmarks, photo);
+  const inProfile = VIEWS[view].plane === "sagittal" && !(Math.abs(photo.pitchDeg) > STEEPEST_PITCH_DEG);
+  if (!middle || torsoPx <= 1 || !(upright || inProfile)) return null;
 
   const centre = { x: middle.x, y: middle.y };
   const camera = cameraFor(photo, byName.mid_hip ?? { ...centre, y: centre.y + torsoPx / photo.height }, torsoPx);
@@ -86,7 +91,9 @@ export function viewpointOf(landmarks, photo, view) {
   }
   const stature = TORSOS_PER_STATURE * torsoLength(placesAt(1), 0);
   const facing = VIEWS[viewsOf(landmarks, photo).sagittal].mirror;
-  const viewpoint = { ...camera, centre, stature, ...turnOf(placesAt(stature), view, facing, bearingDeg) };
-  const tall = tallOf(byName, photo, view, viewpoint);
+  // The cues are those of a body on its feet.
+  const turn = turnOf(upright ? placesAt(stature) : {}, view, facing, bearingDeg);
+  const viewpoint = { ...camera, centre, stature, ...turn };
+  const tall = upright && tallOf(byName, photo, view, viewpoint);
   return tall ? { ...viewpoint, tall } : viewpoint;
 }
