@@ -16,6 +16,10 @@ const COVERAGE = 1.96;
 // How far a point wanders between two photos of one posture, in torsos, as `npm run bench:change` shows it: because it
 // lies a little `offPlane`, however it was placed, and further if it was `detected`.
 const WANDER = {
+  shoulder_angle: { offPlane: 0.006, detected: 0.0145 },
+  shoulder_abduction: { offPlane: 0.008, detected: 0.0185 },
+  elbow_angle: { offPlane: 0.006, detected: 0.0135 },
+  neck_side_flexion: { offPlane: 0.002, detected: 0.007 },
   head_tilt: { offPlane: 0.001, detected: 0.004 },
   shoulder_level: { offPlane: 0.003, detected: 0.016 },
   trunk_side_lean: { offPlane: 0.012, detected: 0.01 },
@@ -31,6 +35,9 @@ const PLAIN_WANDER = { ...USUAL_WANDER, offPlane: 0.025 };
 // A detected point wanders half as far again at this doubt (1 is as likely sure as not), or on a torso this short.
 const UNCLEAR = { doubt: 0.55, torsoPx: 70 };
 
+// So many times further on someone whose legs lie against each other and a couch.
+const LYING = 1.35;
+
 const ROLL_DEG = { sensor: 0.4, line: 0.8, unknown: 3 };
 // For a camera that the photo does not record, and for a turn that is not corrected for.
 const ASSUMED = { pitchDeg: 12, stature: 1.4, turnSdDeg: 5.5 };
@@ -38,7 +45,8 @@ const ASSUMED = { pitchDeg: 12, stature: 1.4, turnSdDeg: 5.5 };
 function slackPx(point, photo, { torsoPx, offPlane, detected }) {
   if (point.source !== "pose") return Math.hypot(offPlane * torsoPx, handSlackPx(point, photo));
   const doubt = Math.sqrt(1 / Math.max(point.confidence ?? 1, 0.05) - 1);
-  return torsoPx * Math.hypot(offPlane, detected * Math.hypot(1, doubt / UNCLEAR.doubt, UNCLEAR.torsoPx / torsoPx));
+  const unclear = Math.hypot(photo.position === "lying" ? LYING : 1, doubt / UNCLEAR.doubt, UNCLEAR.torsoPx / torsoPx);
+  return torsoPx * Math.hypot(offPlane, detected * unclear);
 }
 
 function torsoPxUnder(measurement, photo) {

@@ -18,6 +18,8 @@ const LEG_ROWS = [0.05, 0.2];
 const SHOULDER_RAYS_DEG = [33, 43, 53];
 // A larger correction comes from a bag, a skirt or hair, and not from the body.
 const PLAUSIBLE = [0.06, 0.12];
+// What the model leaves out of a knee's bend as a share of what it shows, up to this many torsos.
+const KNEE_PULL = { share: 0.25, most: 0.04 };
 const SIDES = { left: -1, right: 1 };
 
 /** 1 up to `full`, 0 from `none` on. */
@@ -42,6 +44,7 @@ export function createRuler(body, coverAt) {
 
   return {
     ...{ torso, up, across, toEdge },
+    lying: fade(Math.abs(up.y), [0.35, 0.6]),
     toMiddle: (from) => (toEdge(from, across) - toEdge(from, rotated(across, 180))) / 2,
     widthOf: (part) => along(across, body[`left_${part}`], body[`right_${part}`]) / torso,
   };
@@ -50,10 +53,11 @@ export function createRuler(body, coverAt) {
 const trusted = (shift, weight) => (Number.isNaN(shift) ? 0 : shift * weight * fade(Math.abs(shift), PLAUSIBLE));
 
 /** Side-on, with straight legs that hide each other, both hips and both knees move toward the outline's middle. */
-function legMoves(body, { across, toMiddle, widthOf }) {
+function legMoves(body, { across, lying, toMiddle, widthOf }) {
   const { mid_shoulder: shoulder, mid_hip: hip, mid_knee: knee, mid_ankle: ankle } = body;
   const weight = Math.min(
     ...["hip", "knee", "ankle"].map((part) => fade(Math.abs(widthOf(part)), [0.15, 0.25])),
+    1 - lying,
     fade(180 - vertexAngle(shoulder, hip, knee), [25, 45]),
     fade(180 - vertexAngle(hip, knee, ankle), [25, 45]),
   );
@@ -74,6 +78,21 @@ function legMoves(body, { across, toMiddle, widthOf }) {
     [`${side}_hip`, across, hipShift],
     [`${side}_knee`, across, kneeShift],
   ]);
+}
+
+/** Lying, a leg shares its outline with the other and with the couch, so a nearly straight knee just loses the pull. */
+function lyingKneeMoves(body, { torso, lying, widthOf }) {
+  return Object.keys(SIDES).map((side) => {
+    const [hip, knee, ankle] = ["hip", "knee", "ankle"].map((part) => body[`${side}_${part}`]);
+    const aside = rotated(directionTo(hip, ankle), 90);
+    const weight = Math.min(
+      lying * fade(Math.abs(aside.x), [0.35, 0.6]),
+      fade(Math.abs(widthOf("shoulder")), [0.35, 0.5]),
+      fade(180 - vertexAngle(hip, knee, ankle), [20, 60]),
+    );
+    const pull = clamp((KNEE_PULL.share * along(aside, hip, knee)) / torso, -KNEE_PULL.most, KNEE_PULL.most);
+    return [`${side}_knee`, aside, trusted(pull, weight)];
+  });
 }
 
 /** Square-on, with hanging arms, both shoulder joints lie equally deep under the outline. */
@@ -98,7 +117,10 @@ function shoulderMoves(body, { up, toEdge, widthOf }) {
 export default function fitToOutline(landmarks, coverAt) {
   const body = landmarksByName(landmarks);
   const ruler = createRuler(body, coverAt);
-  const moves = [...legMoves(body, ruler), ...shoulderMoves(body, ruler)];
-  const places = new Map(moves.map(([name, way, torsos]) => [name, moved(body[name], way, torsos * ruler.torso)]));
-  return landmarks.map((point) => ({ ...point, ...places.get(point.landmark) }));
+  const moves = [legMoves, lyingKneeMoves, shoulderMoves].flatMap((movesOf) => movesOf(body, ruler));
+  const places = {};
+  for (const [name, way, torsos] of moves) {
+    if (torsos) places[name] = moved(places[name] ?? body[name], way, torsos * ruler.torso);
+  }
+  return landmarks.map((point) => ({ ...point, ...places[point.landmark] }));
 }
