@@ -13,8 +13,6 @@ async function main() {
   if (positionals.length !== 1) throw new Error("Usage: npm run -s analyze -- DIR [--points FILE]");
   const folder = fromCaller(positionals[0]);
   const shots = await readJson(path.join(folder, "shots.json"));
-  if (shots.some(({ test }) => test))
-    throw new Error("This set holds range tests. Only standing visits can be analyzed.");
   const points = values.points && (await readJson(fromCaller(values.points)));
   const detector = createDetector(createNodeDevice().pose);
   console.log(JSON.stringify(await readLabVisits(shots, { folder, detector, points })));

@@ -1,6 +1,7 @@
 import { greatest, max } from "d3-array";
 import uniqBy from "lodash/uniqBy";
-import { isSure, landmarksByName, oppositeOf } from "../body/landmarks";
+import { isSure, landmarksByName, oppositeOf, partOf } from "../body/landmarks";
+import { jointsOf } from "../body/parts";
 import { AXES, distance, turnBetween, vector, vertexAngle, wrapTilt } from "../measure/geometry";
 import { agreedView, bodyPointsOf } from "../measure/named/catalog";
 import { viewOf } from "../measure/named/orientation";
@@ -17,8 +18,13 @@ const UNCLEAR = { test: null, testSide: null, position: null };
 const NOWHERE = { x: NaN, y: NaN };
 // A knee or elbow between these may be one that hardly bends, or one that is far from straightening.
 const [STRAIGHT, BENT] = [30, 45];
+// From upright: a lying leg this far round is off the couch.
+const LIFTED = 108;
 
 const bendAt = (a, b, c) => 180 - vertexAngle(a, b, c);
+
+const levelledBody = (landmarks, photo) =>
+  landmarksByName(landmarks.map((point) => ({ ...point, ...levelled(point, photo) })));
 
 /** One side of a body in degrees: how far its segments are from how they stand or hang, and its joints from straight. */
 function anglesOf(body, side, view) {
@@ -54,8 +60,8 @@ const endsFor = (bend, straight, bent) => [...(bend < BENT ? [straight] : []), .
 
 function lyingTests({ thigh, leg, knee }) {
   if (Number.isNaN(knee)) return ["hip_flexion"];
-  if (leg > 108 && knee < STRAIGHT) return ["straight_leg_raise"];
-  if (leg > 108 && thigh > 110) return ["hip_flexion", "knee_flexion"];
+  if (leg > LIFTED && knee < STRAIGHT) return ["straight_leg_raise"];
+  if (leg > LIFTED && thigh > 110) return ["hip_flexion", "knee_flexion"];
   return endsFor(knee, "knee_extension", "knee_flexion");
 }
 
@@ -87,19 +93,27 @@ function standingTests(angles) {
   return arm > 22 ? ["elbow_extension", "shoulder_flexion", STANDING_POSTURE] : [STANDING_POSTURE];
 }
 
-const leglessTests = (angles) =>
-  Number.isNaN(angles.trunk) && angles.elbow >= 0
-    ? endsFor(angles.elbow, "elbow_extension", "elbow_flexion")
-    : upperBodyTests(angles);
+function leglessTests(angles) {
+  const { trunk, elbow } = angles;
+  if (Number.isNaN(trunk) && elbow >= 0) return endsFor(elbow, "elbow_extension", "elbow_flexion");
+  return trunk > 35 ? undefined : upperBodyTests(angles);
+}
 
 const TESTS_IN = { lying: lyingTests, sitting: sittingTests, standing: standingTests, other: () => [] };
 
 // Without a seat, the trunk has to lean over knees that are so far forward.
 const squats = ({ trunk, shinForward, knee }) => knee > 60 && trunk > 22 && trunk < 70 && shinForward > 18;
 
+/** The side that does the work: the near one, unless only the far one is known or it has lifted its leg off the couch. */
+function workingSide(body, view) {
+  const [near, far] = [view, oppositeOf(view)].map((side) => anglesOf(body, side, view));
+  const isKnown = ({ side }) => Object.keys(body).filter((name) => name.startsWith(side)).length >= 2;
+  const liftsFarLeg = far.thigh > LIFTED && near.thigh < LIFTED && far.thigh - near.thigh > 15;
+  return liftsFarLeg || (isKnown(far) && !isKnown(near)) ? far : near;
+}
+
 function guessInProfile(body, view) {
-  const known = (side) => Object.keys(body).filter((name) => name.startsWith(side)).length;
-  const angles = anglesOf(body, known(view) < 2 && known(oppositeOf(view)) >= 2 ? oppositeOf(view) : view, view);
+  const angles = workingSide(body, view);
   const position = squats(angles) && angles.leg < 45 ? "other" : positionOf(angles);
   return { position, trials: (TESTS_IN[position] ?? leglessTests)(angles)?.map((test) => trialOf(test, angles.side)) };
 }
@@ -121,8 +135,7 @@ function guessFaceOn(body, view) {
 
 /** The `position` of a body, or null, and the `trials` that it may show, or undefined where too little of it is known. */
 function guessFrom(landmarks, photo, view) {
-  const body = landmarksByName(landmarks.map((point) => ({ ...point, ...levelled(point, photo) })));
-  return (VIEWS[view].plane === "frontal" ? guessFaceOn : guessInProfile)(body, view);
+  return (VIEWS[view].plane === "frontal" ? guessFaceOn : guessInProfile)(levelledBody(landmarks, photo), view);
 }
 
 function settled(position, choices) {
@@ -137,8 +150,17 @@ const posturesIn = (view) => testsFor(view).flatMap((test) => (TESTS[test].postu
  * likeliest trials.
  */
 export function guessTrial(landmarks, photo, view = viewOf(landmarks, photo)) {
-  const { position, trials = posturesIn(view) } = guessFrom(landmarks.filter(isSure), photo, view);
+  // An arm is never quite hidden, and one that is left out would pass for hanging.
+  const seen = landmarks.filter((point) => isSure(point) || jointsOf("arm").includes(partOf(point.landmark)));
+  const { position, trials = posturesIn(view) } = guessFrom(seen, photo, view);
   return settled(position, trials);
+}
+
+/** Whether, in a test that lifts one leg off a couch, the landmarks have the other leg lifted. */
+export function raisesOtherLeg(trial, landmarks, photo, view) {
+  const { position, pose } = TESTS[trial?.test] ?? {};
+  if (position !== "lying" || !pose?.hipFlexion || trial.testSide !== view) return false;
+  return workingSide(levelledBody(landmarks, photo), view).side !== view;
 }
 
 const landmarksOf = (measurement) =>

@@ -4,6 +4,8 @@ import path from "node:path";
 import { groups, sort } from "d3-array";
 import { addWeeks } from "date-fns/addWeeks";
 import { landmarksByName } from "../../../src/body/landmarks";
+import { trialOf } from "../../../src/bodyTests/catalog";
+import { STANDING_POSTURE, TESTS } from "../../../src/bodyTests/table";
 import { changeBetween } from "../../../src/change/changeBetween";
 import { visitChanges } from "../../../src/change/history";
 import { shownValue } from "../../../src/measure/format";
@@ -12,6 +14,7 @@ import { isFarLimb, namedMeasurement, namingsFor } from "../../../src/measure/na
 import { landmarkNamesOf } from "../../../src/measure/named/proposals";
 import analyzePhoto from "../../../src/state/visits/analyzePhoto";
 import { readReview } from "../../../src/state/visits/readVisit";
+import { placeOf } from "../../../src/visits/places";
 import createTestStorage from "../../../test/createTestStorage";
 
 const DECIMALS = 1;
@@ -53,7 +56,7 @@ async function placeStickers(storage, photo, pixels = {}) {
 async function shownValues(storage, visitId) {
   const { measured } = await readReview(storage, visitId);
   const rows = visitChanges(measured, visitId, DECIMALS).map(({ value, sincePrevious }) => [
-    [value.name, value.side, value.index].filter(Boolean).join("."),
+    value.isResult ? value.test : [value.name, value.side, value.index].filter(Boolean).join("."),
     {
       value: shownValue(value.value, DECIMALS, value.wraps),
       // A first visit has nothing to differ from, so it gives what a like visit would have to.
@@ -61,6 +64,11 @@ async function shownValues(storage, visitId) {
     },
   ]);
   return Object.fromEntries(rows);
+}
+
+function placeFor({ file, test = STANDING_POSTURE, side, view }) {
+  if (!TESTS[test]) throw new Error(`${file}: there is no test called ${test}.`);
+  return placeOf({ ...trialOf(test, side), view });
 }
 
 async function readPerson(person, shots, { folder, detector, points }) {
@@ -74,13 +82,14 @@ async function readPerson(person, shots, { folder, detector, points }) {
   const readings = [];
   for (const [week, [visit, own]] of visits.entries()) {
     let id;
-    for (const { file, view, rollDeg, pitchDeg, fovDeg } of own) {
+    const plan = own.map(placeFor);
+    for (const [index, { file, rollDeg, pitchDeg, fovDeg }] of own.entries()) {
       const camera = { camera: "back", deviceRollDeg: rollDeg, pitchDeg, fovDeg };
       const photo = await storage.media.addPhoto(
         { uri: await device.files.writeTemporary(path.basename(file), await readFile(path.resolve(folder, file))) },
         { ...camera, ...levelFromRoll(camera), personId, capturedAt: addWeeks(FIRST_DAY, week) },
       );
-      id = await storage.visits.place({ id, personId, skipped: [] }, photo.id, view);
+      id = await storage.visits.place({ id, personId, plan, skipped: [] }, photo.id, plan[index]);
       const { outcome, rough, cause } = await analyzePhoto({ storage, pose }, photo.id);
       if (outcome !== "found" || rough) console.error(`${file}: ${cause ?? "No full pose was found."}`);
       if (points) await placeStickers(storage, await storage.media.get(photo.id), points[file]);

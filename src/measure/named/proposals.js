@@ -1,7 +1,10 @@
 import { saveProblem } from "../angles";
 import { readingsOf } from "../readings";
-import { detectedPoints, isSure, oppositeOf } from "../../body/landmarks";
+import { detectedPoints, isSure, oppositeOf, partOf } from "../../body/landmarks";
+import { jointsOf } from "../../body/parts";
 import { namingsOf } from "../../bodyTests/catalog";
+import { raisesOtherLeg } from "../../bodyTests/guess";
+import { TESTS } from "../../bodyTests/table";
 import { viewpointOf } from "../../viewpoint/viewpointOf";
 import { bodyPointsOf, namingsFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
@@ -38,30 +41,36 @@ function suitsPose(measurement, photo) {
   return readingsOf(measurement, photo).every(({ value }) => Math.abs(value) <= proposedUpTo);
 }
 
-const swapSides = (landmarks) => landmarks.map((point) => ({ ...point, landmark: oppositeOf(point.landmark) }));
+const swapSides = (landmarks, isSwapped = () => true) =>
+  landmarks.map((point) => (isSwapped(point) ? { ...point, landmark: oppositeOf(point.landmark) } : point));
+
+const isBelowHip = ({ landmark }) => jointsOf("leg").indexOf(partOf(landmark)) > 0;
 
 /**
  * The `measurements` that suit the view and have sure points, all with the body's `viewpoint`, and the `incomplete`
  * ones, whose point at `askIndex` is only a guess. `view` is the user's correction, a `trial` with a test asks for that
- * test's list, and `standing` for a standing visit's. The `landmarks` that come back agree with the view: a model that took a back for a front has also
- * taken left for right.
+ * test's list, and `standing` for a standing visit's. The `landmarks` that come back agree with both: a model that took
+ * a back for a front has also taken left for right, and it can take a raised near leg for the far one.
  */
 export function analyzePosture(found, photo, { view: chosenView, standing = false, trial } = {}) {
   const detectedView = viewOf(found, photo);
   const view = chosenView ?? detectedView;
-  const landmarks = view === VIEWS[detectedView].opposite ? swapSides(found) : found;
-  const upright = isUpright(landmarks, photo);
+  const facing = view === VIEWS[detectedView].opposite ? swapSides(found) : found;
+  const landmarks = raisesOtherLeg(trial, facing, photo, view) ? swapSides(facing, isBelowHip) : facing;
+  // Only a posture has to be upright.
+  const upright = isUpright(landmarks, photo) || Boolean(trial?.test && !TESTS[trial.test].posture);
   const viewpoint = viewpointOf(landmarks, photo, view);
   const general = namingsFor(view)
     .filter(({ name }) => (standing ? isStanding(name) : NAMED[name].standing !== "only"))
-    .filter((naming) => !isFarLimb(naming) && (upright || !NAMED[naming.name].reference));
+    .filter((naming) => !isFarLimb(naming));
   const candidates = (trial?.test ? namingsOf(trial, view) : general)
+    .filter(({ name }) => upright || !NAMED[name].reference)
     .flatMap((naming) => filled(naming, landmarks, photo) ?? [])
     .map((measurement) => ({ ...measurement, viewpoint }))
     .filter((measurement) => suitsPose(measurement, photo));
   const withUnsure = (count) => candidates.filter((measurement) => unsureIn(measurement).length === count);
   const incomplete = withUnsure(1).map((measurement) => ({ measurement, askIndex: unsureIn(measurement)[0] }));
   const square = found.length === 0 || isSquare(landmarks, photo, view);
-  const warnings = [!square && NOT_SQUARE, !upright && !trial?.test && NOT_UPRIGHT].filter(Boolean);
+  const warnings = [!square && NOT_SQUARE, !upright && NOT_UPRIGHT].filter(Boolean);
   return { view, detectedView, landmarks, viewpoint, measurements: withUnsure(0), incomplete, warnings };
 }
