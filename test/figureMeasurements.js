@@ -11,3 +11,6 @@ export function placedOnFigure(naming, figure) {
   });
   return { ...measurement, points };
 }
+
+/** The angles of a lying knee that is bent so far with the heel on the couch. */
+export const heelSlide = (kneeFlexion) => ({ kneeFlexion, hipFlexion: kneeFlexion / 2 });

@@ -43,7 +43,7 @@ function anglesOf(body, side, view) {
     shinForward: forward(ankle, knee),
     armBack: forward(elbow, shoulder),
     forearmDown: forward(elbow, wrist) - 90,
-    gazeDown: forward(at("ear"), at("eye_outer")) - NAMED.neck_flexion.zero,
+    gazeDown: lean(at("ear"), at("eye_outer")) - NAMED.neck_flexion.zero,
     thighInShins: distance(hip, knee) / distance(knee, ankle),
     armInForearms: distance(shoulder, elbow) / distance(elbow, wrist),
   };

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { drawFigure, squatPose } from "../../dev/figure";
-import trialScene, { heelSlide } from "../../dev/figure/trialScene";
-import { placedOnFigure } from "../../test/figureMeasurements";
+import trialScene from "../../dev/figure/trialScene";
+import { heelSlide, placedOnFigure } from "../../test/figureMeasurements";
 import { oppositeOf } from "../body/landmarks";
 import { analyzePosture } from "../measure/named/proposals";
 import { VIEWS } from "../measure/named/views";

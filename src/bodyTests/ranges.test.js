@@ -1,6 +1,6 @@
 import { drawFigure } from "../../dev/figure";
-import trialScene, { heelSlide } from "../../dev/figure/trialScene";
-import { placedOnFigure } from "../../test/figureMeasurements";
+import trialScene from "../../dev/figure/trialScene";
+import { heelSlide, placedOnFigure } from "../../test/figureMeasurements";
 import { historyOf } from "../change/history";
 import { progressCharts } from "../change/progressCharts";
 import { unsortedPhotos } from "../change/unsorted";

@@ -1,6 +1,6 @@
 import { drawFigure, squatPose } from "../../dev/figure";
 import { bodyOf, landmarksByName } from "../body/landmarks";
-import { distance, distanceToSegment, lineTilt } from "../measure/geometry";
+import { distance, distanceToSegment, lineTilt, vertexAngle } from "../measure/geometry";
 import { clamp } from "../utils/clamp";
 import fitToOutline from "./fitToOutline";
 
@@ -29,6 +29,18 @@ test("a knee ends up in one place, on whichever side of the leg's middle the mod
   const truth = landmarksOf({ view: "right", pose: { kneeFlexion: 10 } });
   const kneeFrom = (dx) => landmarksByName(fitToOutline(shifted(truth, /knee/, dx), outlineOf(truth, LEG))).mid_knee;
   expect(distance(kneeFrom(-10), kneeFrom(10))).toBeLessThan(1);
+});
+
+test("a lying knee bends a quarter further near straight, and the same as it was from 60° on", () => {
+  function bendFrom(kneeFlexion) {
+    const body = landmarksByName(
+      fitToOutline(landmarksOf({ view: "right", turnDeg: -90, pose: { kneeFlexion } }), () => 1),
+    );
+    return 180 - vertexAngle(body.right_hip, body.right_knee, body.right_ankle);
+  }
+  const bends = [0, 12, 24, 36, 48, 54, 60, 110].map(bendFrom);
+  expect([0, 1, 6, 7].map((index) => Math.round(bends[index]))).toEqual([0, 15, 60, 110]);
+  expect([...bends].sort((a, b) => a - b)).toEqual(bends);
 });
 
 test("shoulders that the model levelled tip as their outline does", () => {

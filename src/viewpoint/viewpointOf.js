@@ -83,7 +83,9 @@ export function viewpointOf(landmarks, photo, view) {
   if (!middle || torsoPx <= 1 || !(upright || inProfile)) return null;
 
   const centre = { x: middle.x, y: middle.y };
-  const camera = cameraFor(photo, byName.mid_hip ?? { ...centre, y: centre.y + torsoPx / photo.height }, torsoPx);
+  const usual = cameraFor(photo, byName.mid_hip ?? { ...centre, y: centre.y + torsoPx / photo.height }, torsoPx);
+  // Only an upright body hints at how high the camera was held, or at how far it is turned.
+  const camera = upright ? usual : { ...usual, pitchDeg: photo.pitchDeg ?? 0 };
   const bearingDeg = bearingOf(photo, { ...camera, centre, turnDeg: 0 });
   function placesAt(stature) {
     const cast = castOntoBody(photo, { ...camera, centre, turnDeg: bearingDeg, stature });
@@ -91,7 +93,6 @@ export function viewpointOf(landmarks, photo, view) {
   }
   const stature = TORSOS_PER_STATURE * torsoLength(placesAt(1), 0);
   const facing = VIEWS[viewsOf(landmarks, photo).sagittal].mirror;
-  // The cues are those of a body on its feet.
   const turn = turnOf(upright ? placesAt(stature) : {}, view, facing, bearingDeg);
   const viewpoint = { ...camera, centre, stature, ...turn };
   const tall = upright && tallOf(byName, photo, view, viewpoint);

@@ -9,6 +9,7 @@ import useDialogs from "../../state/useDialogs";
 import { scaled } from "../../theme";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
+import TestChooserModal from "../named/TestChooserModal";
 import TrialPicture from "../named/TrialPicture";
 import Card from "../ui/Card";
 import Row from "../ui/Row";
@@ -22,41 +23,48 @@ function Question({ unsorted: [first, ...rest] }) {
   const dialogs = useDialogs();
   const navigation = useNavigation();
   const [forAll, setForAll] = useState(false);
+  const [choosing, setChoosing] = useState(false);
   const { photo, view, titles, choices } = first;
   const alike = rest.filter(({ likeness }) => likeness === first.likeness);
 
-  const answer = (trial) =>
-    dialogs.run({ failure: "Could not save the test" }, async () => {
+  function answer(trial) {
+    setChoosing(false);
+    return dialogs.run({ failure: "Could not save the test" }, async () => {
       const ids = [first, ...(forAll ? alike : [])].map((one) => one.photo.id);
       await storage.media.update(ids, trialFields(trial, "user"));
       device.haptics.success();
       dialogs.toast(`${counted(ids.length, "photo")} added to ${trialTitle(trial)}`);
     });
+  }
 
   return (
-    <Card
-      rows
-      title="Which test is this?"
-      footer={`${counted(1 + rest.length, "photo")} left out of the charts until you say.`}
-    >
-      <Row
-        start={<Thumbnail photo={photo} style={styles.photo} />}
-        title={`Photo of ${formatDate(photo.capturedAt)}`}
-        subtitle={`${titles.join(", ")}. Open it to choose another test`}
-        onPress={() => navigation.navigate("Measure", { mediaId: photo.id })}
-      />
-      {alike.length > 0 && (
-        <SwitchRow title={`Answer for ${alike.length} more like it`} value={forAll} onChange={setForAll} />
-      )}
-      {choices.map((trial) => (
+    <>
+      <Card
+        rows
+        title="Which test is this?"
+        footer={`${counted(1 + rest.length, "photo")} left out of the charts until you say.`}
+      >
         <Row
-          key={trialKey(trial)}
-          start={<TrialPicture trial={trial} view={view} size={PICTURE} />}
-          title={trialTitle(trial)}
-          onPress={() => answer(trial)}
+          start={<Thumbnail photo={photo} style={styles.photo} />}
+          title={`Photo of ${formatDate(photo.capturedAt)}`}
+          subtitle={titles.join(", ")}
+          onPress={() => navigation.navigate("Measure", { mediaId: photo.id })}
         />
-      ))}
-    </Card>
+        {alike.length > 0 && (
+          <SwitchRow title={`Answer for ${alike.length} more like it`} value={forAll} onChange={setForAll} />
+        )}
+        {choices.map((trial) => (
+          <Row
+            key={trialKey(trial)}
+            start={<TrialPicture trial={trial} view={view} size={PICTURE} />}
+            title={trialTitle(trial)}
+            onPress={() => answer(trial)}
+          />
+        ))}
+        <Row title="Another test" onPress={() => setChoosing(true)} />
+      </Card>
+      {choosing && <TestChooserModal view={view} onChoose={answer} onClose={() => setChoosing(false)} />}
+    </>
   );
 }
 

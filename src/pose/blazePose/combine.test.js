@@ -23,6 +23,12 @@ test("points are the weighted mean of the looks", () => {
   expect(points.every(isSure)).toBe(true);
 });
 
+test("a look that puts a knee between two legs, where it sees none, does not move it", () => {
+  const knee = combine([look(), look(), look(), look(), kneeOffBy(120, { heat: 0 })]).points[KNEE];
+  expect(distance(knee, truth("left_knee"))).toBeLessThan(0.2);
+  expect(isSure(knee)).toBe(true);
+});
+
 test.each([
   ["the looks disagree on", [kneeOffBy(70), kneeOffBy(-70)]],
   ["has a weak peak", [kneeOffBy(10, { heat: 0.3 }), kneeOffBy(-10, { heat: 0.3 })]],
