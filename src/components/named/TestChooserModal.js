@@ -2,7 +2,6 @@ import { groups } from "d3-array";
 import { Fragment, useState } from "react";
 import { trialKey, trialOf, trialTitle, viewsOfTrial } from "../../bodyTests/catalog";
 import { POSITIONS, TESTS } from "../../bodyTests/table";
-import { NAMED } from "../../measure/named/table";
 import { SIDES, VIEWS } from "../../measure/named/views";
 import { PHOTO_TESTS } from "../../visits/places";
 import ChooserCard from "../ui/ChooserCard";
@@ -14,8 +13,7 @@ import TrialPicture from "./TrialPicture";
 const SIDE_OPTIONS = Object.entries(SIDES).map(([value, label]) => ({ value, label, name: `${label} side tested` }));
 const BARE_POSITIONS = Object.keys(POSITIONS).map((position) => ({ test: null, testSide: null, position }));
 
-const showsBothLimbs = (test) =>
-  TESTS[test].sided && TESTS[test].views.includes("front") && NAMED[TESTS[test].measures[0]].sided;
+const showsBothLimbs = (test) => TESTS[test].region === "Arm" && TESTS[test].views.includes("front");
 
 /**
  * Picks a trial, with the present `trial` ticked and its likeliest `choices` first. Tests that the photo's `view` does
@@ -57,7 +55,7 @@ export default function TestChooserModal({ trial, view, tests = PHOTO_TESTS, tes
           </Text>
           {some.map((one) => (
             <ChooserCard
-              key={one.test ?? one.position}
+              key={trialKey(one)}
               title={trialTitle(one)}
               subtitle={subtitleOf(one)}
               selected={Boolean(trial) && trialKey(one) === trialKey(trial)}
