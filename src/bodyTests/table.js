@@ -38,7 +38,7 @@ export const TESTS = {
     instruction: "Stand as you usually do, with your arms hanging, and look straight ahead.",
     measures: [
       ...["head_tilt", "shoulder_level", "trunk_side_lean", "knee_alignment"],
-      ...["head_position", "trunk_lean", "hip_position", "knee_angle"],
+      ...["head_position", "trunk_lean", "hip_position", "upper_back_curve", "lower_back_curve", "knee_angle"],
     ],
     pose: {},
   },

@@ -27,6 +27,8 @@ const WANDER = {
   head_position: { offPlane: 0.005, detected: 0.015 },
   trunk_lean: { offPlane: 0.008, detected: 0.022 },
   hip_position: { offPlane: 0.012, detected: 0.022 },
+  upper_back_curve: { offPlane: 0.0105, detected: 0.006 },
+  lower_back_curve: { offPlane: 0.0105, detected: 0.006 },
   knee_angle: { offPlane: 0.003, detected: 0.013 },
 };
 const USUAL_WANDER = { offPlane: 0.012, detected: 0.035 };

@@ -36,7 +36,7 @@ export function spotsOf(choice) {
   const frontal = FRONTAL[choice.view];
   return bodyPointsOf(choice).map(({ part, side }) => {
     const [x, y] = (frontal ?? SIDE).spots[part];
-    return { x: x * VIEWS[choice.view].mirror * (frontal ? ACROSS[side] : 1), y };
+    return { x: x * VIEWS[choice.view].mirror * (frontal ? ACROSS[side ?? "mid"] : 1), y };
   });
 }
 

@@ -52,6 +52,11 @@ export const BACK = {
   ],
   spots: {
     ...JOINTS,
+    c7: [0, 25.5],
+    ribs: [14.5, 52],
+    waist: [13, 63],
+    flank: [16.4, 82],
+    sacrum: [0, 76],
     psis: [4.6, 73],
     calf: [8.5, 146],
     achilles: [8.5, 157],

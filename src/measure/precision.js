@@ -1,4 +1,4 @@
-import { isOnFace } from "../body/landmarks";
+import { isOnFace, isOnOutline } from "../body/landmarks";
 import { toPixels } from "./geometry";
 import { bySpan, contextOf, formOf } from "./kinds";
 import { planeOf } from "./named/views";
@@ -8,14 +8,17 @@ export const PRECISION_NOTE = "± covers point placement, not viewpoint or day-t
 // How far a point may lie from its mark, across the line.
 const STICKER_PX = 1;
 const FINGER_POINTS = 3;
-// In torso lengths, as `npm run bench:precision` fits them. Points of a face err together, which barely turns a line.
-export const DETECTED_SLACK = { face: 0.025, frontal: 0.036, sagittal: 0.064, unnamed: 0.042 };
+// In torso lengths, as `npm run bench:precision` fits them, and bench:change the outline's.
+// Points of a face err together, which barely turns a line.
+export const DETECTED_SLACK = { face: 0.025, outline: 0.013, frontal: 0.036, sagittal: 0.064, unnamed: 0.042 };
 
 /** The key of DETECTED_SLACK that holds for a measurement. */
-export const slackClassOf = (measurement) =>
-  measurement.points.every(({ source, landmark }) => source === "pose" && landmark && isOnFace(landmark))
-    ? "face"
-    : (planeOf(measurement) ?? "unnamed");
+export function slackClassOf(measurement) {
+  const { points } = measurement;
+  if (points.some(({ landmark }) => landmark && isOnOutline(landmark))) return "outline";
+  const isFace = points.every(({ source, landmark }) => source === "pose" && landmark && isOnFace(landmark));
+  return isFace ? "face" : (planeOf(measurement) ?? "unnamed");
+}
 
 // For points that do not record them: the whole photo on a phone's screen, and a whole body in the photo.
 const USUAL_PHOTO_POINTS = 500;

@@ -51,13 +51,21 @@ function wedgeMark({ tip, toward, along, axis, guided, mark, size }, box, drag) 
   return `m${pair(x, y)}a${pair(radius, radius)} 0 0 ${clockwise} ${chord}`;
 }
 
+/** The control points of a Catmull-Rom curve between the middle two of four places. */
+function controls(places, box, drag) {
+  "worklet";
+  const [a, b, c, d] = places.map((place) => locate(place, box, drag));
+  return `${pair(b.x + (c.x - a.x) / 6, b.y + (c.y - a.y) / 6)} ${pair(c.x - (d.x - b.x) / 6, c.y - (d.y - b.y) / 6)} `;
+}
+
 /** SVG path data for a photo that fills `box`. */
 export function pathData(steps, box, drag) {
   "worklet";
   let data = "";
   for (const step of steps) {
     const { x, y } = locate(step, box, drag);
-    data += `${step.pen}${pair(x, y)}${step.wedge ? wedgeMark(step.wedge, box, drag) : step.mark}`;
+    data += step.around ? `${step.pen}${controls(step.around, box, drag)}` : step.pen;
+    data += `${pair(x, y)}${step.wedge ? wedgeMark(step.wedge, box, drag) : step.mark}`;
   }
   return data;
 }
@@ -68,6 +76,7 @@ export const handlesOf = ({ id, points }) =>
 
 export const moveTo = ({ x, y, handle }, mark = "") => ({ pen: "M", x, y, handle, mark });
 export const lineTo = (place) => ({ ...moveTo(place), pen: "L" });
+export const curveTo = (before, from, to, after) => ({ ...moveTo(to), pen: "C", around: [before, from, to, after] });
 
 /** `mark` is "arc" or "guide"; `size` is the arc's radius where its lines are long enough. */
 export const atWedge = (wedge, mark, size) => ({ ...moveTo(wedge.tip), wedge: { ...wedge, mark, size } });

@@ -1,6 +1,6 @@
 import { formOf, segmentsOf } from "../measure/kinds";
 import { WHITE } from "./palette";
-import { atWedge, circle, lineTo, moveTo } from "./steps";
+import { atWedge, circle, curveTo, lineTo, moveTo } from "./steps";
 
 const ARC_RADIUS = 22;
 const GUIDED_ARC_RADIUS = 36;
@@ -15,7 +15,12 @@ const paint = (stroke, strokeWidth, rest) => ({
 });
 
 export const lineSteps = (measurement, points) =>
-  segmentsOf(measurement).flatMap(([from, to]) => [moveTo(points[from]), lineTo(points[to])]);
+  segmentsOf(measurement).flatMap(([from, to]) => [
+    moveTo(points[from]),
+    formOf(measurement).smooth
+      ? curveTo(points[from - 1] ?? points[from], points[from], points[to], points[to + 1] ?? points[to])
+      : lineTo(points[to]),
+  ]);
 
 function layersOf({ measurement, color, quiet }, points, marks, scale) {
   const lines = lineSteps(measurement, points);

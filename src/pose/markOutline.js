@@ -2,12 +2,13 @@
 import { cross, extent, greatest, mean, range } from "d3-array";
 import { contours } from "d3-contour";
 import { landmarksByName, SURE_CONFIDENCE, torsoLength } from "../body/landmarks";
-import { along, distanceToSegment, moved, rotated, vertexAngle } from "../measure/geometry";
+import { along, distance, distanceToSegment, moved, rotated, vertexAngle } from "../measure/geometry";
 import { VIEWS } from "../measure/named/views";
 import { createRuler } from "./fitToOutline";
 
 // How far each lies along the way from the shoulders to the hips.
 const BACK = { sacrum: 0.95, lower_back: 0.65, upper_back: 0.25, neck_base: -0.08 };
+const USUAL_NECK = 0.42;
 // Above the shoulders a bare back falls in toward the neck by at least this much.
 const NAPE = { rows: [-0.14, -0.2], depth: 0.085 };
 // Below the neck it has no hollow, but hair or a hood leaves one where it ends, and blurs the outline just below.
@@ -16,7 +17,8 @@ const NOTCH = { rows: range(0, 0.5, 0.03), lowestOnBareNeck: 0.3, span: 0.08, de
 const AROUND = [-0.05, 0, 0.05];
 // Where the body fades into the background over more than this, the model is guessing.
 const SOFT_EDGE = { cover: 0.35, width: 0.045 };
-const ARM_RADIUS = 0.085;
+// An arm's radius, and what its joints may be off by.
+const ARM_REACH = 0.115;
 // No back lies further behind the line from the shoulders to the hips.
 const THICKEST = 0.42;
 // With the shoulders further apart than this, the outline is of the flank.
@@ -31,7 +33,9 @@ const standsStraight = ({ mid_shoulder: shoulder, mid_hip: hip, mid_knee: knee, 
 /** Four points on the back in profile. One that something else makes, or may make, says what it is `hiddenBy`. */
 function markBack(body, { torso, up, across, toEdge, widthOf }, coverAt, view) {
   const backward = rotated(across, VIEWS[view].mirror > 0 ? 180 : 0);
-  const onSpine = (row) => moved(body.mid_shoulder, up, -row * torso);
+  // Shoulders shrug and the spine does not, so the ears have half the say in where it ends.
+  const lift = (distance(body.mid_ear, body.mid_shoulder) / torso - USUAL_NECK) / 2;
+  const onSpine = (row) => moved(body.mid_shoulder, up, (lift * (1 - row) - row) * torso);
   const reachAt = (row, cover = 0.5) =>
     coverAt(onSpine(row)) < cover ? 0 : toEdge(onSpine(row), backward, { furthest: THICKEST, cover }) || THICKEST;
   const meanReach = (rows) => mean(rows, (row) => reachAt(row));
@@ -49,7 +53,7 @@ function markBack(body, { torso, up, across, toEdge, widthOf }, coverAt, view) {
     if (!standsStraight(body, STANDING_DEG)) return "chair";
     if (Math.abs(widthOf("shoulder")) > SIDE_ON) return "turn";
     if (isUnderHair(row)) return "hair";
-    if (arms.some((bone) => distanceToSegment(point, bone) < ARM_RADIUS * torso)) return "arm";
+    if (arms.some((bone) => distanceToSegment(point, bone) < ARM_REACH * torso)) return "arm";
     const softness = reachAt(row, 0.5 - SOFT_EDGE.cover) - reachAt(row, 0.5 + SOFT_EDGE.cover);
     return softness > SOFT_EDGE.width || [0, THICKEST].includes(reachAt(row)) ? "other" : null;
   }

@@ -1,4 +1,5 @@
 import between from "./between";
+import curve from "./curve";
 import tilt from "./tilt";
 import vertex from "./vertex";
 
@@ -8,6 +9,7 @@ import vertex from "./vertex";
 //   unit            { id, suffix, leastRange }, the last being the narrowest range that a chart may show
 //   pointsPerValue  how many points in a row make one value
 //   separateLines   its points are joined in pairs, and not in one chain
+//   smooth          its points are joined by one curve
 //   needsReference  it is measured from horizontal or vertical; its kinds then have `titles` for both
 //   onLine          its value belongs to a line and not to a point, which sets its colours and its badge's place
 //   listedAt        the place, among its points, of the one under which a value is listed
@@ -18,4 +20,4 @@ import vertex from "./vertex";
 //   leverageOf      for each point, what moving it by a pixel does to the value
 //   plusMinusOf     the ±, from those effects added up
 //   markOf          what the overlay draws at it, from points in fractions of the photo (../../overlay/marks.js)
-export default [vertex, tilt, between];
+export default [vertex, tilt, between, curve];

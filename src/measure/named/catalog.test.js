@@ -30,6 +30,8 @@ test("bony points are never taken from the model", () => {
     "thoracic_curve",
     "pelvic_tilt",
     "pelvic_level",
+    "waist_curve",
+    "trunk_shift",
     "q_angle",
     "rearfoot_angle",
   ]);

@@ -14,15 +14,31 @@ import { VIEWS } from "./views";
 export const NOT_SQUARE = "The person is not square to the camera, which distorts the angles.";
 export const NOT_UPRIGHT = "Tilts are left out, as the person is not upright.";
 
+const HIDDEN_BACK = {
+  hair: "Hair, a hood or a collar hides the back’s curve. Put the hair up, or take the hood off.",
+  arm: "An arm hides the back’s curve. Hold the arms a little forward.",
+  chair: "A chair may hide the back’s curve. Stand up, or place its points by hand.",
+  turn: "The back’s curve shows only side-on. Turn until the shoulders are in line.",
+  other: "The back’s curve is not clear. Take off any bag, and stand before a plain wall.",
+};
+
+/** What to change, where `hiddenBy` makes the outline that should be the back's. */
+export const hiddenBackText = (hiddenBy) => HIDDEN_BACK[hiddenBy] ?? null;
+
+/** What hides one of a naming's points, if anything. Such a point is not asked for, as nobody can see it. */
+export const hiderOf = (naming, landmarks) =>
+  landmarks.find(({ landmark, hiddenBy }) => hiddenBy && landmarkNamesOf(naming).includes(landmark))?.hiddenBy;
+
 /** The landmarks, or midpoints of two, that fill a detectable naming. */
-export const landmarkNamesOf = (naming) => bodyPointsOf(naming).map(({ part, side }) => `${side}_${part}`);
+export const landmarkNamesOf = (naming) =>
+  bodyPointsOf(naming).map(({ part, side }) => (side ? `${side}_${part}` : part));
 
 /** Whether a standing visit proposes the measurement. */
 export const isStanding = (name) => Boolean(NAMED[name].standing);
 
 /** A naming with the model's points, sure or not. Null where it lacks one. */
 function filled(naming, landmarks, photo) {
-  if (!isDetectable(naming.name, naming.view)) return null;
+  if (!isDetectable(naming.name, naming.view) || hiderOf(naming, landmarks)) return null;
   const empty = namedMeasurement(naming);
   const measurement = { ...empty, points: detectedPoints(landmarkNamesOf(empty), landmarks, photo) };
   return measurement.points.every(Boolean) && !saveProblem(measurement, photo) ? measurement : null;
@@ -63,14 +79,17 @@ export function analyzePosture(found, photo, { view: chosenView, standing = fals
   const general = namingsFor(view)
     .filter(({ name }) => (standing ? isStanding(name) : NAMED[name].standing !== "only"))
     .filter((naming) => !isFarLimb(naming));
-  const candidates = (trial?.test ? namingsOf(trial, view) : general)
-    .filter(({ name }) => upright || !NAMED[name].reference)
+  const namings = (trial?.test ? namingsOf(trial, view) : general).filter(
+    ({ name }) => upright || !NAMED[name].reference,
+  );
+  const hiddenBy = namings.map((naming) => hiderOf(naming, landmarks)).find(Boolean) ?? null;
+  const candidates = namings
     .flatMap((naming) => filled(naming, landmarks, photo) ?? [])
     .map((measurement) => ({ ...measurement, viewpoint }))
     .filter((measurement) => suitsPose(measurement, photo));
   const withUnsure = (count) => candidates.filter((measurement) => unsureIn(measurement).length === count);
   const incomplete = withUnsure(1).map((measurement) => ({ measurement, askIndex: unsureIn(measurement)[0] }));
   const square = found.length === 0 || isSquare(landmarks, photo, view);
-  const warnings = [!square && NOT_SQUARE, !upright && NOT_UPRIGHT].filter(Boolean);
-  return { view, detectedView, landmarks, viewpoint, measurements: withUnsure(0), incomplete, warnings };
+  const warnings = [!square && NOT_SQUARE, !upright && NOT_UPRIGHT, hiddenBackText(hiddenBy)].filter(Boolean);
+  return { view, detectedView, landmarks, viewpoint, measurements: withUnsure(0), incomplete, hiddenBy, warnings };
 }

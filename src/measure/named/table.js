@@ -24,7 +24,14 @@ const ANTICLOCKWISE = -1;
 const LEVEL = { kind: "line", reference: "horizontal", views: FRONTAL, positive: CLOCKWISE };
 const LEAN = { kind: "line", reference: "vertical", views: SAGITTAL, positive: CLOCKWISE };
 const JOINT = { kind: "angle", reference: null, views: SAGITTAL, positive: ANTICLOCKWISE, sided: true };
+const BACK_CURVE = {
+  ...JOINT,
+  kind: "curve",
+  summary: "The outline of skin or clothing, not the spine or a Cobb angle",
+  sided: false,
+};
 
+const CURVES = { rise: "more curved", fall: "less curved" };
 const SIDEWAYS = { rise: "further right", fall: "further left" };
 const DROPS = { rise: "lower on the right", fall: "lower on the left" };
 const FORE_AND_AFT = { rise: "further forward", fall: "further back" };
@@ -156,6 +163,33 @@ export const NAMED = {
       zero: "Hips over ankles",
       unclear: "No clear hip shift",
       ...FORE_AND_AFT,
+    },
+  },
+  upper_back_curve: {
+    ...BACK_CURVE,
+    title: "Upper back curve",
+    points: ["neck_base", "upper_back", "lower_back"],
+    standing: "only",
+    words: {
+      positive: "Upper back curve",
+      negative: "Upper back curve reversed",
+      zero: "Upper back straight",
+      unclear: "No clear upper back curve",
+      ...CURVES,
+    },
+  },
+  lower_back_curve: {
+    ...BACK_CURVE,
+    title: "Lower back curve",
+    points: ["upper_back", "lower_back", "sacrum"],
+    standing: "only",
+    positive: CLOCKWISE,
+    words: {
+      positive: "Lower back curve",
+      negative: "Lower back curve reversed",
+      zero: "Lower back straight",
+      unclear: "No clear lower back curve",
+      ...CURVES,
     },
   },
   plumb_chain: {
@@ -321,8 +355,7 @@ export const NAMED = {
       negative: "Thoracic curve reversed",
       zero: "Upper back straight",
       unclear: "No clear thoracic curve",
-      rise: "more curved",
-      fall: "less curved",
+      ...CURVES,
     },
   },
   pelvic_tilt: {
@@ -351,6 +384,36 @@ export const NAMED = {
       zero: "Pelvis level",
       unclear: "No clear pelvic drop",
       ...DROPS,
+    },
+  },
+  waist_curve: {
+    ...BACK_CURVE,
+    title: "Waist curve",
+    titles: { left: "Left waist curve", right: "Right waist curve" },
+    summary: "The waist’s outline, to set left against right",
+    views: ["back"],
+    points: ["ribs", "waist", "flank"],
+    sided: true,
+    words: {
+      positive: "Waist curve",
+      negative: "Waist curve reversed",
+      zero: "Waist straight",
+      unclear: "No clear waist curve",
+      ...CURVES,
+    },
+  },
+  trunk_shift: {
+    ...LEAN,
+    title: "Trunk shift",
+    summary: "Sacrum to C7, from vertical",
+    views: ["back"],
+    points: ["sacrum", "c7"],
+    words: {
+      positive: "Trunk shifted right",
+      negative: "Trunk shifted left",
+      zero: "C7 over sacrum",
+      unclear: "No clear trunk shift",
+      ...SIDEWAYS,
     },
   },
   q_angle: {
