@@ -71,9 +71,9 @@ function analyzed(profile, options) {
 
 test.each(["right", "left"])("a bare back gives both curves from the %s", (view) => {
   const { curves, warnings } = analyzed(BARE, { view });
-  // The bends at the profile's own corners are 23.8° and 21.7°, and each point is a mean over its corner.
-  expect(Math.abs(curves.upper_back_curve - 23.8)).toBeLessThan(3);
-  expect(Math.abs(curves.lower_back_curve - 21.7)).toBeLessThan(4);
+  // From the profile's means around the four rows: 0.158, 0.247, 0.197 and 0.252.
+  expect(Math.abs(curves.upper_back_curve - 22.1)).toBeLessThan(1.5);
+  expect(Math.abs(curves.lower_back_curve - 17.4)).toBeLessThan(1.5);
   expect(warnings).toEqual([]);
 });
 
