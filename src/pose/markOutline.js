@@ -16,7 +16,7 @@ const NOTCH = { rows: range(0, 0.5, 0.03), lowestOnBareNeck: 0.3, span: 0.08, de
 // A point is the mean of these rows, so that one fold of a shirt counts for little.
 const AROUND = [-0.05, 0, 0.05];
 // Where the body fades into the background over more than this, the model is guessing.
-const SOFT_EDGE = { cover: 0.35, width: 0.045 };
+const SOFT_EDGE = { cover: 0.35, width: 0.065 };
 // An arm's radius, and what its joints may be off by.
 const ARM_REACH = 0.115;
 // No back lies further behind the line from the shoulders to the hips.
