@@ -31,6 +31,7 @@ export const ANALYSIS = {
   outcome: { type: "text", oneOf: ["found", "nobody", "timedOut", "failed"], means: "How detection ended" },
   cause: { type: "text", means: "Why it timed out or failed, as a sentence" },
   viewpoint: { type: "json", means: "Where the camera stood, for measurements that are placed later" },
+  hiddenBy: { type: "text", max: 100, means: "What makes the outline in place of the back, such as hair" },
   doubts: { ...listOf(DOUBT, "What is still to be answered"), required: true },
   accepted: { type: "list", of: code, means: "The doubts that the user chose to live with" },
   given: { type: "list", of: { type: "text", max: 200 }, means: "What detection measured, so that a deletion lasts" },

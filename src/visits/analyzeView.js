@@ -57,7 +57,7 @@ function flawsOf(place, { landmarks, view, measurements }, photo) {
 function withPose({ outcome, landmarks, rough }, { photo, measurements }, { others, earlier }) {
   const seen = viewOf(landmarks, photo);
   const { view, doubt } = photo.analysis?.viewConfirmed ? photo : judgeView(placeOf(photo), seen, others);
-  const analysis = { ...photo.analysis, outcome, cause: null, seen, viewpoint: null, incomplete: [] };
+  const analysis = { ...photo.analysis, outcome, cause: null, seen, viewpoint: null, hiddenBy: null, incomplete: [] };
   if (doubt?.code === "otherView") return { view, analysis: { ...analysis, doubts: [doubt] }, measurements };
 
   const place = placeOf({ ...photo, view });
@@ -82,6 +82,7 @@ function withPose({ outcome, landmarks, rough }, { photo, measurements }, { othe
     analysis: {
       ...analysis,
       viewpoint: posture.viewpoint,
+      hiddenBy: posture.hiddenBy,
       doubts,
       incomplete,
       given: detected.measurements.map(keyOf),

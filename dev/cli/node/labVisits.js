@@ -73,7 +73,8 @@ function placeFor({ file, test = STANDING_POSTURE, side, view }) {
 
 async function readPerson(person, shots, { folder, detector, points }) {
   const { device, storage } = await createTestStorage();
-  const pose = { detectPose: async (uri) => detector(await device.files.read(uri)) };
+  const fileAt = new Map();
+  const pose = { detectPose: async (uri) => detector(await device.files.read(uri), fileAt.get(uri)) };
   const { id: personId } = await storage.people.add({ name: String(person) });
   const visits = groups(
     sort(shots, ({ visit }) => visit),
@@ -90,6 +91,7 @@ async function readPerson(person, shots, { folder, detector, points }) {
         { ...camera, ...levelFromRoll(camera), personId, capturedAt: addWeeks(FIRST_DAY, week) },
       );
       id = await storage.visits.place({ id, personId, plan, skipped: [] }, photo.id, plan[index]);
+      fileAt.set(photo.uri, file);
       const { outcome, rough, cause } = await analyzePhoto({ storage, pose }, photo.id);
       if (outcome !== "found" || rough) console.error(`${file}: ${cause ?? "No full pose was found."}`);
       if (points) await placeStickers(storage, await storage.media.get(photo.id), points[file]);

@@ -19,5 +19,5 @@ import vertex from "./vertex";
 //   periodOf        after how much a value comes round again, where it does
 //   leverageOf      for each point, what moving it by a pixel does to the value
 //   plusMinusOf     the ±, from those effects added up
-//   markOf          what the overlay draws at it, from points in fractions of the photo (../../overlay/marks.js)
+//   markOf          what the overlay draws at it, from points in fractions of the photo (../../overlay/shapes.js)
 export default [vertex, tilt, between, curve];

@@ -1,4 +1,5 @@
 import { isDetectable } from "../../measure/named/catalog";
+import { hiddenBackText, hiderOf } from "../../measure/named/proposals";
 import detect from "../../pose/detect";
 import { add, changeEach, isAsked, isComplete, replace, select, selectedOf, withoutProposals } from "./draft";
 import { isMeasuring, selected, takesPoint } from "./selectors";
@@ -30,6 +31,8 @@ export default function detecting({ get, set, subscribe, create, blank, update, 
     const current = selectedOf(draft);
     if (!isDetectable(current.name, current.view)) return;
     const pose = subjectOf(draft, photo);
+    const hiddenBy = pose && hiderOf(current, pose.landmarks);
+    if (hiddenBy) return set({ notice: { ...NOTICES.unclear, text: hiddenBackText(hiddenBy) } });
     const filled = pose && filledFrom(pose, current, photo);
     if (!filled) return set({ notice: NOTICES.unclear });
     const agrees = analysisOf(pose, photo, current.view).detectedView === current.view;
