@@ -1,4 +1,5 @@
 import { greatest, max, mean, quantile } from "d3-array";
+import { isOnOutline } from "../body/landmarks";
 import { namingsFor, isDetectable, isFarLimb, namedTitle } from "../measure/named/catalog";
 import { landmarkNamesOf } from "../measure/named/proposals";
 import { signWordsOf } from "../measure/named/signed";
@@ -14,6 +15,7 @@ export const SAMPLES_TO_JUDGE_BY = 60;
 const namingsFrom = (view) =>
   namingsFor(view)
     .filter(({ name }) => isDetectable(name, view))
+    .filter((naming) => !landmarkNamesOf(naming).some(isOnOutline))
     .sort((a, b) => Boolean(b.side) - Boolean(a.side))
     .flatMap((naming) => (NAMED[naming.name].parts ?? [naming]).map((_, index) => ({ ...naming, index })));
 
