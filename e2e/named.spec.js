@@ -55,6 +55,26 @@ test("the chip shows the test that Analyze guessed, and the user's choice replac
   expect(await measure.stored()).toMatchObject([{ name: "shoulder_abduction", side: "right" }]);
 });
 
+test("where detection cannot run, it says why, and the chosen test is placed by hand", async ({ app, page }) => {
+  const measure = measuring(app);
+  await measure.openFigure({ view: "right" });
+  await app.simulate({ detector: "failing" });
+  await app.tap("Which test?");
+  await app.tap("Right ankle lunge");
+  await expect(app.text("Right ankle lunge: tap Analyze, or Named to place it")).toBeVisible();
+  await app.tap("Analyze posture");
+  await expect(app.text("No pose found — place points manually")).toBeVisible();
+  await expect(page.getByText("Detection could not run (the model did not load).")).toBeVisible();
+
+  await app.tap("Named measurement");
+  await app.tap("Right side view");
+  await app.tap(/^Right shin/);
+  await measure.tapAt({ x: 0.4, y: 0.9 }, { x: 0.8, y: 0.6 });
+  await measure.save();
+  await expect(measure.readings).toHaveText(/45\.0°/);
+  await expect(app.button("Test: Right ankle lunge")).toBeVisible();
+});
+
 test("a tap moves the real detector from the most prominent person to another", async ({ app }) => {
   const half = async (scale) => (await figurePhoto({ width: 800, height: 1200, scale })).file;
   const [large, small] = [await half(1), await half(0.75)];

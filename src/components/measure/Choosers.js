@@ -65,12 +65,14 @@ export function NamedChooser({ onClose }) {
   const { startNamed } = useMeasureActions();
   const view = useMeasure(knownView);
   const measuredView = useMeasure(({ draft }) => draft.measurements.find((one) => one.name && isWork(one))?.view);
+  const trial = shownTrial(useMeasureStore().getState());
   const [isOwn, setOwn] = useState(false);
   if (isOwn) return <OwnNameChooser isNew onClose={onClose} />;
   return (
     <NamedChooserModal
       view={view}
       measuredView={measuredView}
+      trial={trial}
       onOwn={() => setOwn(true)}
       {...closing(onClose, startNamed)}
     />

@@ -1,5 +1,8 @@
-import { Fragment, useState } from "react";
-import { isDetectable, namedTitle, namesFor } from "../../measure/named/catalog";
+import differenceBy from "lodash/differenceBy";
+import { useState } from "react";
+import { namingsOf } from "../../bodyTests/catalog";
+import { TESTS } from "../../bodyTests/table";
+import { identityOf, isDetectable, namedTitle, namesFor } from "../../measure/named/catalog";
 import { NAMED } from "../../measure/named/table";
 import { SIDES } from "../../measure/named/views";
 import ChooserCard from "../ui/ChooserCard";
@@ -12,17 +15,14 @@ import ViewChooserModal from "./ViewChooserModal";
 import ViewPills from "./ViewPills";
 
 const LIMBS = Object.entries(SIDES).map(([value, side]) => ({ value, label: `${side} limb` }));
-const GROUPS = [
-  { title: "By hand only", detectable: false },
-  { title: "By hand or with Detect pose", detectable: true },
-];
 const ADVICE = { hip_level: "Detection cannot follow it. Use Pelvic level, whose points can be felt" };
 
 /**
  * Picks a `{ name, side, view }` to place. `view` is the photo's, where it is known, and `measuredView` is that of the
- * named measurements on it. `onOwn` leads to a measurement of the user's own, which needs no view.
+ * named measurements on it. A range test's own measurements come first, if that is the photo's `trial`.
+ * `onOwn` leads to a measurement of the user's own, which needs no view.
  */
-export default function NamedChooserModal({ view: knownView, measuredView, onChoose, onOwn, onClose }) {
+export default function NamedChooserModal({ view: knownView, measuredView, trial, onChoose, onOwn, onClose }) {
   const [{ view, limb }, setChosen] = useState({ view: knownView });
   const chooseView = (chosen) => setChosen({ view: chosen });
   const own = (
@@ -43,6 +43,26 @@ export default function NamedChooserModal({ view: knownView, measuredView, onCho
 
   const side = limb ?? (view === "left" ? "left" : "right");
   const namings = namesFor(view).map((name) => ({ name, side: NAMED[name].sided ? side : null, view }));
+  const tested = trial.test && !TESTS[trial.test].posture ? namingsOf(trial, view) : [];
+  const others = differenceBy(namings, tested, identityOf);
+  const listOf = (title, some) =>
+    some.length > 0 && (
+      <>
+        <Text role="heading" aria-level={3} variant="small">
+          {title}
+        </Text>
+        {some.map((naming) => (
+          <ChooserCard
+            key={identityOf(naming)}
+            title={namedTitle(naming)}
+            subtitle={ADVICE[naming.name] ?? NAMED[naming.name].summary}
+            glyph={<MeasurementPicture choice={naming} />}
+            onPress={() => onChoose(naming)}
+          />
+        ))}
+      </>
+    );
+
   return (
     <ChooserModal title="Named measurements" onClose={onClose}>
       <ViewPills value={view} onChange={chooseView} />
@@ -50,25 +70,16 @@ export default function NamedChooserModal({ view: knownView, measuredView, onCho
         <Hint tone="caution">A photo has one view, so this changes it for every measurement on the photo.</Hint>
       )}
       <Pills label="Limb" options={LIMBS} value={side} onChange={(chosen) => setChosen({ view, limb: chosen })} />
+      {listOf("For this photo’s test", tested)}
       {own}
-      {GROUPS.map(({ title, detectable }) => (
-        <Fragment key={title}>
-          <Text role="heading" aria-level={3} variant="small">
-            {title}
-          </Text>
-          {namings
-            .filter(({ name }) => isDetectable(name, view) === detectable)
-            .map((naming) => (
-              <ChooserCard
-                key={naming.name}
-                title={namedTitle(naming)}
-                subtitle={ADVICE[naming.name] ?? NAMED[naming.name].summary}
-                glyph={<MeasurementPicture choice={naming} />}
-                onPress={() => onChoose(naming)}
-              />
-            ))}
-        </Fragment>
-      ))}
+      {listOf(
+        "By hand only",
+        others.filter(({ name }) => !isDetectable(name, view)),
+      )}
+      {listOf(
+        "By hand or with Detect pose",
+        others.filter(({ name }) => isDetectable(name, view)),
+      )}
     </ChooserModal>
   );
 }

@@ -1,4 +1,5 @@
 import { trialTitle } from "../../bodyTests/catalog";
+import { TESTS } from "../../bodyTests/table";
 import { POINTS_OVERLAP, pointsOverlap } from "../../measure/angles";
 import { KINDS } from "../../measure/kinds";
 import { levelLineProblem } from "../../measure/level";
@@ -98,14 +99,21 @@ function reviewStep(state) {
   return editing("review", `Check the test and view. ${advice}`);
 }
 
+/** What to do while the photo lacks the number that its test is done for, or null. */
+function unmeasuredText(state) {
+  const trial = shownTrial(state);
+  const isDue =
+    trial.test && !TESTS[trial.test].posture && !state.draft.measurements.some(isCalled(TESTS[trial.test].measures[0]));
+  return isDue ? `${trialTitle(trial)}: tap Analyze, or Named to place it` : null;
+}
+
 function plainStep(state, measurement) {
   const { kind, points } = measurement;
   const { minPoints, maxPoints } = KINDS[kind];
   const next = points.length + 1;
   if (isComplete(measurement)) return placing("place", `Save, or tap to add point ${next}`);
-  const trial = Object.keys(state.saved).length + points.length === 0 && state.photo.testBy === "user" && state.photo;
-  if (trial?.test && kind === "angle" && !measurement.ownName && !offersLandmarks(state))
-    return placing("place", `${trialTitle(trial)}: tap Analyze, or place points`);
+  const isUntouched = points.length === 0 && kind === "angle" && !measurement.ownName && !offersLandmarks(state);
+  if (isUntouched && unmeasuredText(state)) return placing("place", unmeasuredText(state));
   const count = minPoints === maxPoints ? minPoints : `${minPoints}–${maxPoints}`;
   if (offersLandmarks(state)) return placing("place", `Tap a landmark for point ${next} of ${count}`);
   return placing("place", kind === "angle" ? ANGLE_STEPS[points.length] : `Tap point ${next} of ${count}`);
@@ -120,6 +128,7 @@ function restingStep(state, measurement) {
       : "Drag a point to adjust it, then save";
     return editing("adjust", text);
   }
+  if (unmeasuredText(state)) return editing("saved", unmeasuredText(state));
   const text = corrected ? "Saved, corrected for viewpoint." : "Saved.";
   return editing("saved", `${text} Tap the photo to start another.`);
 }
