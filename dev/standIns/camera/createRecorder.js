@@ -11,9 +11,12 @@ export default function createRecorder(canvas, paint) {
       const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: `video/${format}` });
       const recorded = new Promise((resolve) => (recorder.ondataavailable = ({ data }) => resolve(data)));
       const startedAt = performance.now();
+      // A recorder that is stopped before it has encoded a frame gives an empty file.
+      let encoding = false;
+      recorder.onstart = () => (encoding = true);
       rolling = true;
       recorder.start();
-      while (rolling) {
+      while (rolling || !encoding) {
         await Promise.all([paint(performance.now() - startedAt), new Promise((next) => setTimeout(next, FRAME_MS))]);
       }
       recorder.stop();
