@@ -133,9 +133,16 @@ const MAIN_JOINTS = ["shoulder", "hip", "knee", "ankle"].flatMap((part) => [`lef
 const JOINT_LIMIT = 0.035;
 
 async function checkModel({ device }) {
-  const startedAt = Date.now();
-  const { outcome, landmarks, rough, cause } = await detect(device.pose, await specimenUri(device, "figure.jpg"));
-  const seconds = (Date.now() - startedAt) / 1000;
+  const uri = await specimenUri(device, "figure.jpg");
+  async function timedDetection() {
+    const startedAt = Date.now();
+    const detection = await detect(device.pose, uri);
+    return { ...detection, time: `${((Date.now() - startedAt) / 1000).toFixed(1)} s` };
+  }
+  // The first one also unpacks and loads the models, so like a visit's it may run out of time.
+  const first = await timedDetection();
+  expectThat(first.outcome !== "failed", first.cause);
+  const { outcome, landmarks, rough, cause, time } = await timedDetection();
   expectThat(outcome === "found", cause ?? "Nobody was found.");
   expectThat(!rough, "Time ran out before the points were refined.");
 
@@ -147,7 +154,8 @@ async function checkModel({ device }) {
   expectThat(worst < JOINT_LIMIT, `A joint is off by ${worstText}.`);
 
   expectSame("The empty room", (await detect(device.pose, await specimenUri(device, "room.jpg"))).outcome, "nobody");
-  return `Found in ${seconds.toFixed(1)} s, joints within ${worstText}`;
+  const firstTime = first.rough || first.cause ? "out of time" : first.time;
+  return `Found in ${time} (${firstTime} with loading), joints within ${worstText}`;
 }
 
 async function checkFrames({ device }) {
