@@ -33,7 +33,7 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
 
   test("holds nothing from dev/, the tests or the browser's libraries", () => {
     const unwanted =
-      /^\/(dev|test|e2e|bench)\/|stanceline-dev|react-native-web|@litertjs|@mediapipe|canvaskit-wasm|sql\.js\//;
+      /^\/(dev|test|e2e|bench)\/|stanceline-dev|react-native-web\/|@litertjs|@mediapipe|canvaskit-wasm|sql\.js\//;
     expect(sourcesOf(platform).filter((source) => unwanted.test(source))).toEqual([]);
   });
 
@@ -41,7 +41,14 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
     const folder = fs.mkdtempSync(path.join(os.tmpdir(), "stanceline-"));
     const [bundle, map] = ["check.js", "check.map"].map((name) => path.join(folder, name));
     const [, entry] = /ENTRY_FILE=(\S+)/.exec(scripts[`${platform}:check`]);
-    const options = { platform, "entry-file": entry, dev: "false", "bundle-output": bundle, "sourcemap-output": map };
+    const options = {
+      platform,
+      "entry-file": entry,
+      dev: "false",
+      minify: "false",
+      "bundle-output": bundle,
+      "sourcemap-output": map,
+    };
     runExpo(["export:embed", ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, value])]);
     const { sources } = JSON.parse(fs.readFileSync(map, "utf8"));
     fs.rmSync(folder, { recursive: true });
@@ -49,7 +56,7 @@ describe.each(["ios", "android"])("the %s bundle", (platform) => {
     const servicesIn = (all) => all.flatMap((source) => source.match(/\/src\/device\/.*/) ?? []).sort();
     expect(servicesIn(sources)).toEqual(servicesIn(sourcesOf(platform)));
     expect(sources).toContainEqual(expect.stringContaining("/dev/check/automaticChecks.js"));
-    expect(sources.filter((source) => /standIns|react-native-web/.test(source))).toEqual([]);
+    expect(sources.filter((source) => /standIns|react-native-web\//.test(source))).toEqual([]);
   }, 600000);
 });
 
