@@ -13,6 +13,7 @@ import { motion } from "./standIns/motion";
 import { openSettings } from "./standIns/openSettings";
 import { photoLibrary } from "./standIns/photoLibrary";
 import { picker } from "./standIns/picker";
+import { Preview } from "./standIns/Preview";
 import { print } from "./standIns/print";
 import { screen } from "./standIns/screen";
 import { sharing } from "./standIns/sharing";
@@ -39,6 +40,7 @@ export default function createDevice() {
     photoLibrary,
     picker,
     player,
+    Preview,
     print,
     screen,
     sharing,

@@ -167,9 +167,9 @@ test("12. capture, measure, save and export all work offline", async ({ app, pag
   for (const button of ["Capture", "Take photo"]) await app.tap(button);
   await measuring(app).measureAngle();
   const { snapshot } = await saveImage(app);
-  for (const button of ["Back", "Export", "Select all"]) await app.tap(button);
+  for (const button of ["Back", "Export", "Select all", "Preview PDF"]) await app.tap(button);
   const report = await printed(page, (await sharedFile(app, "Share PDF")).bytes);
-  await app.tap("CSV");
+  for (const button of ["Back", "CSV"]) await app.tap(button);
   const rows = csvRows((await sharedFile(app, "Share CSV")).bytes);
 
   const angle = snapshot.angles[0].toFixed(1);

@@ -64,7 +64,8 @@ test("four taps save the deepest knee angle; the curve then reopens, changes ang
   const hip = await degreesIn(app.button(/^Repetition 2/));
   expect(Math.abs(hip - 123)).toBeLessThan(10);
   await app.tap("Export curve");
-  const report = await printed(page, (await sharedFile(app, "PDF")).bytes);
+  await app.tap("PDF");
+  const report = await printed(page, (await sharedFile(app, "Share PDF")).bytes);
   expect(report).toMatchObject({ pageCount: 1, clipped: [] });
   expect(report.texts[0]).toMatch(new RegExp(`Right hip angle.*${hip.toFixed(1)}°`));
 });

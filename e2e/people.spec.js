@@ -1,6 +1,8 @@
 import addPerson, { kneePhotos } from "./support/addPerson";
 import { expect, test } from "./support/fixtures";
 import { measuring } from "./support/measuring";
+import { near, pixelsOf, saveImage, sharedFile } from "./support/pictures";
+import { csvRows, printed } from "./support/reports";
 
 const ZOE = {
   name: "Zoë Martín",
@@ -159,6 +161,86 @@ test("a pinned knee with a goal leads the page, is copied as text, and outlives 
   await app.dialog("Unpin Right knee flexion?").getByRole("button", { name: "Unpin" }).click();
   await expect(sentences.first()).toHaveText(/^Head tilt: /);
   await expect(app.text("Right knee 3–112°, up 40°")).toBeVisible();
+});
+
+test("a progress report is shared in four taps, as its preview shows it and under approved covers", async ({
+  app,
+  page,
+}) => {
+  await app.simulate({ detector: "fixed" });
+  await openPerson(app);
+  await app.tap("Progress report");
+  const preview = page.getByTitle("Preview");
+  await expect(preview.contentFrame().getByText(/^Shoulder level: .*13\.0° lower on the left$/)).toBeVisible();
+  const plain = await sharedFile(app, "Share PDF");
+  expect(plain.name).toMatch(/^Stanceline Zoë Martín progress [\d-]+\.html$/);
+  expect(plain.bytes.toString()).toBe(await preview.getAttribute("srcdoc"));
+
+  for (const [button, text] of Object.entries({ Note: "Keep going", Clinician: "Jo Park" })) {
+    await app.tap(button);
+    await page.getByRole("dialog").getByRole("textbox").fill(text);
+    await app.tap("Save");
+    await expect(preview.contentFrame().getByText(text)).toBeAttached();
+  }
+  await page.getByRole("switch", { name: "Cover faces" }).click();
+  await app.tap("Done");
+  const { texts, pictures, pageCount } = await printed(page, (await sharedFile(app, "Share PDF")).bytes);
+  expect([pageCount, pictures.length]).toEqual([1, 3]);
+  expect(texts[0]).toMatch(/Keep going.*Clinician: Jo Park/);
+  for (const picture of pictures) {
+    const { count, width, height } = await pixelsOf(picture);
+    expect(count(near([99, 99, 102], 4), { x: 0, y: 0, width, height: height / 3 })).toBeGreaterThan(2000);
+  }
+});
+
+test("with the name left out, no report, CSV or image has it, and the consent date is kept", async ({ app, page }) => {
+  const personId = await openPerson(app, {
+    ...ZOE,
+    visits: ZOE.visits.map((visit) => ({ ...visit, note: "Zoe is stiff" })),
+  });
+  await page.evaluate(async (id) => {
+    const { library, media } = window.stanceline.storage;
+    for (const photo of (await library.page({ personId: id })).items)
+      await media.update(photo.id, { label: "Zoë barefoot" });
+  }, personId);
+  const taps = async (...buttons) => {
+    for (const button of buttons) await app.tap(button);
+  };
+  async function shared(button) {
+    const { name, bytes } = await sharedFile(app, button);
+    expect(name).toContain("A-12");
+    expect(name + (name.endsWith(".jpg") ? "" : bytes.toString().replace(/base64,[^"]*/g, ""))).not.toMatch(
+      /Zo[eë]|Martín/,
+    );
+    return bytes;
+  }
+
+  await taps("More", "Consent date", "Save", "More", "Record number");
+  await page.getByRole("switch", { name: "Leave the name out" }).click();
+  await app.tap("Save");
+  await expect(app.text("Enter the number that stands in for the name.")).toBeVisible();
+  await page.getByRole("textbox", { name: "Record number" }).fill("A-12");
+  await app.tap("Save");
+  await expect(page.getByText(/^Consent given on /)).toBeVisible();
+
+  await taps("Progress report");
+  await shared("Share PDF");
+  await taps("Back", "Export", "Select all");
+  expect(csvRows(await shared("Share CSV"))[0]).toMatchObject({ person: "A-12", label: "A-12 barefoot" });
+  await taps("PDF", "Preview PDF");
+  await shared("Share PDF");
+  await taps("Back", "Back", "Compare first and latest: Front", "Export");
+  await shared("Share");
+  await taps("Back", "Back", "Visits", "Visit of 1 Dec 2026", "Visit report");
+  expect((await shared("Share PDF")).toString()).toContain("A-12 is stiff");
+  await taps("Back", "Back", "Charts");
+  await tapPoint(page, "1 Nov 2026");
+  await saveImage(app);
+  await taps("Back", "Back");
+  await page.getByLabel("Search people").fill("a-12");
+  await expect(app.button(ZOE.name)).toBeVisible();
+  await taps("Back", "Measurement images", /^Measurement image,/);
+  await shared("Share");
 });
 
 const visitsOf = (...fields) => fields.map((own, index) => ({ date: `2026-1${index}-01`, views: ["front"], ...own }));

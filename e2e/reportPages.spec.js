@@ -1,7 +1,10 @@
+import measuredFigure, { head, kneeCheck, shoulders } from "../test/measuredFigure";
 import { measurementAt } from "../test/measurements";
 import { everyNamedOn, notesOf } from "../test/reportContents";
+import { historyOf } from "../src/change/history";
 import measurementReport from "../src/reports/measurementReport";
 import { A4, LETTER } from "../src/reports/paper";
+import progressReport, { progressOf } from "../src/reports/progressReport";
 import { contentsOf } from "../src/reports/visit/readContents";
 import visitReport from "../src/reports/visit/visitReport";
 import { expect, test } from "./support/fixtures";
@@ -27,7 +30,7 @@ async function printMeasurements(page, paper, photos, personName) {
   const entries = photos.map((photo) => ({
     measurement: chain,
     photo: { capturedAt: DATES[0], ...photo },
-    personName,
+    person: { name: personName },
   }));
   const sources = Array(entries.length).fill(await greyPicture());
   return printed(page, measurementReport(entries, { sources, paper, decimals: 1 }));
@@ -54,14 +57,57 @@ async function printVisit(page, paper, { visits, plain = 0, views = ["front", "r
   const startedAt = DATES[visits - 1];
   const photos = measured.map(({ photo }) => photo).filter(({ visitId }) => visitId === startedAt);
   const subject = {
-    visit: { id: startedAt, startedAt, photos, note: rest.note },
+    visit: { id: startedAt, startedAt, photos, plan: [], note: rest.note },
     person: { name: rest.name ?? "Ada" },
   };
   const sources = Array(views.length).fill(await greyPicture());
   return printed(page, visitReport(contentsOf(subject, measured, 1), { sources, paper, decimals: 1 }));
 }
 
+/** Both knees and three posture values on each of so many days, all of them changing. */
+const checksOn = (days, fields) =>
+  Array.from({ length: days }, (_, index) => [index + 1, (40 * index) / days]).flatMap(([day, gain]) =>
+    [
+      ...["left", "right"].flatMap((side) => kneeCheck(day, 3, 70 + gain, side)),
+      ...[head(day, "left", 40 - gain), shoulders(day, "front", gain / 2)],
+      measuredFigure(day, { name: "trunk_lean", view: "left" }, { trunkLean: gain / 2 }),
+    ].map(({ measurement, photo }) => ({ measurement, photo: { ...photo, ...fields } })),
+  );
+
+async function printProgress(page, paper, { measured, clinician, ...fields }) {
+  const history = historyOf(measured);
+  const pins = history.slice(0, 3).map(([{ key }]) => ({ key, goal: 120, rising: true }));
+  const progress = progressOf({ person: { name: "Ada", pins, ...fields }, history }, 1);
+  const sources = Array(progress.pictured.length).fill(await greyPicture());
+  return printed(page, progressReport(progress, { sources, paper, decimals: 1, clinician }));
+}
+
 for (const paper of [A4, LETTER]) {
+  test(`on ${paper.name}, a progress report is one page however much or little it holds`, async ({ page }) => {
+    const crowded = {
+      ...{ name: LONGEST_NAME, recordNumber: "W".repeat(40), clinician: LONGEST_NAME },
+      reportNote: notesOf(10000).prose,
+    };
+    const doubted = { analysis: { doubts: [{ code: "rough" }, { code: "turned" }] } };
+    const ownNamed = checksOn(3).map(({ measurement, photo }, index) => ({
+      measurement: { ...measurement, name: null, ownName: `${index % 7} ${"Wide Words ".repeat(8)}` },
+      photo,
+    }));
+    const cases = [
+      { measured: [] },
+      { measured: kneeCheck(1, 3, 72), reportNote: notesOf(2000).prose },
+      ...SHAPES.map((shape) => ({ measured: checksOn(3, shape), reportNote: notesOf(600).prose })),
+      { measured: checksOn(50) },
+      { measured: checksOn(50, doubted), ...crowded },
+      { measured: ownNamed, ...crowded },
+    ];
+    for (const contents of cases) {
+      const { pageCount, texts, clipped } = await printProgress(page, paper, contents);
+      expect({ pageCount, clipped }).toEqual({ pageCount: 1, clipped: [] });
+      expect(texts[0].includes("Shortened to fit")).toBe(contents.name === LONGEST_NAME);
+    }
+  });
+
   test(`on ${paper.name}, a 2,000-character note is printed whole beside any photo, on one page`, async ({ page }) => {
     const photos = SHAPES.flatMap((shape) => ["", ...Object.values(notesOf(2000))].map((note) => ({ ...shape, note })));
     const { pageCount, size, texts, clipped } = await printMeasurements(page, paper, photos);
@@ -97,7 +143,7 @@ for (const paper of [A4, LETTER]) {
       expect([pageCount, texts.length]).toEqual([pages, pages]);
       for (const remark of ["No room for", "Shortened to fit"]) expect(texts.join().includes(remark)).toBe(leavesOut);
       expect(texts.at(-1)).toContain("Right Q angle");
-      expect(texts[0].includes("since 1 Oct 2026")).toBe(visit.visits > 1);
+      expect(texts[0].includes("1 Oct 2026 to 3 Dec 2026")).toBe(visit.visits > 1);
     }
   });
 }

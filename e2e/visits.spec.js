@@ -229,7 +229,7 @@ test("a doubt comes up before an export and is answered in Measure; a Library ph
 
   await app.reload();
   await poseFigure(app, { shoulderLevel: 12 });
-  for (const button of ["Export", "Select all", "Share PDF"]) await app.tap(button);
+  for (const button of ["Export", "Select all", "Preview PDF"]) await app.tap(button);
   await expect(app.dialog("Check 1 photo first?")).toContainText("may be taken from the back");
   for (const button of ["Check now", "Front: Check", "Adjust", "Analyze posture", "Back view"]) await app.tap(button);
   await measuring(app).save();

@@ -12,6 +12,9 @@ export function everyNamedOn(view, pose) {
   );
 }
 
+/** A report's HTML as running text. */
+export const wordsOf = (markup) => markup.replace(/<style>[^]*<\/style>|<[^>]*>/g, " ").replace(/\s+/g, " ");
+
 const repeated = (text, length) => text.repeat(Math.ceil(length / text.length)).slice(0, length);
 
 const PROSE =

@@ -4,11 +4,11 @@ import { near, pixelsOf } from "./pictures";
 // Each audit gives the faults of the screen in front, in words.
 
 export async function seriousViolations(page) {
-  // The page has no frames, so axe needs no second page to join their results.
+  // Its only frame is a report's paper, so axe needs no second page to join the results of frames.
   const axe = new AxeBuilder({ page })
     .setLegacyMode()
     .include("#root")
-    .options({ resultTypes: ["violations"] });
+    .options({ resultTypes: ["violations"], iframes: false });
   const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => ["serious", "critical"].includes(impact))

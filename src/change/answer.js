@@ -2,7 +2,7 @@ import { mode, sort } from "d3-array";
 import { NAMED } from "../measure/named/table";
 import counted from "../utils/counted";
 import { hasChanged } from "./changeBetween";
-import { VERDICTS } from "./phrases";
+import { verdictTextOf } from "./phrases";
 
 /** How many times its ± a change is. One between two methods says nothing. */
 export const clarityOf = (change) =>
@@ -25,7 +25,7 @@ export function answerOf(changes) {
   const verdict = changed.length > 0 ? "changed" : tooSmall.length > 0 ? "tooSmall" : "otherMethod";
   const headlines = {
     changed: `Changed in ${changed.length} of ${counted(distinct.length, "measurement")}`,
-    tooSmall: VERDICTS.tooSmall,
+    tooSmall: tooSmall.length > 0 && verdictTextOf(tooSmall[0]),
     otherMethod: "Cannot be compared yet",
   };
   return {

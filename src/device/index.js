@@ -15,6 +15,7 @@ import { createPhonePixels } from "./phonePixels";
 import { photoLibrary } from "./photoLibrary";
 import { picker } from "./picker";
 import { player } from "./player";
+import { Preview } from "./Preview";
 import { print } from "./print";
 import { resizer } from "./resizer";
 import { screen } from "./screen";
@@ -42,6 +43,7 @@ export const device = {
   pixels,
   player,
   pose: createPose({ pixels, loadModel }),
+  Preview,
   print,
   resizer,
   screen,

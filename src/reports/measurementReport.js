@@ -11,10 +11,11 @@ import { shownReadings, titleOf } from "../measure/readings";
 import { clamp } from "../utils/clamp";
 import { formatDateTime, formatTaken, formatTakenAt } from "../utils/dates";
 import { doubtFinding, doubtsOf } from "../visits/doubts";
-import annotatedPicture from "./annotatedPicture";
 import { html } from "./html";
+import { subjectOf } from "./identity";
 import { GAP, roomOn } from "./paper";
 import { facts, heading, note, table } from "./parts";
+import { annotatedPicture } from "./pictures";
 import reportHtml from "./reportHtml";
 
 export const MOST_PAGES = 100;
@@ -80,11 +81,11 @@ function arrange(photo, { width, height }) {
   return under.width > beside.width ? { layout: "under", frame: under } : { layout: "beside", frame: beside };
 }
 
-function measurementPage({ measurement, photo, personName }, source, { width, height }, decimals) {
+function measurementPage({ measurement, photo, person }, source, { width, height }, decimals) {
   const readings = shownReadings(measurement, photo, decimals);
   const top = heading(
     titleOf(measurement),
-    [personName, photo.label, formatTaken(photo), ...doubtsOf(photo).map(doubtFinding)],
+    [subjectOf(person), photo.label, formatTaken(photo), ...doubtsOf(photo).map(doubtFinding)],
     width,
   );
   const free = height - top.height - TABLE.header - readings.length * TABLE.row - 3 * GAP;
@@ -100,7 +101,7 @@ function measurementPage({ measurement, photo, personName }, source, { width, he
   ];
 }
 
-/** One page for each `{ measurement, photo, personName }`. `sources` are their photos, from `embedPhotos`. */
+/** One page for each of `readMeasured`. `sources` are their photos, from `embedPhotos`. */
 export default function measurementReport(measured, { sources, paper, decimals }) {
   const pages = measured.map((one, index) => measurementPage(one, sources[index], roomOn(paper), decimals));
   return reportHtml({ title: "Measurement report", paper, pages, footnote: PRECISION_NOTE, styles: STYLES });

@@ -7,6 +7,7 @@ import { identityOf } from "../measure/named/catalog";
 import { throwIfCancelled } from "../utils/errors";
 import { csvLines, csvText } from "./csv";
 import { CSV_LAYOUTS } from "./csvLayouts";
+import { sharedName } from "./identity";
 import readMeasured from "./readMeasured";
 
 // Few enough for the progress bar and Cancel to get their turn.
@@ -43,7 +44,7 @@ async function typedRows(storage, typed, countedOf, { layout, decimals }) {
   const rows = [];
   for (const reading of reverse(typed)) {
     const [changes] = (await countedOf(reading.id, reading)) ?? [];
-    const personName = (await storage.people.get(reading.personId))?.name;
+    const personName = sharedName(await storage.people.get(reading.personId));
     const cells = typedCellsOf({ ...changes, value: typedValue(reading), personName }, decimals);
     rows.push(header.map((column) => cells[column]));
   }

@@ -6,6 +6,7 @@ import { cautionFor, chartOf, FIGURE_NAMES, figuresOf, turnText } from "../movem
 import { formatTakenAt } from "../utils/dates";
 import formatClock from "../video/formatClock";
 import { html } from "./html";
+import { subjectOf } from "./identity";
 import { roomOn } from "./paper";
 import { chart, facts, heading, note, swatch, table } from "./parts";
 import reportHtml from "./reportHtml";
@@ -39,7 +40,7 @@ export default function movementReport({ video, person, track, curves, decimals 
     ...figuresOf(curve, decimals),
   ]);
   const first = [
-    heading(curveTitle(naming), [person?.name, video.label], width).markup,
+    heading(curveTitle(naming), [subjectOf(person), video.label], width).markup,
     facts([
       ["Recorded", formatTakenAt(video)],
       ["View", VIEWS[naming.view].title],
@@ -58,7 +59,7 @@ export default function movementReport({ video, person, track, curves, decimals 
   ];
   return reportHtml({
     title: "Movement report",
-    subject: person?.name,
+    subject: subjectOf(person),
     paper,
     pages: [first, ...chunk(lists.slice(1), 2)],
     footnote: `Points were detected automatically. ${cautionFor(track, curves[0]) ?? ""}`,

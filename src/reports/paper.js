@@ -12,10 +12,14 @@ export const MASTHEAD_HEIGHT = 40;
 export const FOOTER_HEIGHT = 44;
 /** The space between the blocks of a page. */
 export const GAP = 16;
+export const STRIP_GAP = 8;
 
 // A page as tall as the paper can spill a blank one through rounding.
 const SPARE_HEIGHT = 8;
 const toPixels = (points) => Math.floor((points * 96) / 72);
+
+/** In CSS pixels, a page with a little of the ground around it. */
+export const previewWidthOf = (paper) => toPixels(paper.width) + 2 * GAP;
 
 /** The CSS pixels that a page has for its content, between the masthead and the footer. */
 export const roomOn = (paper) => ({

@@ -2,14 +2,22 @@ import { chartMarkup } from "../charts/chartMarkup";
 import { chartShapes, swatchMarks } from "../charts/chartShapes";
 import fitText from "./fitText";
 import { html, trusted } from "./html";
+import { GAP } from "./paper";
 
 const TITLE_HEIGHT = 34;
 export const CAPTION_HEIGHT = 16;
 // A longer note is set smaller, which leaves the photo more of the page.
 const LONG_NOTE = 700;
 
+/** A block is `{ markup, height }`. */
+export const NOTHING = { markup: null, height: 0 };
+
+/** What is left of a page's `height` for one more block. */
+export const roomLeft = (height, blocks) =>
+  blocks.reduce((left, block) => left - (block.height && block.height + GAP), height);
+
 // The clamp ends the text with an ellipsis if a typeface is wider than was estimated.
-const paragraph = ({ text, size, lines }) =>
+export const paragraph = ({ text, size, lines }) =>
   html`<p class="fitted" dir="auto" style="font-size: ${size}px; -webkit-line-clamp: ${lines}">${text}</p>`;
 
 /** A page's title over a line of `details`, of which the empty are left out. Gives `{ markup, height }`. */
@@ -27,7 +35,7 @@ export function heading(title, details, width) {
 
 /** A user's note in at most `height`. One that is too long for it says so. Gives `{ markup, height }`. */
 export function note(text, { width, height }) {
-  if (!text) return { markup: null, height: 0 };
+  if (!text) return NOTHING;
   const sizes = text.length > LONG_NOTE ? [10.5, 9, 8] : [12, 10.5, 9, 8];
   const fitted = fitText(text, { width, height: height - CAPTION_HEIGHT, sizes });
   const remark = fitted.shortened && html`<span class="muted">Shortened to fit. The whole note is in the app.</span>`;

@@ -1,7 +1,7 @@
 import { DISCLAIMER } from "../measure/disclaimer";
 import { formatDate } from "../utils/dates";
 import { html, trusted } from "./html";
-import { FOOTER_HEIGHT, GAP, MARGIN, MASTHEAD_HEIGHT, roomOn } from "./paper";
+import { FOOTER_HEIGHT, GAP, MARGIN, MASTHEAD_HEIGHT, roomOn, STRIP_GAP } from "./paper";
 
 /**
  * What every report shares. Margins are the page's own padding, since iOS and Android take page margins in different
@@ -50,6 +50,9 @@ td { height: 22px; border-bottom: 1px solid var(--rule) }
 .picture { position: relative; overflow: hidden; background: var(--plate) }
 .picture > * { position: absolute; left: 0; top: 0; width: 100%; height: 100% }
 .picture p { display: flex; align-items: center; justify-content: center; padding: 12px; text-align: center }
+.strip, .strip > div { display: flex; gap: ${STRIP_GAP}px }
+.strip { flex-direction: column }
+.strip h2 { height: 16px; white-space: nowrap; overflow: hidden; text-overflow: ellipsis; color: var(--ink) }
 .chart { display: block; width: 100%; overflow: visible }
 .swatch { flex: none; width: 18px; height: 9px }
 

@@ -1,27 +1,39 @@
 import fc from "fast-check";
 import { measurementAt, PHOTO } from "../../test/measurements";
+import { historyOf } from "../change/history";
 import fitText from "./fitText";
+import { asShared } from "./identity";
 import measurementReport from "./measurementReport";
 import { A4 } from "./paper";
+import progressReport, { progressOf } from "./progressReport";
 import { contentsOf } from "./visit/readContents";
 import visitReport from "./visit/visitReport";
 
 const DATE = "2026-03-04T12:00:00.000Z";
 const tagsIn = (document) => document.match(/<\/?\w+/g);
 
-function reportsWith(text) {
+function reportsWith(text, fields) {
   const measurement = measurementAt(
     [100, 400, 900].map((y) => [y % 300, y]),
-    { updatedAt: DATE },
+    { updatedAt: DATE, ownName: fields ? "Wrist" : text.slice(0, 20) },
   );
+  const person = { name: text, recordNumber: text, reportNote: text, ...fields };
   const photo = { ...PHOTO, id: "photo", visitId: "visit", view: "front", capturedAt: DATE, label: text, note: text };
-  const review = { visit: { id: "visit", startedAt: DATE, note: text, photos: [photo] }, person: { name: text } };
-  const options = { sources: [null], paper: A4, decimals: 1 };
+  const visit = { id: "visit", startedAt: DATE, note: text, plan: [], photos: [photo] };
+  const options = { sources: [null], paper: A4, decimals: 1, clinician: fields ? null : text };
   return [
-    measurementReport([{ measurement, photo, personName: text }], options),
-    visitReport(contentsOf(review, [{ measurement, photo }], 1), options),
+    measurementReport([{ measurement, photo: asShared(photo, person), person }], options),
+    visitReport(contentsOf({ visit, person }, [{ measurement, photo }], 1), options),
+    progressReport(progressOf({ person, history: historyOf([{ measurement, photo }]) }, 1), options),
   ];
 }
+
+test("no report names a person who goes by their record number", () => {
+  for (const report of reportsWith("Zyxa Qvist", { recordNumber: "A-12", byNumber: true })) {
+    expect(report).toContain("Record A-12");
+    expect(report).not.toMatch(/zyxa|qvist/i);
+  }
+});
 
 test("no name, label or note adds an element to a report, which may load nothing", () => {
   const plain = reportsWith("Ada");

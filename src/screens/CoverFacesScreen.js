@@ -8,7 +8,7 @@ import { SEARCHING } from "../state/faces/useCoverFaces";
 import useDialogs from "../state/useDialogs";
 import counted from "../utils/counted";
 
-/** Opened by useCoverReview, which waits for its answer. */
+/** Opened by useCoverFaces, which waits for its answer. */
 export default function CoverFacesScreen({ navigation, route }) {
   const [photos] = useState(route.params.photos);
   const dialogs = useDialogs();

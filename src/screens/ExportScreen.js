@@ -7,6 +7,7 @@ import HintWithAction from "../components/ui/HintWithAction";
 import Page from "../components/ui/Page";
 import Pills from "../components/ui/Pills";
 import SwitchRow from "../components/ui/SwitchRow";
+import { sharedName } from "../reports/identity";
 import useExportChoices from "../state/export/useExportChoices";
 import useShareMeasurements from "../state/export/useShareMeasurements";
 import useKeyboardShown from "../state/useKeyboardShown";
@@ -14,6 +15,10 @@ import { radius, TARGET } from "../theme";
 import counted from "../utils/counted";
 
 const FORMATS = ["PDF", "CSV"].map((value) => ({ value, label: value }));
+const ACTIONS = {
+  PDF: { label: "Preview PDF", icon: "document-text-outline" },
+  CSV: { label: "Share CSV", icon: "share-outline" },
+};
 const LAYOUTS = [
   { value: "points", label: "Row per point" },
   { value: "angles", label: "Row per angle" },
@@ -25,12 +30,10 @@ const Option = (props) => (
   </Card>
 );
 
-function ExportOptions({ format, layout, dialect, offersDialect, coverFaces, withTyped, typedCount, onChange }) {
+function ExportOptions({ format, layout, dialect, offersDialect, withTyped, typedCount, onChange }) {
   const sets = (key) => (value) => onChange({ [key]: value });
   return (
     <>
-      <Pills label="Format" options={FORMATS} value={format} onChange={sets("format")} />
-      {format === "PDF" && <Option title="Cover faces" value={coverFaces} onChange={sets("coverFaces")} />}
       {format === "CSV" && <Pills label="Layout" options={LAYOUTS} value={layout} onChange={sets("layout")} />}
       {format === "CSV" && typedCount > 0 && (
         <Option title={counted(typedCount, "goniometer reading")} value={withTyped} onChange={sets("withTyped")} />
@@ -43,6 +46,8 @@ function ExportOptions({ format, layout, dialect, offersDialect, coverFaces, wit
           onChange={(on) => onChange({ dialect: on ? "semicolon" : "comma" })}
         />
       )}
+      {/* Last, so that it stays under the finger as the others come and go. */}
+      <Pills label="Format" options={FORMATS} value={format} onChange={sets("format")} />
     </>
   );
 }
@@ -76,14 +81,13 @@ export default function ExportScreen({ route }) {
       )}
       {!typing && <ExportOptions {...options} typedCount={typed.length} onChange={choices.setOptions} />}
       <Button
-        label={`Share ${options.format}`}
-        icon="share-outline"
+        {...ACTIONS[options.format]}
         disabled={ticked.size + sharedTyped.length === 0 || choices.loading}
         onPress={() =>
           share([...ticked.keys()], {
             ...options,
             typed: sharedTyped,
-            personName: hiddenCount === 0 ? person?.name : null,
+            personName: hiddenCount === 0 ? sharedName(person) : null,
           })
         }
       />
@@ -117,6 +121,5 @@ export default function ExportScreen({ route }) {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radius.pill },
-  // As tall as the pills that it alternates with, so that nothing moves under the finger.
   row: { minHeight: TARGET, paddingVertical: 0 },
 });

@@ -6,6 +6,7 @@ import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";
 import Text from "../components/ui/Text";
 import { shownReadings, titleOf } from "../measure/readings";
+import { asShared, numberBeside } from "../reports/identity";
 import useCoverFaces from "../state/faces/useCoverFaces";
 import useFlattened from "../state/flatten/useFlattened";
 import useRecordActions from "../state/library/useRecordActions";
@@ -49,17 +50,22 @@ function ImageDetails({ record: { snapshot, note }, decimals }) {
 const MISSING = { error: new UserError("Its file is missing. Restore a backup, or delete this record.") };
 
 function ImageViewer({ record }) {
-  const { id, snapshot, cleanUri, label, sourceMediaId } = record;
+  const { id, cleanUri, label, sourceMediaId, person } = asShared(record, record.person);
+  const snapshot = asShared(record.snapshot, person);
   const mayShare = useDoubtCheck();
   const decimals = useSettings((settings) => settings.decimals);
   const photo = { ...snapshot, id, uri: cleanUri };
   const faces = useCoverFaces([photo]);
   const covers = faces.covers[id];
-  // The saved file never changes, so a covered copy is drawn afresh from the clean photo.
-  const covered = useFlattened("measurement", covers && { photo, measurement: snapshot, decimals, covers });
+  // The saved file never changes, so a copy without a face or a name is drawn afresh from the clean photo.
+  const isRedrawn = Boolean(covers || person?.byNumber);
+  const redrawn = useFlattened("measurement", isRedrawn && { photo, measurement: snapshot, decimals, covers });
   const saved = record.missing ? MISSING : { image: record };
-  const shown = covers ? covered : saved;
-  const name = fileName(["Stanceline", label, titleOf(snapshot), takenOn(snapshot)], "jpg");
+  const shown = isRedrawn ? redrawn : saved;
+  const name = fileName(
+    ["Stanceline", numberBeside(label, person), label, titleOf(snapshot), takenOn(snapshot)],
+    "jpg",
+  );
 
   return (
     <StageLayout stage={<ImageStage {...shown} label="Measurement image" />}>
@@ -74,9 +80,14 @@ function ImageViewer({ record }) {
   );
 }
 
+async function readImage({ images, people }, imageId) {
+  const image = await images.get(imageId);
+  return image && { ...image, person: await people.get(image.personId) };
+}
+
 export default function ImageViewerScreen({ navigation, route }) {
   const { imageId } = route.params;
-  const { data, error } = useStored((storage) => storage.images.get(imageId), [imageId]);
+  const { data, error } = useStored((storage) => readImage(storage, imageId), [imageId]);
   const dialogs = useDialogs();
   const { textOptions, remove } = useRecordActions();
   if (!data) return <StagePage title="Measurement image">{error && <ImageStage error={error} />}</StagePage>;

@@ -1,4 +1,9 @@
+import { useState } from "react";
+import DateModal from "../components/library/DateModal";
 import PersonHistory from "../components/people/PersonHistory";
+import RecordNumberModal from "../components/people/RecordNumberModal";
+import ActionRow from "../components/ui/ActionRow";
+import Button from "../components/ui/Button";
 import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import Page from "../components/ui/Page";
@@ -7,14 +12,37 @@ import { useApp } from "../state/AppContext";
 import usePerson from "../state/people/usePerson";
 import usePersonMenu from "../state/people/usePersonMenu";
 import { personSummary } from "../state/people/wording";
+import useDialogs from "../state/useDialogs";
 import { messageFor } from "../utils/errors";
+import { nextVisitLabel } from "../visits/plan";
+
+function ConsentModal({ person: { id, consentAt }, onClose }) {
+  const { people } = useApp().storage;
+  const dialogs = useDialogs();
+  const save = (date) => people.update(id, { consentAt: date });
+  const remove = () => dialogs.run({ failure: "Could not remove the date" }, () => save(null).then(onClose));
+  return (
+    <DateModal
+      title="Consent date"
+      message="When they agreed to photos being taken and kept."
+      value={consentAt ?? new Date()}
+      save={save}
+      onClose={onClose}
+    >
+      {consentAt && <Button size="compact" tone="plainDanger" label="Remove the date" onPress={remove} />}
+    </DateModal>
+  );
+}
+
+const EDITORS = { recordNumber: RecordNumberModal, consentAt: ConsentModal };
 
 export default function PersonScreen({ navigation, route }) {
   const { personId } = route.params;
   const { error, ...records } = usePerson(personId);
   const { person, contents, visits } = records;
   const { clientId } = useApp();
-  const openMenu = usePersonMenu(person, contents);
+  const [edited, setEdited] = useState(null);
+  const openMenu = usePersonMenu(person, contents, setEdited);
 
   if (!person) {
     const cause = error ? messageFor(error) : person === null && "They have been deleted.";
@@ -30,15 +58,24 @@ export default function PersonScreen({ navigation, route }) {
       <IconButton label="More" icon="ellipsis-horizontal" onPress={openMenu} />
     </>
   );
+  const hasRecords = contents.photoCount > 0 || records.history.length > 0;
+  const footer = (
+    <ActionRow>
+      {hasRecords && <Button tone="neutral" label="Progress report" onPress={opens("ProgressReport")} />}
+      {!clientId && <RepeatButton label={nextVisitLabel(visits[0])} personId={personId} visits={visits} />}
+    </ActionRow>
+  );
+  const Editor = EDITORS[edited];
   return (
     <Page
       scroll={false}
       title={person.name}
-      subtitle={personSummary(contents)}
+      subtitle={personSummary({ ...person, ...contents })}
       actions={!clientId && actions}
-      footer={!clientId && <RepeatButton personId={personId} visits={visits} />}
+      footer={footer}
     >
       <PersonHistory {...records} />
+      {Editor && <Editor person={person} onClose={() => setEdited(null)} />}
     </Page>
   );
 }

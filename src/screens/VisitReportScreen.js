@@ -1,10 +1,34 @@
-import VisitReport from "../components/export/VisitReport";
-import EmptyState from "../components/ui/EmptyState";
-import Page from "../components/ui/Page";
+import { useCallback } from "react";
+import ReportPreview, { NoReport } from "../components/export/ReportPreview";
+import { sharedName } from "../reports/identity";
 import readContents from "../reports/visit/readContents";
+import visitReport from "../reports/visit/visitReport";
 import useSettings from "../state/useSettings";
 import useStored from "../state/useStored";
-import { messageFor } from "../utils/errors";
+import useMeasuring from "../state/visits/useMeasuring";
+import useReviewActions from "../state/visits/useReviewActions";
+import { formatDate } from "../utils/dates";
+
+const TITLE = "Visit report";
+
+function VisitReport({ contents, decimals }) {
+  const { visit, person, views } = contents;
+  const { editNote } = useReviewActions({ visit });
+  const photos = views.map(({ photo }) => photo);
+  const analyzing = photos.some(useMeasuring(visit));
+  const compose = useCallback((page) => visitReport(contents, { ...page, decimals }), [contents, decimals]);
+  return (
+    <ReportPreview
+      title={TITLE}
+      subtitle={[formatDate(visit.startedAt), person?.name].filter(Boolean).join(" · ")}
+      {...{ compose, photos, person }}
+      mediaIds={photos.map(({ id }) => id)}
+      nameParts={["Stanceline", sharedName(person), "visit", new Date(visit.startedAt)]}
+      edits={[{ label: "Note", icon: "create-outline", onPress: editNote }]}
+      waiting={analyzing && "Waiting for the last photos to be analyzed."}
+    />
+  );
+}
 
 export default function VisitReportScreen({ route }) {
   const { visitId } = route.params;
@@ -13,13 +37,6 @@ export default function VisitReportScreen({ route }) {
     (storage) => readContents(storage, visitId, decimals),
     [visitId, decimals],
   );
-  if (data?.views.length > 0) return <VisitReport contents={data} decimals={decimals} />;
-  const words = error
-    ? { icon: "alert-circle-outline", title: "Could not read the visit", message: messageFor(error) }
-    : { icon: "document-text-outline", title: "Nothing to report", message: "Go back and take at least one view." };
-  return (
-    <Page title="Visit report" scroll={false}>
-      {!loading && <EmptyState {...words} />}
-    </Page>
-  );
+  if (data?.views.length > 0 || data?.summary) return <VisitReport contents={data} decimals={decimals} />;
+  return <NoReport title={TITLE} {...{ error, loading }} message="Go back and take at least one photo." />;
 }

@@ -27,5 +27,8 @@ export default {
   Visit: { getComponent: () => require("./VisitScreen").default, options: STAGE },
   VisitReview: { getComponent: () => require("./VisitReviewScreen").default },
   VisitPhotoPicker: { getComponent: () => require("./VisitPhotoPickerScreen").default },
+  ProgressReport: { getComponent: () => require("./ProgressReportScreen").default },
+  MeasurementReport: { getComponent: () => require("./MeasurementReportScreen").default },
+  MovementReport: { getComponent: () => require("./MovementReportScreen").default },
   VisitReport: { getComponent: () => require("./VisitReportScreen").default },
 };

@@ -23,6 +23,7 @@ jest.mock("expo-sqlite", () => require("./expoSqlite"));
 jest.mock("expo-video", () => require("./expoVideo"));
 jest.mock("expo-video-thumbnails", () => require("./expoVideo"));
 jest.mock("react-native-fast-tflite", () => require("./fastTflite").fastTflite);
+jest.mock("react-native-webview", () => require("./webView"));
 jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
 
 // With a cold cache, compiling a screen at its first use can outlast the wait for it.

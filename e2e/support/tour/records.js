@@ -70,6 +70,11 @@ export async function people({ page, taps, stop, dialog }) {
   const chart = page.getByRole("img", { name: /^Chart of/ }).first();
   await chart.evaluate((element) => element.scrollIntoView({ block: "center" }));
   await stop("Person, chart", chart);
+  await taps("Progress report");
+  await stop("Progress report", page.getByTitle("Preview"));
+  await dialog("Record number", "Record number");
+  await taps("Back", "More");
+  await dialog("Consent date", "Consent date");
   await dialog("Person menu", "More", "Delete person");
   await stop("Delete person question", "Cancel");
   await taps("Cancel", "Back", "Back");
@@ -77,8 +82,10 @@ export async function people({ page, taps, stop, dialog }) {
 
 export async function exporting({ page, taps, stop }) {
   await taps("Export");
-  await stop("Export", "Share PDF");
-  await taps("Select all", "CSV");
+  await stop("Export", "Preview PDF");
+  await taps("Select all", "Preview PDF");
+  await stop("Measurement report", page.getByTitle("Preview"));
+  await taps("Back", "CSV");
   await stop("Export, CSV", "Share CSV");
   await page.getByRole("textbox", { name: "Search" }).fill("zebra");
   await stop("Export, hidden ticks", "Show the whole list");

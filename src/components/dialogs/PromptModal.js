@@ -7,7 +7,8 @@ import Dialog from "../ui/Dialog";
 import TextField from "../ui/TextField";
 
 /** Asks for text. It stays open, with the cause beside the field, until `save(text)` succeeds, so no typing is lost. */
-export default function PromptModal({ title, message, value, confirmLabel = "Save", save, onAnswer, ...field }) {
+export default function PromptModal({ title, message, value, confirmLabel = "Save", save, onAnswer, ...rest }) {
+  const { children, ...field } = rest;
   const dialogs = useDialogs();
   const initial = value ?? "";
   const [text, setText] = useState(initial);
@@ -46,6 +47,7 @@ export default function PromptModal({ title, message, value, confirmLabel = "Sav
         onSubmitEditing={field.multiline ? undefined : submit}
         {...field}
       />
+      {children}
     </Dialog>
   );
 }

@@ -30,7 +30,7 @@ function withDay(original, typed) {
 }
 
 /** Corrects the day of a time `value` and keeps its time of day. Without one, it dates `count` undated records. */
-export default function DateModal({ value, count = 1, fileName, ofVisit, save, onClose }) {
+export default function DateModal({ value, count = 1, fileName, ofVisit, save, onClose, children, ...words }) {
   const [typed, setTyped] = useState(() => (value ? partsOf(new Date(value)) : {}));
   const [error, setError] = useState(null);
   const inputs = useRef([]);
@@ -69,6 +69,7 @@ export default function DateModal({ value, count = 1, fileName, ofVisit, save, o
       buttons={buttons}
       onClose={onClose}
       onBackdrop={null}
+      {...words}
     >
       {fileName && (
         <Text variant="caption" centered>
@@ -96,6 +97,7 @@ export default function DateModal({ value, count = 1, fileName, ofVisit, save, o
           {error}
         </Text>
       )}
+      {children}
     </Dialog>
   );
 }

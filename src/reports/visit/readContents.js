@@ -1,22 +1,27 @@
-import { groups, max, sort } from "d3-array";
-import { answerOf, clarityOf } from "../../change/answer";
+import { groups, sort } from "d3-array";
+import { answerOf } from "../../change/answer";
 import { historyOf, historyUpTo, latestChanges } from "../../change/history";
-import { progressCharts } from "../../change/progressCharts";
+import { summaryCharts } from "../../change/progressCharts";
+import { summaryOf } from "../../change/summary";
 import { identityOf } from "../../measure/named/catalog";
-import { PLANES, VIEWS } from "../../measure/named/views";
+import { PLANES } from "../../measure/named/views";
 import { readingsOf, titleOf } from "../../measure/readings";
 import { annotationsOf } from "../../overlay/annotations";
 import { doubtFinding, isViewInDoubt, problemsOf } from "../../visits/doubts";
 import { earlierViews, plainChanges } from "../../visits/followUp";
+import { placeOf, placeTitle } from "../../visits/places";
+import { photoOf, placesOf } from "../../visits/plan";
 
-const SECTIONS = { ...PLANES, plain: "Other angles" };
+const SECTIONS = { results: "Range of motion", ...PLANES, plain: "Other angles" };
 
 // An item is what has one number on the photos and in the tables: its `section`, its `measurements` on one or two
 // photos, and for each of its values a row, `{ title, value, change }`.
 
-const namedItems = (latest) =>
-  groups(latest, ({ value }) => identityOf(value.sources[0].measurement)).map(([, own]) => ({
-    section: own[0].value.plane,
+const sectionOf = ({ isResult, ownName, plane }) => (isResult ? "results" : ownName ? "plain" : plane);
+
+const countedItems = (latest) =>
+  groups(latest, ({ value }) => value.sources[0]?.measurement ?? value.key).map(([, own]) => ({
+    section: sectionOf(own[0].value),
     measurements: [...new Set(own.flatMap(({ value }) => value.sources.map(({ measurement }) => measurement)))],
     rows: own.map(({ value, sincePrevious }) => ({ title: value.title, value, change: sincePrevious })),
   }));
@@ -33,7 +38,7 @@ function plainItems(current, before, decimals) {
     });
     return { section: "plain", measurements: [measurement], rows: readingsOf(measurement, current.photo).map(rowOf) };
   }
-  return current.measurements.filter(({ name }) => !name).map(itemOf);
+  return current.measurements.filter((measurement) => !identityOf(measurement)).map(itemOf);
 }
 
 /** What a reader must know before trusting a view, as one line, or null. */
@@ -46,41 +51,36 @@ function cautionOf({ title, photo, measurements }) {
   return sentences.length > 0 ? `${title}: ${sentences.join(" ")}` : null;
 }
 
-/** The charts of what has a past, first those whose change is largest against its ±. */
-function trendsOf(history, decimals) {
-  const charts = progressCharts(history.filter((values) => values.length > 1));
-  return sort(
-    charts,
-    ({ lines }) => -max(lines, ({ values }) => clarityOf(latestChanges(values, decimals).sinceFirst)),
-  );
-}
-
 /**
- * What a visit's report holds, with the changes that its review shows. `measured` is all that its person has.
- * `answers` are since the previous values and, where that is another date, since the first.
+ * What a visit's report holds, with the changes that its review shows. `measured` and `typed` are all that its person
+ * has. Its `summary` is since the previous values and, where that is another date, the `overall` answer since the first.
  */
-export function contentsOf({ visit, person }, measured, decimals) {
-  const history = historyUpTo(historyOf(measured), visit.id);
+export function contentsOf({ visit, person, typed }, measured, decimals) {
+  const history = historyUpTo(historyOf(measured, typed), visit.id);
   const latest = history.map((values) => latestChanges(values, decimals));
   const earlier = earlierViews(measured, visit);
-  const views = Object.entries(VIEWS).flatMap(([view, { title }]) => {
-    const photo = visit.photos.find((one) => one.view === view);
+  const views = placesOf(visit).flatMap((place) => {
+    const [photo, title] = [photoOf(visit, place), placeTitle(place)];
     const own = measured.filter((one) => one.photo.id === photo?.id);
     return photo ? { title, photo, measurements: own.map(({ measurement }) => measurement) } : [];
   });
 
   const items = sort(
-    [...namedItems(latest), ...views.flatMap((view) => plainItems(view, earlier[view.photo.view], decimals))],
+    [...countedItems(latest), ...views.flatMap((view) => plainItems(view, earlier[placeOf(view.photo)], decimals))],
     ({ section }) => Object.keys(SECTIONS).indexOf(section),
   );
-  const looks = annotationsOf(items.map(({ measurements }) => measurements[0]));
-  const annotations = items.flatMap(({ measurements, rows }, index) =>
+  const drawn = items.filter(({ measurements }) => measurements.length > 0);
+  const looks = annotationsOf(drawn.map(({ measurements }) => measurements[0]));
+  const annotations = drawn.flatMap(({ measurements, rows }, index) =>
     measurements.map((measurement) => ({ ...looks[index], measurement, valueCount: rows.length })),
   );
-  const rows = items.flatMap(({ section, rows: own }, index) =>
-    own.map((row, nth) => ({ ...row, section, disc: nth === 0 && looks[index] })),
+  const rows = items.flatMap((item) =>
+    item.rows.map((row, nth) => ({ ...row, section: item.section, disc: nth === 0 && looks[drawn.indexOf(item)] })),
   );
-  const [recent, overall] = ["sincePrevious", "sinceFirst"].map((since) => answerOf(latest.map((one) => one[since])));
+  const [summary, sinceFirst] = ["sincePrevious", "sinceFirst"].map((since) =>
+    summaryOf(history, { pins: person?.pins, since, decimals }),
+  );
+  const charts = sinceFirst ? summaryCharts(sinceFirst) : [];
 
   return {
     visit,
@@ -90,9 +90,10 @@ export function contentsOf({ visit, person }, measured, decimals) {
       annotations: annotations.filter(({ measurement }) => view.measurements.includes(measurement)),
     })),
     sections: groups(rows, ({ section }) => section).map(([section, own]) => ({ title: SECTIONS[section], rows: own })),
-    answers: [recent, overall?.since !== recent?.since && overall].filter(Boolean),
+    summary,
+    overall: summary?.hasChoice && answerOf(latest.map((one) => one.sinceFirst)),
     cautions: views.map(cautionOf).filter(Boolean),
-    trends: trendsOf(history, decimals),
+    trends: charts.filter(({ lines }) => lines.some(({ values }) => values.length > 1)),
   };
 }
 
@@ -102,6 +103,7 @@ export default async function readContents(storage, visitId, decimals) {
   if (!visit) return null;
   const { personId } = visit;
   const person = personId && (await storage.people.get(personId));
-  const measured = await storage.measurements.withPhotos({ ...(personId ? { personId } : { visitId }), uris: false });
-  return contentsOf({ visit, person }, measured, decimals);
+  const owner = personId ? { personId } : { visitId };
+  const measured = await storage.measurements.withPhotos({ ...owner, uris: false });
+  return contentsOf({ visit, person, typed: await storage.typed.list(owner) }, measured, decimals);
 }

@@ -1,22 +1,54 @@
 import { max, mode, sort, sum } from "d3-array";
 import chunk from "lodash/chunk";
-import { shownChange } from "../../change/phrases";
-import { shownReading } from "../../measure/readings";
+import { shownChange, shownCounted } from "../../change/phrases";
 import { clamp } from "../../utils/clamp";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
+import fitText from "../fitText";
 import { html } from "../html";
 import { CAPTION_HEIGHT } from "../parts";
 
-export const TABLE_GAP = 10;
+const TABLE_GAP = 10;
 const HEADER_HEIGHT = 21;
-// A row that is compared has two lines.
-const ROWS = { alone: { least: 13, easy: 16, most: 22 }, compared: { least: 25, easy: 26, most: 32 } };
+// A row that is compared has two lines, and so has one whose title is longer than this.
+const SHORT_TITLE = 30;
+const TITLE_ROOM = { width: 136, height: 28, sizes: [10, 8] };
+const ROWS = { oneLine: { least: 13, easy: 16, most: 22 }, twoLines: { least: 25, easy: 26, most: 32 } };
+
+export const TABLE_STYLES = `
+.values { display: grid; gap: ${TABLE_GAP}px 20px; align-items: start; font-size: 10.5px; line-height: 1 }
+.values.columns-2 { grid-template-columns: 1fr 1fr }
+.values.columns-2, .values.tight { font-size: 10px }
+.values > p { grid-column: 1 / -1; font-size: 10px }
+.values table { table-layout: fixed }
+.values td { height: var(--row); white-space: nowrap }
+.values b { font-weight: 600 }
+.values small { display: block; margin-top: 2px; font-size: 9px; color: var(--muted) }
+.values small:empty { display: none }
+.values td:first-child { padding-left: 20px }
+.values .section { width: 168px; color: var(--ink) }
+.values.columns-2 .section { width: 156px }
+.values .slack { width: 34px }
+.values .now { width: 164px }
+.values .change { width: 208px }
+.disc {
+  float: left; width: 14px; height: 14px; margin: -2px 6px -2px -20px; border: 1.5px solid; border-radius: 50%;
+  background: black; color: white; font-size: 8px; font-style: normal; font-weight: 700;
+  display: flex; align-items: center; justify-content: center;
+}
+.tight .disc { height: 12px; margin: -1px 6px -1px -20px; border-radius: 6px }
+.values .long { white-space: normal }`;
+
+function titleCell(title) {
+  if (title.length <= SHORT_TITLE) return title;
+  const { text, size } = fitText(title, TITLE_ROOM);
+  return html`<span class="long" style="font-size: ${size}px">${text}</span>`;
+}
 
 const dateOf = (change) => change && formatDate(change.earlier.at);
 
 function comparedCells({ value, change }, since, decimals) {
-  const { text, plusMinusText } = shownReading(value, decimals);
+  const { text, plusMinusText } = shownCounted(value, decimals);
   const shown = change && shownChange(change, decimals);
   return html`<td class="muted">
       ${shown?.earlier.text ?? "–"}<small>${dateOf(change) !== since && dateOf(change)}</small>
@@ -28,7 +60,7 @@ function comparedCells({ value, change }, since, decimals) {
 }
 
 function aloneCells({ value }, decimals) {
-  const { text, plusMinusText } = shownReading(value, decimals);
+  const { text, plusMinusText } = shownCounted(value, decimals);
   return html`<td><b>${text}</b>${value.disagree && " *"}</td>
     <td class="number muted">${plusMinusText}</td>`;
 }
@@ -37,7 +69,9 @@ function tableOf({ title, rows }, compared, decimals) {
   const since = mode(rows, ({ change }) => dateOf(change));
   const line = ({ disc, ...row }) =>
     html`<tr>
-      <td>${disc && html`<i class="disc" style="border-color: ${disc.color}">${disc.number}</i>`}${row.title}</td>
+      <td>
+        ${disc && html`<i class="disc" style="border-color: ${disc.color}">${disc.number}</i>`}${titleCell(row.title)}
+      </td>
       ${compared ? comparedCells(row, since, decimals) : aloneCells(row, decimals)}
     </tr>`;
   const headings = compared
@@ -73,7 +107,8 @@ export default function valueTables(sections, decimals) {
     return { height: CAPTION_HEIGHT + 1, within: () => html`<p class="muted">No angles were measured.</p>` };
   }
   const compared = allRows.some(({ change }) => change);
-  const { least, easy, most } = ROWS[compared ? "compared" : "alone"];
+  const { least, easy, most } =
+    ROWS[compared || allRows.some(({ title }) => title.length > SHORT_TITLE) ? "twoLines" : "oneLine"];
   // Without the earlier values, two tables fit side by side.
   const columns = compared || sections.length === 1 ? 1 : 2;
   const linesOf = (some) => sum(chunk(some, columns), (band) => max(band, ({ rows }) => rows.length));
@@ -90,7 +125,7 @@ export default function valueTables(sections, decimals) {
       !compared && allRows.some(({ value }) => value.disagree) && "* The two views disagree.",
       omitted > 0 && html` <b>No room for ${counted(omitted, "more angle")}: see Export in the app.</b>`,
     ];
-    return html`<div class="values columns-${columns} ${row < ROWS.alone.easy && "tight"}" style="--row: ${row}px">
+    return html`<div class="values columns-${columns} ${row < ROWS.oneLine.easy && "tight"}" style="--row: ${row}px">
       ${shown.map((section) => tableOf(section, compared, decimals))}
       <p class="muted">${remarks}</p>
     </div>`;

@@ -1,4 +1,5 @@
-import { head, shoulders } from "../../../test/measuredFigure";
+import { head, kneeCheck, shoulders } from "../../../test/measuredFigure";
+import { wordsOf } from "../../../test/reportContents";
 import { visitChanges } from "../../change/history";
 import { CHANGE_NOTE, shownChange } from "../../change/phrases";
 import { A4 } from "../paper";
@@ -9,9 +10,8 @@ import visitReport from "./visitReport";
 function reportOn(...measured) {
   const { visitId: id, capturedAt: startedAt } = measured.at(-1).photo;
   const photos = measured.map(({ photo }) => photo).filter(({ visitId }) => visitId === id);
-  const contents = contentsOf({ visit: { id, startedAt, photos } }, measured, 1);
-  const markup = visitReport(contents, { sources: [], paper: A4, decimals: 1 });
-  return markup.replace(/<style>[^]*<\/style>|<[^>]*>/g, " ").replace(/\s+/g, " ");
+  const contents = contentsOf({ visit: { id, startedAt, photos, plan: [] } }, measured, 1);
+  return wordsOf(visitReport(contents, { sources: [], paper: A4, decimals: 1 }));
 }
 
 test("it gives the review's change beside the earlier value, and says when one has held", () => {
@@ -20,9 +20,16 @@ test("it gives the review's change beside the earlier value, and says when one h
   const words = reportOn(...measured);
   expect(words).toContain("Head position Head forward 20.0° Head forward 20.1°");
   expect(words).toContain(`Too small to tell from these photos ${detail}`);
-  expect(words).toContain("Since 1 Mar 2026 Changed in 1 of 1 measurement");
+  expect(words).toContain("Since 1 Mar 2026: changed in 1 of 1 measurement");
   expect(words).toContain("Changed, and held 19.9° further back since 1 Mar 2026");
   expect(words).toContain(CHANGE_NOTE);
+});
+
+test("a knee's two photos of one view are both in it, under the summary", () => {
+  const words = reportOn(...kneeCheck(1, 3, 72), ...kneeCheck(8, 3, 112));
+  expect(words).toMatch(/Right knee 3–112°, up 40°.* Right knee extension .* Right knee flexion .*Range of motion/);
+  expect(words).toContain("Right knee flexion 72.0° 112.0°");
+  expect(words).toContain("Right knee extension 3.0° short of straight 3.0° short of straight");
 });
 
 test("it gives no number between two methods", () => {

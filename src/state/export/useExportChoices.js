@@ -73,7 +73,6 @@ export default function useExportChoices(params = {}) {
   const [store] = useState(() => createExportStore(params, app));
   const state = useStore(store);
   const { filter, limit, ticked, toggle } = state;
-  const approved = useStore(app.stores.covers, (covers) => covers.approved);
   const dialogs = useDialogs();
   const { data, error, loading } = useStored(
     async () => ({
@@ -96,15 +95,9 @@ export default function useExportChoices(params = {}) {
     });
   }
 
-  // A face that was covered elsewhere is bared only by turning the switch off here.
-  const hasCoveredPhoto = [...ticked.values(), ...shown.map(({ mediaId }) => mediaId)].some(
-    (mediaId) => approved[mediaId]?.on,
-  );
-
   return {
     ...{ ...state, ...data, error, loading, toggleAll },
     hiddenCount: isWhole ? ticked.size - shown.length : 0,
-    options: { coverFaces: hasCoveredPhoto, ...state.options },
   };
 }
 

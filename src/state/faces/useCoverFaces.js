@@ -13,7 +13,7 @@ function coverable(photos) {
 }
 
 /** `await review(photos)` finds the faces and has the user check them. Gives their covers, or undefined after Back. */
-export function useCoverReview() {
+function useCoverReview() {
   const store = useApp().stores.covers;
   const navigation = useNavigation();
   const dialogs = useDialogs();

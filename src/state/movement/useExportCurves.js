@@ -1,4 +1,6 @@
+import { useNavigation } from "@react-navigation/native";
 import { curveTitle } from "../../movement/namings";
+import { asShared, numberBeside } from "../../reports/identity";
 import movementCsv from "../../reports/movementCsv";
 import movementReport from "../../reports/movementReport";
 import { takenOn } from "../../utils/dates";
@@ -14,21 +16,23 @@ const FORMATS = [
 
 export default function useExportCurves(video, { track, curves }) {
   const { storage } = useApp();
-  const { choose } = useDialogs();
-  const { sharePdf, shareCsv } = useReports();
+  const navigation = useNavigation();
+  const { choose, run } = useDialogs();
+  const { paper, shareCsv } = useReports();
   const decimals = useSettings((settings) => settings.decimals);
   const dialect = useSettings((settings) => settings.csvDialect);
 
   return async function exportCurves() {
+    const person =
+      video.personId && (await run({ failure: "Could not export" }, () => storage.people.get(video.personId)));
+    if (person === undefined) return;
     const format = await choose({ title: "Export curve", options: FORMATS });
-    const subject = { video, track, curves, decimals };
-    const name = ["Stanceline", video.label, curveTitle(curves[0].naming), takenOn(video)];
-    if (format === "csv") await shareCsv(name, () => movementCsv({ ...subject, dialect }));
-    if (format === "pdf") {
-      await sharePdf(name, async ({ paper }) => {
-        const person = video.personId && (await storage.people.get(video.personId));
-        return movementReport({ ...subject, person }, paper);
-      });
-    }
+    const shared = asShared(video, person);
+    const subject = { video: shared, person, track, curves, decimals };
+    const subtitle = curveTitle(curves[0].naming);
+    const nameParts = ["Stanceline", numberBeside(shared.label, person), shared.label, subtitle, takenOn(video)];
+    if (format === "csv") await shareCsv(nameParts, () => movementCsv({ ...subject, dialect }));
+    if (format === "pdf")
+      navigation.navigate("MovementReport", { html: movementReport(subject, paper), subtitle, nameParts });
   };
 }

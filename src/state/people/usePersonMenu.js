@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { colors } from "../../theme";
+import { formatDate } from "../../utils/dates";
 import useImport from "../library/useImport";
 import useDialogs from "../useDialogs";
 import usePersonActions from "./usePersonActions";
 
-/** Gives the function that opens the Person screen's menu. */
-export default function usePersonMenu(person, contents) {
+/** Gives the function that opens the Person screen's menu. `edit(field)` opens the dialog for that field. */
+export default function usePersonMenu(person, contents, edit) {
   const navigation = useNavigation();
   const dialogs = useDialogs();
   const actions = usePersonActions();
@@ -21,8 +22,16 @@ export default function usePersonMenu(person, contents) {
         { icon: "camera", title: "Take a photo", value: () => navigation.navigate("Capture", fields) },
         { icon: "images", title: "Import a photo or video", value: () => importMedia({ fields }) },
         { icon: "duplicate", title: "Import several", value: () => navigation.navigate("ImportSeveral", fields) },
+        { icon: "keypad", title: "Type a goniometer reading", value: () => dialogs.typeReading({ reading: fields }) },
         { icon: "grid", title: "Show in Library", value: () => navigation.popTo("Library", fields) },
         ...actions.textOptions(person),
+        { icon: "id-card", title: "Record number", subtitle: person.recordNumber, value: () => edit("recordNumber") },
+        {
+          icon: "shield-checkmark",
+          title: "Consent date",
+          subtitle: person.consentAt && formatDate(person.consentAt),
+          value: () => edit("consentAt"),
+        },
         { icon: "trash", color: colors.danger, title: "Delete person", value: remove },
       ],
     });

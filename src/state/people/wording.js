@@ -6,14 +6,16 @@ const countsOf = (pairs) => pairs.filter(([count]) => count > 0).map(([count, no
 
 const listed = (items) => (items.length > 1 ? `${items.slice(0, -1).join(", ")} and ${items.at(-1)}` : items[0]);
 
-/** "3 visits · 12 photos · 7 Jan 2027" */
-export function personSummary({ visitCount, photoCount, videoCount, lastRecordAt }) {
+/** "A-1042 · 3 visits · 12 photos · 7 Jan 2027" */
+export function personSummary({ recordNumber, visitCount, photoCount, videoCount, lastRecordAt }) {
   const counts = countsOf([
     [visitCount, "visit"],
     [photoCount, "photo"],
     [videoCount, "video"],
   ]);
-  return [...counts, lastRecordAt && formatDate(lastRecordAt)].filter(Boolean).join(" · ") || "No records yet";
+  return (
+    [recordNumber, ...counts, lastRecordAt && formatDate(lastRecordAt)].filter(Boolean).join(" · ") || "No records yet"
+  );
 }
 
 export const namesakeQuestion = (namesake) => ({
