@@ -171,7 +171,7 @@ test("a progress report is shared in four taps, as its preview shows it and unde
   await openPerson(app);
   await app.tap("Progress report");
   const preview = page.getByTitle("Preview");
-  await expect(preview.contentFrame().getByText(/^Shoulder level: .*13\.0° lower on the left$/)).toBeVisible();
+  await expect(preview.contentFrame().getByText(/^Shoulder level: .*13\.0° lower on the left/)).toBeVisible();
   const plain = await sharedFile(app, "Share PDF");
   expect(plain.name).toMatch(/^Stanceline Zoë Martín progress [\d-]+\.html$/);
   expect(plain.bytes.toString()).toBe(await preview.getAttribute("srcdoc"));

@@ -5,7 +5,7 @@ import { RANGES } from "../bodyTests/table";
 import { capitalise } from "../utils/capitalise";
 import { formatDate } from "../utils/dates";
 import { doubtFinding, doubtsOf } from "../visits/doubts";
-import { answerOf, clarityOf } from "./answer";
+import { answerOf } from "./answer";
 import { hasChanged } from "./changeBetween";
 import { hasTwoChanges, latestChanges } from "./history";
 import { CHANGE_NOTE, methodText, moveText, shownChange, shownCounted, VIEWS_DISAGREE } from "./phrases";
@@ -26,6 +26,7 @@ const rangeLedBy = (value, latest) =>
 function rankedEntries(history, { pins, since, decimals }) {
   const all = history.map((values) => ({ values, ...latestChanges(values, decimals) }));
   const answer = answerOf(all.map((one) => one[since]));
+  const ranked = answer ? [...answer.changed, ...answer.tooSmall, ...answer.otherMethod] : [];
   const latest = all.map(({ value }) => value);
   const entries = all.map(({ values, value, [since]: change }) => ({
     ...{ values, value, change, pin: pinOf(pins, value), range: rangeLedBy(value, latest) },
@@ -41,7 +42,7 @@ function rankedEntries(history, { pins, since, decimals }) {
       ({ isNews }) => !isNews,
       ({ isAsked }) => !isAsked,
       ({ value }) => -new Date(value.at).setHours(0, 0, 0, 0),
-      ({ change }) => -clarityOf(change) || 0,
+      ({ change }) => (ranked.includes(change) ? ranked.indexOf(change) : ranked.length),
       ({ value }) => Math.abs(value.value) <= value.plusMinus,
     ),
   };
@@ -53,14 +54,19 @@ function subjectText({ value, range }, decimals) {
   return direction ? `${value.title}: ${lowerFirst(text)}` : `${value.title} ${text}`;
 }
 
+const clauses = (...parts) => parts.filter(Boolean).join(", ");
+
 /** "Right knee 3–112°, up 40°, 8° to goal". Beside a range whose other end matters too, it says which end it means. */
 function sentenceOf(entry, listed, settingsDecimals) {
   const { value, change, pin, range } = entry;
   // Clinicians write ranges in whole degrees.
   const decimals = value.isResult ? 0 : settingsDecimals;
-  const news = [hasChanged(change) && moveText(change, decimals), hasGoal(pin) && goalGapText(pin, value, decimals)]
-    .filter(Boolean)
-    .join(", ");
+  const move = hasChanged(change) && moveText(change, decimals);
+  const gap = hasGoal(pin) && goalGapText(pin, value, decimals);
+  // A posture's own direction beside that of its change would be two to tell apart.
+  if (move && shownCounted(value, decimals).direction) return clauses(`${value.title}: ${move} than before`, gap);
+
+  const news = clauses(move, gap);
   const isTwoEnded = range && (RANGES[range.range].opposed || listed.some((other) => other.value === range.from));
   const end = isTwoEnded ? `${RANGES[range.range].toWord} ` : "";
   return subjectText(entry, decimals) + (news && `, ${end}${news}`);

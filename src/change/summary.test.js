@@ -75,7 +75,7 @@ test("five lines are shown, with pins first, and the text has every change", () 
   expect(summary.headline).toBe("Changed in 6 of 6 measurements");
   expect(summary.lines).toHaveLength(5);
   expect(summary.lines[0].value.title).toBe("Head tilt");
-  expect(summary.lines[1].sentence).toMatch(/^Trunk lean: .* 15\.0°, 15\.0° further forward, 10\.0° to goal$/);
+  expect(summary.lines[1].sentence).toBe("Trunk lean: 15.0° further forward than before, 10.0° to goal");
   expect(summaryText(summary).match(/ Changed: /g)).toHaveLength(6);
 });
 

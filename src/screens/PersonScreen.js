@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import DateModal from "../components/library/DateModal";
 import PersonHistory from "../components/people/PersonHistory";
 import RecordNumberModal from "../components/people/RecordNumberModal";
@@ -13,6 +14,7 @@ import usePerson from "../state/people/usePerson";
 import usePersonMenu from "../state/people/usePersonMenu";
 import { personSummary } from "../state/people/wording";
 import useDialogs from "../state/useDialogs";
+import { space } from "../theme";
 import { messageFor } from "../utils/errors";
 import { nextVisitLabel } from "../visits/plan";
 
@@ -61,8 +63,12 @@ export default function PersonScreen({ navigation, route }) {
   const hasRecords = contents.photoCount > 0 || records.history.length > 0;
   const footer = (
     <ActionRow>
-      {hasRecords && <Button tone="neutral" label="Progress report" onPress={opens("ProgressReport")} />}
-      {!clientId && <RepeatButton label={nextVisitLabel(visits[0])} personId={personId} visits={visits} />}
+      {hasRecords && (
+        <Button tone="neutral" label="Progress report" onPress={opens("ProgressReport")} style={styles.snug} />
+      )}
+      {!clientId && (
+        <RepeatButton label={nextVisitLabel(visits[0])} personId={personId} visits={visits} style={styles.snug} />
+      )}
     </ActionRow>
   );
   const Editor = EDITORS[edited];
@@ -79,3 +85,7 @@ export default function PersonScreen({ navigation, route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  snug: { paddingHorizontal: space.xs },
+});
