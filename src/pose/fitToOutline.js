@@ -10,6 +10,8 @@ const STEP = 0.015;
 const FURTHEST_EDGE = 0.45;
 // The buttocks, and a hand in front of the thigh, are in the outline too, so the hip goes only part of the way.
 const HIP_SHARE = 0.5;
+// The model tells the near hip from the far one poorly, so the near one also goes this far toward their middle.
+const NEAR_HIP_SHARE = 0.4;
 // The calf and the hamstrings lie behind the knee, so the joint is ahead of the leg's middle.
 const KNEE_AHEAD = 0.019;
 // Where the leg is read, as shares of the way from the knee to the hip, and to the ankle.
@@ -19,7 +21,7 @@ const SHOULDER_RAYS_DEG = [33, 43, 53];
 // A larger correction comes from a bag, a skirt or hair, and not from the body.
 const PLAUSIBLE = [0.06, 0.12];
 // What the model leaves out of a knee's bend as a share of what it shows, up to this many torsos.
-const KNEE_PULL = { share: 0.25, most: 0.04 };
+const KNEE_PULL = { upright: 0.1, lying: 0.25, most: 0.04 };
 const SIDES = { left: -1, right: 1 };
 
 /** 1 up to `full`, 0 from `none` on. */
@@ -64,7 +66,8 @@ function legMoves(body, { across, lying, toMiddle, widthOf }) {
   if (!(weight > 0)) return [];
 
   const hipShift = HIP_SHARE * trusted(toMiddle(hip), weight);
-  const ahead = KNEE_AHEAD * Math.sign(along(across, body.mid_heel, body.mid_foot_index));
+  const facing = Math.sign(along(across, body.mid_heel, body.mid_foot_index));
+  const toFarHip = (-facing * weight * NEAR_HIP_SHARE * widthOf("hip")) / 2;
   // A move of the knee moves each row by its `share`; least squares gives the move that centres them all.
   const rowsToward = (end, endShift) =>
     LEG_ROWS.map((way) => ({
@@ -73,25 +76,25 @@ function legMoves(body, { across, lying, toMiddle, widthOf }) {
     }));
   const rows = [...rowsToward(hip, hipShift), ...rowsToward(ankle, 0)];
   const toCentre = sum(rows.map(({ share, off }) => share * off)) / sum(rows, ({ share }) => share * share);
-  const kneeShift = rows.some(({ off }) => Number.isNaN(off)) ? 0 : trusted(toCentre + ahead, weight);
+  const kneeShift = rows.some(({ off }) => Number.isNaN(off)) ? 0 : trusted(toCentre + facing * KNEE_AHEAD, weight);
   return Object.keys(SIDES).flatMap((side) => [
-    [`${side}_hip`, across, hipShift],
+    [`${side}_hip`, across, hipShift + toFarHip],
     [`${side}_knee`, across, kneeShift],
   ]);
 }
 
-/** Lying, a leg shares its outline with the other and with the couch, so a nearly straight knee just loses the pull. */
-function lyingKneeMoves(body, { torso, lying, widthOf }) {
+/** A nearly straight knee loses what is left of the pull. Lying, the outline has taken none of it away. */
+function kneeMoves(body, { torso, lying, widthOf }) {
   return Object.keys(SIDES).map((side) => {
     const [hip, knee, ankle] = ["hip", "knee", "ankle"].map((part) => body[`${side}_${part}`]);
     const aside = rotated(directionTo(hip, ankle), 90);
-    const weight = Math.min(
+    const liesInProfile = Math.min(
       lying * fade(Math.abs(aside.x), [0.35, 0.6]),
       fade(Math.abs(widthOf("shoulder")), [0.35, 0.5]),
-      fade(180 - vertexAngle(hip, knee, ankle), [20, 60]),
     );
-    const pull = clamp((KNEE_PULL.share * along(aside, hip, knee)) / torso, -KNEE_PULL.most, KNEE_PULL.most);
-    return [`${side}_knee`, aside, trusted(pull, weight)];
+    const share = KNEE_PULL.lying * liesInProfile + KNEE_PULL.upright * (1 - lying);
+    const pull = clamp((share * along(aside, hip, knee)) / torso, -KNEE_PULL.most, KNEE_PULL.most);
+    return [`${side}_knee`, aside, trusted(pull, fade(180 - vertexAngle(hip, knee, ankle), [20, 60]))];
   });
 }
 
@@ -115,12 +118,11 @@ function shoulderMoves(body, { up, toEdge, widthOf }) {
 
 /** Landmarks in pixels, moved to agree with the outline. `coverAt(point)` is 1 on the body and 0 beside it. */
 export default function fitToOutline(landmarks, coverAt) {
-  const body = landmarksByName(landmarks);
-  const ruler = createRuler(body, coverAt);
-  const moves = [legMoves, lyingKneeMoves, shoulderMoves].flatMap((movesOf) => movesOf(body, ruler));
-  const places = {};
-  for (const [name, way, torsos] of moves) {
-    if (torsos) places[name] = moved(places[name] ?? body[name], way, torsos * ruler.torso);
-  }
-  return landmarks.map((point) => ({ ...point, ...places[point.landmark] }));
+  return [legMoves, kneeMoves, shoulderMoves].reduce((points, movesOf) => {
+    const body = landmarksByName(points);
+    const ruler = createRuler(body, coverAt);
+    const moves = movesOf(body, ruler).filter(([, , torsos]) => torsos);
+    const places = new Map(moves.map(([name, way, torsos]) => [name, moved(body[name], way, torsos * ruler.torso)]));
+    return points.map((point) => ({ ...point, ...places.get(point.landmark) }));
+  }, landmarks);
 }

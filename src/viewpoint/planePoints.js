@@ -4,9 +4,10 @@ import { bodyPointsOf } from "../measure/named/catalog";
 import { VIEWS } from "../measure/named/views";
 import { castOntoBody, levelled } from "./camera";
 
-// A model sees the shoulder partly as a place on the trunk, so its point slides less than the joint does.
-const DETECTED_DEPTH = { shoulder: 0.65 };
-// In statures. It marks hips and ankles outside the joints' centres, by which every knee would seem to point inward.
+// In statures. A model sees the shoulder partly as a place on the trunk, and a face in profile as flat, so its points
+// slide as if they lay this much nearer the midline.
+const DETECTED_DEEPER = { shoulder: 0.037, ear: 0.032, eye_outer: 0.032 };
+// It marks hips and ankles outside the joints' centres, by which every knee would seem to point inward.
 const DETECTED_TOO_WIDE = { hip: 0.003, ankle: 0.003 };
 // A raised arm turns about a point further out and lower than the model's shoulder. In profile it is read against the
 // line down the chest's side, which passes behind the hip.
@@ -17,7 +18,7 @@ function depthOf({ source }, { part, side }, { name, view }) {
   const toward = { [view]: 1, [VIEWS[view].opposite]: -1 }[side] ?? 0;
   // An arm swings in the plane of its shoulder, and the model sees the trunk under a raised arm as flat.
   const holder = PARTS[part].limb === "arm" || (source === "pose" && name === "shoulder_angle") ? "shoulder" : part;
-  return toward * (PARTS[holder].out ?? 0) * ((source === "pose" && DETECTED_DEPTH[holder]) || 1);
+  return toward * ((PARTS[holder].out ?? 0) - ((source === "pose" && DETECTED_DEEPER[holder]) || 0));
 }
 
 /** The joint that a detected point stands for, among all of its measurement's `places`. */
