@@ -43,3 +43,13 @@ export async function addPerson(app) {
   }
   return person;
 }
+
+/** Two photos of a bent elbow, which may be a test of it or only folded arms. */
+export async function addUnclearPhotos(app, personId) {
+  const { landmarks } = drawFigure({ ...SIZE, view: "left", pose: { elbowFlexion: 90 } });
+  for (const { day } of VISITS) {
+    const photo = await addPhoto(app, { personId, capturedAt: new Date(`${day}T15:00`).toISOString() });
+    const { measurements } = analyzePosture(landmarks, photo);
+    await app.storage.measurements.save(measurements.map((measurement) => ({ ...measurement, mediaId: photo.id })));
+  }
+}

@@ -31,9 +31,10 @@ export default async function change({ page, taps, stop, dialog, button }) {
     { date: "2025-03-03", views: ["front"], uncorrected: true },
     { date: "2025-04-07", views: ["front"] },
   ];
-  const personId = await addPerson(page, { name: "Sam", visits });
+  const photos = ["2025-05-05", "2025-05-12"].map((date) => ({ date, view: "left", pose: { elbowFlexion: 90 } }));
+  const personId = await addPerson(page, { name: "Sam", visits, photos });
   await taps("Sam");
-  await stop("Person, older method", "Analyze again");
+  await stop("Person, older method and unclear tests", "Analyze again");
   await taps("Back", "Back");
   await page.evaluate((id) => window.stanceline.storage.people.remove(id, { keepRecords: false }), personId);
 }

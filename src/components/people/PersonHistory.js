@@ -24,6 +24,7 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import ProgressCard from "./ProgressCard";
 import Thumbnail from "./Thumbnail";
+import UnsortedCard from "./UnsortedCard";
 import VisitCard from "./VisitCard";
 
 const TABS = [
@@ -135,7 +136,7 @@ function VideoCard({ video }) {
 }
 
 /** A person's summary, over the charts of its lines, their visits or their videos. */
-export default function PersonHistory({ person, history, undated, visits, videos }) {
+export default function PersonHistory({ person, history, measured, undated, visits, videos }) {
   const navigation = useNavigation();
   const { clientId } = useApp();
   const decimals = useSettings((settings) => settings.decimals);
@@ -159,6 +160,7 @@ export default function PersonHistory({ person, history, undated, visits, videos
       <Summary history={history} person={person} onSince={setSince} />
       {!clientId && (
         <>
+          <UnsortedCard measured={measured} />
           <AnalyzeAgainCard history={history} />
           <Waiting person={person} undated={undated} visits={visits} />
           {person.note ? <Note person={person} /> : null}

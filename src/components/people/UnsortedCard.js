@@ -71,8 +71,7 @@ function Question({ unsorted: [first, ...rest] }) {
 /** Asks, a photo at a time, which test a person's unclear photos show. Draws nothing where there is none. */
 export default function UnsortedCard({ measured }) {
   const unsorted = useMemo(() => unsortedPhotos(measured), [measured]);
-  const { clientId } = useApp();
-  return unsorted.length > 0 && !clientId ? <Question key={unsorted[0].photo.id} unsorted={unsorted} /> : null;
+  return unsorted.length > 0 ? <Question key={unsorted[0].photo.id} unsorted={unsorted} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { addPerson, NAME } from "../records";
+import { addPerson, addUnclearPhotos, NAME } from "../records";
 
 export async function person({ app, press, see }) {
   await addPerson(app);
@@ -40,4 +40,12 @@ export async function refine({ app, open, press, see }) {
   for (const later of [/shoulder on the later/, /ear on the later/])
     await press("Move left", later, "Move left", "Next");
   await see("Save");
+}
+
+export async function unclearTests({ app, open, press, see }) {
+  const { id: personId } = await app.storage.people.add({ name: NAME });
+  await addUnclearPhotos(app, personId);
+  await open("Person", { personId });
+  await see("Left elbow flexion");
+  await press("Another test", "Cancel");
 }
