@@ -44,6 +44,7 @@ function anglesOf(body, side, view) {
     armBack: forward(elbow, shoulder),
     forearmDown: forward(elbow, wrist) - 90,
     gazeDown: lean(at("ear"), at("eye_outer")) - NAMED.neck_flexion.zero,
+    armAlone: [at("ear"), hip, knee].every((point) => point === NOWHERE),
     thighInShins: distance(hip, knee) / distance(knee, ankle),
     armInForearms: distance(shoulder, elbow) / distance(elbow, wrist),
   };
@@ -68,8 +69,7 @@ function lyingTests({ thigh, leg, knee }) {
 /** Undefined where the arms and the head are at rest. */
 function upperBodyTests({ arm, armBack, elbow, armInForearms, forearmDown, gazeDown }) {
   if (armInForearms < 0.55) return [forearmDown > 0 ? "shoulder_internal_rotation" : "shoulder_external_rotation"];
-  if (armBack > 30 && armBack < 120) return [];
-  if (arm > 48 && !(elbow > 50)) return ["shoulder_flexion"];
+  if (arm > 48 && !(elbow > 50)) return armBack > 0 && armBack < 120 ? [] : ["shoulder_flexion"];
   return Math.abs(gazeDown) > 30 ? [gazeDown > 0 ? "neck_flexion" : "neck_extension"] : undefined;
 }
 
@@ -82,20 +82,21 @@ function sittingTests(angles) {
 }
 
 function standingTests(angles) {
-  const { trunk, thigh, shinForward, stride, knee, arm, elbow } = angles;
+  const { trunk, thigh, shinForward, stride, knee, arm, armBack, elbow } = angles;
   if (trunk > 35) return knee > 35 ? [] : ["forward_bend"];
   if (knee > BENT && thigh < 25 && shinForward > 55) return ["knee_flexion"];
   if (knee > STRAIGHT || thigh > 40) return stride > 12 && shinForward > 12 ? ["ankle_lunge"] : [];
   const moved = upperBodyTests(angles);
   if (moved) return moved;
+  if (armBack > 20) return elbow > STRAIGHT || armBack < 30 ? [STANDING_POSTURE] : [];
   // Arms are often folded or held forward, to leave the hips in sight.
   if (elbow > BENT) return elbow > 115 ? ["elbow_flexion"] : ["elbow_flexion", STANDING_POSTURE];
   return arm > 22 ? ["elbow_extension", "shoulder_flexion", STANDING_POSTURE] : [STANDING_POSTURE];
 }
 
 function leglessTests(angles) {
-  const { trunk, elbow } = angles;
-  if (Number.isNaN(trunk) && elbow >= 0) return endsFor(elbow, "elbow_extension", "elbow_flexion");
+  const { trunk, elbow, armAlone } = angles;
+  if (armAlone && elbow >= 0) return endsFor(elbow, "elbow_extension", "elbow_flexion");
   return trunk > 35 ? undefined : upperBodyTests(angles);
 }
 
@@ -115,20 +116,24 @@ function workingSide(body, view) {
 function guessInProfile(body, view) {
   const angles = workingSide(body, view);
   const position = squats(angles) && angles.leg < 45 ? "other" : positionOf(angles);
-  return { position, trials: (TESTS_IN[position] ?? leglessTests)(angles)?.map((test) => trialOf(test, angles.side)) };
+  const trials = (TESTS_IN[position] ?? leglessTests)(angles)?.map((test) => trialOf(test, angles.side));
+  return { position: trials?.length === 0 && angles.knee > STRAIGHT ? "other" : position, trials };
 }
 
 function guessFaceOn(body, view) {
   const sides = Object.keys(SIDES).map((side) => anglesOf(body, side, view));
-  const position = positionOf(greatest(sides, ({ thighInShins }) => thighInShins) ?? sides[0]);
+  const straighter = greatest(sides, ({ thighInShins }) => thighInShins) ?? sides[0];
+  const halfDown = straighter.thighInShins >= 0.55 && straighter.thighInShins < 0.76;
+  const position = halfDown ? "other" : positionOf(straighter);
   const across = (part) => vector(body[`right_${part}`] ?? NOWHERE, body[`left_${part}`] ?? NOWHERE);
   const neck = VIEWS[view].mirror * wrapTilt(turnBetween(across("shoulder"), across("ear")));
-  const raised = sides.filter(({ arm, elbow }) => arm > 35 && !(elbow > 50));
+  const isOutward = ({ side, arm, armBack }) => arm > 150 || armBack > 0 === (side === "left");
+  const raised = sides.filter((one) => one.arm > 35 && !(one.elbow > 50) && isOutward(one));
   function trials() {
-    if (position === "lying" || max(sides, ({ trunk }) => trunk) > 35) return [];
+    if (halfDown || position === "lying" || max(sides, ({ trunk }) => trunk) > 35) return [];
     if (raised.length > 0) return [trialOf("shoulder_abduction", raised.length === 1 ? raised[0].side : null)];
     if (Math.abs(neck) > 15 && view === "front") return [trialOf("neck_side_flexion", neck > 0 ? "right" : "left")];
-    return position === "sitting" ? [] : [trialOf(STANDING_POSTURE)];
+    return (position ?? "standing") === "standing" ? [trialOf(STANDING_POSTURE)] : [];
   }
   return { position, trials: trials() };
 }

@@ -97,8 +97,21 @@ test.each(["left", "right"])("standing, sitting and a squat are told apart from 
     return [guessTrial(figure.landmarks, figure), stored].map(trialKey);
   };
   expect(guessed({ pose: { forwardHead: 25, kneeFlexion: 8 } })).toEqual(["standing_posture", "standing_posture"]);
+  const handsOnHips = { shoulderFlexion: -35, elbowFlexion: 80 };
+  expect(guessed({ pose: handsOnHips })).toEqual(["standing_posture", "standing_posture"]);
   expect(guessed(trialScene({ test: "seated_desk", view }))).toEqual(["seated_desk", "seated_desk"]);
-  for (const depth of [70, 100, 130]) expect(guessed({ pose: squatPose(depth) })).toEqual(["other", "other"]);
+  for (const depth of [40, 70, 100, 130]) expect(guessed({ pose: squatPose(depth) })).toEqual(["other", "other"]);
+});
+
+test("from the front, thighs that point at the camera are no standing posture", () => {
+  const figure = drawFigure({ view: "front" });
+  const { left_hip: hip, left_knee: knee } = figure.points;
+  const sunkBy = (thighs) =>
+    figure.landmarks.map((point) =>
+      point.y < knee.y - 0.01 ? { ...point, y: point.y + thighs * (knee.y - hip.y) } : point,
+    );
+  const guessed = [0.1, 0.35, 0.8].map((thighs) => trialKey(guessTrial(sunkBy(thighs), figure)));
+  expect(guessed).toEqual(["standing_posture", "other", "sitting"]);
 });
 
 test("points that fit two tests leave it open, unless the photo is a visit's or the user has said", () => {
@@ -111,6 +124,12 @@ test("points that fit two tests leave it open, unless the photo is a visit's or 
   expect(choicesOf(trialOn(figure, neck))).toEqual(["standing_posture", "seated_desk"]);
   expect(trialOn({ ...figure, visitId: "first" }, neck).test).toBe("standing_posture");
   expect(trialOn({ ...figure, ...trialOf("seated_desk") }, neck).test).toBe("seated_desk");
+});
+
+test("a bent elbow is no test of it on someone whose hip is hidden by a chair", () => {
+  const figure = drawFigure(trialScene({ test: "seated_desk", view: "right" }));
+  const hipless = figure.landmarks.filter(({ landmark }) => !landmark.endsWith("hip"));
+  expect(choicesOf(guessTrial(hipless, figure, "right"))).toEqual(["standing_posture", "seated_desk"]);
 });
 
 test("a visit from before there were tests stays standing posture with the arms folded or held forward", () => {
