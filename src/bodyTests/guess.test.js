@@ -9,6 +9,9 @@ import { readingsOf } from "../measure/readings";
 import { namingsOf, testsFor, trialKey, trialOf, viewsOfTrial } from "./catalog";
 import { guessTrial, trialOn } from "./guess";
 
+// The figure's eye lies so much higher than a usual one.
+const HIGH_EYE = 7;
+
 // For each test: the least and most that a person may reach, and the figure's angles for a result.
 const REACHES = {
   knee_flexion: [50, 145, heelSlide],
@@ -22,8 +25,8 @@ const REACHES = {
   shoulder_internal_rotation: [5, 80, (inward) => ({ shoulderRotation: -inward })],
   elbow_flexion: [50, 150, (elbowFlexion) => ({ elbowFlexion })],
   elbow_extension: [-15, 28, (elbowFlexion) => ({ elbowFlexion })],
-  neck_flexion: [35, 65, (neckFlexion) => ({ neckFlexion })],
-  neck_extension: [35, 75, (back) => ({ neckFlexion: -back })],
+  neck_flexion: [35, 65, (down) => ({ neckFlexion: HIGH_EYE + down })],
+  neck_extension: [35, 75, (back) => ({ neckFlexion: HIGH_EYE - back })],
   neck_side_flexion: [18, 50, (neckSideFlexion) => ({ neckSideFlexion })],
   forward_bend: [40, 130, (trunkLean) => ({ trunkLean, hipFlexion: trunkLean + 8 })],
 };

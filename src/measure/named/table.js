@@ -42,8 +42,8 @@ const REACH = { ...JOINT, kind: "twoLines", testOnly: true };
 const reaching = (positive, negative) => ({ positive, negative, zero: positive, unclear: positive, ...GROWS });
 const sideTitles = (title) => ({ left: `Left ${title}`, right: `Right ${title}` });
 
-// With a level gaze, the eye's outer corner lies this far above the ear's opening.
-const EYE_LINE_DEG = 12;
+// With a level gaze, the line from the ear to the eye's outer corner rises this far from square to the trunk.
+const EYE_LINE_DEG = 6;
 
 export const NAMED = {
   head_tilt: {
