@@ -70,7 +70,7 @@ function lyingTests({ thigh, leg, knee }) {
 function upperBodyTests({ arm, armBack, elbow, armInForearms, forearmDown, gazeDown }) {
   if (armInForearms < 0.55) return [forearmDown > 0 ? "shoulder_internal_rotation" : "shoulder_external_rotation"];
   if (arm > 48 && !(elbow > 50)) return armBack > 0 && armBack < 120 ? [] : ["shoulder_flexion"];
-  return Math.abs(gazeDown) > 30 ? [gazeDown > 0 ? "neck_flexion" : "neck_extension"] : undefined;
+  return Math.abs(gazeDown) > 24 ? [gazeDown > 0 ? "neck_flexion" : "neck_extension"] : undefined;
 }
 
 function sittingTests(angles) {

@@ -6,6 +6,8 @@ import { oppositeOf } from "../body/landmarks";
 import { analyzePosture } from "../measure/named/proposals";
 import { VIEWS } from "../measure/named/views";
 import { readingsOf } from "../measure/readings";
+import analyzeView from "../visits/analyzeView";
+import { problemsOf } from "../visits/doubts";
 import { namingsOf, testsFor, trialKey, trialOf, viewsOfTrial } from "./catalog";
 import { guessTrial, trialOn } from "./guess";
 
@@ -91,6 +93,33 @@ test("a raised leg that is taken for the far one is doubted, and measured once t
   expect(trialKey(guessTrial(mistaken, figure, "right"))).toBe("straight_leg_raise.left");
   const [measurement] = analyzePosture(mistaken, figure, { view: "right", trial }).measurements;
   expect(Math.abs(readingsOf(measurement, figure)[0].value - 60)).toBeLessThan(2);
+});
+
+test("a visit doubts hip flexion that has not begun, or that is the other leg's", () => {
+  const asked = trialOf("hip_flexion", "left");
+  const shown = [
+    posed(trialOf("knee_extension", "left"), "left", 0),
+    posed(trialOf("hip_flexion", "right"), "left", 110),
+  ].map((figure) => {
+    const current = { photo: { ...figure, ...asked, view: "left" }, measurements: [] };
+    return analyzeView({ outcome: "found", landmarks: figure.landmarks }, current).analysis.doubts[0]?.shows;
+  });
+  expect(shown).toEqual(["knee_extension.left:left", "hip_flexion.right:left"]);
+});
+
+test("a visit asks for one unsure point of a test, and says so when there are more", () => {
+  const trial = trialOf("hip_flexion", "left");
+  const photo = { ...posed(trial, "left", 110), ...trial, view: "left" };
+  function analyzed(unsure) {
+    const landmarks = photo.landmarks.map((point) => ({ ...point, confidence: unsure.test(point.landmark) ? 0.2 : 1 }));
+    const { analysis, measurements } = analyzeView({ outcome: "found", landmarks }, { photo, measurements: [] });
+    return { photo: { ...photo, analysis }, measurements };
+  }
+  const codesOf = (current) => problemsOf(current).map(({ code }) => code);
+  const [one, two] = [/knee/, /knee|hip/].map(analyzed);
+  expect([codesOf(one), one.photo.analysis.incomplete]).toMatchObject([[], [{ askIndex: 2 }]]);
+  expect(codesOf(two)).toEqual(["unsure"]);
+  expect(codesOf({ ...two, measurements: byHand(photo, "left", "hip_angle") })).toEqual([]);
 });
 
 test.each(["left", "right"])("standing, sitting and a squat are told apart from the %s", (view) => {

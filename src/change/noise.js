@@ -19,6 +19,10 @@ const WANDER = {
   shoulder_angle: { offPlane: 0.006, detected: 0.0145 },
   shoulder_abduction: { offPlane: 0.008, detected: 0.0185 },
   elbow_angle: { offPlane: 0.006, detected: 0.0135 },
+  hip_angle: { offPlane: 0.012, detected: 0.028 },
+  shin_lean: { offPlane: 0.008, detected: 0.025 },
+  neck_flexion: { offPlane: 0.003, detected: 0.014 },
+  neck_extension: { offPlane: 0.003, detected: 0.014 },
   neck_side_flexion: { offPlane: 0.002, detected: 0.007 },
   head_tilt: { offPlane: 0.001, detected: 0.004 },
   shoulder_level: { offPlane: 0.003, detected: 0.016 },
@@ -37,8 +41,8 @@ const PLAIN_WANDER = { ...USUAL_WANDER, offPlane: 0.025 };
 // A detected point wanders half as far again at this doubt (1 is as likely sure as not), or on a torso this short.
 const UNCLEAR = { doubt: 0.55, torsoPx: 70 };
 
-// So many times further on someone whose legs lie against each other and a couch.
-const LYING = 1.35;
+// So many times further on someone who rests against a couch or a chair.
+const RESTING = { lying: 1.35, sitting: 1.35 };
 
 const ROLL_DEG = { sensor: 0.4, line: 0.8, unknown: 3 };
 // For a camera that the photo does not record, and for a turn that is not corrected for.
@@ -47,7 +51,7 @@ const ASSUMED = { pitchDeg: 12, stature: 1.4, turnSdDeg: 5.5 };
 function slackPx(point, photo, { torsoPx, offPlane, detected }) {
   if (point.source !== "pose") return Math.hypot(offPlane * torsoPx, handSlackPx(point, photo));
   const doubt = Math.sqrt(1 / Math.max(point.confidence ?? 1, 0.05) - 1);
-  const unclear = Math.hypot(photo.position === "lying" ? LYING : 1, doubt / UNCLEAR.doubt, UNCLEAR.torsoPx / torsoPx);
+  const unclear = Math.hypot(RESTING[photo.position] ?? 1, doubt / UNCLEAR.doubt, UNCLEAR.torsoPx / torsoPx);
   return torsoPx * Math.hypot(offPlane, detected * unclear);
 }
 

@@ -35,5 +35,6 @@ export const ANALYSIS = {
   doubts: { ...listOf(DOUBT, "What is still to be answered"), required: true },
   accepted: { type: "list", of: code, means: "The doubts that the user chose to live with" },
   given: { type: "list", of: { type: "text", max: 200 }, means: "What detection measured, so that a deletion lasts" },
+  tooUnsure: { type: "boolean", means: "Someone was found, but too unsurely for any measurement of the test" },
   incomplete: listOf(INCOMPLETE, "Measurements that lack one point"),
 };

@@ -57,7 +57,16 @@ function flawsOf(place, { landmarks, view, measurements }, photo) {
 function withPose({ outcome, landmarks, rough }, { photo, measurements }, { others, earlier }) {
   const seen = viewOf(landmarks, photo);
   const { view, doubt } = photo.analysis?.viewConfirmed ? photo : judgeView(placeOf(photo), seen, others);
-  const analysis = { ...photo.analysis, outcome, cause: null, seen, viewpoint: null, hiddenBy: null, incomplete: [] };
+  const analysis = {
+    ...photo.analysis,
+    outcome,
+    cause: null,
+    seen,
+    viewpoint: null,
+    hiddenBy: null,
+    tooUnsure: false,
+    incomplete: [],
+  };
   if (doubt?.code === "otherView") return { view, analysis: { ...analysis, doubts: [doubt] }, measurements };
 
   const place = placeOf({ ...photo, view });
@@ -83,6 +92,7 @@ function withPose({ outcome, landmarks, rough }, { photo, measurements }, { othe
       ...analysis,
       viewpoint: posture.viewpoint,
       hiddenBy: posture.hiddenBy,
+      tooUnsure: posture.measurements.length + posture.incomplete.length === 0,
       doubts,
       incomplete,
       given: detected.measurements.map(keyOf),

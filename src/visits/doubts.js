@@ -20,8 +20,8 @@ export const isViewInDoubt = (photo) => doubtsOf(photo).some((doubt) => isAboutV
 
 /** A photo's doubts, gravest first, with why detection gave nothing for as long as nothing is measured on it. */
 export function problemsOf({ photo, measurements }) {
-  const { outcome, cause, accepted } = photo.analysis ?? {};
-  const code = { nobody: "nobody", timedOut: "failed", failed: "failed" }[outcome];
+  const { outcome, cause, tooUnsure, accepted } = photo.analysis ?? {};
+  const code = { nobody: "nobody", timedOut: "failed", failed: "failed", found: tooUnsure && "unsure" }[outcome];
   const lacksPose = code && measurements.length === 0 && !accepted?.includes(code);
   return lacksPose ? [{ code, cause }, ...doubtsOf(photo)] : doubtsOf(photo);
 }
@@ -29,6 +29,7 @@ export function problemsOf({ photo, measurements }) {
 const TEXTS = {
   nobody: () => "No pose found — place points manually, or retake the photo.",
   failed: ({ cause }) => `No pose found — place points manually, or try again. ${cause}`,
+  unsure: () => "The joints do not show clearly enough. Place points manually, or retake the photo.",
   rough: () => "Detection ran out of time, so the points are rough.",
   otherView: ({ seen }) => `This seems to be taken ${VIEWS[seen].phrase}.`,
   unsureView: ({ seen }) => `This may be taken ${VIEWS[seen].phrase}, which would swap left and right.`,
@@ -46,6 +47,7 @@ export const doubtText = (doubt) => (TEXTS[doubt.code] ?? adviceFor)(doubt);
 const FINDINGS = {
   nobody: "No pose was found.",
   failed: "It could not be analyzed.",
+  unsure: "The joints do not show clearly enough.",
   turned: "The person is not square to the camera.",
   small: "The person is small in the photo.",
   cutOff: "The person is not whole in the photo.",
@@ -56,7 +58,7 @@ export const doubtFinding = (doubt) => FINDINGS[doubt.code] ?? doubtText(doubt);
 
 /** The gravity of a flaw with which a photo still counts. */
 export const SLIGHT = 1;
-const GRAVITY = { nobody: 4, otherView: 4, failed: 3, unsureView: 2, otherTest: 2 };
+const GRAVITY = { nobody: 4, otherView: 4, failed: 3, unsure: 3, unsureView: 2, otherTest: 2 };
 
 /** How much is wrong with a photo that has these doubts: 0 for nothing. */
 export const gravityOf = (doubts) => Math.max(0, ...doubts.map(({ code }) => GRAVITY[code] ?? SLIGHT));

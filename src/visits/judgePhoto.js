@@ -48,6 +48,7 @@ function rulesOut(guess, { test, testSide, position }) {
   if (TESTS[test].posture) return guess.position !== position;
   if (guess.test === test) return Boolean(guess.testSide && testSide) && guess.testSide !== testSide;
   if (guess.test === STANDING_POSTURE) return position === "lying" || UNLIKE_STANDING.includes(test);
+  if (guess.test === "knee_extension" && position === "lying") return true;
   return Boolean(rangeOfTest(test)) && rangeOfTest(guess.test) === rangeOfTest(test);
 }
 
@@ -55,5 +56,8 @@ function rulesOut(guess, { test, testSide, position }) {
  * A doubt about a photo whose pose gave this `guess` at its trial, or null. A test may be done in a position of its own,
  * so only what rules it out counts: the other limb, the other end of the range, or someone who has not begun.
  */
-export const judgeTest = (place, guess) =>
-  rulesOut(guess, PLACES[place]) ? { code: "otherTest", shows: placeOf({ ...guess, view: PLACES[place].view }) } : null;
+export function judgeTest(place, guess) {
+  const asked = PLACES[place];
+  const likeliest = guess.position ? guess : (guess.choices.find(({ test }) => test === asked.test) ?? guess);
+  return rulesOut(likeliest, asked) ? { code: "otherTest", shows: placeOf({ ...likeliest, view: asked.view }) } : null;
+}

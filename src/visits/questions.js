@@ -48,6 +48,8 @@ export default function questionAbout({ photo, problems }, visit) {
   if (viewDoubt) return { text: doubtText(viewDoubt), answers: viewAnswers(viewDoubt, photo, visit) };
   const testDoubt = problems.find(isAboutTest);
   if (testDoubt) return { text: doubtText(testDoubt), answers: testAnswers(testDoubt, photo, visit) };
-  const mends = { nobody: [RETAKE, PLACE], failed: [TRY_AGAIN, PLACE], rough: [TRY_AGAIN] }[problems[0].code];
+  const mends = { nobody: [RETAKE, PLACE], unsure: [RETAKE, PLACE], failed: [TRY_AGAIN, PLACE], rough: [TRY_AGAIN] }[
+    problems[0].code
+  ];
   return { text: problems.map(doubtText).join(" "), answers: [...(mends ?? [RETAKE]), accepting(problems)] };
 }
