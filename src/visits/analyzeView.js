@@ -76,7 +76,9 @@ function withPose({ outcome, landmarks, rough }, { photo, measurements }, { othe
     isInRound(place) ? { view, standing: true } : { view, trial: photo },
   );
   const detected = followUp(posture, photo, earlier);
-  const otherTest = !doubt && judgeTest(place, guessTrial(posture.landmarks, photo, view));
+  // The posture's own landmarks already take the test's word for which leg is raised.
+  const unprompted = analyzePosture(landmarks, photo, { view }).landmarks;
+  const otherTest = !doubt && judgeTest(place, guessTrial(unprompted, photo, view));
   const doubts = [
     doubt,
     otherTest,
