@@ -2,12 +2,12 @@
 // change, so this is far narrower than the ± of a value. The camera's place does not drop out, so it is in here.
 import { extent, mean } from "d3-array";
 import { bodyOf, torsoLength } from "../body/landmarks";
-import { wrapTilt } from "../measure/geometry";
+import { toRadians, wrapTilt } from "../measure/geometry";
 import { formOf } from "../measure/kinds";
 import { bodyPointsOf } from "../measure/named/catalog";
 import { signedValuesOf } from "../measure/named/signed";
 import { handSlackPx, spreadOf, torsoPxOf } from "../measure/precision";
-import { focalPxOf } from "../viewpoint/camera";
+import { bearingOf, focalPxOf } from "../viewpoint/camera";
 import { cameraFor, TORSOS_PER_STATURE } from "../viewpoint/viewpointOf";
 
 // Every figure bounds 95% of errors, which is this many standard deviations.
@@ -44,6 +44,10 @@ const UNCLEAR = { doubt: 0.55, torsoPx: 70 };
 // So many times further on someone who rests against a couch or a chair.
 const RESTING = { lying: 1.35, sitting: 1.35 };
 
+// Seen at a slant, a joint that moves toward the camera seems to move aside, as a bent knee passes for a varus one.
+// Between two stances a joint moves by this many torsos. `offPlane` allows for a slant up to this many degrees.
+const SLANT = { torsos: 0.1, usualDeg: 10 };
+
 const ROLL_DEG = { sensor: 0.4, line: 0.8, unknown: 3 };
 // For a camera that the photo does not record, and for a turn that is not corrected for.
 const ASSUMED = { pitchDeg: 12, stature: 1.4, turnSdDeg: 5.5 };
@@ -53,6 +57,12 @@ function slackPx(point, photo, { torsoPx, offPlane, detected }) {
   const doubt = Math.sqrt(1 / Math.max(point.confidence ?? 1, 0.05) - 1);
   const unclear = Math.hypot(RESTING[photo.position] ?? 1, doubt / UNCLEAR.doubt, UNCLEAR.torsoPx / torsoPx);
   return torsoPx * Math.hypot(offPlane, detected * unclear);
+}
+
+/** In torsos. A level line does not turn when its ends move aside. */
+function slantSlack({ viewpoint, reference }, photo) {
+  if (!viewpoint || reference === "horizontal") return 0;
+  return SLANT.torsos * Math.tan(toRadians(Math.max(0, Math.abs(bearingOf(photo, viewpoint)) - SLANT.usualDeg)));
 }
 
 function torsoPxUnder(measurement, photo) {
@@ -93,7 +103,8 @@ export function noiseOf(measurement, photo) {
   const { name, points } = measurement;
   const torsoPx = torsoPxUnder(measurement, photo);
   const wander = { torsoPx, ...(name ? (WANDER[name] ?? USUAL_WANDER) : PLAIN_WANDER) };
-  const slacks = points.map((point) => slackPx(point, photo, wander));
+  const slantPx = torsoPx * slantSlack(measurement, photo);
+  const slacks = points.map((point) => Math.hypot(slackPx(point, photo, wander), slantPx));
   const fromViewpoint = name ? viewpointNoiseOf(measurement, photo, torsoPx) : [];
   const fromRoll = formOf(measurement).needsReference ? ROLL_DEG[photo.levelSource ?? "unknown"] : 0;
   return spreadOf(measurement, photo, slacks).map((spread, index) =>

@@ -28,6 +28,19 @@ test("a finger narrows it once zoomed in, and a sticker narrows it further", () 
   expect(headNoise({ point: { source: "manual", zoom: 0.3 } })).toBeGreaterThan(finger);
 });
 
+test("at a slant, the ± of knee alignment holds what 12° of knee flexion would add", () => {
+  const noiseAt = (turnDeg) => {
+    const turned = stickBody("front", {}, { turnDeg });
+    const { measurements } = analyzePosture(turned.landmarks, turned.photo);
+    return noiseOf(
+      measurements.find(({ name }) => name === "knee_alignment"),
+      turned.photo,
+    )[0];
+  };
+  expect(noiseAt(5)).toBeLessThan(3);
+  expect(Math.SQRT2 * noiseAt(28)).toBeGreaterThan(12 * Math.tan((28 * Math.PI) / 180));
+});
+
 test("two views that agree narrow the ±, and two that do not widen it and say so", () => {
   const apart = (gap) => combineViews([10, 10 + gap].map((value) => ({ value, noise: 4 })));
   expect(apart(2)).toEqual({ value: 11, noise: expect.closeTo(4 / Math.SQRT2), disagree: false });
