@@ -1,4 +1,5 @@
 import { NAMED } from "../measure/named/table";
+import { parseNumber } from "../utils/parseNumber";
 import { rangeOfTest, straightens } from "./ranges";
 import { RANGES, TESTS } from "./table";
 
@@ -18,10 +19,7 @@ export function sidesOfZero(test) {
 }
 
 /** The number in "112", "112,5" or "112.5°", or NaN. */
-export function parseDegrees(text) {
-  const digits = text.trim().replace(",", ".").replace(/\s*°$/, "");
-  return /^(\d+\.?\d*|\.\d+)$/.test(digits) ? Number(digits) : NaN;
-}
+export const parseDegrees = (text) => parseNumber(text.replace(/°\s*$/, ""));
 
 /** Why a reading cannot be saved, as `{ field, message }`, or null. */
 export function typedProblem({ test, testSide, degrees }) {

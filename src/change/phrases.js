@@ -3,6 +3,7 @@ import { formatPlusMinus, formatSigned, formatValue } from "../measure/format";
 import { isTyped, methodGapOf, shareByHand } from "../measure/method";
 import { signWordsOf } from "../measure/named/signed";
 import { shownReading } from "../measure/readings";
+import { shiftChangeOf, withShift, withShiftPlusMinus } from "../measure/shifts";
 import { hasChanged } from "./changeBetween";
 
 // Photos can show a change, but never that there was none, so nothing here may read as "stable".
@@ -55,10 +56,14 @@ export function signWordsFor(value) {
   return words?.positive === words?.negative ? undefined : words;
 }
 
-/** "14.0° further back", "up 40°" */
-export function moveText({ later, difference }, decimals) {
+const sizeOf = (change, decimals) =>
+  withShift(formatValue(Math.abs(change.difference), decimals, change.later.unit), shiftChangeOf(change));
+
+/** "14.0° (3.5 cm) further back", "up 40°" */
+export function moveText(change, decimals) {
+  const { later, difference } = change;
   const words = wordsOf(later);
-  const size = formatValue(Math.abs(difference), decimals, later.unit);
+  const size = sizeOf(change, decimals);
   return words ? `${size} ${difference > 0 ? words.rise : words.fall}` : `${difference > 0 ? "up" : "down"} ${size}`;
 }
 
@@ -100,13 +105,16 @@ export function shownChange(change, decimals) {
   const { verdict, difference } = change;
   const [earlier, later] = [change.earlier, change.later].map((value) => shownCounted(value, decimals));
   const alike = verdict !== "otherMethod";
-  const plusMinusText = alike ? formatPlusMinus(change.plusMinus, decimals, later.unit) : null;
+  const shift = shiftChangeOf(change);
+  const plusMinusText = alike
+    ? withShiftPlusMinus(formatPlusMinus(change.plusMinus, decimals, later.unit), shift)
+    : null;
   const move = hasChanged(change) ? moveText(change, decimals) : null;
   const detail = !alike
     ? METHOD_GAPS[methodGapOf(earlier.method, later.method)]
     : move
       ? `${move} (${plusMinusText})`
-      : `${formatValue(Math.abs(difference), decimals, later.unit)} apart, within ${plusMinusText}`;
+      : `${sizeOf(change, decimals)} apart, within ${plusMinusText}`;
   const ends = endsOf(earlier, later, Boolean(move));
   return {
     ...change,

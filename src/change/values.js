@@ -8,6 +8,7 @@ import { identityOf, isDetectable } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
 import { planeOf, VIEWS } from "../measure/named/views";
 import { readingsOf } from "../measure/readings";
+import { combinedArm } from "../measure/shifts";
 import { isViewInDoubt } from "../visits/doubts";
 import { combineViews } from "./noise";
 
@@ -107,6 +108,7 @@ function combined(views) {
     title: titleInTrial({ ...lead, ...trial }),
     isResult: isResult({ ...lead, ...trial }),
     plane: planeOf(lead),
+    arm: combinedArm(readings),
     // Much of a value's own error is the same from either side, so a second view does not narrow it.
     plusMinus: Math.max(
       mean(readings, ({ plusMinus }) => plusMinus),

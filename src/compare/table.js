@@ -1,5 +1,6 @@
 import { format } from "date-fns/format";
 import { VIEWS } from "../measure/named/views";
+import { shiftText } from "../measure/shifts";
 import { formatTaken } from "../utils/dates";
 import { statedViewOf } from "./bodyPlace";
 
@@ -21,9 +22,14 @@ export function headingsOf(items) {
   return [...headings, { text: "Difference", note: "right − left" }];
 }
 
-/** The three cells of a row from `differencesOf`. An angle's direction is said once. */
+/** The three cells of a row from `differencesOf`. An angle's direction and shift are said once. */
 export function cellsOf({ left, right, difference, hasTruer }) {
-  const noteOf = ({ direction, label }) => (hasTruer || direction === label ? null : direction);
+  const noteOf = ({ direction, label, shift, sense }) =>
+    hasTruer || direction === label
+      ? null
+      : shift
+        ? `${direction} ${shiftText(shift, sense === "unclear")}`
+        : direction;
   const valueCell = (reading) => (reading ? { text: reading.valueText, note: noteOf(reading) } : ABSENT);
   return [valueCell(left), valueCell(right), difference ? { text: difference } : ABSENT];
 }

@@ -2,6 +2,14 @@ import { wrapTilt } from "./geometry";
 
 export const DEGREES = { id: "deg", suffix: "°", leastRange: 6 };
 
+// Their space does not break, so that a number keeps its unit on its line.
+export const LENGTH_UNITS = {
+  cm: { id: "cm", suffix: "\u00A0cm", leastRange: 3, title: "Centimetres", cm: 1 },
+  in: { id: "in", suffix: "\u00A0in", leastRange: 1.2, title: "Inches", cm: 2.54 },
+};
+
+export const isLength = ({ unit }) => unit.id in LENGTH_UNITS;
+
 /** Rounds halves away from zero, so that mirrored values stay mirrored. Never −0. */
 export function roundAngle(value, decimals) {
   const scale = 10 ** decimals;

@@ -9,6 +9,7 @@ import { signedValuesOf, signWordsOf } from "./named/signed";
 import { NAMED } from "./named/table";
 import { ownTitle } from "./own";
 import { plusMinusOf } from "./precision";
+import { armOf, shiftOf, withShift, withShiftPlusMinus } from "./shifts";
 
 export function titleOf({ kind, reference, name, ownName, side }) {
   if (name) return namedTitle({ name, side });
@@ -24,6 +25,7 @@ export function titleOf({ kind, reference, name, ownName, side }) {
  * - `geometric`: the plain value in the picture; `levelled`: a plain tilt from the true level, or null. One with
  *   a name of either sort is followed over time, so its `value` is the levelled one
  * - `plusMinus`: its own ±; `noise`: its share of the ± of a change; `method`: see ./method.js
+ * - `arm`: what turns a tilt into a length, where it has one (./shifts.js)
  */
 export function readingsOf(measurement, photo) {
   const { kind, name = null, ownName = null, side = null, view = null } = measurement;
@@ -35,6 +37,7 @@ export function readingsOf(measurement, photo) {
   const values = name ? signedValuesOf(measurement, photo) : (ownName && levelled) || geometric;
   const [plusMinus, noise, methods] = [plusMinusOf, noiseOf, methodsOf].map((of) => of(measurement, photo));
   const wraps = form.periodOf?.(context) === 180 && context.row?.from === undefined;
+  const arm = armOf(measurement, photo);
   return spansOf(measurement).map((span, index) => ({
     kind,
     name,
@@ -47,6 +50,7 @@ export function readingsOf(measurement, photo) {
     value: values[index],
     unit: form.unit,
     wraps,
+    arm,
     geometric: geometric[index],
     levelled: levelled && !ownName ? levelled[index] : null,
     plusMinus: plusMinus[index],
@@ -70,14 +74,15 @@ function plainTexts(reading, decimals) {
   };
 }
 
-function namedTexts(reading, decimals) {
+function namedTexts(reading, decimals, shift) {
   const { name, index, value, plusMinus, unit, wraps } = reading;
   const shown = shownValue(value, decimals, wraps);
   // Inside its own ± a value may lie on either side, so it keeps its sign and is given no direction.
   const unclear = shown !== 0 && Math.abs(value) <= plusMinus && !isTyped(reading);
   const sense = unclear ? "unclear" : shown === 0 ? "zero" : shown > 0 ? "positive" : "negative";
   const direction = signWordsOf(name, index)[sense];
-  const sizeText = unclear ? formatSigned(shown, decimals, unit) : formatValue(Math.abs(shown), decimals, unit);
+  const angleText = unclear ? formatSigned(shown, decimals, unit) : formatValue(Math.abs(shown), decimals, unit);
+  const sizeText = withShift(angleText, shift, unclear || shown === 0);
   return {
     label: NAMED[name].parts?.[index].label ?? namedTitle(reading),
     sense,
@@ -92,13 +97,17 @@ function namedTexts(reading, decimals) {
 /**
  * A reading with its words: `text` ("Knee varus 8.0°"), which for a named one is its `direction` and `sizeText`;
  * the `sense` that picked those words from the table; `valueText` ("-8.0°"), `levelledText`, `plusMinusText`, and the
- * `label` that tells it from its measurement's others.
+ * `label` that tells it from its measurement's others. All but `valueText` also give its `shift`, if it has one.
  */
-export const shownReading = (reading, decimals) => ({
-  ...reading,
-  ...(reading.name ? namedTexts : plainTexts)(reading, decimals),
-  plusMinusText: formatPlusMinus(reading.plusMinus, decimals, reading.unit),
-});
+export function shownReading(reading, decimals) {
+  const shift = shiftOf(reading);
+  return {
+    ...reading,
+    ...(reading.name ? namedTexts : plainTexts)(reading, decimals, shift),
+    shift,
+    plusMinusText: withShiftPlusMinus(formatPlusMinus(reading.plusMinus, decimals, reading.unit), shift),
+  };
+}
 
 export const shownReadings = (measurement, photo, decimals) =>
   readingsOf(measurement, photo).map((reading) => shownReading(reading, decimals));

@@ -4,10 +4,12 @@ import { TYPED_DEGREES } from "../bodyTests/typed";
 import { KINDS, REFERENCES } from "../measure/kinds";
 import { SIDES, VIEWS } from "../measure/named/views";
 import { OWN_NAME_LENGTH } from "../measure/own";
+import { HEIGHT_CM, KNOWN_LENGTH_CM } from "../measure/typedLength";
 import { ROUND } from "../visits/places";
 import { ANALYSIS, place } from "./analysis";
 import { fieldsMarked } from "./fields";
 import { POINT, VIEWPOINT } from "./point";
+import { SETTINGS } from "./settings";
 import { TRACK } from "./track";
 
 // fields.js explains the keys. A new field is one line here and one column in storage/schema.js.
@@ -59,6 +61,7 @@ export const PERSON = {
   recordNumber: written(40, " / ", "The number of their record in a clinic's own system"),
   byNumber: { type: "boolean", default: false, editable: true, means: "Shared files leave the name out" },
   consentAt: { type: "time", editable: true, means: "When they agreed to being photographed" },
+  heightCm: { type: "number", ...HEIGHT_CM, editable: true, means: "Their height, which scales their photos" },
   pins: {
     type: "list",
     of: { type: "object", fields: PIN },
@@ -156,6 +159,16 @@ export const MEDIA = {
     with: "levelDeg",
     means: "What gave levelDeg",
   },
+  knownLength: {
+    type: "object",
+    fields: {
+      points: { type: "list", of: { type: "object", fields: POINT }, min: 2, max: 2, required: true },
+      cm: { type: "number", ...KNOWN_LENGTH_CM, required: true },
+    },
+    editable: true,
+    snapshot: true,
+    means: "Two points and how far apart they truly are. It scales the photo in place of a height",
+  },
 
   durationMs: { type: "integer", min: 0, means: "A video's length" },
   turnDeg: {
@@ -195,8 +208,15 @@ export const MEASUREMENT = {
   ...mapValues(MEASURED, (field) => ({ ...field, with: "points" })),
 };
 
-/** What is needed of a photo to read the measurements on it. */
-export const PHOTO_SNAPSHOT = fieldsMarked(MEDIA, "snapshot");
+/** Storage adds these to a photo on reading, with its person's `heightCm`, so that all its lengths follow them. */
+export const PHOTO_SETTINGS = { lengthUnit: SETTINGS.lengthUnit };
+
+/** What is needed of a photo to read the measurements on it. An image from before a setting has null for it. */
+export const PHOTO_SNAPSHOT = {
+  ...fieldsMarked(MEDIA, "snapshot"),
+  ...mapValues(PHOTO_SETTINGS, ({ default: _, ...field }) => field),
+  heightCm: PERSON.heightCm,
+};
 
 /** Serves as both the measurement and its photo wherever src/measure asks for the two. */
 export const SNAPSHOT = { ...MEASURED, ...PHOTO_SNAPSHOT };

@@ -1,3 +1,5 @@
+import { LENGTH_UNITS } from "../measure/format";
+
 const portableSwitch = (initially, means) => ({ type: "boolean", default: initially, portable: true, means });
 
 /** Those that are not `portable` are about one phone. */
@@ -8,6 +10,13 @@ export const SETTINGS = {
   guideSave: portableSwitch(false, "The guide is drawn into the photo"),
   stickers: portableSwitch(false, "A placed point snaps to a sticker beside it"),
   decimals: { type: "integer", oneOf: [0, 1], default: 1, portable: true, means: "Decimal places of an angle" },
+  lengthUnit: {
+    type: "text",
+    oneOf: Object.keys(LENGTH_UNITS),
+    default: "cm",
+    portable: true,
+    means: "How lengths are shown",
+  },
   clinician: { type: "text", max: 200, portable: true, means: "The line that signs a progress report" },
   csvLayout: {
     type: "text",

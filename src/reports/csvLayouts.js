@@ -1,10 +1,11 @@
 import zipObject from "lodash/zipObject";
 import { trialKey } from "../bodyTests/catalog";
 import { verdictTextOf } from "../change/phrases";
-import { shownPlusMinus, shownValue } from "../measure/format";
+import { isLength, shownPlusMinus, shownValue } from "../measure/format";
 import { needsReference } from "../measure/kinds";
 import { HAND, isTyped } from "../measure/method";
 import { readingsOf, shownReading, shownReadings, titleOf } from "../measure/readings";
+import { SHIFT_DECIMALS, shiftChangeOf, shiftOf, SHIFTS } from "../measure/shifts";
 import { doubtsOf } from "../visits/doubts";
 import { degreesCell, takenCell } from "./csv";
 
@@ -24,7 +25,7 @@ function methodCell(method) {
 function pointRows({ measurement, photo }, decimals) {
   const { id, kind, name, ownName, side, reference, points } = measurement;
   const what = [name ?? ownName ?? kind, side].filter(Boolean).join(".");
-  const readings = readingsOf(measurement, photo);
+  const readings = readingsOf(measurement, photo).filter((reading) => !isLength(reading));
   return points.map(({ x, y }, index) => {
     const reading = readings.find(({ pointIndex }) => pointIndex === index);
     const angle = reading ? [reading.index + 1, shownCell(reading.value, decimals, reading.wraps)] : [null, null];
@@ -53,9 +54,43 @@ const CHANGE_COLUMNS = {
 const cellsOf = (columns, subject, decimals) =>
   Object.values(columns).map((cellOf) => (subject ? cellOf(subject, decimals) : null));
 
+const LENGTH_COLUMNS = [
+  ...["length_name", "length_unit", "length", "length_plus_minus", "scale"],
+  ...["visit_length", "change_length", "change_length_plus_minus"],
+];
+
+/** Those cells for a distance, or for an angle's shift. */
+function lengthCells(reading, { value, sincePrevious } = {}, angleDecimals) {
+  const compared = sincePrevious?.verdict !== "otherMethod" && sincePrevious;
+  const [own, visits, change, decimals] = isLength(reading)
+    ? [reading, value, compared, angleDecimals]
+    : [reading.shift, value && shiftOf(value), compared && shiftChangeOf(compared), SHIFT_DECIMALS];
+  const pair = (one) =>
+    one ? [degreesCell(one.difference ?? one.value, decimals), plusMinusCell(one.plusMinus, decimals)] : [null, null];
+  if (!own && !visits) return LENGTH_COLUMNS.map(() => null);
+  const scale = reading.arm?.scale.key ?? reading.method.scale;
+  return [
+    SHIFTS[reading.name] ?? reading.kind,
+    (own ?? visits).unit.id,
+    ...pair(own),
+    scale,
+    pair(visits)[0],
+    ...pair(change),
+  ];
+}
+
+const ANGLE_HEADER = [
+  ...["record_id", "person", "label", "captured_at", "title", "name", "side", "view"],
+  ...["kind", "reference", "angle_index", "reading"],
+  ...["angle_deg", "plus_minus_deg", "level_correction_deg", "levelled_deg", "geometric_deg"],
+  ...["method", "doubts", "visit_id", ...Object.keys(VISIT_COLUMNS), ...Object.keys(CHANGE_COLUMNS), ...LENGTH_COLUMNS],
+];
+
+const withoutDegrees = (row) => row.map((cell, column) => (ANGLE_HEADER[column].endsWith("_deg") ? null : cell));
+
 function angleRows({ measurement, photo, personName, counted }, decimals) {
   const { id, kind, reference, name, ownName, side, view } = measurement;
-  return shownReadings(measurement, photo, decimals).map((reading, index) => [
+  const rowOf = (reading, index) => [
     ...[id, personName, photo.label, takenCell(photo), titleOf(measurement), name ?? ownName, side, view ?? photo.view],
     ...[kind, reference, index + 1, reading.text],
     shownCell(reading.value, decimals, reading.wraps),
@@ -70,7 +105,11 @@ function angleRows({ measurement, photo, personName, counted }, decimals) {
     photo.visitId,
     ...cellsOf(VISIT_COLUMNS, counted?.[index].value, decimals),
     ...cellsOf(CHANGE_COLUMNS, counted?.[index].sincePrevious, decimals),
-  ]);
+    ...lengthCells(reading, counted?.[index], decimals),
+  ];
+  return shownReadings(measurement, photo, decimals).map((reading, index) =>
+    isLength(reading) ? withoutDegrees(rowOf(reading, index)) : rowOf(reading, index),
+  );
 }
 
 const typedCells = ({ value }, decimals) => ({
@@ -112,12 +151,7 @@ export const CSV_LAYOUTS = {
     typedCellsOf: typedPointCells,
   },
   angles: {
-    header: [
-      ...["record_id", "person", "label", "captured_at", "title", "name", "side", "view"],
-      ...["kind", "reference", "angle_index", "reading"],
-      ...["angle_deg", "plus_minus_deg", "level_correction_deg", "levelled_deg", "geometric_deg"],
-      ...["method", "doubts", "visit_id", ...Object.keys(VISIT_COLUMNS), ...Object.keys(CHANGE_COLUMNS)],
-    ],
+    header: ANGLE_HEADER,
     rowsOf: angleRows,
     typedCellsOf: typedAngleCells,
     needsHistory: true,

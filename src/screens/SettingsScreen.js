@@ -1,4 +1,5 @@
 import HelpButton from "../components/help/HelpButton";
+import { UnitPills } from "../components/lengths/LengthModal";
 import Card from "../components/ui/Card";
 import Page from "../components/ui/Page";
 import Pills from "../components/ui/Pills";
@@ -36,6 +37,9 @@ export default function SettingsScreen({ navigation }) {
         footer={`Angles read like ${formatAngle(92.4, settings.decimals)} on screen and in exports. They are always stored in full.`}
       >
         <Pills label="Decimal places" options={DECIMALS} {...bound("decimals")} />
+      </Card>
+      <Card title="Lengths" footer="They need a scale: a person’s height, or a known length marked on the photo.">
+        <UnitPills {...bound("lengthUnit")} />
       </Card>
       <Card rows>
         <Row

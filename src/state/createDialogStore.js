@@ -91,6 +91,9 @@ export default function createDialogStore() {
         prompt: answerTo("prompt"),
         /** Takes the props of TypedReadingModal. */
         typeReading: answerTo("typed"),
+        askHeight: answerTo("height"),
+        /** Takes the props of LengthModal. */
+        askLength: answerTo("length"),
         toast: (text) => set({ shownToast: { text } }),
       },
     };

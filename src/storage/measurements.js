@@ -6,6 +6,7 @@ import { valuesOf } from "../model/fields";
 import { MEASURED } from "../model/records";
 import { UserError } from "../utils/errors";
 import { recordSearch } from "./search";
+import shownWith from "./shownWith";
 import { among, where } from "./sql";
 import { patchWithVisits } from "./visitRules";
 
@@ -91,7 +92,7 @@ export default function createMeasurements({ database, vault, stamps }) {
         const { clause, params } = where(matching(filter));
         const measurements = await sql.all(`SELECT m.* ${JOINED} ${clause} ${NEWEST_FIRST}`, params);
         const mediaIds = measurements.map(({ mediaId }) => mediaId);
-        const photos = await sql.select("media", [among("id", mediaIds)]);
+        const photos = await shownWith(sql, await sql.select("media", [among("id", mediaIds)]));
         const byId = keyBy(uris ? await Promise.all(photos.map(vault.resolve)) : photos, "id");
         return measurements.map((measurement) => ({ measurement, photo: byId[measurement.mediaId] }));
       }),

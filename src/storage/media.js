@@ -4,6 +4,7 @@ import { MEDIA } from "../model/records";
 import { fileColumns, pendingPath } from "./paths";
 import writePhoto, { writeThumbnail } from "./photoFile/writePhoto";
 import { cleanNew, cleanPatch } from "./records";
+import shownWith from "./shownWith";
 import { requireRoom } from "./space";
 import { among } from "./sql";
 import { joinVisit, patchWithVisits, removeEmptiedVisits } from "./visitRules";
@@ -51,7 +52,11 @@ export default function createMedia({ device, database, vault, stamps }) {
   }
 
   return {
-    get: (id) => database.read(async (sql) => vault.resolve(await sql.find("media", id))),
+    get: (id) =>
+      database.read(async (sql) => {
+        const [record = null] = await shownWith(sql, await sql.select("media", [["id = ?", id ?? null]]));
+        return vault.resolve(record);
+      }),
 
     /**
      * Stores a normalised copy of the picture at `asset.uri`, which is left where it is. With `once`, a photo that the

@@ -10,6 +10,7 @@ import { movedTo } from "../visits/places";
 import { openPlaces } from "../visits/plan";
 import { putMeasurements } from "./measurements";
 import { cleanNew, cleanPatch } from "./records";
+import shownWith from "./shownWith";
 import { among } from "./sql";
 import { keepTypedOf, putTyped } from "./typed";
 import { patchVisit, patchWithVisits, photosIn } from "./visitRules";
@@ -30,7 +31,7 @@ export default function createVisits({ database, vault, stamps }) {
     database.read(async (sql) => {
       const visits = await sql.select("visits", conditions, `ORDER BY startedAt DESC, id LIMIT ${Number(limit)}`);
       const ids = visits.map(({ id }) => id);
-      const media = await sql.select("media", [among("visitId", ids)], "ORDER BY createdAt");
+      const media = await shownWith(sql, await sql.select("media", [among("visitId", ids)], "ORDER BY createdAt"));
       const photos = group(await Promise.all(media.map(vault.resolve)), ({ visitId }) => visitId);
       const typed = group(
         await sql.select("typed", [among("visitId", ids)], "ORDER BY createdAt"),

@@ -12,6 +12,7 @@ import { shownValue } from "../../../src/measure/format";
 import { levelFromRoll } from "../../../src/measure/level";
 import { isFarLimb, namedMeasurement, namingsFor } from "../../../src/measure/named/catalog";
 import { landmarkNamesOf } from "../../../src/measure/named/proposals";
+import { shiftChangeOf, shiftOf, SHIFTS } from "../../../src/measure/shifts";
 import analyzePhoto from "../../../src/state/visits/analyzePhoto";
 import { readReview } from "../../../src/state/visits/readVisit";
 import { placeOf } from "../../../src/visits/places";
@@ -55,14 +56,18 @@ async function placeStickers(storage, photo, pixels = {}) {
 
 async function shownValues(storage, visitId) {
   const { measured } = await readReview(storage, visitId);
-  const rows = visitChanges(measured, visitId, DECIMALS).map(({ value, sincePrevious }) => [
-    value.isResult ? value.test : [value.name, value.side, value.index].filter(Boolean).join("."),
-    {
-      value: shownValue(value.value, DECIMALS, value.wraps),
-      // A first visit has nothing to differ from, so it gives what a like visit would have to.
-      changePlusMinus: shownValue((sincePrevious ?? changeBetween(value, value, DECIMALS)).plusMinus, 2),
-    },
-  ]);
+  const cellsOf = ({ value, wraps }, { plusMinus }) => ({
+    value: shownValue(value, DECIMALS, wraps),
+    changePlusMinus: shownValue(plusMinus, 2),
+  });
+  const rows = visitChanges(measured, visitId, DECIMALS).flatMap(({ value, sincePrevious }) => {
+    // A first visit has nothing to differ from, so it gives what a like visit would have to.
+    const withItself = changeBetween(value, value, DECIMALS);
+    const change = sincePrevious ?? withItself;
+    const key = value.isResult ? value.test : [value.name, value.side, value.index].filter(Boolean).join(".");
+    const shift = shiftOf(value) && cellsOf(shiftOf(value), shiftChangeOf(change) ?? shiftChangeOf(withItself));
+    return [[key, cellsOf(value, change)], ...(shift ? [[SHIFTS[value.name], shift]] : [])];
+  });
   return Object.fromEntries(rows);
 }
 
@@ -75,7 +80,7 @@ async function readPerson(person, shots, { folder, detector, points }) {
   const { device, storage } = await createTestStorage();
   const fileAt = new Map();
   const pose = { detectPose: async (uri) => detector(await device.files.read(uri), fileAt.get(uri)) };
-  const { id: personId } = await storage.people.add({ name: String(person) });
+  const { id: personId } = await storage.people.add({ name: String(person), heightCm: shots[0].heightCm });
   const visits = groups(
     sort(shots, ({ visit }) => visit),
     ({ visit }) => visit,

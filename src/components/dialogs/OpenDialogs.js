@@ -1,5 +1,6 @@
 import { useStore } from "zustand";
 import { useApp } from "../../state/AppContext";
+import LengthModal, { HeightModal } from "../lengths/LengthModal";
 import TypedReadingModal from "../typed/TypedReadingModal";
 import BusyModal from "./BusyModal";
 import OptionsModal from "./OptionsModal";
@@ -10,6 +11,8 @@ const MODALS = {
   question: QuestionModal,
   options: OptionsModal,
   prompt: PromptModal,
+  height: HeightModal,
+  length: LengthModal,
   busy: BusyModal,
   typed: TypedReadingModal,
 };

@@ -3,6 +3,7 @@ import { colors } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import useImport from "../library/useImport";
 import useDialogs from "../useDialogs";
+import useHeightOption from "./useHeightOption";
 import usePersonActions from "./usePersonActions";
 
 /** Gives the function that opens the Person screen's menu. `edit(field)` opens the dialog for that field. */
@@ -11,6 +12,7 @@ export default function usePersonMenu(person, contents, edit) {
   const dialogs = useDialogs();
   const actions = usePersonActions();
   const { importMedia } = useImport();
+  const height = useHeightOption(person);
 
   return async function openMenu() {
     const fields = { personId: person.id };
@@ -25,6 +27,7 @@ export default function usePersonMenu(person, contents, edit) {
         { icon: "keypad", title: "Type a goniometer reading", value: () => dialogs.typeReading({ reading: fields }) },
         { icon: "grid", title: "Show in Library", value: () => navigation.popTo("Library", fields) },
         ...actions.textOptions(person),
+        height,
         { icon: "id-card", title: "Record number", subtitle: person.recordNumber, value: () => edit("recordNumber") },
         {
           icon: "shield-checkmark",
