@@ -73,6 +73,13 @@ export function shiftText({ value, difference = value, unit }, signed) {
     : formatValue(Math.abs(difference), SHIFT_DECIMALS, unit);
 }
 
+/** "3.2 cm ±1.3 cm", for a reading that has a shift. Like its angle, it keeps its sign inside its own ±. */
+export function shiftFigures(reading) {
+  const shift = shiftOf(reading);
+  const signed = Math.abs(reading.value) <= reading.plusMinus;
+  return shift && `${shiftText(shift, signed)} ${formatPlusMinus(shift.plusMinus, SHIFT_DECIMALS, shift.unit)}`;
+}
+
 /** "12.0° (3.2 cm)" */
 export const withShift = (text, shift, signed) => (shift ? `${text} (${shiftText(shift, signed)})` : text);
 

@@ -1,6 +1,7 @@
 import { max, mode, sort, sum } from "d3-array";
 import chunk from "lodash/chunk";
 import { shownChange, shownCounted } from "../../change/phrases";
+import { shiftFigures, shiftOf } from "../../measure/shifts";
 import { clamp } from "../../utils/clamp";
 import counted from "../../utils/counted";
 import { formatDate } from "../../utils/dates";
@@ -24,6 +25,7 @@ export const TABLE_STYLES = `
 .values td { height: var(--row); white-space: nowrap }
 .values b { font-weight: 600 }
 .values small { display: block; margin-top: 2px; font-size: 9px; color: var(--muted) }
+.values small.crowded { font-size: 8px }
 .values small:empty { display: none }
 .values td:first-child { padding-left: 20px }
 .values .section { width: 168px; color: var(--ink) }
@@ -47,21 +49,28 @@ function titleCell(title) {
 
 const dateOf = (change) => change && formatDate(change.earlier.at);
 
+// A shift has no room beside its angle here, and stands under it.
+const shownAngle = (value, decimals) => shownCounted({ ...value, arm: null }, decimals);
+const under = (...parts) => html`<small>${parts.filter(Boolean).join(" · ")}</small>`;
+
 function comparedCells({ value, change }, since, decimals) {
-  const { text, plusMinusText } = shownCounted(value, decimals);
+  const { text, plusMinusText } = shownAngle(value, decimals);
   const shown = change && shownChange(change, decimals);
   return html`<td class="muted">
-      ${shown?.earlier.text ?? "–"}<small>${dateOf(change) !== since && dateOf(change)}</small>
+      ${change ? shownAngle(change.earlier, decimals).text : "–"}${under(change && shiftFigures(change.earlier), dateOf(change) !== since && dateOf(change))}
     </td>
-    <td><b>${text}</b><small>${plusMinusText}${value.disagree && ", the two views disagree"}</small></td>
     <td>
-      ${shown && html`<span class="${shown.verdict}">${shown.verdictText}</span><small>${shown.detail}</small>`}
+      <b>${text}</b
+      >${value.disagree ? under(`${plusMinusText}, the two views disagree`) : under(plusMinusText, shiftFigures(value))}
+    </td>
+    <td>
+      ${shown && html`<span class="${shown.verdict}">${shown.verdictText}</span><small class="${shiftOf(value) && "crowded"}">${shown.detail}</small>`}
     </td>`;
 }
 
 function aloneCells({ value }, decimals) {
-  const { text, plusMinusText } = shownCounted(value, decimals);
-  return html`<td><b>${text}</b>${value.disagree && " *"}</td>
+  const { text, plusMinusText } = shownAngle(value, decimals);
+  return html`<td><b>${text}</b>${value.disagree && " *"}${under(shiftFigures(value))}</td>
     <td class="number muted">${plusMinusText}</td>`;
 }
 
@@ -108,7 +117,11 @@ export default function valueTables(sections, decimals) {
   }
   const compared = allRows.some(({ change }) => change);
   const { least, easy, most } =
-    ROWS[compared || allRows.some(({ title }) => title.length > SHORT_TITLE) ? "twoLines" : "oneLine"];
+    ROWS[
+      compared || allRows.some(({ title, value }) => title.length > SHORT_TITLE || shiftOf(value))
+        ? "twoLines"
+        : "oneLine"
+    ];
   // Without the earlier values, two tables fit side by side.
   const columns = compared || sections.length === 1 ? 1 : 2;
   const linesOf = (some) => sum(chunk(some, columns), (band) => max(band, ({ rows }) => rows.length));
