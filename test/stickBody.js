@@ -6,8 +6,8 @@ const YAW_DEG = { front: 0, right: 90, back: 180, left: -90 };
 const SIZE = { width: 1080, height: 1440 };
 const tan = (degrees) => sin(degrees) / cos(degrees);
 
-/** In statures: to the body's left, up and forward. */
-function jointsOf({ headDeg = 0, trunkDeg = 0, shoulderDeg = 0 }) {
+/** In statures: to the body's left, up and forward. An `outlined` one also has its crown and the soles that show. */
+function jointsOf({ headDeg = 0, trunkDeg = 0, shoulderDeg = 0, outlined }, view) {
   const chest = 0.3125 * tan(trunkDeg);
   const ears = chest + 0.115 * tan(headDeg);
   const sideOf = (side, out) => [
@@ -19,14 +19,16 @@ function jointsOf({ headDeg = 0, trunkDeg = 0, shoulderDeg = 0 }) {
     [`${side}_heel`, [0.06 * out, 0.015, -0.025]],
     [`${side}_foot_index`, [0.07 * out, 0.015, 0.1]],
   ];
-  return [["nose", [0, 0.925, ears + 0.075]], ...sideOf("left", 1), ...sideOf("right", -1)];
+  const sole = (out) => [0.082 * out, 0, { front: 0.104, back: -0.01 }[view] ?? 0];
+  const ends = outlined ? Object.entries({ crown: [0, 1, ears], left_sole: sole(1), right_sole: sole(-1) }) : [];
+  return [["nose", [0, 0.925, ears + 0.075]], ...sideOf("left", 1), ...sideOf("right", -1), ...ends];
 }
 
 /** The `landmarks` and `photo` of a body that is turned `turnDeg` to its own right. Lengths are in metres. */
 export default function stickBody(view, posture = {}, held = {}) {
   const { turnDeg = 0, distance = 2.4, lift = 1.2, aside = 0, pitchDeg = -7, rollDeg = 0, fovDeg = 67 } = held;
   const focalPx = SIZE.height / 2 / tan(fovDeg / 2);
-  const landmarks = jointsOf(posture).map(([landmark, place]) => {
+  const landmarks = jointsOf(posture, view).map(([landmark, place]) => {
     const [left, up, forward] = place.map((statures) => statures * STATURE_M);
     const [nearer, right] = rotate([forward, left], YAW_DEG[view] - turnDeg);
     const [depth, above] = rotate([distance - nearer, up - lift], -pitchDeg);

@@ -211,10 +211,10 @@ export const MEASUREMENT = {
 /** Storage adds these to a photo on reading, with its person's `heightCm`, so that all its lengths follow them. */
 export const PHOTO_SETTINGS = { lengthUnit: SETTINGS.lengthUnit };
 
-/** What is needed of a photo to read the measurements on it. An image from before a setting has null for it. */
+/** What is needed of a photo to read the measurements on it. */
 export const PHOTO_SNAPSHOT = {
   ...fieldsMarked(MEDIA, "snapshot"),
-  ...mapValues(PHOTO_SETTINGS, ({ default: _, ...field }) => field),
+  ...PHOTO_SETTINGS,
   heightCm: PERSON.heightCm,
 };
 

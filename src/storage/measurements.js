@@ -74,7 +74,8 @@ export default function createMeasurements({ database, vault, stamps }) {
         if (viewed || trial) {
           await patchWithVisits(sql, stamps, [await sql.require("media", mediaId)], { ...viewed, ...trial });
         }
-        revised = { photo: await sql.require("media", mediaId), measurements };
+        const [photo] = await shownWith(sql, [await sql.require("media", mediaId)]);
+        revised = { photo, measurements };
         return removed;
       }
       await (remove.length > 0 ? vault.remove(write) : database.write(write));

@@ -1,0 +1,114 @@
+import fc from "fast-check";
+import { between } from "../../test/measurements";
+import stickBody from "../../test/stickBody";
+import { landmarksByName } from "../body/landmarks";
+import { changeBetween } from "../change/changeBetween";
+import { shownChange } from "../change/phrases";
+import { viewpointOf } from "../viewpoint/viewpointOf";
+import { namedMeasurement } from "./named/catalog";
+import { landmarkNamesOf } from "./named/proposals";
+import { readingsOf, shownReading } from "./readings";
+import { shiftChangeOf, shiftOf } from "./shifts";
+import { cmOf, fieldsFor, HEIGHT_CM, heightText, lengthProblem, textsOf } from "./typedLength";
+
+const TALL_CM = 170;
+const tan = (degrees) => Math.tan((degrees * Math.PI) / 180);
+const plain = (text) => text.replaceAll("\u00A0", " ");
+
+const handHeld = fc.record({
+  turnDeg: between(-8, 8),
+  distance: between(2.2, 3.2),
+  lift: between(1, 1.4),
+  aside: between(-0.3, 0.3),
+  pitchDeg: between(-12, -4),
+  rollDeg: between(-3, 3),
+});
+
+/** A stick body of a known height, with stickers `on` any of its joints. */
+function shotOf(view, posture, held, fields) {
+  const { landmarks, photo } = stickBody(view, { ...posture, outlined: true }, held);
+  const on = (names) =>
+    names
+      .map((name) => landmarksByName(landmarks)[name])
+      .map(({ x, y }) => ({ x, y, source: "manual", sticker: true }));
+  return { on, viewpoint: viewpointOf(landmarks, photo, view), photo: { ...photo, heightCm: TALL_CM, ...fields } };
+}
+
+function read(name, view, ...rest) {
+  const { on, viewpoint, photo } = shotOf(view, ...rest);
+  const points = on(landmarkNamesOf({ name, view }));
+  return readingsOf({ ...namedMeasurement({ name, view }), points, viewpoint }, photo)[0];
+}
+
+const head = (headDeg, held, fields) => read("head_position", "right", { headDeg }, held, fields);
+
+describe("a shift", () => {
+  test.each([
+    ["head_position", "right", { headDeg: 15 }, 0.115 * tan(15)],
+    ["head_position", "left", { headDeg: -8 }, 0.115 * tan(-8)],
+    ["trunk_lean", "left", { trunkDeg: 5 }, 0.3125 * tan(5)],
+    ["shoulder_level", "front", { shoulderDeg: 3 }, 0.21 * tan(3)],
+    ["shoulder_level", "back", { shoulderDeg: 3 }, 0.21 * tan(3)],
+  ])("of %s from the %s is true within its ±, wherever the phone is held", (name, view, posture, statures) => {
+    fc.assert(
+      fc.property(handHeld, (held) => {
+        const { value, noise } = shiftOf(read(name, view, posture, held));
+        expect(Math.abs(value - statures * TALL_CM)).toBeLessThan(Math.min(noise, 1));
+      }),
+    );
+  });
+
+  test("stands beside its angle, in the chosen unit", () => {
+    expect(plain(shownReading(head(15), 0).text)).toMatch(/^Head forward 1[456]° \(5\.\d cm\)$/);
+    const [cm, inches] = ["cm", "in"].map((lengthUnit) => shiftOf(head(15, {}, { lengthUnit })));
+    expect(inches).toMatchObject({ value: expect.closeTo(cm.value / 2.54), unit: { id: "in" } });
+  });
+
+  test("is absent without a height, and where the test moves the top of the body", () => {
+    expect(shownReading(head(15, {}, { heightCm: null }), 0).text).toMatch(/°$/);
+    expect(shiftOf(head(15, {}, { test: "neck_flexion" }))).toBeNull();
+  });
+
+  test("never contradicts its angle's verdict", () => {
+    fc.assert(
+      fc.property(between(-10, 30), between(-10, 30), handHeld, handHeld, fc.nat(1), (a, b, then, now, decimals) => {
+        const change = changeBetween(head(a, then), head(b, now), decimals);
+        const shift = shiftChangeOf(change);
+        if (change.verdict === "tooSmall") expect(Math.abs(shift.difference)).toBeLessThanOrEqual(shift.plusMinus);
+        else if (shift) expect(shift.difference * Math.sign(change.difference)).toBeGreaterThan(shift.plusMinus);
+        else expect(Math.abs(change.difference)).toBeLessThan(1.3 * change.plusMinus);
+      }),
+    );
+  });
+
+  test("has its own ± in a change, and no change between two scales", () => {
+    const detailOf = (later) => plain(shownChange(changeBetween(head(25), later, 0), 0).detail);
+    expect(detailOf(head(5))).toMatch(/^20° \(7\.\d cm\) further back \(±\d°, ±\d\.\d cm\)$/);
+    expect(detailOf(head(5, {}, { heightCm: 190 }))).toMatch(/^20° further back \(±\d°\)$/);
+  });
+});
+
+describe("a typed length", () => {
+  const feet = fieldsFor("in", true);
+
+  test("is read from feet and inches, or with a decimal comma", () => {
+    expect(cmOf(["5", "9"], feet)).toBe(175.26);
+    expect(cmOf(["6", ""], feet)).toBe(182.88);
+    expect(cmOf([" 172,5"], fieldsFor("cm", true))).toBe(172.5);
+    expect(heightText(182.8, "in")).toBe("6 ft 0 in");
+  });
+
+  test("comes back as it was typed", () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 2, max: 7 }), fc.nat(119), (whole, tenths) => {
+        const texts = [whole, tenths / 10].map(String);
+        expect(textsOf(cmOf(texts, feet), feet)).toEqual(texts);
+      }),
+    );
+  });
+
+  test.each(["", "tall", "-170", "1.75", "1750"])("of “%s” cm is no height", (text) => {
+    const fields = fieldsFor("cm", true);
+    expect(lengthProblem(cmOf([text], fields), HEIGHT_CM, fields)).toEqual(expect.any(String));
+  });
+});
