@@ -31,7 +31,7 @@ export function scaleOf(photo, viewpoint) {
   const { knownLength, heightCm } = photo;
   if (knownLength) {
     const cast = castOntoPlane(photo, viewpoint);
-    const [from, to] = knownLength.points;
+    const { from, to } = knownLength;
     const size = distance(toPixels(from, photo), toPixels(to, photo)) / Math.max(photo.width, photo.height);
     const share = Math.hypot(KNOWN_LENGTH_OFF_PLANE, TAPS_SLACK / size);
     if (size > 0)

@@ -162,7 +162,8 @@ export const MEDIA = {
   knownLength: {
     type: "object",
     fields: {
-      points: { type: "list", of: { type: "object", fields: POINT }, min: 2, max: 2, required: true },
+      from: { type: "object", fields: POINT, required: true },
+      to: { type: "object", fields: POINT, required: true },
       cm: { type: "number", ...KNOWN_LENGTH_CM, required: true },
     },
     editable: true,
