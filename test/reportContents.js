@@ -7,8 +7,10 @@ import { placedOnFigure } from "./figureMeasurements";
 export function everyNamedOn(view, pose) {
   const figure = drawFigure({ view, pose });
   const landmarks = figure.landmarks.map((landmark) => ({ ...landmark, confidence: 1 }));
-  return namingsFor(view).map((naming) =>
-    isDetectable(naming.name, view) ? proposeMeasurement(naming, landmarks, figure) : placedOnFigure(naming, figure),
+  return namingsFor(view).map(
+    (naming) =>
+      (isDetectable(naming.name, view) && proposeMeasurement(naming, landmarks, figure)) ||
+      placedOnFigure(naming, figure),
   );
 }
 

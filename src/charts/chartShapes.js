@@ -10,6 +10,7 @@ import { LETTER_WIDTH, valueAxis, xAxis } from "./axes";
 export const PLOT_INSETS = { left: 44, right: 12, top: 8, bottom: 22 };
 
 const FONT_SIZE = 12;
+const DOT_RADIUS = 4;
 const WORDS_HEIGHT = 21;
 
 const path = (d, paint) => ({
@@ -38,8 +39,10 @@ const SYMBOLS = {
 
 const strokeOf = ({ color, dashed }) => ({ stroke: color, strokeWidth: 2, ...(dashed && { strokeDasharray: "2 5" }) });
 
-function dotsMark({ color, dashed, symbol = "circle" }, places, radius = 4) {
-  const paint = dashed ? { fill: WHITE, stroke: color, strokeWidth: 1.5 } : { fill: color, stroke: WHITE };
+function dotsMark({ color, dashed, symbol = "circle" }, places, radius = DOT_RADIUS) {
+  // Where dots are crowded, white rims would hide the line.
+  const rim = radius < DOT_RADIUS ? color : WHITE;
+  const paint = dashed ? { fill: WHITE, stroke: color, strokeWidth: 1.5 } : { fill: color, stroke: rim };
   return path(places.map((place) => SYMBOLS[symbol](place, radius)).join(""), paint);
 }
 
@@ -119,7 +122,7 @@ export function chartShapes({ series, width, height, axis = "date", domain, sign
     .defined(hasValue)
     .digits(1);
   const dots = series.map((one) => (axis === "date" ? one.points.filter(hasValue).map(placeOf) : []));
-  const dotRadius = (count) => clamp((plot.right - plot.left) / count / 2.5, 2, 4);
+  const dotRadius = (count) => clamp((plot.right - plot.left) / count / 2.5, 1, DOT_RADIUS);
 
   const marks = [
     ...axisMarks({ x, y, plot, width, words }),

@@ -35,9 +35,9 @@ export const FINDINGS_STYLES = `
 /** A `summaryOf`: its headline, with any `remark` beside it, over its lines. */
 export function summaryBlock(summary, width, remark) {
   if (!summary) return NOTHING;
-  const lines = summary.lines.map(({ sentence, verdictText, figures, dates, sideGap, pin, value }) => {
+  const lines = summary.lines.map(({ sentence, verdict, verdictText, figures, dates, sideGap, pin, value }) => {
     const details = [
-      `${verdictText}: ${figures}`,
+      `${verdictText}${verdict ? ":" : ","} ${figures}`,
       ...[!summary.isDated && dates, sideGap, hasGoal(pin) && `Goal: ${goalText(pin, value)}`].filter(Boolean),
     ];
     return [

@@ -31,9 +31,11 @@ export default function visitReport(contents, { sources, paper, decimals }) {
   const roomAfter = (...blocks) => roomLeft(height, blocks);
 
   const subject = [subjectOf(person), formatDateTime(visit.startedAt)].filter(Boolean).join(" · ");
+  // The table repeats every value, so lines that only fill the summary up are not worth their room.
+  const news = summary && { ...summary, lines: summary.lines.filter(({ isNews, isAsked }) => isNews || isAsked) };
   const top = [
     heading("Visit report", [subject], width),
-    summaryBlock(summary, width, overall && `Since ${formatDate(overall.since)}: ${lowerFirst(overall.headline)}`),
+    summaryBlock(news, width, overall && `Since ${formatDate(overall.since)}: ${lowerFirst(overall.headline)}`),
     cautionsBlock(contents.cautions, { width, height: 100 }),
   ];
   const firstCharts = trendCharts(trends.slice(0, TRENDS.across), { width, height }, keyOf);
