@@ -14,7 +14,8 @@ import { cameraFor, TORSOS_PER_STATURE } from "../viewpoint/viewpointOf";
 const COVERAGE = 1.96;
 
 // How far a point wanders between two photos of one posture, in torsos, as `npm run bench:change` shows it: because it
-// lies a little `offPlane`, however it was placed, and further if it was `detected`.
+// lies a little `offPlane`, however it was placed, and further if it was `detected`. Clothes shift as a joint folds, so
+// a detected value may also be off by a share `ofValue`.
 const WANDER = {
   shoulder_angle: { offPlane: 0.006, detected: 0.0145 },
   shoulder_abduction: { offPlane: 0.008, detected: 0.0185 },
@@ -33,7 +34,7 @@ const WANDER = {
   hip_position: { offPlane: 0.012, detected: 0.022 },
   upper_back_curve: { offPlane: 0.0105, detected: 0.006 },
   lower_back_curve: { offPlane: 0.0105, detected: 0.006 },
-  knee_angle: { offPlane: 0.003, detected: 0.013 },
+  knee_angle: { offPlane: 0.003, detected: 0.013, ofValue: 0.025 },
 };
 const USUAL_WANDER = { offPlane: 0.012, detected: 0.035 };
 // Nothing says how deep in the picture the points of a plain measurement lie.
@@ -42,7 +43,7 @@ const PLAIN_WANDER = { ...USUAL_WANDER, offPlane: 0.025 };
 const UNCLEAR = { doubt: 0.55, torsoPx: 70 };
 
 // So many times further on someone who rests against a couch or a chair.
-const RESTING = { lying: 1.35, sitting: 1.35 };
+const RESTING = { lying: 1.4, sitting: 1.4 };
 
 // Seen at a slant, a joint that moves toward the camera seems to move aside, as a bent knee passes for a varus one.
 // Between two stances a joint moves by this many torsos. `offPlane` allows for a slant up to this many degrees.
@@ -107,8 +108,10 @@ export function noiseOf(measurement, photo) {
   const slacks = points.map((point) => Math.hypot(slackPx(point, photo, wander), slantPx));
   const fromViewpoint = name ? viewpointNoiseOf(measurement, photo, torsoPx) : [];
   const fromRoll = formOf(measurement).needsReference ? ROLL_DEG[photo.levelSource ?? "unknown"] : 0;
+  const isDetected = points.some(({ source }) => source === "pose");
+  const fromSize = wander.ofValue && isDetected ? wander.ofValue * signedValuesOf(measurement, photo)[0] : 0;
   return spreadOf(measurement, photo, slacks).map((spread, index) =>
-    Math.hypot(spread, fromRoll, fromViewpoint[index] ?? 0),
+    Math.hypot(spread, fromRoll, fromSize, fromViewpoint[index] ?? 0),
   );
 }
 
