@@ -4,7 +4,7 @@ import { detectedPoints, isSure, oppositeOf, partOf } from "../../body/landmarks
 import { jointsOf } from "../../body/parts";
 import { namingsOf } from "../../bodyTests/catalog";
 import { raisesOtherLeg } from "../../bodyTests/guess";
-import { TESTS } from "../../bodyTests/table";
+import { STANDING_POSTURE, TESTS } from "../../bodyTests/table";
 import { viewpointOf } from "../../viewpoint/viewpointOf";
 import { bodyPointsOf, namingsFor, isDetectable, isFarLimb, namedMeasurement } from "./catalog";
 import { isSquare, isUpright, viewOf } from "./orientation";
@@ -34,7 +34,7 @@ export const landmarkNamesOf = (naming) =>
   bodyPointsOf(naming).map(({ part, side }) => (side ? `${side}_${part}` : part));
 
 /** Whether a standing visit proposes the measurement. */
-export const isStanding = (name) => Boolean(NAMED[name].standing);
+export const isStanding = (name) => TESTS[STANDING_POSTURE].measures.includes(name);
 
 /** A naming with the model's points, sure or not. Null where it lacks one. */
 function filled(naming, landmarks, photo) {
@@ -77,7 +77,7 @@ export function analyzePosture(found, photo, { view: chosenView, standing = fals
   const upright = isUpright(landmarks, photo) || Boolean(trial?.test && !TESTS[trial.test].posture);
   const viewpoint = viewpointOf(landmarks, photo, view);
   const general = namingsFor(view)
-    .filter(({ name }) => (standing ? isStanding(name) : NAMED[name].standing !== "only"))
+    .filter(({ name }) => (standing ? isStanding(name) : !NAMED[name].standingOnly))
     .filter((naming) => !isFarLimb(naming));
   const namings = (trial?.test ? namingsOf(trial, view) : general).filter(
     ({ name }) => upright || !NAMED[name].reference,

@@ -9,7 +9,7 @@
 //   from             the lowest value, where the range is not centred on zero
 //   hingeLimit       the furthest that a hinge can bend backward; beyond it the limb is flexed and rotated
 //   detectedFrom     the views in which detected points show at least 80% of a true change, where that is not all
-//   standing         a standing visit proposes it; "only" where nothing else does
+//   standingOnly     only standing posture proposes it
 //   testOnly         only a test that has it proposes it (../../bodyTests)
 //   proposedUpTo     larger values are not proposed, as they come from a pose that the measurement is not meant for
 //   words            what stands before a value that is `positive`, `negative`, `zero`, or `unclear` as it lies inside
@@ -52,7 +52,6 @@ export const NAMED = {
     summary: "Ear to ear, from horizontal",
     points: ["right_ear", "left_ear"],
     detectedFrom: ["front"],
-    standing: true,
     words: {
       positive: "Head tilted right",
       negative: "Head tilted left",
@@ -66,7 +65,6 @@ export const NAMED = {
     title: "Shoulder level",
     summary: "Shoulder to shoulder, from horizontal",
     points: ["right_shoulder", "left_shoulder"],
-    standing: true,
     words: {
       positive: "Right shoulder lower",
       negative: "Left shoulder lower",
@@ -96,7 +94,6 @@ export const NAMED = {
     summary: "Mid-hips to mid-shoulders, from vertical",
     views: FRONTAL,
     points: ["mid_hip", "mid_shoulder"],
-    standing: true,
     words: {
       positive: "Trunk leans right",
       negative: "Trunk leans left",
@@ -113,7 +110,6 @@ export const NAMED = {
     views: FRONTAL,
     points: ["hip", "knee", "ankle"],
     proposedUpTo: 45,
-    standing: true,
     words: {
       positive: "Knee valgus",
       negative: "Knee varus",
@@ -128,7 +124,6 @@ export const NAMED = {
     title: "Head position",
     summary: "Shoulder to ear, from vertical",
     points: ["shoulder", "ear"],
-    standing: true,
     words: {
       positive: "Head forward",
       negative: "Head back",
@@ -142,7 +137,6 @@ export const NAMED = {
     title: "Trunk lean",
     summary: "Hip to shoulder, from vertical",
     points: ["hip", "shoulder"],
-    standing: true,
     words: {
       positive: "Trunk leans forward",
       negative: "Trunk leans back",
@@ -156,7 +150,7 @@ export const NAMED = {
     title: "Hip position",
     summary: "Ankle to hip, from vertical",
     points: ["ankle", "hip"],
-    standing: "only",
+    standingOnly: true,
     words: {
       positive: "Hips forward",
       negative: "Hips back",
@@ -169,7 +163,7 @@ export const NAMED = {
     ...BACK_CURVE,
     title: "Upper back curve",
     points: ["neck_base", "upper_back", "lower_back"],
-    standing: "only",
+    standingOnly: true,
     words: {
       positive: "Upper back curve",
       negative: "Upper back curve reversed",
@@ -182,7 +176,7 @@ export const NAMED = {
     ...BACK_CURVE,
     title: "Lower back curve",
     points: ["upper_back", "lower_back", "sacrum"],
-    standing: "only",
+    standingOnly: true,
     positive: CLOCKWISE,
     words: {
       positive: "Lower back curve",
@@ -256,7 +250,6 @@ export const NAMED = {
     points: ["hip", "knee", "ankle"],
     positive: CLOCKWISE,
     hingeLimit: 45,
-    standing: true,
     words: {
       positive: "Knee flexion",
       negative: "Knee hyperextension",
