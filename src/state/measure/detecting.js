@@ -33,7 +33,7 @@ export default function detecting({ get, set, subscribe, create, blank, update, 
     const pose = subjectOf(draft, photo);
     const hiddenBy = pose && hiderOf(current, pose.landmarks);
     if (hiddenBy) return set({ notice: { ...NOTICES.unclear, text: hiddenBackText(hiddenBy) } });
-    const filled = pose && filledFrom(pose, current, photo);
+    const filled = pose && filledFrom(draft, current, photo);
     if (!filled) return set({ notice: NOTICES.unclear });
     const agrees = analysisOf(pose, photo, current.view).detectedView === current.view;
     return commit(replace(draft, filled), { notice: agrees || isAsked(filled) ? null : NOTICES.otherView });

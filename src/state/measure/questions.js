@@ -72,7 +72,7 @@ function legQuestion(state) {
   const { draft, photo } = state;
   const sided = newlyNamed(state).filter(({ side }) => side);
   const pose = sided.length > 0 && subjectOf(draft, photo);
-  const moved = sided.filter((one) => pose && isOnWrongLeg(one, pose, photo)).map(onOtherLeg);
+  const moved = sided.filter((one) => pose && isOnWrongLeg(one, draft, photo)).map(onOtherLeg);
   if (moved.length === 0) return null;
   const words = moved.length === 1 ? LEG[moved[0].side] : LEG.both;
   return {

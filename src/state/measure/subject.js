@@ -57,8 +57,9 @@ export function guessedTrial(draft, photo) {
   return trialFor(draft, photo, pose && analysisOf(pose, photo, draft.view).guess);
 }
 
-/** What the draft's pose proposes for the photo's view and trial. */
-export const offersOf = (draft, photo) => analysisOf(draft.pose, photo, draft.view, guessedTrial(draft, photo));
+/** The draft's pose as the photo's trial reads it, which can also tell one leg from the other. */
+export const offersOf = (draft, photo, view = draft.view) =>
+  analysisOf(draft.pose, photo, view, guessedTrial(draft, photo));
 
 /** The view that named measurements and a place in a visit agree on. A view that neither holds is forgotten. */
 export const heldView = (measurements, photo) =>
@@ -111,10 +112,10 @@ function sideCheckFor(view, draft, photo) {
 export const onOtherLeg = (one) => ({ ...one, side: oppositeOf(one.side) });
 
 /** Whether points placed by hand lie on the other leg than the one that their measurement is named for. */
-export const isOnWrongLeg = (one, pose, photo) =>
+export const isOnWrongLeg = (one, draft, photo) =>
   isComplete(one) &&
   one.points.every(isManual) &&
-  liesOnOtherLeg(one, analysisOf(pose, photo, one.view).landmarks, photo);
+  liesOnOtherLeg(one, offersOf(draft, photo, one.view).landmarks, photo);
 
 /** The user's word on the view, from which every side and sign follows. */
 export function withView(draft, view, photo) {
@@ -125,7 +126,7 @@ export function withView(draft, view, photo) {
   return changeEach(next, (one) => {
     if (!one.name) return hasWrongSides(one) ? { ...one, points: withSidesSwapped(one.points) } : one;
     // Someone who knew the right leg from the left had only the view wrong.
-    return pose && isOnWrongLeg(one, pose, photo) ? onOtherLeg(one) : one;
+    return pose && isOnWrongLeg(one, next, photo) ? onOtherLeg(one) : one;
   });
 }
 
@@ -168,8 +169,8 @@ export function withoutAnalysis(draft, before) {
 }
 
 /** A named measurement with the points that were not placed by hand taken from the pose; null if two are unclear. */
-export function filledFrom(pose, { askIndex, ...measurement }, photo) {
-  const { landmarks } = analysisOf(pose, photo, measurement.view);
+export function filledFrom(draft, { askIndex, ...measurement }, photo) {
+  const { landmarks } = offersOf(draft, photo, measurement.view);
   const detected =
     proposeMeasurement(measurement, landmarks, photo)?.points ??
     detectedPoints(landmarkNamesOf(measurement), landmarks, photo);
