@@ -3,6 +3,7 @@ import Checklist, { NothingToExport } from "../components/export/Checklist";
 import LibraryFilters from "../components/library/LibraryFilters";
 import Button from "../components/ui/Button";
 import Card from "../components/ui/Card";
+import EmptyState from "../components/ui/EmptyState";
 import HintWithAction from "../components/ui/HintWithAction";
 import Page from "../components/ui/Page";
 import Pills from "../components/ui/Pills";
@@ -61,6 +62,7 @@ export default function ExportScreen({ route }) {
   const typing = useKeyboardShown();
   const any = listed?.length > 0;
   const sharedTyped = options.format === "CSV" && options.withTyped ? typed : [];
+  const onlyTyped = !any && !filter.search && typed.length > 0;
   const filtered = Boolean(filter.personId || filter.search);
   const showAll = () => setFilter({ personId: undefined, search: "" });
 
@@ -114,7 +116,8 @@ export default function ExportScreen({ route }) {
           onEndReached={listed.length < total ? choices.listMore : undefined}
         />
       )}
-      {!any && (listed || error) && <NothingToExport error={error} onShowAll={filtered && showAll} />}
+      {onlyTyped && <EmptyState icon="keypad" title="Only goniometer readings" message="They can be shared as CSV." />}
+      {!any && !onlyTyped && (listed || error) && <NothingToExport error={error} onShowAll={filtered && showAll} />}
     </Page>
   );
 }

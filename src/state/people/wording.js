@@ -7,11 +7,12 @@ const countsOf = (pairs) => pairs.filter(([count]) => count > 0).map(([count, no
 const listed = (items) => (items.length > 1 ? `${items.slice(0, -1).join(", ")} and ${items.at(-1)}` : items[0]);
 
 /** "A-1042 · 3 visits · 12 photos · 7 Jan 2027" */
-export function personSummary({ recordNumber, visitCount, photoCount, videoCount, lastRecordAt }) {
+export function personSummary({ recordNumber, visitCount, photoCount, videoCount, typedCount, lastRecordAt }) {
   const counts = countsOf([
     [visitCount, "visit"],
     [photoCount, "photo"],
     [videoCount, "video"],
+    [typedCount, "reading"],
   ]);
   return (
     [recordNumber, ...counts, lastRecordAt && formatDate(lastRecordAt)].filter(Boolean).join(" · ") || "No records yet"
