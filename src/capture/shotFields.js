@@ -1,3 +1,4 @@
+import { sort } from "d3-array";
 import { wrap } from "../measure/geometry";
 import { isLevelled, levelFromRoll, NO_LEVEL } from "../measure/level";
 import { asTurn } from "../video/turn";
@@ -29,4 +30,15 @@ export function photoFields(attitude, { cameraFacing, gridSave, guideSave }) {
 export function videoFields(attitude, { cameraFacing }, uprightAtDeg) {
   const sideways = attitude && uprightAtDeg !== null ? attitude.quarterDeg - uprightAtDeg : 0;
   return { ...atShutter(attitude ?? {}, cameraFacing), turnDeg: asTurn(signOf(cameraFacing) * sideways) };
+}
+
+/** The roll and pitch through most of a recording. People press the shutter, and only then prop the phone up. */
+export function usualTilt(attitudes, camera) {
+  const known = sort(
+    attitudes.filter((attitude) => Number.isFinite(attitude?.rollDeg)),
+    ({ rollDeg }) => rollDeg,
+  );
+  if (known.length === 0) return {};
+  const { deviceRollDeg, pitchDeg } = atShutter(known[Math.floor(known.length / 2)], camera);
+  return { deviceRollDeg, pitchDeg };
 }

@@ -1,6 +1,6 @@
 import { createStore } from "zustand";
 import { attitudeOf, smoothGravity, watchForLevel } from "../../capture/attitude";
-import { photoFields, videoFields } from "../../capture/shotFields";
+import { photoFields, usualTilt, videoFields } from "../../capture/shotFields";
 import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import { CancelledError, throwIfCancelled, UserError } from "../../utils/errors";
 
@@ -29,7 +29,7 @@ export default function createCameraStore(device, { settings, shots }) {
   let preview = null;
   let job = null;
 
-  return createStore((set, get) => {
+  return createStore((set, get, { subscribe }) => {
     const enter = (phase) => set({ phase, phaseStartedAt: Date.now(), secondsLeft: null });
 
     function capture(phase, shot, start) {
@@ -124,13 +124,26 @@ export default function createCameraStore(device, { settings, shots }) {
         return capture("shooting", shot, () => preview.takePhoto());
       },
 
-      async record(fields, signal) {
+      /** The bytes that a recording may take. Refuses where there is no room for one. */
+      async roomToRecord() {
         const maxBytes = (await device.files.freeBytes()) - SPARE_BYTES;
         if (maxBytes < SHORTEST_VIDEO_BYTES) throw new UserError("Storage is full. Free some space to record a video.");
+        return maxBytes;
+      },
+
+      async record(fields, signal) {
+        const maxBytes = await get().roomToRecord();
         throwIfCancelled(signal);
         const atStart = videoFields(get().attitude, settings.getState(), preview.uprightAtDeg());
         const shot = { type: "video", fields: { ...atStart, ...fields } };
-        return capture("recording", shot, () => preview.record({ maxBytes }));
+        const attitudes = [];
+        const stopWatching = subscribe(({ attitude }) => attitudes.push(attitude));
+        return capture("recording", shot, () =>
+          preview.record({ maxBytes }).finally(() => {
+            stopWatching();
+            Object.assign(shot.fields, usualTilt(attitudes, atStart.camera));
+          }),
+        );
       },
     };
   });

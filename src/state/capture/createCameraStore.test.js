@@ -112,3 +112,13 @@ describe.each(["back", "front"])("the figure shot with the %s camera", (cameraFa
     }
   });
 });
+
+test("a video takes the roll that the phone has once it is propped up", async () => {
+  const { perform, record, interrupt, hold } = setUp();
+  hold(20);
+  const recording = perform(record);
+  await jest.advanceTimersByTimeAsync(0);
+  [12, 3, 3, 3, 3, -15].forEach((rollDeg) => hold(rollDeg));
+  await interrupt();
+  expect((await recording).fields.deviceRollDeg).toBeCloseTo(3, 1);
+});

@@ -10,7 +10,7 @@ export default function useShutter(camera, { mode, personId }) {
   const dialogs = useDialogs();
   const navigation = useNavigation();
   const { importMedia } = useImport();
-  const { perform, countDown, shoot, record } = camera.getState();
+  const { perform, countDown, shoot, roomToRecord, record } = camera.getState();
 
   function open(media) {
     if (!media) return;
@@ -19,6 +19,7 @@ export default function useShutter(camera, { mode, personId }) {
   }
 
   async function capture(signal) {
+    if (mode === "video") await roomToRecord();
     await countDown(settings.getState().timerSeconds, signal);
     return mode === "photo" ? shoot({ personId }) : record({ personId }, signal);
   }
