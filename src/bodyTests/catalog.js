@@ -1,4 +1,5 @@
 import lowerFirst from "lodash/lowerFirst";
+import { isEstimated } from "../measure/method";
 import { valueTitle } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
 import { SIDES, VIEWS } from "../measure/named/views";
@@ -42,8 +43,9 @@ export function viewsOfTrial({ test, testSide }) {
   return views.includes(testSide) ? [testSide] : views;
 }
 
-/** The tests that can be seen from a view. */
-export const testsFor = (view) => Object.keys(TESTS).filter((test) => TESTS[test].views.includes(view));
+/** The tests that a photo can show from a view. */
+export const testsFor = (view) =>
+  Object.keys(TESTS).filter((test) => !TESTS[test].filmed && TESTS[test].views.includes(view));
 
 /** What a test measures in a view, as `{ name, side, view }`. A test of both limbs at once has no `testSide`. */
 export function namingsOf({ test, testSide }, view) {
@@ -61,6 +63,7 @@ export function isResult({ test, testSide, name, side }) {
 
 /** The title of a `{ name, side, index }` of a trial: "Right knee flexion", "Head position, seated at a desk". */
 export function titleInTrial(value) {
+  if (isEstimated(value)) return `${titleInTrial({ ...value, method: null })}, estimated`;
   const { test, position, ownName, partLabel } = value;
   if (ownName) return [ownTitle(value), lowerFirst(partLabel)].filter(Boolean).join(", ");
   if (test === STANDING_POSTURE) return valueTitle(value);
@@ -73,5 +76,5 @@ export function titleInTrial(value) {
 export function eitherSideOf(value) {
   const sideless = { ...value, side: null, testSide: value.side === value.testSide ? null : value.testSide };
   const thing = value.ownName ? ownIdentityOf(sideless) : `${trialKey(sideless)}:${value.name}`;
-  return { key: `${thing}:${value.index}`, title: titleInTrial(sideless) };
+  return { key: `${thing}:${value.index}${isEstimated(value) ? ":estimated" : ""}`, title: titleInTrial(sideless) };
 }

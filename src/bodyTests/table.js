@@ -8,6 +8,7 @@
 //   instruction    one sentence, to be read or heard. {side} is "left" or "right"
 //   measures       its named measurements
 //   posture        it is held as usual. The others go as far as they can, and their first measurement is the result
+//   filmed         it is a movement, which only a video is filed under
 //   pose           the outline's joint angles: of the tested limb, with the `other` one's where they differ
 //   closeUp        how much of the outline's top a small picture shows, in centimetres
 
@@ -25,6 +26,7 @@ const LEG = { region: "Leg", position: "lying", views: PROFILE, sided: true };
 const ARM = { region: "Arm", position: "standing", views: PROFILE, sided: true, closeUp: 95 };
 const SPINE = { region: "Neck and back", position: "standing", views: PROFILE };
 const NECK = { ...SPINE, closeUp: 45 };
+const FILMED = { region: "Leg", position: "standing", views: PROFILE, measures: ["knee_angle"], filmed: true };
 
 export const TESTS = {
   standing_posture: {
@@ -182,6 +184,29 @@ export const TESTS = {
     instruction: "Stand side-on to the camera with your knees straight, and reach down toward your toes.",
     measures: ["trunk_lean"],
     pose: { trunkLean: 100, hipFlexion: 108, ankleFlexion: -8, shoulderFlexion: 95, neckFlexion: 15 },
+  },
+
+  squat: {
+    ...FILMED,
+    title: "Squat",
+    icon: "arrow-down-outline",
+    instruction: "Squat as deep as is comfortable with your heels down, and stand up again.",
+    pose: { trunkLean: 33, hipFlexion: 96, kneeFlexion: 90, shoulderFlexion: 70 },
+  },
+  step_down: {
+    ...FILMED,
+    title: "Step-down",
+    icon: "trending-down-outline",
+    sided: true,
+    instruction: "Stand on your {side} leg on a step, and lower the other heel to the floor.",
+    pose: { trunkLean: 15, hipFlexion: 48, kneeFlexion: 60, other: { hipFlexion: 50 } },
+  },
+  chair_stand: {
+    ...FILMED,
+    title: "Chair stand",
+    icon: "arrow-up-outline",
+    instruction: "Stand up from the chair without using your hands, and sit down again.",
+    pose: { trunkLean: 25, hipFlexion: 105, kneeFlexion: 95, elbowFlexion: 120 },
   },
 };
 

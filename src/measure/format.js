@@ -2,6 +2,8 @@ import { wrapTilt } from "./geometry";
 
 export const DEGREES = { id: "deg", suffix: "°", leastRange: 6 };
 
+export const COUNT = { id: "count", suffix: "", leastRange: 4, decimals: 0 };
+
 // Their space does not break, so that a number keeps its unit on its line.
 export const LENGTH_UNITS = {
   cm: { id: "cm", suffix: "\u00A0cm", leastRange: 3, title: "Centimetres", cm: 1 },
@@ -24,14 +26,14 @@ export const shownValue = (value, decimals, wraps) =>
 export const shownDifference = (earlier, later, decimals, wraps) =>
   shownValue(roundAngle(later, decimals) - roundAngle(earlier, decimals), decimals, wraps);
 
-/** A ± as it is shown. Never 0, which would claim more than is known. */
-export const shownPlusMinus = (value, decimals) => roundAngle(Math.max(value, 10 ** -decimals), decimals);
+/** A ± as it is shown. Only that of a count is 0, which would otherwise claim more than is known. */
+export const shownPlusMinus = (value, decimals) => value && roundAngle(Math.max(value, 10 ** -decimals), decimals);
 
 /** "118.0", "-5.7": a plain number, as a spreadsheet reads it. */
 export const formatNumber = (value, decimals) => roundAngle(value, decimals).toFixed(decimals);
 
 /** "118.0°", "-5.7 cm" */
-export const formatValue = (value, decimals, unit) => formatNumber(value, decimals) + unit.suffix;
+export const formatValue = (value, decimals, unit) => formatNumber(value, unit.decimals ?? decimals) + unit.suffix;
 
 export const formatAngle = (value, decimals) => formatValue(value, decimals, DEGREES);
 

@@ -21,6 +21,11 @@ export const isTyped = ({ method }) => method?.placedBy[0] === GONIOMETER;
 /** A title that says so if its value was typed. */
 export const markedTitle = (title, value) => (isTyped(value) ? `${title} (goniometer)` : title);
 
+/** The method of a value that was worked out from a whole video. Detecting its frame again would not renew it. */
+export const ESTIMATED_METHOD = { placedBy: ["estimate"], corrected: false };
+
+export const isEstimated = ({ method }) => method?.placedBy[0] === ESTIMATED_METHOD.placedBy[0];
+
 /** A finger and a sticker aim at the same spot, and differ only in their ±. */
 export const placedBy = ({ source, pipeline }) => (source === "pose" ? (pipeline ?? UNNAMED_PIPELINE) : HAND);
 

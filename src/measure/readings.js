@@ -3,7 +3,7 @@ import { computeAngles } from "./angles";
 import { formatPlusMinus, formatSigned, formatValue, shownValue } from "./format";
 import { contextOf, formOf, KINDS, spansOf } from "./kinds";
 import { isLevelled, levelledTilt } from "./level";
-import { isTyped, methodsOf } from "./method";
+import { isTyped, ESTIMATED_METHOD, isEstimated, methodsOf } from "./method";
 import { namedTitle } from "./named/catalog";
 import { signedValuesOf, signWordsOf } from "./named/signed";
 import { NAMED } from "./named/table";
@@ -28,7 +28,7 @@ export function titleOf({ kind, reference, name, ownName, side }) {
  * - `arm`: what turns a tilt into a length, where it has one (./shifts.js)
  */
 export function readingsOf(measurement, photo) {
-  const { kind, name = null, ownName = null, side = null, view = null } = measurement;
+  const { kind, name = null, ownName = null, side = null, view = null, estimate } = measurement;
   const form = formOf(measurement);
   const context = contextOf(measurement, photo);
   const geometric = computeAngles(measurement, photo);
@@ -56,6 +56,7 @@ export function readingsOf(measurement, photo) {
     plusMinus: plusMinus[index],
     noise: noise[index],
     method: methods[index],
+    ...(estimate && { ...estimate, estimate, noise: estimate.plusMinus, method: ESTIMATED_METHOD, arm: null }),
   }));
 }
 
@@ -71,6 +72,19 @@ function plainTexts(reading, decimals) {
     valueText,
     levelledText,
     text: levelledText ? `${valueText} (levelled ${levelledText})` : valueText,
+  };
+}
+
+/** An estimate is given in whole degrees, and marked. */
+function estimatedTexts(reading) {
+  const texts = (reading.name ? namedTexts : plainTexts)(reading, 0);
+  const [sizeText, valueText] = [texts.sizeText, texts.valueText].map((text) => `≈ ${text}`);
+  return {
+    ...texts,
+    sizeText,
+    valueText,
+    text: [texts.direction, sizeText, "(estimate)"].filter(Boolean).join(" "),
+    plusMinusText: formatPlusMinus(reading.plusMinus, 0),
   };
 }
 
@@ -106,6 +120,7 @@ export function shownReading(reading, decimals) {
     ...(reading.name ? namedTexts : plainTexts)(reading, decimals, shift),
     shift,
     plusMinusText: withShiftPlusMinus(formatPlusMinus(reading.plusMinus, decimals, reading.unit), shift),
+    ...(isEstimated(reading) && estimatedTexts(reading)),
   };
 }
 

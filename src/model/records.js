@@ -201,6 +201,11 @@ export const MEASURED = {
     fields: VIEWPOINT,
     means: "Where the camera stood. Without it the measurement is read in the picture's plane",
   },
+  estimate: {
+    type: "object",
+    fields: { value: { type: "number", required: true }, plusMinus: { type: "number", min: 0, required: true } },
+    means: "Its value as worked out from a whole video that was not filmed side-on. Its points only show where",
+  },
 };
 
 export const MEASUREMENT = {
@@ -254,7 +259,7 @@ export const TYPED = {
 
 const TRACK_STAMPS = {
   id: { ...id, link: "media", means: "The id of its video" },
-  updatedAt: { type: "time", required: true, means: "When it was analyzed. In a restore it stands for the track" },
+  updatedAt: { type: "time", required: true, means: "When it was last saved. In a restore it stands for the track" },
   history,
 };
 

@@ -124,6 +124,7 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD testSide TEXT;
   ALTER TABLE media ADD testBy TEXT;
   ALTER TABLE measurements ADD viewpoint TEXT;
+  ALTER TABLE measurements ADD estimate TEXT;
   ALTER TABLE measurements ADD ownName TEXT;
   ALTER TABLE visits ADD "plan" TEXT NOT NULL DEFAULT '["front","right","back","left"]';
 

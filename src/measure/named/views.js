@@ -41,8 +41,13 @@ export const VIEWS = {
   },
 };
 
-export const PLANES = { frontal: "From the front or back", sagittal: "From the side" };
+export const PLANES = {
+  frontal: "From the front or back",
+  sagittal: "From the side",
+  estimated: "Estimated from video",
+};
 
 export const SIDES = { left: "Left", right: "Right" };
 
-export const planeOf = ({ view }) => VIEWS[view]?.plane ?? null;
+/** An estimate was seen in neither plane, so it is never set beside a measured value. */
+export const planeOf = ({ view, estimate }) => (estimate ? "estimated" : (VIEWS[view]?.plane ?? null));
