@@ -41,7 +41,7 @@ export function combine(sightings) {
   const points = LANDMARKS.map((landmark, index) => {
     const of = (key) => blend((look) => look.points[index][key]);
     const [x, y] = ["x", "y"].map((key) => blendAt(index, (point) => point[key]));
-    return { landmark, x, y, heat: of("heat"), visibility: of("visibility") };
+    return { landmark, x, y, heat: of("heat"), depth: of("depth"), visibility: of("visibility") };
   });
 
   // The model calls most wrong points visible. Disagreement between looks and a weak peak give them away.

@@ -16,16 +16,17 @@ const [BODY_CENTRE, BODY_TOP] = [33, 34];
 
 /**
  * One pass of a landmark model ("full" or "heavy") over a region. The sighting that it gives has `points`
- * (`{ x, y, visibility, heat }` in photo pixels, ordered as LANDMARKS), `presence` (the model's belief that a
- * person is there), `region` (where to look next) and `coverAt(point)`, which is 1 on the body and 0 beside it.
+ * (`{ x, y, visibility, heat }` in photo pixels, with a guess at their `depth` behind the hips in metres, ordered as
+ * LANDMARKS), `presence` (the model's belief that a person is there),
+ * `region` (where to look next) and `coverAt(point)`, which is 1 on the body and 0 beside it.
  */
 export async function lookAt({ photo, run }, model, region) {
-  const [values, [presence], mask, heatmap] = await run(model, () => inputTensor(photo, region, INPUT));
+  const [values, [presence], mask, heatmap, world] = await run(model, () => inputTensor(photo, region, INPUT));
 
   function pointAt(index) {
     const at = (offset) => values[index * VALUES_PER_POINT + offset];
     const { u, v, heat } = settleOnHeatmap(heatmap, index, at(0) / INPUT.side, at(1) / INPUT.side);
-    return { ...toPhoto(region, u, v), visibility: sigmoid(at(3)), heat };
+    return { ...toPhoto(region, u, v), visibility: sigmoid(at(3)), heat, depth: world[3 * index + 2] };
   }
 
   return {

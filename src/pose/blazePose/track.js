@@ -1,35 +1,67 @@
-import { distance } from "../../measure/geometry";
+import { greatest } from "d3-array";
+import { distance, isInside } from "../../measure/geometry";
 import { locate } from "./locate";
 import { lookAt } from "./lookAt";
 import { nextRegion } from "./mannequin";
-import { refine } from "./refine";
-import { clarityOf, toLandmarks } from "./sighting";
+import { finish, refine } from "./refine";
+import { clarityOf, middleOf, pairOf, toLandmarks } from "./sighting";
 
 // Lower than for finding someone: a moving body is blurred, and is known to be there.
 const STILL_THERE = 0.4;
 // Past this share of the region, the body was too far off-centre for an exact reading.
 const MOVED = 0.08;
+// With one leg bent and one straight, the quick model puts both knees in between, and only a weak peak tells of it.
+const CLEAR_KNEE = 0.62;
+// A point with a peak as weak as this is as likely wrong as right.
+const DOUBTFUL_HEAT = 0.33;
+// Both in torsos.
+const KNEES_APART = 0.25;
+const STEADY_SPREAD = 0.08;
 
 async function findAfresh(scene, near) {
   const sighting = await locate(scene, near);
   return sighting && (sighting.isPerson || (await refine(scene, sighting.region)).isPerson) ? sighting : null;
 }
 
+function hasUnclearKnee(sighting, photo) {
+  const knees = pairOf(sighting, "knee");
+  const isLying = Math.cos(sighting.region.turn) < 0.3;
+  const watched = isLying ? knees : [greatest(knees, ({ visibility }) => visibility)];
+  return sighting.presence > STILL_THERE && watched.some((knee) => isInside(knee, photo) && knee.heat < CLEAR_KNEE);
+}
+
 async function catchUp(scene, last) {
   const sighting = await lookAt(scene, "full", last);
   const next = nextRegion(sighting, last.fromBehind);
   const hasMoved = distance(next, last) + Math.abs(next.size - last.size) / 4 > MOVED * last.size;
-  return hasMoved ? lookAt(scene, "full", next) : sighting;
+  const quick = hasMoved ? await lookAt(scene, "full", next) : sighting;
+  return hasUnclearKnee(quick, scene.photo) ? lookAt(scene, "heavy", nextRegion(quick, last.fromBehind)) : quick;
 }
 
+/** The model calls a far leg hidden out of habit. Where it stands clear of the near one, its peak tells better. */
+function withConfidenceInMotion(sighting, photo) {
+  const torso = distance(middleOf(sighting, "hip"), middleOf(sighting, "shoulder"));
+  const legsApart = distance(...pairOf(sighting, "knee")) > KNEES_APART * torso;
+  return toLandmarks({ ...sighting, marks: [] }, photo).map((point, index) => {
+    const { heat, depth, spread = 0 } = sighting.points[index];
+    const isClear = legsApart && /knee|ankle/.test(point.landmark) && heat >= CLEAR_KNEE && spread < STEADY_SPREAD;
+    const confidence = isClear && point.confidence > 0 ? Math.max(point.confidence, CLEAR_KNEE) : point.confidence;
+    return { ...point, depth, confidence: Math.min(confidence, heat / DOUBTFUL_HEAT / 2) };
+  });
+}
+
+const readClosely = async (scene, region) => finish(scene, await refine(scene, region));
+
 /**
- * A quick look at a video frame: null, or `{ landmarks, region }` with all 33 landmarks. Given the result for a nearby
- * frame as `previous` it stays on that person, and `precise` then reads the frame as carefully as a photo.
+ * A quick look at a video frame: null, or `{ landmarks, region }` with all 33 landmarks and their `depth`. Given the
+ * result for a nearby frame as `previous` it stays on that person, and `precise` then reads it with
+ * every look that a photo gets.
  */
 export async function track(scene, { previous, near, precise }) {
-  const resume = precise ? refine : catchUp;
+  const resume = precise ? readClosely : catchUp;
   const sighting = await (previous ? resume(scene, previous.region) : findAfresh(scene, near));
   if (!sighting || clarityOf(sighting, scene.photo) < STILL_THERE) return null;
   const region = previous ? nextRegion(sighting, previous.region.fromBehind) : sighting.region;
-  return { landmarks: toLandmarks(sighting, scene.photo), region };
+  const landmarks = withConfidenceInMotion(sighting, scene.photo);
+  return { landmarks, region };
 }
