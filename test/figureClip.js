@@ -1,14 +1,37 @@
+import { mean } from "d3-array";
 import { drawFigure } from "../dev/figure";
 import { degreesAt, MOVES } from "../dev/video/exercise";
+import { partOf, sideOf } from "../src/body/landmarks";
+import { PARTS } from "../src/body/parts";
+import { rotated } from "../src/measure/geometry";
+import curveOf from "../src/movement/curve";
+import trackMovement from "../src/movement/trackMovement";
 import { steadyTimeline } from "../src/video/timeline";
 
 const video = { width: 540, height: 960 };
 const small = { width: 54, height: 96 };
 
+const [STATURE, DISTANCE] = [1.7, 2.4];
+
+/**
+ * A figure's landmarks with their depth in metres. With `yawDeg`, one drawn from the right is seen through a lens, from
+ * that far round from its front.
+ */
+function landmarksOf(figure, yawDeg) {
+  const perMetre = (figure.scale * video.height) / STATURE;
+  return drawFigure(figure).landmarks.map((point) => {
+    const toLeft = STATURE * (PARTS[partOf(point.landmark)]?.out ?? 0) * (sideOf(point.landmark) === "left" ? 1 : -1);
+    if (yawDeg === undefined) return { ...point, depth: toLeft * ({ right: 1, left: -1 }[figure.view] ?? 0) };
+    const { x, y: depth } = rotated({ x: ((point.x - 0.5) * video.width) / perMetre, y: toLeft }, yawDeg - 90);
+    const scale = DISTANCE / (DISTANCE + depth);
+    return { ...point, x: 0.5 + (scale * x * perMetre) / video.width, y: 0.5 + scale * (point.y - 0.5), depth };
+  });
+}
+
 /**
  * An exercise as a clip, with a device whose detector reads the figure's true joints in place of pixels.
- * `disturb({ second, pose, options })` may return `{ figure, red, edit }` to change what a frame shows, or null for
- * nobody: options for `drawFigure`, how red the whole picture is, and a function over the landmarks.
+ * `disturb({ second, pose, options })` may return `{ figure, yawDeg, red, edit }` to change what a frame shows, or null for
+ * nobody: options for `drawFigure`, a slant, how red the whole picture is, and a function over the landmarks.
  */
 export default function figureClip(exercise, disturb = () => ({})) {
   const timeline = steadyTimeline(exercise.seconds * 1000, exercise.frameRate);
@@ -46,10 +69,21 @@ export default function figureClip(exercise, disturb = () => ({})) {
         const scene = sceneAt(data.frame, options);
         if (!scene) return null;
         const pipeline = options.precise ? "precise" : "quick";
-        const landmarks = drawFigure(scene.figure).landmarks.map((point) => ({ ...point, pipeline }));
+        const seen = landmarksOf(scene.figure, scene.yawDeg);
+        const hipDepth = mean(seen, ({ landmark, depth }) => (partOf(landmark) === "hip" ? depth : undefined));
+        const landmarks = seen.map((point) => ({ ...point, depth: point.depth - hipDepth, pipeline }));
         return { landmarks: scene.edit ? landmarks.map(scene.edit) : landmarks };
       },
     },
   };
   return { device, clip, video, timeline, frames };
+}
+
+/** That clip with its `track`, as storage would give it back, and the `curve` that it opens on. */
+export async function analyze(exercise, disturb, options) {
+  const source = figureClip(exercise, disturb);
+  const stretch = { fromMs: 0, toMs: exercise.seconds * 1000 };
+  const made = await trackMovement(source.device, source.clip, source.video, { ...stretch, ...options });
+  const track = JSON.parse(JSON.stringify(made));
+  return { ...source, track, curve: curveOf(track, track.naming, source) };
 }

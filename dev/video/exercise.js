@@ -35,3 +35,13 @@ export function degreesAt({ rest, repetitions }, second) {
     return total + ((degrees - rest) * (1 + Math.cos(Math.PI * phase))) / 2;
   }, rest);
 }
+
+/** `count` whole repetitions at an even pace, joined `phase` of the way through one: 0 at rest, 0.5 at its extreme. */
+export function paced({ perMinute, count, phase = 0, degrees }) {
+  const period = 60 / perMinute;
+  const repetitions = Array.from({ length: count + 1 }, (_, index) => ({
+    ...{ at: (index + 0.5 - phase) * period, degrees },
+    ...{ out: period / 2, back: period / 2 },
+  }));
+  return { seconds: count * period, repetitions };
+}

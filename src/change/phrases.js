@@ -1,5 +1,5 @@
 import { resultText, straightens } from "../bodyTests/ranges";
-import { formatPlusMinus, formatSigned, formatValue } from "../measure/format";
+import { COUNT, formatPlusMinus, formatSigned, formatValue } from "../measure/format";
 import { isTyped, methodGapOf, shareByHand } from "../measure/method";
 import { signWordsOf } from "../measure/named/signed";
 import { shownReading } from "../measure/readings";
@@ -14,9 +14,12 @@ export const VERDICTS = {
   otherMethod: "Measured differently",
 };
 
-/** The words for a change's verdict. Goniometer readings have no photos. */
-export const verdictTextOf = ({ verdict, later }) =>
-  verdict === "tooSmall" && isTyped(later) ? "Too small to tell with a goniometer" : VERDICTS[verdict];
+/** The words for a change's verdict. Goniometer readings and videos have no photos. */
+export function verdictTextOf({ verdict, later }) {
+  if (verdict !== "tooSmall") return VERDICTS[verdict];
+  if (later.videoId) return later.unit === COUNT ? "The same number" : "Too small to tell from these videos";
+  return isTyped(later) ? "Too small to tell with a goniometer" : VERDICTS.tooSmall;
+}
 
 export const CHANGE_NOTE =
   "The ± of a change assumes like clothing, and leaves out how a person’s stance varies from day to day.";
@@ -112,9 +115,11 @@ export function shownChange(change, decimals) {
   const move = hasChanged(change) ? moveText(change, decimals) : null;
   const detail = !alike
     ? METHOD_GAPS[methodGapOf(earlier.method, later.method)]
-    : move
-      ? `${move} (${plusMinusText})`
-      : `${sizeOf(change, decimals)} apart, within ${plusMinusText}`;
+    : later.unit === COUNT
+      ? (move ?? "As many as before")
+      : move
+        ? `${move} (${plusMinusText})`
+        : `${sizeOf(change, decimals)} apart, within ${plusMinusText}`;
   const ends = endsOf(earlier, later, Boolean(move));
   return {
     ...change,

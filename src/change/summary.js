@@ -107,7 +107,7 @@ function evidenceOf({ value, change }, decimals) {
   }
   return {
     ...{ verdict, verdictText },
-    figures: `${fromTo} (${shown.plusMinusText})`,
+    figures: change.plusMinus === 0 ? fromTo : `${fromTo} (${shown.plusMinusText})`,
     dated: `${earlier.text} on ${since}, ${lowerFirst(text)} on ${formatDate(value.at)}, ${detail}`,
   };
 }

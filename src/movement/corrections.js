@@ -4,8 +4,8 @@ const ANOTHER_REPETITION = 0.08;
 const UNRELATED_POSE = 0.5;
 const REPETITION_MS = 1500;
 
-/** A list of x and y, moved to its centre and scaled to a length of 1. */
-function shapeOf(vector) {
+/** Of two values and then some points' x and y: those points, moved to their centre and scaled to a length of 1. */
+function shapeOf([, , ...vector]) {
   const centre = [0, 0];
   vector.forEach((value, index) => (centre[index % 2] += (2 * value) / vector.length));
   const centred = vector.map((value, index) => value - centre[index % 2]);

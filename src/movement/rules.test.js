@@ -10,11 +10,11 @@ test("smoothing leaves any cubic as it is, so it neither delays nor flattens", (
   const steps = fc.array(fc.integer({ min: 100, max: 300 }), { minLength: 5, maxLength: 12 });
   const terms = fc.array(number(-5, 5), { minLength: 4, maxLength: 4 });
   fc.assert(
-    fc.property(steps, terms, number(0, 1), number(120, 400), (gaps, factors, share, widthMs) => {
+    fc.property(steps, terms, number(0, 1), number(0.6, 2), (gaps, factors, share, width) => {
       const times = [...cumsum(gaps)];
       const cubic = (ms) => [factors.reduce((total, factor) => (total * ms) / 1000 + factor, 0)];
       const timeMs = times[0] + share * (times.at(-1) - times[0]);
-      expect(smoothAt({ times, vectors: times.map(cubic), widthMs }, timeMs)[0]).toBeCloseTo(cubic(timeMs)[0], 4);
+      expect(smoothAt({ times, vectors: times.map(cubic), width }, timeMs)[0]).toBeCloseTo(cubic(timeMs)[0], 4);
     }),
   );
 });
@@ -22,20 +22,42 @@ test("smoothing leaves any cubic as it is, so it neither delays nor flattens", (
 test("smoothing damps a flicker", () => {
   const times = range(0, 4000, 200);
   const flicker = times.map((_, index) => [index % 2 ? 1 : -1]);
-  expect(Math.abs(smoothAt({ times, vectors: flicker, widthMs: 200 }, 2000)[0])).toBeLessThan(0.5);
+  expect(Math.abs(smoothAt({ times, vectors: flicker, width: 1 }, 2000)[0])).toBeLessThan(0.5);
 });
 
-test.each([
-  ["squats, one shallow and one with a wobble", [0, 100, 94, 102, 3, 40, 0, 90, 5], [102, 40, 90]],
-  ["a clip that starts and ends inside a squat", [85, 100, 0, 98, 2, 101, 60], [100, 98, 101]],
-  ["a clip that stops just after the bottom", [0, 100, 0, 99, 85], [100, 99]],
-  ["a clip that stops on the way down", [0, 100, 0, 70], [100]],
-  ["a fidget before the first squat", [5, 17, 4, 100, 3], [100]],
-  ["standing up from a chair", [90, 4, 88, 2, 91], [4, 2]],
-  ["extension", [0, -25, 1, -22, 0], [-25, -22]],
-  ["standing still", [2, 6, 1, 7, 3], []],
-])("repetitions in %s", (_, values, extremes) => {
-  expect(findRepetitions(values.map((value) => ({ value }))).peaks.map(({ value }) => value)).toEqual(extremes);
+test.each(
+  [
+    ["squats, one shallow and one with a wobble", [0, 100, 94, 102, 3, 40, 0, 90, 5], [102, 40, 90]],
+    ["a clip that starts and ends inside a squat", [85, 100, 0, 98, 2, 101, 60], [100, 98, 101]],
+    ["a clip that stops just after the bottom", [0, 100, 0, 99, 85], [100, 99]],
+    ["a clip that stops on the way down", [0, 100, 0, 70], [100], 70],
+    ["a last one that is held", [0, 100, 0, 70, 70], [100, 70]],
+    ["a single one that is held", [0, 80, 80], [80]],
+    ["a fidget before the first squat", [5, 17, 4, 100, 3], [100]],
+    ["standing up from a chair", [90, 90, 4, 88, 2, 91], [4, 2]],
+    ["chair stands that end standing", [90, 4, 88, 2, 91, 3], [4, 2, 3]],
+    ["extension", [0, -25, 1, -22, 0], [-25, -22]],
+    ["standing still", [2, 6, 1, 7, 3], []],
+  ].map(([title, values, extremes, unfinished]) => [title, { values, extremes, unfinished }]),
+)("repetitions in %s", (_, { values, extremes, unfinished }) => {
+  const found = findRepetitions(values.map((value, index) => ({ timeMs: 1000 * index, value })));
+  expect([found.peaks.map(({ value }) => value), found.unfinished?.value]).toEqual([extremes, unfinished]);
+});
+
+test("whole cycles are counted exactly from any phase, through wobble, and each takes its period", () => {
+  const pace = fc.record({ count: fc.integer({ min: 2, max: 6 }), periodMs: number(400, 6000), phase: fc.nat(99) });
+  fc.assert(
+    fc.property(pace, ({ count, periodMs, phase }) => {
+      const points = range(40 * count).map((step) => ({
+        timeMs: (step * periodMs) / 40,
+        value: 50 - 50 * Math.cos(2 * Math.PI * (step / 40 + phase / 100)) + Math.sin(step * 0.37),
+      }));
+      const { peaks } = findRepetitions(points);
+      expect(peaks).toHaveLength(count);
+      for (const { durationMs } of peaks.slice(1, -1)) expect(Math.abs(durationMs / periodMs - 1)).toBeLessThan(0.06);
+    }),
+    { numRuns: 400 },
+  );
 });
 
 test("however its ends are moved, a stretch stays inside the video and the limit", () => {

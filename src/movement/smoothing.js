@@ -8,20 +8,22 @@ const DEGREE = 4;
 // In radians of the movement's own rhythm. A wave keeps over 99% of its height.
 const WIDTH = 0.6;
 
-/** How widely to smooth a run of `{ timeMs, value }`: a slow movement can bear more than a quick one. */
+/** Over how many samples to smooth a run of `{ value }`: a slow movement can bear more than a quick one. */
 export function widthFor(run) {
-  const speeds = pairs(run, (a, b) => (b.value - a.value) / (b.timeMs - a.timeMs));
-  const msPerRadian = deviation(run, ({ value }) => value) / Math.sqrt(mean(speeds, (speed) => speed ** 2));
-  return clamp(WIDTH * msPerRadian || Infinity, 120, 400);
+  const steps = pairs(run, (a, b) => (b.value - a.value) ** 2);
+  const samplesPerRadian = deviation(run, ({ value }) => value) / Math.sqrt(mean(steps));
+  return clamp(WIDTH * samplesPerRadian || Infinity, 0.6, 2);
 }
 
 /**
  * Smooths and interpolates in one step: the value at `timeMs` of a polynomial fitted to the samples on both sides of
  * it, so nothing is delayed. `vectors[i]` is the list of numbers seen at `times[i]`.
  */
-export default function smoothAt({ times, vectors, widthMs }, timeMs) {
+export default function smoothAt({ times, vectors, width }, timeMs) {
   const centre = bisectCenter(times, timeMs);
   const near = range(Math.max(0, centre - NEIGHBOURS), Math.min(times.length, centre + NEIGHBOURS + 1));
+  const [from, to] = [Math.max(0, centre - 2), Math.min(times.length - 1, centre + 2)];
+  const widthMs = (width * (times[to] - times[from])) / (to - from);
   const offsets = near.map((index) => (times[index] - timeMs) / widthMs);
   const weights = offsets.map((offset) => Math.exp(-(offset ** 2) / 2) + 1e-9);
   const dot = (a, b) => weights.reduce((total, weight, at) => total + weight * a[at] * b[at], 0);

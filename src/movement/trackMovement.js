@@ -1,19 +1,29 @@
-import { range } from "d3-array";
+import { difference, quantile, range, sort } from "d3-array";
+import uniqWith from "lodash/uniqWith";
+import { wrap } from "../measure/geometry";
 import { failureOf } from "../pose/detect";
 import { throwIfCancelled, UserError } from "../utils/errors";
 import { jointsNear } from "./joints";
-import { mainNaming } from "./namings";
+import { isSameNaming, liveliest, mainNaming, namingsIn } from "./namings";
 import createFollower from "./createFollower";
 import curveOf from "./curve";
+import mended from "./mend";
 import settle from "./settle";
 import { withSidesOf } from "./sides";
 import { MAX_STRETCH_MS } from "./stretch";
+import { sightingsIn } from "./trace";
 
 export const NOBODY = "Nobody was found in this video. The whole body should be in view, in good light.";
 
 // A phone seeks for every frame that it reads, which costs more than looking at it.
-const READS_PER_SECOND = 8;
 const SWEEP_STEP_MS = 200;
+// At 150 a minute, even steps can all land on the same angle. A look in between gives that away.
+const PROBE_STEP_MS = 1600;
+const FINEST_STEP_MS = 70;
+// A sample stands this far out from its neighbours where a repetition has fewer than eight.
+const SHARP = { share: 0.16, degrees: 12 };
+const ANCHORS_PER_SECOND = 0.75;
+const LEAST_ANCHORS = 5;
 const FRAME_SIDE = 720;
 
 // A failed model or Skia must not read as an empty video.
@@ -32,9 +42,36 @@ async function readPicture(pixels, clip, frame) {
   }
 }
 
+/** The index of each sample after which an angle turns too sharply for the samples to follow it. */
+function sharpTurnsOf(track, naming, video) {
+  const read = sightingsIn(track, naming, video);
+  const seen = track.samples.map((sample, index) => ({ ...read(sample), index })).filter((one) => one.measurement);
+  const [low, high] = [0.05, 0.95].map((share) => quantile(seen, share, ({ value }) => value));
+  return seen.slice(1, -1).flatMap(({ timeMs, value }, at) => {
+    const [before, after] = [seen[at], seen[at + 2]];
+    const share = (timeMs - before.timeMs) / (after.timeMs - before.timeMs);
+    const standsOut = (1 - share) * wrap(value - before.value, 360) + share * wrap(value - after.value, 360);
+    const wobble = SHARP.degrees * (before.naming.estimated ? 2 : 1);
+    return Math.abs(standsOut) > Math.max(wobble, SHARP.share * (high - low)) ? range(before.index, after.index) : [];
+  });
+}
+
+/** The frames halfway between samples, wherever either side of a joint needs them. */
+function framesToAdd(track, naming, { video, timeline }) {
+  const sides = namingsIn(track).filter(({ name }) => name === naming.name);
+  return uniqWith([naming, ...liveliest(track, sides, video)], isSameNaming)
+    .flatMap((one) => sharpTurnsOf(track, one, video))
+    .map((index) => [track.samples[index].timeMs, track.samples[index + 1].timeMs])
+    .filter(([from, to]) => to - from > FINEST_STEP_MS)
+    .map(([from, to]) => Math.floor((timeline.frameAt(from) + timeline.frameAt(to)) / 2));
+}
+
+const timeOf = ({ timeMs }) => timeMs;
+
 /**
- * Follows one person from `fromMs` to `toMs`: a sweep with the quick model, then the precise one where the main angle
- * turns. Gives the track (model/track.js). `onProgress(share, trackSoFar)` gets a function, as a track takes work to make.
+ * Follows one person from `fromMs` to `toMs`: a sweep with the quick model, closer looks wherever the main angle needs
+ * them, and the precise model where it turns. Gives the track (model/track.js). `onProgress(share, trackSoFar)` gets a
+ * function, as a track takes work to make.
  */
 export default async function trackMovement({ pose, pixels }, clip, video, options) {
   const { fromMs, toMs, near, signal, onProgress, chooseAngle = mainNaming } = options;
@@ -45,12 +82,13 @@ export default async function trackMovement({ pose, pixels }, clip, video, optio
   const anchors = [];
 
   function trackSoFar() {
-    const settled = settle(samples, video);
+    const settled = settle(sort(samples, timeOf), video);
     return settled && { fromMs, toMs, ...settled, anchors: [] };
   }
 
-  /** Reads each frame while the model looks at the one before. */
-  async function look(frames, into, [fromShare, toShare], how) {
+  /** Reads each frame that is new while the model looks at the one before. Gives whether there were any. */
+  async function look(wanted, into, [fromShare, toShare], how) {
+    const frames = sort(difference(wanted, into.map(timeOf).map(timeline.frameAt)));
     const read = (index) => index < frames.length && readPicture(pixels, clip, frames[index]);
     let picture = await read(0);
     for (const [index, frame] of frames.entries()) {
@@ -61,24 +99,34 @@ export default async function trackMovement({ pose, pixels }, clip, video, optio
       into.push({ timeMs, joints });
       onProgress?.(fromShare + ((toShare - fromShare) * (index + 1)) / frames.length, trackSoFar);
     }
+    return frames.length > 0;
   }
 
-  const sweep = [...new Set([...range(fromMs, toMs - SWEEP_STEP_MS / 2, SWEEP_STEP_MS), toMs].map(timeline.frameAt))];
-  await look(sweep, samples, [0, 0.7]).catch(explain);
-  const track = trackSoFar();
-  if (!track) throw new UserError(NOBODY, { code: "nobody" });
+  const sweep = [
+    ...range(fromMs, toMs - SWEEP_STEP_MS / 2, SWEEP_STEP_MS),
+    ...range(fromMs + 2.5 * SWEEP_STEP_MS, toMs, PROBE_STEP_MS),
+    toMs,
+  ];
+  await look(sweep.map(timeline.frameAt), samples, [0, 0.55]).catch(explain);
+  const source = { video, timeline };
 
-  const naming = chooseAngle(track, video);
-  const { repetitions, minimum, maximum } = curveOf(track, naming, { video, timeline });
-  const turns = new Set([maximum, minimum, ...repetitions].flatMap((turn) => turn?.frame ?? []));
-  const spare = Math.max(0, Math.floor((READS_PER_SECOND * (toMs - fromMs)) / 1000) - sweep.length);
-  await look(
-    [...turns].slice(0, spare).sort((a, b) => a - b),
-    anchors,
-    [0.7, 1],
-    { precise: true },
-  ).catch(explain);
+  async function lookCloser(shareLeft) {
+    const swept = trackSoFar();
+    if (!swept) throw new UserError(NOBODY, { code: "nobody" });
+    const naming = chooseAngle(mended(swept, video), source);
+    const shares = [0.75 - shareLeft, 0.75 - shareLeft / 2];
+    const hasGrown = await look(framesToAdd(swept, naming, source), samples, shares).catch(explain);
+    return hasGrown ? lookCloser(shareLeft / 2) : { ...swept, naming };
+  }
+
+  const track = await lookCloser(0.2);
+  const { repetitions, minimum, maximum } = curveOf(mended(track, video), track.naming, source);
+  const measured = [maximum, minimum, ...repetitions].filter((turn) => turn && !turn.plusMinus);
+  const turns = new Set(measured.map(({ frame }) => frame));
+  const spare = Math.max(LEAST_ANCHORS, (ANCHORS_PER_SECOND * (toMs - fromMs)) / 1000);
+  await look([...turns].slice(0, spare), anchors, [0.75, 1], { precise: true }).catch(explain);
 
   const aligned = ({ timeMs, joints }) => ({ timeMs, joints: withSidesOf(jointsNear(track, timeMs), joints, video) });
-  return { ...track, naming, pipeline: pipeline(), anchors: anchors.filter(({ joints }) => joints).map(aligned) };
+  const seen = anchors.filter(({ joints }) => joints);
+  return mended({ ...track, pipeline: pipeline(), anchors: seen.map(aligned) }, video);
 }

@@ -32,5 +32,5 @@ test("the report is one page with the label as text, and runs on for very many r
   expect(report).not.toContain("<img");
 
   const many = { ...subject.curves[0], repetitions: Array(40).fill(subject.curves[0].maximum) };
-  expect(movementReport({ ...subject, curves: [many] }, LETTER)).toMatch(/Page 1 of 2.*>40</s);
+  expect(movementReport({ ...subject, curves: [many] }, LETTER)).toMatch(/Page 1 of 3.*>40</s);
 });

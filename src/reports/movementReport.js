@@ -1,8 +1,22 @@
+import { max, range, sort } from "d3-array";
 import chunk from "lodash/chunk";
+import uniqBy from "lodash/uniqBy";
 import { signWordsOf } from "../measure/named/signed";
 import { SIDES, VIEWS } from "../measure/named/views";
+import { SIDE_LEAN } from "../movement/curve";
+import { stintsOf } from "../movement/joints";
 import { curveTitle } from "../movement/namings";
-import { cautionFor, chartOf, FIGURE_NAMES, figuresOf, turnText } from "../movement/summary";
+import {
+  cautionFor,
+  chartOf,
+  durationText,
+  FIGURE_NAMES,
+  figuresOf,
+  inWords,
+  meanDurationOf,
+  sidesText,
+  turnText,
+} from "../movement/summary";
 import { formatTakenAt } from "../utils/dates";
 import formatClock from "../video/formatClock";
 import { html } from "./html";
@@ -14,38 +28,77 @@ import reportHtml from "./reportHtml";
 const CHART_HEIGHT = 250;
 const NOTE_HEIGHT = 70;
 const ROWS = 12;
-const COLUMNS = 3;
-const STYLES = `.repetitions { display: grid; grid-auto-flow: column; grid-auto-columns: 1fr; gap: 24px; align-items: start }`;
 
-/** A table for every twelve repetitions. The other side's angle is taken at the same moment. */
-function repetitionTables([curve, other], decimals) {
-  const rows = curve.repetitions.map((turn, index) => {
-    const beside = other?.at(turn.timeMs);
-    const otherCell = other ? [beside ? turnText(beside, decimals) : "–"] : [];
-    return [index + 1, formatClock(turn.timeMs), turnText(turn, decimals), ...otherCell];
-  });
-  const sides = other ? [curve, other].map(({ naming }) => SIDES[naming.side]) : ["Extreme"];
-  return chunk(rows, ROWS).map((some) => table(["Rep", "Time", ...sides], some));
+/** Face on, the bottoms of both legs are listed together, each with its standing knees and the trunk's lean. */
+function bottomRows(curves, decimals) {
+  const bottoms = sort(
+    uniqBy(
+      curves.flatMap(({ repetitions }) => repetitions),
+      "frame",
+    ),
+    ({ frame }) => frame,
+  );
+  const others = curves[0].naming.name === SIDE_LEAN.name ? [] : curves;
+  const valueAt = (curve, frame) => curve.repetitions.find((turn) => turn.frame === frame)?.value ?? null;
+  return [
+    ["Rep", "Time", "Duration", ...others.map(({ naming }) => curveTitle(naming)), curveTitle(SIDE_LEAN)],
+    ...bottoms.map(({ frame, timeMs, durationMs, lean }, index) => [
+      ...[index + 1, formatClock(timeMs), durationText(durationMs)],
+      ...others.map((curve) => inWords(curve.naming, valueAt(curve, frame), decimals)),
+      inWords(SIDE_LEAN, lean, decimals),
+    ]),
+  ];
 }
 
-/** The curves of one angle on a page, with their figures. Past 36 repetitions the list runs on. */
+/** Each side's own repetitions, since the two may take turns. */
+function swingRows(curves, decimals) {
+  const moving = curves.filter(({ repetitions }) => repetitions.length > 0);
+  const cellsOf = ({ naming }, turn) => [
+    [turnText(turn, decimals), naming.nearer && turn.side].filter(Boolean).join(", "),
+    formatClock(turn.timeMs),
+    durationText(turn.durationMs),
+  ];
+  return [
+    [
+      "Rep",
+      ...moving.flatMap(({ naming }) => [curves.length > 1 ? SIDES[naming.side] : "Extreme", "Time", "Duration"]),
+    ],
+    ...range(max(moving, ({ repetitions }) => repetitions.length) ?? 0).map((index) => [
+      index + 1,
+      ...moving.flatMap((curve) =>
+        curve.repetitions[index] ? cellsOf(curve, curve.repetitions[index]) : ["", "", ""],
+      ),
+    ]),
+  ];
+}
+
+function repetitionTables(curves, decimals) {
+  const isFaceOn = curves.some(({ repetitions }) => repetitions[0]?.standing);
+  const [header, ...rows] = (isFaceOn ? bottomRows : swingRows)(curves, decimals);
+  return chunk(rows, ROWS).map((some) => table(header, some));
+}
+
+/** The curves of one angle on a page, with their figures. Past twelve repetitions the list runs on. */
 export default function movementReport({ video, person, track, curves, decimals }, paper) {
   const { width } = roomOn(paper);
   const [{ naming, coverage }] = curves;
-  const lists = chunk(repetitionTables(curves, decimals), COLUMNS).map(
-    (tables) => html`<div class="repetitions">${tables}</div>`,
-  );
+  const lists = repetitionTables(curves, decimals);
   const figures = curves.map((curve) => [
     html`${swatch(curve)} ${curveTitle(curve.naming)}`,
     ...figuresOf(curve, decimals),
+    durationText(meanDurationOf(curve)),
   ]);
   const first = [
     heading(curveTitle(naming), [subjectOf(person), video.label], width).markup,
     facts([
       ["Recorded", formatTakenAt(video)],
-      ["View", VIEWS[naming.view].title],
+      [
+        "View",
+        [...new Set(stintsOf(track).map(({ view, square }) => (square ? VIEWS[view].title : "At a slant")))].join(", "),
+      ],
       ["Stretch", `${formatClock(track.fromMs)} to ${formatClock(track.toMs)}`],
       ["Seen clearly", `${Math.round(coverage * 100)}% of it`],
+      ["Left against right", sidesText(curves, decimals)],
     ]),
     chart({
       ...chartOf(track, curves),
@@ -53,7 +106,7 @@ export default function movementReport({ video, person, track, curves, decimals 
       width,
       height: CHART_HEIGHT,
     }),
-    table(["Angle", ...FIGURE_NAMES], figures),
+    table(["Angle", ...FIGURE_NAMES, "Mean duration"], figures),
     lists[0],
     note(video.note, { width, height: NOTE_HEIGHT }).markup,
   ];
@@ -62,7 +115,6 @@ export default function movementReport({ video, person, track, curves, decimals 
     subject: subjectOf(person),
     paper,
     pages: [first, ...chunk(lists.slice(1), 2)],
-    footnote: `Points were detected automatically. ${cautionFor(track, curves[0]) ?? ""}`,
-    styles: STYLES,
+    footnote: `Points were detected automatically. ${cautionFor(curves[0]) ?? ""}`,
   });
 }

@@ -14,6 +14,7 @@ import Button from "../components/ui/Button";
 import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";
+import TwoVideos from "../components/video/TwoVideos";
 import createCompareStore, { useChoosePartner, workOn } from "../state/compare/createCompareStore";
 import useCompareItems from "../state/compare/useCompareItems";
 import useSettings from "../state/useSettings";
@@ -84,11 +85,7 @@ function CompareView({ store, items, loading, detection, measurable, onPick, onM
   );
 }
 
-/**
- * Its params are the two slots, `left` and `right`, each `{ id, type: "photo" | "image" }` or absent. With
- * `measurementIds` it opens on the pair that holds one of them.
- */
-export default function CompareScreen({ navigation, route }) {
+function TwoPhotos({ navigation, route }) {
   const slots = route.params ?? {};
   const [store] = useState(() => createCompareStore(route.params));
   const overlaid = useStore(store, (state) => state.overlaid);
@@ -102,7 +99,11 @@ export default function CompareScreen({ navigation, route }) {
 
   function pick(side) {
     const other = side === "left" ? right : left;
-    navigation.navigate("ComparePicker", { side, personId: other?.photo.personId ?? undefined });
+    navigation.navigate("ComparePicker", {
+      side,
+      personId: other?.photo.personId ?? undefined,
+      beside: other ? "photo" : undefined,
+    });
   }
 
   function preview() {
@@ -136,5 +137,18 @@ export default function CompareScreen({ navigation, route }) {
         />
       )}
     </StagePage>
+  );
+}
+
+/**
+ * Its params are the two slots, `left` and `right`, each `{ id, type: "photo" | "image" | "video" }` or absent. With
+ * `measurementIds` it opens on the pair that holds one of them.
+ */
+export default function CompareScreen(props) {
+  const { left, right } = props.route.params ?? {};
+  return [left, right].some((slot) => slot?.type === "video") ? (
+    <TwoVideos left={left} right={right} />
+  ) : (
+    <TwoPhotos {...props} />
   );
 }

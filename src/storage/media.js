@@ -17,6 +17,9 @@ async function findTwin(sql, files, photo) {
   const alike = await sql.select("media", [
     ["personId IS ? AND type = 'photo'", photo.personId ?? null],
     ["bytes = ? AND width = ? AND height = ?", photo.bytes, photo.width, photo.height],
+    photo.sourceVideoId && ["sourceVideoId = ? AND sourceTimeMs = ?", photo.sourceVideoId, photo.sourceTimeMs],
+    // A photo has one view, so a frame that is measured in both planes is kept for each.
+    photo.sourceVideoId && photo.view && ["ifnull(view, ?) = ?", photo.view, photo.view],
   ]);
   const fitsDate = (other) => photo.undated || other.history?.capturedAt || other.capturedAt === photo.capturedAt;
   for (const other of alike.filter(fitsDate)) {
@@ -99,6 +102,16 @@ export default function createMedia({ device, database, vault, stamps }) {
 export function createTracks({ database, stamps }) {
   return {
     get: (mediaId) => database.read(async (sql) => (await sql.find("tracks", mediaId))?.track ?? null),
+
+    /** `[{ video, result }]` for the person's videos that are filed under a test. */
+    results: (personId) =>
+      database.read(async (sql) => {
+        const rows = await sql.all(
+          "SELECT media.*, track -> 'result' AS track FROM media JOIN tracks USING (id) WHERE personId = ?",
+          [personId],
+        );
+        return rows.flatMap(({ track: result, ...video }) => (result ? { video, result } : []));
+      }),
 
     save: (mediaId, track) =>
       database.write(async (sql) => {

@@ -1,3 +1,4 @@
+import { isLevelled, levelFromRoll } from "../measure/level";
 import { percentBox } from "../utils/percentBox";
 
 // A video's file is never rewritten. Its `turnDeg`, clockwise, is applied wherever its pictures are shown or read.
@@ -15,8 +16,12 @@ export function turnedPoint({ x, y }, turnDeg) {
   return { x: across, y: down };
 }
 
-/** A video's record with the size of its frames as they are shown. The stored size is the file's. */
-export const uprightVideo = (video) => ({ ...video, ...turnedSize(video, video.turnDeg) });
+/** A video's record with the size of its frames as they are shown, and the phone's level unless a line has set one. */
+export const uprightVideo = (video) => ({
+  ...video,
+  ...turnedSize(video, video.turnDeg),
+  ...(!isLevelled(video) && levelFromRoll(video)),
+});
 
 /** The style of a layer that, once turned, fills a parent of the given shape. */
 export function turnedFill(parent, turnDeg = 0) {

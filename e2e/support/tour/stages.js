@@ -86,5 +86,13 @@ export async function video({ taps, stop, dialog }) {
   await stop("Video Viewer", "Show movement");
   await taps("Show movement", "More", "Analyze again");
   await stop("Movement, stretch", "Start here");
-  await taps("Cancel", "Back", "Photos");
+  await taps("Cancel", "More", "Level");
+  await stop("Video, level", "Done");
+  await taps("Cancel", "More", "Compare");
+  await stop("Compare, one video", "Choose right video");
+  await taps("Choose right video", /^Video, Squats/);
+  await stop("Compare, two videos", /^Line up the right/);
+  await taps("Overlay");
+  await stop("Compare, videos overlaid", "Side by side");
+  await taps("Back", "Back", "Photos");
 }

@@ -12,7 +12,7 @@ import Text from "../ui/Text";
 import ActionBar from "./ActionBar";
 import { RecordDateModal } from "./DateModal";
 
-function AssignModal({ records, onDone, onClose }) {
+export function AssignModal({ records, onDone, onClose }) {
   const { assign } = useRecordActions();
   const { toast } = useDialogs();
   const owners = new Set(records.map((record) => record.personId));
@@ -121,7 +121,7 @@ export function SelectionBar({ records, filter, onDone, onCover }) {
     !filter.undated && {
       label: "Compare",
       icon: "git-compare",
-      disabled: records.length !== 2 || filter.type === "video",
+      disabled: records.length !== 2,
       onPress: compare,
     },
     {

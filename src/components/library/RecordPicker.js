@@ -9,7 +9,7 @@ import RecordGrid from "./RecordGrid";
 
 /** A page for choosing one record of the given `types`. It opens on the records of `personId`, if there is one. */
 export default function RecordPicker({ title, types, personId, onChoose }) {
-  const { filter, person, listIsEmpty, setFilter } = useLibrary();
+  const { filter, person, listIsEmpty, setFilter } = useLibrary(types[0]);
   const { importMedia } = useImport();
 
   useLayoutEffect(() => {
@@ -17,8 +17,12 @@ export default function RecordPicker({ title, types, personId, onChoose }) {
   }, [personId, setFilter]);
 
   async function importAndChoose() {
-    const record = await importMedia({ fields: { personId: filter.personId }, photosOnly: true, open: false });
-    if (record) onChoose(record);
+    const record = await importMedia({
+      fields: { personId: filter.personId },
+      photosOnly: filter.type !== "video",
+      open: false,
+    });
+    if (types.includes(record?.type)) onChoose(record);
   }
 
   const empty = listIsEmpty !== undefined && (

@@ -1,11 +1,12 @@
-import { useMemo } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { PLOT_INSETS } from "../../charts/chartShapes";
 import { curveTitle } from "../../movement/namings";
-import { chartOf, turnText } from "../../movement/summary";
+import { chartOf, momentsOf } from "../../movement/summary";
+import useLayoutSize from "../../state/useLayoutSize";
 import useSettings from "../../state/useSettings";
-import { colors, radius, scaled, space, TARGET } from "../../theme";
+import { colors, radius, scaled, TARGET } from "../../theme";
 import { clamp } from "../../utils/clamp";
 import formatClock from "../../video/formatClock";
 import Chart from "../chart/Chart";
@@ -15,9 +16,7 @@ import Hint from "../ui/Hint";
 import ProgressBar from "../ui/ProgressBar";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import Scrubber from "../video/Scrubber";
-import TimeBar from "../video/TimeBar";
-import Transport from "../video/Transport";
+import Transport, { Scrubber, TimeBar } from "../video/Transport";
 
 // Apart from the chart, which would otherwise be drawn again for every frame played.
 function Playhead({ playback, track: { fromMs, toMs } }) {
@@ -25,8 +24,9 @@ function Playhead({ playback, track: { fromMs, toMs } }) {
   return <View style={[styles.playhead, { left: `${100 * clamp((timeMs - fromMs) / (toMs - fromMs), 0, 1)}%` }]} />;
 }
 
-function CurveScrubber({ playback, movement: { track, curves } }) {
-  const height = clamp(useWindowDimensions().height * 0.15, 96, 180);
+/** The `curves` from the `track`'s start to its end, as the video's scrubber. */
+export function CurveScrubber({ playback, track, curves }) {
+  const height = clamp((useWindowDimensions().height - 220) * 0.2, 72, 180);
   const chart = useMemo(() => curves && chartOf(track, curves), [track, curves]);
 
   if (!chart) {
@@ -46,38 +46,38 @@ function CurveScrubber({ playback, movement: { track, curves } }) {
   );
 }
 
-function turnsOf({ repetitions, minimum, maximum }) {
-  if (repetitions.length > 0) {
-    return repetitions.map((turn, index) => ({ ...turn, title: `Rep ${index + 1}`, name: `Repetition ${index + 1}` }));
-  }
-  return Object.entries({ Minimum: minimum, Maximum: maximum }).map(([name, turn]) => ({ ...turn, title: name, name }));
-}
-
-/** One tap to each repetition's extreme, or to the curve's two extremes where nothing repeats. */
+/** One tap to each moment of the curve. The one on screen is brought into view. */
 function RepetitionRow({ playback, curve }) {
   const decimals = useSettings((settings) => settings.decimals);
-  const turns = turnsOf(curve);
-  const current = useStore(playback.store, ({ frame }) => turns.findIndex((turn) => turn.frame === frame));
+  const moments = momentsOf(curve, decimals);
+  const current = useStore(playback.store, ({ frame }) => moments.findIndex((moment) => moment.frame === frame));
+  const row = useRef(null);
+  const [room, onLayout] = useLayoutSize();
+  const [middles, setMiddles] = useState({});
+  const x = Math.max(0, middles[current] - room?.width / 2);
+  useEffect(() => {
+    if (x >= 0) row.current.scrollTo({ x, animated: false });
+  }, [x]);
+  const noteMiddle = (index, box) => setMiddles((known) => ({ ...known, [index]: box.x + box.width / 2 }));
 
   return (
-    <ScrollView horizontal contentContainerStyle={styles.row}>
-      {turns.map((turn, index) => {
+    <ScrollView ref={row} horizontal onLayout={onLayout} contentContainerStyle={styles.row}>
+      {moments.map(({ name, title, lines, details = [], frame }, index) => {
         const selected = index === current;
-        const text = turnText(turn, decimals);
         return (
           <Touchable
-            key={turn.name}
-            label={`${turn.name}, ${text}`}
+            key={name}
+            label={[name, ...lines, ...details].join(", ")}
             selected={selected}
-            onPress={() => playback.goTo(turn.frame)}
+            onPress={() => playback.goTo(frame)}
+            onLayout={({ nativeEvent }) => noteMiddle(index, nativeEvent.layout)}
             style={[styles.turn, selected && styles.selected]}
           >
-            <Text variant="small" color={selected ? colors.white : colors.body}>
-              {turn.title}
-            </Text>
-            <Text variant="label" figures color={selected ? colors.white : colors.ink}>
-              {text}
-            </Text>
+            {[title, ...lines].map((line, at) => (
+              <Text key={at} variant={at === 1 ? "label" : "small"} figures color={selected ? colors.white : undefined}>
+                {line}
+              </Text>
+            ))}
           </Touchable>
         );
       })}
@@ -109,7 +109,7 @@ export function StretchControls({ playback, movement }) {
 export function ProgressControls({ playback, movement }) {
   return (
     <>
-      <CurveScrubber playback={playback} movement={movement} />
+      <CurveScrubber playback={playback} track={movement.track} curves={movement.curves} />
       <Text variant="label" centered figures>{`Analyzing movement ${Math.round(movement.progress * 100)}%`}</Text>
       <ProgressBar label="Analyzing movement" value={movement.progress} />
       <Button label="Cancel" tone="neutral" size="compact" onPress={movement.cancel} />
@@ -117,19 +117,26 @@ export function ProgressControls({ playback, movement }) {
   );
 }
 
-export function CurveControls({ playback, movement, keepFrame }) {
+export function CurveControls({ playback, movement, keepFrame, isShort }) {
   const [curve] = movement.curves;
   const inGap = useStore(playback.store, ({ frame }) => !curve.at(playback.clip.timeline.startOf(frame)));
+  const repetitions = curve.maximum && <RepetitionRow playback={playback} curve={curve} />;
   return (
     <>
-      <CurveScrubber playback={playback} movement={movement} />
-      {curve.maximum && <RepetitionRow playback={playback} curve={curve} />}
-      <Transport playback={playback} />
+      <CurveScrubber playback={playback} track={movement.track} curves={movement.curves} />
+      {!isShort && repetitions}
+      <Transport playback={playback}>{isShort && repetitions}</Transport>
       <ActionRow>
-        <Button label="Use this frame" icon="scan" tone="neutral" size="compact" onPress={() => keepFrame()} />
+        <Button
+          label="Use this frame"
+          icon={!isShort && "scan"}
+          tone="neutral"
+          size="compact"
+          onPress={() => keepFrame()}
+        />
         <Button
           label="Save this angle"
-          icon="checkmark"
+          icon={!isShort && "checkmark"}
           size="compact"
           disabled={inGap}
           onPress={() => keepFrame(movement)}
@@ -150,7 +157,7 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     alignItems: "center",
     justifyContent: "center",
-    paddingHorizontal: space.s,
+    paddingHorizontal: scaled(6),
     borderRadius: radius.button,
     backgroundColor: colors.white,
   },

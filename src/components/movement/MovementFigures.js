@@ -3,8 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { swatchMarks } from "../../charts/chartShapes";
 import { NAMED } from "../../measure/named/table";
 import { SIDES, VIEWS } from "../../measure/named/views";
+import { stintsOf } from "../../movement/joints";
 import { axisTitle, namingsIn, curveTitle, isSameNaming } from "../../movement/namings";
 import { FIGURE_NAMES, figuresOf } from "../../movement/summary";
+import { namingIn } from "../../movement/trace";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space, TARGET, textScales } from "../../theme";
@@ -17,12 +19,12 @@ import Text from "../ui/Text";
 import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
 
-function AngleChooserModal({ track, chosen, onChoose, onClose }) {
-  const namings = namingsIn(track);
-  function titleOf(naming) {
-    const title = curveTitle(naming);
-    const inBothPlanes = namings.some((other) => other !== naming && curveTitle(other) === title);
-    return inBothPlanes ? `${title} ${VIEWS[naming.view].phrase}` : title;
+/** Lists `namings` of a track. One that is not filmed square-on says that it is an estimate. */
+function AngleChooserModal({ track, namings, chosen, onChoose, onClose }) {
+  function howSeen(naming) {
+    const ways = stintsOf(track).flatMap((stint) => namingIn(stint, naming) ?? []);
+    if (ways.some(({ estimated }) => estimated)) return "Estimated";
+    return naming.nearer ? "Whichever faces the camera" : `Seen ${VIEWS[ways[0].view].phrase}`;
   }
 
   return (
@@ -30,8 +32,8 @@ function AngleChooserModal({ track, chosen, onChoose, onClose }) {
       {namings.map((naming, index) => (
         <ChooserCard
           key={index}
-          title={titleOf(naming)}
-          subtitle={`${NAMED[naming.name].summary}. Seen ${VIEWS[naming.view].phrase}`}
+          title={curveTitle(naming)}
+          subtitle={`${NAMED[naming.name].summary}. ${howSeen(naming)}`}
           glyph={<MeasurementPicture choice={naming} />}
           selected={isSameNaming(naming, chosen)}
           onPress={() => {
@@ -48,13 +50,13 @@ const HEADINGS = ["Min", "Max", "Range", "Reps"];
 
 function Line({ cells, variant, color, children }) {
   const textScale = useTextScale();
-  const widthOf = (index) => scaled(11 + (index === HEADINGS.length - 1 ? 28 : 45) * textScale);
+  const widthOf = (index) => scaled(11 + (index === cells.length - 1 ? 28 : 45) * textScale);
   return (
     <View style={styles.line}>
       <View style={styles.lead}>{children}</View>
       {cells.map((cell, index) => (
         <Text
-          key={HEADINGS[index]}
+          key={index}
           variant={variant}
           color={color}
           figures
@@ -69,20 +71,21 @@ function Line({ cells, variant, color, children }) {
   );
 }
 
-/** The legend of the curves, with their figures side by side. A tap chooses another angle. */
-export default function MovementFigures({ movement: { track, curves, naming, choose } }) {
-  const decimals = useSettings((settings) => settings.decimals);
+/**
+ * A table of figures whose `rows` are `{ title, name, cells, curve }`, under `headings` that are spoken as `names`. A tap
+ * opens the `chooser` of angles.
+ */
+export function FiguresCard({ title, headings, names, rows, chooser }) {
   const [choosing, setChoosing] = useState(false);
-  const spoken = curves.map((curve) => {
-    const figures = figuresOf(curve, decimals).map((text, index) => `${FIGURE_NAMES[index]} ${text}`);
-    return `${curveTitle(curve.naming)}: ${figures.join(", ")}`;
-  });
+  const spoken = rows.map(
+    ({ name, cells }) => `${name}: ${cells.map((text, index) => `${names[index]} ${text}`).join(", ")}`,
+  );
 
   const enlarged = useTextScale() > 1;
-  const title = (
+  const heading = (
     <>
-      <Text variant="label" color={colors.white} style={styles.title}>
-        {axisTitle(naming)}
+      <Text variant="small" color={colors.white} style={styles.title}>
+        {title}
       </Text>
       <Icon name="chevron-down" size={14} color={colors.white} />
     </>
@@ -92,24 +95,56 @@ export default function MovementFigures({ movement: { track, curves, naming, cho
     <View style={styles.dock}>
       <Touchable label={["Choose angle", ...spoken].join(". ")} onPress={() => setChoosing(true)} style={styles.card}>
         <TextScaleLimit most={textScales.bar}>
-          {enlarged && <View style={styles.line}>{title}</View>}
-          <Line cells={HEADINGS} variant="small" color={colors.mutedOnBlack}>
-            {!enlarged && title}
+          {enlarged && <View style={styles.line}>{heading}</View>}
+          <Line cells={headings} variant="small" color={colors.mutedOnBlack}>
+            {!enlarged && heading}
           </Line>
-          {curves.map((curve) => (
-            <Line key={curve.color} cells={figuresOf(curve, decimals)} variant="label" color={colors.white}>
-              <ChartMarks marks={swatchMarks(curve)} width={24} height={12} />
-              <Text variant="small" color={colors.mutedOnBlack}>
-                {SIDES[curve.naming.side]}
+          {rows.map((row) => (
+            <Line key={row.name} cells={row.cells} variant="label" color={colors.white}>
+              {row.curve && <ChartMarks marks={swatchMarks(row.curve)} width={24} height={12} />}
+              <Text variant="small" color={colors.mutedOnBlack} numberOfLines={1} style={styles.title}>
+                {row.title}
               </Text>
             </Line>
           ))}
         </TextScaleLimit>
       </Touchable>
-      {choosing && (
-        <AngleChooserModal track={track} chosen={naming} onChoose={choose} onClose={() => setChoosing(false)} />
-      )}
+      {choosing && <AngleChooserModal {...chooser} onClose={() => setChoosing(false)} />}
     </View>
+  );
+}
+
+/** The line under the video: a `caution`, or else its children. */
+export function Remark({ caution, children }) {
+  if (!caution && !children) return null;
+  return (
+    <Text
+      variant="small"
+      color={caution ? colors.amber : colors.mutedOnBlack}
+      centered
+      aria-live="polite"
+      maxFontSizeMultiplier={textScales.bar}
+      style={styles.remark}
+    >
+      {caution || children}
+    </Text>
+  );
+}
+
+/** The legend of the curves, with their figures side by side. */
+export default function MovementFigures({ movement: { track, curves, choose } }) {
+  const decimals = useSettings((settings) => settings.decimals);
+  const rows = curves.map((curve) => ({
+    curve,
+    title: curve.naming.nearer ? "Nearer" : SIDES[curve.naming.side],
+    name: curveTitle(curve.naming),
+    cells: figuresOf(curve, decimals),
+  }));
+  return (
+    <FiguresCard
+      {...{ rows, headings: HEADINGS, names: FIGURE_NAMES, title: axisTitle(track.naming) }}
+      chooser={{ track, namings: namingsIn(track), chosen: track.naming, onChoose: choose }}
+    />
   );
 }
 
@@ -131,5 +166,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
   lead: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.xs },
   title: { flexShrink: 1 },
+  remark: { paddingHorizontal: space.xxl + space.xs, paddingTop: space.xs },
   cell: { textAlign: "right" },
 });

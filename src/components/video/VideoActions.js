@@ -1,45 +1,126 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { TESTS } from "../../bodyTests/table";
+import { formatSigned } from "../../measure/format";
+import { isLevelled, NO_LEVEL } from "../../measure/level";
+import { resultOf, testsIn } from "../../movement/results";
 import { useApp } from "../../state/AppContext";
 import useRecordActions from "../../state/library/useRecordActions";
 import useExportCurves from "../../state/movement/useExportCurves";
 import useDialogs from "../../state/useDialogs";
+import useSettings from "../../state/useSettings";
 import { colors } from "../../theme";
 import { asTurn } from "../../video/turn";
+import { AssignModal } from "../library/RecordActions";
 import IconButton from "../ui/IconButton";
+import { SPEEDS } from "./Transport";
+
+const LEVELLED_BY = { sensor: "from the phone’s tilt", line: "from a marked line" };
+
+/** Asks under which test the clip's range and repetitions go on its person's charts. */
+function useCharting(video, { track, source, chart }) {
+  const { alert, choose, toast } = useDialogs();
+  return async function chooseTest() {
+    const current = track.result?.test;
+    const options = testsIn(track).map((value) => {
+      const { title, icon } = TESTS[value];
+      return { value, title, icon, selected: value === current };
+    });
+    const remove = { value: null, title: "Take off the charts", icon: "close", color: colors.danger };
+    const message = "Its range and repetitions are compared with other videos of the same test.";
+    const test = await choose({
+      title: "Which test is this?",
+      message,
+      options: current ? [...options, remove] : options,
+    });
+    if (test === undefined) return;
+    const result = test && resultOf(track, test, source);
+    if (result?.sides.length === 0) {
+      await alert({
+        title: "Nothing to chart",
+        message: `No repetitions of this test were seen: ${TESTS[test].title}.`,
+      });
+    } else if (await chart(result)) {
+      toast(
+        !test
+          ? "Taken off the charts"
+          : video.undated
+            ? "It will be charted once it has a date"
+            : "Added to the charts",
+      );
+    }
+  };
+}
 
 /** The header's buttons. Beside a curve, Export takes Rotate's place, and Rotate goes into the menu. */
-export default function VideoActions({ video, movement }) {
+export default function VideoActions({ video, playback, movement, isShort, onLevel }) {
   const { media } = useApp().storage;
   const navigation = useNavigation();
   const { choose, run } = useDialogs();
+  const decimals = useSettings((settings) => settings.decimals);
   const { textOptions, remove } = useRecordActions();
   const exportCurves = useExportCurves(video, movement);
-  const rotate = () =>
-    run({ failure: "Could not rotate" }, () => media.update(video.id, { turnDeg: asTurn(video.turnDeg + 90) }));
+  const chooseTest = useCharting(video, movement);
+  const [assigning, setAssigning] = useState(false);
+  const { mode, track } = movement;
+
+  const update = (failure, patch) => () => run({ failure }, () => media.update(video.id, patch));
+  const rotate = update("Could not rotate", { turnDeg: asTurn(video.turnDeg + 90) });
+
+  async function chooseSpeed() {
+    const { speed } = playback.store.getState();
+    const options = SPEEDS.map(({ value, name }) => ({ value, title: name, icon: "play", selected: value === speed }));
+    playback.setSpeed((await choose({ title: "Speed", options })) ?? speed);
+  }
+
+  const curveOptions = () => [
+    {
+      title: track.result ? "On the charts" : "Add to charts",
+      subtitle: track.result ? TESTS[track.result.test].title : "Its range and repetitions, under a test",
+      icon: "trending-up",
+      value: video.personId ? chooseTest : () => setAssigning(true),
+    },
+    {
+      title: "Compare",
+      subtitle: "With another video",
+      icon: "git-compare",
+      value: () => navigation.navigate("Compare", { left: { id: video.id, type: "video" } }),
+    },
+    isShort && { title: "Speed", subtitle: "Play in slow motion", icon: "speedometer", value: chooseSpeed },
+    { title: "Analyze again", subtitle: "Another stretch or person", icon: "pulse", value: movement.setUp },
+    { title: "Hide movement", subtitle: "The whole video, without lines", icon: "eye-off", value: movement.hide },
+    { title: "Rotate", subtitle: "A quarter turn clockwise", icon: "refresh", value: rotate },
+  ];
 
   async function openMenu() {
-    const forCurve = [
-      { title: "Analyze again", subtitle: "Another stretch or person", icon: "pulse", value: movement.setUp },
-      { title: "Hide movement", subtitle: "The whole video, without lines", icon: "eye-off", value: movement.hide },
-      { title: "Rotate", subtitle: "A quarter turn clockwise", icon: "refresh", value: rotate },
-    ];
     const leave = (deleted) => deleted && navigation.goBack();
+    const level = isLevelled(video) && `${formatSigned(video.levelDeg, decimals)}, ${LEVELLED_BY[video.levelSource]}`;
     const options = [
-      ...(movement.mode === "shown" ? forCurve : []),
+      ...(mode === "shown" ? curveOptions() : []),
+      { title: "Level", subtitle: level || "By two taps on a door frame", icon: "git-commit", value: onLevel },
+      video.levelSource === "line" && {
+        title: "Remove marked level",
+        icon: "close",
+        value: update("Could not change the level", NO_LEVEL),
+      },
       ...textOptions(video),
       { title: "Delete", icon: "trash", color: colors.danger, value: () => remove([video]).then(leave) },
     ];
-    (await choose({ title: video.label || "Video", options }))?.();
+    (await choose({ title: video.label || "Video", options: options.filter(Boolean) }))?.();
   }
 
-  const disabled = movement.mode === "running";
   return (
     <>
-      {movement.mode === "off" && <IconButton label="Rotate" icon="refresh" tone="dark" onPress={rotate} />}
-      {movement.mode === "shown" && (
-        <IconButton label="Export curve" icon="share-outline" tone="dark" onPress={exportCurves} />
-      )}
-      <IconButton label="More" icon="ellipsis-horizontal" tone="dark" disabled={disabled} onPress={openMenu} />
+      {mode === "off" && <IconButton label="Rotate" icon="refresh" tone="dark" onPress={rotate} />}
+      {mode === "shown" && <IconButton label="Export curve" icon="share-outline" tone="dark" onPress={exportCurves} />}
+      <IconButton
+        label="More"
+        icon="ellipsis-horizontal"
+        tone="dark"
+        disabled={mode === "running"}
+        onPress={openMenu}
+      />
+      {assigning && <AssignModal records={[video]} onDone={chooseTest} onClose={() => setAssigning(false)} />}
     </>
   );
 }

@@ -1,22 +1,22 @@
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
-import { cautionFor } from "../../movement/summary";
+import { cautionFor, sidesText } from "../../movement/summary";
 import useMovement from "../../state/movement/useMovement";
+import useSettings from "../../state/useSettings";
 import useKeepFrame from "../../state/video/useKeepFrame";
-import { colors, space } from "../../theme";
 import { messageFor } from "../../utils/errors";
 import { CurveControls, ProgressControls, StretchControls } from "../movement/MovementControls";
-import MovementFigures from "../movement/MovementFigures";
-import MovementOverlay, { PersonPicker } from "../movement/MovementOverlay";
+import MovementFigures, { Remark } from "../movement/MovementFigures";
 import StageLayout from "../stage/StageLayout";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
+import Chip from "../ui/Chip";
 import StagePage from "../ui/StagePage";
-import Text from "../ui/Text";
-import TimeBar from "./TimeBar";
-import Transport from "./Transport";
+import LevelVideo from "./LevelVideo";
+import Transport, { TimeBar, useIsShort } from "./Transport";
 import VideoActions from "./VideoActions";
-import VideoStage from "./VideoStage";
+import VideoStage, { CurveLines, PersonPicker } from "./VideoStage";
 
 function FrameControls({ playback, movement, keepFrame }) {
   const [label, onPress] = movement.track ? ["Show movement", movement.show] : ["Analyze movement", movement.setUp];
@@ -38,15 +38,31 @@ export default function VideoViewer({ video, playback, storedTrack, ...header })
   const error = useStore(playback.store, (state) => state.error);
   const keepFrame = useKeepFrame(video, playback);
   const movement = useMovement(video, playback, storedTrack);
+  const decimals = useSettings((settings) => settings.decimals);
+  const isShort = useIsShort();
+  const [levelling, setLevelling] = useState(false);
   const { mode, track, curves } = movement;
   const Controls = CONTROLS[mode];
-  const caution = error ? messageFor(error) : mode === "shown" && cautionFor(track, curves[0]);
+  const caution = error ? messageFor(error) : mode === "shown" && cautionFor(curves[0]);
+
+  if (levelling) {
+    return (
+      <StagePage {...header}>
+        <LevelVideo video={video} playback={playback} onClose={() => setLevelling(false)} />
+      </StagePage>
+    );
+  }
+
+  function level() {
+    playback.pause();
+    setLevelling(true);
+  }
 
   const overPicture = (box) =>
     mode === "setup" ? (
       <PersonPicker box={box} near={movement.near} onPick={movement.pickPerson} />
     ) : (
-      curves && <MovementOverlay video={video} playback={playback} curve={curves[0]} box={box} />
+      curves && <CurveLines video={video} playback={playback} curve={curves[0]} box={box} />
     );
   const stage = (
     <>
@@ -54,23 +70,29 @@ export default function VideoViewer({ video, playback, storedTrack, ...header })
       <VideoStage video={video} playback={playback} track={mode === "shown" ? track : undefined}>
         {overPicture}
       </VideoStage>
-      {caution && (
-        <Text variant="small" color={colors.amber} centered aria-live="polite" style={styles.caution}>
-          {caution}
-        </Text>
+      {mode === "shown" && movement.unsaved && (
+        <Chip
+          live
+          tone="amber"
+          icon="alert-circle"
+          label="Not saved. Try again"
+          onPress={movement.save}
+          style={styles.unsaved}
+        />
       )}
+      <Remark caution={caution}>{mode === "shown" && sidesText(curves, decimals)}</Remark>
     </>
   );
 
   return (
-    <StagePage {...header} actions={<VideoActions video={video} movement={movement} />}>
+    <StagePage {...header} actions={<VideoActions {...{ video, playback, movement, isShort }} onLevel={level} />}>
       <StageLayout stage={stage} sideWidth={400}>
-        <Controls playback={playback} movement={movement} keepFrame={keepFrame} />
+        <Controls {...{ playback, movement, keepFrame, isShort }} />
       </StageLayout>
     </StagePage>
   );
 }
 
 const styles = StyleSheet.create({
-  caution: { paddingHorizontal: space.xxl + space.xs, paddingTop: space.xs },
+  unsaved: { alignSelf: "center" },
 });

@@ -27,6 +27,8 @@ export default function useChangeLinks() {
     compare,
 
     compareValues({ earlier, later }) {
+      const [left, right] = [earlier, later].map(({ videoId }) => ({ id: videoId, type: "video" }));
+      if (later.videoId) return navigation.navigate("Compare", { left, right });
       const [[then, now] = []] = photoPairs(earlier, later);
       if (!then) return openValue(later);
       return compare(then.photo, now.photo, [then.measurement.id, now.measurement.id]);

@@ -4,9 +4,9 @@ import useStored from "../useStored";
 
 export const UNFILTERED = { personId: undefined, search: "", undated: false };
 
-const createLibraryStore = () =>
+const createLibraryStore = (type) =>
   createStore((set) => ({
-    chosen: { type: "photo", ...UNFILTERED },
+    chosen: { type, ...UNFILTERED },
     /** Records by id while the user is selecting, otherwise null. */
     selection: null,
     // Nothing that a filter hides may stay selected, where it could be deleted unseen.
@@ -23,8 +23,8 @@ const createLibraryStore = () =>
   }));
 
 /** The Library's filter and selection. */
-export default function useLibrary() {
-  const [store] = useState(createLibraryStore);
+export default function useLibrary(firstType = "photo") {
+  const [store] = useState(() => createLibraryStore(firstType));
   const { chosen, ...library } = useStore(store);
   const { personId, type } = chosen;
   const { data: person, loading } = useStored((storage) => personId && storage.people.get(personId), [personId]);

@@ -1,8 +1,10 @@
 import { createStore } from "zustand";
-import { turnedTrack } from "../../movement/joints";
-import { mainNaming, SAMPLES_TO_JUDGE_BY } from "../../movement/namings";
 import curveOf from "../../movement/curve";
+import { turnedTrack } from "../../movement/joints";
+import { mainNaming, SAMPLES_TO_JUDGE_BY, sameAngleIn } from "../../movement/namings";
+import { resultOf, testsIn } from "../../movement/results";
 import { endingAt, longestStretch, startingAt } from "../../movement/stretch";
+import { furthestOf } from "../../movement/summary";
 import trackMovement from "../../movement/trackMovement";
 
 // Working the curve out again costs more as it grows, so a long analysis redraws it no more often than a short one.
@@ -10,45 +12,81 @@ const REDRAW_STEP = 0.025;
 
 /**
  * The analysis of the open video. `mode` is "off", "setup" (choosing the stretch and the person), "running" or "shown".
- * While it runs, `track` is what has been followed so far. Like the stored one, it lies on the unturned file.
+ * While it runs, `track` is what has been followed so far. Like the stored one, it lies on the unturned file. An
+ * analysis that storage refused stays on screen as `unsaved`.
  */
-export default function createMovementStore({ device, storage, dialogs }, playback, storedTrack) {
+export default function createMovementStore({ device, storage, dialogs }, playback, { id, track: storedTrack }) {
   const { clip } = playback;
   const { timeline } = clip;
   const now = () => timeline.startOf(playback.store.getState().frame);
   let kept = storedTrack;
   let controller = null;
-  const atRest = () => ({ mode: kept ? "shown" : "off", track: kept, naming: kept?.naming });
+  const atRest = () => ({ mode: kept ? "shown" : "off", track: kept });
 
   return createStore((set, get) => {
-    function showProgress(video, progress, trackSoFar) {
-      if (progress - get().progress < REDRAW_STEP) return;
-      const track = trackSoFar();
-      const decided = get().track?.samples.length > SAMPLES_TO_JUDGE_BY;
-      const naming = decided ? get().naming : track && mainNaming(track, video);
-      set({ progress, track: track && turnedTrack(track, -video.turnDeg), naming });
+    async function store(track) {
+      await storage.tracks.save(id, track);
+      set({ unsaved: false });
+      return true;
     }
+
+    const save = () => dialogs.run({ failure: "Could not save the analysis" }, () => store(kept));
 
     async function analyze(video, signal) {
       const { stretch, near } = get();
-      const onProgress = (progress, trackSoFar) => showProgress(video, progress, trackSoFar);
-      const track = await trackMovement(device, clip, video, { ...stretch, near, signal, onProgress });
-      // It stays on screen even if it cannot be stored.
-      kept = turnedTrack(track, -video.turnDeg);
-      const { sign, minimum, maximum } = curveOf(track, track.naming, { video, timeline });
-      if (maximum && !playback.store.getState().motion) playback.goTo((sign < 0 ? minimum : maximum).frame);
-      await dialogs.run({ failure: "Could not save the analysis" }, () => storage.tracks.save(video.id, kept));
+      const source = { video, timeline };
+      const chosenIn = (track) => kept?.namingChosen && sameAngleIn(track, kept.naming);
+      const chooseAngle = (track) => chosenIn(track) || mainNaming(track, source);
+
+      function onProgress(progress, trackSoFar) {
+        if (progress - get().progress < REDRAW_STEP) return;
+        const [before, track] = [get().track, trackSoFar()];
+        const naming = before?.samples.length > SAMPLES_TO_JUDGE_BY ? before.naming : track && chooseAngle(track);
+        set({ progress, track: track && turnedTrack({ ...track, naming }, -video.turnDeg) });
+      }
+
+      const track = await trackMovement(device, clip, video, { ...stretch, near, signal, onProgress, chooseAngle });
+      const test = testsIn(track).find((one) => one === kept?.result?.test);
+      const remembered = {
+        namingChosen: Boolean(chosenIn(track)),
+        result: test ? resultOf(track, test, source) : null,
+      };
+      kept = turnedTrack({ ...track, ...remembered }, -video.turnDeg);
+      set({ unsaved: true });
+      const furthest = furthestOf(curveOf(track, track.naming, source));
+      if (furthest && !playback.store.getState().motion) playback.goTo(furthest.frame);
+      await save();
+    }
+
+    function setUp() {
+      const { fromMs, toMs } = get().stretch ?? kept ?? longestStretch(now(), timeline.durationMs);
+      set({ mode: "setup", near: undefined, stretch: { fromMs, toMs } });
     }
 
     return {
       ...atRest(),
-      choose: (naming) => set({ naming }),
+      unsaved: false,
+      save,
+      setUp,
       hide: () => set({ mode: "off" }),
       show: () => set({ mode: "shown" }),
-      setUp: () => set({ mode: "setup", near: undefined, stretch: longestStretch(now(), timeline.durationMs) }),
       startHere: () => set({ stretch: startingAt(get().stretch, now(), timeline.durationMs) }),
       endHere: () => set({ stretch: endingAt(get().stretch, now(), timeline.durationMs) }),
       pickPerson: (near) => set({ near }),
+
+      async choose(naming) {
+        kept = { ...kept, naming, namingChosen: true };
+        set({ track: kept });
+        // Where nothing may be written, the choice lasts as long as the screen.
+        await store(kept).catch(() => {});
+      },
+
+      /** Puts the clip's range and repetitions on its person's charts, or with null takes them off. */
+      async chart(result) {
+        const done = await dialogs.run({ failure: "Could not change the charts" }, () => store({ ...kept, result }));
+        if (done) set({ track: (kept = { ...kept, result }) });
+        return done;
+      },
 
       async start(video) {
         if (get().mode !== "setup") return;

@@ -104,3 +104,24 @@ export default function createPlayback(device, uri, file) {
     },
   };
 }
+
+/** Keeps a playback `offsetMs` ahead of a leader, or at its own nearer end. Gives a function that stops that. */
+export function follow(playback, leader, offsetMs) {
+  const { timeline } = playback.clip;
+  let isRolling = false;
+
+  function catchUp({ frame: leading, motion, speed }) {
+    const timeMs = leader.clip.timeline.startOf(leading) + offsetMs;
+    const frame = timeline.frameAt(timeMs);
+    const own = playback.store.getState();
+    if (own.speed !== speed) playback.setSpeed(speed);
+    if (motion === "playing" && isRolling) return;
+    isRolling = motion === "playing" && timeMs >= 0 && frame < timeline.last;
+    if (isRolling || motion === "scrubbing") playback.scrubTo(frame);
+    else if (own.frame !== frame || own.motion) playback.goTo(frame);
+    if (isRolling) playback.play();
+  }
+
+  catchUp(leader.store.getState());
+  return leader.store.subscribe(catchUp);
+}

@@ -1,3 +1,11 @@
+import isEqual from "lodash/isEqual";
+import { trialOf } from "../../bodyTests/catalog";
+import { guessTrial, trialFields } from "../../bodyTests/guess";
+import { TESTS } from "../../bodyTests/table";
+import { HAND, placedBy } from "../../measure/method";
+import { identityOf } from "../../measure/named/catalog";
+import { jointsNear, toLandmarks } from "../../movement/joints";
+import { clamp } from "../../utils/clamp";
 import openClip from "../../video/openClip";
 
 async function probe(device, uri) {
@@ -33,10 +41,49 @@ export default async function storeVideo(app, uri, fields) {
   }
 }
 
-/** Keeps an extracted frame as a photo of its own, which outlives the video. A frame has no level correction. */
-export function storeFrame(storage, video, { picture, timeMs }, { view } = {}) {
-  const { id, capturedAt, undated, label, personId, camera } = video;
+/** Keeps an extracted frame as a photo of its own, which outlives the video. One that is kept already is given back. */
+export function storeFrame(storage, video, { picture, timeMs }, more) {
+  const { id, capturedAt, undated, label, personId, camera, pitchDeg, levelDeg, levelSource } = video;
   const source = { sourceVideoId: id, sourceTimeMs: Math.round(timeMs) };
-  const fields = { ...source, capturedAt, undated, label, personId, camera, view };
-  return storage.media.addPhoto({ uri: picture.uri }, fields);
+  const fields = { ...source, capturedAt, undated, label, personId, camera, pitchDeg, levelDeg, levelSource, ...more };
+  return storage.media.addPhoto({ uri: picture.uri }, fields, { once: true });
+}
+
+/** A moment of a movement is never a posture that was held. */
+function trialAt(track, timeMs, { side, view }, video) {
+  if (track.result) return trialFields(trialOf(track.result.test, side), "user");
+  const guess = guessTrial(toLandmarks(jointsNear(track, timeMs)), video, view);
+  return trialFields(guess.test && !TESTS[guess.test].posture ? guess : { position: "other" }, "pose");
+}
+
+/**
+ * Keeps a frame with the curve's own points on it, so that the saved value is the one that was shown. Gives the `photo`,
+ * its `measurement`, and the `outcome`: "saved", "repeated", or "corrected" where points placed by hand stay as they are.
+ */
+export async function storeAngle(storage, video, still, { track, curves: [curve] }) {
+  const { measurement: shown } = curve.at(still.timeMs);
+  const { levelDeg, levelSource } = video;
+  const trial = trialAt(track, still.timeMs, shown, video);
+  const photo = await storeFrame(storage, video, still, { view: shown.view, ...trial });
+  const before = (await storage.measurements.forMedia(photo.id)).find((one) => identityOf(one) === identityOf(shown));
+  if (before?.points.some((point) => placedBy(point) === HAND))
+    return { photo, measurement: before, outcome: "corrected" };
+
+  const pipeline = [track.pipeline, "tracked"].filter(Boolean).join("+");
+  const points = shown.points.map((point) => ({
+    ...point,
+    x: clamp(point.x, 0, 1),
+    y: clamp(point.y, 0, 1),
+    pipeline,
+  }));
+  if (isEqual(before?.points, points) && photo.levelDeg === levelDeg)
+    return { photo, measurement: before, outcome: "repeated" };
+  const ownLevel = photo.levelSource === "line" && levelSource !== "line";
+  await storage.media.update(photo.id, {
+    view: shown.view,
+    ...(!ownLevel && { levelDeg, levelSource }),
+    ...(photo.testBy !== "user" && trial),
+  });
+  const [measurement] = await storage.measurements.save([{ ...shown, points, id: before?.id, mediaId: photo.id }]);
+  return { photo, measurement, outcome: "saved" };
 }

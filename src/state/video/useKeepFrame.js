@@ -1,36 +1,36 @@
 import { useNavigation } from "@react-navigation/native";
 import { useRef } from "react";
-import measureFrame from "../../movement/measureFrame";
-import { storeFrame } from "./storeVideo";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
+import { storeAngle, storeFrame } from "./storeVideo";
 
-const NO_POSE = "No pose found — place points manually";
+const TOASTS = {
+  saved: "Measurement saved",
+  repeated: "This angle was already saved",
+  corrected: "Your corrected points on this frame are kept",
+};
 
-/** Saves the frame on screen as a photo and opens it in Measure. Given `{ track, naming }`, saves that angle on it. */
+/** Saves the frame on screen as a photo and opens it in Measure. Given `{ track, curves }`, saves that angle on it. */
 export default function useKeepFrame(video, playback) {
-  const { device, storage } = useApp();
+  const { storage } = useApp();
   const navigation = useNavigation();
-  const { alert, run, toast } = useDialogs();
+  const { run, toast } = useDialogs();
   const saving = useRef(false);
 
-  async function saveAngle(photo, { track, naming }) {
-    const { measurement, cause } = await measureFrame(device.pose, photo, track, naming);
-    const [saved] = measurement ? await storage.measurements.save([measurement]) : [];
-    if (cause) alert({ title: NO_POSE, message: cause });
-    else toast(saved ? "Measurement saved" : "The joints are unclear here — place points manually");
-    return saved;
-  }
-
-  return async function keepFrame(angle) {
+  return async function keepFrame(movement) {
     if (saving.current) return;
     saving.current = true;
-    const busy = angle ? "Measuring frame" : "Saving frame";
-    await run({ busy, failure: "Could not save the frame" }, async () => {
-      const photo = await storeFrame(storage, video, await playback.settledStill(), { view: angle?.naming.view });
-      const saved = angle && (await run({ failure: "Could not save the angle" }, () => saveAngle(photo, angle)));
-      navigation.navigate("Measure", { mediaId: photo.id, measurementId: saved?.id });
-    });
+    await run(
+      { busy: "Saving frame", failure: movement ? "Could not save the angle" : "Could not save the frame" },
+      async () => {
+        const still = await playback.settledStill();
+        const { photo, measurement, outcome } = movement
+          ? await storeAngle(storage, video, still, movement)
+          : { photo: await storeFrame(storage, video, still) };
+        if (outcome) toast(TOASTS[outcome]);
+        navigation.navigate("Measure", { mediaId: photo.id, measurementId: measurement?.id });
+      },
+    );
     saving.current = false;
   };
 }

@@ -1,0 +1,86 @@
+// Errors of single frames that the rest of the clip lets us take out of its joints.
+import { mean } from "d3-array";
+import mapValues from "lodash/mapValues";
+import { isSure, partOf, SURE_CONFIDENCE, torsoLength } from "../body/landmarks";
+import { PARTS } from "../body/parts";
+import { directionTo, distance, midpoint, moved, toRadians } from "../measure/geometry";
+import { SIDES, VIEWS } from "../measure/named/views";
+import { bendFromSpan, bendOf, bodyIn, during, legOf, rising, spanOf, straightLegs, THIGH_SHARE } from "./estimate";
+import { rounded, samplesIn, stintAt, stintsOf } from "./joints";
+
+// A hip that slides along the thigh shortens it too, and that does no harm.
+const MOST_GAIN = 1.1;
+const FOLDED_DEG = 150;
+const DEEP_BEND_DEG = [50, 80];
+// In torsos.
+const SAME_FOOT = 0.35;
+const BENT_DEG = [20, 40];
+// How far the trunk usually tips forward for each degree of the knees' bend.
+const TRUNK_SHARE = 0.35;
+
+/** Side-on, the model cuts the corner of a deeply bent knee. This moves it out until the bones have their length. */
+function withWholeBones(legs) {
+  return legs.map(({ side, leg, straight }) => {
+    const [hip, knee, ankle] = leg;
+    const seen = distance(hip, knee) + distance(knee, ankle);
+    const bendDeg = bendOf(leg);
+    const heightFor = (bones) => Math.sqrt(Math.max(0, bones ** 2 - spanOf(leg) ** 2)) / 2;
+    const most = (spanOf(leg) / 2) * Math.tan(toRadians(Math.min(MOST_GAIN * bendDeg, FOLDED_DEG)) / 2);
+    const further = rising(bendDeg, DEEP_BEND_DEG) * (Math.min(most, heightFor(straight.length)) - heightFor(seen));
+    return [
+      `${side}_knee`,
+      { ...knee, ...(further > 0 && moved(knee, directionTo(midpoint(hip, ankle), knee), further)) },
+    ];
+  });
+}
+
+/**
+ * Face on, knees and shoulders that go forward slide across the picture if the person is turned at all: 8° would make
+ * 25° of valgus in a deep squat. This slides them back, by the turn that shows while the person stands.
+ */
+function withoutTurn(legs, body, yawDeg) {
+  if (legs.length === 0) return [];
+  const back = (point, ahead) => ({ ...point, x: point.x - ahead * Math.sin(toRadians(yawDeg)) });
+  const bendIn = ({ bendDeg }) => toRadians(bendDeg * rising(bendDeg, BENT_DEG));
+  const knees = legs.map((one) => {
+    const [thigh, shin] = [THIGH_SHARE, 1 - THIGH_SHARE].map((share) => share * bendIn(one));
+    const ahead = ((one.straight.length / 2) * Math.sin(thigh + shin)) / (Math.cos(thigh) + Math.cos(shin));
+    return [`${one.side}_knee`, back(one.leg[1], ahead)];
+  });
+  const trunk = 0.6 * mean(legs, (one) => one.straight.length * Math.sin(TRUNK_SHARE * bendIn(one)));
+  const upper = Object.keys(body).filter((name) => PARTS[partOf(name)].limb !== "leg");
+  return [...knees, ...upper.map((name) => [name, back(body[name], trunk)])];
+}
+
+/** An ankle that is unclear for a while, as at the frame's edge, is still where its foot was planted. */
+function withFeetKept(legs, body) {
+  const isLost = ({ leg: [, , ankle], straight: { foot } }) =>
+    foot && !isSure(ankle) && distance(ankle, foot) < SAME_FOOT * torsoLength(body);
+  return legs
+    .filter(isLost)
+    .map(({ side, straight }) => [`${side}_ankle`, { ...straight.foot, confidence: SURE_CONFIDENCE }]);
+}
+
+function menderFor(stint, samples, video) {
+  const runs = mapValues(SIDES, (_, side) => straightLegs(stint, samples, side, video));
+  const whenSquare = VIEWS[stint.view].plane === "sagittal" ? withWholeBones : withoutTurn;
+  const cures = stint.square ? [withFeetKept, whenSquare] : [withFeetKept];
+
+  const cured = (timeMs) => (joints, cure) => {
+    const body = bodyIn(joints, video);
+    const planted = Object.keys(SIDES).flatMap((side) => {
+      const [leg, straight] = [legOf(body, side), during(runs[side], timeMs)];
+      return straight ? { side, leg, straight, bendDeg: bendFromSpan(leg, straight, stint.yawDeg, video) } : [];
+    });
+    const places = new Map(cure(planted, body, stint.yawDeg));
+    const stored = ({ x, y, confidence }, depth) => [x / video.width, y / video.height, confidence, depth].map(rounded);
+    return mapValues(joints, (joint, name) => (places.has(name) ? stored(places.get(name), joint[3]) : joint));
+  };
+  return ({ timeMs, joints }) => ({ timeMs, joints: joints && cures.reduce(cured(timeMs), joints) });
+}
+
+export default function mended(track, video) {
+  const menders = new Map(stintsOf(track).map((stint) => [stint, menderFor(stint, samplesIn(track, stint), video)]));
+  const mend = (sample) => menders.get(stintAt(track, sample.timeMs))(sample);
+  return { ...track, samples: track.samples.map(mend), anchors: track.anchors.map(mend) };
+}
