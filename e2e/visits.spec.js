@@ -76,6 +76,7 @@ test("from the Library to the shared report, a first visit takes at most 15 taps
     await startForNewPerson(app);
     await atEach(app, VIEWS, "Take photo");
     await expectMeasured(app, VIEWS);
+    await app.tap(/^All \d+ measurements/);
     const [value] = (await shoulders.textContent()).match(/Right shoulder lower 1[23]\.\d°/);
     expect(await sharedReport(app)).toContain(value);
   });
@@ -89,6 +90,7 @@ test("from the Library to the shared report, a first visit takes at most 15 taps
     await atEach(app, VIEWS, "Take photo");
     await expectMeasured(app, VIEWS);
     await expect(page.getByTestId("answer").last()).toContainText("Changed in 1 of");
+    await app.tap(/^All \d+ measurements/);
     const [change] = (await shoulders.getByTestId("change").textContent()).match(/^1[01]\.\d° [a-z ]+[a-z]/);
     expect(await sharedReport(app)).toContain(change);
   });
@@ -193,7 +195,7 @@ test("a follow-up prompts for the points that were placed by hand", async ({ app
   await measuring(app).save();
   await app.tap("Back");
   await expectMeasured(app, ["front"]);
-  await expect(page.getByTestId("change-row").filter({ visible: true })).toContainText("Right pelvis lower");
+  await expect(app.button(/^Pelvic level.*Changed.*Right pelvis lower 15/)).toBeVisible();
 });
 
 test("a double tap moves on by one view, and a photo that missed the person is brought up at the camera", async ({
@@ -235,9 +237,7 @@ test("a doubt comes up before an export and is answered in Measure; a Library ph
   await measuring(app).save();
   await app.tap("Back");
   await expectMeasured(app, ["back"]);
-  await expect(page.getByTestId("change-row").filter({ hasText: "Shoulder level" })).toContainText(
-    "Right shoulder lower",
-  );
+  await expect(app.button(/^Shoulder level: right shoulder lower/)).toBeVisible();
 
   await showNext(app, "front");
   await app.tap("Library");

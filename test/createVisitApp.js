@@ -103,7 +103,7 @@ export default async function createVisitApp({ device = createTestDevice(), scen
       const review = await readReview(storage, visitId);
       const stateOf = ({ progress, problems, measurements }) =>
         problems[0]?.code ?? (measurements.length > 0 ? "measured" : progress);
-      const values = visitChanges(review.measured, visitId, decimals);
+      const values = visitChanges(review.measured, visitId, decimals, review.typed);
       return {
         ...review,
         ...Object.fromEntries(review.places.map((one) => [one.place, one])),

@@ -3,7 +3,13 @@ import { PLACES } from "../../src/visits/places";
 import trialScene, { kneeBend } from "../figure/trialScene";
 import { addShot, detectedOn, morningOf } from "./addShot";
 
-const PERSON = { name: "Ines Okafor", note: "Right knee replaced seven weeks ago." };
+const PERSON = {
+  name: "Ines Okafor",
+  note: "Right knee replaced seven weeks ago.",
+  pins: [
+    { key: "knee_flexion.right:knee_angle:right:sagittal:0", title: "Right knee flexion", goal: 120, rising: true },
+  ],
+};
 const PLAN = [
   "knee_flexion.right:right",
   "knee_extension.right:right",

@@ -8,7 +8,7 @@ import { messageFor } from "../utils/errors";
 export default function VisitReviewScreen({ route }) {
   const { visitId } = route.params;
   const { data, error, loading } = useStored((storage) => readReview(storage, visitId), [visitId]);
-  if (data) return <VisitReview {...data} />;
+  if (data) return <VisitReview key={visitId} {...data} />;
   return (
     <Page title="Visit review" scroll={false}>
       {!loading && (

@@ -10,9 +10,8 @@ import VisitControls from "../components/visits/VisitControls";
 import VisitGuide from "../components/visits/VisitGuide";
 import useCamera from "../state/capture/useCamera";
 import useStored from "../state/useStored";
-import { readEarlier } from "../state/visits/readVisit";
 import useGuidedVisit from "../state/visits/useGuidedVisit";
-import { PLACES, placeTitle } from "../visits/places";
+import { isInRound, PLACES, placeTitle } from "../visits/places";
 
 const TIPS = {
   lying: "Phone upright, as low as the body",
@@ -22,21 +21,15 @@ const TIPS = {
 export default function VisitScreen({ route }) {
   const camera = useCamera();
   const guided = useGuidedVisit(camera, route.params);
-  const { visit, place, ready, busy, spoken, question } = guided;
+  const { visit, earlier, place, ready, busy, spoken, question } = guided;
   const [ghostShown, setGhostShown] = useState(true);
-  const { id, personId, startedAt } = visit ?? {};
+  const personId = visit?.personId;
   const { data: person } = useStored((storage) => personId && storage.people.get(personId), [personId]);
-  const { data: earlier = {} } = useStored(
-    async (storage) => (await readEarlier(storage, { id, personId, startedAt })).earlier,
-    [id, personId, startedAt],
-    { keepPrevious: true },
-  );
   // The camera stays while the last photo is checked, as it may have to be taken again.
   const shown = place ?? guided.lastPlace;
   if (!shown) return <StagePage />;
 
   const ghost = earlier[shown]?.photo.uri ? earlier[shown].photo : null;
-  const kind = Object.keys(earlier).length > 0 ? "Follow-up" : "Guided visit";
   const actions = (
     <>
       {place && TYPED_TESTS.includes(PLACES[place].test) && (
@@ -51,7 +44,7 @@ export default function VisitScreen({ route }) {
           onPress={() => setGhostShown(!ghostShown)}
         />
       )}
-      <HelpButton tone="dark" disabled={busy} />
+      {isInRound(shown) && <HelpButton tone="dark" disabled={busy} />}
     </>
   );
 
@@ -59,7 +52,7 @@ export default function VisitScreen({ route }) {
     <>
       <CameraPage
         camera={camera}
-        header={{ title: placeTitle(shown), subtitle: [kind, person?.name].filter(Boolean).join(" · "), actions }}
+        header={{ title: placeTitle(shown), titleLines: 4, subtitle: person?.name ?? "Guided visit", actions }}
         renderOverlay={(size) => <VisitGuide size={size} place={shown} ghost={ghostShown ? ghost : null} />}
         tip={TIPS[PLACES[shown].position]}
         fallback={place && <Button label="Skip" tone="dark" disabled={busy} onPress={guided.skip} />}

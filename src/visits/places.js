@@ -10,7 +10,7 @@ import counted from "../utils/counted";
 
 /** A photo whose position is not stored is from when every visit was of standing posture. */
 export const placeOf = (photo) =>
-  !photo.position || photo.test === STANDING_POSTURE ? photo.view : `${trialKey(photo)}:${photo.view}`;
+  !photo.view || !photo.position || photo.test === STANDING_POSTURE ? photo.view : `${trialKey(photo)}:${photo.view}`;
 
 /** The places of standing posture. Each is a quarter turn to the person's left from the one before. */
 export const ROUND = Object.keys(VIEWS);

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
+import { useApp } from "../../state/AppContext";
 import useShotReminder from "../../state/capture/useShotReminder";
-import useSettings from "../../state/useSettings";
 import useStored from "../../state/useStored";
+import { findMe } from "../../state/visits/me";
 import { space } from "../../theme";
 import { isInRound } from "../../visits/places";
 import { isUnderWay } from "../../visits/plan";
@@ -13,11 +14,12 @@ export default function Reminders() {
   const navigation = useNavigation();
   const { data: [visit] = [] } = useStored((storage) => storage.visits.list({ unfinished: true, limit: 1 }));
   const { data: [latest] = [] } = useStored((storage) => storage.visits.list({ limit: 1 }));
-  const myPersonId = useSettings((settings) => settings.myPersonId);
+  const app = useApp();
+  const { data: me } = useStored(() => findMe(app));
   const { data: backupIsDue } = useStored((storage) => storage.backups.isDue());
   const unsavedShots = useShotReminder();
   const canResume = visit && isUnderWay(visit);
-  const checksOwn = Boolean(myPersonId) && latest?.personId === myPersonId && latest.plan.some(isInRound);
+  const checksOwn = me && latest?.personId === me.id && latest.plan.some(isInRound);
 
   const reminders = [
     unsavedShots,

@@ -6,7 +6,7 @@ import Text from "./Text";
 import TextScaleLimit from "./TextScaleLimit";
 
 /** A screen's top row: Back (unless `back` is false), its title, a `chip` before the subtitle, and `actions`. */
-export default function Header({ title, subtitle, chip, actions, back = true, onBlack }) {
+export default function Header({ title, titleLines, subtitle, chip, actions, back = true, onBlack }) {
   const lines = useTextScale() > 1 ? 2 : 1;
   return (
     <TextScaleLimit most={textScales.bar}>
@@ -18,7 +18,7 @@ export default function Header({ title, subtitle, chip, actions, back = true, on
               role="heading"
               variant={onBlack ? "subtitle" : "title"}
               color={onBlack ? colors.white : colors.ink}
-              numberOfLines={subtitle ? 1 : lines}
+              numberOfLines={titleLines ?? (subtitle ? 1 : lines)}
             >
               {title}
             </Text>

@@ -1,41 +1,33 @@
-import { useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { answerOf } from "../../change/answer";
-import { hasTwoChanges } from "../../change/history";
 import { colors, space } from "../../theme";
 import { isUndated } from "../../visits/plan";
-import Answer from "../change/Answer";
+import Summary from "../change/Summary";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Hint from "../ui/Hint";
 import Text from "../ui/Text";
 
-function whyNoAnswer({ visit, person, places, values, pending }) {
+function whyNoAnswer(visit, pending) {
   if (pending) return ["Measuring the photos", "The values follow in a moment."];
   if (isUndated(visit)) return ["No date yet", "These photos count once the visit has a date."];
-  if (values.length === 0) return ["No values yet", "A photo counts once it is measured and its view is sure."];
-  if (!person) return ["Whose visit is this?", "Assign it to a person to see whether they have changed."];
-  if (places.some(({ earlier }) => earlier))
-    return ["Nothing to compare", "The earlier visits hold none of these values."];
-  return ["First visit", "These values are the baseline. A follow-up will show what has changed."];
+  return ["No values yet", "A photo counts once it is measured, and its view and test are sure."];
 }
 
 /** The review's first words: whether the person has changed, or why that cannot be said yet. */
-export default function VisitAnswer({ hasTasks, onAssign, ...review }) {
-  const { person, values, pending } = review;
-  const [chosen, setSince] = useState("sincePrevious");
-  const hasChoice = values.some(hasTwoChanges);
-  const since = hasChoice ? chosen : "sincePrevious";
-  const answer = !pending && answerOf(values.map((one) => one[since]));
-  if (answer) {
+export default function VisitAnswer({ visit, person, history, pending, hasTasks, onAssign }) {
+  const assign = !person && (
+    <Button size="compact" tone="neutral" label="Assign to a person" icon="person-add" onPress={onAssign} />
+  );
+  if (!pending && history.length > 0) {
     return (
-      <Answer answer={answer} since={since} onSince={hasChoice && setSince}>
+      <Summary history={history} person={person} since="sincePrevious">
         {hasTasks && <Hint tone="caution">Not final: see “To check” below.</Hint>}
-      </Answer>
+        {assign}
+      </Summary>
     );
   }
 
-  const [title, message] = whyNoAnswer(review);
+  const [title, message] = whyNoAnswer(visit, pending);
   return (
     <Card>
       <View testID="answer" style={styles.top}>
@@ -47,9 +39,7 @@ export default function VisitAnswer({ hasTasks, onAssign, ...review }) {
         </View>
         {pending && <ActivityIndicator aria-hidden color={colors.action} />}
       </View>
-      {!person && (
-        <Button size="compact" tone="neutral" label="Assign to a person" icon="person-add" onPress={onAssign} />
-      )}
+      {assign}
     </Card>
   );
 }

@@ -85,5 +85,12 @@ const styles = StyleSheet.create({
   row: { minHeight: TARGET, flexDirection: "row", alignItems: "center", gap: space.s },
   words: { flex: 1 },
   wider: { flex: 1, minWidth: scaled(104) },
-  steps: { minHeight: TARGET, flexDirection: "row", alignItems: "center", gap: 2 },
+  steps: {
+    minHeight: TARGET,
+    minWidth: TARGET,
+    justifyContent: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
+  },
 });

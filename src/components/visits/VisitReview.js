@@ -1,14 +1,15 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { historyOf, historyUpTo, latestChanges } from "../../change/history";
+import { useApp } from "../../state/AppContext";
 import useSettings from "../../state/useSettings";
 import useMeasuring from "../../state/visits/useMeasuring";
 import useReviewActions from "../../state/visits/useReviewActions";
 import { formatTaken } from "../../utils/dates";
 import { isUndated, isUnfinished } from "../../visits/plan";
 import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
-import ChangeRow from "../change/ChangeRow";
 import DateModal from "../library/DateModal";
+import TypedReadings from "../typed/TypedReadings";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -20,8 +21,9 @@ import VisitAnswer from "./VisitAnswer";
 import VisitTasks, { tasksOf } from "./VisitTasks";
 import WhoModal from "./WhoModal";
 
-/** A visit as `readReview` gives it: whether the person has changed, what is left to check, the photos, the values. */
-export default function VisitReview({ visit, person, places, measured }) {
+/** A visit as `readReview` gives it: whether the person has changed, what is left to check, and the photos. */
+export default function VisitReview({ visit, person, places, measured, typed }) {
+  const { clientId } = useApp();
   const decimals = useSettings((settings) => settings.decimals);
   const isMeasuring = useMeasuring(visit);
   const actions = useReviewActions({ visit });
@@ -29,18 +31,19 @@ export default function VisitReview({ visit, person, places, measured }) {
   const [pickingPerson, setPickingPerson] = useState(false);
   const [changingDate, setChangingDate] = useState(false);
 
-  const history = useMemo(() => historyUpTo(historyOf(measured), visit.id), [measured, visit.id]);
+  const history = useMemo(() => historyUpTo(historyOf(measured, typed), visit.id), [measured, typed, visit.id]);
   const values = useMemo(() => history.map((own) => latestChanges(own, decimals)), [history, decimals]);
-  const firsts = values.filter(({ sincePrevious }) => !sincePrevious).map(({ value }) => value);
 
   const settled = places.filter(({ photo }) => !isMeasuring(photo));
   const pending = settled.length < places.length;
-  const tasks = tasksOf(
-    { visit, places: settled, values: pending ? [] : values },
-    { ...actions, setDate: () => setChangingDate(true) },
-  );
+  const tasks = clientId
+    ? []
+    : tasksOf(
+        { visit, places: settled, values: pending ? [] : values },
+        { ...actions, setDate: () => setChangingDate(true) },
+      );
   const shown = places.find(({ place }) => place === chosenPlace);
-  const unfinished = isUnfinished(visit);
+  const unfinished = !clientId && isUnfinished(visit);
   const date = formatTaken({ capturedAt: visit.startedAt, undated: isUndated(visit) });
 
   return (
@@ -54,19 +57,19 @@ export default function VisitReview({ visit, person, places, measured }) {
             label="Visit report"
             icon="document-text"
             tone={unfinished ? "neutral" : "action"}
-            disabled={visit.photos.length === 0}
+            disabled={visit.photos.length + visit.typed.length === 0}
             onPress={actions.openReport}
           />
         </ActionRow>
       }
     >
       <VisitAnswer
-        {...{ visit, person, places, values, pending }}
+        {...{ visit, person, history, pending }}
         hasTasks={tasks.length > 0}
         onAssign={() => setPickingPerson(true)}
       />
       <VisitTasks tasks={tasks} />
-      {!pending && <AnalyzeAgainCard history={history} />}
+      {!pending && !clientId && <AnalyzeAgainCard history={history} />}
       <View role="group" aria-label="Photos" style={styles.tiles}>
         {places.map((one) => (
           <ViewTile
@@ -80,30 +83,36 @@ export default function VisitReview({ visit, person, places, measured }) {
         ))}
       </View>
       {shown && <ViewDetails shown={shown} pending={isMeasuring(shown.photo)} actions={actions} />}
-      {!pending && firsts.length > 0 && (
-        <Card
-          rows
-          title={firsts.length < values.length ? "Measured for the first time" : "This visit’s values"}
-          footer="Opposite places give one value between them."
-        >
-          {firsts.map((value) => (
-            <ChangeRow key={value.key} value={value} />
-          ))}
-        </Card>
+      <TypedReadings visitId={visit.id} />
+      {!clientId && (
+        <>
+          <Card rows>
+            {history.some((own) => own.length > 1) && person && (
+              <Row icon="trending-up" title="Charts" subtitle="Every value over time" onPress={actions.openPerson} />
+            )}
+            <Row icon="add-circle" title="Add a test" onPress={actions.changeTests} />
+            <Row
+              icon="create"
+              title={visit.note ? "Note" : "Add note"}
+              subtitle={visit.note}
+              onPress={actions.editNote}
+            />
+            <Row icon="calendar" title="Change date" subtitle={date} onPress={() => setChangingDate(true)} />
+            {person && (
+              <Row icon="person" title="Person" subtitle={person.name} onPress={() => setPickingPerson(true)} />
+            )}
+            {unfinished && (
+              <Row
+                icon="flag"
+                title="Finish visit"
+                subtitle="Skips the photos that are left"
+                onPress={actions.finish}
+              />
+            )}
+          </Card>
+          <Button label="Delete visit" tone="plainDanger" onPress={actions.remove} />
+        </>
       )}
-      <Card rows>
-        {history.some((own) => own.length > 1) && (
-          <Row icon="trending-up" title="Charts" subtitle="Every value over time" onPress={actions.openPerson} />
-        )}
-        <Row icon="create" title={visit.note ? "Note" : "Add note"} subtitle={visit.note} onPress={actions.editNote} />
-        <Row icon="add-circle" title="Add a test" onPress={actions.changeTests} />
-        <Row icon="calendar" title="Change date" subtitle={date} onPress={() => setChangingDate(true)} />
-        {person && <Row icon="person" title="Person" subtitle={person.name} onPress={() => setPickingPerson(true)} />}
-        {unfinished && (
-          <Row icon="flag" title="Finish visit" subtitle="Skips the photos that are left" onPress={actions.finish} />
-        )}
-      </Card>
-      <Button label="Delete visit" tone="plainDanger" onPress={actions.remove} />
       {changingDate && (
         <DateModal ofVisit value={visit.startedAt} save={actions.changeDate} onClose={() => setChangingDate(false)} />
       )}

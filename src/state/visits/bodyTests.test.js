@@ -134,3 +134,12 @@ test("a retake and a restore touch only their own place, though others have the 
   expect(resultsOf(review)).toEqual(["Right knee flexion 112", "Right knee extension 3"]);
   expect([review.visit.photos.length, await app.storage.library.count({ type: "photo" })]).toEqual([4, 4]);
 });
+
+test("a photo that has left its visit and lost its view can still be given a test, and backed up", async () => {
+  const [{ id }] = (await visit(KNEE, knee(90))).state().visit.photos;
+  await app.storage.media.update(id, { visitId: null, view: null });
+  await app.storage.media.update(id, trialFields(trialOf("hip_flexion", "right"), "user"));
+  const other = await createVisitApp();
+  await restoreZip(other, (await backUp(app))[0]);
+  expect(await other.storage.media.get(id)).toMatchObject({ test: "hip_flexion" });
+});

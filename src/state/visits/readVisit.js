@@ -12,7 +12,7 @@ export async function readEarlier(storage, visit, { uris = false } = {}) {
   return { measured, earlier };
 }
 
-/** A visit as its review shows it: its `person`, its `places`, and all that it is `measured` among. Null once deleted. */
+/** A visit as its review shows it: its `person`, its `places`, and their `measured` and `typed` past. Null once deleted. */
 export async function readReview(storage, visitId) {
   const visit = await storage.visits.get(visitId);
   if (!visit) return null;
@@ -32,5 +32,6 @@ export async function readReview(storage, visitId) {
     places,
     person: visit.personId && (await storage.people.get(visit.personId)),
     measured: visit.personId ? measured : own,
+    typed: await storage.typed.list(visit.personId ? { personId: visit.personId } : { visitId }),
   };
 }

@@ -10,7 +10,7 @@ import useDialogs from "../useDialogs";
 const MOST_LISTED = 3;
 
 const lineAbout = (one) =>
-  `${placeTitle(placeOf(one.photo))}, ${formatTaken(one.photo)}: ${doubtText(problemsOf(one)[0])}`;
+  `${one.photo.view ? placeTitle(placeOf(one.photo)) : "Photo"}, ${formatTaken(one.photo)}: ${doubtText(problemsOf(one)[0])}`;
 
 /**
  * Gives `mayShare({ mediaIds })` or `mayShare({ measurementIds })`, which brings up any unanswered doubt about those

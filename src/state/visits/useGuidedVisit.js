@@ -6,7 +6,21 @@ import { useApp } from "../AppContext";
 import useImport from "../library/useImport";
 import useDialogs from "../useDialogs";
 import createVisitStore from "./createVisitStore";
+import { readEarlier } from "./readVisit";
 import runHandsFree from "./runHandsFree";
+
+/** What a visit looks back to. That takes all of a person's past, so it is not read again with each photo. */
+function useEarlier({ id, personId, startedAt }) {
+  const { storage } = useApp();
+  const dialogs = useDialogs();
+  const [earlier, setEarlier] = useState({});
+  useEffect(() => {
+    dialogs.run({ failure: "Could not read the last visit" }, async () =>
+      setEarlier((await readEarlier(storage, { id, personId, startedAt })).earlier),
+    );
+  }, [dialogs, storage, id, personId, startedAt]);
+  return earlier;
+}
 
 /** The guided visit's state and what its buttons do. Once the last photo is checked, it leads to the review. */
 export default function useGuidedVisit(camera, { visitId, personId, plan, place: only, handsFree } = {}) {
@@ -20,6 +34,7 @@ export default function useGuidedVisit(camera, { visitId, personId, plan, place:
   const [busy, setBusy] = useState(false);
   const { visit, place, lastPlace, checking, flawed, open, fill, skip, type, answer } = useStore(session);
   const ready = useStore(camera, ({ status }) => status === "ready");
+  const earlier = useEarlier(visit ?? {});
   const startsAlone = useRef(handsFree);
   const isOver = Boolean(visit) && !place && checking === 0 && flawed.length === 0 && !busy;
 
@@ -66,7 +81,7 @@ export default function useGuidedVisit(camera, { visitId, personId, plan, place:
   });
 
   return {
-    ...{ visit, place, lastPlace, ready, busy, spoken, review, startHandsFree },
+    ...{ visit, earlier, place, lastPlace, ready, busy, spoken, review, startHandsFree },
     question: busy ? null : flawed[0],
     answer: (photo, reply) => action("Could not save the answer", () => answer(photo, reply))(),
     shoot: action("Could not save the photo", () => fill(shoot, "camera")),

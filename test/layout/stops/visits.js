@@ -1,10 +1,11 @@
 import { act } from "@testing-library/react-native";
+import { placesOfTest } from "../../../src/visits/places";
 import { addPerson, addPhoto, NAME } from "../records";
 
 export async function review({ app, open, press, see }) {
   const { visits } = await addPerson(app);
   await open("VisitReview", { visitId: visits[1].id });
-  await press("Delete visit", "Cancel", "Visit report");
+  await press(/^Front:/, "Delete visit", "Cancel", "Visit report");
   await see("Share PDF");
 }
 
@@ -20,6 +21,14 @@ export async function selfCheckAndPlan({ press, see }) {
   await see("Not now");
   await press("Not now", "Standing posture", "Knee flexion", "Left knee flexion", "Start visit");
   await see("Hands-free");
+}
+
+export async function longTests({ app, open, press, see }) {
+  const plan = ["shoulder_external_rotation", "elbow_extension", "straight_leg_raise"].flatMap(placesOfTest);
+  const { id } = await app.storage.visits.add({ plan });
+  await open("VisitReview", { visitId: id });
+  await press(/^Left shoulder external rotation/, "Resume visit", "Hands-free");
+  await see(/^Hold still/);
 }
 
 export async function followUp({ app, open, see }) {
