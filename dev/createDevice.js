@@ -2,6 +2,7 @@ import { clipboard } from "../src/device/clipboard";
 import { ids } from "../src/device/ids";
 import { player } from "../src/device/player";
 import { camera } from "./standIns/camera";
+import { cipher } from "./standIns/cipher";
 import { database } from "./standIns/database";
 import { documents } from "./standIns/documents";
 import { files } from "./standIns/files";
@@ -27,6 +28,7 @@ export default function createDevice() {
   return {
     camera,
     clipboard,
+    cipher,
     database,
     documents,
     files,

@@ -1,5 +1,6 @@
-import { randomUUID } from "node:crypto";
+import crypto from "node:crypto";
 import sharp from "sharp";
+import { cipherFrom } from "../src/device/cipher";
 import openStorage from "../src/storage/openStorage";
 import createMemoryFiles from "./storage/memoryFiles";
 import createSharpResizer from "./storage/sharpResizer";
@@ -7,7 +8,13 @@ import createSqlJsDatabase from "./storage/sqlJsDatabase";
 
 /** The services that storage needs: real SQLite, real JPEGs, and files in memory. */
 export function createTestDevice({ files = createMemoryFiles(), database = createSqlJsDatabase() } = {}) {
-  return { files, database, resizer: createSharpResizer(files), ids: { create: randomUUID } };
+  return {
+    files,
+    database,
+    resizer: createSharpResizer(files),
+    cipher: cipherFrom(() => crypto),
+    ids: { create: crypto.randomUUID },
+  };
 }
 
 export const plainJpeg = ({ width = 300, height = 400, background = "gray" } = {}) =>

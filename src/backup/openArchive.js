@@ -7,17 +7,16 @@ import {
   pointsOutside,
   trackEntry,
 } from "./manifest";
-import { altered, cutOff, foreign, locked, outside } from "./refusals";
-import { isZipError, readZip, streamTo, streamToFile } from "./zipFile";
+import { altered, cutOff, foreign, otherwiseProtected, outside } from "./refusals";
+import { fillTemporary, isZipError, readZip, streamTo } from "./zipFile";
 
 // A zip's directory is at its end, so a cut-off one is known only by how it starts.
-async function listEntries(files, uri) {
-  const size = await files.sizeOf(uri);
-  if (!size) throw cutOff();
+async function listEntries(file) {
+  if (!file.size) throw cutOff();
   try {
-    return await readZip(files, uri, size);
+    return await readZip(file);
   } catch (cause) {
-    throw String.fromCharCode(...(await files.read(uri, 0, 2))) === "PK" ? cutOff(cause) : foreign(cause);
+    throw String.fromCharCode(...(await file.read(0, 2))) === "PK" ? cutOff(cause) : foreign(cause);
   }
 }
 
@@ -25,15 +24,15 @@ async function listEntries(files, uri) {
 function entriesByName(entries) {
   const manifest = entries.find(({ filename }) => filename.replace(/^[^/]+\//, "") === MANIFEST_ENTRY);
   if (!manifest) throw foreign();
-  if (manifest.encrypted) throw locked();
+  if (manifest.encrypted) throw otherwiseProtected();
   const folder = manifest.filename.slice(0, -MANIFEST_ENTRY.length);
   const inside = entries.filter(({ filename, directory }) => !directory && filename.startsWith(folder));
   return new Map(inside.map((entry) => [entry.filename.slice(folder.length), entry]));
 }
 
-/** Opens a backup file and checks all that can be checked without reading its media. */
-export default async function openArchive(files, uri) {
-  const listed = await listEntries(files, uri);
+/** Opens a backup's zip and checks all that can be checked without reading its media. */
+export default async function openArchive(files, zip) {
+  const listed = await listEntries(zip);
   if (listed.some(({ filename }) => pointsOutside(filename))) throw outside();
   const entries = entriesByName(listed);
 
@@ -76,6 +75,12 @@ export default async function openArchive(files, uri) {
     manifest,
     sizeOf,
     readJson,
-    extract: (name, onBytes) => streamToFile(files, "restored", (stream) => pipe(name, stream), onBytes),
+    extract: (name, onBytes) =>
+      fillTemporary(files, "restored", (append) =>
+        streamTo(
+          (bytes) => append(bytes).then(() => onBytes(bytes.length)),
+          (stream) => pipe(name, stream),
+        ),
+      ),
   };
 }

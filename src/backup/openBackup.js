@@ -1,5 +1,8 @@
 import { sum } from "d3-array";
 import { withReserve } from "../storage/space";
+import { openFile } from "../utils/binaryFile";
+import { CancelledError } from "../utils/errors";
+import { ageOpenerOf } from "./ageFile";
 import isUsableTrack from "./isUsableTrack";
 import { MANIFEST_ENTRY, trackEntry, upgradeTrack } from "./manifest";
 import openArchive from "./openArchive";
@@ -34,13 +37,24 @@ async function planWithoutBadTracks(storage, archive, progress) {
   return { manifest: usable, badTracks: bad.size, ...(bad.size > 0 ? await storage.incoming.plan(usable) : plan) };
 }
 
+async function zipIn({ files, cipher }, uri, { askPassword, ...progress } = {}) {
+  const file = await openFile(files, uri);
+  const openWith = await ageOpenerOf(cipher, file);
+  if (!openWith) return file;
+  const zip = await askPassword(openWith);
+  if (!zip) throw new CancelledError();
+  await zip.check(createMeter(zip.size, progress));
+  return zip;
+}
+
 /**
  * Checks a backup file and changes nothing. Gives its `contents`, the `changes` that it would make here, the
  * `neededBytes` of free space, the `partsLeft` after it, and `restore({ signal, onProgress })`, which makes all of the
- * changes or none.
+ * changes or none. For a protected file, `checking.askPassword(openWith)` gives what `openWith(password)` gave, or
+ * nothing to cancel.
  */
 export default async function openBackup({ device, storage }, uri, checking) {
-  const archive = await openArchive(device.files, uri);
+  const archive = await openArchive(device.files, await zipIn(device, uri, checking));
   const { sizeOf, extract } = archive;
   const { manifest, badTracks, files, tracks, changes } = await planWithoutBadTracks(storage, archive, checking);
 

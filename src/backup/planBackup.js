@@ -23,7 +23,7 @@ function requireRestorable(manifest) {
   }
 }
 
-async function writePart({ device, storage }, name, manifest, onBytes) {
+async function writePart({ device, storage }, { name, password }, manifest, onBytes) {
   const sources = [];
   const missing = [];
   for (const entry of mediaEntries(manifest)) {
@@ -33,7 +33,7 @@ async function writePart({ device, storage }, name, manifest, onBytes) {
     await onBytes(0);
   }
 
-  const uri = await writeZip(device.files, name, onBytes, async ({ addFile, addJson }) => {
+  const uri = await writeZip(device, { name, password }, onBytes, async ({ addFile, addJson }) => {
     const checksums = { [MANIFEST_ENTRY]: await addJson(MANIFEST_ENTRY, { ...manifest, missing }) };
     for (const source of sources) checksums[source.entry] = await addFile(source.entry, source);
     for (const { id } of manifest.tracks) {
@@ -46,18 +46,15 @@ async function writePart({ device, storage }, name, manifest, onBytes) {
 
 /**
  * Plans a backup of everyone or of one person, and refuses one that has no room or could not be restored. Each of the
- * `parts` is a function that takes `{ signal, onProgress }`, writes a temporary zip and gives `{ uri, name, missing }`.
+ * `parts` is a function that takes `{ password, signal, onProgress }`, writes a temporary file and gives
+ * `{ uri, name, missing }`.
  */
 export default async function planBackup(app, { personId = null, videos = true, limits, signal } = {}) {
   const { device, storage } = app;
   const createdAt = new Date().toISOString();
   const lacksVideos = !videos && (await storage.library.count({ type: "video", personId })) > 0;
   const full = !personId && !lacksVideos;
-  const words = [
-    "Stanceline backup",
-    (await storage.people.get(personId))?.name,
-    lacksVideos ? "without videos" : null,
-  ];
+  const person = await storage.people.get(personId);
   const parts = await splitIntoParts(device.files, await storage.outgoing.outline({ personId, videos }), limits);
 
   // Read again for writing, so that only one part's records are in memory at a time.
@@ -76,13 +73,12 @@ export default async function planBackup(app, { personId = null, videos = true, 
     throwIfCancelled(signal);
   }
 
-  const write = async (index, progress) =>
-    writePart(
-      app,
-      partName(words, new Date(createdAt), index, parts.length),
-      await manifestOf(index),
-      createMeter(parts[index].bytes, progress),
-    );
+  async function write(index, { password, ...progress } = {}) {
+    const whose = person && (password ? "of one person" : person.name);
+    const words = ["Stanceline backup", whose, lacksVideos ? "without videos" : null];
+    const name = partName({ words, time: new Date(createdAt), password }, index, parts.length);
+    return writePart(app, { name, password }, await manifestOf(index), createMeter(parts[index].bytes, progress));
+  }
 
   return {
     parts: parts.map((_, index) => (progress) => write(index, progress)),

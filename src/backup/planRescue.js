@@ -2,8 +2,9 @@ import { MEDIA_FOLDER, parseFileName, PENDING_FOLDER, shotPath, SHOTS_FOLDER } f
 import splitIntoParts, { partName } from "./splitIntoParts";
 import { createMeter, writeZip } from "./zipFile";
 
-/** Plans plain zips of the photos, videos and database file, for when the database cannot be opened. */
-export default async function planRescue({ files, database }) {
+/** Plans zips of the photos, videos and database file, for when the database cannot be opened. */
+export default async function planRescue(device) {
+  const { files, database } = device;
   const paths = [database.path, ...(await files.list(SHOTS_FOLDER)).map(shotPath)];
   for (const folder of [MEDIA_FOLDER, PENDING_FOLDER]) {
     for (const { name, id, role } of (await files.list(folder)).map(parseFileName)) {
@@ -18,11 +19,16 @@ export default async function planRescue({ files, database }) {
   const parts = await splitIntoParts(files, items);
   const startedAt = new Date();
 
-  async function write(index, progress) {
-    const name = partName(["Stanceline files"], startedAt, index, parts.length);
-    const uri = await writeZip(files, name, createMeter(parts[index].bytes, progress), async ({ addFile }) => {
-      for (const { id: path, bytes } of parts[index].items) await addFile(path, { uri: path, size: bytes });
-    });
+  async function write(index, { password, ...progress } = {}) {
+    const name = partName({ words: ["Stanceline files"], time: startedAt, password }, index, parts.length);
+    const uri = await writeZip(
+      device,
+      { name, password },
+      createMeter(parts[index].bytes, progress),
+      async ({ addFile }) => {
+        for (const { id: path, bytes } of parts[index].items) await addFile(path, { uri: path, size: bytes });
+      },
+    );
     return { uri, name };
   }
   return { parts: parts.map((_, index) => (progress) => write(index, progress)) };

@@ -8,7 +8,12 @@ export const foreign = refusal("foreign", "This file is not a Stanceline backup.
 export const newer = refusal("newer", "This backup is from a newer version of Stanceline. Update the app to open it.");
 export const cutOff = refusal("cutOff", "This backup is cut off: the file is incomplete. Copy or download it again.");
 export const outside = refusal("outside", "This file has entries that point outside its own folder.");
-export const locked = refusal("locked", "This file is protected by a password. Choose the backup as it was made.");
+export const endsBadly = refusal("cutOff", "This backup is cut off, or damaged at its end. Copy or download it again.");
+export const otherwiseProtected = refusal(
+  "otherwiseProtected",
+  "This file is protected in a way that Stanceline cannot open. Choose the backup as it was made.",
+);
+export const wrongPassword = refusal("wrongPassword", "Wrong password. Check capitals and spaces, and try again.");
 
 export function altered(problem, cause) {
   const detail = problem.slice(0, 200);

@@ -50,5 +50,8 @@ export default async function splitIntoParts(files, items, limits = LIMITS) {
 }
 
 /** The parts of one backup share their name up to the number, and no two backups do. */
-export const partName = (words, time, number, total) =>
-  fileName([...words, format(time, "yyyy-MM-dd HH-mm-ss"), total > 1 ? `part ${number + 1} of ${total}` : null], "zip");
+export const partName = ({ words, time, password }, number, total) =>
+  fileName(
+    [...words, format(time, "yyyy-MM-dd HH-mm-ss"), total > 1 ? `part ${number + 1} of ${total}` : null],
+    password ? "zip.age" : "zip",
+  );

@@ -1,6 +1,7 @@
 import * as zipJs from "@zip.js/zip.js/index-native.js";
 import { explainIfFull } from "../storage/space";
 import { throwIfCancelled } from "../utils/errors";
+import { startAgeFile } from "./ageFile";
 import InflateStream, { CANNOT_INFLATE } from "./InflateStream";
 
 const { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter } = zipJs;
@@ -31,9 +32,9 @@ export function createMeter(total, { signal, onProgress } = {}) {
   };
 }
 
-function fileReader(files, uri, size, onBytes) {
+function fileReader({ size, read }, onBytes) {
   async function readUint8Array(offset, length) {
-    const bytes = await files.read(uri, offset, Math.max(0, Math.min(length, size - offset)));
+    const bytes = await read(offset, Math.max(0, Math.min(length, size - offset)));
     await onBytes?.(bytes.length);
     return bytes;
   }
@@ -48,11 +49,11 @@ export async function streamTo(write, fill) {
   await Promise.all([writer.closed, writer.close()]);
 }
 
-/** Gives `fill` a stream into a new temporary file, and gives the file's URI. A failure leaves no file. */
-export async function streamToFile(files, name, fill, onBytes) {
+/** Gives `fill` the function that appends to a new temporary file, and gives the file's URI. A failure leaves no file. */
+export async function fillTemporary(files, name, fill) {
   const file = await files.openTemporary(name);
   try {
-    await streamTo((bytes) => file.write(bytes).then(() => onBytes?.(bytes.length)), fill);
+    await fill(file.write);
   } catch (error) {
     await files.remove(await file.close());
     throw explainIfFull(error);
@@ -60,22 +61,33 @@ export async function streamToFile(files, name, fill, onBytes) {
   return file.close();
 }
 
-/** Writes a temporary zip. `fill` gets `addFile` and `addJson`, which each give the entry's checksum. */
-export const writeZip = (files, name, onBytes, fill) =>
-  streamToFile(files, name, async (stream) => {
+const zipTo = (write, files, onBytes, fill) =>
+  streamTo(write, async (stream) => {
     const zip = new ZipWriter(stream, { preventClose: true });
     // Nothing is compressed: photos and videos are already, and the rest is small beside them.
     const add = async (entry, reader) => (await zip.add(entry, reader, { level: 0 })).signature;
     await fill({
-      addFile: (entry, { uri, size }) => add(entry, fileReader(files, uri, size, onBytes)),
+      addFile: (entry, { uri, size }) =>
+        add(entry, fileReader({ size, read: (...range) => files.read(uri, ...range) }, onBytes)),
       addJson: (entry, value) => add(entry, new Uint8ArrayReader(new TextEncoder().encode(JSON.stringify(value)))),
     });
     await zip.close();
   });
 
+/**
+ * Writes a temporary zip, inside an age file if there is a `password`. `fill` gets `addFile` and `addJson`, which each
+ * give the entry's checksum.
+ */
+export const writeZip = ({ files, cipher }, { name, password }, onBytes, fill) =>
+  fillTemporary(files, name, async (append) => {
+    const ageFile = password ? await startAgeFile(cipher, password, append) : null;
+    await zipTo(ageFile?.write ?? append, files, onBytes, fill);
+    await ageFile?.end();
+  });
+
 /** The entries that a zip's directory lists. Each checks its checksum when it is read. */
-export const readZip = (files, uri, size) =>
-  new ZipReader(fileReader(files, uri, size), { checkSignature: true, preventClose: true }).getEntries();
+export const readZip = (file) =>
+  new ZipReader(fileReader(file), { checkSignature: true, preventClose: true }).getEntries();
 
 /** Whether the zip is at fault, as opposed to the disk or a cancellation. The library exports each of its messages. */
 export const isZipError = (error) =>

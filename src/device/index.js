@@ -1,6 +1,7 @@
 import { createPose } from "../pose/blazePose/createPose";
 import { camera } from "./camera";
 import { clipboard } from "./clipboard";
+import { cipher } from "./cipher";
 import { database } from "./database";
 import { documents } from "./documents";
 import { files } from "./files";
@@ -29,6 +30,7 @@ const pixels = createPhonePixels({ files, resizer });
 export const device = {
   camera,
   clipboard,
+  cipher,
   database,
   documents,
   files,

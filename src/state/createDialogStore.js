@@ -94,6 +94,7 @@ export default function createDialogStore() {
         askHeight: answerTo("height"),
         /** Takes the props of LengthModal. */
         askLength: answerTo("length"),
+        password: answerTo("password"),
         toast: (text) => set({ shownToast: { text } }),
       },
     };

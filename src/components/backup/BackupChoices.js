@@ -1,10 +1,7 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { space } from "../../theme";
 import formatBytes from "../../utils/formatBytes";
 import PersonPickerModal from "../people/PersonPickerModal";
 import Card from "../ui/Card";
-import Hint from "../ui/Hint";
 import Row from "../ui/Row";
 import SwitchRow from "../ui/SwitchRow";
 
@@ -17,8 +14,12 @@ export default function BackupChoices({ sizes: { bytes, videoBytes }, person, se
   }
 
   return (
-    <View style={styles.section}>
-      <Card rows title={`New backup · about ${formatBytes(videos ? bytes : bytes - videoBytes)}`}>
+    <>
+      <Card
+        rows
+        title={`New backup · about ${formatBytes(videos ? bytes : bytes - videoBytes)}`}
+        footer="You protect the file with a password in the next step."
+      >
         <Row
           icon={person ? "person" : "people"}
           title="Whose records"
@@ -33,10 +34,6 @@ export default function BackupChoices({ sizes: { bytes, videoBytes }, person, se
           onChange={setVideos}
         />
       </Card>
-      <Hint tone="caution" icon="lock-open">
-        The file holds your photos unencrypted, and imported videos as they came, with any sound and location. Keep it
-        somewhere private.
-      </Hint>
       <PersonPickerModal
         visible={choosing}
         title="Whose records"
@@ -46,10 +43,6 @@ export default function BackupChoices({ sizes: { bytes, videoBytes }, person, se
         onChoose={choose}
         onClose={() => setChoosing(false)}
       />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: space.s },
-});

@@ -2,6 +2,7 @@ import { useStore } from "zustand";
 import { useApp } from "../../state/AppContext";
 import LengthModal, { HeightModal } from "../lengths/LengthModal";
 import TypedReadingModal from "../typed/TypedReadingModal";
+import PasswordModal from "../backup/PasswordModal";
 import BusyModal from "./BusyModal";
 import OptionsModal from "./OptionsModal";
 import PromptModal from "./PromptModal";
@@ -15,6 +16,7 @@ const MODALS = {
   length: LengthModal,
   busy: BusyModal,
   typed: TypedReadingModal,
+  password: PasswordModal,
 };
 
 /** Draws what the dialog store has been asked to show. */

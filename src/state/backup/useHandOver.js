@@ -9,6 +9,15 @@ const WAYS = [
   { value: "share", icon: "share-outline", title: "Share", subtitle: "Send it to another app or device" },
 ];
 
+const UNPROTECTED_QUESTION = {
+  icon: "lock-open",
+  title: "Leave it unprotected?",
+  message: "Anyone who gets the file can see every photo, video, name and note in it.",
+  confirmLabel: "Leave unprotected",
+  cancelLabel: "Set a password",
+  danger: true,
+};
+
 const OFF_THE_DEVICE = "If that folder is on this device, keep a copy somewhere else too.";
 
 const gapOf = (missing) =>
@@ -29,8 +38,8 @@ const savedQuestion = (what, { missing }, isLast) => ({
 });
 
 /**
- * Gives the function that writes a plan's zips one by one, and shares each or saves it to a folder. Once all are saved
- * it calls `onSaved` and says so.
+ * Gives the function that asks for a password, writes a plan's zips one by one, and shares each or saves it to a folder.
+ * Once all are saved it calls `onSaved` and says so.
  */
 export default function useHandOver() {
   const { files, documents, haptics } = useApp().device;
@@ -38,6 +47,13 @@ export default function useHandOver() {
   const { shareFile } = useSharing();
 
   return async function handOver({ parts }, { noun, failure, success, onSaved }) {
+    const protection = await dialogs.password({
+      isNew: true,
+      title: `Protect ${noun}`,
+      message: "Nobody can recover this password. Without it, the file cannot be opened.",
+      mayGoWithout: () => dialogs.confirm(UNPROTECTED_QUESTION),
+    });
+    if (!protection) return;
     const pickFolder = () => dialogs.run({ failure }, documents.pickFolder);
     const way = await dialogs.choose({ title: `Where should ${noun} go?`, options: WAYS });
     let folder = way === "folder" && (await pickFolder());
@@ -60,7 +76,9 @@ export default function useHandOver() {
     let missing = 0;
     for (const [index, write] of parts.entries()) {
       const what = parts.length > 1 ? `part ${index + 1} of ${parts.length}` : noun;
-      const file = await dialogs.run({ busy: `Writing ${what}`, failure, cancellable: true }, write);
+      const file = await dialogs.run({ busy: `Writing ${what}`, failure, cancellable: true }, (progress) =>
+        write({ ...progress, password: protection.password }),
+      );
       if (!file) return;
       const saved = await deliver(file, what, index === parts.length - 1);
       // A lone shared zip stays a while, since the receiving app may still be reading it. Parts can take all the room.

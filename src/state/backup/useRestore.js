@@ -16,8 +16,17 @@ export default function useRestore() {
 
   const step = (busy, task) => dialogs.run({ busy, failure: "Nothing was restored", cancellable: true }, task);
 
+  async function askPassword(openWith) {
+    const message = "Enter the password that was set when it was made.";
+    const answer = await dialogs.password({ title: "This backup is protected", message, openWith });
+    if (answer?.error) throw answer.error;
+    return answer?.opened;
+  }
+
   async function restoreFrom(uri) {
-    const backup = await step("Reading the backup", (progress) => loadBackup().openBackup(app, uri, progress));
+    const backup = await step("Reading the backup", (progress) =>
+      loadBackup().openBackup(app, uri, { ...progress, askPassword }),
+    );
     if (!backup) return;
     const wanted = await new Promise((answer) => setOffer({ ...backup, answer }));
     setOffer(null);
