@@ -3,7 +3,18 @@ import { MEDIA_FOLDER, PENDING_FOLDER } from "../../src/storage/paths";
 
 // How many of each call's first arguments may be paths. A call that is not listed here cannot be made.
 const PATHS_TAKEN = {
-  ...{ move: 2, copy: 2, uriOf: 1, sizeOf: 1, list: 1, read: 1, readBase64: 1, remove: 1, copyToTemporary: 1 },
+  ...{
+    move: 2,
+    copy: 2,
+    uriOf: 1,
+    sizeOf: 1,
+    list: 1,
+    read: 1,
+    overwrite: 1,
+    readBase64: 1,
+    remove: 1,
+    copyToTemporary: 1,
+  },
   ...{ freeBytes: 0, writeTemporary: 0, openTemporary: 0, clearTemporary: 0 },
 };
 

@@ -39,6 +39,9 @@ export default function createBlobStore() {
 
     add: (path, blob) => transact("readwrite", async (paths, blobs) => paths.add(await done(blobs.add(blob)), path)),
 
+    replace: (path, blob) =>
+      transact("readwrite", async (paths, blobs) => blobs.put(blob, await done(paths.get(path)))),
+
     /** Points many paths at one blob, which outlives them. */
     link: (many, blob) =>
       transact("readwrite", (paths, blobs) => {

@@ -100,6 +100,18 @@ export const files = {
     return new Uint8Array(await blob.slice(offset, offset + (length ?? blob.size)).arrayBuffer());
   },
 
+  async overwrite(path, writes) {
+    const blob = await blobAt(path);
+    const parts = [];
+    let at = 0;
+    for (const { offset, bytes } of writes.toSorted((a, b) => a.offset - b.offset)) {
+      parts.push(blob.slice(at, offset), bytes);
+      at = offset + bytes.length;
+    }
+    await store.replace(path, new Blob([...parts, blob.slice(at)], { type: blob.type }));
+    forgetUrl(path);
+  },
+
   async readBase64(place) {
     const reader = new FileReader();
     reader.readAsDataURL(await blobAt(place));

@@ -51,6 +51,7 @@ async function writePart({ device, storage }, { name, password }, manifest, onBy
  */
 export default async function planBackup(app, { personId = null, videos = true, limits, signal } = {}) {
   const { device, storage } = app;
+  if (videos) await storage.cleanOlderVideos();
   const createdAt = new Date().toISOString();
   const lacksVideos = !videos && (await storage.library.count({ type: "video", personId })) > 0;
   const full = !personId && !lacksVideos;

@@ -44,6 +44,19 @@ export const files = {
     }
   },
 
+  /** Writes each `{ offset, bytes }` over what is there, in order. */
+  async overwrite(path, writes) {
+    const handle = fileAt(path).open(FileMode.ReadWrite);
+    try {
+      for (const { offset, bytes } of writes) {
+        handle.offset = offset;
+        handle.writeBytes(bytes);
+      }
+    } finally {
+      handle.close();
+    }
+  },
+
   readBase64: async (place) => fileAt(place).base64(),
   move: async (place, path) => fileAt(place).move(withFolder(fileAt(path))),
   copy: async (place, path) => fileAt(place).copy(withFolder(fileAt(path))),

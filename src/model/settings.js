@@ -43,5 +43,6 @@ export const BOOKKEEPING = {
   lastFullBackup: { type: "json", means: "When everything was last backed up, and the records' state then" },
   restoredParts: { type: "json", means: "For each backup in parts, by its time: { parts, done }" },
   backedUpUntil: { type: "time", means: "Records added before this are in a backup of everyone" },
+  videoCleaningDue: { type: "boolean", means: "Stored videos may still hold their location, device or author" },
   vacuumDue: { type: "boolean", means: "The database has not been compacted since a deletion" },
 };

@@ -31,5 +31,8 @@ export default function useStartup(device) {
 
   useEffect(() => app?.stores.shots?.getState().watch(), [app]);
 
+  // After a failure it is tried again at the next start, and before any backup.
+  useEffect(() => void app?.storage?.cleanOlderVideos().catch(() => {}), [app]);
+
   return { app, restart: () => setAttempt(attempt + 1) };
 }

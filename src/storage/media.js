@@ -1,6 +1,7 @@
 import isEqual from "lodash/isEqual";
 import { withEdit } from "../model/history";
 import { MEDIA } from "../model/records";
+import { cleanVideo } from "./cleanVideos";
 import { fileColumns, pendingPath } from "./paths";
 import writePhoto, { writeThumbnail } from "./photoFile/writePhoto";
 import { cleanNew, cleanPatch } from "./records";
@@ -79,6 +80,7 @@ export default function createMedia({ device, database, vault, stamps }) {
         const thumbnail = await writeThumbnail(device, posterUri, columns);
         const bytes = thumbnail.bytes + (await device.files.sizeOf(uri));
         if (!shot) await device.files.move(uri, pendingPath(columns.fileUri));
+        await cleanVideo(device.files, shot?.path ?? pendingPath(columns.fileUri));
         return { type: "video", ...columns, bytes, width, height, durationMs: Math.round(durationMs), takenAt };
       }),
 

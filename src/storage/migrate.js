@@ -1,4 +1,5 @@
 import { UserError } from "../utils/errors";
+import { noteCleaningDue } from "./cleanVideos";
 import { MEDIA_FOLDER, parseFileName, PENDING_FOLDER } from "./paths";
 import { MIGRATIONS } from "./schema";
 import { foldMarksAgain } from "./search";
@@ -14,6 +15,7 @@ export async function migrateFrom(version, sql) {
     // Database 1 let a visit hold several people, days and photos of one view.
     await settleVisits(sql);
     await foldMarksAgain(sql);
+    await noteCleaningDue(sql);
   }
 }
 

@@ -1,4 +1,5 @@
 import createBackups from "./backups";
+import { createVideoCleaning } from "./cleanVideos";
 import createDatabase from "./createDatabase";
 import createVault from "./createVault";
 import { checkHealth } from "./health";
@@ -65,6 +66,7 @@ export default async function openStorage(device) {
     backups: createBackups(parts),
     outgoing: createOutgoing(parts),
     incoming: createIncoming(parts),
+    cleanOlderVideos: createVideoCleaning(parts),
     subscribe: database.subscribe,
     close: database.close,
   };

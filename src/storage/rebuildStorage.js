@@ -1,4 +1,5 @@
 import sum from "lodash/sum";
+import { noteCleaningDue } from "./cleanVideos";
 import createDatabase from "./createDatabase";
 import { migrateFrom } from "./migrate";
 import { fileColumns, MEDIA_FOLDER, mediaPath, parseFileName, PENDING_FOLDER, pendingPath } from "./paths";
@@ -61,6 +62,7 @@ export default async function rebuildStorage(device, { onProgress } = {}) {
     await database.write(async (sql) => {
       await migrateFrom(0, sql);
       await sql.put("media", records);
+      await noteCleaningDue(sql);
     });
   } finally {
     await database.close();

@@ -136,6 +136,7 @@ export class File extends Entry {
   }
   open(mode = FileMode.ReadWrite) {
     const file = this;
+    if (mode === FileMode.Truncate) file.write("");
     const size = file.bytesSync().length;
     if (file.uri.startsWith("content:") && mode === FileMode.ReadWrite) throw new Error("Unsupported file mode");
     disk.openHandles += 1;
@@ -148,7 +149,10 @@ export class File extends Entry {
       },
       writeBytes(bytes) {
         if (!mode.includes("w")) throw new Error("File opened read-only");
-        file.write(Buffer.concat([file.bytesSync().subarray(0, this.offset), bytes]));
+        const before = file.bytesSync();
+        file.write(
+          Buffer.concat([before.subarray(0, this.offset), bytes, before.subarray(this.offset + bytes.length)]),
+        );
         this.offset += bytes.length;
       },
       close: () => void (disk.openHandles -= 1),

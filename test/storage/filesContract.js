@@ -29,6 +29,12 @@ export async function exerciseFiles(files) {
   await stream.write(Uint8Array.of(0, 122).subarray(1));
   seen.temporaries = [await text(await stream.close()), await text(await files.copyToTemporary("one/a.txt", "c.txt"))];
 
+  const writes = [
+    { offset: 4, bytes: Uint8Array.of(69, 0).subarray(0, 1) },
+    { offset: 0, bytes: Uint8Array.of(65, 66) },
+  ];
+  await files.overwrite("two/b.txt", writes);
+
   await files.clearTemporary();
   await files.remove("one/a.txt");
   await files.remove("one/a.txt");
@@ -44,5 +50,5 @@ export const FILES_CONTRACT = {
   sizes: [6, null],
   refusals: [true, true, true, true],
   temporaries: ["xyz", "abcdef"],
-  afterwards: [null, "abcdef", true],
+  afterwards: [null, "ABcdEf", true],
 };

@@ -38,6 +38,11 @@ export default function createMemoryFiles(entries = new Map()) {
       return [...entries.keys()].filter((uri) => uri.startsWith(prefix)).map((uri) => uri.slice(prefix.length));
     },
     read: async (place, offset = 0, length = Infinity) => bytesAt(place).slice(offset, offset + length),
+    async overwrite(path, writes) {
+      const changed = new Uint8Array(bytesAt(path));
+      for (const { offset, bytes } of writes) changed.set(bytes, offset);
+      entries.set(uriAt(path), changed);
+    },
     readBase64: async (place) => Buffer.from(bytesAt(place)).toString("base64"),
     async move(place, path) {
       entries.set(vacant(path), bytesAt(place));

@@ -6,7 +6,13 @@ import { HAND, placedBy } from "../../measure/method";
 import { identityOf } from "../../measure/named/catalog";
 import { jointsNear, toLandmarks } from "../../movement/joints";
 import { clamp } from "../../utils/clamp";
+import { openFile } from "../../utils/binaryFile";
+import { UserError } from "../../utils/errors";
+import blankingsOf from "../../video/blankings";
 import openClip from "../../video/openClip";
+
+const CANNOT_CLEAN =
+  "Stanceline cannot take the location out of this kind of video file. Convert it to an H.264 MP4 and try again.";
 
 async function probe(device, uri) {
   const clip = await openClip(device, uri);
@@ -26,6 +32,11 @@ async function probe(device, uri) {
 /** Moves `{ uri, shot }` into the records and gives its record. The pictures in it never pass through JavaScript. */
 export async function addVideoFile({ device, storage }, file, fields) {
   const { poster, ...facts } = await probe(device, file.uri);
+  // A recording has no other copy, and the camera is given no location.
+  if (!file.shot && !(await blankingsOf(await openFile(device.files, file.uri)))) {
+    poster.release();
+    throw new UserError(CANNOT_CLEAN, { code: "unplayable" });
+  }
   // The size that players report ignores the file's own rotation; an extracted frame has it.
   const video = { ...file, ...facts, posterUri: poster.uri, width: poster.width, height: poster.height };
   return storage.media.addVideo(video, fields).finally(poster.release);

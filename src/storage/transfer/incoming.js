@@ -1,5 +1,6 @@
 import { notingRestore } from "../backups";
-import { pendingPath } from "../paths";
+import { cleanVideo } from "../cleanVideos";
+import { parseFileName, pendingPath } from "../paths";
 import { among } from "../sql";
 import planMerge from "./planMerge";
 
@@ -16,7 +17,11 @@ export default function createIncoming({ device, database, vault }) {
   async function writeFiles(manifest, source) {
     const { files } = await plan(manifest);
     await source.prepare(files.map(({ from }) => from));
-    for (const { from, to } of files) await device.files.move(await source.extract(from), pendingPath(to));
+    for (const { from, to } of files) {
+      await device.files.move(await source.extract(from), pendingPath(to));
+      const { type, role } = parseFileName(to);
+      if (type === "video" && !role) await cleanVideo(device.files, pendingPath(to));
+    }
   }
 
   async function writeRows(sql, { rows, replaced }, source) {
