@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import OpenDialogs from "./src/components/dialogs/OpenDialogs";
 import Toast from "./src/components/dialogs/Toast";
 import FlattenProvider from "./src/components/flatten/FlattenProvider";
+import LockCover from "./src/components/shell/LockCover";
 import ModalHost from "./src/components/ui/ModalHost";
 import Navigator from "./src/screens/Navigator";
 import RecoveryScreen from "./src/screens/RecoveryScreen";
@@ -36,11 +37,13 @@ export default function App({ device, onStart, children }) {
             <StatusBar style="dark" />
             <FlattenProvider>
               <NavigationContainer documentTitle={{ enabled: false }}>
-                <ModalHost>
-                  {children ?? (app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />)}
-                  <OpenDialogs />
-                  <Toast />
-                </ModalHost>
+                <LockCover>
+                  <ModalHost>
+                    {children ?? (app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />)}
+                    <OpenDialogs />
+                    <Toast />
+                  </ModalHost>
+                </LockCover>
               </NavigationContainer>
             </FlattenProvider>
           </FontScaleContext>

@@ -10,6 +10,7 @@ import { flatten } from "./standIns/flatten";
 import { frames } from "./standIns/frames";
 import { haptics } from "./standIns/haptics";
 import { resizer } from "./standIns/resizer";
+import { lock } from "./standIns/lock";
 import { motion } from "./standIns/motion";
 import { openSettings } from "./standIns/openSettings";
 import { photoLibrary } from "./standIns/photoLibrary";
@@ -37,6 +38,7 @@ export default function createDevice() {
     haptics,
     ids,
     resizer,
+    lock,
     motion,
     openSettings,
     photoLibrary,

@@ -20,6 +20,8 @@ export const simulation = createStore(() => ({
   storageFull: false,
   addPhotosPermission: "granted",
   sharingUnavailable: false,
+  noPasscode: false,
+  hiddenInSwitcher: false,
   photoLibrary: [],
   lastReport: null,
   detector: "real",

@@ -56,6 +56,7 @@ export default function Drawer({ app }) {
             <Action label="Lose the database" run={() => loseDatabase(app)} />
             <Choice name="addPhotosPermission" label="Adding to Photos" options={["granted", "denied"]} />
             <Toggle name="sharingUnavailable" label="Sharing unavailable" />
+            <Toggle name="noPasscode" label="Phone has no passcode" />
           </Section>
           <Section title="Phone check">
             <Action label="Open the phone check" run={() => window.location.assign("?check")} />

@@ -10,6 +10,7 @@ import { frames } from "./frames";
 import { haptics } from "./haptics";
 import { ids } from "./ids";
 import { loadModel } from "./loadModel";
+import { lock } from "./lock";
 import { motion } from "./motion";
 import { openSettings } from "./openSettings";
 import { createPhonePixels } from "./phonePixels";
@@ -38,6 +39,7 @@ export const device = {
   frames,
   haptics,
   ids,
+  lock,
   motion,
   openSettings,
   photoLibrary,

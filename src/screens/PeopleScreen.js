@@ -5,6 +5,7 @@ import EmptyState from "../components/ui/EmptyState";
 import ErrorState from "../components/ui/ErrorState";
 import Page from "../components/ui/Page";
 import SearchField from "../components/ui/SearchField";
+import { useApp } from "../state/AppContext";
 import usePeople from "../state/people/usePeople";
 import usePersonActions from "../state/people/usePersonActions";
 import { space } from "../theme";
@@ -43,11 +44,18 @@ function PeopleList({ onPress }) {
 }
 
 export default function PeopleScreen({ navigation }) {
+  const { storage, stores } = useApp();
   const actions = usePersonActions();
   const open = (person) => person && navigation.navigate("Person", { personId: person.id });
-  const add = <Button label="Add person" icon="person-add" onPress={async () => open(await actions.add())} />;
+
+  async function add() {
+    const person = await actions.add();
+    open(person);
+    if (person && (await storage.people.count()) > 1) await stores.lock.getState().offer();
+  }
+
   return (
-    <Page title="People" scroll={false} footer={add}>
+    <Page title="People" scroll={false} footer={<Button label="Add person" icon="person-add" onPress={add} />}>
       <PeopleList onPress={open} />
     </Page>
   );

@@ -6,6 +6,7 @@ import Pills from "../components/ui/Pills";
 import Row from "../components/ui/Row";
 import SwitchRow from "../components/ui/SwitchRow";
 import { formatAngle } from "../measure/format";
+import useLock from "../state/lock/useLock";
 import useSettings from "../state/useSettings";
 import { colors } from "../theme";
 
@@ -16,6 +17,7 @@ const DECIMALS = [
 
 export default function SettingsScreen({ navigation }) {
   const settings = useSettings();
+  const lock = useLock();
   const bound = (key) => ({ value: settings[key], onChange: (value) => settings.update({ [key]: value }) });
 
   return (
@@ -40,6 +42,13 @@ export default function SettingsScreen({ navigation }) {
       </Card>
       <Card title="Lengths" footer="They need a scale: a person’s height, or a known length marked on the photo.">
         <UnitPills {...bound("lengthUnit")} />
+      </Card>
+      <Card
+        rows
+        title="Privacy"
+        footer="Stanceline then opens as this device unlocks, and hides its screen in the app switcher."
+      >
+        <SwitchRow icon="lock-closed" title="App lock" value={lock.isOn} onChange={lock.turn} />
       </Card>
       <Card rows>
         <Row

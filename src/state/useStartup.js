@@ -7,14 +7,17 @@ import { useEffect, useState } from "react";
 import openStorage from "../storage/openStorage";
 import createDialogStore from "./createDialogStore";
 import createStores from "./createStores";
+import createLockStore, { withErrands } from "./lock/createLockStore";
 
-async function openRecords(device) {
+async function openRecords(services) {
   const dialogs = createDialogStore();
+  const lock = await createLockStore(services, dialogs.getState().actions);
+  const device = withErrands(services, lock.getState());
   try {
     const storage = await openStorage(device);
-    return { device, storage, stores: await createStores({ device, storage }, dialogs) };
+    return { device, storage, stores: { ...(await createStores({ device, storage }, dialogs)), lock } };
   } catch (startupError) {
-    return { device, storage: null, stores: { dialogs }, startupError };
+    return { device, storage: null, stores: { dialogs, lock }, startupError };
   }
 }
 
@@ -30,6 +33,7 @@ export default function useStartup(device) {
   }, [device, attempt]);
 
   useEffect(() => app?.stores.shots?.getState().watch(), [app]);
+  useEffect(() => app?.stores.lock.getState().watch(), [app]);
 
   // After a failure it is tried again at the next start, and before any backup.
   useEffect(() => void app?.storage?.cleanOlderVideos().catch(() => {}), [app]);

@@ -21,6 +21,8 @@ export default function createPeople({ database, vault, stamps }) {
   return {
     get: (id) => database.read((sql) => sql.find("people", id)),
 
+    count: () => database.read(async (sql) => (await sql.first("SELECT count(*) AS total FROM people")).total),
+
     /** By name, each with counts of their records. A `name` must match whole, though not in case or accents. */
     list: ({ search, name } = {}) =>
       database.read((sql) => {

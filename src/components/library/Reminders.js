@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { useApp } from "../../state/AppContext";
 import useShotReminder from "../../state/capture/useShotReminder";
+import { useLockReminder } from "../../state/lock/useLock";
 import useStored from "../../state/useStored";
 import { findMe } from "../../state/visits/me";
 import { space } from "../../theme";
@@ -20,6 +21,7 @@ export default function Reminders() {
   const unsavedShots = useShotReminder();
   const canResume = visit && isUnderWay(visit);
   const checksOwn = me && latest?.personId === me.id && latest.plan.some(isInRound);
+  const lockOffer = useLockReminder();
 
   const reminders = [
     unsavedShots,
@@ -42,6 +44,7 @@ export default function Reminders() {
       tone: "neutral",
       onPress: () => navigation.navigate("Backup"),
     },
+    lockOffer,
   ].filter(Boolean);
 
   if (reminders.length === 0) return null;
