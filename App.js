@@ -1,4 +1,3 @@
-import { NavigationContainer } from "@react-navigation/native";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect } from "react";
@@ -9,13 +8,16 @@ import Toast from "./src/components/dialogs/Toast";
 import FlattenProvider from "./src/components/flatten/FlattenProvider";
 import LockCover from "./src/components/shell/LockCover";
 import ModalHost from "./src/components/ui/ModalHost";
-import Navigator from "./src/screens/Navigator";
+import Navigator, { NavigationRoot } from "./src/screens/Navigator";
 import RecoveryScreen from "./src/screens/RecoveryScreen";
 import { AppContext } from "./src/state/AppContext";
+import useShownApp from "./src/state/lock/useShownApp";
 import useStartup from "./src/state/useStartup";
 import { FontScaleContext } from "./src/state/useTextScale";
 
 SplashScreen.preventAutoHideAsync();
+
+const AppProvider = ({ app, children }) => <AppContext value={useShownApp(app)}>{children}</AppContext>;
 
 /** The app on the services in `device`. Children take the place of its screens. */
 export default function App({ device, onStart, children }) {
@@ -32,11 +34,11 @@ export default function App({ device, onStart, children }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppContext value={app}>
+        <AppProvider app={app}>
           <FontScaleContext value={fontScale}>
             <StatusBar style="dark" />
             <FlattenProvider>
-              <NavigationContainer documentTitle={{ enabled: false }}>
+              <NavigationRoot>
                 <LockCover>
                   <ModalHost>
                     {children ?? (app.storage ? <Navigator /> : <RecoveryScreen onRestart={restart} />)}
@@ -44,10 +46,10 @@ export default function App({ device, onStart, children }) {
                     <Toast />
                   </ModalHost>
                 </LockCover>
-              </NavigationContainer>
+              </NavigationRoot>
             </FlattenProvider>
           </FontScaleContext>
-        </AppContext>
+        </AppProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

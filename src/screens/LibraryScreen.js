@@ -15,12 +15,7 @@ import useImport from "../state/library/useImport";
 import useLibrary, { UNFILTERED } from "../state/library/useLibrary";
 import useAndroidBack from "../state/useAndroidBack";
 import { space } from "../theme";
-
-const VIEWERS = {
-  photo: (mediaId) => ["Measure", { mediaId }],
-  video: (mediaId) => ["VideoViewer", { mediaId }],
-  image: (imageId) => ["ImageViewer", { imageId }],
-};
+import { viewerOf } from "./routes";
 
 export default function LibraryScreen({ navigation, route }) {
   const { filter, person, listIsEmpty, undatedCount, selection, ...library } = useLibrary();
@@ -31,7 +26,7 @@ export default function LibraryScreen({ navigation, route }) {
   const [barHeight, setBarHeight] = useState(0);
   const { personId } = filter;
   const opens = (screen, params) => () => navigation.navigate(screen, params);
-  const openRecord = useCallback(({ type, id }) => navigation.navigate(...VIEWERS[type](id)), [navigation]);
+  const openRecord = useCallback((record) => navigation.navigate(...viewerOf(record)), [navigation]);
 
   useEffect(() => {
     if (route.params) setFilter({ ...UNFILTERED, ...(route.params.undated && { type: "photo" }), ...route.params });

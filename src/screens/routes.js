@@ -1,3 +1,12 @@
+const VIEWERS = {
+  photo: (mediaId) => ["Measure", { mediaId }],
+  video: (mediaId) => ["VideoViewer", { mediaId }],
+  image: (imageId) => ["ImageViewer", { imageId }],
+};
+
+/** The route and params that open a record. */
+export const viewerOf = ({ type, id }) => VIEWERS[type](id);
+
 // On a stage, a drag from the edge moves the photo or a point, not the screen.
 const STAGE = { gestureEnabled: false };
 

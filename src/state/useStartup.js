@@ -17,6 +17,8 @@ async function openRecords(services) {
     const storage = await openStorage(device);
     return { device, storage, stores: { ...(await createStores({ device, storage }, dialogs)), lock } };
   } catch (startupError) {
+    // Recovery reaches everyone's files, so it is not for a client.
+    if (lock.getState().clientId) lock.setState({ isLocked: true });
     return { device, storage: null, stores: { dialogs, lock }, startupError };
   }
 }

@@ -1,5 +1,6 @@
 import createBackups from "./backups";
 import { createVideoCleaning } from "./cleanVideos";
+import clientParts from "./clientParts";
 import createDatabase from "./createDatabase";
 import createVault from "./createVault";
 import { checkHealth } from "./health";
@@ -34,12 +35,32 @@ function createSettings({ database }) {
 // The rollback journal is kept on purpose: a write-ahead log would hold on to deleted text.
 const PRAGMAS = "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA synchronous = EXTRA";
 
+const storageOn = (parts) => ({
+  media: createMedia(parts),
+  shots: createShots(parts),
+  library: createLibrary(parts),
+  measurements: createMeasurements(parts),
+  images: createImages(parts),
+  people: createPeople(parts),
+  visits: createVisits(parts),
+  typed: createTyped(parts),
+  tracks: createTracks(parts),
+  settings: createSettings(parts),
+  backups: createBackups(parts),
+  outgoing: createOutgoing(parts),
+  incoming: createIncoming(parts),
+  cleanOlderVideos: createVideoCleaning(parts),
+  subscribe: parts.database.subscribe,
+  close: parts.database.close,
+});
+
 /**
  * Opens the records on this device and finishes what a crash interrupted. Rejects, having changed nothing, with the
  * code "databaseMissing", "databaseDamaged" or "databaseNewer" when the database cannot be trusted.
  */
 export default async function openStorage(device) {
-  const database = createDatabase(await device.database.open(), device.files);
+  const connection = await device.database.open();
+  const database = createDatabase(connection, device.files);
   try {
     await database.read((sql) => sql.exec(PRAGMAS));
     await migrate(database, device.files);
@@ -53,21 +74,8 @@ export default async function openStorage(device) {
 
   const parts = { device, database, vault, stamps: createStamps(device.ids) };
   return {
-    media: createMedia(parts),
-    shots: createShots(parts),
-    library: createLibrary(parts),
-    measurements: createMeasurements(parts),
-    images: createImages(parts),
-    people: createPeople(parts),
-    visits: createVisits(parts),
-    typed: createTyped(parts),
-    tracks: createTracks(parts),
-    settings: createSettings(parts),
-    backups: createBackups(parts),
-    outgoing: createOutgoing(parts),
-    incoming: createIncoming(parts),
-    cleanOlderVideos: createVideoCleaning(parts),
-    subscribe: database.subscribe,
-    close: database.close,
+    ...storageOn(parts),
+    /** The same storage with only this person in it, and nothing that can be changed. */
+    forClient: (personId) => storageOn(clientParts(parts, connection, personId)),
   };
 }
