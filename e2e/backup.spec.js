@@ -1,8 +1,10 @@
 import fs from "node:fs";
 import { unzipSync } from "fflate";
 import sharp from "sharp";
+import { ageDecrypt, hasAge } from "../test/ageTool";
 import { expect, test } from "./support/fixtures";
 import { RIGHT_ANGLE } from "./support/measuring";
+import { openProtected, PASSWORD, passwordField, protect } from "./support/protecting";
 import { storedFiles } from "./support/stored";
 
 async function addClients(app) {
@@ -26,8 +28,14 @@ async function openBackupScreen(app) {
   await app.tap("Backup and restore");
 }
 
-async function sharedZip(app, button, way = "Share") {
+async function leaveUnprotected(app) {
+  await app.tap("Use no password");
+  await app.tap("Leave unprotected");
+}
+
+async function sharedZip(app, button, way = "Share", answer = leaveUnprotected) {
   await app.tap(button);
+  await answer(app);
   const [download] = await Promise.all([app.page.waitForEvent("download"), app.tap(way)]);
   const buffer = fs.readFileSync(await download.path());
   return { name: download.suggestedFilename(), mimeType: "application/zip", buffer };
@@ -38,7 +46,6 @@ const measuredTiles = (app) => app.page.getByRole("button", { name: /^Photo, Kne
 test("one person is backed up, deleted and restored, and a second restore has nothing to do", async ({ app }) => {
   await addClients(app);
   await openBackupScreen(app);
-  await expect(app.page.getByText(/unencrypted/)).toBeVisible();
   await app.tap("Whose records");
   await app.tap("Ana");
   await sharedZip(app, "Back up");
@@ -69,6 +76,56 @@ test("one person is backed up, deleted and restored, and a second restore has no
   await app.importFile(backup, "Restore from a backup");
   await expect(app.dialog("Nothing to restore")).toBeVisible();
 
+  await app.reload();
+  await expect(measuredTiles(app)).toHaveAccessibleName(/Ana/);
+});
+
+test("a backup is protected by default, and opens only whole and with its password", async ({ app, page }) => {
+  await addClients(app);
+  await openBackupScreen(app);
+  await app.tap("Whose records");
+  await app.tap("Ana");
+  const backup = await sharedZip(app, "Back up", "Share", async () => {
+    await expect(app.dialog("Protect the backup")).toContainText("Nobody can recover this password");
+    await passwordField(page).fill("short");
+    await app.tap("Protect");
+    await expect(page.getByRole("alert")).toContainText("at least 8 characters");
+    await passwordField(page).fill(PASSWORD);
+    await passwordField(page).press("Enter");
+    await page.keyboard.type("another password\n");
+    await expect(page.getByRole("alert")).toContainText("not the same");
+    await protect(app);
+  });
+  await app.tap("Yes, it is saved");
+  expect(backup.name).toMatch(/^Stanceline backup of one person [\d -]+\.zip\.age$/);
+  expect(backup.buffer.includes("manifest.json")).toBe(false);
+  if (hasAge) expect(Object.keys(unzipSync(await ageDecrypt(backup.buffer, PASSWORD)))).toContain("manifest.json");
+
+  await page.evaluate(async () => {
+    const { people } = window.stanceline.storage;
+    for (const { id } of await people.list()) await people.remove(id, { keepRecords: false });
+  });
+  const changed = Buffer.from(backup.buffer.toString("latin1").replace(/--- .{8}/, "--- AAAAAAAA"), "latin1");
+  for (const [cause, buffer] of [
+    ["cut off", backup.buffer.subarray(0, -100)],
+    ["altered or damaged", changed],
+  ]) {
+    await app.importFile({ ...backup, buffer }, "Restore from a backup");
+    await openProtected(app);
+    await expect(app.dialog("Nothing was restored")).toContainText(cause);
+    await app.tap("OK");
+  }
+  await app.importFile(backup, "Restore from a backup");
+  await app.dialog("This backup is protected").getByRole("button", { name: "Cancel" }).click();
+  await expect(page.getByRole("dialog")).toBeHidden();
+  await app.importFile(backup, "Restore from a backup");
+  await openProtected(app, "not the password");
+  await expect(page.getByRole("alert")).toContainText("Wrong password");
+  expect(await storedFiles(app)).toEqual([]);
+
+  await openProtected(app);
+  await app.tap("Restore");
+  await expect(app.text("Backup restored")).toBeVisible();
   await app.reload();
   await expect(measuredTiles(app)).toHaveAccessibleName(/Ana/);
 });

@@ -71,6 +71,7 @@ test("a person is added, renamed, given a note and found again", async ({ app, p
   await expect(app.text("Someone else has this name.")).toBeVisible();
   await app.tap("Add");
   await app.tap("Keep both");
+  await app.tap("No thanks");
   await expect(app.text("Nothing to chart yet")).toBeVisible();
 });
 

@@ -11,6 +11,7 @@ const AUTOMATIC = [
   "Video frames",
   "Flattened image",
   "PDF pages",
+  "Backup protection",
 ];
 
 /** Opens the check, with Chromium's own printer in place of the stand-in, which can make no PDF. */
@@ -79,7 +80,11 @@ test("the phone check passes, guides the checks by hand, and leaves the records 
   await byHand("Leaving a recording", { rollDeg: 0 }, film(leaveAndReturn), "Pass");
   await byHand("Share", {}, () => app.tap("Yes"), "Pass");
   await byHand("Add to Photos", {}, () => app.tap("Yes"), "Pass");
-  await expect(app.text("13 of 13 passed")).toBeVisible();
+  const failThenPass = async () => {
+    for (const answer of ["Fail", "Pass as the owner", "Yes"]) await app.tap(answer);
+  };
+  await byHand("App lock", {}, failThenPass, "hidden in the app switcher");
+  await expect(app.text("15 of 15 passed")).toBeVisible();
 
   await app.open();
   expect([(await stored()).length, await stored("video"), await storedFiles(app)]).toEqual([1, [], files]);
@@ -88,7 +93,7 @@ test("the phone check passes, guides the checks by hand, and leaves the records 
 test("each automatic check fails on a service with a fault that phones have", async ({ app, page }) => {
   await openCheck(app);
   await page.evaluate(() => {
-    const { files, database, resizer, pose, frames, flatten, print } = window.stanceline.device;
+    const { files, database, resizer, pose, frames, flatten, print, cipher } = window.stanceline.device;
     function spoil(service, name, spoiled) {
       const real = service[name];
       service[name] = (...args) => spoiled(real, ...args);
@@ -112,6 +117,7 @@ test("each automatic check fails on a service with a fault that phones have", as
       return capture(view);
     });
     spoil(print, "toFile", (toFile, html, paper) => toFile(`${html}<p style="break-before: page">&nbsp;</p>`, paper));
+    spoil(cipher, "unseal", (unseal, key, nonce, sealed) => unseal(key, nonce, sealed) ?? sealed[0]);
   });
   await runChecks(app);
 
@@ -123,8 +129,9 @@ test("each automatic check fails on a service with a fault that phones have", as
     "expected 1, got 0",
     "The face cover is",
     "expected 3, got 4",
+    "A changed file was accepted",
   ];
   for (const [index, title] of AUTOMATIC.entries())
     await expect.soft(page.getByTestId(title)).toContainText(complaints[index], { timeout: 1000 });
-  await expect(app.text("0 of 13 passed, 7 failed")).toBeVisible();
+  await expect(app.text("0 of 15 passed, 8 failed")).toBeVisible();
 });

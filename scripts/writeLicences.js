@@ -38,6 +38,7 @@ const packages = [...new Map(folders.map(describe).map((part) => [part.name, par
 const parts = [
   { name: "BlazePose models, by Google", ...apache },
   { name: "LiteRT, by Google", ...apache },
+  { name: "OpenSSL, by the OpenSSL Project", ...apache },
   ...packages.sort((a, b) => a.name.localeCompare(b.name, "en")),
 ];
 

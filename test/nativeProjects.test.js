@@ -134,6 +134,10 @@ describe("the iOS release", () => {
     expect(readPlist("Stanceline.entitlements")).toEqual({});
   });
 
+  test("does not claim to be without encryption, since it brings its own for backups", () => {
+    expect(readPlist("Info.plist")).not.toHaveProperty("ITSAppUsesNonExemptEncryption");
+  });
+
   test("declares no tracking and no collected data", () => {
     const privacy = readPlist("PrivacyInfo.xcprivacy");
     expect(privacy).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] });

@@ -1,5 +1,6 @@
 // Each check takes the app's `{ device, stores }`, and gives a line on what it found or throws what is wrong.
 import { max, range } from "d3-array";
+import { ageOpenerOf, startAgeFile } from "../../src/backup/ageFile";
 import { landmarksByName } from "../../src/body/landmarks";
 import { distance, midpoint, toPixels } from "../../src/measure/geometry";
 import { annotationsOf } from "../../src/overlay/annotations";
@@ -8,9 +9,11 @@ import embedPhotos from "../../src/reports/embedPhotos";
 import measurementReport from "../../src/reports/measurementReport";
 import { A4, LETTER } from "../../src/reports/paper";
 import printReport from "../../src/reports/printReport";
+import { cleanVideo } from "../../src/storage/cleanVideos";
 import openStorage from "../../src/storage/openStorage";
 import inspectPhoto from "../../src/storage/photoFile/inspectPhoto";
 import { colors } from "../../src/theme";
+import { openFile } from "../../src/utils/binaryFile";
 import openClip from "../../src/video/openClip";
 import { drawFigure } from "../figure";
 import withExif from "../figure/withExif";
@@ -64,6 +67,8 @@ async function checkFiles({ device: { files } }) {
   expectSame("The copy's size", await files.sizeOf("files/second"), 6);
   expectSame("Bytes 2 and 3", [...(await files.read("files/second", 2, 2))], [2, 253]);
   expectSame("Base64", await files.readBase64(await files.uriOf("files/first")), "AAEC/f7/");
+  await files.overwrite("files/second", [{ offset: 2, bytes: Uint8Array.of(7, 8, 9).subarray(0, 2) }]);
+  expectSame("The overwritten copy", [...(await files.read("files/second"))], [0, 1, 7, 8, 254, 255]);
   expectThat(await fails(files.move("files/first", "files/second")), "A move overwrote a file.");
   await emptyFolder(files, "files");
   expectSame("A removed file", await files.uriOf("files/first"), null);
@@ -159,7 +164,12 @@ async function checkModel({ device }) {
 }
 
 async function checkFrames({ device }) {
-  const clip = await openClip(device, await specimenUri(device, "clip.mp4"));
+  const { files } = device;
+  // Cleaned, as every stored video is.
+  await emptyFolder(files, "video");
+  await files.move(await specimenUri(device, "clip.mp4"), "video/clip.mp4");
+  await cleanVideo(files, "video/clip.mp4");
+  const clip = await openClip(device, await files.uriOf("video/clip.mp4"));
   const read = (file) => readPicture(device, file.uri).finally(file.release);
 
   async function expectFrame(what, file, frame, size) {
@@ -236,6 +246,32 @@ async function checkPdf({ device }) {
   return `${PAGES} measurements on ${PAGES} pages, A4 and Letter`;
 }
 
+const PASSWORD = "Zoë’s check";
+// Of the file that the check writes, which the age command opens.
+const KNOWN_MAC = "J23BJxBagw+/7NSv91A8oU1KZ+aWb5F6dV5t9ttFneg=";
+
+async function checkProtection({ device: { cipher, files } }) {
+  const content = Uint8Array.from({ length: 70000 }, (_, at) => at % 251);
+  const output = await files.openTemporary("check.age");
+  const startedAt = Date.now();
+  const withoutChance = { ...cipher, random: (length) => new Uint8Array(length).fill(7) };
+  const ageFile = await startAgeFile(withoutChance, PASSWORD, output.write);
+  const seconds = (Date.now() - startedAt) / 1000;
+  await ageFile.write(content);
+  await ageFile.end();
+
+  const uri = await output.close();
+  const bytes = await files.read(uri);
+  expectSame("The file's signature", btoa(String.fromCharCode(...cipher.hmac(Uint8Array.of(1), bytes))), KNOWN_MAC);
+  const open = async (place) => (await ageOpenerOf(cipher, await openFile(files, place)))(PASSWORD);
+  expectSame("Bytes across two chunks", [...(await (await open(uri)).read(65535, 2))], [24, 25]);
+  bytes[1000] ^= 1;
+  const changed = await open(await files.writeTemporary("changed.age", bytes));
+  expectThat(await fails(changed.read(0, 1)), "A changed file was accepted.");
+  expectThat(new Set([...cipher.random(16), ...cipher.random(16)]).size > 16, "Random bytes repeat.");
+  return `Byte for byte as expected. The password took ${seconds.toFixed(1)} s`;
+}
+
 export default [
   { title: "Files", about: "Writing, moving and reading in parts", run: checkFiles },
   { title: "Database", about: "A record through a rollback, a reopening and its deletion", run: checkDatabase },
@@ -244,4 +280,9 @@ export default [
   { title: "Video frames", about: "Exact frames of a clip that shows their numbers", run: checkFrames },
   { title: "Flattened image", about: "The pixels of lines and face covers", run: checkFlattening },
   { title: "PDF pages", about: "One page a measurement", run: checkPdf },
+  {
+    title: "Backup protection",
+    about: "A known file is written, opened, and refused once changed",
+    run: checkProtection,
+  },
 ];

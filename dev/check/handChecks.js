@@ -80,6 +80,20 @@ async function checkPhotoLibrary({ device, agree }) {
   return "The picture reached Photos";
 }
 
+async function checkLock({ device: { lock }, agree }) {
+  expectThat(await lock.hasPasscode(), "This phone reports no passcode.");
+  expectThat(!(await lock.askOwner("Cancel this prompt")), "The prompt that was to be cancelled passed.");
+  expectThat(await lock.askOwner("Pass this prompt"), "The owner was refused.");
+  await lock.hideInSwitcher(true);
+  const question = {
+    icon: "albums",
+    title: "Does the app switcher hide this screen?",
+    message: "Look there, then come back.",
+  };
+  await agree(question, "The app switcher shows the screen.").finally(() => lock.hideInSwitcher(false));
+  return "Refused, passed, and hidden in the app switcher";
+}
+
 export default [
   rollCheck("back", "Back camera", "Face a door frame."),
   rollCheck("front", "Front camera", "Stand with a door frame behind you."),
@@ -110,6 +124,13 @@ export default [
     about: "A picture reaches the photo library",
     steps: "A picture of the drawn figure is added to Photos. The phone may ask to add photos, but never to read them.",
     run: checkPhotoLibrary,
+  },
+  {
+    title: "App lock",
+    icon: "lock-closed",
+    about: "The phone’s own prompt, and the app switcher",
+    steps: "The phone asks twice. Look away from the first prompt and cancel it. Pass the second.",
+    run: checkLock,
   },
 ];
 

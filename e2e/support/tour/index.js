@@ -1,6 +1,6 @@
 import change from "./change";
 import { firstRun, recovery, settings } from "./firstRun";
-import { backup, exporting, importSeveral, library, people } from "./records";
+import { backup, exporting, importSeveral, library, lockAndClient, people } from "./records";
 import seed from "./seed";
 import { capture, compare, measure, savedImage, video } from "./stages";
 import visits from "./visits";
@@ -21,6 +21,7 @@ const CHAPTERS = {
   visits,
   exporting,
   backup,
+  lockAndClient,
   importSeveral,
   recovery,
 };

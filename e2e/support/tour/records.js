@@ -1,5 +1,6 @@
 import sharp from "sharp";
 import { sharedFile } from "../pictures";
+import { openProtected, protect } from "../protecting";
 import { LONG_NAME } from "./seed";
 
 export async function library({ page, taps, stop, dialog, button, text }) {
@@ -96,12 +97,28 @@ export async function backup(app) {
   const { taps, stop, importFile } = app;
   await taps("Settings", "Backup and restore");
   await stop("Backup", "Whose records");
-  await taps("Back up");
+  await taps("Back up", "Protect");
+  await stop("Backup password", app.page.getByRole("alert"));
+  await app.dialog("Backup without a password", "Use no password", "Set a password");
+  await protect(app);
   await stop("Backup destination", "Save to a folder");
   const { name, bytes } = await sharedFile(app, "Share");
   await stop("Backup question", "Yes, it is saved");
   await taps("Yes, it is saved");
   await importFile({ name, mimeType: "application/zip", buffer: bytes }, "Restore from a backup");
+  await stop("Restore password", "Open");
+  await openProtected(app);
   await stop("Restore", "OK");
   await taps("OK", "Back", "Back");
+}
+
+export async function lockAndClient({ page, taps, stop }) {
+  await page.evaluate(() => void window.stanceline.stores.lock.getState().offer());
+  await stop("Lock offer", "Turn on the lock");
+  await taps("No thanks");
+  await page.evaluate(() => window.stanceline.stores.lock.setState({ isLocked: true }));
+  await stop("Locked", "Unlock");
+  await taps("Unlock", "Pass as the owner", "People", LONG_NAME, "More", "Show to client");
+  await stop("Shown to a client", "Progress");
+  await taps("Unlock", "Pass as the owner", "Back");
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { colors } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import useImport from "../library/useImport";
+import useLock from "../lock/useLock";
 import useDialogs from "../useDialogs";
 import useHeightOption from "./useHeightOption";
 import usePersonActions from "./usePersonActions";
@@ -13,6 +14,7 @@ export default function usePersonMenu(person, contents, edit) {
   const actions = usePersonActions();
   const { importMedia } = useImport();
   const height = useHeightOption(person);
+  const showToClient = useLock((lock) => lock.showToClient);
 
   return async function openMenu() {
     const fields = { personId: person.id };
@@ -26,6 +28,7 @@ export default function usePersonMenu(person, contents, edit) {
         { icon: "duplicate", title: "Import several", value: () => navigation.navigate("ImportSeveral", fields) },
         { icon: "keypad", title: "Type a goniometer reading", value: () => dialogs.typeReading({ reading: fields }) },
         { icon: "grid", title: "Show in Library", value: () => navigation.popTo("Library", fields) },
+        { icon: "eye", title: "Show to client", value: () => showToClient(person.id) },
         ...actions.textOptions(person),
         height,
         { icon: "id-card", title: "Record number", subtitle: person.recordNumber, value: () => edit("recordNumber") },
