@@ -28,8 +28,8 @@ import { speech } from "./standIns/speech";
 export default function createDevice() {
   return {
     camera,
-    clipboard,
     cipher,
+    clipboard,
     database,
     documents,
     files,

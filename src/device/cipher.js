@@ -1,3 +1,5 @@
+import { loadLibrary } from "./loadLibrary";
+
 const AEAD = "chacha20-poly1305";
 const TAG = { authTagLength: 16 };
 const KEY_BYTES = 32;
@@ -38,4 +40,4 @@ export const cipherFrom = (load) => ({
 });
 
 // The library is large, so it is kept off the start-up path.
-export const cipher = cipherFrom(() => require("react-native-quick-crypto"));
+export const cipher = cipherFrom(() => loadLibrary(() => require("react-native-quick-crypto")));

@@ -1,7 +1,7 @@
 import { createPose } from "../pose/blazePose/createPose";
 import { camera } from "./camera";
-import { clipboard } from "./clipboard";
 import { cipher } from "./cipher";
+import { clipboard } from "./clipboard";
 import { database } from "./database";
 import { documents } from "./documents";
 import { files } from "./files";
@@ -30,8 +30,8 @@ const pixels = createPhonePixels({ files, resizer });
 /** The phone's services. */
 export const device = {
   camera,
-  clipboard,
   cipher,
+  clipboard,
   database,
   documents,
   files,

@@ -5,6 +5,7 @@ import { cloneElement } from "react";
 import "../../index";
 import routes from "../../src/screens/routes";
 import { resetDisk } from "./expoFileSystem";
+import { resetPhoneLock } from "./expoLock";
 import { databases } from "./expoSqlite";
 
 jest.mock("expo", () => ({ ...jest.requireActual("expo"), registerRootComponent: jest.fn() }));
@@ -40,6 +41,7 @@ export const errors = [];
 
 beforeEach(() => {
   resetDisk();
+  resetPhoneLock();
   databases.clear();
   // Reads of the records settle on their own, outside act().
   jest
@@ -52,8 +54,9 @@ afterEach(() => expect(errors.splice(0)).toEqual([]));
 export default async function launch(services) {
   const onStart = jest.fn();
   const app = Root();
-  render(cloneElement(app, { onStart, device: { ...app.props.device, ...services } }));
+  const device = { ...app.props.device, ...services };
+  render(cloneElement(app, { onStart, device }));
   await waitFor(() => expect(onStart).toHaveBeenCalled(), { ...PATIENT, interval: 5 });
   const library = screen.UNSAFE_queryByType(routes.Library.getComponent());
-  return { ...onStart.mock.lastCall[0], navigation: library?.props.navigation };
+  return { ...onStart.mock.lastCall[0], device, navigation: library?.props.navigation };
 }
