@@ -89,7 +89,7 @@ test("a backup is protected by default, and opens only whole and with its passwo
     await expect(app.dialog("Protect the backup")).toContainText("Nobody can recover this password");
     await passwordField(page).fill("short");
     await app.tap("Protect");
-    await expect(page.getByRole("alert")).toContainText("at least 8 characters");
+    await expect(page.getByRole("alert")).toContainText("at least 10 characters");
     await passwordField(page).fill(PASSWORD);
     await passwordField(page).press("Enter");
     await page.keyboard.type("another password\n");

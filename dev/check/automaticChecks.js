@@ -248,7 +248,7 @@ async function checkPdf({ device }) {
 
 const PASSWORD = "Zoë’s check";
 // Of the file that the check writes, which the age command opens.
-const KNOWN_MAC = "J23BJxBagw+/7NSv91A8oU1KZ+aWb5F6dV5t9ttFneg=";
+const KNOWN_MAC = "GiSyr/kIWHgkCEDl0ji5xRAFXXI91e18YxmKE5jWprs=";
 
 async function checkProtection({ device: { cipher, files } }) {
   const content = Uint8Array.from({ length: 70000 }, (_, at) => at % 251);

@@ -9,8 +9,8 @@ const HEADER = new RegExp(`^(${VERSION}\n-> scrypt (${DIGIT}{22}) ([1-9]\\d?)\n(
 const FOR_A_KEY = new RegExp(`^${VERSION}\n-> (X25519|ssh-|mlkem)`);
 const MOST_HEADER_BYTES = 256;
 
-// scrypt takes 2 ** work KiB of memory. The age tool writes 18, which is more than a backup may use.
-const WORK = 17;
+// scrypt takes 2 ** work KiB of memory. The age tool writes 18; from 17 on, a backup in parts passes its 150 MB.
+const WORK = 16;
 const MOST_WORK = 18;
 
 const RANDOM_BYTES = 16;

@@ -59,7 +59,7 @@ test("nothing readable is in a person's backup, in its name, or in the files sav
   for (const word of [`"${person.name}"`, person.id, "manifest.json", "media/", "several chunks"]) {
     expect(texts.some((text) => text.includes(word))).toBe(false);
   }
-  const salts = [...texts, Buffer.from(file)].map((text) => /scrypt (\S+) 17\n/.exec(text)[1]);
+  const salts = [...texts, Buffer.from(file)].map((text) => /scrypt (\S+) 16\n/.exec(text)[1]);
   expect(new Set(salts).size).toBe(3);
 });
 
@@ -88,7 +88,7 @@ test.each([
         file.subarray(HEADER_BYTES + 2 * SEALED_BYTES),
       ]),
   ],
-  ["that asks for more memory than a phone has", "cannot open", () => withText(" 17\n", " 30\n")],
+  ["that asks for more memory than a phone has", "cannot open", () => withText(" 16\n", " 30\n")],
   ["for a key in place of a password", "cannot open", () => withText("scrypt", "X25519")],
 ])("a file %s is refused with its cause, and changes nothing", async (_, cause, make) => {
   expect(await refusalOf(make())).toContain(cause);

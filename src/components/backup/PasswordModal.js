@@ -5,7 +5,7 @@ import Button from "../ui/Button";
 import Dialog from "../ui/Dialog";
 import TextField from "../ui/TextField";
 
-const LEAST_CHARACTERS = 8;
+const LEAST_CHARACTERS = 10;
 
 function problemsWith(password, repeated) {
   if ([...password.trim()].length < LEAST_CHARACTERS) {
