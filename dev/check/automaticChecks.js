@@ -1,6 +1,6 @@
 // Each check takes the app's `{ device, stores }`, and gives a line on what it found or throws what is wrong.
 import { max, range } from "d3-array";
-import { ageOpenerOf, startAgeFile } from "../../src/backup/ageFile";
+import { ageOpenerOf, createAgeKey, startAgeFile } from "../../src/backup/ageFile";
 import { landmarksByName } from "../../src/body/landmarks";
 import { distance, midpoint, toPixels } from "../../src/measure/geometry";
 import { annotationsOf } from "../../src/overlay/annotations";
@@ -255,7 +255,7 @@ async function checkProtection({ device: { cipher, files } }) {
   const output = await files.openTemporary("check.age");
   const startedAt = Date.now();
   const withoutChance = { ...cipher, random: (length) => new Uint8Array(length).fill(7) };
-  const ageFile = await startAgeFile(withoutChance, PASSWORD, output.write);
+  const ageFile = await startAgeFile(withoutChance, await createAgeKey(withoutChance, PASSWORD), output.write);
   const seconds = (Date.now() - startedAt) / 1000;
   await ageFile.write(content);
   await ageFile.end();

@@ -9,7 +9,7 @@ const HEADER = new RegExp(`^(${VERSION}\n-> scrypt (${DIGIT}{22}) ([1-9]\\d?)\n(
 const FOR_A_KEY = new RegExp(`^${VERSION}\n-> (X25519|ssh-|mlkem)`);
 const MOST_HEADER_BYTES = 256;
 
-// scrypt takes 2 ** work KiB of memory. The age tool writes 18; from 17 on, a backup in parts passes its 150 MB.
+// scrypt takes 2 ** work KiB of memory. The age tool writes 18; from 17 on, a restore passes its 150 MB.
 const WORK = 16;
 const MOST_WORK = 18;
 
@@ -26,6 +26,7 @@ const fromBase64 = (text) =>
   Uint8Array.from(atob(text.padEnd(4 * Math.ceil(text.length / 4), "=")), (letter) => letter.charCodeAt(0));
 const withTagApart = (sealed) => [sealed.subarray(0, -TAG_BYTES), sealed.subarray(-TAG_BYTES)];
 
+// Always a plain Uint8Array, whatever kind the cipher gives.
 function joined(parts) {
   const whole = new Uint8Array(sum(parts, ({ length }) => length));
   let at = 0;
@@ -50,11 +51,17 @@ const payloadKey = (cipher, fileKey, nonce) => cipher.hkdf(fileKey, nonce, utf8(
 const macOf = (cipher, fileKey, header) =>
   toBase64(cipher.hmac(cipher.hkdf(fileKey, new Uint8Array(0), utf8("header")), utf8(header)));
 
-/** Starts an age file whose bytes go to `output`. Gives `{ write, end }`, which are each awaited. */
-export async function startAgeFile(cipher, password, output) {
-  const [fileKey, salt, nonce] = [0, 1, 2].map(() => cipher.random(RANDOM_BYTES));
+/** The slow step: a new `fileKey`, and the `header` that holds it under the password. They serve one file. */
+export async function createAgeKey(cipher, password) {
+  const [fileKey, salt] = [cipher.random(RANDOM_BYTES), cipher.random(RANDOM_BYTES)];
   const wrapped = cipher.seal(await passwordKey(cipher, password, salt, WORK), nonceOf(0, false), fileKey);
   const header = `${VERSION}\n-> scrypt ${toBase64(salt)} ${WORK}\n${toBase64(joined(wrapped))}\n---`;
+  return { fileKey, header };
+}
+
+/** Starts an age file whose bytes go to `output`. Gives `{ write, end }`, which are each awaited. */
+export async function startAgeFile(cipher, { fileKey, header }, output) {
+  const nonce = cipher.random(RANDOM_BYTES);
   await output(joined([utf8(`${header} ${macOf(cipher, fileKey, header)}\n`), nonce]));
 
   const key = payloadKey(cipher, fileKey, nonce);

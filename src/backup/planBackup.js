@@ -10,7 +10,7 @@ import {
 } from "./manifest";
 import { isPortable } from "./recordSchemas";
 import splitIntoParts, { partName } from "./splitIntoParts";
-import { createMeter, writeZip } from "./zipFile";
+import { createMeter, createZipWriter } from "./zipFile";
 
 function requireRestorable(manifest) {
   const refusal = (detail, cause) =>
@@ -23,7 +23,7 @@ function requireRestorable(manifest) {
   }
 }
 
-async function writePart({ device, storage }, { name, password }, manifest, onBytes) {
+async function writePart({ device, storage }, writeZip, { name, password }, manifest, onBytes) {
   const sources = [];
   const missing = [];
   for (const entry of mediaEntries(manifest)) {
@@ -33,7 +33,7 @@ async function writePart({ device, storage }, { name, password }, manifest, onBy
     await onBytes(0);
   }
 
-  const uri = await writeZip(device, { name, password }, onBytes, async ({ addFile, addJson }) => {
+  const uri = await writeZip({ name, password }, onBytes, async ({ addFile, addJson }) => {
     const checksums = { [MANIFEST_ENTRY]: await addJson(MANIFEST_ENTRY, { ...manifest, missing }) };
     for (const source of sources) checksums[source.entry] = await addFile(source.entry, source);
     for (const { id } of manifest.tracks) {
@@ -74,11 +74,18 @@ export default async function planBackup(app, { personId = null, videos = true, 
     throwIfCancelled(signal);
   }
 
+  const writeZip = createZipWriter(device, parts.length);
   async function write(index, { password, ...progress } = {}) {
     const whose = person && (password ? "of one person" : person.name);
     const words = ["Stanceline backup", whose, lacksVideos ? "without videos" : null];
     const name = partName({ words, time: new Date(createdAt), password }, index, parts.length);
-    return writePart(app, { name, password }, await manifestOf(index), createMeter(parts[index].bytes, progress));
+    return writePart(
+      app,
+      writeZip,
+      { name, password },
+      await manifestOf(index),
+      createMeter(parts[index].bytes, progress),
+    );
   }
 
   return {

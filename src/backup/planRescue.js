@@ -1,6 +1,6 @@
 import { MEDIA_FOLDER, parseFileName, PENDING_FOLDER, shotPath, SHOTS_FOLDER } from "../storage/paths";
 import splitIntoParts, { partName } from "./splitIntoParts";
-import { createMeter, writeZip } from "./zipFile";
+import { createMeter, createZipWriter } from "./zipFile";
 
 /** Plans zips of the photos, videos and database file, for when the database cannot be opened. */
 export default async function planRescue(device) {
@@ -17,18 +17,14 @@ export default async function planRescue(device) {
     if (bytes) items.push({ id: path, family: path, bytes });
   }
   const parts = await splitIntoParts(files, items);
+  const writeZip = createZipWriter(device, parts.length);
   const startedAt = new Date();
 
   async function write(index, { password, ...progress } = {}) {
     const name = partName({ words: ["Stanceline files"], time: startedAt, password }, index, parts.length);
-    const uri = await writeZip(
-      device,
-      { name, password },
-      createMeter(parts[index].bytes, progress),
-      async ({ addFile }) => {
-        for (const { id: path, bytes } of parts[index].items) await addFile(path, { uri: path, size: bytes });
-      },
-    );
+    const uri = await writeZip({ name, password }, createMeter(parts[index].bytes, progress), async ({ addFile }) => {
+      for (const { id: path, bytes } of parts[index].items) await addFile(path, { uri: path, size: bytes });
+    });
     return { uri, name };
   }
   return { parts: parts.map((_, index) => (progress) => write(index, progress)) };

@@ -7,7 +7,7 @@ import { backUp, openZip, restoreZip } from "../../test/storage/backupFiles";
 import createPractice from "../../test/storage/createPractice";
 import { dumpStorage, expectWhole } from "../../test/storage/inspectStorage";
 import { cipher as phoneCipher } from "../device/cipher";
-import { ageOpenerOf, startAgeFile } from "./ageFile";
+import { ageOpenerOf, createAgeKey, startAgeFile } from "./ageFile";
 import planBackup from "./planBackup";
 import planRescue from "./planRescue";
 
@@ -63,6 +63,15 @@ test("nothing readable is in a person's backup, in its name, or in the files sav
   expect(new Set(salts).size).toBe(3);
 });
 
+test("each part has a key of its own, and restores alone", async () => {
+  const parts = await backUp(practice, { password, limits: { bytes: 200000, jsonBytes: 8e6 } });
+  const salts = parts.map((part) => /scrypt (\S+)/.exec(Buffer.from(part))[1]);
+  expect(salts).toEqual([salts[0], expect.not.stringContaining(salts[0])]);
+  const app = await newPhone();
+  for (const part of parts.reverse()) await restoreZip(app, part, { password });
+  expect(await recordsOf(app)).toEqual(await recordsOf(practice));
+});
+
 test("a wrong password is refused, and changes nothing", async () => {
   expect(await refusalOf(file, `${password} `)).toContain("Wrong password");
 });
@@ -115,7 +124,7 @@ test("any length, written in any pieces, reads back from any place", () => {
   return fc.assert(
     fc.asyncProperty(length, fc.integer({ min: 999, max: 140000 }), share, share, async (size, step, from, most) => {
       const written = [];
-      const ageFile = await startAgeFile(quick, password, (bytes) => written.push(bytes));
+      const ageFile = await startAgeFile(quick, await createAgeKey(quick, password), (bytes) => written.push(bytes));
       for (let at = 0; at < size; at += step) await ageFile.write(content.subarray(at, Math.min(size, at + step)));
       await ageFile.end();
 

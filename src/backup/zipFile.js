@@ -1,7 +1,8 @@
 import * as zipJs from "@zip.js/zip.js/index-native.js";
+import memoize from "lodash/memoize";
 import { explainIfFull } from "../storage/space";
 import { throwIfCancelled } from "../utils/errors";
-import { startAgeFile } from "./ageFile";
+import { createAgeKey, startAgeFile } from "./ageFile";
 import InflateStream, { CANNOT_INFLATE } from "./InflateStream";
 
 const { configure, Reader, Uint8ArrayReader, ZipReader, ZipWriter } = zipJs;
@@ -75,15 +76,25 @@ const zipTo = (write, files, onBytes, fill) =>
   });
 
 /**
- * Writes a temporary zip, inside an age file if there is a `password`. `fill` gets `addFile` and `addJson`, which each
- * give the entry's checksum.
+ * Gives the function that writes each of so many temporary zips, inside an age file if there is a `password`. Its `fill`
+ * gets `addFile` and `addJson`, which each give the entry's checksum.
  */
-export const writeZip = ({ files, cipher }, { name, password }, onBytes, fill) =>
-  fillTemporary(files, name, async (append) => {
-    const ageFile = password ? await startAgeFile(cipher, password, append) : null;
-    await zipTo(ageFile?.write ?? append, files, onBytes, fill);
-    await ageFile?.end();
-  });
+export function createZipWriter({ files, cipher }, count) {
+  const keysFor = memoize(() => []);
+  // All are made before the first zip, so that scrypt's memory never comes on top of what copying leaves behind.
+  async function takeKey(password) {
+    const keys = keysFor(password);
+    if (keys.length === 0) while (keys.length < count) keys.push(await createAgeKey(cipher, password));
+    return keys.pop();
+  }
+
+  return ({ name, password }, onBytes, fill) =>
+    fillTemporary(files, name, async (append) => {
+      const ageFile = password ? await startAgeFile(cipher, await takeKey(password), append) : null;
+      await zipTo(ageFile?.write ?? append, files, onBytes, fill);
+      await ageFile?.end();
+    });
+}
 
 /** The entries that a zip's directory lists. Each checks its checksum when it is read. */
 export const readZip = (file) =>
