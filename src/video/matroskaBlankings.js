@@ -4,7 +4,7 @@ const ID = {
   ...{ tags: 0x1254c367, attachments: 0x1941a469, chapters: 0x1043a770, title: 0x7ba9, trackName: 0x536e },
   ...{ muxingApp: 0x4d80, writingApp: 0x5741, fileName: 0x7384, checksum: 0xbf, void: 0xec },
 };
-const ENTERED = [ID.segment, ID.info, ID.tracks, ID.track, ID.blockGroup];
+const ENTERED = [ID.segment, ID.info, ID.tracks, ID.track];
 // A checksum would no longer fit what it stands beside.
 const VOIDED = [ID.tags, ID.attachments, ID.chapters, ID.title, ID.trackName, ID.fileName, ID.checksum, ID.void];
 // The format requires these, but lets them be empty.
@@ -50,21 +50,24 @@ export default async function matroskaBlankings(file) {
   const found = [];
   const tracks = [];
   const unplayed = () => tracks.filter(({ [ID.trackType]: type }) => type && type !== PICTURE && type !== SOUND);
+  const openingOf = ({ contentStart, end }) => file.read(contentStart, Math.min(8, end - contentStart));
+
+  // A drone writes its position as subtitles. A block starts with its track's number, and a group with its block.
+  async function isUnplayed(element) {
+    const block = element.id === ID.blockGroup ? await elementAt(file, element.contentStart) : element;
+    if (![ID.block, ID.simpleBlock].includes(block?.id)) return false;
+    const bytes = await openingOf(block);
+    const number = numberOf(unmarked(bytes.subarray(0, lengthOf(bytes[0]))));
+    return unplayed().some((track) => track[ID.trackNumber] === number);
+  }
 
   while (element) {
     const { id, contentStart, end } = element;
-    const opening = () => file.read(contentStart, Math.min(8, end - contentStart));
-    if (VOIDED.includes(id)) found.push(...voided(element));
+    if (VOIDED.includes(id) || (await isUnplayed(element))) found.push(...voided(element));
     if (EMPTIED.includes(id)) found.push({ start: contentStart, end });
     if (id === ID.track) tracks.push({});
-    if ([ID.trackNumber, ID.trackType].includes(id) && tracks.length > 0) tracks.at(-1)[id] = numberOf(await opening());
-    // A drone writes its position as subtitles. A block starts with its track's number and three bytes of time and flags.
-    if ([ID.block, ID.simpleBlock].includes(id) && unplayed().length > 0) {
-      const bytes = await opening();
-      const length = lengthOf(bytes[0]);
-      const number = numberOf(unmarked(bytes.subarray(0, length)));
-      if (unplayed().some((track) => track[ID.trackNumber] === number))
-        found.push({ start: contentStart + length + 3, end });
+    if ([ID.trackNumber, ID.trackType].includes(id) && tracks.length > 0) {
+      tracks.at(-1)[id] = numberOf(await openingOf(element));
     }
     const enters = ENTERED.includes(id) || (id === ID.cluster && unplayed().length > 0);
     element = await elementAt(file, enters ? contentStart : end);
