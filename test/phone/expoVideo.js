@@ -12,7 +12,11 @@ export const UPRIGHT = { width: 60, height: 90 };
 const GREY_PER_FRAME = 6;
 const KEYFRAME_EVERY = 30;
 const films = new Map();
-const keyOf = (uri) => Buffer.from(new File(uri).bytesSync()).toString("base64");
+// A film is known by all of its bytes but the handler's and encoder's names, which are blanked when it is stored.
+const keyOf = (uri) =>
+  Buffer.from(new File(uri).bytesSync())
+    .toString("latin1")
+    .replace(/hdlr[^]*?stts/, "");
 
 /** The next `failures` frames fail to decode, however good their video. So do all that are asked for in the background. */
 export const decoder = { failures: 0 };
