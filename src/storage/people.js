@@ -9,6 +9,8 @@ const COUNTS = `
   (SELECT count(*) FROM media WHERE personId = people.id AND type = 'photo') AS photoCount,
   (SELECT count(*) FROM media WHERE personId = people.id AND type = 'video') AS videoCount,
   (SELECT count(*) FROM images WHERE personId = people.id) AS imageCount,
+  (SELECT count(*) FROM typed
+   WHERE personId = people.id OR visitId IN (SELECT id FROM visits WHERE personId = people.id)) AS typedCount,
   (SELECT count(*) FROM visits WHERE personId = people.id) AS visitCount`;
 
 async function putPerson(sql, person) {
@@ -54,9 +56,7 @@ export default function createPeople({ database, vault, stamps }) {
         sql.first(
           `SELECT ${COUNTS},
              (SELECT count(*) FROM measurements WHERE mediaId IN (SELECT id FROM media WHERE personId = people.id))
-             AS measurementCount,
-             (SELECT count(*) FROM typed
-              WHERE personId = people.id OR visitId IN (SELECT id FROM visits WHERE personId = people.id)) AS typedCount
+             AS measurementCount
            FROM people WHERE id = ?`,
           [id],
         ),

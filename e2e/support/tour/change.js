@@ -35,6 +35,8 @@ export default async function change({ page, taps, stop, dialog, button }) {
   const personId = await addPerson(page, { name: "Sam", visits, photos });
   await taps("Sam");
   await stop("Person, older method and unclear tests", "Analyze again");
+  await taps("More", "Type a goniometer reading");
+  await dialog("Goniometer reading", "Right knee extension");
   await taps("Back", "Back");
   await page.evaluate((id) => window.stanceline.storage.people.remove(id, { keepRecords: false }), personId);
 }

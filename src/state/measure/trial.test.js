@@ -108,6 +108,14 @@ describe("the photo's test", () => {
   });
 });
 
+test("an estimate from a video has no point to move", async () => {
+  const photo = await library.addPhoto();
+  await library.storage.measurements.save([rightAngleOn(photo, { estimate: { value: 70, plusMinus: 9 } })]);
+  const work = await open(null, photo.id);
+  work.drag(0, { x: 0.5, y: 0.5 });
+  expect([hasUnsaved(work.state()), work.step().text]).toEqual([false, expect.stringMatching(/^Estimated/)]);
+});
+
 describe("the user's own measurement", () => {
   const SPOTS = rightAngleOn({}).points;
 
