@@ -1,0 +1,114 @@
+import addPerson from "./support/addPerson";
+import { expect, test } from "./support/fixtures";
+import { measuring } from "./support/measuring";
+import { sharedFile } from "./support/pictures";
+import { csvRows } from "./support/reports";
+
+const field = (app, name) => app.page.getByRole("textbox", { name });
+const shown = (app, words) => app.page.getByText(words).filter({ visible: true }).first();
+
+async function openMaya(app, records) {
+  const personId = await addPerson(app.page, { name: "Maya", ...records });
+  await app.tap("People");
+  await app.tap(/^Maya/);
+  return personId;
+}
+
+test("goniometer readings are typed without a photo, charted, corrected and exported", async ({ app }) => {
+  async function typeReading(title, degrees) {
+    await app.tap("More");
+    await app.tap("Type a goniometer reading");
+    await app.tap(title);
+    await field(app, "Degrees").fill(degrees);
+  }
+  await openMaya(app);
+  await typeReading("Right knee flexion", "720");
+  await app.tap("Save");
+  await expect(app.text("That is more than 200°.")).toBeVisible();
+  await field(app, "Degrees").fill("72");
+  await app.tap(/^\d+ \w+ \d{4}$/);
+  for (const [name, digits] of Object.entries({ Day: "2", Month: "3", Year: "2025" }))
+    await field(app, name).fill(digits);
+  await app.dialog("Change date").getByRole("button", { name: "Save" }).click();
+  await expect(app.button("2 Mar 2025")).toBeVisible();
+  await app.tap("Save");
+  await typeReading("Right knee flexion", "112");
+  await app.tap("Save");
+  await typeReading("Right knee extension", "3");
+  await app.tap("Past straight");
+  await app.tap("Save");
+  await expect(shown(app, "Right knee (goniometer) 3–0–112°, up 40°")).toBeVisible();
+
+  await app.button(/^Right knee flexion \(goniometer\), 2 Mar 2025/).press("Enter");
+  await field(app, "Degrees").fill("105,5");
+  await app.tap("Save");
+  await expect(app.page.getByRole("heading", { name: "Too small to tell with a goniometer" })).toBeVisible();
+
+  await app.tap("Export");
+  const rows = csvRows((await sharedFile(app, "Share CSV")).bytes);
+  expect(rows.map((row) => `${row.angle_deg} ${row.method}`)).toEqual([
+    "-3.0 goniometer",
+    "112.0 goniometer",
+    "105.5 goniometer",
+  ]);
+});
+
+test("a visit's test takes a reading in place of its photo", async ({ app }) => {
+  const personId = await openMaya(app);
+  const visit = { personId, plan: ["knee_flexion.left:left"] };
+  await app.page.evaluate((fields) => window.stanceline.storage.visits.add(fields), visit);
+  await app.tap("Resume visit");
+  await app.tap("Type a goniometer reading");
+  await field(app, "Degrees").fill("95");
+  await app.tap("Save");
+  await expect(shown(app, "Left knee flexion (goniometer) 95°")).toBeVisible();
+  await expect(app.button("Left knee flexion: Goniometer")).toBeVisible();
+  await app.tap("Visit report");
+  await expect(app.page.frameLocator("iframe").first().locator("body")).toContainText("Left knee flexion (goniometer)");
+  await app.tap("Back");
+
+  await app.tap("Left knee flexion");
+  await app.tap("Delete reading");
+  await app.tap("Delete");
+  await expect(app.button("Left knee flexion: Not taken")).toBeVisible();
+});
+
+test("a line that the user names returns at the follow-up, and is compared and reported as text", async ({ app }) => {
+  const NAME = "<b>Héel</b> & co";
+  const measure = measuring(app);
+  await openMaya(app, { visits: ["2025-03-02", "2025-04-02"].map((date) => ({ date, views: ["back"] })) });
+  await app.tap("Visits");
+  await app.tap("Visit of 2 Mar 2025");
+  await app.tap("Back: Measured");
+  await app.tap("Adjust");
+  await app.tap("Named measurement");
+  await app.tap("Your own measurement");
+  await field(app, "Name").fill(NAME);
+  await app.tap("Left");
+  await app.tap("Line from vertical");
+  await app.tap("Place it");
+  await measure.tapAt({ x: 0.4, y: 0.9 }, { x: 0.8, y: 0.6 });
+  await measure.save();
+  await app.tap("Back");
+  await app.tap("Back");
+
+  await app.tap("Visit of 2 Apr 2025");
+  await expect(shown(app, `as last time: ${NAME}, left.`)).toBeVisible();
+  await app.tap("Place points");
+  await expect(app.page.getByRole("img", { name: "Point 1 at the last visit" })).toBeVisible();
+  await measure.tapAt({ x: 0.4, y: 0.9 }, { x: 0.4, y: 0.6 });
+  await measure.save();
+  await app.tap("Back");
+  await expect(shown(app, `${NAME}, left 0.0°, 45.0° further anticlockwise`)).toBeVisible();
+  await app.tap("Visit report");
+  await expect(app.page.frameLocator("iframe").first().locator("body")).toContainText(`${NAME}, left`);
+  await app.tap("Back");
+  await app.tap("Back");
+
+  await app.tap("Charts");
+  await app.tap(`Refine ${NAME}, left`);
+  await expect(app.text("Point 1 of 2")).toBeVisible();
+  await app.tap("Back");
+  await app.tap(/^<b>Héel<\/b> & co, left, since/);
+  await expect(app.text("-45.0°")).toBeVisible();
+});
