@@ -17,14 +17,14 @@ const COVERAGE = 1.96;
 // lies a little `offPlane`, however it was placed, and further if it was `detected`. Clothes shift as a joint folds, so
 // a detected value may also be off by a share `ofValue`.
 const WANDER = {
-  shoulder_angle: { offPlane: 0.006, detected: 0.0145 },
+  shoulder_angle: { offPlane: 0.006, detected: 0.019 },
   shoulder_abduction: { offPlane: 0.008, detected: 0.0185 },
   elbow_angle: { offPlane: 0.006, detected: 0.0135 },
   hip_angle: { offPlane: 0.012, detected: 0.028 },
   shin_lean: { offPlane: 0.008, detected: 0.025 },
   neck_flexion: { offPlane: 0.003, detected: 0.014 },
   neck_extension: { offPlane: 0.003, detected: 0.014 },
-  neck_side_flexion: { offPlane: 0.002, detected: 0.007 },
+  neck_side_flexion: { offPlane: 0.002, detected: 0.0095 },
   head_tilt: { offPlane: 0.001, detected: 0.004 },
   shoulder_level: { offPlane: 0.003, detected: 0.016 },
   trunk_side_lean: { offPlane: 0.012, detected: 0.01 },
