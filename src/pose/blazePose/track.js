@@ -35,7 +35,9 @@ async function catchUp(scene, last) {
   const next = nextRegion(sighting, last.fromBehind);
   const hasMoved = distance(next, last) + Math.abs(next.size - last.size) / 4 > MOVED * last.size;
   const quick = hasMoved ? await lookAt(scene, "full", next) : sighting;
-  return hasUnclearKnee(quick, scene.photo) ? lookAt(scene, "heavy", nextRegion(quick, last.fromBehind)) : quick;
+  if (!hasUnclearKnee(quick, scene.photo)) return quick;
+  // A phone may have no memory for the heavy model.
+  return lookAt(scene, "heavy", nextRegion(quick, last.fromBehind)).catch(() => quick);
 }
 
 /** The model calls a far leg hidden out of habit. Where it stands clear of the near one, its peak tells better. */
