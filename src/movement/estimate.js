@@ -24,7 +24,7 @@ export const TORSO_METRES = 0.5;
 
 // A foot is planted while it stays within this many torsos of one spot.
 const PLANTED = { torsos: 0.2, ms: 900, strayMs: 450 };
-const STRAIGHT = { bendDeg: 25, trunks: 1.3, ofOtherLeg: 0.85, ofLongest: 0.975 };
+const STRAIGHT = { bendDeg: 25, trunks: 1.12, ofOtherLeg: 0.85, ofLongest: 0.975 };
 // Of a squat's knee bend, the thigh makes this share and the shin the rest, which takes the hips back.
 export const THIGH_SHARE = 0.67;
 // Cues that show less than this share of the bend that the leg's length does have missed it.
