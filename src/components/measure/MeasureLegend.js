@@ -1,5 +1,6 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { titleOf } from "../../measure/readings";
 import { isAsked } from "../../state/measure/draft";
 import { isMeasuring, isNameable, isSaved, selected } from "../../state/measure/selectors";
 import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
@@ -43,10 +44,16 @@ export function SelectionButtons(props) {
   );
 }
 
+const neededText = (measurement) => `${pointName(measurement, measurement.askIndex)} needed`;
+
 function LiveReadings({ measurement, ...rest }) {
   const dragged = useDragged(measurement);
   if (!isAsked(measurement)) return <LegendReadings measurement={dragged ?? measurement} {...rest} />;
-  return <Text variant="label" color={colors.white}>{`${pointName(measurement, measurement.askIndex)} needed`}</Text>;
+  return (
+    <Text variant="label" color={colors.white}>
+      {neededText(measurement)}
+    </Text>
+  );
 }
 
 const LiveRow = memo(function LiveRow({ open, withButtons, ...entry }) {
@@ -63,6 +70,7 @@ const LiveRow = memo(function LiveRow({ open, withButtons, ...entry }) {
       photo={photo}
       decimals={decimals}
       brief={!open}
+      spoken={isAsked(measurement) ? `${titleOf(measurement)}, ${neededText(measurement)}` : undefined}
       note={started && !saved ? "unsaved" : null}
       selected={!quiet}
       onPress={open ? () => actions.select(measurement.id) : undefined}

@@ -79,6 +79,7 @@ export default function LegendRow({
   photo,
   decimals,
   note,
+  spoken = spokenReadings(entry.measurement, photo, decimals),
   brief,
   selected,
   onPress,
@@ -87,7 +88,7 @@ export default function LegendRow({
 }) {
   const { measurement, number, color } = entry;
   const Frame = onPress ? Touchable : View;
-  const label = [`${number}. ${spokenReadings(measurement, photo, decimals)}`, note].filter(Boolean).join(", ");
+  const label = [`${number}. ${spoken}`, note].filter(Boolean).join(", ");
   return (
     <View testID="legend-row" style={[styles.row, selected && styles.selected]}>
       <Frame style={[styles.main, brief && styles.untouchable]} {...(onPress && { label, selected, onPress })}>

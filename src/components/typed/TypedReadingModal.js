@@ -137,7 +137,7 @@ export default function TypedReadingModal({ reading, save, onAnswer }) {
           {problem.message}
         </Text>
       )}
-      {reading.id && <Button label="Delete reading" icon="trash-outline" tone="plain" onPress={remove} />}
+      {reading.id && <Button label="Delete reading" tone="plainDanger" onPress={remove} />}
     </Dialog>
   );
 }

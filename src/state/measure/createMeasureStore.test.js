@@ -354,6 +354,14 @@ describe("one unsure point", () => {
     expect(byName).toMatchObject({ trunk_lean: [placed, { source: "pose" }], knee_angle: { 0: placed } });
   });
 
+  test("is asked for too when only the closer look doubts it", async () => {
+    const work = await open({ people: [side], late: true });
+    work.analyze();
+    await work.first();
+    await work.finish(people[0].landmarks);
+    expect(work.step().text).toMatch(/^Right hip not seen clearly/);
+  });
+
   test("is never saved as it was guessed", async () => {
     const work = await open({ people });
     await work.press("analyze");

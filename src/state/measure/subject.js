@@ -10,7 +10,17 @@ import { liesOn, liesOnOtherLeg } from "../../measure/named/onBody";
 import { viewOf } from "../../measure/named/orientation";
 import { analyzePosture, landmarkNamesOf, proposeMeasurement } from "../../measure/named/proposals";
 import { VIEWS } from "../../measure/named/views";
-import { allOf, changeEach, isComplete, isManual, isWork, withoutProposals } from "./draft";
+import {
+  allOf,
+  changeEach,
+  isAsked,
+  isComplete,
+  isManual,
+  isWork,
+  select,
+  selectedOf,
+  withoutProposals,
+} from "./draft";
 import { trialFor, viewForTrial } from "./trial";
 
 // A photo has one view and one subject. These rules keep a draft's named measurements in line with both.
@@ -145,7 +155,11 @@ export function withProposals(draft, photo, { dismissed, create }) {
     offers.delete(identityOf(one));
     return offer ? create(offer, one.id) : [];
   });
-  return { ...draft, measurements: [...renewed, ...Array.from(offers.values(), (offer) => create(offer))] };
+  const next = { ...draft, measurements: [...renewed, ...Array.from(offers.values(), (offer) => create(offer))] };
+  // A point that has become unsure is asked for, unless the user has gone on to something else.
+  const isIdle = !selectedOf(next) || selectedOf(draft) === draft.measurements.find(({ proposed }) => proposed);
+  const waiting = isIdle && !draft.measurements.some(isAsked) && next.measurements.find(isAsked);
+  return waiting ? select(next, waiting.id) : next;
 }
 
 const spotsOf = ({ points }) => points.map(({ x, y }) => `${x} ${y}`).sort();

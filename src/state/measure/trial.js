@@ -31,9 +31,9 @@ export function trialFor(draft, photo, guess) {
   if (guess?.position && (stated || !photo.visitId)) return { ...guess, testBy: "pose" };
   if (stated && !(guess && draft.pose.tapped))
     return held ?? { test: null, testSide: null, position: stated.position, testBy: "pose" };
-  if (guess && !photo.visitId) return { ...guess, testBy: null };
   const unsorted = { ...photo, position: null, view: draft.view };
-  return { ...trialOn(unsorted, draft.measurements.filter(isComplete)), testBy: null };
+  const byPoints = trialOn(unsorted, draft.measurements.filter(isComplete));
+  return { ...(guess && !guess.position && !byPoints.position ? guess : byPoints), testBy: null };
 }
 
 /** The `detected` view, unless the test that the user chose cannot be seen from it. */
