@@ -14,7 +14,7 @@ const HEADER_HEIGHT = 21;
 // A row that is compared has two lines, and so has one whose title is longer than this.
 const SHORT_TITLE = 30;
 const TITLE_ROOM = { width: 136, height: 28, sizes: [10, 8] };
-const ROWS = { oneLine: { least: 13, easy: 16, most: 22 }, twoLines: { least: 25, easy: 26, most: 32 } };
+const ROWS = { oneLine: { least: 13, easy: 16, most: 22 }, twoLines: { least: 21, easy: 26, most: 32 } };
 
 export const TABLE_STYLES = `
 .values { display: grid; gap: ${TABLE_GAP}px 20px; align-items: start; font-size: 10.5px; line-height: 1 }
@@ -26,6 +26,7 @@ export const TABLE_STYLES = `
 .values b { font-weight: 600 }
 .values small { display: block; margin-top: 2px; font-size: 9px; color: var(--muted) }
 .values small.crowded { font-size: 8px }
+.values.tight small { margin-top: 1px; font-size: 8.5px }
 .values small:empty { display: none }
 .values td:first-child { padding-left: 20px }
 .values .section { width: 168px; color: var(--ink) }
@@ -138,7 +139,7 @@ export default function valueTables(sections, decimals) {
       !compared && allRows.some(({ value }) => value.disagree) && "* The two views disagree.",
       omitted > 0 && html` <b>No room for ${counted(omitted, "more angle")}: see Export in the app.</b>`,
     ];
-    return html`<div class="values columns-${columns} ${row < ROWS.oneLine.easy && "tight"}" style="--row: ${row}px">
+    return html`<div class="values columns-${columns} ${row < easy && "tight"}" style="--row: ${row}px">
       ${shown.map((section) => tableOf(section, compared, decimals))}
       <p class="muted">${remarks}</p>
     </div>`;
