@@ -4,6 +4,7 @@ import { otherSideOf, rangesAmong, rangeText, sideGapText } from "../bodyTests/r
 import { RANGES } from "../bodyTests/table";
 import { capitalise } from "../utils/capitalise";
 import { formatDate } from "../utils/dates";
+import { fold } from "../utils/fold";
 import { doubtFinding, doubtsOf } from "../visits/doubts";
 import { answerOf } from "./answer";
 import { hasChanged } from "./changeBetween";
@@ -51,7 +52,8 @@ function rankedEntries(history, { pins, since, decimals }) {
 function subjectText({ value, range }, decimals) {
   if (range) return `${range.title} ${rangeText(range, decimals)}`;
   const { text, direction } = shownCounted(value, decimals);
-  return direction ? `${value.title}: ${lowerFirst(text)}` : `${value.title} ${text}`;
+  if (!direction) return `${value.title} ${text}`;
+  return fold(direction).includes(fold(value.title)) ? text : `${value.title}: ${lowerFirst(text)}`;
 }
 
 const clauses = (...parts) => parts.filter(Boolean).join(", ");
