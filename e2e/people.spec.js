@@ -1,3 +1,4 @@
+import { THREE_SQUATS } from "../dev/video/exercise";
 import addPerson, { kneePhotos } from "./support/addPerson";
 import { expect, test } from "./support/fixtures";
 import { measuring } from "./support/measuring";
@@ -242,6 +243,24 @@ test("with the name left out, no report, CSV or image has it, and the consent da
   await expect(app.button(ZOE.name)).toBeVisible();
   await taps("Back", "Measurement images", /^Measurement image,/);
   await shared("Share");
+});
+
+test("a person's videos are listed, and open", async ({ app, page }) => {
+  const personId = await openPerson(app, { name: "Sam" });
+  await app.tap("Videos");
+  await expect(app.text("No videos yet")).toBeVisible();
+  await page.evaluate(
+    async ({ exercise, fields }) => {
+      const { videoTools, storage } = window.stanceline;
+      await storage.media.update((await videoTools.addSampleVideo(window.stanceline, exercise)).id, fields);
+    },
+    {
+      exercise: { ...THREE_SQUATS, frameRate: 2, width: 180, height: 320 },
+      fields: { personId, label: "Squats", capturedAt: "2026-10-01T12:00:00Z" },
+    },
+  );
+  await app.tap("Squats, 1 Oct 2026");
+  await expect(app.button("Use this frame")).toBeVisible();
 });
 
 const visitsOf = (...fields) => fields.map((own, index) => ({ date: `2026-1${index}-01`, views: ["front"], ...own }));

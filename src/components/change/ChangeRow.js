@@ -13,9 +13,9 @@ import Verdict from "./Verdict";
 
 /**
  * One of `countedValues` as a row of a card, beside the earlier value of its `change` if it has one. A press opens
- * their photos. The earlier date is left out where it is the `since` that a heading gives. `start` leads the title.
+ * their photos. `start` leads the title.
  */
-export default function ChangeRow({ value, change, title = value.title, since, start, onPress, style, ...rest }) {
+export default function ChangeRow({ value, change, title = value.title, start, onPress, style, ...rest }) {
   const decimals = useSettings((settings) => settings.decimals);
   const refineWidth = 2 * space.l + scaled(46) * useTextScale(textScales.table);
   const links = useChangeLinks();
@@ -40,7 +40,7 @@ export default function ChangeRow({ value, change, title = value.title, since, s
         <View style={[styles.heading, refinable && { paddingRight: refineWidth - space.m }]}>
           {start}
           <Text variant="caption" style={styles.title}>
-            {date && date !== since ? `${title} · since ${date}` : title}
+            {date ? `${title} · since ${date}` : title}
           </Text>
         </View>
         <View testID="values" style={styles.values}>

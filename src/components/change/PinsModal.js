@@ -7,7 +7,6 @@ import { aimOf, goalFormOf, goalText, hasGoal, isAtLeast, MOST_PINS, pinOf } fro
 import usePerson from "../../state/people/usePerson";
 import usePersonActions from "../../state/people/usePersonActions";
 import useSettings from "../../state/useSettings";
-import useStored from "../../state/useStored";
 import { colors, radius, space } from "../../theme";
 import { messageFor } from "../../utils/errors";
 import ActionRow from "../ui/ActionRow";
@@ -144,10 +143,7 @@ function PinList({ person, history, onGoal }) {
 
 /** Everything that has been measured on a person, to pin it and give it a goal. */
 export default function PinsModal({ personId, onClose }) {
-  // Read by itself, so that a pin shows without waiting for all their photos.
-  const { data } = useStored((storage) => storage.people.get(personId), [personId]);
-  const { measured, history, error } = usePerson(personId);
-  const person = measured && data;
+  const { person, history, error } = usePerson(personId);
   const [aimed, setAimed] = useState(null);
   if (!person && !error) return null;
   return (
