@@ -78,13 +78,14 @@ test("the phone check passes, guides the checks by hand, and leaves the records 
   await byHand("Front camera", { pitchDeg: -6 }, shoot("Yes"), "Roll +10°, pitch -6°");
   await byHand("Sideways video", { rollDeg: -90, pitchDeg: 0 }, film(stopAndAgree), "turned by 270°");
   await byHand("Leaving a recording", { rollDeg: 0 }, film(leaveAndReturn), "Pass");
+  for (const title of ["Report preview", "Copy as text"]) await byHand(title, {}, () => app.tap("Yes"), "Pass");
   await byHand("Share", {}, () => app.tap("Yes"), "Pass");
   await byHand("Add to Photos", {}, () => app.tap("Yes"), "Pass");
   const failThenPass = async () => {
     for (const answer of ["Fail", "Pass as the owner", "Yes"]) await app.tap(answer);
   };
   await byHand("App lock", {}, failThenPass, "hidden in the app switcher");
-  await expect(app.text("15 of 15 passed")).toBeVisible();
+  await expect(app.text("17 of 17 passed")).toBeVisible();
 
   await app.open();
   expect([(await stored()).length, await stored("video"), await storedFiles(app)]).toEqual([1, [], files]);
@@ -133,5 +134,5 @@ test("each automatic check fails on a service with a fault that phones have", as
   ];
   for (const [index, title] of AUTOMATIC.entries())
     await expect.soft(page.getByTestId(title)).toContainText(complaints[index], { timeout: 1000 });
-  await expect(app.text("0 of 15 passed, 8 failed")).toBeVisible();
+  await expect(app.text("0 of 17 passed, 8 failed")).toBeVisible();
 });

@@ -4,7 +4,10 @@ import { Image } from "expo-image";
 import { AppState, StyleSheet, View } from "react-native";
 import { crossLines } from "../../src/capture/framing";
 import GuideLines from "../../src/components/capture/GuideLines";
+import TextField from "../../src/components/ui/TextField";
 import { formatAngle, formatSigned } from "../../src/measure/format";
+import { A4, previewWidthOf } from "../../src/reports/paper";
+import reportHtml from "../../src/reports/reportHtml";
 import { radius, scaled } from "../../src/theme";
 import formatClock from "../../src/video/formatClock";
 import openClip from "../../src/video/openClip";
@@ -63,6 +66,27 @@ async function checkLeaving({ capture }) {
   return `Kept, ${formatClock(video.durationMs)} long`;
 }
 
+async function checkPreview({ device: { Preview }, agree }) {
+  const html = reportHtml({ title: "Check", paper: A4, pages: ["A page of a report"] });
+  const page = (
+    <View style={styles.page}>
+      <Preview label="Preview" html={html} width={previewWidthOf(A4)} />
+    </View>
+  );
+  await agree({ title: "Is the page’s whole width shown, and does it zoom?", children: page }, "The preview is wrong.");
+  return "The page fits and zooms";
+}
+
+async function checkClipboard({ device, agree }) {
+  await device.clipboard.copy("3–112°");
+  const question = {
+    title: "Does it paste as “3–112°”?",
+    children: <TextField label="Paste here" value="" onChangeText={() => {}} />,
+  };
+  await agree(question, "The text did not reach the clipboard.");
+  return "The text reached the clipboard";
+}
+
 async function checkSharing({ device: { files, sharing }, agree }) {
   expectThat(await sharing.isAvailable(), "Sharing is not available.");
   await sharing.share(await files.writeTemporary("Stanceline check.csv", "check,result\r\nShare,1\r\n"), "text/csv");
@@ -112,6 +136,20 @@ export default [
     run: checkLeaving,
   },
   {
+    title: "Report preview",
+    icon: "document-text",
+    about: "The web view shows a page",
+    steps: "A nearly empty page appears. Pinch it.",
+    run: checkPreview,
+  },
+  {
+    title: "Copy as text",
+    icon: "copy",
+    about: "Text reaches the clipboard",
+    steps: "A few characters are copied. Paste them into the field that appears.",
+    run: checkClipboard,
+  },
+  {
     title: "Share",
     icon: "share-outline",
     about: "A file reaches the share sheet",
@@ -135,5 +173,6 @@ export default [
 ];
 
 const styles = StyleSheet.create({
+  page: { height: PICTURE_SIDE },
   picture: { alignSelf: "center", borderRadius: radius.tile, overflow: "hidden" },
 });
