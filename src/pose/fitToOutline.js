@@ -18,6 +18,8 @@ const KNEE_AHEAD = 0.019;
 const LEG_ROWS = [0.05, 0.2];
 // From upward toward outward: past the collar and the hair, to the cap that moves with the joint.
 const SHOULDER_RAYS_DEG = [33, 43, 53];
+// A sleeve drapes over the joint, and leaves out this share of how far one shoulder lies above the other.
+const SHOULDER_PULL = 0.15;
 // A larger correction comes from a bag, a skirt or hair, and not from the body.
 const PLAUSIBLE = [0.06, 0.12];
 // What the model leaves out of a knee's bend as a share of what it shows, up to this many torsos.
@@ -99,7 +101,7 @@ function kneeMoves(body, { torso, lying, widthOf }) {
 }
 
 /** Square-on, with hanging arms, both shoulder joints lie equally deep under the outline. */
-function shoulderMoves(body, { up, toEdge, widthOf }) {
+function shoulderMoves(body, { torso, up, toEdge, widthOf }) {
   const raised = (side) => vertexAngle(body[`${side}_elbow`], body[`${side}_shoulder`], body[`${side}_hip`]);
   const weight = Math.min(
     1 - fade(Math.abs(widthOf("shoulder")), [0.4, 0.52]),
@@ -113,7 +115,8 @@ function shoulderMoves(body, { up, toEdge, widthOf }) {
     return (depthOf("right") - depthOf("left")) / 2 / Math.cos(toRadians(degrees));
   }
   const rise = mean(SHOULDER_RAYS_DEG, (degrees) => trusted(riseAlong(degrees), weight));
-  return Object.entries(SIDES).map(([side, sign]) => [`${side}_shoulder`, up, sign * rise]);
+  const pull = weight * SHOULDER_PULL * (rise + along(up, body.mid_shoulder, body.right_shoulder) / torso);
+  return Object.entries(SIDES).map(([side, sign]) => [`${side}_shoulder`, up, sign * (rise + pull)]);
 }
 
 /** Landmarks in pixels, moved to agree with the outline. `coverAt(point)` is 1 on the body and 0 beside it. */

@@ -43,11 +43,11 @@ test("a lying knee bends a quarter further near straight, and the same as it was
   expect([...bends].sort((a, b) => a - b)).toEqual(bends);
 });
 
-test("shoulders that the model levelled tip as their outline does", () => {
+test("shoulders that the model levelled tip a little further than their outline", () => {
   const truth = landmarksOf({ view: "front", pose: { shoulderLevel: 4 } });
   const levelled = landmarksOf({ view: "front" });
   const fitted = landmarksByName(fitToOutline(levelled, outlineOf(truth, [["left_shoulder", "right_shoulder", 0.12]])));
-  expect(-lineTilt(fitted.left_shoulder, fitted.right_shoulder, "horizontal")).toBeCloseTo(4, 0);
+  expect(-lineTilt(fitted.left_shoulder, fitted.right_shoulder, "horizontal")).toBeCloseTo(1.15 * 4, 0);
 });
 
 test.each([
