@@ -52,7 +52,7 @@ export default function NewVisitScreen({ navigation, route }) {
       <Button
         label={visitId ? "Continue" : nextVisitLabel(isAsBefore && latest)}
         icon="camera"
-        disabled={loading || plan.length === 0}
+        disabled={plan.length === 0}
         onPress={() => navigation.replace("Visit", { visitId, personId, plan })}
       />
     </>
@@ -62,9 +62,9 @@ export default function NewVisitScreen({ navigation, route }) {
       title="Choose tests"
       subtitle={person?.name}
       actions={!visitId && <IconButton label="Change person" icon="person-outline" onPress={() => setAsking(true)} />}
-      footer={footer}
+      footer={!loading && footer}
     >
-      <PlanChooser plan={plan} onChange={setChosen} />
+      {!loading && <PlanChooser plan={plan} onChange={setChosen} />}
       {asking && (
         <WhoModal
           title="Who is this visit for?"
