@@ -86,7 +86,7 @@ export default function reportHtml({ title, subject, paper, pages, footnote, sty
       <head>
         <meta charset="utf-8" />
         <meta http-equiv="Content-Security-Policy" content="${POLICY}" />
-        <title>Stanceline ${title.toLowerCase()}</title>
+        <title>Stanceline: ${title}</title>
         ${trusted(`<style>${baseStyles(paper)}${styles}</style>`)}
       </head>
       <body>
