@@ -1,5 +1,5 @@
 import { resultText, straightens } from "../bodyTests/ranges";
-import { COUNT, formatPlusMinus, formatSigned, formatValue } from "../measure/format";
+import { COUNT, formatPlusMinus, formatSigned, formatValue, isLength } from "../measure/format";
 import { isTyped, methodGapOf, shareByHand } from "../measure/method";
 import { signWordsOf } from "../measure/named/signed";
 import { shownReading } from "../measure/readings";
@@ -29,6 +29,7 @@ export const VIEWS_DISAGREE = "The two views disagree, which widens the ±";
 const METHOD_GAPS = {
   typed: "One is a goniometer reading and the other is from a photo",
   setting: "The photos show different tests or views",
+  scale: "The two photos do not take their scale from the same thing",
   hand: "One was placed by hand and the other detected",
   points: "Not the same points were placed by hand",
   pipeline: "Detected by different versions of the app",
@@ -37,6 +38,7 @@ const METHOD_GAPS = {
 
 const PLAIN_WORDS = {
   angle: { rise: "larger", fall: "smaller" },
+  length: { rise: "longer", fall: "shorter" },
   tilt: { positive: "Clockwise", negative: "Anticlockwise", rise: "further clockwise", fall: "further anticlockwise" },
 };
 const STRAIGHTENING = {
@@ -50,7 +52,9 @@ const STRAIGHTENING = {
 function wordsOf(value) {
   const { words, isResult, name, index, wraps } = value;
   if (isResult) return straightens(value) ? STRAIGHTENING : null;
-  return words ?? (name ? signWordsOf(name, index) : PLAIN_WORDS[wraps ? "tilt" : "angle"]);
+  return (
+    words ?? (name ? signWordsOf(name, index) : PLAIN_WORDS[isLength(value) ? "length" : wraps ? "tilt" : "angle"])
+  );
 }
 
 /** What a value's two signs mean, as `{ positive, negative }`, or undefined if it has only a size. */

@@ -1,5 +1,5 @@
 import lowerFirst from "lodash/lowerFirst";
-import { formatValue, shownDifference } from "../measure/format";
+import { formatValue, isLength, roundAngle, shownDifference } from "../measure/format";
 import { PERSON } from "../model/records";
 import { UserError } from "../utils/errors";
 import { signWordsFor } from "./phrases";
@@ -9,9 +9,14 @@ import { signWordsFor } from "./phrases";
 export const MOST_PINS = PERSON.pins.max;
 const LARGEST_GOAL = 360;
 
-export const pinOf = (pins, value) => pins.find(({ key }) => key === value.key);
-
 export const hasGoal = (pin) => Number.isFinite(pin?.goal);
+
+/** A value's pin, with its goal in the value's unit, whichever it was typed in. */
+export function pinOf(pins, { key, unit }) {
+  const pin = pins.find((one) => one.key === key);
+  const ratio = hasGoal(pin) && pin.unitCm / unit?.cm;
+  return ratio && ratio !== 1 ? { ...pin, goal: roundAngle(pin.goal * ratio, 1), unitCm: unit.cm } : pin;
+}
 
 export const withoutPin = (pins, value) => pins.filter(({ key }) => key !== value.key);
 
@@ -39,7 +44,11 @@ export const isAtLeast = ({ size, negative, atLeast }, { value }) =>
 export function aimOf(form, value) {
   const size = sizeOf(form.size);
   if (!(size <= LARGEST_GOAL)) throw new UserError(`Enter a number from 0 to ${LARGEST_GOAL}, such as 120 or 2.5.`);
-  return { goal: form.negative ? 0 - size : size, rising: isAtLeast(form, value) !== form.negative };
+  return {
+    goal: form.negative ? 0 - size : size,
+    rising: isAtLeast(form, value) !== form.negative,
+    ...(isLength(value) && { unitCm: value.unit.cm }),
+  };
 }
 
 export const goalNumber = (goal, unit) => formatValue(goal, Number.isInteger(goal) ? 0 : 1, unit);

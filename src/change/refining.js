@@ -14,7 +14,10 @@ const CLOSE_UP = 0.45;
 /** The pairs of a change that would be measured alike once a hand has placed their points. */
 export const refinablePairs = ({ earlier, later }) =>
   photoPairs(earlier, later).filter(
-    ([then, now]) => then.photo.uri && now.photo.uri && then.reading.method.corrected === now.reading.method.corrected,
+    ([then, now]) =>
+      then.photo.uri &&
+      now.photo.uri &&
+      ["corrected", "scale"].every((key) => then.reading.method[key] === now.reading.method[key]),
   );
 
 /** For each pair, a step for each of the value's points, and then one for its result, whose `index` is null. */

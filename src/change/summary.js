@@ -39,7 +39,7 @@ function rankedEntries(history, { pins, since, decimals }) {
     hasChoice: all.some(hasTwoChanges),
     entries: sort(
       entries,
-      ({ pin }) => (pin ? pins.indexOf(pin) : pins.length),
+      ({ pin }) => (pin ? pins.findIndex(({ key }) => key === pin.key) : pins.length),
       ({ isNews }) => !isNews,
       ({ isAsked }) => !isAsked,
       ({ value }) => -new Date(value.at).setHours(0, 0, 0, 0),

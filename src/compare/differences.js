@@ -43,7 +43,7 @@ export function differencesOf(pair, items, decimals) {
   const verdictOf = ([left, right]) =>
     shownChange(isBackward ? changeBetween(right, left, decimals) : changeBetween(left, right, decimals), decimals);
 
-  const angles = pair.left ? lefts : rights;
+  const angles = lefts.length > 0 ? lefts : rights;
   return angles.flatMap((angle, index) => {
     const readings = [lefts[index], rights[index]];
     const levelled = readings.map(levelledOf);
@@ -56,8 +56,9 @@ export function differencesOf(pair, items, decimals) {
 
     return rows.map((row) => {
       const [left, right] = row.readings.map((reading) => reading && shownReading(reading, decimals));
+      const hasOneScale = left && right && left.method.scale === right.method.scale;
       const difference =
-        left && right && formatSigned(changeBetween(left, right, decimals).difference, decimals, left.unit);
+        hasOneScale && formatSigned(changeBetween(left, right, decimals).difference, decimals, left.unit);
       const verdict = row === truest ? verdictOf(row.readings) : null;
       return { label: row.label, left, right, difference, verdict, hasTruer: Boolean(truest) && row !== truest };
     });

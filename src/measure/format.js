@@ -1,6 +1,6 @@
 import { wrapTilt } from "./geometry";
 
-export const DEGREES = { id: "deg", suffix: "°", leastRange: 6 };
+export const DEGREES = { id: "deg", suffix: "°", leastRange: 6, title: "Degrees" };
 
 export const COUNT = { id: "count", suffix: "", leastRange: 4, decimals: 0 };
 

@@ -12,6 +12,8 @@ export const formOf = ({ kind }) => KINDS[kind].form;
 
 export const needsReference = (kind) => Boolean(KINDS[kind].form.needsReference);
 
+export const needsScale = (measurement) => Boolean(formOf(measurement).lengthOf);
+
 /** What a form's functions take beside their points. */
 export const contextOf = (measurement, photo) => ({ measurement, photo, row: NAMED[measurement.name] });
 

@@ -6,6 +6,7 @@ import { bySpan } from "./kinds";
 //              removes the model's bias there, so a partly corrected value is like only one with the same points corrected
 //   corrected  whether it is read in the body's own plane
 //   setting    for the user's own measurement, its photo's test and view where they are not the usual ones
+//   scale      for a distance, what gave its scale
 
 export const HAND = "hand";
 // Points from the first release do not name their pipeline.
@@ -37,7 +38,7 @@ export const methodsOf = (measurement) =>
   }));
 
 /** Equal for values that were made alike. */
-export const methodKey = (method) => [...method.placedBy, method.corrected, method.setting].join();
+export const methodKey = (method) => [...method.placedBy, method.corrected, method.setting, method.scale].join();
 
 export const isSameMethod = (a, b) => methodKey(a.method) === methodKey(b.method);
 
@@ -47,10 +48,11 @@ export const shareByHand = (method) => method.placedBy.filter((way) => way === H
 /**
  * What sets two unlike methods apart: "hand" (one is wholly placed, the other wholly detected), "points" (not the same
  * points are placed), "pipeline" or "viewpoint". The first two take a hand to mend, the others a new analysis. Nothing
- * mends "typed" and "setting".
+ * mends "typed", "scale" and "setting".
  */
 export function methodGapOf(a, b) {
   if ([a, b].some((method) => isTyped({ method }))) return "typed";
+  if (a.scale !== b.scale) return "scale";
   if (a.setting !== b.setting) return "setting";
   if (Math.abs(shareByHand(a) - shareByHand(b)) === 1) return "hand";
   if (a.placedBy.some((way, index) => (way === HAND) !== (b.placedBy[index] === HAND))) return "points";

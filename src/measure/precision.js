@@ -41,8 +41,9 @@ export function spreadOf(measurement, photo, slacks) {
   const form = formOf(measurement);
   const pixels = measurement.points.map((point, index) => ({ ...toPixels(point, photo), slack: slacks[index] }));
   return bySpan(measurement, pixels).map((own) => {
-    const leverage = form.leverageOf(own, contextOf(measurement, photo));
-    return form.plusMinusOf(Math.hypot(...own.map(({ slack }, index) => slack * leverage[index])));
+    const context = contextOf(measurement, photo);
+    const leverage = form.leverageOf(own, context);
+    return form.plusMinusOf(Math.hypot(...own.map(({ slack }, index) => slack * leverage[index])), own, context);
   });
 }
 

@@ -1,7 +1,7 @@
 import { noiseOf } from "../change/noise";
 import { computeAngles } from "./angles";
 import { formatPlusMinus, formatSigned, formatValue, shownValue } from "./format";
-import { contextOf, formOf, KINDS, spansOf } from "./kinds";
+import { contextOf, formOf, KINDS, needsScale, spansOf } from "./kinds";
 import { isLevelled, levelledTilt } from "./level";
 import { isTyped, ESTIMATED_METHOD, isEstimated, methodsOf } from "./method";
 import { namedTitle } from "./named/catalog";
@@ -9,7 +9,10 @@ import { signedValuesOf, signWordsOf } from "./named/signed";
 import { NAMED } from "./named/table";
 import { ownTitle } from "./own";
 import { plusMinusOf } from "./precision";
+import { lengthUnitOf, scaleOf } from "./scale";
 import { armOf, shiftOf, withShift, withShiftPlusMinus } from "./shifts";
+
+export const NO_SCALE = "No scale yet";
 
 export function titleOf({ kind, reference, name, ownName, side }) {
   if (name) return namedTitle({ name, side });
@@ -19,6 +22,7 @@ export function titleOf({ kind, reference, name, ownName, side }) {
 
 /**
  * Each value of a measurement, finished or not, at full precision. Every screen and export starts from these.
+ * A distance has none until its photo has a scale.
  *
  * - `kind`, `name` or `ownName`, `side`, `view`, `index`, `span`: what it is a value of; `pointIndex`: where it is listed
  * - `value`, in `unit`, is what is shown and compared. It `wraps` if half a turn more is the same
@@ -29,6 +33,8 @@ export function titleOf({ kind, reference, name, ownName, side }) {
  */
 export function readingsOf(measurement, photo) {
   const { kind, name = null, ownName = null, side = null, view = null, estimate } = measurement;
+  const scale = needsScale(measurement) && scaleOf(photo, measurement.viewpoint);
+  if (scale === null) return [];
   const form = formOf(measurement);
   const context = contextOf(measurement, photo);
   const geometric = computeAngles(measurement, photo);
@@ -48,14 +54,14 @@ export function readingsOf(measurement, photo) {
     span,
     pointIndex: span[form.listedAt],
     value: values[index],
-    unit: form.unit,
+    unit: scale ? lengthUnitOf(photo) : form.unit,
     wraps,
     arm,
     geometric: geometric[index],
     levelled: levelled && !ownName ? levelled[index] : null,
     plusMinus: plusMinus[index],
     noise: noise[index],
-    method: methods[index],
+    method: scale ? { ...methods[index], scale: scale.key } : methods[index],
     ...(estimate && { ...estimate, estimate, noise: estimate.plusMinus, method: ESTIMATED_METHOD, arm: null }),
   }));
 }

@@ -1,7 +1,7 @@
 import { TESTS } from "../bodyTests/table";
 import { castOntoBody, levelled } from "../viewpoint/camera";
 import { LENGTH_UNITS } from "./format";
-import { distance, moved, toPixels } from "./geometry";
+import { distance, midpoint, moved, toPixels } from "./geometry";
 
 // A photo has a scale from a `knownLength` that is marked on it, or else from its person's `heightCm`, where a
 // measurement's viewpoint says how `tall` they stand in it.
@@ -24,8 +24,8 @@ export function castOntoPlane(photo, viewpoint) {
 }
 
 /**
- * How many `cm` one unit of `castOntoPlane` is, with the `share` and `drift` by which that may be off. Lengths can be
- * compared only if their scales have the same `key`. Null without a scale.
+ * How many `cm` one unit of `castOntoPlane` is, with the `share` and `drift` by which that may be off and the point
+ * `at` which it was taken. Lengths can be compared only if their scales have the same `key`. Null without a scale.
  */
 export function scaleOf(photo, viewpoint) {
   const { knownLength, heightCm } = photo;
@@ -35,9 +35,15 @@ export function scaleOf(photo, viewpoint) {
     const size = distance(toPixels(from, photo), toPixels(to, photo)) / Math.max(photo.width, photo.height);
     const share = Math.hypot(KNOWN_LENGTH_OFF_PLANE, TAPS_SLACK / size);
     if (size > 0)
-      return { key: "known length", cm: knownLength.cm / distance(cast(from), cast(to)), share, drift: share };
+      return {
+        key: "known length",
+        cm: knownLength.cm / distance(cast(from), cast(to)),
+        share,
+        drift: share,
+        at: midpoint(from, to),
+      };
   }
   // A bent neck or a raised arm moves the top of the outline.
   if (!heightCm || !viewpoint?.tall || (photo.test && !TESTS[photo.test].posture)) return null;
-  return { key: `height ${heightCm} cm`, cm: heightCm / viewpoint.tall, ...HEIGHT_SLACK };
+  return { key: `height ${heightCm} cm`, cm: heightCm / viewpoint.tall, ...HEIGHT_SLACK, at: viewpoint.centre };
 }

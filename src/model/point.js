@@ -23,4 +23,5 @@ export const VIEWPOINT = {
   centre: { type: "object", fields: { x: number(), y: number() }, required: true, means: "The body's middle" },
   stature: { ...number("The body's height, in distances to the camera"), min: 0.0001 },
   tall: { type: "number", min: 0.1, means: "From the crown to the floor, in such statures, if both are seen" },
+  feet: { type: "object", fields: { x: number(), y: number() }, means: "Where the plumb line of such a body stands" },
 };

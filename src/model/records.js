@@ -52,6 +52,7 @@ const PIN = {
   key: { type: "text", max: 1000, required: true, means: "The key of the values that it pins" },
   title: { type: "text", max: 1000, required: true, means: "What they were called, in case none is left" },
   goal: { type: "number", min: -1000, max: 1000, means: "The value that the user aims at" },
+  unitCm: { type: "number", min: 0.1, means: "For a length, the centimetres in the unit of its goal" },
   rising: { type: "boolean", means: "Whether the goal is met from below" },
 };
 
@@ -214,8 +215,8 @@ export const MEASUREMENT = {
   ...mapValues(MEASURED, (field) => ({ ...field, with: "points" })),
 };
 
-/** Storage adds these to a photo on reading, with its person's `heightCm`, so that all its lengths follow them. */
-export const PHOTO_SETTINGS = { lengthUnit: SETTINGS.lengthUnit };
+/** Storage adds these to a photo on reading, with its person's `heightCm`, so that all that shows it follows them. */
+export const PHOTO_SETTINGS = { lengthUnit: SETTINGS.lengthUnit, plumbLine: SETTINGS.plumbLine };
 
 /** What is needed of a photo to read the measurements on it. */
 export const PHOTO_SNAPSHOT = {

@@ -9,6 +9,7 @@ export const SETTINGS = {
   guideShow: portableSwitch(true, "The camera shows the upright guide"),
   guideSave: portableSwitch(false, "The guide is drawn into the photo"),
   stickers: portableSwitch(false, "A placed point snaps to a sticker beside it"),
+  plumbLine: portableSwitch(true, "A standing photo shows the vertical through the feet"),
   decimals: { type: "integer", oneOf: [0, 1], default: 1, portable: true, means: "Decimal places of an angle" },
   lengthUnit: {
     type: "text",

@@ -7,8 +7,8 @@ import { locate } from "./steps";
 // A label is { width, height, plates, texts }, laid out from its own top left corner. Texts are centred on `x`.
 
 // Widths of Inter Bold in ems, so that labels can be laid out where no text can be measured.
-const NARROW = { ".": 0.3, "°": 0.46, " ": 0.26 };
-const textWidth = (text, fontSize) => [...text].reduce((sum, char) => sum + (NARROW[char] ?? 0.66), 0) * fontSize;
+const WIDTHS = { ".": 0.3, "°": 0.46, " ": 0.26, "\u00A0": 0.26, i: 0.28, m: 0.92 };
+const textWidth = (text, fontSize) => [...text].reduce((sum, char) => sum + (WIDTHS[char] ?? 0.66), 0) * fontSize;
 const HALF_CAP_HEIGHT = 0.364;
 
 const text = (content, x, height, fontSize, fill) => ({

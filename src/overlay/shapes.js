@@ -3,6 +3,7 @@ import { bySpan, contextOf, formOf, segmentsOf } from "../measure/kinds";
 import { shownReadings } from "../measure/readings";
 import { labelWishes } from "./labels";
 import { covers, createPlacer } from "./placement";
+import { plumbStrokes } from "./plumbLine";
 import { handlesOf, pathData, toOutput } from "./steps";
 import { strokesOf } from "./strokes";
 
@@ -19,22 +20,21 @@ const offset = (from, to) => ({ dx: Math.round(to.x - from.x), dy: Math.round(to
 const marksOf = (measurement, photo, points) =>
   bySpan(measurement, points).map((own) => formOf(measurement).markOf(own, contextOf(measurement, photo)));
 
+const drawnIn = (box, strokes) => strokes.map((stroke) => ({ ...stroke, d: pathData(stroke.steps, box) }));
+
 function sketch(annotation, photo, options) {
   const { measurement, quiet } = annotation;
   const { box, scale, decimals } = options;
   const points = handlesOf(measurement);
   const placed = points.map((point) => toOutput(point, box));
   const readings = quiet ? [] : shownReadings(measurement, photo, decimals);
-  const marks = quiet ? [] : marksOf(measurement, photo, points);
+  const marks = readings.length === 0 ? [] : marksOf(measurement, photo, points);
   return {
     id: measurement.id,
     quiet,
     points: placed,
     lines: segmentsOf(measurement).map((ends) => ends.map((index) => placed[index])),
-    strokes: strokesOf(annotation, points, marks, scale).map((stroke) => ({
-      ...stroke,
-      d: pathData(stroke.steps, box),
-    })),
+    strokes: drawnIn(box, strokesOf(annotation, points, marks, scale)),
     labels: [],
     wishes: labelWishes(annotation, { points, placed, readings, marks }, options),
   };
@@ -42,7 +42,8 @@ function sketch(annotation, photo, options) {
 
 /**
  * Turns `annotationsOf` into plain shapes: one { id, strokes, labels } for each measurement with points, quiet ones
- * first. Draw every stroke (`d`, `paint`), then every label (`plates` and `texts`, moved to its `x` and `y`).
+ * first, after one for a plumb line. Draw every stroke (`d`, `paint`), then every label (`plates` and `texts`, moved to
+ * its `x` and `y`).
  *
  * - `box`: the rectangle that the whole photo fills in the output
  * - `scale`: output units per point of line width and type size
@@ -66,5 +67,11 @@ export function overlayShapes(annotations, photo, options) {
       }
     }
   }
-  return sketches.map(({ wishes, ...shape }) => shape);
+  const plumb = plumbStrokes(
+    annotations.map(({ measurement }) => measurement),
+    photo,
+    scale,
+  );
+  const underneath = { id: null, quiet: true, points: [], lines: [], labels: [], strokes: drawnIn(box, plumb) };
+  return [...(plumb.length > 0 ? [underneath] : []), ...sketches.map(({ wishes, ...shape }) => shape)];
 }

@@ -1,5 +1,5 @@
 import { formatSigned } from "../measure/format";
-import { needsReference } from "../measure/kinds";
+import { needsReference, needsScale } from "../measure/kinds";
 import { isLevelled } from "../measure/level";
 import { promptsOf } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
@@ -7,7 +7,7 @@ import { VIEWS } from "../measure/named/views";
 import { annotationsOf } from "../overlay/annotations";
 import { fitBox } from "../overlay/viewport";
 import { PRECISION_NOTE } from "../measure/precision";
-import { shownReadings, titleOf } from "../measure/readings";
+import { NO_SCALE, shownReadings, titleOf } from "../measure/readings";
 import { clamp } from "../utils/clamp";
 import { formatDateTime, formatTaken, formatTakenAt } from "../utils/dates";
 import { doubtFinding, doubtsOf } from "../visits/doubts";
@@ -30,7 +30,7 @@ const FULL_SIZE_DIAGONAL = 720;
 const STYLES = `
 td { height: ${TABLE.row}px; font-size: 13px }
 td b { font-size: 17px; letter-spacing: -0.01em }
-td:last-child { width: 96px }
+td:last-child { width: 112px }
 .exhibit { display: flex; gap: ${GAP}px 24px }
 .exhibit .picture { flex: none }
 .beside .facts { flex: 1; flex-flow: column nowrap }
@@ -65,13 +65,21 @@ const factsOf = (measurement, photo, decimals) =>
     ["Points", pointList(measurement)],
   ]);
 
-function angleTable({ name, viewpoint }, readings) {
+function angleTable({ kind, name, viewpoint }, readings) {
   const rows = readings.map(({ label, text, plusMinusText }) => [
     name && readings.length === 1 ? NAMED[name].summary : label,
     html`<b>${text}</b>`,
     plusMinusText,
   ]);
-  return table(["Angle", name && viewpoint ? "Value, in the body’s own plane" : "Value", "Precision"], rows);
+  if (rows.length === 0) return html`<p class="muted">${NO_SCALE}</p>`;
+  return table(
+    [
+      needsScale({ kind }) ? "Length" : "Angle",
+      name && viewpoint ? "Value, in the body’s own plane" : "Value",
+      "Precision",
+    ],
+    rows,
+  );
 }
 
 /** The facts stand wherever they leave the photo larger. */

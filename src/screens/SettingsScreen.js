@@ -34,6 +34,9 @@ export default function SettingsScreen({ navigation }) {
         <SwitchRow icon="grid-outline" title="Save grid into photo" {...bound("gridSave")} />
         <SwitchRow icon="locate" color={colors.success} title="Save guide into photo" {...bound("guideSave")} />
       </Card>
+      <Card rows title="On standing photos" footer="The true vertical through the ankle, or between the feet.">
+        <SwitchRow icon="arrow-down" title="Plumb line" {...bound("plumbLine")} />
+      </Card>
       <Card
         title="Decimal places"
         footer={`Angles read like ${formatAngle(92.4, settings.decimals)} on screen and in exports. They are always stored in full.`}

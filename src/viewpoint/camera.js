@@ -20,6 +20,15 @@ export function rayThrough(point, photo, { pitchDeg, fovDeg, turnDeg }) {
   return { x, y: down, z };
 }
 
+/** Which way a weight hangs at a point, in fractions of the photo. Under a recorded pitch, verticals converge. */
+export function downwardAt(point, photo, fovDeg) {
+  const { x, y } = levelled(point, photo);
+  const slope = Math.tan(toRadians(photo.pitchDeg ?? 0));
+  const lean = fovDeg ? (x * slope) / (y * slope + focalPxOf(photo, fovDeg)) : 0;
+  const down = rotated({ x: lean, y: 1 }, -(photo.levelDeg ?? 0));
+  return { x: down.x / photo.width, y: down.y / photo.height };
+}
+
 /** How far to the right of square the camera looks at the body: they are turned that far toward their own left. */
 export function bearingOf(photo, viewpoint) {
   const { x, z } = rayThrough(viewpoint.centre, photo, viewpoint);

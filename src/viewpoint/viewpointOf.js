@@ -70,6 +70,12 @@ function tallOf(byName, photo, view, viewpoint) {
   return isSure(sole) && isSure(byName.crown) ? cast(sole, SOLE_DEPTH[view]).y - cast(byName.crown).y : null;
 }
 
+/** The near ankle, or the middle between the two. */
+export function feetOf(byName, view) {
+  const ankle = byName[VIEWS[view].plane === "frontal" ? "mid_ankle" : `${view}_ankle`];
+  return ankle ? { x: ankle.x, y: ankle.y } : null;
+}
+
 // From higher up, someone seen in profile lies on their side.
 const STEEPEST_PITCH_DEG = 50;
 
@@ -96,5 +102,5 @@ export function viewpointOf(landmarks, photo, view) {
   const turn = turnOf(upright ? placesAt(stature) : {}, view, facing, bearingDeg);
   const viewpoint = { ...camera, centre, stature, ...turn };
   const tall = upright && tallOf(byName, photo, view, viewpoint);
-  return tall ? { ...viewpoint, tall } : viewpoint;
+  return tall ? { ...viewpoint, tall, feet: feetOf(byName, view) } : viewpoint;
 }

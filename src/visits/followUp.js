@@ -3,7 +3,7 @@ import { detectedPoints, isSure, withMeasuredJoints } from "../body/landmarks";
 import { changeBetween } from "../change/changeBetween";
 import { canMatch, matchItems } from "../compare/pairs";
 import { saveProblem } from "../measure/angles";
-import { needsReference } from "../measure/kinds";
+import { needsReference, needsScale } from "../measure/kinds";
 import { HAND, placedBy } from "../measure/method";
 import { identityOf, isDetectable, namedMeasurement } from "../measure/named/catalog";
 import { isStanding, proposeMeasurement } from "../measure/named/proposals";
@@ -80,9 +80,16 @@ function correctedAsBefore(measurement, viewpoint, photo, earlier) {
   };
 }
 
-function repeatPlain({ kind, reference, ownName, side, points }, landmarks, photo) {
+function repeatPlain({ kind, reference, ownName, side, points }, { landmarks, viewpoint }, photo) {
   const names = points.map(({ landmark }) => landmark);
-  const measurement = { kind, reference, ownName, side, points: detectedPoints(names, landmarks, photo) };
+  const measurement = {
+    kind,
+    reference,
+    ownName,
+    side,
+    points: detectedPoints(names, landmarks, photo),
+    ...(needsScale({ kind }) && { viewpoint }),
+  };
   return measurement.points.every(isSure) && !saveProblem(measurement, photo) ? measurement : null;
 }
 
@@ -98,7 +105,7 @@ export function followUp(posture, photo, earlier) {
   const added = [...named.values()]
     .filter((measurement) => !listed.has(identityOf(measurement)))
     .map((naming) => proposeMeasurement(naming, posture.landmarks, photo));
-  const plain = before.filter(({ name }) => !name).map((one) => repeatPlain(one, posture.landmarks, photo));
+  const plain = before.filter(({ name }) => !name).map((one) => repeatPlain(one, posture, photo));
   return {
     measurements: [
       ...[...posture.measurements, ...added]
@@ -121,6 +128,7 @@ export function plainChanges(measurement, current, before, decimals) {
   const pair = plainPairs(before, current).find(({ right, doubtful }) => right === measurement && !doubtful);
   if (!pair) return [];
   const then = readingsOf(pair.left, before.photo);
+  if (then.length === 0) return [];
   if (pair.reversed) then.reverse();
   return readingsOf(measurement, current.photo).map((now, index) => changeBetween(then[index], now, decimals));
 }

@@ -60,7 +60,7 @@ export function GoalModal({ person, value, onClose }) {
     >
       <TextField
         autoFocus
-        label={value.unit.suffix === "°" ? "Goal in degrees" : "Goal"}
+        label={`Goal in ${lowerFirst(value.unit.title)}`}
         inputMode="decimal"
         maxLength={5}
         value={form.size}

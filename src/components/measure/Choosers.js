@@ -62,7 +62,7 @@ export function OwnNameChooser({ isNew, onClose }) {
 }
 
 export function NamedChooser({ onClose }) {
-  const { startNamed } = useMeasureActions();
+  const { startNamed, chooseKind } = useMeasureActions();
   const view = useMeasure(knownView);
   const measuredView = useMeasure(({ draft }) => draft.measurements.find((one) => one.name && isWork(one))?.view);
   const trial = shownTrial(useMeasureStore().getState());
@@ -74,6 +74,7 @@ export function NamedChooser({ onClose }) {
       measuredView={measuredView}
       trial={trial}
       onOwn={() => setOwn(true)}
+      onDistance={() => closing(onClose, chooseKind).onChoose("distance")}
       {...closing(onClose, startNamed)}
     />
   );

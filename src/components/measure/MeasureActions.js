@@ -37,18 +37,18 @@ export default function MeasureActions({ step, wide }) {
   const cramped = useWindowDimensions().width / useTextScale() < WHOLE_NAME_FROM;
   const once = useFirstTapOnly();
 
-  if (mode === "level" || mode === "person") {
+  if (["level", "scale", "person"].includes(mode)) {
     return (
       <ActionRow>
         <Button label="Cancel" tone="neutral" size="compact" onPress={once(actions.cancel)} />
-        {mode === "level" && (
+        {mode !== "person" && (
           <Button
             label="Done"
             icon="checkmark"
             tone="success"
             size="compact"
             disabled={step.id !== "levelled"}
-            onPress={once(actions.finishLevel)}
+            onPress={once(actions.finishLine)}
           />
         )}
       </ActionRow>

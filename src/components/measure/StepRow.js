@@ -77,6 +77,11 @@ function ViewButton() {
 
 const TestButton = () => <Choose label="Test" aria-label="Choose test" opens={TestChooser} />;
 
+function ScaleButton() {
+  const { chooseScale } = useMeasureActions();
+  return <Button label="Set scale" tone="neutral" size="compact" onPress={chooseScale} />;
+}
+
 const isTilt = ({ kind, name, ownName }) => kind === "tilt" && !name && !ownName;
 
 /** A Tilt's reference, and what goes with detected landmarks. */
@@ -115,6 +120,7 @@ const CONTROLS = {
   search: StopButton,
   view: ViewButton,
   trial: TestButton,
+  scale: ScaleButton,
   ...Object.fromEntries(["place", "adjust", "saved", "notice"].map((id) => [id, PlainControls])),
 };
 

@@ -6,6 +6,7 @@ import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
 import { VIEWS } from "../../measure/named/views";
 import { PRECISION_NOTE } from "../../measure/precision";
+import { plumbLineOf } from "../../overlay/plumbLine";
 import useRecordActions from "../../state/library/useRecordActions";
 import { canSave, isMeasuring, needsView } from "../../state/measure/selectors";
 import { useMeasure, useMeasureActions, useMeasureStore } from "../../state/measure/useMeasure";
@@ -19,6 +20,7 @@ import ChooserModal from "../ui/ChooserModal";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import StagePage from "../ui/StagePage";
+import SwitchRow from "../ui/SwitchRow";
 import Text from "../ui/Text";
 import { ViewChooser } from "./Choosers";
 import MeasureStage from "./MeasureStage";
@@ -47,13 +49,16 @@ export function Disclaimer() {
 /** What is needed too seldom to take room from the photo. */
 function MeasureMenu({ onClose }) {
   const store = useMeasureStore();
-  const { save } = store.getState().actions;
+  const { save, chooseKind, chooseScale } = store.getState().actions;
   const photo = useMeasure((state) => state.photo);
   const view = useMeasure(({ draft }) => draft.view);
   const hasView = useMeasure((state) => isMeasuring(state) && (Boolean(state.draft.view) || needsView(state)));
   const hasSaved = useMeasure(({ saved }) => Object.keys(saved).length > 0);
   const mustSave = useMeasure(canSave);
   const corrected = useMeasure(({ draft }) => draft.measurements.some(({ viewpoint }) => viewpoint));
+  const measuring = useMeasure(isMeasuring);
+  const hasPlumbLine = useMeasure(({ draft }) => Boolean(plumbLineOf(draft.measurements, photo)));
+  const { plumbLine, update } = useSettings();
   const { textOptions } = useRecordActions();
   const navigation = useNavigation();
   const [choosingView, setChoosingView] = useState(false);
@@ -75,6 +80,18 @@ function MeasureMenu({ onClose }) {
       <Card rows>
         {hasView && (
           <Row icon="eye" title="Change view" subtitle={VIEWS[view]?.title} onPress={() => setChoosingView(true)} />
+        )}
+        {measuring && <Row icon="resize" title="Measure a distance" onPress={closeAnd(() => chooseKind("distance"))} />}
+        {measuring && (
+          <Row icon="scan" title="Scale" subtitle="For centimetres or inches" onPress={closeAnd(chooseScale)} />
+        )}
+        {hasPlumbLine && (
+          <SwitchRow
+            icon="arrow-down"
+            title="Plumb line"
+            value={plumbLine}
+            onChange={(on) => update({ plumbLine: on })}
+          />
         )}
         {(hasSaved || mustSave) && (
           <Row

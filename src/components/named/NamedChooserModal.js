@@ -20,18 +20,34 @@ const ADVICE = { hip_level: "Detection cannot follow it. Use Pelvic level, whose
 /**
  * Picks a `{ name, side, view }` to place. `view` is the photo's, where it is known, and `measuredView` is that of the
  * named measurements on it. A range test's own measurements come first, if that is the photo's `trial`.
- * `onOwn` leads to a measurement of the user's own, which needs no view.
+ * `onOwn` leads to a measurement of the user's own, and `onDistance` to a distance. They need no view.
  */
-export default function NamedChooserModal({ view: knownView, measuredView, trial, onChoose, onOwn, onClose }) {
+export default function NamedChooserModal({
+  view: knownView,
+  measuredView,
+  trial,
+  onChoose,
+  onOwn,
+  onDistance,
+  onClose,
+}) {
   const [{ view, limb }, setChosen] = useState({ view: knownView });
   const chooseView = (chosen) => setChosen({ view: chosen });
   const own = (
-    <ChooserCard
-      icon="pricetag"
-      title="Your own measurement"
-      subtitle="An angle or line that you name"
-      onPress={onOwn}
-    />
+    <>
+      <ChooserCard
+        icon="resize"
+        title="Distance"
+        subtitle="Between two points, in centimetres or inches"
+        onPress={onDistance}
+      />
+      <ChooserCard
+        icon="pricetag"
+        title="Your own measurement"
+        subtitle="An angle, line or distance that you name"
+        onPress={onOwn}
+      />
+    </>
   );
   // Every sign depends on the view, so an unknown one is asked for and never assumed.
   if (!view)

@@ -27,6 +27,7 @@ const SHAPE_OPTIONS = [
   ["Angle", { kind: "angle", reference: null }],
   ["Horizontal", { kind: "line", reference: "horizontal" }],
   ["Vertical", { kind: "line", reference: "vertical" }],
+  ["Distance", { kind: "distance", reference: null }],
 ].map(([label, value]) => ({
   value,
   label,

@@ -1,7 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { needsReference } from "../../measure/kinds";
-import { shownReadings, titleOf } from "../../measure/readings";
+import { needsReference, spansOf } from "../../measure/kinds";
+import { NO_SCALE, shownReadings, titleOf } from "../../measure/readings";
 import { spokenReadings } from "../../overlay/spoken";
 import { colors, radius, space, TARGET, textScales } from "../../theme";
 import counted from "../../utils/counted";
@@ -56,7 +56,11 @@ export function LegendReadings({ measurement, photo, decimals, brief }) {
     <View style={styles.readings}>
       {readings.length === 0 && (
         <Text variant="label" color={colors.white}>
-          {points.length === 0 ? "No points yet" : `${counted(points.length, "point")} placed`}
+          {spansOf(measurement).length > 0
+            ? NO_SCALE
+            : points.length === 0
+              ? "No points yet"
+              : `${counted(points.length, "point")} placed`}
         </Text>
       )}
       {readings.map(({ pointIndex, text, valueText, levelledText, plusMinusText }) => (

@@ -5,7 +5,7 @@ import { countedValues } from "../../change/values";
 import { countedOn } from "../../compare/differences";
 import { canMatch } from "../../compare/pairs";
 import { valuesOf } from "../../model/fields";
-import { PHOTO_SNAPSHOT } from "../../model/records";
+import { PHOTO_SETTINGS, PHOTO_SNAPSHOT } from "../../model/records";
 import detect from "../../pose/detect";
 import { isViewInDoubt } from "../../visits/doubts";
 import { useApp } from "../AppContext";
@@ -25,7 +25,9 @@ async function readItem(storage, slot) {
   const record = slot && (await (isImage ? storage.images : storage.media).get(slot.id));
   if (!record) return null;
   const { id, label, personId, visitId, view, snapshot } = record;
-  const photo = { ...valuesOf(PHOTO_SNAPSHOT, snapshot ?? record), id, label, personId, visitId, view };
+  // Both sides need one unit, whichever an image was saved in.
+  const settings = valuesOf(PHOTO_SETTINGS, await storage.settings.all());
+  const photo = { ...valuesOf(PHOTO_SNAPSHOT, snapshot ?? record), ...settings, id, label, personId, visitId, view };
   const source = isImage ? await storage.media.get(record.sourceMediaId) : record;
   const origin = { sourceId: source?.id ?? id, viewInDoubt: Boolean(source) && isViewInDoubt(source) };
   if (isImage) return { ...origin, photo: { ...photo, uri: record.cleanUri }, measurements: [{ ...snapshot, id }] };

@@ -11,6 +11,7 @@ import { add, allOf, changeEach, isAsked, select, selectedOf, without } from "./
 import editing from "./editing";
 import levelling, { withLevelPreview } from "./levelling";
 import saving from "./saving";
+import scaling from "./scaling";
 import { isReviewing } from "./selectors";
 import { fitted, heldView, withViewpoints } from "./subject";
 
@@ -33,6 +34,7 @@ import { fitted, heldView, withViewpoints } from "./subject";
 // | review    | before, dismissed    | Analyze                | selects a proposal    | Cancel, Save, Undo          |
 // | person    | from                 | Choose another person  | says who is meant     | that tap, Cancel            |
 // | level     | from, line, stored   | Level                  | marks the line        | Done, Cancel                |
+// | scale     | the same             | Tap a known length     | marks the line        | Done, Cancel                |
 //
 // Two rules hold after every action. Nothing that the user placed or saved changes without their asking. And a photo
 // has one view and one subject, from which every side and sign follows (subject.js).
@@ -165,13 +167,17 @@ export default function createMeasureStore(services, { photo, measurements, sele
 
   const detection = detecting(kit);
   const level = levelling(kit);
-  const keeping = saving(kit, level);
+  const { chooseScale, finishScale } = scaling(kit, level);
+  const finishLine = () => (get().mode.type === "scale" ? finishScale() : level.actions.finishLevel());
+  const keeping = saving(kit, level, finishLine);
   set({
     actions: {
       ...editing(kit, { detection, level, save: keeping.save }),
       ...detection.actions,
       ...level.actions,
       ...keeping,
+      chooseScale,
+      finishLine,
       receive,
 
       /** Goes back to before the last tap, and applies again what arrived since. */

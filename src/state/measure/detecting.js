@@ -8,11 +8,11 @@ import {
   analysisOf,
   filledFrom,
   followed,
-  isNewlyNamed,
   isSubject,
   readPose,
   subjectOf,
   subjectSpotOf,
+  wantsViewpoint,
   withoutAnalysis,
   withProposals,
   withSubject,
@@ -151,10 +151,10 @@ export default function detecting({ get, set, subscribe, create, blank, update, 
     }
   }
 
-  /** Searches once for each new named measurement, and once more if it turns out to be on somebody else. */
+  /** Searches once for each that wants a viewpoint, and once more if it turns out to be on somebody else. */
   function findSubject() {
     const { draft, saved, photo, search } = get();
-    const latest = draft.measurements.filter((one) => isNewlyNamed(one, saved)).pop();
+    const latest = draft.measurements.filter((one) => wantsViewpoint(one, saved)).pop();
     if (search || !latest || !isMeasuring(get())) return;
     if (draft.pose && (!isComplete(latest) || subjectOf(draft, photo))) return;
     const reason = `${latest.id} ${draft.pose ? "elsewhere" : "anywhere"}`;

@@ -33,8 +33,8 @@ import {
 import { NOTICES } from "./step";
 import { withoutAnalysis, withProposals, withSubject, withView } from "./subject";
 
-/** The kinds that the pills offer. */
-export const PLAIN_KINDS = ["angle", "consecutive", "tilt"];
+/** The kinds that can be the tool. */
+export const PLAIN_KINDS = ["angle", "consecutive", "tilt", "distance"];
 
 const REACH = { landmark: 16, point: 22, edge: 4 };
 // Lines follow a drag every frame; figures that changed faster than this could not be read.
@@ -103,7 +103,7 @@ export default function editing(kit, { detection, level, save }) {
     }
   }
 
-  /** The next measurement is like this one, where the pills offer its kind. */
+  /** The next measurement is like this one, where its kind can be the tool. */
   function takeTool({ name, kind, reference }) {
     const { tool } = get();
     if (!name && PLAIN_KINDS.includes(kind)) set({ tool: { kind, reference: reference ?? tool.reference } });
@@ -175,8 +175,7 @@ export default function editing(kit, { detection, level, save }) {
       release();
       const { mode, draft, photo } = get();
       const point = byHand(handle, box, photo);
-      if (mode.type === "level")
-        return level.setLine(mode.line.map((end, index) => (index === handle.index ? point : end)));
+      if (mode.line) return level.setLine(mode.line.map((end, index) => (index === handle.index ? point : end)));
       // The selection can have moved on between the finger's landing and its first move.
       const owner = draft.measurements.find((one) => movableOf(one)[handle.index]?.handle === handle.handle);
       if (!owner || !isMeasuring(get())) return set({ dragging: false });
@@ -232,7 +231,7 @@ export default function editing(kit, { detection, level, save }) {
     /** The way out of every mode. */
     cancel() {
       const { mode, draft } = get();
-      if (mode.type === "level") return level.leave();
+      if (mode.line) return level.leave();
       if (mode.type === "person") return set({ mode: mode.from });
       detection.actions.stopSearch();
       if (mode.type === "review") return commit(withoutAnalysis(draft, mode.before), { mode: EDIT });

@@ -1,7 +1,7 @@
 import { formatSigned } from "../../measure/format";
 import { isLevelled, levelFromLine, levelFromRoll, NO_LEVEL } from "../../measure/level";
 import { colors } from "../../theme";
-import { hasLevelLine } from "./selectors";
+import { hasMarkedLine } from "./selectors";
 
 const CORRECTED_BY = {
   sensor: (degrees) => `Tilts are corrected by ${degrees}, from the phone’s tilt at capture.`,
@@ -14,7 +14,7 @@ export const levelLineOf = (points) => ({ id: "level", kind: "line", points });
 /** While a usable line is being marked, the photo shows its level. Only Done stores it. */
 export function withLevelPreview(photo, mode) {
   if (mode.type !== "level") return photo;
-  return { ...photo, ...(hasLevelLine({ mode, photo }) ? levelFromLine(mode.line, photo) : mode.stored) };
+  return { ...photo, ...(hasMarkedLine({ mode, photo }) ? levelFromLine(mode.line, photo) : mode.stored) };
 }
 
 /** Setting, changing and removing the photo's level correction. */
@@ -30,22 +30,22 @@ export default function levelling({ get, set, show, storage, stores, dialogs }) 
       return true;
     });
 
-  function startLine() {
+  function startLine(type = "level") {
     const { mode, photo } = get();
     const stored = { levelDeg: photo.levelDeg, levelSource: photo.levelSource };
-    enter({ type: "level", from: mode.from ?? mode, line: [], stored });
+    enter({ type, from: mode.from ?? mode, line: [], stored });
   }
 
   async function finishLevel() {
     const { mode, photo } = get();
-    if (!hasLevelLine(get()) || !(await keep(photo))) return false;
+    if (!hasMarkedLine(get()) || !(await keep(photo))) return false;
     enter(mode.from, levelFromLine(mode.line, photo));
     return true;
   }
 
   async function chooseLevel() {
     const { photo, mode } = get();
-    if (mode.type === "level") return;
+    if (mode.line) return;
     const signed = ({ levelDeg }) => formatSigned(levelDeg, stores.settings.getState().decimals);
     const sensor = levelFromRoll(photo);
     const options = [
@@ -71,6 +71,7 @@ export default function levelling({ get, set, show, storage, stores, dialogs }) 
   }
 
   return {
+    startLine,
     setLine: (line) => enter({ ...get().mode, line }),
     leave: () => enter(get().mode.from, get().mode.stored),
     actions: { chooseLevel, finishLevel },

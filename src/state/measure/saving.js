@@ -7,7 +7,7 @@ import { select, without } from "./draft";
 import { QUESTIONS } from "./questions";
 import {
   canSave,
-  hasLevelLine,
+  hasMarkedLine,
   hasUnsaved,
   hasViewForVisit,
   isFinished,
@@ -19,10 +19,10 @@ import {
   unfinished,
 } from "./selectors";
 import { NOTICES } from "./step";
-import { isNewlyNamed, subjectOf, withProposals, withSubject } from "./subject";
+import { subjectOf, wantsViewpoint, withProposals, withSubject } from "./subject";
 
 const lacksSubject = (state) =>
-  savable(state).some((one) => isNewlyNamed(one, state.saved)) && !subjectOf(state.draft, state.photo);
+  savable(state).some((one) => wantsViewpoint(one, state.saved)) && !subjectOf(state.draft, state.photo);
 
 /** The view of a photo outside a visit once these are written, or undefined if it stays as it is. */
 function viewAfter({ saved, photo }, { save = [], remove }) {
@@ -46,7 +46,7 @@ function trialAfter(state, view) {
 }
 
 /** Writing the draft to storage. A failure is shown and leaves every point where it is. */
-export default function saving(kit, level) {
+export default function saving(kit, level, finishLine) {
   const { get, set, create, update, show, commit, prompted, receive, until, EDIT } = kit;
   const { device, storage, stores, dialogs, now } = kit;
   let running = null;
@@ -196,7 +196,7 @@ export default function saving(kit, level) {
     async mayLeave() {
       if (running && !(await running)) return false;
       if (!hasUnsaved(get())) return true;
-      const keepsSome = canSave(get()) || hasLevelLine(get());
+      const keepsSome = canSave(get()) || hasMarkedLine(get());
       const answer = await dialogs.ask({
         icon: "help-circle",
         title: "Leave without saving?",
@@ -211,7 +211,7 @@ export default function saving(kit, level) {
         ].filter(Boolean),
       });
       if (answer !== "save") return answer === "discard";
-      if (hasLevelLine(get()) && !(await level.actions.finishLevel())) return false;
+      if (hasMarkedLine(get()) && !(await finishLine())) return false;
       if (!isMeasuring(get())) level.leave();
       return save();
     },

@@ -66,10 +66,10 @@ export const canSave = (state) =>
 export const unfinished = (state) =>
   state.draft.measurements.filter((one) => isWork(one) && !isSaved(state, one) && !isFinished(one, state.photo));
 
-export const hasLevelLine = ({ mode, photo }) => mode.line?.length === 2 && !levelLineProblem(mode.line, photo);
+export const hasMarkedLine = ({ mode, photo }) => mode.line?.length === 2 && !levelLineProblem(mode.line, photo);
 
 export const hasUnsaved = (state) =>
-  canSave(state) || hasLevelLine(state) || allOf(state.draft).some((one) => isWork(one) && !isSaved(state, one));
+  canSave(state) || hasMarkedLine(state) || allOf(state.draft).some((one) => isWork(one) && !isSaved(state, one));
 
 /** Named measurements ask for particular points, so landmarks are offered only to the plain kinds. */
 export const offersLandmarks = (state) => state.mode.type === "pick" && !selected(state).name && takesPoint(state);

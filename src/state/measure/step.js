@@ -1,10 +1,11 @@
 import { trialTitle } from "../../bodyTests/catalog";
 import { TESTS } from "../../bodyTests/table";
 import { POINTS_OVERLAP, pointsOverlap } from "../../measure/angles";
-import { KINDS } from "../../measure/kinds";
+import { KINDS, needsScale } from "../../measure/kinds";
 import { levelLineProblem } from "../../measure/level";
 import { promptsOf } from "../../measure/named/catalog";
 import { PRECISION_NOTE } from "../../measure/precision";
+import { scaleOf } from "../../measure/scale";
 import { VIEWS } from "../../measure/named/views";
 import { doubtText } from "../../visits/doubts";
 import { askingAlike, isAsked, isComplete, nextIndexOf } from "./draft";
@@ -37,14 +38,18 @@ export const NOTICES = {
   precision: editing("news", `Saved. ${PRECISION_NOTE}`),
 };
 
+const HEIGHT_UNUSABLE = "Their full height does not show here.";
+
 const ANGLE_STEPS = [
   "Tap point 1 of 3: one end of the angle",
   "Tap point 2 of 3: the corner",
   "Tap point 3 of 3: the other end",
 ];
 
-function levelStep({ mode: { line }, photo }) {
-  if (line.length === 0) return placing("level", "Tap one end of a door frame or plumb line");
+const LINE_STARTS = { level: "Tap one end of a door frame or plumb line", scale: "Tap one end of a known length" };
+
+function lineStep({ mode: { type, line }, photo }) {
+  if (line.length === 0) return placing("level", LINE_STARTS[type]);
   if (line.length === 1) return placing("level", "Tap its other end");
   const problem = levelLineProblem(line, photo);
   return problem ? caution("level", problem) : editing("levelled", "Drag either end to fine-tune, then tap Done");
@@ -135,12 +140,12 @@ function restingStep(state, measurement) {
 
 /**
  * The step that the user is at, as `{ id, tone, text, cause? }`. The panel shows the controls that go with its id:
- * level, levelled, person, nudge, search, wait, news, notice, point, view, trial, review, place, adjust or saved.
+ * level, levelled, person, nudge, search, wait, news, notice, point, view, trial, scale, review, place, adjust or saved.
  */
 export default function stepOf(state) {
   const { mode, search, saving, notice, pointIndex, photo } = state;
   const measurement = selected(state);
-  if (mode.type === "level") return levelStep(state);
+  if (mode.line) return lineStep(state);
   if (mode.type === "person") return placing("person", "Tap the person to measure");
 
   const overlap = !isAsked(measurement) && pointsOverlap(measurement, photo);
@@ -148,6 +153,12 @@ export default function stepOf(state) {
   if (search && search.purpose !== "quiet" && !search.quick) return editing("search", "Finding the pose…");
   if (saving === "waiting" && search) return editing("wait", "Taking a closer look before saving…");
   if (overlap) return caution("notice", POINTS_OVERLAP);
+
+  if (needsScale(measurement) && !scaleOf(photo, measurement.viewpoint)) {
+    if (!search || !photo.heightCm)
+      return caution("scale", photo.heightCm ? HEIGHT_UNUSABLE : "A distance needs a scale.");
+    if (isComplete(measurement)) return editing("wait", "Finding the scale…");
+  }
 
   const point = pointStep(state, measurement);
   // The ring shows a snap, so the prompt for the next point need not give way.

@@ -4,6 +4,7 @@ import { detectedPoint, detectedPoints, isSure, landmarksByName, oppositeOf } fr
 import { trialKey } from "../../bodyTests/catalog";
 import { guessTrial } from "../../bodyTests/guess";
 import { distance } from "../../measure/geometry";
+import { needsScale } from "../../measure/kinds";
 import { agreedView, identityOf } from "../../measure/named/catalog";
 import inView, { withSidesSwapped } from "../../measure/named/inView";
 import { liesOn, liesOnOtherLeg } from "../../measure/named/onBody";
@@ -208,6 +209,9 @@ export function followed(measurement, { before, after }, photo) {
 /** Whether a named measurement is new, or stored in another view. */
 export const isNewlyNamed = (one, saved) => Boolean(one.name) && one.view !== saved[one.id]?.view;
 
+/** Whether a measurement waits for the subject's viewpoint. A distance takes its scale and its plane from that. */
+export const wantsViewpoint = (one, saved) => isNewlyNamed(one, saved) || (needsScale(one) && !saved[one.id]);
+
 /**
  * Gives each new named measurement the subject's viewpoint, so that the number shown is the number saved. A stored one
  * keeps its own, or its lack of one, and so does one that a visit asks for by its earlier method. Only a corrected view
@@ -222,8 +226,12 @@ export function withViewpoints(draft, saved, photo) {
     if (sibling?.view === one.view) return saved[sibling.id].viewpoint;
     return (pose && analysisOf(pose, photo, one.view).viewpoint) ?? given?.viewpoint ?? null;
   }
+  const forDistance = () =>
+    (saved[sibling?.id]?.viewpoint.tall
+      ? saved[sibling.id].viewpoint
+      : pose && analysisOf(pose, photo, draft.view).viewpoint) ?? null;
   return changeEach(draft, (one) => {
-    const viewpoint = one.name ? viewpointFor(one) : one.viewpoint;
+    const viewpoint = one.name ? viewpointFor(one) : wantsViewpoint(one, saved) ? forDistance() : one.viewpoint;
     return viewpoint === one.viewpoint ? one : { ...one, viewpoint };
   });
 }

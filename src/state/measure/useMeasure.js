@@ -32,7 +32,9 @@ export function useOpenPhoto(stored, opening) {
   useEffect(() => open(), [open]);
   useEffect(() => void receive(stored), [receive, stored]);
 
-  useAndroidBack(useStore(store, ({ mode }) => ["review", "person", "level"].includes(mode.type)) ? cancel : null);
+  useAndroidBack(
+    useStore(store, ({ mode }) => ["review", "person", "level", "scale"].includes(mode.type)) ? cancel : null,
+  );
   usePreventRemove(useStore(store, hasUnsaved), async ({ data }) => {
     // Back may have been pressed twice during a save.
     if ((await mayLeave()) && navigation.isFocused()) navigation.dispatch(data.action);
