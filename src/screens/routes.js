@@ -22,6 +22,7 @@ export default {
   Compare: { getComponent: () => require("./CompareScreen").default, options: STAGE },
   ComparePicker: { getComponent: () => require("./ComparePickerScreen").default },
   ComparePreview: { getComponent: () => require("./ComparePreviewScreen").default, options: STAGE },
+  ThenAndNow: { getComponent: () => require("./ThenAndNowScreen").default },
   CoverFaces: { getComponent: () => require("./CoverFacesScreen").default, options: STAGE },
   Export: { getComponent: () => require("./ExportScreen").default },
   People: { getComponent: () => require("./PeopleScreen").default },

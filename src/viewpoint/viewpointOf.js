@@ -71,7 +71,7 @@ function tallOf(byName, photo, view, viewpoint) {
 }
 
 /** The near ankle, or the middle between the two. */
-export function feetOf(byName, view) {
+function feetOf(byName, view) {
   const ankle = byName[VIEWS[view].plane === "frontal" ? "mid_ankle" : `${view}_ankle`];
   return ankle ? { x: ankle.x, y: ankle.y } : null;
 }

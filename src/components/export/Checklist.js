@@ -2,7 +2,7 @@ import { bisector } from "d3-array";
 import { useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
-import { shownReadings, titleOf } from "../../measure/readings";
+import { NO_SCALE, shownReadings, titleOf } from "../../measure/readings";
 import { useChecklist } from "../../state/export/useExportChoices";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
@@ -88,7 +88,7 @@ const photoWords = ({ photo, personName }) => ({
 function measurementWords({ measurement, photo }, decimals) {
   const readings = shownReadings(measurement, photo, decimals);
   const subtitle = readings.length === 1 ? readings[0].text : readings.map(({ valueText }) => valueText).join(" · ");
-  return { title: titleOf(measurement), subtitle, style: styles.ruled };
+  return { title: titleOf(measurement), subtitle: subtitle || NO_SCALE, style: styles.ruled };
 }
 
 /** Measurements to tick, on a card for each photo. The photo's own row ticks all of them. */

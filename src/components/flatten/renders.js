@@ -3,6 +3,7 @@
 export default {
   comparison: () => require("../compare/ComparisonRender").default,
   measurement: () => require("../images/MeasurementRender").default,
+  outlines: () => require("../compare/Outlines").OutlinesRender,
   photo: () => require("../images/RenderPhoto").default,
   shot: () => require("../capture/ShotWithLines").default,
 };

@@ -4,24 +4,26 @@ import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Hint from "../ui/Hint";
 
-/** Cover faces (`faces` is from useCoverFaces), Export to Photos and Share, for an `image` once there is one. */
+/** Cover faces (with `faces` from useCoverFaces), Export to Photos and Share, for an `image` once there is one. */
 export default function ImageActions({ image, name, faces, mayShare = () => true }) {
   const { shareFile, exportToPhotos } = useSharing();
   const send = (way) => async () => (await mayShare()) && way({ uri: image.uri, name });
   return (
     <>
-      {faces.caution && <Hint tone="caution">{faces.caution}</Hint>}
+      {faces?.caution && <Hint tone="caution">{faces.caution}</Hint>}
       <ActionRow>
-        <Button
-          size="stacked"
-          role="switch"
-          aria-checked={faces.on}
-          label="Cover faces"
-          icon={faces.on ? "checkmark-circle" : "eye-off-outline"}
-          tone={faces.on ? "success" : "neutral"}
-          disabled={!faces.possible}
-          onPress={faces.toggle}
-        />
+        {faces && (
+          <Button
+            size="stacked"
+            role="switch"
+            aria-checked={faces.on}
+            label="Cover faces"
+            icon={faces.on ? "checkmark-circle" : "eye-off-outline"}
+            tone={faces.on ? "success" : "neutral"}
+            disabled={!faces.possible}
+            onPress={faces.toggle}
+          />
+        )}
         <Button
           size="stacked"
           label="Export to Photos"

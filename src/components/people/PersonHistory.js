@@ -14,6 +14,7 @@ import formatClock from "../../video/formatClock";
 import { isViewInDoubt } from "../../visits/doubts";
 import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
 import Summary from "../change/Summary";
+import ThenAndNowLink from "../compare/ThenAndNowLink";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import EmptyState from "../ui/EmptyState";
@@ -94,7 +95,7 @@ function Waiting({ person, undated, visits }) {
 }
 
 /** The first and latest photo of each test and view in the charts, one tap from Compare. */
-function ThenAndNow({ charts }) {
+function FirstAndLatest({ charts }) {
   const { compare } = useChangeLinks();
   const pairs = thenAndNow(charts).filter(({ first, latest }) => first.photo.id !== latest.photo.id);
   if (pairs.length === 0) return null;
@@ -158,6 +159,7 @@ export default function PersonHistory({ person, history, measured, undated, visi
   const header = (
     <View style={styles.stack}>
       <Summary history={history} person={person} onSince={setSince} />
+      <ThenAndNowLink personId={person.id} history={history} />
       {!clientId && (
         <>
           <UnsortedCard measured={measured} />
@@ -183,7 +185,7 @@ export default function PersonHistory({ person, history, measured, undated, visi
           onPress={() => setShowsAll(true)}
         />
       )}
-      <ThenAndNow charts={charts} />
+      <FirstAndLatest charts={charts} />
     </View>
   );
   return (

@@ -1,15 +1,13 @@
 import { isSameDay } from "date-fns/isSameDay";
-import pickBy from "lodash/pickBy";
-import { useEffect, useMemo, useState } from "react";
+import { useMemo } from "react";
 import { countedValues } from "../../change/values";
 import { countedOn } from "../../compare/differences";
 import { canMatch } from "../../compare/pairs";
 import { valuesOf } from "../../model/fields";
 import { PHOTO_SETTINGS, PHOTO_SNAPSHOT } from "../../model/records";
-import detect from "../../pose/detect";
 import { isViewInDoubt } from "../../visits/doubts";
-import { useApp } from "../AppContext";
 import useStored from "../useStored";
+import useDetections from "./useDetections";
 
 /** The values of a photo's visit, or of its person's day, that it has gone into. */
 async function readCounted(storage, { id, visitId, personId, capturedAt }) {
@@ -39,27 +37,6 @@ async function readItem(storage, slot) {
   };
 }
 
-/** What `detect` gives for each photo by its URI, one photo after the other. */
-function useDetections(uris) {
-  const { pose } = useApp().device;
-  const [detections, setDetections] = useState({});
-  const next = uris.find((uri) => uri && !detections[uri]);
-
-  useEffect(() => {
-    if (!next) return undefined;
-    const controller = new AbortController();
-    const onCancelled = () => {};
-    detect(pose, next, { signal: controller.signal }).then(
-      (detection) => setDetections((known) => ({ ...known, [next]: detection })),
-      onCancelled,
-    );
-    return () => controller.abort();
-  }, [pose, next]);
-
-  const retry = () => setDetections((known) => pickBy(known, ({ cause }) => !cause));
-  return { detections, detecting: Boolean(next), retry };
-}
-
 const hasUnnamedPair = ([left, right]) =>
   left.measurements.some((one) => !one.name && right.measurements.some((other) => canMatch(one, other)));
 
@@ -75,7 +52,7 @@ export default function useCompareItems(slots, aligned) {
     { keepPrevious: true },
   );
   const uris = data?.every(Boolean) && (aligned || hasUnnamedPair(data)) ? data.map(({ photo }) => photo.uri) : [];
-  const { detections, detecting, retry } = useDetections(uris);
+  const { detections, detecting, retry } = useDetections(uris.map((uri) => ({ uri })));
 
   const items = useMemo(() => {
     if (!data) return null;
