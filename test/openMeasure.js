@@ -93,7 +93,7 @@ export default async function openMeasure(
 
   return {
     ...actions,
-    ...{ store, state, read, searches, clock, close, dialog, press, hold, all, named },
+    ...{ store, state, read, searches, clock, close, dialogs, dialog, press, hold, all, named },
     settle: nextTurn,
     answer: (...labels) => press(null, ...labels),
     first: onLatestSearch("first"),

@@ -1,4 +1,6 @@
+import fc from "fast-check";
 import { cos, rotate, sin } from "../dev/figure/warps";
+import { between } from "./measurements";
 
 // A body of bare joints, seen through a pinhole. Nothing here comes from src, so tests can hold the two together.
 const STATURE_M = 1.7;
@@ -23,6 +25,16 @@ function jointsOf({ headDeg = 0, trunkDeg = 0, shoulderDeg = 0, outlined }, view
   const ends = outlined ? Object.entries({ crown: [0, 1, ears], left_sole: sole(1), right_sole: sole(-1) }) : [];
   return [["nose", [0, 0.925, ears + 0.075]], ...sideOf("left", 1), ...sideOf("right", -1), ...ends];
 }
+
+/** Ways to hold a phone that keep the whole body in the picture. */
+export const handHeld = fc.record({
+  turnDeg: between(-8, 8),
+  distance: between(2.2, 3.2),
+  lift: between(1, 1.4),
+  aside: between(-0.3, 0.3),
+  pitchDeg: between(-12, -4),
+  rollDeg: between(-3, 3),
+});
 
 /** The `landmarks` and `photo` of a body that is turned `turnDeg` to its own right. Lengths are in metres. */
 export default function stickBody(view, posture = {}, held = {}) {

@@ -12,6 +12,7 @@ export { squatPose } from "./pose";
 
 const STATURE = 170;
 const MIDDLE = [0, STATURE / 2];
+const ENDS = { crown: [0, STATURE], left_sole: [0, 0], right_sole: [0, 0] };
 const VIEWS = {
   front: { skeletonOf: frontSkeleton, bodyOf: frontBody, flip: 1 },
   back: { skeletonOf: frontSkeleton, bodyOf: frontBody, flip: -1 },
@@ -42,7 +43,8 @@ function namedJoints(skeleton) {
  * - `room`, `person`: false leaves that out. Without the room the ground is transparent.
  *
  * Returns the `svg`; the true `landmarks` as a detector lists them, with bony points added; the same by name in
- * `points`; and two points on the upright `doorFrame`. All are fractions of the picture.
+ * `points`; the `ends` that the outline of the standing figure would add; and two points on the upright `doorFrame`.
+ * All are fractions of the picture.
  */
 export function drawFigure({
   view = "front",
@@ -91,6 +93,7 @@ ${SHADOW_FILL}${room ? ROOM : ""}${furnished}${person ? body : ""}</g></svg>`;
     height,
     landmarks: points.map(([landmark, point]) => ({ landmark, ...point, confidence: 1 })),
     points: Object.fromEntries(points),
+    ends: Object.entries(ENDS).map(([landmark, at]) => ({ landmark, ...inPicture(turn(at)), confidence: 1 })),
     doorFrame: DOOR_EDGE.map(inPicture),
   };
 }

@@ -15,10 +15,17 @@ const fixedLandmarks = () =>
     .landmarks.filter(({ landmark }) => LANDMARKS.includes(landmark))
     .map((point) => ({ ...point, confidence: UNSURE.includes(point.landmark) ? 0.3 : 0.95 }));
 
+function fixedWithOutline(onOutline) {
+  const { points, ends } = drawFigure({ view: "front" });
+  const down = (side) => ["ear", "shoulder", "wrist", "hip", "heel"].map((part) => points[`${side}_${part}`]);
+  onOutline([[ends[0], ...down("left"), ...down("right").reverse()]]);
+  return [...fixedLandmarks(), ...ends];
+}
+
 const failToLoad = () => Promise.reject(new Error("the model did not load"));
 
 const FAKES = {
-  fixed: withTimeLimit(async () => fixedLandmarks()),
+  fixed: withTimeLimit(async (_, { onOutline }) => (onOutline ? fixedWithOutline(onOutline) : fixedLandmarks())),
   empty: withTimeLimit(async () => []),
   slow: withTimeLimit(() => new Promise((resolve) => setTimeout(() => resolve(fixedLandmarks()), SLOW_MS))),
   failing: withTimeLimit(failToLoad),

@@ -4,10 +4,11 @@ import { trialFields } from "../../src/bodyTests/guess";
 import { analyzePosture } from "../../src/measure/named/proposals";
 import { figurePhoto } from "./measuring";
 
-async function shoot({ date, view, pose, uncorrected, trial }) {
+async function shoot({ date, view, pose, uncorrected, outlined, trial }) {
   const scene = trial ? trialScene({ ...trial, view }, pose) : { view, pose };
   const figure = await figurePhoto({ width: 450, height: 600, ...scene });
-  const { measurements } = analyzePosture(figure.landmarks, figure, trial && { view, trial });
+  const landmarks = [...figure.landmarks, ...(outlined ? figure.ends : [])];
+  const { measurements } = analyzePosture(landmarks, figure, trial && { view, trial });
   return {
     bytes: new Uint8Array(figure.file.buffer),
     fields: { view, capturedAt: new Date(`${date}T12:00`).toISOString(), ...(trial && trialFields(trial, "user")) },
@@ -43,6 +44,7 @@ async function store({ person, visits, photos }) {
  * Stores a person with measured photos of the drawn figure, and gives their id.
  * A visit is `{ date, views, pose, note?, unfinished? }`, and a photo outside any visit `{ date, view, pose }`.
  * Either may be `uncorrected` for its viewpoint, and then reads exactly as the flat figure was posed.
+ * An `outlined` one knows how tall the figure stands, and so can have lengths.
  */
 export default async function addPerson(page, { visits = [], photos = [], ...person }) {
   const shootAll = (shots) => Promise.all(shots.map(shoot));

@@ -2,6 +2,7 @@ import { max, sort } from "d3-array";
 import lowerFirst from "lodash/lowerFirst";
 import { otherSideOf, rangesAmong, rangeText, sideGapText } from "../bodyTests/ranges";
 import { RANGES } from "../bodyTests/table";
+import { withOutlineNote } from "../measure/disclaimer";
 import { capitalise } from "../utils/capitalise";
 import { formatDate } from "../utils/dates";
 import { fold } from "../utils/fold";
@@ -173,5 +174,10 @@ export const lineDetails = ({ value, pin, verdictText, dated, sideGap, cautions 
 export const summaryText = ({ everyLine, verdict }) =>
   [
     ...everyLine.map((line) => `${line.sentence}. ${lineDetails(line)}`),
-    ...(["changed", "tooSmall"].includes(verdict) ? [CHANGE_NOTE] : []),
-  ].join("\n");
+    withOutlineNote(
+      ["changed", "tooSmall"].includes(verdict) && CHANGE_NOTE,
+      everyLine.map(({ value }) => value),
+    ),
+  ]
+    .filter(Boolean)
+    .join("\n");

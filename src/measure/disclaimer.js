@@ -4,4 +4,4 @@ export const OUTLINE_NOTE = "Back and waist curves are the outline of skin or cl
 
 /** A `note`, if any, followed by that one where such a curve is among the measurements or values that are `shown`. */
 export const withOutlineNote = (note, shown) =>
-  [note, shown.some((one) => one?.kind === "curve") && OUTLINE_NOTE].filter(Boolean).join(" ") || null;
+  [note, shown.some(({ kind }) => kind === "curve") && OUTLINE_NOTE].filter(Boolean).join(" ") || null;

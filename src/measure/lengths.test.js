@@ -1,10 +1,12 @@
 import fc from "fast-check";
 import { between } from "../../test/measurements";
-import stickBody from "../../test/stickBody";
+import stickBody, { handHeld } from "../../test/stickBody";
 import { landmarksByName } from "../body/landmarks";
 import { changeBetween } from "../change/changeBetween";
 import { shownChange } from "../change/phrases";
+import { plumbLineOf, plumbStrokes } from "../overlay/plumbLine";
 import { viewpointOf } from "../viewpoint/viewpointOf";
+import { distanceToSegment, toPixels } from "./geometry";
 import { namedMeasurement } from "./named/catalog";
 import { landmarkNamesOf } from "./named/proposals";
 import { readingsOf, shownReading } from "./readings";
@@ -14,15 +16,6 @@ import { cmOf, fieldsFor, HEIGHT_CM, heightText, lengthProblem, textsOf } from "
 const TALL_CM = 170;
 const tan = (degrees) => Math.tan((degrees * Math.PI) / 180);
 const plain = (text) => text.replaceAll("\u00A0", " ");
-
-const handHeld = fc.record({
-  turnDeg: between(-8, 8),
-  distance: between(2.2, 3.2),
-  lift: between(1, 1.4),
-  aside: between(-0.3, 0.3),
-  pitchDeg: between(-12, -4),
-  rollDeg: between(-3, 3),
-});
 
 /** A stick body of a known height, with stickers `on` any of its joints. */
 function shotOf(view, posture, held, fields) {
@@ -86,6 +79,69 @@ describe("a shift", () => {
     expect(detailOf(head(5))).toMatch(/^20° \(7\.\d cm\) further back \(±\d°, ±\d\.\d cm\)$/);
     expect(detailOf(head(5, {}, { heightCm: 190 }))).toMatch(/^20° further back \(±\d°\)$/);
   });
+});
+
+describe("a distance", () => {
+  const SPANS = [
+    ["front", ["left_shoulder", "right_shoulder"], 0.21],
+    ["front", ["left_foot_index", "right_foot_index"], 0.14],
+    ["back", ["left_hip", "left_ankle"], 0.46],
+    ["right", ["right_shoulder", "right_ankle"], 0.7725],
+    ["left", ["left_shoulder", "left_ear"], 0.115],
+    ["left", ["left_knee", "left_ankle"], 0.23],
+  ];
+  const SCALES = {
+    "a height": ({ photo, viewpoint }) => ({ photo, viewpoint }),
+    "a known length, with nobody detected": ({ photo, on }) => {
+      const [from, to] = on(["mid_hip", "mid_ankle"]);
+      return { photo: { ...photo, knownLength: { from, to, cm: 0.46 * TALL_CM } }, viewpoint: null };
+    },
+  };
+
+  test.each(Object.keys(SCALES))("scaled by %s is true within its ±, however deep its points lie", (scale) => {
+    fc.assert(
+      fc.property(fc.constantFrom(...SPANS), handHeld, ([view, ends, statures], held) => {
+        const shot = shotOf(view, {}, held);
+        const { photo, viewpoint } = SCALES[scale](shot);
+        const [{ value, plusMinus }] = readingsOf({ kind: "distance", points: shot.on(ends), viewpoint }, photo);
+        expect(Math.abs(value - statures * TALL_CM)).toBeLessThan(plusMinus);
+        expect(plusMinus).toBeLessThan(0.25 * value);
+      }),
+    );
+  });
+});
+
+describe("the plumb line", () => {
+  function hipPosition(held, fields) {
+    const { on, viewpoint, photo } = shotOf("right", {}, held, fields);
+    const naming = namedMeasurement({ name: "hip_position", view: "right" });
+    return [[{ ...naming, points: on(["right_ankle", "right_hip"]), viewpoint }], photo];
+  }
+
+  test("runs from between the feet to the crown of an upright body, however the phone is tilted", () => {
+    fc.assert(
+      fc.property(handHeld, (held) => {
+        const { on, viewpoint, photo } = shotOf("front", {}, held);
+        const naming = namedMeasurement({ name: "head_tilt", view: "front" });
+        const ends = plumbLineOf([{ ...naming, viewpoint }], photo).map((end) => toPixels(end, photo));
+        expect(distanceToSegment(toPixels(on(["crown"])[0], photo), ends)).toBeLessThan(1.5);
+      }),
+    );
+  });
+
+  test("follows an ankle that is moved by hand", () => {
+    const [[hips], photo] = hipPosition({}, { pitchDeg: null });
+    const moved = { ...hips, points: [{ x: 0.3, y: 0.8 }, hips.points[1]] };
+    expect(plumbLineOf([moved], photo)).toEqual([0, 1].map((y) => ({ x: 0.3, y: expect.closeTo(y) })));
+  });
+
+  test.each([{ position: "sitting" }, { position: "standing", test: "neck_flexion" }, { plumbLine: false }])(
+    "is left out with %j",
+    (fields) => {
+      expect(plumbStrokes(...hipPosition({}), 1)).toHaveLength(2);
+      expect(plumbStrokes(...hipPosition({}, fields), 1)).toEqual([]);
+    },
+  );
 });
 
 describe("a typed length", () => {

@@ -4,6 +4,7 @@ import { CHANGE_NOTE, methodText, shownCounted, signWordsFor } from "../change/p
 import { summaryCharts, thenAndNow } from "../change/progressCharts";
 import { summaryOf } from "../change/summary";
 import { isSameMethod } from "../measure/method";
+import { withOutlineNote } from "../measure/disclaimer";
 import { PRECISION_NOTE } from "../measure/precision";
 import { annotationsOf } from "../overlay/annotations";
 import { clamp } from "../utils/clamp";
@@ -191,7 +192,10 @@ export default function progressReport(progress, { sources, paper, decimals, cli
   return reportHtml({
     title: "Progress report",
     pages: [[...top, strip, charts, table, remarks, signed].map(({ markup }) => markup)],
-    footnote: summary?.verdict ? CHANGE_NOTE : PRECISION_NOTE,
+    footnote: withOutlineNote(
+      summary?.verdict ? CHANGE_NOTE : PRECISION_NOTE,
+      summary?.entries.map(({ value }) => value) ?? [],
+    ),
     paper,
     styles: STYLES,
   });

@@ -26,16 +26,17 @@ export async function addImage(app) {
 }
 
 /** A person with two analyzed visits, each `{ id, photos }` with a front and a right view. */
-export async function addPerson(app) {
+export async function addPerson(app, { outlined, heightCm } = {}) {
   const { people, visits, measurements } = app.storage;
-  const person = { ...(await people.add({ name: NAME, note: NOTE })), visits: [] };
+  const person = { ...(await people.add({ name: NAME, note: NOTE, heightCm })), visits: [] };
   for (const { day, pose } of VISITS) {
     const at = new Date(`${day}T12:00`).toISOString();
     const { id } = await visits.add({ personId: person.id, note: NOTE, startedAt: at, finishedAt: at });
     const photos = [];
     for (const view of ["front", "right"]) {
       const photo = await addPhoto(app, { view, visitId: id, personId: person.id, capturedAt: at });
-      const proposed = analyzePosture(drawFigure({ ...SIZE, view, pose }).landmarks, photo, { view }).measurements;
+      const { landmarks, ends } = drawFigure({ ...SIZE, view, pose });
+      const proposed = analyzePosture([...landmarks, ...(outlined ? ends : [])], photo, { view }).measurements;
       await measurements.save(proposed.map((measurement) => ({ ...measurement, mediaId: photo.id })));
       photos.push(photo);
     }

@@ -1,5 +1,6 @@
 import change from "./change";
 import { firstRun, recovery, settings } from "./firstRun";
+import lengths from "./lengths";
 import { backup, exporting, importSeveral, library, lockAndClient, people } from "./records";
 import seed from "./seed";
 import { capture, compare, measure, savedImage, video } from "./stages";
@@ -18,6 +19,7 @@ const CHAPTERS = {
   library,
   people,
   change,
+  lengths,
   visits,
   exporting,
   backup,

@@ -5,6 +5,7 @@ import { hasGoal } from "../../change/pins";
 import { refinablePairs } from "../../change/refining";
 import { lineDetails, summaryOf, summaryText } from "../../change/summary";
 import { photoPairs } from "../../change/values";
+import { withOutlineNote } from "../../measure/disclaimer";
 import { useApp } from "../../state/AppContext";
 import useChangeLinks from "../../state/change/useChangeLinks";
 import usePersonActions from "../../state/people/usePersonActions";
@@ -124,7 +125,13 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
 
   return (
     <>
-      <Card rows footer={FOOTERS[verdict]}>
+      <Card
+        rows
+        footer={withOutlineNote(
+          FOOTERS[verdict],
+          entries.map(({ value }) => value),
+        )}
+      >
         <View testID="answer" style={styles.block}>
           <View>
             <Text role="heading" aria-level={2} aria-live="polite" variant="title">

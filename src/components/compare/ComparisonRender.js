@@ -5,7 +5,7 @@ import { annotationsOn, comparisonOf, linesAbout, SLOTS } from "../../compare/co
 import { sideBySide } from "../../compare/layout";
 import { cellsOf, headingsOf, viewTitleOf } from "../../compare/table";
 import { timeBetween } from "../../compare/timeBetween";
-import { DISCLAIMER } from "../../measure/disclaimer";
+import { DISCLAIMER, withOutlineNote } from "../../measure/disclaimer";
 import { fitBox } from "../../overlay/viewport";
 import { colors } from "../../theme";
 import { formatTakenAt } from "../../utils/dates";
@@ -117,7 +117,10 @@ function Table({ items, lines }) {
         <Line key={line.number} line={line} />
       ))}
       <RenderText variant="note" style={styles.footnote}>
-        {lines.some(({ pair }) => pair) ? CHANGE_NOTE : "No matching measurements."}
+        {withOutlineNote(
+          lines.some(({ pair }) => pair) ? CHANGE_NOTE : "No matching measurements.",
+          lines.map(({ left, right }) => left ?? right),
+        )}
       </RenderText>
     </View>
   );

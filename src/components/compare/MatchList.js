@@ -2,6 +2,7 @@ import { useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { CHANGE_NOTE } from "../../change/phrases";
 import { cellsOf } from "../../compare/table";
+import { withOutlineNote } from "../../measure/disclaimer";
 import { colors, radius, space, TARGET, textScales } from "../../theme";
 import Verdict from "../change/Verdict";
 import NumberDisc from "../stage/NumberDisc";
@@ -169,9 +170,9 @@ export default function MatchList({ lines, total, headings, lit, detection, onSe
           {lines.length < total && (
             <Button size="compact" tone="plain" label={`Show all ${total}`} onPress={onShowAll} />
           )}
-          {lines.some(({ rows }) => rows.some(({ verdict }) => verdict?.plusMinusText)) && (
+          {footnoteOf(lines) && (
             <Text variant="caption" style={styles.none}>
-              {CHANGE_NOTE}
+              {footnoteOf(lines)}
             </Text>
           )}
         </ScrollView>
@@ -179,6 +180,12 @@ export default function MatchList({ lines, total, headings, lit, detection, onSe
     </TextScaleLimit>
   );
 }
+
+const footnoteOf = (lines) =>
+  withOutlineNote(
+    lines.some(({ rows }) => rows.some(({ verdict }) => verdict?.plusMinusText)) && CHANGE_NOTE,
+    lines.map(({ left, right }) => left ?? right),
+  );
 
 const styles = StyleSheet.create({
   none: { padding: space.s, gap: space.xs },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { DISCLAIMER } from "../../measure/disclaimer";
+import { DISCLAIMER, withOutlineNote } from "../../measure/disclaimer";
 import { formatSigned } from "../../measure/format";
 import { needsReference } from "../../measure/kinds";
 import { isLevelled } from "../../measure/level";
@@ -46,7 +46,7 @@ export default function MeasurementRender({ photo, measurement, decimals, covers
             <RenderText variant="label">{plusMinusText}</RenderText>
           </View>
         ))}
-        <RenderText variant="note">{DISCLAIMER}</RenderText>
+        <RenderText variant="note">{withOutlineNote(DISCLAIMER, [measurement])}</RenderText>
       </View>
     </View>
   );

@@ -15,6 +15,7 @@ import Button from "../ui/Button";
 import Card from "../ui/Card";
 import Page from "../ui/Page";
 import Row from "../ui/Row";
+import PostureCards from "./PostureCards";
 import ViewDetails from "./ViewDetails";
 import ViewTile from "./ViewTile";
 import VisitAnswer from "./VisitAnswer";
@@ -70,6 +71,7 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
       />
       <VisitTasks tasks={tasks} />
       {!pending && !clientId && <AnalyzeAgainCard history={history} />}
+      {!pending && <PostureCards {...{ visit, person, places, history }} />}
       <View role="group" aria-label="Photos" style={styles.tiles}>
         {places.map((one) => (
           <ViewTile

@@ -12,7 +12,7 @@ import { readingsOf, shownReadings, titleOf } from "../readings";
 jest.mock("./index", () => {
   const { distance } = jest.requireActual("../geometry");
   const length = {
-    kinds: { distance: { title: "Distance", minPoints: 2, maxPoints: 2 } },
+    kinds: { span: { title: "Span", minPoints: 2, maxPoints: 2 } },
     unit: { id: "cm", suffix: " cm", leastRange: 2 },
     pointsPerValue: 2,
     onLine: true,
@@ -33,17 +33,17 @@ const across = (pixels) =>
       [100, 800],
       [100 + pixels, 800],
     ],
-    { kind: "distance" },
+    { kind: "span" },
   );
 
 describe("a new form takes one file", () => {
   test("to be checked and stored", () => {
-    expect(saveProblem({ kind: "distance", points: [] }, photo)).toBe("Place 2 more points");
-    expect(checkedFields(across(320), photo)).toMatchObject({ kind: "distance", angles: [expect.closeTo(32)] });
+    expect(saveProblem({ kind: "span", points: [] }, photo)).toBe("Place 2 more points");
+    expect(checkedFields(across(320), photo)).toMatchObject({ kind: "span", angles: [expect.closeTo(32)] });
   });
 
   test("to be read in its unit", () => {
-    expect(titleOf(across(320))).toBe("Distance");
+    expect(titleOf(across(320))).toBe("Span");
     expect(shownReadings(across(320), photo, 1)).toMatchObject([
       { label: "From 1 to 2", text: "32.0 cm", plusMinusText: "±1.4 cm", levelled: null },
     ]);

@@ -1,5 +1,6 @@
 import lowerFirst from "lodash/lowerFirst";
 import { CHANGE_NOTE } from "../../change/phrases";
+import { withOutlineNote } from "../../measure/disclaimer";
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
 import { PRECISION_NOTE } from "../../measure/precision";
@@ -67,7 +68,10 @@ export default function visitReport(contents, { sources, paper, decimals }) {
     title: "Visit report",
     subject,
     pages: onePage ? [first] : [first, table],
-    footnote: hasChanges ? `A value’s ± covers point placement. ${CHANGE_NOTE}` : PRECISION_NOTE,
+    footnote: withOutlineNote(
+      hasChanges ? `A value’s ± covers point placement. ${CHANGE_NOTE}` : PRECISION_NOTE,
+      sections.flatMap(({ rows }) => rows.map(({ value }) => value)),
+    ),
     paper,
     styles: FINDINGS_STYLES + TABLE_STYLES,
   });

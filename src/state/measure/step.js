@@ -6,6 +6,7 @@ import { levelLineProblem } from "../../measure/level";
 import { promptsOf } from "../../measure/named/catalog";
 import { PRECISION_NOTE } from "../../measure/precision";
 import { scaleOf } from "../../measure/scale";
+import { NAMED } from "../../measure/named/table";
 import { VIEWS } from "../../measure/named/views";
 import { doubtText } from "../../visits/doubts";
 import { askingAlike, isAsked, isComplete, nextIndexOf } from "./draft";
@@ -38,6 +39,7 @@ export const NOTICES = {
   precision: editing("news", `Saved. ${PRECISION_NOTE}`),
 };
 
+const CURVE_HINT = NAMED.upper_back_curve.summary;
 const HEIGHT_UNUSABLE = "Their full height does not show here.";
 
 const ANGLE_STEPS = [
@@ -94,6 +96,7 @@ function reviewStep(state) {
     return caution("review", "No measurement has clear points in this view");
   if (!shownTrial(state).position) return caution("trial", "The test is not clear, and charts need it.");
   if (warnings.length > 0) return caution("review", warnings[0]);
+  if (selected(state).kind === "curve") return editing("review", CURVE_HINT);
   if (proposals.length === 0)
     return editing(
       "review",
@@ -126,6 +129,7 @@ function plainStep(state, measurement) {
 
 function restingStep(state, measurement) {
   if (measurement.estimate) return editing("saved", "Estimated from the video, so its points cannot be moved.");
+  if (measurement.kind === "curve") return editing(isSaved(state, measurement) ? "saved" : "adjust", CURVE_HINT);
   const corrected = Boolean(measurement.viewpoint);
   if (!isSaved(state, measurement)) {
     const text = corrected
