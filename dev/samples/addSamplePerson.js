@@ -59,7 +59,9 @@ export default async function addSamplePerson({ storage }) {
       });
       const isHidden = ({ landmark }) => fromSide && landmark === hidden;
       const landmarks = detectedOn(figure).map((point) => (isHidden(point) ? { ...point, confidence: 0.3 } : point));
-      await analyzePhoto({ storage }, photo.id, { detection: { outcome: "found", landmarks } });
+      await analyzePhoto({ storage }, photo.id, {
+        detection: { outcome: "found", landmarks: [...landmarks, ...figure.ends] },
+      });
     }
   }
   return person;

@@ -1,7 +1,8 @@
 import { noiseOf } from "../change/noise";
 import { computeAngles } from "./angles";
 import { formatPlusMinus, formatSigned, formatValue, shownValue } from "./format";
-import { contextOf, formOf, KINDS, needsScale, spansOf } from "./kinds";
+import { toPixels } from "./geometry";
+import { bySpan, contextOf, formOf, KINDS, needsScale, spansOf } from "./kinds";
 import { isLevelled, levelledTilt } from "./level";
 import { isTyped, ESTIMATED_METHOD, isEstimated, methodsOf } from "./method";
 import { namedTitle } from "./named/catalog";
@@ -40,7 +41,13 @@ export function readingsOf(measurement, photo) {
   const geometric = computeAngles(measurement, photo);
   const levelled =
     !name && form.needsReference && isLevelled(photo) && geometric.map((tilt) => levelledTilt(tilt, photo));
-  const values = name ? signedValuesOf(measurement, photo) : (ownName && levelled) || geometric;
+  const lengths =
+    scale &&
+    bySpan(
+      measurement,
+      measurement.points.map((point) => toPixels(point, photo)),
+    ).map((own) => form.lengthOf(own, context));
+  const values = name ? signedValuesOf(measurement, photo) : lengths || (ownName && levelled) || geometric;
   const [plusMinus, noise, methods] = [plusMinusOf, noiseOf, methodsOf].map((of) => of(measurement, photo));
   const wraps = form.periodOf?.(context) === 180 && context.row?.from === undefined;
   const arm = armOf(measurement, photo);

@@ -1,3 +1,4 @@
+import Papa from "papaparse";
 import { drawFigure } from "../../../dev/figure";
 import createTestStorage, { plainJpeg } from "../../../test/createTestStorage";
 import openMeasure, { figureAt } from "../../../test/openMeasure";
@@ -6,7 +7,6 @@ import { aimOf, goalText, pinOf, withPin } from "../../change/pins";
 import { readingsOf } from "../../measure/readings";
 import { shiftOf } from "../../measure/shifts";
 import measurementsCsv from "../../reports/measurementsCsv";
-import Papa from "papaparse";
 
 const scene = { view: "right", pose: { forwardHead: 20 } };
 const people = [{ landmarks: [...figureAt(0, scene).landmarks, ...drawFigure(scene).ends] }];
