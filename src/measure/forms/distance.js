@@ -1,8 +1,8 @@
 import { distance, midpoint } from "../geometry";
 import { castOntoPlane, lengthUnitOf, scaleOf } from "../scale";
 
-// A photo does not say how deep a point lies. It may be this far from the body's plane, in statures: about 10 cm.
-const OFF_PLANE = 0.06;
+// A photo does not say how deep a point lies. It may stand out as far as a shoulder does in profile, in statures.
+const OFF_PLANE = 0.105;
 // Where the camera's pitch is not allowed for, the scale may vary by this share from one end of the photo to the other.
 const KEYSTONE = 0.28;
 
