@@ -1,8 +1,12 @@
 import { distance, midpoint } from "../geometry";
 import { castOntoPlane, lengthUnitOf, scaleOf } from "../scale";
 
-// A photo does not say how deep a point lies. It may stand out as far as a shoulder does in profile, in statures.
-const OFF_PLANE = 0.105;
+// A photo does not say how deep the two ends lie. In statures, both may stand out as far as a shoulder does in profile,
+// and one may be as much nearer than the other as that shoulder is than the ear.
+const DEPTHS = [
+  [0.105, 0.105],
+  [0.04, -0.04],
+];
 // Where the camera's pitch is not allowed for, the scale may vary by this share from one end of the photo to the other.
 const KEYSTONE = 0.28;
 
@@ -28,12 +32,10 @@ export default {
     const { measurement, photo } = context;
     const { share, at } = scaleOf(photo, measurement.viewpoint);
     const length = lengthOf(pixels, context);
-    const fromDepths = [[OFF_PLANE], [0, OFF_PLANE]].map((depths) => lengthOf(pixels, context, depths) - length);
+    const fromDepths = DEPTHS.map((depths) => lengthOf(pixels, context, depths) - length);
     const knowsPitch = measurement.viewpoint && !measurement.viewpoint.assumed;
     const keystone = knowsPitch ? 0 : KEYSTONE * distance(at, midpoint(...fractionsOf(pixels, photo)));
-    // Both ends may well lie on one surface, and then their errors add up.
-    const fromDepth = Math.max(Math.hypot(...fromDepths), Math.abs(fromDepths[0] + fromDepths[1]));
-    return Math.hypot(fromPlacing, fromDepth, share * length, keystone * length);
+    return Math.hypot(fromPlacing, ...fromDepths, share * length, keystone * length);
   },
   markOf: ([tip]) => ({ tip }),
 };
