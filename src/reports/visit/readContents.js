@@ -12,7 +12,7 @@ import { earlierViews, plainChanges } from "../../visits/followUp";
 import { placeOf, placeTitle } from "../../visits/places";
 import { photoOf, placesOf } from "../../visits/plan";
 
-const SECTIONS = { results: "Range of motion", ...PLANES, plain: "Other angles" };
+const SECTIONS = { results: "Range of motion", ...PLANES, plain: "Other measurements" };
 
 // An item is what has one number on the photos and in the tables: its `section`, its `measurements` on one or two
 // photos, and for each of its values a row, `{ title, value, change }`.
