@@ -71,7 +71,7 @@ test("a standing photo has a plumb line through its ankle, until that is switche
   await addPerson(page, { name: "Ada", visits: [VISITS[1]] });
   await measure.reopen();
   const line = page.getByTestId("overlay").locator('g[stroke="#FFFFFF"][stroke-dasharray] path');
-  const [ankle] = (await measure.stored()).find(({ name }) => name === "hip_position").points;
+  const [ankle] = (await measure.stored()).find(({ name }) => name === "plumb_chain").points;
   const { x } = await measure.onPage(ankle);
   const drawn = await line.evaluate((path) => path.getBoundingClientRect().toJSON());
   expect([drawn.left, drawn.right]).toEqual([expect.closeTo(x, 0), expect.closeTo(x, 0)]);

@@ -25,7 +25,7 @@ const isStandingPosture = ({ position, test }) => position === "standing" && (!t
  * each have a `photo`, the `centre` of the person in it, and the `values` of that occasion which an outline shows.
  */
 export function outlineViews(values) {
-  const standing = values.filter(isStandingPosture);
+  const standing = values.filter((value) => value.name && isStandingPosture(value));
   const shots = standing.flatMap((value) =>
     viewsBehind(value).map(({ measurement: { view, viewpoint }, photo }) => ({
       ...{ view, photo, centre: viewpoint?.centre, occasion: value.occasion },

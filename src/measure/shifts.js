@@ -85,4 +85,4 @@ export const withShift = (text, shift, signed) => (shift ? `${text} (${shiftText
 
 /** "±5.0°, ±1.3 cm" */
 export const withShiftPlusMinus = (text, shift) =>
-  shift ? `${text}, ${formatPlusMinus(shift.plusMinus, SHIFT_DECIMALS, shift.unit)}` : text;
+  shift ? `${text},\u00A0${formatPlusMinus(shift.plusMinus, SHIFT_DECIMALS, shift.unit)}` : text;

@@ -16,7 +16,6 @@ import Text from "../components/ui/Text";
 import Touchable from "../components/ui/Touchable";
 import { OUTLINE_NOTE } from "../measure/disclaimer";
 import { VIEWS } from "../measure/named/views";
-import { useApp } from "../state/AppContext";
 import useThenAndNow from "../state/compare/useThenAndNow";
 import useFlattened from "../state/flatten/useFlattened";
 import useDialogs from "../state/useDialogs";
@@ -102,14 +101,13 @@ function Stage({ drawing, problem, retry, onFraming, children }) {
 
 function Comparison({ person, views, view, pair, options, outlines, rows, problem, retry, choose }) {
   const { decimals, lengthUnit } = useSettings();
-  const { clientId } = useApp();
   const mayShare = useDoubtCheck();
   const [framing, setFraming] = useState("whole");
   const photos = pair.map(({ photo }) => photo);
   const drawing = { outlines, framing, heightCm: person.heightCm, lengthUnit };
   const words = { title: `${TITLE}, ${VIEWS[view].phrase}`, dates: photos.map(formatTaken), notes: NOTES };
   const lines = rows.map((row) => lineOf(row, decimals));
-  const drawn = useFlattened("outlines", outlines && !clientId && { ...drawing, ...words, lines });
+  const drawn = useFlattened("outlines", outlines && { ...drawing, ...words, lines });
 
   const actions = drawn.error ? (
     <Button tone="neutral" label="Could not draw the image. Try again" onPress={drawn.retry} />
@@ -121,7 +119,7 @@ function Comparison({ person, views, view, pair, options, outlines, rows, proble
     />
   );
   return (
-    <Page title={TITLE} subtitle={person.name} footer={!clientId && actions}>
+    <Page title={TITLE} subtitle={person.name} footer={actions}>
       <View style={styles.top}>
         {views.length > 1 && (
           <Pills
@@ -137,7 +135,7 @@ function Comparison({ person, views, view, pair, options, outlines, rows, proble
           ))}
         </Stage>
       </View>
-      <Card rows footer={clientId ? NOTES : `${NOTES} What you share from here has no photo and no name.`}>
+      <Card rows footer={`${NOTES} What you share from here has no photo and no name.`}>
         {rows.map(({ value, change }) => (
           <ChangeRow
             key={value.key}

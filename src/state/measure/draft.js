@@ -1,4 +1,4 @@
-import { KINDS } from "../../measure/kinds";
+import { formOf, KINDS } from "../../measure/kinds";
 import { handlesOf } from "../../overlay/steps";
 
 // A draft is everything on a photo that Undo steps through.
@@ -67,9 +67,15 @@ export function withPoint({ proposed, askIndex, ...measurement }, index, point) 
 export const askingAlike = (draft, { points, askIndex }) =>
   draft.measurements.filter((one) => isAsked(one) && one.points[one.askIndex].landmark === points[askIndex].landmark);
 
-/** Replaces a point in every measurement that shares it. */
-export const movePoint = (draft, from, to) =>
-  changeEach(draft, (one) => (one.points.includes(from) ? withPoint(one, one.points.indexOf(from), to) : one));
+/** Replaces a point in every measurement that shares it. Curves through one spot are one outline, and stay joined. */
+export function movePoint(draft, from, to) {
+  const isOnCurve = draft.measurements.some((one) => formOf(one).smooth && one.points.includes(from));
+  return changeEach(draft, (one) => {
+    const joins = ({ x, y }) => isOnCurve && formOf(one).smooth && x === from.x && y === from.y;
+    const index = one.points.includes(from) ? one.points.indexOf(from) : one.points.findIndex(joins);
+    return index < 0 ? one : withPoint(one, index, to);
+  });
+}
 
 /** Sets a point of the selected measurement. One that was asked for goes to all that waited for it. */
 export function setPoint(draft, index, point) {

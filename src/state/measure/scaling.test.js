@@ -99,6 +99,18 @@ test("a corrected height moves all of a person's lengths together, and leaves a 
   expect(shiftOf(readingsOf(snapshot, snapshot)[0]).value).toBeCloseTo(before[0]);
 });
 
+test("the back's two curves stay joined where a saved point of both is dragged", async () => {
+  const work = await open();
+  const back = [0.46, 0.44, 0.46, 0.44].map((x, row) => ({ x, y: 0.25 + 0.08 * row }));
+  for (const [start, name] of ["upper_back_curve", "lower_back_curve"].entries()) {
+    work.startNamed({ name, view: "right" });
+    work.tap(...back.slice(start, start + 3));
+  }
+  await work.press("save");
+  work.drag(0, { x: 0.43, y: 0.33 });
+  expect(work.named("upper_back_curve").points).toMatchObject([back[0], { x: 0.43 }, back[2]]);
+});
+
 describe("a named distance over time", () => {
   async function twoDays() {
     const ada = await storage.people.add({ name: "Ada", heightCm: 170 });
