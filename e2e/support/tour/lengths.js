@@ -13,11 +13,13 @@ export default async function lengths(app) {
   await taps("Save", "Then and now");
   await stop("Then and now", "Show the upper body");
   await dialog("Then and now, dates", /^Then: /);
-  await taps("Back", "More", "Show in Library", /^Photo, /, "More", "Scale");
+  await taps("Back", "Visits", /^Visit of/, /^Right side: /, "Adjust");
+  await stop("Measure, lengths and plumb line", "Detect pose");
+  await taps("More", "Scale");
   await stop("Scale chooser", "Tap a known length");
   await taps("Tap a known length");
   await measuring(app).tapAt({ x: 0.2, y: 0.3 }, { x: 0.2, y: 0.85 });
   await dialog("Known length", "Done");
-  await taps("Cancel", "Back");
+  await taps("Cancel", "Back", "Back", "Back", "Back");
   await page.evaluate((id) => window.stanceline.storage.people.remove(id, { keepRecords: false }), personId);
 }
