@@ -14,7 +14,7 @@ const Stack = createNativeStackNavigator();
 const CLIENT_ROUTES = {
   Library: { getComponent: () => require("./ClientScreen").default },
   ...pick(routes, ["Person", "VisitReview", "Measure", "VideoViewer", "ImageViewer"]),
-  ...pick(routes, ["Compare", "ComparePicker", "ComparePreview", "Export", "CoverFaces"]),
+  ...pick(routes, ["Compare", "ComparePicker", "ComparePreview", "ThenAndNow", "Export", "CoverFaces"]),
   ...pick(routes, ["VisitReport", "ProgressReport", "MeasurementReport", "MovementReport"]),
 };
 
