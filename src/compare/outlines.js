@@ -14,7 +14,7 @@ import { castOntoBody } from "../viewpoint/camera";
 // In profile there is most to see.
 const VIEW_ORDER = ["right", "left", "back", "front"];
 const SHOWN_BESIDE = {
-  sagittal: ["upper_back_curve", "lower_back_curve", "head_position"],
+  sagittal: ["upper_back_curve", "lower_back_curve", "head_position", "trunk_lean", "hip_position"],
   frontal: ["shoulder_level", "trunk_side_lean", "waist_curve", "trunk_shift"],
 };
 
@@ -72,8 +72,8 @@ export function standingOutline({ outline, landmarks: found }, photo, view) {
   return outline.map((ring) => ring.map((point) => placeOf(cast(point))));
 }
 
-// In body heights above the floor.
-const FRAMES = { whole: { top: 1.03, bottom: -0.04 }, trunk: { top: 1.02, bottom: 0.44 } };
+// In body heights above the floor. Seen from above, the nearer foot reaches below it.
+const FRAMES = { whole: { top: 1.03, bottom: -0.09 }, trunk: { top: 1.02, bottom: 0.44 } };
 const SIDE_ROOM = 0.03;
 
 /** Such outlines in a box: a path for each, where the `plumb` line and the `floor` lie, and the length of a `stature`. */

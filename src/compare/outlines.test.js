@@ -43,7 +43,7 @@ test("a drawing keeps a wide outline inside a narrow box", () => {
     { x: 0.1, y: 0 },
   ];
   const { paths, stature } = outlineDrawing([[ring]], { width: 100, height: 400 }, "whole");
-  expect([stature, paths[0]]).toEqual([100, "M3.0 149.5L60.0 249.5Z"]);
+  expect([stature, paths[0]]).toEqual([100, "M3.0 147.0L60.0 247.0Z"]);
 });
 
 test("only a view with two standing occasions is offered, with the change that the review gives", () => {

@@ -1,3 +1,4 @@
+import lowerFirst from "lodash/lowerFirst";
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 import { CHANGE_NOTE, shownChange, shownCounted } from "../change/phrases";
@@ -31,13 +32,11 @@ const NOTES = `${OUTLINE_NOTE} ${CHANGE_NOTE}`;
 
 function lineOf({ value, change }, decimals) {
   const { text, plusMinusText } = shownCounted(value, decimals);
-  const alone = { title: value.title, values: `${text} ${plusMinusText}` };
-  if (!change) return { ...alone, verdict: `Measured only on ${formatDate(value.at)}` };
-  const { fromTo, verdictText, detail } = shownChange(change, decimals);
+  const shown = change && shownChange(change, decimals);
   return {
-    ...alone,
-    ...(change.verdict !== "otherMethod" && { values: fromTo }),
-    verdict: `${verdictText}: ${detail}`,
+    title: value.title,
+    finding: shown ? (shown.moveText ?? lowerFirst(shown.verdictText)) : `only on ${formatDate(value.at)}`,
+    figures: shown?.plusMinusText ? `${shown.fromTo} (${shown.plusMinusText})` : `${text} ${plusMinusText}`,
   };
 }
 
@@ -141,7 +140,6 @@ function Comparison({ person, views, view, pair, options, outlines, rows, proble
             key={value.key}
             {...{ value, change }}
             title={change ? value.title : `${value.title} · only on ${formatDate(value.at)}`}
-            since={change && formatDate(change.earlier.at)}
           />
         ))}
       </Card>

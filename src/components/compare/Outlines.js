@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import Svg, { Path, Text as SvgText } from "react-native-svg";
+import Svg, { Ellipse, Path, Text as SvgText } from "react-native-svg";
 import { outlineDrawing } from "../../compare/outlines";
 import { DISCLAIMER } from "../../measure/disclaimer";
 import { formatValue, LENGTH_UNITS } from "../../measure/format";
@@ -47,7 +47,7 @@ export function Outlines({ outlines, framing, width, height, scale = 1, heightCm
   const guide = { stroke: colors.white, strokeWidth: scale, strokeOpacity: 0.45 };
   return (
     <Svg width={width} height={height}>
-      <Path d={`M0 ${floor}H${width}`} {...guide} />
+      <Ellipse cx={plumb} cy={floor} rx={0.3 * stature} ry={0.08 * stature} fill={colors.white} fillOpacity={0.08} />
       <Path d={`M${plumb} 0V${floor}`} {...guide} strokeDasharray={[6 * scale, 4 * scale]} />
       {TIMES.map(({ key, color }, index) => (
         <Path key={key} d={paths[index]} fill={color} fillOpacity={0.14} fillRule="evenodd" />
@@ -63,7 +63,7 @@ export function Outlines({ outlines, framing, width, height, scale = 1, heightCm
 
 const RENDER = { width: toPoints(1200), height: toPoints(1250), scale: toPoints(2.4) };
 
-/** The outlines as an image to share, over their `dates` and `lines` of `{ title, values, verdict }`. It has no photo. */
+/** The outlines as an image to share, over their `dates` and `lines` of `{ title, finding, figures }`. It has no photo. */
 export function OutlinesRender({ title, dates, lines, notes, ...drawing }) {
   return (
     <View style={styles.render}>
@@ -80,8 +80,8 @@ export function OutlinesRender({ title, dates, lines, notes, ...drawing }) {
         </View>
         {lines.map((line) => (
           <View key={line.title}>
-            <RenderText variant="value">{line.values}</RenderText>
-            <RenderText variant="note">{line.verdict}</RenderText>
+            <RenderText variant="value">{`${line.title}: ${line.finding}`}</RenderText>
+            <RenderText variant="note">{line.figures}</RenderText>
           </View>
         ))}
         <RenderText variant="note">{`${notes}\n${DISCLAIMER}`}</RenderText>
