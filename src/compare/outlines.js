@@ -36,7 +36,7 @@ export function outlineViews(values) {
       standing.filter((value) => value.name === name && value.occasion === occasion),
     );
   const views = groups(
-    shots.filter(({ photo }) => photo.uri),
+    shots.filter(({ photo }) => photo.uri !== null),
     ({ view }) => view,
   ).map(([view, own]) => {
     const latestOfEach = uniqBy(sort(own, ({ photo }) => photo.capturedAt).reverse(), "occasion");
