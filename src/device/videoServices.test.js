@@ -69,6 +69,8 @@ describe.each(["ios", "android"])("on %s", (system) => {
   test("a speed does not start playback, a scrub does not block it, and it ends on a still", async () => {
     const { playback, native, state } = await openViewer();
     await playback.settledStill();
+    // The player gets ready on a timer, which the still may have beaten.
+    await new Promise((resolve) => setTimeout(resolve));
     playback.setSpeed(0.25);
     expect(native.playing).toBe(false);
     playback.scrubTo(24);

@@ -20,7 +20,7 @@ function line(day, ownName, degrees, { side = "left", ...fields } = {}) {
 
 const changeIn = (...measured) => shownChange(latestChanges(historyOf(measured)[0], 1).sinceFirst, 1);
 
-test("a name is one chart in any case, accents or spacing, with a line for each side", () => {
+test("a name is one chart in any case, accents or spacing, under its latest spelling, with a line for each side", () => {
   const history = historyOf([
     line(1, "Tendón line", 20),
     line(8, "TENDON  LINE", 5),
@@ -30,7 +30,7 @@ test("a name is one chart in any case, accents or spacing, with a line for each 
   const charts = progressCharts(history).map(({ title, lines }) => [title, lines.map(({ values }) => values.length)]);
   expect(charts).toEqual([
     ["Heel", [1]],
-    ["Tendón line", [2, 1]],
+    ["TENDON  LINE", [2, 1]],
   ]);
   const { changed } = answerOf(history.map((values) => latestChanges(values, 1).sinceFirst));
   expect(shownChange(changed[0], 1)).toMatchObject({
