@@ -1,7 +1,7 @@
 // Flexion where the camera does not see it square-on. The model's own depth is not enough for it: face on, it can read a
 // deep squat as a straight leg.
 import { greatest, max, mean, median } from "d3-array";
-import { bodyOf, isSure, landmarksByName, torsoLength } from "../body/landmarks";
+import { bodyOf, isSure, landmarksByName, oppositeOf, torsoLength } from "../body/landmarks";
 import { distance, midpoint, moved, toDegrees, toPixels, toRadians, vector, vertexAngle } from "../measure/geometry";
 import { namedMeasurement } from "../measure/named/catalog";
 import { signedValuesOf } from "../measure/named/signed";
@@ -10,12 +10,12 @@ import { clamp } from "../utils/clamp";
 import { castOntoBody, focalPxOf } from "../viewpoint/camera";
 import { toLandmarks } from "./joints";
 
-/** The angles that can be estimated, each with the ± that holds 95% of its errors. */
+/** The angles that can be estimated, each with the ± that held about nine in ten of its errors on rendered people. */
 export const ESTIMATES = {
   knee_angle: { plusMinus: 15 },
-  hip_angle: { plusMinus: 20 },
+  hip_angle: { plusMinus: 25 },
   elbow_angle: { plusMinus: 20 },
-  trunk_lean: { plusMinus: 12 },
+  trunk_lean: { plusMinus: 15 },
 };
 
 /** Across the long side of a phone's video. */
@@ -24,7 +24,8 @@ export const TORSO_METRES = 0.5;
 
 // A foot is planted while it stays within this many torsos of one spot.
 const PLANTED = { torsos: 0.2, ms: 900, strayMs: 450 };
-const STRAIGHT = { bendDeg: 25, trunks: 1.12, ofOtherLeg: 0.85, ofLongest: 0.975 };
+// Under loose clothes, a standing leg's length wanders by a twentieth.
+const STRAIGHT = { bendDeg: 25, trunks: 1.12, ofOtherLeg: 0.85, ofLongest: 0.935 };
 // Of a squat's knee bend, the thigh makes this share and the shin the rest, which takes the hips back.
 export const THIGH_SHARE = 0.67;
 // Cues that show less than this share of the bend that the leg's length does have missed it.
@@ -78,7 +79,12 @@ export function straightLegs({ lyingDeg: lies }, samples, side, video) {
     if (!isStraight || run.at(-1).timeMs - run[0].timeMs < PLANTED.ms) return [];
     const straight = run.filter((one) => one.span >= STRAIGHT.ofLongest * span);
     // A leg also seems short as the body steps onto it or off it.
-    const [fromMs, toMs] = [0, -1].map((end) => (run === (end ? latest : runs[0]) ? run : straight).at(end).timeMs);
+    const otherFootAt = (some, end) => some.at(end).body[oppositeOf(`${side}_ankle`)];
+    const stays = (end) =>
+      lies || distance(otherFootAt(run, end), otherFootAt(run, run.length >> 1)) < PLANTED.torsos * torsoLength(body);
+    const [fromMs, toMs] = [0, -1].map(
+      (end) => (run === (end ? latest : runs[0]) && stays(end) ? run : straight).at(end).timeMs,
+    );
     const foot = lies ? null : { x: mean(straight, (one) => one.leg[2].x), y: mean(straight, (one) => one.leg[2].y) };
     return { fromMs, toMs, foot, length: median(straight, (one) => one.span) };
   });

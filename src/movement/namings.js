@@ -76,9 +76,10 @@ export function leadingSide(track, name, video) {
   if (!lively[0].side || lively[0].nearer) return lively[0];
   return greatest(lively, (limb) => {
     const names = jointNamesOf(limb);
+    const read = sightingsIn(track, limb, video);
     return mean(track.samples, ({ timeMs, joints }) => {
       const worth = isFarLimb(namingIn(stintAt(track, timeMs), limb) ?? limb) ? FAR_LIMB_WORTH : 1;
-      return joints ? worth * Math.min(...names.map((joint) => joints[joint][2])) : 0;
+      return read({ timeMs, joints }) ? worth * Math.min(...names.map((joint) => joints[joint][2])) : 0;
     });
   });
 }

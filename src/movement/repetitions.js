@@ -8,6 +8,8 @@ const LEAST_SWING_SHARE = 0.25;
 const RESTING_SHARE = 0.2;
 // Of the top speed on the way there. Anything slower has arrived.
 const STOPPED_SHARE = 0.3;
+// Nobody gets up from rest more quickly, so such a clip begins in mid-swing.
+const LEAST_RISE_MS = 650;
 const SPEED_MS = [100, 400];
 
 /** Whether the movement has come to a stop at the last of the points, which may run either way in time. */
@@ -44,7 +46,8 @@ function signOf(points, [low, high], swing) {
   if (!first || !isAt(far, points[0])) return outward;
   const leaving = points.slice(0, points.indexOf(first) + 1);
   const goesFurther = leaving.some(({ value }) => outward * (value - points[0].value) >= LEAST_SWING_DEG);
-  return !goesFurther && (hasStopped(leaving.reverse()) || isAt(near, points.at(-1))) ? -outward : outward;
+  const rested = first.timeMs - points[0].timeMs >= LEAST_RISE_MS && hasStopped(leaving.reverse());
+  return !goesFurther && (rested || isAt(near, points.at(-1))) ? -outward : outward;
 }
 
 const timeBetween = (a, b, value) => a.timeMs + ((b.timeMs - a.timeMs) * (a.value - value)) / (a.value - b.value);
