@@ -150,15 +150,27 @@ function settled(position, choices) {
 
 const posturesIn = (view) => testsFor(view).flatMap((test) => (TESTS[test].posture ? trialOf(test) : []));
 
+// An arm is never quite hidden, and one that is left out would pass for hanging.
+const seenAmong = (landmarks) =>
+  landmarks.filter((point) => isSure(point) || jointsOf("arm").includes(partOf(point.landmark)));
+
 /**
  * The trial that a detected body shows. Its `position` is null where that is unclear, and `choices` are then the
  * likeliest trials.
  */
 export function guessTrial(landmarks, photo, view = viewOf(landmarks, photo)) {
-  // An arm is never quite hidden, and one that is left out would pass for hanging.
-  const seen = landmarks.filter((point) => isSure(point) || jointsOf("arm").includes(partOf(point.landmark)));
-  const { position, trials = posturesIn(view) } = guessFrom(seen, photo, view);
+  const { position, trials = posturesIn(view) } = guessFrom(seenAmong(landmarks), photo, view);
   return settled(position, trials);
+}
+
+/**
+ * The posture that a body seems to hold, whatever its arms and head do, as a trial, or null. A chair or desk hides the
+ * very joints that tell sitting, so for that even unsure points count: this is only grounds for a question.
+ */
+export function guessPosture(landmarks, photo, view) {
+  const positionBy = (points) => guessFrom(points, photo, view).position;
+  const position = positionBy(seenAmong(landmarks)) ?? (positionBy(landmarks) === "sitting" ? "sitting" : null);
+  return position && (posturesIn(view).find((one) => one.position === position) ?? { ...UNCLEAR, position });
 }
 
 /** Whether, in a test that lifts one leg off a couch, the landmarks have the other leg lifted. */

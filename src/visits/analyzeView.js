@@ -1,5 +1,5 @@
 import isEqual from "lodash/isEqual";
-import { guessTrial } from "../bodyTests/guess";
+import { guessPosture, guessTrial } from "../bodyTests/guess";
 import { detectAgain } from "../change/detectAgain";
 import { identityOf, isDetectable } from "../measure/named/catalog";
 import inView from "../measure/named/inView";
@@ -78,7 +78,8 @@ function withPose({ outcome, landmarks, rough }, { photo, measurements }, { othe
   const detected = followUp(posture, photo, earlier);
   // The posture's own landmarks already take the test's word for which leg is raised.
   const unprompted = analyzePosture(landmarks, photo, { view }).landmarks;
-  const otherTest = !doubt && judgeTest(place, guessTrial(unprompted, photo, view));
+  const otherTest =
+    !doubt && judgeTest(place, guessTrial(unprompted, photo, view), guessPosture(unprompted, photo, view));
   const doubts = [
     doubt,
     otherTest,

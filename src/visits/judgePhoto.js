@@ -53,11 +53,13 @@ function rulesOut(guess, { test, testSide, position }) {
 }
 
 /**
- * A doubt about a photo whose pose gave this `guess` at its trial, or null. A test may be done in a position of its own,
- * so only what rules it out counts: the other limb, the other end of the range, or someone who has not begun.
+ * A doubt about a photo whose pose gave this `guess` at its trial and at its `posture`, or null. A test may be done in a
+ * position of its own, so only what rules it out counts: the other limb, the other end of the range, or someone who has
+ * not begun.
  */
-export function judgeTest(place, guess) {
+export function judgeTest(place, guess, posture) {
   const asked = PLACES[place];
-  const likeliest = guess.position ? guess : (guess.choices.find(({ test }) => test === asked.test) ?? guess);
+  const fallback = TESTS[asked.test]?.posture ? posture : guess.choices.find(({ test }) => test === asked.test);
+  const likeliest = guess.position ? guess : (fallback ?? guess);
   return rulesOut(likeliest, asked) ? { code: "otherTest", shows: placeOf({ ...likeliest, view: asked.view }) } : null;
 }

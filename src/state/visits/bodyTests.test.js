@@ -107,6 +107,25 @@ describe("a photo of something else counts for nothing until it is explained", (
     expect(new Set(values.map(({ value }) => value.test))).toEqual(new Set(["seated_desk"]));
     expect([named("hip_position"), named("elbow_angle")]).toEqual([undefined, expect.anything()]);
   });
+
+  test.each([
+    ["behind an armrest", { unsure: ["left_hip", "right_hip"] }, {}],
+    ["behind a desk", { unsure: ["left_knee", "right_knee", "left_ankle", "right_ankle"] }, {}],
+    ["and looking down", {}, { neckFlexion: 45 }],
+    ["with the feet drawn in", {}, { kneeFlexion: 120 }],
+  ])("someone seated %s", async (_, hidden, angles) => {
+    const seated = { ...trialScene(PLACES["seated_desk:right"], angles), ...hidden };
+    const camera = await visit(["right"], seated);
+    expect((await app.review(camera.id())).values).toEqual([]);
+    expect(answersAt(camera).map(({ label }) => label)).toContain("It is seated at a desk");
+    setDay(8);
+    expect((await visit(["seated_desk:right"], seated)).state().flawed).toEqual([]);
+  });
+
+  test("but not someone standing whose hips are hidden", async () => {
+    const camera = await visit(["right"], { view: "right", unsure: ["left_hip", "right_hip"] });
+    expect(camera.state().flawed).toEqual([]);
+  });
 });
 
 test("a test that either side shows is taken from the side that is shown, and so again next time", async () => {
