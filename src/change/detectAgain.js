@@ -42,7 +42,7 @@ function outdatedAmong(sources, pipeline) {
 export function outdatedPhotos(history, pipeline) {
   const outdated = history
     .flatMap((values) => outdatedAmong(values.flatMap(viewsBehind), pipeline))
-    .filter(({ photo }) => photo.uri && photo.retriedBy !== pipeline);
+    .filter(({ photo }) => photo.retriedBy !== pipeline);
   return groups(outdated, ({ photo }) => photo.id).map(([, own]) => ({
     photo: own[0].photo,
     measurements: [...new Set(own.map(({ measurement }) => measurement))],

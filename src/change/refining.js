@@ -15,8 +15,8 @@ const CLOSE_UP = 0.45;
 export const refinablePairs = ({ earlier, later }) =>
   photoPairs(earlier, later).filter(
     ([then, now]) =>
-      then.photo.uri &&
-      now.photo.uri &&
+      then.photo.uri !== null &&
+      now.photo.uri !== null &&
       ["corrected", "scale"].every((key) => then.reading.method[key] === now.reading.method[key]),
   );
 

@@ -39,17 +39,32 @@ export async function putMeasurements(sql, stamps, measurements) {
 
 const onPhoto = (sql, mediaId) => sql.select("measurements", [["mediaId = ?", mediaId]], "ORDER BY createdAt, id");
 
-const matching = ({ ids, personId, visitId, search, own }) => [
+const JOINED = "FROM media p JOIN measurements m ON m.mediaId = p.id";
+const NEWEST_FIRST = "ORDER BY p.capturedAt DESC, p.createdAt DESC, p.id DESC, m.createdAt, m.id";
+
+// All that decides whether, and in which place, `earlierViews` looks back to a measurement.
+const ALIKE = `p.view, p.position, p.test, p.testSide, p.analysis -> 'doubts', p.analysis -> 'outcome',
+  m.name, m.side, m.view, instr(m.points, '"manual"') > 0`;
+
+/** The photos on which a person's earlier visits last had each sort of measurement. */
+function lastOfEach(personId, { id = null, startedAt }) {
+  const { clause, params } = where([
+    ["p.personId = ? AND p.visitId IS NOT NULL AND p.visitId IS NOT ? AND NOT p.undated", personId, id],
+    startedAt && ["p.capturedAt < ?", startedAt],
+  ]);
+  const newest = `SELECT p.id, max(p.capturedAt || p.createdAt || p.id) ${JOINED} ${clause} GROUP BY ${ALIKE}`;
+  return [`p.id IN (SELECT id FROM (${newest}))`, ...params];
+}
+
+const matching = ({ ids, personId, visitId, search, own, lastBefore }) => [
   ...recordSearch(search),
   ids && among("m.id", ids),
   own && ["m.ownName IS NOT NULL AND p.personId IS ?", personId ?? null],
   personId && ["p.personId = ?", personId],
   visitId && ["p.visitId = ?", visitId],
+  lastBefore && lastOfEach(personId, lastBefore),
   !ids && !visitId && ["p.type = 'photo'"],
 ];
-
-const JOINED = "FROM media p JOIN measurements m ON m.mediaId = p.id";
-const NEWEST_FIRST = "ORDER BY p.capturedAt DESC, p.createdAt DESC, p.id DESC, m.createdAt, m.id";
 
 export default function createMeasurements({ database, vault, stamps }) {
   return {
@@ -86,7 +101,7 @@ export default function createMeasurements({ database, vault, stamps }) {
 
     /**
      * `[{ measurement, photo }]`, newest photo first. With `uris` false, no file is looked for. `own` gives those that
-     * the user named, of that person or of nobody.
+     * the user named, of that person or of nobody. `lastBefore` a visit keeps to the photos that it may look back to.
      */
     withPhotos: ({ uris = true, ...filter } = {}) =>
       database.read(async (sql) => {

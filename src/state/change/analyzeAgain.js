@@ -29,6 +29,16 @@ async function analyzeOne({ pose, storage }, { photo, measurements }, signal) {
   return NOT_FOUND;
 }
 
+/** Those of `outdatedPhotos` whose file is there, with its URI. */
+export async function withFiles(storage, outdated) {
+  if (outdated.length === 0) return [];
+  const ids = outdated.map(({ measurements }) => measurements[0].id);
+  const uris = new Map((await storage.measurements.withPhotos({ ids })).map(({ photo }) => [photo.id, photo.uri]));
+  return outdated
+    .map(({ photo, measurements }) => ({ photo: { ...photo, uri: uris.get(photo.id) }, measurements }))
+    .filter(({ photo }) => photo.uri);
+}
+
 /**
  * Analyzes `outdatedPhotos` again and saves each as it is done, so that a cancel keeps what was finished. Gives the
  * cause for each photo that was left behind.

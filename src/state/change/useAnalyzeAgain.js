@@ -5,14 +5,17 @@ import counted from "../../utils/counted";
 import { useApp } from "../AppContext";
 import useLongTask from "../backup/useLongTask";
 import useDialogs from "../useDialogs";
-import analyzeAgain from "./analyzeAgain";
+import useStored from "../useStored";
+import analyzeAgain, { withFiles } from "./analyzeAgain";
 
 /** The `count` of photos in a `historyOf` that an older method measured, and the way to `start` on them. */
 export default function useAnalyzeAgain(history) {
   const { device, storage } = useApp();
   const dialogs = useDialogs();
   const longTask = useLongTask();
-  const outdated = useMemo(() => outdatedPhotos(history, PIPELINE), [history]);
+  const older = useMemo(() => outdatedPhotos(history, PIPELINE), [history]);
+  const ids = older.flatMap(({ measurements }) => measurements.map(({ id }) => id));
+  const { data: outdated = [] } = useStored((stored) => withFiles(stored, older), ids, { keepPrevious: true });
 
   const start = longTask(async () => {
     const words = { busy: "Analyzing again", failure: "Could not analyze the photos again", cancellable: true };

@@ -31,7 +31,7 @@ async function measure({ storage, pose }, photoId, { place, detection }) {
   detection ??= await detectInFull(pose, stored);
   // The visit may have been deleted, assigned or dated meanwhile.
   const visit = await storage.visits.get(stored.visitId);
-  const { earlier } = await readEarlier(storage, visit ?? {});
+  const earlier = await readEarlier(storage, visit ?? {});
   const views = await storage.visits.saveAnalysis(photoId, (own, others) =>
     analyzeView(detection, own, { others, earlier, place }),
   );

@@ -3,20 +3,28 @@ import { earlierViews, stillToPlace } from "../../visits/followUp";
 import { placeOf } from "../../visits/places";
 import { placesOf, progressOf } from "../../visits/plan";
 
-/** All that a visit's person has `measured`, and what the visit looks back to: `earlier`, as `earlierViews` gives it. */
-export async function readEarlier(storage, visit, { uris = false } = {}) {
-  const { personId } = visit;
-  const measured = personId ? await storage.measurements.withPhotos({ personId, uris }) : [];
+async function earlierAmong(storage, measured, visit) {
   const earlier = earlierViews(measured, visit);
   for (const one of Object.values(earlier)) one.photo = (await storage.media.get(one.photo.id)) ?? one.photo;
-  return { measured, earlier };
+  return earlier;
 }
 
-/** A visit as its review shows it: its `person`, its `places`, and their `measured` and `typed` past. Null once deleted. */
+const readPast = (storage, { personId }, filter) =>
+  personId ? storage.measurements.withPhotos({ personId, uris: false, ...filter }) : [];
+
+/** What a visit looks back to, as `earlierViews` gives it. */
+export const readEarlier = async (storage, visit) =>
+  earlierAmong(storage, await readPast(storage, visit, { lastBefore: visit }), visit);
+
+/**
+ * A visit as its review shows it: its `person`, its `places`, and their `measured` and `typed` past. Null once deleted.
+ * Only the files of the places are looked for, so the `uri` of a photo of the past is undefined.
+ */
 export async function readReview(storage, visitId) {
   const visit = await storage.visits.get(visitId);
   if (!visit) return null;
-  const { measured, earlier } = await readEarlier(storage, visit, { uris: true });
+  const measured = await readPast(storage, visit);
+  const earlier = await earlierAmong(storage, measured, visit);
   const taken = await storage.visits.withMeasurements(visit.photos);
   const own = taken.flatMap(({ photo, measurements }) => measurements.map((measurement) => ({ measurement, photo })));
 

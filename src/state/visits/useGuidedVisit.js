@@ -9,14 +9,14 @@ import createVisitStore from "./createVisitStore";
 import { readEarlier } from "./readVisit";
 import runHandsFree from "./runHandsFree";
 
-/** What a visit looks back to. That takes all of a person's past, so it is not read again with each photo. */
+/** What a visit looks back to, which its own photos do not change. */
 function useEarlier({ id, personId, startedAt }) {
   const { storage } = useApp();
   const dialogs = useDialogs();
   const [earlier, setEarlier] = useState({});
   useEffect(() => {
     dialogs.run({ failure: "Could not read the last visit" }, async () =>
-      setEarlier((await readEarlier(storage, { id, personId, startedAt })).earlier),
+      setEarlier(await readEarlier(storage, { id, personId, startedAt })),
     );
   }, [dialogs, storage, id, personId, startedAt]);
   return earlier;
