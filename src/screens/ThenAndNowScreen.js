@@ -33,9 +33,10 @@ const NOTES = `${OUTLINE_NOTE} ${CHANGE_NOTE}`;
 function lineOf({ value, change }, decimals) {
   const { text, plusMinusText } = shownCounted(value, decimals);
   const shown = change && shownChange(change, decimals);
+  const move = shown?.moveText && `${shown.moveText} than before`;
   return {
     title: value.title,
-    finding: shown ? (shown.moveText ?? lowerFirst(shown.verdictText)) : `only on ${formatDate(value.at)}`,
+    finding: shown ? (move ?? lowerFirst(shown.verdictText)) : `only on ${formatDate(value.at)}`,
     figures: shown?.plusMinusText ? `${shown.fromTo} (${shown.plusMinusText})` : `${text} ${plusMinusText}`,
   };
 }
