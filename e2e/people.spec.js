@@ -141,6 +141,7 @@ test("a pinned knee with a goal leads the page, is copied as text, and outlives 
   for (const name of ["Head tilt", "Trunk side lean", "Shoulder level"]) await pin(name).click();
   await expect(app.dialog("Could not change the pins")).toContainText("At most 3");
   await app.tap("OK");
+  await expect(pin("Trunk side lean")).toBeChecked();
   await pin("Trunk side lean").click();
   await expect(pin("Trunk side lean")).not.toBeChecked();
 

@@ -135,7 +135,7 @@ function PinList({ person, history, onGoal }) {
       key={thing.key}
       thing={thing}
       pin={pinOf(person.pins, thing)}
-      onToggle={() => togglePin(person.id, thing)}
+      onToggle={() => togglePin(person, thing)}
       onGoal={() => onGoal(thing)}
     />
   ));

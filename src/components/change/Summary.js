@@ -115,7 +115,7 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
           ...{ icon: "locate", title: "Refine", subtitle: "Place its points by hand to narrow the ±" },
           value: () => links.refine(change),
         },
-      canPin && { icon: "bookmark", title: pin ? "Unpin" : "Pin", value: () => togglePin(person.id, value) },
+      canPin && { icon: "bookmark", title: pin ? "Unpin" : "Pin", value: () => togglePin(person, value) },
       canPin && { icon: "flag", title: hasGoal(pin) ? "Change goal" : "Set goal", value: () => setAimed(value) },
     ];
     const details = <Text variant="caption">{lineDetails(line)}</Text>;

@@ -48,13 +48,13 @@ export default function usePersonActions() {
       noteOption(dialogs, { value: person.note, save: (note) => people.update(person.id, { note }) }),
     ],
 
-    /** Pins a latest value, or unpins it. Asks before a goal is lost. */
-    togglePin: (personId, value) =>
+    /** Pins a latest value, or unpins it, going by the `person` as the user sees them. Asks before a goal is lost. */
+    togglePin: (person, value) =>
       dialogs.run({ failure: "Could not change the pins" }, async () => {
-        const pin = pinOf((await people.get(personId)).pins, value);
+        const pin = pinOf(person.pins, value);
         const question = { title: `Unpin ${value.title}?`, message: "Its goal goes too.", confirmLabel: "Unpin" };
         if (hasGoal(pin) && !(await dialogs.confirm(question))) return;
-        await people.update(personId, ({ pins }) => ({ pins: (pin ? withoutPin : withPin)(pins, value) }));
+        await people.update(person.id, ({ pins }) => ({ pins: (pin ? withoutPin : withPin)(pins, value) }));
       }),
 
     /** `aim` is `{ goal, rising }`. It rejects with the cause, for a form to show. */
