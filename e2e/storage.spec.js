@@ -22,3 +22,17 @@ test("the database is compacted after a deletion", async ({ app }) => {
   expect(filled - empty).toBeGreaterThan(50000);
   expect(emptied).toBeLessThanOrEqual(empty);
 });
+
+test("a reload in the middle of a statement opens the records again", async ({ app }) => {
+  await app.page.evaluate(async () => {
+    const { storage, device } = window.stanceline;
+    await storage.people.add({ name: "Ana" });
+    const connection = await device.database.named("busy.db").open();
+    connection.exec(
+      "WITH RECURSIVE endless AS (SELECT 1 UNION ALL SELECT 1 FROM endless) SELECT count(*) FROM endless",
+    );
+  });
+  await app.reload();
+  await app.tap("People");
+  await expect(app.button("Ana")).toBeVisible();
+});
