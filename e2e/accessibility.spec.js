@@ -3,7 +3,7 @@ import { addMeasuredPhoto, byHand, openCompare } from "./support/comparing";
 import { expect, test } from "./support/fixtures";
 import { measuring, RIGHT_ANGLE } from "./support/measuring";
 import { plainPhoto } from "./support/pictures";
-import tour, { settled } from "./support/tour";
+import tour, { LEGS, settled } from "./support/tour";
 import { LONG_LABEL, LONG_NAME, LONG_NOTE } from "./support/tour/seed";
 
 const AA = 4.5;
@@ -12,21 +12,24 @@ test.describe("on a small phone", () => {
   // Without fades, a stop is ready sooner.
   test.use({ viewport: { width: 360, height: 640 }, contextOptions: { reducedMotion: "reduce" } });
 
-  test("every screen and dialog passes axe, has 44-point targets and clips no word at 200%", async ({ app, page }) => {
-    test.slow();
-    await tour(app, async (name) => {
-      expect.soft(await seriousViolations(page), name).toEqual([]);
-      for (const textSize of ["200%", "100%"]) {
-        await app.simulate({ textSize });
-        await settled(page);
-        const faults = [
-          ...(await smallTargets(page)),
-          ...(await clippedWords(page, [LONG_NAME, LONG_LABEL, LONG_NOTE])),
-        ];
-        expect.soft(faults, `${name} at ${textSize}`).toEqual([]);
+  for (const [leg, chapters] of Object.entries(LEGS)) {
+    test(`${leg}: every stop passes axe, has 44-point targets and clips no word at 200%`, async ({ app, page }) => {
+      test.slow();
+      async function look(name) {
+        expect.soft(await seriousViolations(page), name).toEqual([]);
+        for (const textSize of ["200%", "100%"]) {
+          await app.simulate({ textSize });
+          await settled(page);
+          const faults = [
+            ...(await smallTargets(page)),
+            ...(await clippedWords(page, [LONG_NAME, LONG_LABEL, LONG_NOTE])),
+          ];
+          expect.soft(faults, `${name} at ${textSize}`).toEqual([]);
+        }
       }
+      await tour(app, look, chapters);
     });
-  });
+  }
 
   test("with 200% text and a keyboard, a first angle is saved and named", async ({ app, page }) => {
     const { openFigure, box, tapAt, save, stored, readings } = measuring(app);

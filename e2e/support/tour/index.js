@@ -6,26 +6,18 @@ import seed from "./seed";
 import { capture, compare, measure, savedImage, video } from "./stages";
 import visits from "./visits";
 
-/** Each starts and ends at the Library, and may need what an earlier one stored. */
-const CHAPTERS = {
-  firstRun,
-  settings,
-  capture,
-  seed,
-  measure,
-  savedImage,
-  compare,
-  video,
-  library,
-  people,
-  change,
-  lengths,
-  visits,
-  exporting,
-  backup,
-  lockAndClient,
-  importSeveral,
-  recovery,
+/**
+ * Every screen, dialog and main state, in legs that each begin on a fresh install. A chapter starts and ends at the
+ * Library, and may need what an earlier one of its leg stored.
+ */
+export const LEGS = {
+  "first launch, Settings and Capture": [firstRun, settings, capture],
+  "Measure and its images": [seed, measure, savedImage],
+  "Compare and videos": [seed, compare, video],
+  "the Library, People and Export": [seed, library, people, exporting],
+  "changes and lengths": [seed, change, lengths],
+  visits: [seed, visits],
+  "backups, the lock, importing and recovery": [seed, backup, lockAndClient, importSeveral, recovery],
 };
 
 /** Resolves when nothing in the app has changed for a few frames and no spinner is left. */
@@ -41,8 +33,8 @@ export const settled = (page) =>
     observer.disconnect();
   });
 
-/** Walks through every screen, dialog and main state of a fresh install, and awaits `look(name)` at each. */
-export default async function tour(app, look, chapters = Object.values(CHAPTERS)) {
+/** Walks through the chapters, and awaits `look(name)` at each stop. */
+export default async function tour(app, look, chapters) {
   async function taps(...names) {
     for (const name of names) await app.button(name).first().click();
   }

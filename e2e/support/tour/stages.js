@@ -44,6 +44,7 @@ export async function measure(app) {
   await tapAt({ x: 0.2, y: 0.3 }, { x: 0.21, y: 0.85 });
   await stop("Measure, levelling", /^Level /);
   await taps("Done");
+  await button("Analyze posture").waitFor();
   await dialog("Level chooser", /^Level /);
   await taps("Analyze posture");
   await stop("Measure, analyzed", /^Save all/);
