@@ -16,7 +16,7 @@ async function shoot(app) {
 async function startRecording(app) {
   await app.tap("Capture");
   await app.tap("Video");
-  await app.button("Record video").dblclick();
+  await app.tapTwice("Record video");
   await expect(app.page.getByRole("timer")).toHaveText(/0:(?!00)\d\d/);
 }
 
@@ -107,7 +107,7 @@ test("the timer shows digits and beeps, and a double tap makes one record", asyn
   const { stored, simulated } = capturing(app);
   await app.tap("Capture");
   await app.tap("Timer: off");
-  await app.button("Take photo").dblclick();
+  await app.tapTwice("Take photo");
   await expect(page.getByRole("timer")).toHaveText(/^[123]$/);
   await measuring(app).photo.waitFor();
   expect(await simulated("played")).toEqual(["tick", "tick", "tick", "go"]);

@@ -10,11 +10,11 @@ test("Analyze posture proposes a view's measurements, takes a correction, and sa
   await measure.openFigure();
   await app.simulate({ detector: "fixed" });
   await app.tap("Analyze posture");
-  await app.button("Cancel").dblclick();
+  await app.tapTwice("Cancel");
   await expect(app.text("No points yet")).toBeVisible();
   await expect(page.getByTestId("landmarks")).toBeHidden();
 
-  await app.button("Analyze posture").dblclick();
+  await app.tapTwice("Analyze posture");
   await expect(app.button("Front view")).toHaveAttribute("aria-pressed", "true");
   await expect(page.getByTestId("label-badge")).toHaveCount(1);
   await expect(page.getByTestId("label-number")).toHaveCount(4);

@@ -1,3 +1,10 @@
+function stopClock() {
+  const { now } = Date;
+  const stoppedAt = now();
+  Date.now = () => stoppedAt;
+  return () => void (Date.now = now);
+}
+
 /** What tests and benchmarks do on any screen. */
 export default function driveApp(page) {
   const button = (name) => page.getByRole("button", { name, exact: true });
@@ -7,6 +14,13 @@ export default function driveApp(page) {
     page,
     button,
     tap: (name) => button(name).click(),
+    /** The page's clock stands still meanwhile, so that a busy machine cannot stretch the pause between the taps. */
+    async tapTwice(name) {
+      await button(name).click({ trial: true });
+      const startClock = await page.evaluateHandle(stopClock);
+      await button(name).dblclick();
+      await startClock.evaluate((start) => start());
+    },
     /** Text on the screen in front; the screens under it stay in the page, hidden. */
     text: (words) => page.getByText(words, { exact: true }).filter({ visible: true }),
     dialog: (name) => page.getByRole("dialog", { name }),
