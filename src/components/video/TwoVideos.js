@@ -7,6 +7,7 @@ import { cautionFor, momentsOf } from "../../movement/summary";
 import { COLUMNS, overlayOf, sharedNamings, tableOf } from "../../movement/twoClips";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
+import useTextScale from "../../state/useTextScale";
 import useTwoVideos from "../../state/video/useTwoVideos";
 import { TARGET } from "../../theme";
 import { clamp } from "../../utils/clamp";
@@ -28,9 +29,11 @@ const FADE_STEP = 0.1;
 
 function Differences({ pair: { clips, curves, moments, chooseAngle } }) {
   const decimals = useSettings((settings) => settings.decimals);
+  const enlarged = useTextScale() > 1;
   const [{ naming }] = curves;
   const rows = tableOf(curves, moments, decimals).map((row, index) => ({
     ...row,
+    title: enlarged && !SLOTS[index] ? "Diff." : row.title,
     curve: curves[index],
     name: SLOTS[index] ? [SLOTS[index].video, row.title].filter(Boolean).join(", ") : row.title,
   }));
