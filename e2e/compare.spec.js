@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import addPerson from "./support/addPerson";
 import { addMeasuredPhoto, byHand, matchColumn, openCompare } from "./support/comparing";
 import { expect, needsSharedData, sharedData, test } from "./support/fixtures";
-import { figurePhoto, measuring, RIGHT_ANGLE } from "./support/measuring";
+import { DETECTING, figurePhoto, measuring, RIGHT_ANGLE } from "./support/measuring";
 import { bytesAt, near, pixelsOf, plainPhoto, saveImage, sharedFile } from "./support/pictures";
 
 const RED = [200, 60, 60];
@@ -166,7 +166,7 @@ test("the overlay puts one body on the other, and can be resized by keys", async
   }, poses);
   await openCompare(app, SLOTS);
   await app.tap("Overlay");
-  await expect(app.text("Moved and sized to fit, never rotated.")).toBeVisible();
+  await expect(app.text("Moved and sized to fit, never rotated.")).toBeVisible(DETECTING);
 
   const leftNose = await measuring(app).onPage(figures[0].points.nose);
   const right = await page.getByTestId("aligned-photo").boundingBox();
@@ -192,7 +192,7 @@ test("a real squat keeps its size over a standing photo from the same camera", a
   await app.simulate({ detector: "real" });
   await openCompare(app, SLOTS);
   await app.tap("Overlay");
-  await expect(app.text("Moved and sized to fit, never rotated.")).toBeVisible();
+  await expect(app.text("Moved and sized to fit, never rotated.")).toBeVisible(DETECTING);
   const scale = async () =>
     (await page.getByTestId("aligned-photo").boundingBox()).height / (await measuring(app).box()).height;
   await expect.poll(async () => Math.abs((await scale()) - 1)).toBeLessThan(0.03);
@@ -225,7 +225,7 @@ test("a change opens Compare on its measurement alone, with its verdict and its 
   const visit = (date, shoulderLevel) => ({ date, views: ["front", "back"], pose: { shoulderLevel } });
   await addPerson(page, { name: "Ada", visits: [visit("2026-10-01", 12), visit("2026-11-05", 0)] });
   for (const button of ["People", /^Ada/]) await app.tap(button);
-  const row = page.getByTestId("change-row").filter({ hasText: "Shoulder level" }).first();
+  const row = app.button(/^Shoulder level, since/);
   const said = await row.getByTestId("change").textContent();
   await row.getByTestId("values").click();
 

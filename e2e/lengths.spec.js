@@ -2,7 +2,7 @@ import { readFile } from "node:fs/promises";
 import sharp from "sharp";
 import addPerson from "./support/addPerson";
 import { expect, test } from "./support/fixtures";
-import { measuring } from "./support/measuring";
+import { DETECTING, measuring } from "./support/measuring";
 import { printed } from "./support/reports";
 
 const VISITS = [
@@ -93,11 +93,8 @@ test("Then and now traces stored photos, says why it cannot, and shares an image
 
   await app.simulate({ detector: "real" });
   const outlines = page.getByRole("img", { name: /^The two outlines/ });
-  // On a busy machine, loading the models can use up a first try's 10 seconds.
-  await expect(async () => {
-    if (await app.button("Try again").isVisible()) await app.tap("Try again");
-    await expect(outlines).toBeVisible({ timeout: 2000 });
-  }).toPass({ timeout: 120000 });
+  await app.tap("Try again");
+  await expect(outlines).toBeVisible(DETECTING);
   const [then, now] = await Promise.all(
     ["then", "now"].map((time) => outlines.getByTestId(`outline-${time}`).boundingBox()),
   );

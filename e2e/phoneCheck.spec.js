@@ -41,6 +41,7 @@ async function runChecks(app) {
 }
 
 test("the phone check passes, guides the checks by hand, and leaves the records alone", async ({ app, page }) => {
+  test.slow();
   const { guide, stored, sendApp } = capturing(app);
   await app.tap("Capture");
   await app.tap("Take photo");

@@ -1,5 +1,5 @@
 import { expect, test } from "./support/fixtures";
-import { figurePhoto, measuring } from "./support/measuring";
+import { DETECTING, figurePhoto, measuring } from "./support/measuring";
 
 test("the models and Skia load at the first detection, and not before", async ({ app, context }) => {
   const loaded = new Set();
@@ -12,5 +12,7 @@ test("the models and Skia load at the first detection, and not before", async ({
   expect([...loaded]).toEqual([]);
 
   await app.tap("Detect pose");
-  await expect.poll(() => [...loaded].sort()).toEqual(["canvaskit", "pose_detector", "pose_full", "pose_heavy"]);
+  await expect
+    .poll(() => [...loaded].sort(), DETECTING)
+    .toEqual(["canvaskit", "pose_detector", "pose_full", "pose_heavy"]);
 });

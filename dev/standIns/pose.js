@@ -36,10 +36,11 @@ const unlessFailing = (call) => (source, options) =>
   chosenFake() === FAKES.failing ? failToLoad() : call(source, options);
 const real = createPose({ pixels, loadModel });
 
-/** The real pose service, unless the dev drawer has chosen a fake detector. */
+/** The real pose service, unless the dev drawer has chosen a fake detector. Browser tests give it more time. */
 export const pose = {
   ...real,
-  detectPose: (uri, options) => (chosenFake() ?? real.detectPose)(uri, options),
+  detectPose: (uri, options) =>
+    chosenFake()?.(uri, options) ?? real.detectPose(uri, { limitMs: window.detectionLimitMs, ...options }),
   trackPose: unlessFailing(real.trackPose),
   detectFaces: unlessFailing(async (uri, options) => (chosenFake() ? [] : real.detectFaces(uri, options))),
 };

@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 import { hasSharedData, NEEDS_SHARED_DATA } from "../../test/sharedData";
 import driveApp from "./driveApp";
+import { DETECTING } from "./measuring";
 
 export { sharedData } from "../../test/sharedData";
 export { expect };
@@ -23,6 +24,8 @@ export const test = base.extend({
 
   /** The app, freshly installed and open at the Library. */
   app: async ({ page }, provide) => {
+    // What the real models find must not hang on the machine's speed. The slow fake detector keeps the app's own limit.
+    await page.addInitScript((ms) => (window.detectionLimitMs = ms), DETECTING.timeout);
     const app = driveApp(page);
     await app.open();
     await provide(app);

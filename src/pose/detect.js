@@ -11,11 +11,12 @@ export const TIME_LIMIT_MS = 9700;
 class TimedOutError extends Error {}
 
 /**
- * Makes `detectPose(uri, { onFirst, onOutline, near, signal })` from a search, which reports `onFirst(landmarks)` and then
- * `onBetter(() => landmarks)`. At the limit it gives the best of those, marked `rough`, or fails if there are none.
+ * Makes `detectPose(uri, { onFirst, onOutline, near, limitMs, signal })` from a search, which reports
+ * `onFirst(landmarks)` and then `onBetter(() => landmarks)`. At the limit it gives the best of those, marked `rough`, or
+ * fails if there are none.
  */
 export function withTimeLimit(search) {
-  return async (uri, { onFirst, signal, ...options } = {}) => {
+  return async (uri, { onFirst, signal, limitMs = TIME_LIMIT_MS, ...options } = {}) => {
     throwIfCancelled(signal);
     const work = new AbortController();
     let first = [];
@@ -36,7 +37,7 @@ export function withTimeLimit(search) {
     }
 
     const searching = search(uri, { ...options, ...progress, signal: work.signal });
-    return withDeadline(searching, { ms: TIME_LIMIT_MS, onLate, signal }).finally(() => work.abort());
+    return withDeadline(searching, { ms: limitMs, onLate, signal }).finally(() => work.abort());
   };
 }
 
