@@ -1,4 +1,4 @@
-import { HAND, placedBy } from "../measure/method";
+import { HAND, isEstimated, placedBy } from "../measure/method";
 import { torsoPxOf } from "../measure/precision";
 import { readingsOf } from "../measure/readings";
 import { regionAround } from "../overlay/framing";
@@ -11,12 +11,13 @@ import { countedValues, photoPairs, viewsBehind } from "./values";
 // In torsos: enough of the body around a point to tell where it belongs.
 const CLOSE_UP = 0.45;
 
-/** The pairs of a change that would be measured alike once a hand has placed their points. */
+/** The pairs of a change that would be measured alike once a hand has placed their points. No point moves an estimate. */
 export const refinablePairs = ({ earlier, later }) =>
   photoPairs(earlier, later).filter(
     ([then, now]) =>
       then.photo.uri !== null &&
       now.photo.uri !== null &&
+      ![then.reading, now.reading].some(isEstimated) &&
       ["corrected", "scale"].every((key) => then.reading.method[key] === now.reading.method[key]),
   );
 

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { head } from "../../../test/measuredFigure";
+import { head, knee } from "../../../test/measuredFigure";
 import { changeBetween } from "../../change/changeBetween";
 import { plusMinusOn, refinablePairs, refinedChange } from "../../change/refining";
 import { countedValues } from "../../change/values";
@@ -104,4 +104,14 @@ test("wherever it is left, what is saved is one method, and the change that it s
     }),
     { numRuns: 80 },
   );
+});
+
+test("estimates from videos cannot be refined, since their points do not make their values", () => {
+  const knees = [60, 100].map((degrees, day) => knee(day + 1, "right", degrees, { by: "tracked" }));
+  const estimates = knees.map(({ measurement, photo }) => ({
+    photo,
+    measurement: { ...measurement, estimate: { value: 80, plusMinus: 15 } },
+  }));
+  expect(refinablePairs(changeAmong(knees))).toHaveLength(1);
+  expect(refinablePairs(changeAmong(estimates))).toEqual([]);
 });
