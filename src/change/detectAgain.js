@@ -1,5 +1,6 @@
 import { groups } from "d3-array";
 import { bodyOf, detectedPoint, isSure, torsoLength } from "../body/landmarks";
+import { STANDING_POSTURE } from "../bodyTests/table";
 import { saveProblem } from "../measure/angles";
 import { distance, toPixels } from "../measure/geometry";
 import { HAND, placedBy } from "../measure/method";
@@ -23,7 +24,11 @@ export function detectAgain(measurement, { landmarks, viewpoint }, photo) {
   return points.every(Boolean) && !saveProblem(again, photo) ? again : null;
 }
 
-/** Of one thing's sources, those that an analysis by `pipeline` would make more like the others. */
+// A height scales a photo through its viewpoint, which the first release did not store.
+const lacksScale = ({ measurement, photo }) =>
+  measurement.name && !measurement.viewpoint && photo.heightCm && photo.test === STANDING_POSTURE;
+
+/** Of one thing's sources, those that an analysis by `pipeline` would make more like the others, or give lengths. */
 function outdatedAmong(sources, pipeline) {
   const pipelinesOf = ({ reading }) => reading.method.placedBy.filter((way) => way !== HAND);
   const pipelinesDiffer = new Set(sources.flatMap(pipelinesOf)).size > 1;
@@ -34,7 +39,7 @@ function outdatedAmong(sources, pipeline) {
     const lacksViewpoint = corrected.length > 0 && !source.reading.method.corrected;
     // Outside visits, hand work is often on a close-up or on someone lying down, which give no viewpoint.
     if (own.length === 0) return lacksViewpoint && (correctedByHand || source.photo.visitId);
-    return own.some((way) => way !== pipeline) && (pipelinesDiffer || lacksViewpoint);
+    return own.some((way) => way !== pipeline) && (pipelinesDiffer || lacksViewpoint || lacksScale(source));
   });
 }
 

@@ -16,8 +16,8 @@ export default function AnalyzeAgainCard({ history }) {
         {`${counted(count, "photo")} measured by an older method`}
       </Text>
       <Text variant="caption">
-        Only values that were measured alike can be compared. A new analysis moves the older ones a little, and keeps
-        every point that you placed by hand.
+        Their values cannot be compared with newer ones, or scaled by a height. A new analysis moves them a little, and
+        keeps every point that you placed by hand.
       </Text>
       <Button size="compact" tone="neutral" icon="refresh" label="Analyze again" onPress={start} />
     </Card>

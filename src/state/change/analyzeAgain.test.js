@@ -3,6 +3,7 @@ import createTestStorage from "../../../test/createTestStorage";
 import { head } from "../../../test/measuredFigure";
 import { outdatedPhotos } from "../../change/detectAgain";
 import { historyOf, latestChanges } from "../../change/history";
+import { shiftOf } from "../../measure/shifts";
 import { PIPELINE } from "../../pose/detect";
 import { CancelledError, throwIfCancelled } from "../../utils/errors";
 import { viewpointOf } from "../../viewpoint/viewpointOf";
@@ -25,6 +26,8 @@ async function personWith(...older) {
   const measured = () => storage.measurements.withPhotos({ personId });
   const outdated = async () => outdatedPhotos(historyOf(await measured()), PIPELINE);
   return {
+    storage,
+    personId,
     measured,
     outdated,
     change: async () => latestChanges(historyOf(await measured())[0], 1).sinceFirst,
@@ -38,6 +41,19 @@ test("older photos become comparable, and are then offered no more", async () =>
   expect(await ada.outdated()).toHaveLength(2);
   expect(await ada.analyze(async () => LANDMARKS)).toEqual([]);
   expect(await ada.change()).toMatchObject({ verdict: "tooSmall", difference: 0 });
+  expect(await ada.outdated()).toEqual([]);
+});
+
+test("a height brings older photos on offer even with no newer one, and they then have lengths", async () => {
+  const { storage, personId, ...ada } = await personWith("old", "old");
+  await storage.media.remove((await ada.measured())[0].photo.id);
+  expect(await ada.outdated()).toEqual([]);
+
+  await storage.people.update(personId, { heightCm: 170 });
+  const shifts = async () => historyOf(await ada.measured())[0].map((value) => shiftOf(value)?.unit.id);
+  expect(await shifts()).toEqual([undefined, undefined]);
+  expect(await ada.analyze(async () => [...LANDMARKS, ...FIGURE.ends])).toEqual([]);
+  expect(await shifts()).toEqual(["cm", "cm"]);
   expect(await ada.outdated()).toEqual([]);
 });
 
