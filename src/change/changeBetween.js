@@ -1,4 +1,4 @@
-import { shownDifference, shownPlusMinus } from "../measure/format";
+import { decimalsOf, shownDifference, shownPlusMinus } from "../measure/format";
 import { wrapTilt } from "../measure/geometry";
 import { isSameMethod } from "../measure/method";
 
@@ -7,7 +7,8 @@ import { isSameMethod } from "../measure/method";
  * and its `verdict` is "changed" if that exceeds its `plusMinus`, and otherwise "tooSmall". Where the two were made
  * differently it is "otherMethod", and the difference says nothing about the person.
  */
-export function changeBetween(earlier, later, decimals) {
+export function changeBetween(earlier, later, angleDecimals) {
+  const decimals = decimalsOf(later, angleDecimals);
   const difference = shownDifference(earlier.value, later.value, decimals, later.wraps);
   const plusMinus = Math.hypot(earlier.noise, later.noise);
   const change = { earlier, later, difference, plusMinus };

@@ -1,5 +1,5 @@
 import { resultText, straightens } from "../bodyTests/ranges";
-import { COUNT, formatPlusMinus, formatSigned, formatValue, isLength } from "../measure/format";
+import { COUNT, decimalsOf, formatPlusMinus, formatSigned, formatValue, isLength } from "../measure/format";
 import { isTyped, methodGapOf, shareByHand } from "../measure/method";
 import { signWordsOf } from "../measure/named/signed";
 import { shownReading } from "../measure/readings";
@@ -64,7 +64,10 @@ export function signWordsFor(value) {
 }
 
 const sizeOf = (change, decimals) =>
-  withShift(formatValue(Math.abs(change.difference), decimals, change.later.unit), shiftChangeOf(change));
+  withShift(
+    formatValue(Math.abs(change.difference), decimalsOf(change.later, decimals), change.later.unit),
+    shiftChangeOf(change),
+  );
 
 /** "14.0° (3.5 cm) further back", "up 40°" */
 export function moveText(change, decimals) {
@@ -108,7 +111,8 @@ function endsOf(earlier, later, changed) {
  * - `differenceText` ("-14.0°") and `plusMinusText`; both are null between two methods
  * - `moveText`: "14.0° further back", or null unless the person has changed
  */
-export function shownChange(change, decimals) {
+export function shownChange(change, angleDecimals) {
+  const decimals = decimalsOf(change.later, angleDecimals);
   const { verdict, difference } = change;
   const [earlier, later] = [change.earlier, change.later].map((value) => shownCounted(value, decimals));
   const alike = verdict !== "otherMethod";

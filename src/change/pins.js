@@ -1,5 +1,5 @@
 import lowerFirst from "lodash/lowerFirst";
-import { formatValue, isLength, roundAngle, shownDifference } from "../measure/format";
+import { decimalsOf, formatValue, isLength, roundAngle, shownDifference } from "../measure/format";
 import { PERSON } from "../model/records";
 import { UserError } from "../utils/errors";
 import { signWordsFor } from "./phrases";
@@ -63,7 +63,8 @@ export function goalText(pin, value) {
 }
 
 /** "8° to goal", "at goal", "3° past goal" */
-export function goalGapText({ goal, rising }, value, decimals) {
+export function goalGapText({ goal, rising }, value, angleDecimals) {
+  const decimals = decimalsOf(value, angleDecimals);
   const ahead = (rising ? 1 : -1) * shownDifference(value.value, goal, decimals);
   if (ahead === 0) return "at goal";
   return `${formatValue(Math.abs(ahead), decimals, value.unit)} ${ahead > 0 ? "to" : "past"} goal`;

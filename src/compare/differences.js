@@ -1,6 +1,6 @@
 import { changeBetween } from "../change/changeBetween";
 import { shownChange } from "../change/phrases";
-import { formatSigned } from "../measure/format";
+import { decimalsOf, formatSigned } from "../measure/format";
 import { readingsOf, shownReading } from "../measure/readings";
 
 const levelledOf = (reading) =>
@@ -58,7 +58,8 @@ export function differencesOf(pair, items, decimals) {
       const [left, right] = row.readings.map((reading) => reading && shownReading(reading, decimals));
       const hasOneScale = left && right && left.method.scale === right.method.scale;
       const difference =
-        hasOneScale && formatSigned(changeBetween(left, right, decimals).difference, decimals, left.unit);
+        hasOneScale &&
+        formatSigned(changeBetween(left, right, decimals).difference, decimalsOf(left, decimals), left.unit);
       const verdict = row === truest ? verdictOf(row.readings) : null;
       return { label: row.label, left, right, difference, verdict, hasTruer: Boolean(truest) && row !== truest };
     });

@@ -12,6 +12,11 @@ export const LENGTH_UNITS = {
 
 export const isLength = ({ unit }) => unit.id in LENGTH_UNITS;
 
+// Whole inches would hide most lengths, so these do not follow the setting for angles.
+export const LENGTH_DECIMALS = 1;
+
+export const decimalsOf = (value, angleDecimals) => (value.unit && isLength(value) ? LENGTH_DECIMALS : angleDecimals);
+
 /** Rounds halves away from zero, so that mirrored values stay mirrored. Never −0. */
 export function roundAngle(value, decimals) {
   const scale = 10 ** decimals;

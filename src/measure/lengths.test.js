@@ -5,7 +5,10 @@ import stickBody, { handHeld } from "../../test/stickBody";
 import { landmarksByName } from "../body/landmarks";
 import { changeBetween } from "../change/changeBetween";
 import { shownChange } from "../change/phrases";
+import { goalGapText } from "../change/pins";
+import { differencesOf } from "../compare/differences";
 import { plumbLineOf, plumbStrokes } from "../overlay/plumbLine";
+import { CSV_LAYOUTS } from "../reports/csvLayouts";
 import { viewpointOf } from "../viewpoint/viewpointOf";
 import { distanceToSegment, toPixels } from "./geometry";
 import { namedMeasurement } from "./named/catalog";
@@ -114,6 +117,21 @@ describe("a distance", () => {
       expect(median(cases, ({ share }) => share)).toBeLessThan(0.15);
     },
   );
+
+  test("keeps its tenths where angles are shown in whole degrees", () => {
+    const at = (y) => ({ x: 0.5, y, source: "manual", sticker: true });
+    const knownLength = { from: at(0.25), to: at(0.75), cm: 25.4 };
+    const photo = { width: 1000, height: 1000, undated: true, lengthUnit: "in", knownLength };
+    const [left, right] = [0.57, 0.52].map((y) => ({ kind: "distance", points: [at(0.5), at(y)] }));
+    const [row] = differencesOf({ left, right }, { left: { photo }, right: { photo } }, 0);
+    const texts = [row.left.text, row.right.text, row.difference, row.verdict.moveText];
+    expect(texts.map(plain)).toEqual(["1.4 in", "0.4 in", "-1.0 in", "1.0 in shorter"]);
+    expect(plain(row.verdict.plusMinusText)).toMatch(/^±0\.\d in$/);
+    expect(plain(goalGapText({ goal: 0, rising: false }, row.right, 0))).toBe("0.4 in to goal");
+
+    const csvWith = (decimals) => CSV_LAYOUTS.angles.rowsOf({ measurement: right, photo }, decimals);
+    expect(csvWith(0)).toEqual(csvWith(1));
+  });
 });
 
 describe("the plumb line", () => {

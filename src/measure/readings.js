@@ -1,6 +1,6 @@
 import { noiseOf } from "../change/noise";
 import { computeAngles } from "./angles";
-import { formatPlusMinus, formatSigned, formatValue, shownValue } from "./format";
+import { decimalsOf, formatPlusMinus, formatSigned, formatValue, shownValue } from "./format";
 import { toPixels } from "./geometry";
 import { bySpan, contextOf, formOf, KINDS, needsScale, spansOf } from "./kinds";
 import { isLevelled, levelledTilt } from "./level";
@@ -126,7 +126,8 @@ function namedTexts(reading, decimals, shift) {
  * the `sense` that picked those words from the table; `valueText` ("-8.0°"), `levelledText`, `plusMinusText`, and the
  * `label` that tells it from its measurement's others. All but `valueText` also give its `shift`, if it has one.
  */
-export function shownReading(reading, decimals) {
+export function shownReading(reading, angleDecimals) {
+  const decimals = decimalsOf(reading, angleDecimals);
   const shift = shiftOf(reading);
   return {
     ...reading,

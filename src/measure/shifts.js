@@ -1,6 +1,6 @@
 import { mean } from "d3-array";
 import { planePointsOf } from "../viewpoint/planePoints";
-import { formatPlusMinus, formatSigned, formatValue, shownDifference, shownPlusMinus } from "./format";
+import { formatPlusMinus, formatSigned, formatValue, LENGTH_DECIMALS, shownDifference, shownPlusMinus } from "./format";
 import { distance, toRadians } from "./geometry";
 import { lengthUnitOf, scaleOf } from "./scale";
 
@@ -17,9 +17,6 @@ export const SHIFTS = {
   trunk_side_lean: "shoulder_side_shift",
   trunk_shift: "c7_side_shift",
 };
-
-// Whole inches would hide most shifts, so these do not follow the setting for angles.
-export const SHIFT_DECIMALS = 1;
 
 /** A finished tilt's line in the body's own plane, as `{ size, unit, scale }`. Null without a shift or a scale. */
 export function armOf(measurement, photo) {
@@ -60,24 +57,24 @@ export function shiftChangeOf({ earlier, later, difference: degrees, verdict }) 
   const [then, now] = [earlier, later].map(shiftOf);
   if (!then || !now || verdict === "otherMethod") return null;
   if (earlier.arm.scale.key !== later.arm.scale.key || then.unit.id !== now.unit.id) return null;
-  const difference = shownDifference(then.value, now.value, SHIFT_DECIMALS);
+  const difference = shownDifference(then.value, now.value, LENGTH_DECIMALS);
   const change = { difference, plusMinus: Math.hypot(then.noise, now.noise), unit: now.unit };
   if (verdict === "tooSmall") return { ...change, plusMinus: Math.max(change.plusMinus, Math.abs(difference)) };
-  return difference * Math.sign(degrees) > shownPlusMinus(change.plusMinus, SHIFT_DECIMALS) ? change : null;
+  return difference * Math.sign(degrees) > shownPlusMinus(change.plusMinus, LENGTH_DECIMALS) ? change : null;
 }
 
 /** "3.2 cm", or with its sign, for a shift or its change. */
 export function shiftText({ value, difference = value, unit }, signed) {
   return signed
-    ? formatSigned(difference, SHIFT_DECIMALS, unit)
-    : formatValue(Math.abs(difference), SHIFT_DECIMALS, unit);
+    ? formatSigned(difference, LENGTH_DECIMALS, unit)
+    : formatValue(Math.abs(difference), LENGTH_DECIMALS, unit);
 }
 
 /** "3.2 cm ±1.3 cm", for a reading that has a shift. Like its angle, it keeps its sign inside its own ±. */
 export function shiftFigures(reading) {
   const shift = shiftOf(reading);
   const signed = Math.abs(reading.value) <= reading.plusMinus;
-  return shift && `${shiftText(shift, signed)} ${formatPlusMinus(shift.plusMinus, SHIFT_DECIMALS, shift.unit)}`;
+  return shift && `${shiftText(shift, signed)} ${formatPlusMinus(shift.plusMinus, LENGTH_DECIMALS, shift.unit)}`;
 }
 
 /** "12.0° (3.2 cm)" */
@@ -85,4 +82,4 @@ export const withShift = (text, shift, signed) => (shift ? `${text} (${shiftText
 
 /** "±5.0°, ±1.3 cm" */
 export const withShiftPlusMinus = (text, shift) =>
-  shift ? `${text},\u00A0${formatPlusMinus(shift.plusMinus, SHIFT_DECIMALS, shift.unit)}` : text;
+  shift ? `${text},\u00A0${formatPlusMinus(shift.plusMinus, LENGTH_DECIMALS, shift.unit)}` : text;

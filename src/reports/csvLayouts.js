@@ -1,11 +1,11 @@
 import zipObject from "lodash/zipObject";
 import { trialKey } from "../bodyTests/catalog";
 import { verdictTextOf } from "../change/phrases";
-import { isLength, shownPlusMinus, shownValue } from "../measure/format";
+import { isLength, LENGTH_DECIMALS, shownPlusMinus, shownValue } from "../measure/format";
 import { needsReference } from "../measure/kinds";
 import { HAND, isTyped } from "../measure/method";
 import { readingsOf, shownReading, shownReadings, titleOf } from "../measure/readings";
-import { SHIFT_DECIMALS, shiftChangeOf, shiftOf, SHIFTS } from "../measure/shifts";
+import { shiftChangeOf, shiftOf, SHIFTS } from "../measure/shifts";
 import { doubtsOf } from "../visits/doubts";
 import { degreesCell, takenCell } from "./csv";
 
@@ -60,13 +60,15 @@ const LENGTH_COLUMNS = [
 ];
 
 /** Those cells for a distance, or for an angle's shift. */
-function lengthCells(reading, { value, sincePrevious } = {}, angleDecimals) {
+function lengthCells(reading, { value, sincePrevious } = {}) {
   const compared = sincePrevious?.verdict !== "otherMethod" && sincePrevious;
-  const [own, visits, change, decimals] = isLength(reading)
-    ? [reading, value, compared, angleDecimals]
-    : [reading.shift, value && shiftOf(value), compared && shiftChangeOf(compared), SHIFT_DECIMALS];
+  const [own, visits, change] = isLength(reading)
+    ? [reading, value, compared]
+    : [reading.shift, value && shiftOf(value), compared && shiftChangeOf(compared)];
   const pair = (one) =>
-    one ? [degreesCell(one.difference ?? one.value, decimals), plusMinusCell(one.plusMinus, decimals)] : [null, null];
+    one
+      ? [degreesCell(one.difference ?? one.value, LENGTH_DECIMALS), plusMinusCell(one.plusMinus, LENGTH_DECIMALS)]
+      : [null, null];
   if (!own && !visits) return LENGTH_COLUMNS.map(() => null);
   const scale = reading.arm?.scale.key ?? reading.method.scale;
   return [
@@ -105,7 +107,7 @@ function angleRows({ measurement, photo, personName, counted }, decimals) {
     photo.visitId,
     ...cellsOf(VISIT_COLUMNS, counted?.[index].value, decimals),
     ...cellsOf(CHANGE_COLUMNS, counted?.[index].sincePrevious, decimals),
-    ...lengthCells(reading, counted?.[index], decimals),
+    ...lengthCells(reading, counted?.[index]),
   ];
   return shownReadings(measurement, photo, decimals).map((reading, index) =>
     isLength(reading) ? withoutDegrees(rowOf(reading, index)) : rowOf(reading, index),

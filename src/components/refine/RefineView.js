@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { shownChange, VIEWS_DISAGREE } from "../../change/phrases";
 import { plusMinusOn, refinedChange } from "../../change/refining";
-import { formatPlusMinus } from "../../measure/format";
+import { decimalsOf, formatPlusMinus } from "../../measure/format";
 import { promptsOf } from "../../measure/named/catalog";
 import { VIEWS } from "../../measure/named/views";
 import createRefineStore, { stepOf, touchedCount, unplacedSide } from "../../state/change/createRefineStore";
@@ -31,7 +31,7 @@ function Placing({ state, decimals, previous, onNudge }) {
   const { pair, index } = stepOf(state);
   const { measurement } = pair[state.side];
   const [before, now] = [{}, placed].map((points) =>
-    formatPlusMinus(plusMinusOn(pair, points), decimals, change.later.unit),
+    formatPlusMinus(plusMinusOn(pair, points), decimalsOf(change.later, decimals), change.later.unit),
   );
   const waiting = STILL_TO_PLACE[unplacedSide(state)];
   return (

@@ -59,8 +59,8 @@ describe("a new form takes one file", () => {
     const [[earlier], [later]] = [320, 1000].map((pixels) => readingsOf(across(pixels), photo));
     expect(shownChange(changeBetween(earlier, later, 0), 0)).toMatchObject({
       verdict: "changed",
-      fromTo: "32 cm → 100 cm",
-      differenceText: "+68 cm",
+      fromTo: "32.0 cm → 100.0 cm",
+      differenceText: "+68.0 cm",
     });
     const series = [{ color: "#000000", points: [earlier, later].map(({ value }, x) => ({ x, value })) }];
     const { marks } = chartShapes({ series, unit: later.unit, width: 300, height: 200 });

@@ -51,7 +51,7 @@ test("a distance asks for a scale, keeps its points meanwhile, and then follows 
   expect([work.step().id, readingsOf(work.current(), work.state().photo)]).toEqual(["scale", []]);
 
   await markKnownLength(work, upright(0.1, 0.9), 100);
-  expect([work.step().id, work.wordsOf(work.current())]).toEqual(["saved", "25\u00A0cm"]);
+  expect([work.step().id, work.wordsOf(work.current())]).toEqual(["saved", "25.0\u00A0cm"]);
 });
 
 test("a known length that is not typed leaves its line to be finished or cancelled", async () => {
