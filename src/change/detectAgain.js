@@ -3,6 +3,7 @@ import { bodyOf, detectedPoint, isSure, torsoLength } from "../body/landmarks";
 import { STANDING_POSTURE } from "../bodyTests/table";
 import { saveProblem } from "../measure/angles";
 import { distance, toPixels } from "../measure/geometry";
+import { needsScale } from "../measure/kinds";
 import { HAND, placedBy } from "../measure/method";
 import { viewsBehind } from "./values";
 
@@ -20,7 +21,7 @@ export function detectAgain(measurement, { landmarks, viewpoint }, photo) {
     const found = detectedPoint(point.landmark, landmarks, photo);
     return isSure(found) && distance(toPixels(found, photo), toPixels(point, photo)) <= reach ? found : null;
   });
-  const again = { ...measurement, points, viewpoint: measurement.name ? viewpoint : null };
+  const again = { ...measurement, points, viewpoint: measurement.name || needsScale(measurement) ? viewpoint : null };
   return points.every(Boolean) && !saveProblem(again, photo) ? again : null;
 }
 

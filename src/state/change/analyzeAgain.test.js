@@ -1,8 +1,9 @@
 import { drawFigure } from "../../../dev/figure";
 import createTestStorage from "../../../test/createTestStorage";
 import { head } from "../../../test/measuredFigure";
-import { outdatedPhotos } from "../../change/detectAgain";
+import { detectAgain, outdatedPhotos } from "../../change/detectAgain";
 import { historyOf, latestChanges } from "../../change/history";
+import { readingsOf } from "../../measure/readings";
 import { shiftOf } from "../../measure/shifts";
 import { PIPELINE } from "../../pose/detect";
 import { CancelledError, throwIfCancelled } from "../../utils/errors";
@@ -55,6 +56,16 @@ test("a height brings older photos on offer even with no newer one, and they the
   expect(await ada.analyze(async () => [...LANDMARKS, ...FIGURE.ends])).toEqual([]);
   expect(await shifts()).toEqual(["cm", "cm"]);
   expect(await ada.outdated()).toEqual([]);
+});
+
+test("a distance between detected points keeps the scale of its person’s height", () => {
+  const photo = { ...FIGURE, heightCm: 170 };
+  const viewpoint = viewpointOf([...LANDMARKS, ...FIGURE.ends], FIGURE, "left");
+  const shin = LANDMARKS.filter(({ landmark }) => ["left_knee", "left_ankle"].includes(landmark));
+  const points = shin.map((point) => ({ ...point, source: "pose", pipeline: "old" }));
+  const before = { kind: "distance", ownName: "Shin", points, viewpoint };
+  const again = detectAgain(before, { landmarks: LANDMARKS, viewpoint }, photo);
+  expect(readingsOf(again, photo)).toMatchObject([{ value: expect.closeTo(readingsOf(before, photo)[0].value) }]);
 });
 
 test("points placed by hand stay, and gain the viewpoint", async () => {
