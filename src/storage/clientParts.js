@@ -15,6 +15,8 @@ const THEIRS = {
   tracks: `id ${ON_THEIR_MEDIA}`,
   // An image keeps its person when its photo turns out to be somebody else's.
   images: "personId = ?1 AND NOT EXISTS (SELECT 1 FROM main.media WHERE id = sourceMediaId AND personId != ?1)",
+  // A reading in a visit has no person of its own.
+  typed: "personId = ?1 OR visitId IN (SELECT id FROM main.visits WHERE personId = ?1)",
   settings: "true",
 };
 

@@ -4,6 +4,8 @@ import { dumpStorage } from "../../test/storage/inspectStorage";
 import plainTrack from "../../test/storage/plainTrack";
 import { TABLES } from "../model/records";
 
+const KNEE = { test: "knee_flexion", testSide: "right", degrees: 112 };
+
 let app, theirs;
 
 beforeAll(async () => {
@@ -17,6 +19,10 @@ beforeAll(async () => {
   const video = await app.addVideo({ personId: person.id });
   await storage.tracks.save(video.id, plainTrack());
   theirs = { person, visit, photo, older, measurement, video, image: await app.addImage(photo, measurement) };
+  theirs.reading = await storage.typed.save({ ...KNEE, personId: person.id });
+  theirs.visitReading = await storage.typed.save({ ...KNEE, visitId: visit.id });
+  await storage.typed.save({ ...KNEE, personId: app.ben.id });
+  await storage.typed.save({ ...KNEE, visitId: app.visit.id });
 
   const misfiled = await app.addPhoto({ personId: person.id });
   await app.addImage(misfiled);
@@ -29,6 +35,8 @@ test("a client's storage gives their own records as the owner's does", async () 
   const read = (storage) =>
     Promise.all([
       storage.people.get(personId),
+      storage.people.contents(personId).then(({ typedCount }) => typedCount),
+      storage.typed.list({ personId }),
       storage.library.page({ personId }),
       storage.visits.list({ personId }),
       storage.measurements.withPhotos({ personId }),
