@@ -1,3 +1,4 @@
+import { sharedName } from "../reports/identity";
 import { throwIfCancelled, UserError } from "../utils/errors";
 import {
   checkManifest,
@@ -76,7 +77,7 @@ export default async function planBackup(app, { personId = null, videos = true, 
 
   const writeZip = createZipWriter(device, parts.length);
   async function write(index, { password, ...progress } = {}) {
-    const whose = person && (password ? "of one person" : person.name);
+    const whose = person && (password ? "of one person" : sharedName(person));
     const words = ["Stanceline backup", whose, lacksVideos ? "without videos" : null];
     const name = partName({ words, time: new Date(createdAt), password }, index, parts.length);
     return writePart(

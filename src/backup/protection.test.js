@@ -48,6 +48,13 @@ test("a protected backup restores whole, however a keyboard spells the password'
   expect(await recordsOf(app)).toEqual(await recordsOf(practice));
 });
 
+test("an unprotected backup's name has the record number of a person who goes by it", async () => {
+  const app = await createPractice();
+  await app.storage.people.update(app.ben.id, { recordNumber: "A-12", byNumber: true });
+  const { name } = await (await planBackup(app, { personId: app.ben.id })).parts[0]();
+  expect(name).toMatch(/^Stanceline backup A-12 [\d -]+\.zip$/);
+});
+
 test("nothing readable is in a person's backup, in its name, or in the files saved from a damaged library", async () => {
   const [person] = await practice.storage.people.list();
   const backup = await (await planBackup(practice, { personId: person.id })).parts[0]({ password });

@@ -1,3 +1,5 @@
+import mapValues from "lodash/mapValues";
+import pick from "lodash/pick";
 import { fold } from "../utils/fold";
 
 // How a file that leaves the phone says whose it is. For a person who goes `byNumber`, it never has their name.
@@ -28,11 +30,16 @@ export function sharedText(text, person) {
     .replace(/\0([ -]?\0)*/g, () => person.recordNumber ?? "…");
 }
 
-/** A photo, video, snapshot or visit with its label and note as they may be shared. */
-export const asShared = (record, person) =>
-  person?.byNumber
-    ? { ...record, label: sharedText(record.label, person), note: sharedText(record.note, person) }
-    : record;
+/** A record, snapshot or value with what the user wrote on it as it may be shared. */
+export function asShared(record, person) {
+  if (!person?.byNumber) return record;
+  const written = pick(record, ["label", "note", ...(record.ownName ? ["ownName", "title"] : [])]);
+  return { ...record, ...mapValues(written, (text) => sharedText(text, person)) };
+}
+
+/** The same for a `historyOf`. Its keys stay, so pins still find their values. */
+export const sharedHistory = (history, person) =>
+  history.map((values) => values.map((value) => (value.ownName ? asShared(value, person) : value)));
 
 /** For a file's name that would not name the person otherwise: their number, unless its `label` has it already. */
 export const numberBeside = (label, person) =>

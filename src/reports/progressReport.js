@@ -13,7 +13,7 @@ import { formatDate, formatDateTime } from "../utils/dates";
 import { cautionsBlock, FINDINGS_STYLES, summaryBlock, trendCharts, TRENDS } from "./findings";
 import fitText from "./fitText";
 import { html } from "./html";
-import { sharedText, subjectOf } from "./identity";
+import { sharedHistory, sharedText, subjectOf } from "./identity";
 import { GAP, roomOn } from "./paper";
 import { heading, note, NOTHING, paragraph, roomLeft } from "./parts";
 import { photoStrip } from "./pictures";
@@ -60,7 +60,7 @@ const picturedOf = ({ title, first, latest }) =>
 
 /** What a person's progress report holds. Their `photos` are needed only where their `history` has none. */
 export function progressOf({ person, history, photos = [] }, decimals) {
-  const summary = summaryOf(history, { pins: person.pins, decimals });
+  const summary = summaryOf(sharedHistory(history, person), { pins: person.pins, decimals });
   const { lines = [], entries = [] } = summary ?? {};
   const charts = summary ? summaryCharts(summary).filter(({ leading }) => leading) : [];
   const pairs = thenAndNow(charts);

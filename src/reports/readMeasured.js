@@ -9,7 +9,8 @@ export default async function readMeasured(storage, ids, { uris } = {}) {
   }
   return measured.map(({ measurement, photo }) => {
     const person = people.get(photo.personId);
-    return { measurement, photo: asShared(photo, person), person, personName: sharedName(person) };
+    const shared = { measurement: asShared(measurement, person), photo: asShared(photo, person) };
+    return { ...shared, person, personName: sharedName(person) };
   });
 }
 

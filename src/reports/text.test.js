@@ -1,12 +1,15 @@
 import fc from "fast-check";
+import createTestStorage, { rightAngleOn } from "../../test/createTestStorage";
 import { measurementAt, PHOTO } from "../../test/measurements";
 import { historyOf } from "../change/history";
 import fitText from "./fitText";
 import { asShared } from "./identity";
 import measurementReport from "./measurementReport";
+import measurementsCsv from "./measurementsCsv";
 import { A4 } from "./paper";
 import progressReport, { progressOf } from "./progressReport";
-import { contentsOf } from "./visit/readContents";
+import readMeasured from "./readMeasured";
+import readContents, { contentsOf } from "./visit/readContents";
 import visitReport from "./visit/visitReport";
 
 const DATE = "2026-03-04T12:00:00.000Z";
@@ -32,6 +35,35 @@ test("no report names a person who goes by their record number", () => {
   for (const report of reportsWith("Zyxa Qvist", { recordNumber: "A-12", byNumber: true })) {
     expect(report).toContain("Record A-12");
     expect(report).not.toMatch(/zyxa|qvist/i);
+  }
+});
+
+test("their name also goes from their own measurement's, in every report and CSV, and its goal stays", async () => {
+  const { storage, addPhoto } = await createTestStorage();
+  const { id: personId } = await storage.people.add({ name: "Zyxa Qvist", recordNumber: "A-12", byNumber: true });
+  for (const at of ["2026-02-04T12:00:00.000Z", DATE]) {
+    const visit = await storage.visits.add({ personId, startedAt: at });
+    const photo = await addPhoto({ visitId: visit.id, view: "front", capturedAt: at });
+    await storage.measurements.save([{ ...rightAngleOn(photo), ownName: "Zyxa’s wrist" }]);
+  }
+  const measured = await storage.measurements.withPhotos({ personId });
+  const history = historyOf(measured);
+  const [[{ key, title }]] = history;
+  const person = await storage.people.update(personId, { pins: [{ key, title, goal: 120, rising: true }] });
+  const ids = measured.map(({ measurement }) => measurement.id);
+  const options = { sources: [null, null], paper: A4, decimals: 1, dialect: "comma" };
+
+  const progress = progressReport(progressOf({ person, history }, 1), options);
+  expect(progress).toContain("Goal 120°");
+  for (const shared of [
+    progress,
+    visitReport(await readContents(storage, measured[0].photo.visitId, 1), options),
+    measurementReport(await readMeasured(storage, ids), options),
+    await measurementsCsv(storage, ids, { ...options, layout: "points" }),
+    await measurementsCsv(storage, ids, { ...options, layout: "angles" }),
+  ]) {
+    expect(shared).toContain("A-12’s wrist");
+    expect(shared).not.toMatch(/zyxa|qvist/i);
   }
 });
 

@@ -32,7 +32,11 @@ export default function ComparePreviewScreen({ route }) {
   const mayShare = useDoubtCheck();
   const ownerIds = photos.map(({ personId }) => personId);
   const { data: owners, error } = useStored(({ people }) => Promise.all(ownerIds.map(people.get)), [ownerIds]);
-  const shared = (item, person) => ({ ...item, photo: asShared(item.photo, person) });
+  const shared = (item, person) => ({
+    ...item,
+    photo: asShared(item.photo, person),
+    measurements: item.measurements.map((measurement) => asShared(measurement, person)),
+  });
   const drawn = useFlattened(
     "comparison",
     owners && {

@@ -17,6 +17,7 @@ import Text from "../components/ui/Text";
 import Touchable from "../components/ui/Touchable";
 import { OUTLINE_NOTE } from "../measure/disclaimer";
 import { VIEWS } from "../measure/named/views";
+import { numberBeside } from "../reports/identity";
 import useThenAndNow from "../state/compare/useThenAndNow";
 import useFlattened from "../state/flatten/useFlattened";
 import useDialogs from "../state/useDialogs";
@@ -104,6 +105,7 @@ function Comparison({ person, views, view, pair, options, outlines, rows, proble
   const mayShare = useDoubtCheck();
   const [framing, setFraming] = useState("whole");
   const photos = pair.map(({ photo }) => photo);
+  const [from, to] = photos.map(takenOn);
   const drawing = { outlines, framing, heightCm: person.heightCm, lengthUnit };
   const words = { title: `${TITLE}, ${VIEWS[view].phrase}`, dates: photos.map(formatTaken), notes: NOTES };
   const lines = rows.map((row) => lineOf(row, decimals));
@@ -114,7 +116,7 @@ function Comparison({ person, views, view, pair, options, outlines, rows, proble
   ) : (
     <ImageActions
       image={drawn.image}
-      name={fileName(["Stanceline outlines", takenOn(photos[0]), "to", takenOn(photos[1])], "jpg")}
+      name={fileName(["Stanceline outlines", numberBeside(null, person), from, "to", to], "jpg")}
       mayShare={() => mayShare({ mediaIds: photos.map(({ id }) => id) })}
     />
   );

@@ -11,6 +11,7 @@ import { doubtFinding, isViewInDoubt, problemsOf } from "../../visits/doubts";
 import { earlierViews, plainChanges } from "../../visits/followUp";
 import { placeOf, placeTitle } from "../../visits/places";
 import { photoOf, placesOf } from "../../visits/plan";
+import { sharedHistory } from "../identity";
 
 const SECTIONS = { results: "Range of motion", ...PLANES, plain: "Other measurements" };
 
@@ -56,7 +57,7 @@ function cautionOf({ title, photo, measurements }) {
  * has. Its `summary` is since the previous values and, where that is another date, the `overall` answer since the first.
  */
 export function contentsOf({ visit, person, typed }, measured, decimals) {
-  const history = historyUpTo(historyOf(measured, typed), visit.id);
+  const history = sharedHistory(historyUpTo(historyOf(measured, typed), visit.id), person);
   const latest = history.map((values) => latestChanges(values, decimals));
   const earlier = earlierViews(measured, visit);
   const views = placesOf(visit).flatMap((place) => {
