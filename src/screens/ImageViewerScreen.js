@@ -7,6 +7,7 @@ import StagePage from "../components/ui/StagePage";
 import Text from "../components/ui/Text";
 import { shownReadings, titleOf } from "../measure/readings";
 import { asShared, numberBeside } from "../reports/identity";
+import { useApp } from "../state/AppContext";
 import useCoverFaces from "../state/faces/useCoverFaces";
 import useFlattened from "../state/flatten/useFlattened";
 import useRecordActions from "../state/library/useRecordActions";
@@ -88,6 +89,7 @@ async function readImage({ images, people }, imageId) {
 export default function ImageViewerScreen({ navigation, route }) {
   const { imageId } = route.params;
   const { data, error } = useStored((storage) => readImage(storage, imageId), [imageId]);
+  const { clientId } = useApp();
   const dialogs = useDialogs();
   const { textOptions, remove } = useRecordActions();
   if (!data) return <StagePage title="Measurement image">{error && <ImageStage error={error} />}</StagePage>;
@@ -104,7 +106,7 @@ export default function ImageViewerScreen({ navigation, route }) {
   );
 
   return (
-    <StagePage title={title} subtitle={`Saved ${formatDate(record.createdAt)}`} actions={actions}>
+    <StagePage title={title} subtitle={`Saved ${formatDate(record.createdAt)}`} actions={!clientId && actions}>
       <ImageViewer record={record} />
     </StagePage>
   );

@@ -1,12 +1,18 @@
 // Records for the stops. Their words are long, since short ones fit anywhere.
 import { drawFigure } from "../../dev/figure";
+import { THREE_SQUATS } from "../../dev/video/exercise";
 import { analyzePosture } from "../../src/measure/named/proposals";
+import trackMovement from "../../src/movement/trackMovement";
+import storeVideo from "../../src/state/video/storeVideo";
 import { plainJpeg, rightAngleOn } from "../createTestStorage";
+import figureClip from "../figureClip";
+import { film } from "../phone/expoVideo";
 
 export const NAME = "Maximiliana Featherstone-Oyelaran de la Cruz";
 export const LABEL = "Standing barefoot before the morning class";
 const NOTE = "Works at a desk. Neck and right shoulder are stiff by the afternoon, and more so after a drive.";
 const SIZE = { width: 450, height: 600 };
+const SQUATS = { ...THREE_SQUATS, frameRate: 4 };
 
 const VISITS = [
   { day: "2025-09-22", pose: { forwardHead: 34, shoulderLevel: 6, trunkLean: 9 } },
@@ -23,6 +29,15 @@ export async function addImage(app) {
   const photo = await addPhoto(app);
   const [measurement] = await app.storage.measurements.save([rightAngleOn(photo)]);
   return app.storage.images.add({ renderUri: await pictureUri(app.device), photo, measurement });
+}
+
+/** Gives the id of a video of three squats. */
+export async function addAnalyzedVideo(app, fields) {
+  const { device, clip, video } = figureClip(SQUATS);
+  const track = await trackMovement(device, clip, video, { fromMs: 0, toMs: SQUATS.seconds * 1000 });
+  const { id } = await storeVideo(app, film(Array(4 * SQUATS.seconds).fill(250)), { label: LABEL, ...fields });
+  await app.storage.tracks.save(id, track);
+  return id;
 }
 
 /** A person with two analyzed visits, each `{ id, photos }` with a front and a right view. */

@@ -1,4 +1,5 @@
 import { useLayoutEffect } from "react";
+import { useApp } from "../../state/AppContext";
 import useImport from "../../state/library/useImport";
 import useLibrary, { UNFILTERED } from "../../state/library/useLibrary";
 import IconButton from "../ui/IconButton";
@@ -11,6 +12,7 @@ import RecordGrid from "./RecordGrid";
 export default function RecordPicker({ title, types, personId, onChoose }) {
   const { filter, person, listIsEmpty, setFilter } = useLibrary(types[0]);
   const { importMedia } = useImport();
+  const { clientId } = useApp();
 
   useLayoutEffect(() => {
     if (personId) setFilter({ personId });
@@ -29,7 +31,7 @@ export default function RecordPicker({ title, types, personId, onChoose }) {
     <EmptyList
       type={filter.type}
       filtered={!listIsEmpty}
-      actions={[{ label: "Import", icon: "images", tone: "action", onPress: importAndChoose }]}
+      actions={clientId ? [] : [{ label: "Import", icon: "images", tone: "action", onPress: importAndChoose }]}
       onShowAll={() => setFilter(UNFILTERED)}
     />
   );
@@ -39,7 +41,10 @@ export default function RecordPicker({ title, types, personId, onChoose }) {
       wide
       scroll={false}
       title={title}
-      actions={listIsEmpty === false && <IconButton label="Import" icon="images-outline" onPress={importAndChoose} />}
+      actions={
+        !clientId &&
+        listIsEmpty === false && <IconButton label="Import" icon="images-outline" onPress={importAndChoose} />
+      }
     >
       <LibraryFilters types={types} filter={filter} person={person} searchable={!listIsEmpty} onChange={setFilter} />
       <RecordGrid filter={filter} empty={empty} onPress={onChoose} onMenu={onChoose} />

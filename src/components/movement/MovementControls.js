@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 import { PLOT_INSETS } from "../../charts/chartShapes";
 import { curveTitle } from "../../movement/namings";
 import { chartOf, momentsOf } from "../../movement/summary";
+import { useApp } from "../../state/AppContext";
 import useLayoutSize from "../../state/useLayoutSize";
 import useSettings from "../../state/useSettings";
 import { colors, radius, scaled, TARGET } from "../../theme";
@@ -118,6 +119,7 @@ export function ProgressControls({ playback, movement }) {
 }
 
 export function CurveControls({ playback, movement, keepFrame, isShort }) {
+  const { clientId } = useApp();
   const [curve] = movement.curves;
   const inGap = useStore(playback.store, ({ frame }) => !curve.at(playback.clip.timeline.startOf(frame)));
   const repetitions = curve.maximum && <RepetitionRow playback={playback} curve={curve} />;
@@ -126,22 +128,24 @@ export function CurveControls({ playback, movement, keepFrame, isShort }) {
       <CurveScrubber playback={playback} track={movement.track} curves={movement.curves} />
       {!isShort && repetitions}
       <Transport playback={playback}>{isShort && repetitions}</Transport>
-      <ActionRow>
-        <Button
-          label="Use this frame"
-          icon={!isShort && "scan"}
-          tone="neutral"
-          size="compact"
-          onPress={() => keepFrame()}
-        />
-        <Button
-          label="Save this angle"
-          icon={!isShort && "checkmark"}
-          size="compact"
-          disabled={inGap}
-          onPress={() => keepFrame(movement)}
-        />
-      </ActionRow>
+      {!clientId && (
+        <ActionRow>
+          <Button
+            label="Use this frame"
+            icon={!isShort && "scan"}
+            tone="neutral"
+            size="compact"
+            onPress={() => keepFrame()}
+          />
+          <Button
+            label="Save this angle"
+            icon={!isShort && "checkmark"}
+            size="compact"
+            disabled={inGap}
+            onPress={() => keepFrame(movement)}
+          />
+        </ActionRow>
+      )}
     </>
   );
 }

@@ -54,7 +54,7 @@ function useCharting(video, { track, source, chart }) {
 
 /** The header's buttons. Beside a curve, Export takes Rotate's place, and Rotate goes into the menu. */
 export default function VideoActions({ video, playback, movement, isShort, onLevel }) {
-  const { media } = useApp().storage;
+  const { clientId, storage } = useApp();
   const navigation = useNavigation();
   const { choose, run } = useDialogs();
   const decimals = useSettings((settings) => settings.decimals);
@@ -64,7 +64,7 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
   const [assigning, setAssigning] = useState(false);
   const { mode, track } = movement;
 
-  const update = (failure, patch) => () => run({ failure }, () => media.update(video.id, patch));
+  const update = (failure, patch) => () => run({ failure }, () => storage.media.update(video.id, patch));
   const rotate = update("Could not rotate", { turnDeg: asTurn(video.turnDeg + 90) });
 
   async function chooseSpeed() {
@@ -74,7 +74,7 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
   }
 
   const curveOptions = () => [
-    {
+    !clientId && {
       title: track.result ? "On the charts" : "Add to charts",
       subtitle: track.result ? TESTS[track.result.test].title : "Its range and repetitions, under a test",
       icon: "trending-up",
@@ -87,16 +87,20 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
       value: () => navigation.navigate("Compare", { left: { id: video.id, type: "video" } }),
     },
     isShort && { title: "Speed", subtitle: "Play in slow motion", icon: "speedometer", value: chooseSpeed },
-    { title: "Analyze again", subtitle: "Another stretch or person", icon: "pulse", value: movement.setUp },
+    !clientId && {
+      title: "Analyze again",
+      subtitle: "Another stretch or person",
+      icon: "pulse",
+      value: movement.setUp,
+    },
     { title: "Hide movement", subtitle: "The whole video, without lines", icon: "eye-off", value: movement.hide },
-    { title: "Rotate", subtitle: "A quarter turn clockwise", icon: "refresh", value: rotate },
+    !clientId && { title: "Rotate", subtitle: "A quarter turn clockwise", icon: "refresh", value: rotate },
   ];
 
-  async function openMenu() {
+  function recordOptions() {
     const leave = (deleted) => deleted && navigation.goBack();
     const level = isLevelled(video) && `${formatSigned(video.levelDeg, decimals)}, ${LEVELLED_BY[video.levelSource]}`;
-    const options = [
-      ...(mode === "shown" ? curveOptions() : []),
+    return [
       { title: "Level", subtitle: level || "By two taps on a door frame", icon: "git-commit", value: onLevel },
       video.levelSource === "line" && {
         title: "Remove marked level",
@@ -106,9 +110,14 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
       ...textOptions(video),
       { title: "Delete", icon: "trash", color: colors.danger, value: () => remove([video]).then(leave) },
     ];
-    (await choose({ title: video.label || "Video", options: options.filter(Boolean) }))?.();
   }
 
+  async function openMenu() {
+    const options = [mode === "shown" && curveOptions(), !clientId && recordOptions()].flat().filter(Boolean);
+    (await choose({ title: video.label || "Video", options }))?.();
+  }
+
+  if (clientId && mode !== "shown") return null;
   return (
     <>
       {mode === "off" && <IconButton label="Rotate" icon="refresh" tone="dark" onPress={rotate} />}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 import { cautionFor, sidesText } from "../../movement/summary";
+import { useApp } from "../../state/AppContext";
 import useMovement from "../../state/movement/useMovement";
 import useSettings from "../../state/useSettings";
 import useKeepFrame from "../../state/video/useKeepFrame";
@@ -19,14 +20,17 @@ import VideoActions from "./VideoActions";
 import VideoStage, { CurveLines, PersonPicker } from "./VideoStage";
 
 function FrameControls({ playback, movement, keepFrame }) {
+  const { clientId } = useApp();
   const [label, onPress] = movement.track ? ["Show movement", movement.show] : ["Analyze movement", movement.setUp];
   return (
     <>
       <TimeBar playback={playback} />
       <Transport playback={playback} />
       <ActionRow>
-        <Button label={label} icon="pulse" tone="neutral" size="stacked" onPress={onPress} />
-        <Button label="Use this frame" icon="scan" size="stacked" onPress={() => keepFrame()} />
+        {(!clientId || movement.track) && (
+          <Button label={label} icon="pulse" tone="neutral" size="stacked" onPress={onPress} />
+        )}
+        {!clientId && <Button label="Use this frame" icon="scan" size="stacked" onPress={() => keepFrame()} />}
       </ActionRow>
     </>
   );

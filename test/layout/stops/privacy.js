@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { phoneLock } from "../../phone/expoLock";
-import { addPerson } from "../records";
+import { addAnalyzedVideo, addImage, addPerson } from "../records";
 
 export async function lockAndShowToClient({ app, open, restart, press, see }) {
   await open("Person", { personId: (await addPerson(app)).id });
@@ -18,4 +18,25 @@ export async function lockAndShowToClient({ app, open, restart, press, see }) {
   phoneLock.holder = "owner";
   await press("Unlock");
   await see("Settings");
+}
+
+const changesOffered = () =>
+  screen.queryAllByRole("button", { name: /^(Delete|Label and note|Rename|Rotate|Import|Analyze|Use this|Save this)/ });
+
+export async function clientIsOfferedNoChange({ app, open, press, see }) {
+  const { id: personId } = await app.storage.people.add({ name: "Ana" });
+  await app.storage.media.update((await addImage(app)).sourceMediaId, { personId });
+  await addAnalyzedVideo(app, { personId });
+  await open("Person", { personId });
+  for (const [names, shown] of [
+    [["More", "Show to client", "Measurement images", /^Measurement image, /], "Share"],
+    [["Back", "Videos", /^Video, /], "Export curve"],
+    [["More"], "Hide movement"],
+    [["Hide movement"], "Show movement"],
+    [["Back", "Compare", /^Choose left/], "Filter by person"],
+  ]) {
+    await press(...names);
+    await see(shown);
+    expect(changesOffered().length).toBe(0);
+  }
 }
