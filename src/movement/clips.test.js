@@ -160,6 +160,8 @@ test("the leg that moves leads, even if it is the far one, and left is set again
   expect((await analyze(THREE_SQUATS, lift(1, 0))).track.naming).toMatchObject({ name: "knee_angle", side: "left" });
   const clip = await analyze(evenly({ count: 2, degrees: 104 }), lift(0.8, 1));
   expect(sidesText(curvesOf(clip.track, clip.track.naming, clip), 0)).toBe("Left range is 20° less than right (80%)");
+  const close = await analyze(evenly({ count: 2, degrees: 104 }), lift(0.9, 1));
+  expect(sidesText(curvesOf(close.track, close.track.naming, close), 0)).toMatch(/^No clear left–right gap \(±1\d°\)$/);
 });
 
 test("each repetition has its duration, without the rest between them", async () => {

@@ -67,7 +67,7 @@ export default function curveOf(track, naming, source) {
   }
   const sampled = framesToPlot(track, timeline).map(pointAt);
   const seen = sampled.filter(isSeen);
-  const curve = { naming, at, points: sampled, coverage: seen.length / (sampled.length || 1), repetitions: [] };
+  const curve = { naming, video, at, points: sampled, coverage: seen.length / (sampled.length || 1), repetitions: [] };
   if (seen.length === 0) return { ...curve, minimum: null, maximum: null };
 
   // The turn itself usually lies between two samples.

@@ -10,6 +10,7 @@ import {
 import { namedMeasurement } from "../measure/named/catalog";
 import { signWordsOf } from "../measure/named/signed";
 import { SIDES } from "../measure/named/views";
+import { plusMinusOf } from "../measure/precision";
 import { annotationsOf } from "../overlay/annotations";
 import curveOf, { SIDE_LEAN } from "./curve";
 import { isWellSeen, otherSideOf, turnsRound } from "./namings";
@@ -76,12 +77,17 @@ export function figuresOf(curve, decimals) {
   return [...ends, turnText(rangeOf(curve, decimals), decimals), String(repetitions.length)];
 }
 
+const plusMinusAtEnds = ({ naming, video, at, minimum, maximum }) =>
+  [minimum, maximum].map(({ timeMs }) => plusMinusOf(at(timeMs).measurement, video)[naming.index]);
+
 /** Left against right, where both ranges are measured: "The left range is 12.0° less than the right (89%)". */
 export function sidesText(curves, decimals) {
   const ranges = curves.map((curve) => ({ ...rangeOf(curve, decimals), side: curve.naming.side }));
   if (ranges.length < 2 || ranges.some(({ value, partial, plusMinus }) => !value || partial || plusMinus)) return null;
   const [less, more] = ranges.sort((a, b) => a.value - b.value);
-  if (less.value === more.value) return "Left and right have the same range";
+  // The model errs differently on a near and a far limb, so none of the four ends' ± drops out.
+  const plusMinus = Math.hypot(...curves.flatMap(plusMinusAtEnds));
+  if (more.value - less.value <= plusMinus) return `No clear left–right gap (${formatPlusMinus(plusMinus, decimals)})`;
   const [gap, percent] = [formatAngle(more.value - less.value, decimals), Math.round((100 * less.value) / more.value)];
   return `${SIDES[less.side]} range is ${gap} less than ${more.side} (${percent}%)`;
 }
