@@ -70,6 +70,7 @@ test("a weekly knee check is copied as text in at most 7 taps, and a progress re
   await expect(sentences(app)).toContainText("to goal");
 
   await letAWeekPass(app);
+  for (const caption of ["Right knee flexion", "Right knee extension"]) await expect(app.text(caption)).toBeVisible();
   await setKnee(app, 3, 112);
   await expectTaps(app, "knee check", 7, async () => {
     await taps(app, "People", /^Ines/, "Repeat");

@@ -2,6 +2,7 @@ import { Image } from "expo-image";
 import isEqual from "lodash/isEqual";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { photoTitle } from "../../bodyTests/catalog";
 import { VIEWS } from "../../measure/named/views";
 import { RECORD_WORDS } from "../../state/library/wording";
 import { colors, fonts, radius, scaled, space, textScales, type as typeStyles } from "../../theme";
@@ -32,7 +33,8 @@ export const captionHeight = (textScale) =>
 function Caption({ record }) {
   const { label, personName, view, note, measurementCount } = record;
   const words = RECORD_WORDS[record.type];
-  const [title = words.shortTitle ?? words.title, detail] = [label, personName, VIEWS[view]?.title].filter(Boolean);
+  const shows = record.test && view ? photoTitle(record, view) : VIEWS[view]?.title;
+  const [title = words.shortTitle ?? words.title, detail] = [label, personName, shows].filter(Boolean);
   return (
     <TextScaleLimit most={textScales.table}>
       <View style={styles.caption}>
