@@ -1,6 +1,5 @@
 import { mode, sort } from "d3-array";
 import { NAMED } from "../measure/named/table";
-import counted from "../utils/counted";
 import { hasChanged } from "./changeBetween";
 import { verdictTextOf } from "./phrases";
 
@@ -24,7 +23,10 @@ export function answerOf(changes) {
   const otherMethod = inOrder.filter(({ verdict }) => verdict === "otherMethod");
   const verdict = changed.length > 0 ? "changed" : tooSmall.length > 0 ? "tooSmall" : "otherMethod";
   const headlines = {
-    changed: `Changed in ${changed.length} of ${counted(distinct.length, "measurement")}`,
+    changed:
+      distinct.length > 1
+        ? `Changed in ${changed.length} of ${distinct.length} measurements`
+        : "The measurement has changed",
     tooSmall: tooSmall.length > 0 && verdictTextOf(tooSmall[0]),
     otherMethod: "Cannot be compared yet",
   };

@@ -132,6 +132,10 @@ describe("the answer", () => {
     expect(answer.changed.map(({ later }) => later.title)).toEqual(["Left knee angle", "Head position"]);
   });
 
+  test("does not count a single measurement", () => {
+    expect(answerTo(knee(1, "left", 90), knee(8, "left", 130)).headline).toBe("The measurement has changed");
+  });
+
   test("says when there is too little to tell, or nothing to compare", () => {
     expect(answerTo(head(1, "left", 10), head(8, "left", 10)).headline).toBe("Too small to tell from these photos");
     expect(answerTo(head(1, "left", 40), head(8, "left", 0, { by: "new" })).headline).toBe("Cannot be compared yet");
