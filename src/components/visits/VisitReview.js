@@ -69,8 +69,8 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
         hasTasks={tasks.length > 0}
         onAssign={() => setPickingPerson(true)}
       />
-      <VisitTasks tasks={tasks} />
       {!pending && !clientId && <AnalyzeAgainCard history={history} />}
+      <VisitTasks tasks={tasks} />
       {!pending && <PostureCards {...{ visit, person, places, history }} />}
       <View role="group" aria-label="Photos" style={styles.tiles}>
         {places.map((one) => (
