@@ -198,6 +198,36 @@ test("a follow-up prompts for the points that were placed by hand", async ({ app
   await expect(app.button(/^Pelvic level.*Changed.*Right pelvis lower 15/)).toBeVisible();
 });
 
+test("a point that is corrected at a follow-up is asked for on the earlier photo too", async ({ app, page }) => {
+  await poseFigure(app, { headTilt: 15 });
+  await startForNewPerson(app);
+  await frontOnly(app);
+  await expectMeasured(app, ["front"]);
+  await app.tap("Back");
+
+  await poseFigure(app, {});
+  await app.tap("Repeat");
+  await atEach(app, ["front"], "Take photo");
+  await expectMeasured(app, ["front"]);
+  await page.evaluate(
+    async ({ id }) => {
+      const { measurements } = window.stanceline.storage;
+      const tilt = (await measurements.forMedia(id)).find(({ name }) => name === "head_tilt");
+      const [{ x, y }, other] = tilt.points;
+      await measurements.save([{ ...tilt, points: [{ x, y, source: "manual" }, other] }]);
+    },
+    (await capturing(app).stored())[0],
+  );
+
+  await app.tap("Open the earlier photo");
+  await expect(page.getByText("Right ear by hand")).toBeVisible();
+  await measuring(app).tapAt(drawFigure({ pose: { headTilt: 15 } }).points.right_ear);
+  await measuring(app).save();
+  await app.tap("Back");
+  await expect(app.button(/^Head tilt.*Changed/)).toBeVisible();
+  await expect(page.getByTestId("visit-task")).toHaveCount(0);
+});
+
 test("a double tap moves on by one view, and a photo that missed the person is brought up at the camera", async ({
   app,
 }) => {

@@ -1,4 +1,4 @@
-import { HAND, isEstimated, placedBy } from "../measure/method";
+import { HAND, isEstimated, methodGapOf, placedBy } from "../measure/method";
 import { torsoPxOf } from "../measure/precision";
 import { readingsOf } from "../measure/readings";
 import { regionAround } from "../overlay/framing";
@@ -20,6 +20,18 @@ export const refinablePairs = ({ earlier, later }) =>
       ![then.reading, now.reading].some(isEstimated) &&
       ["corrected", "scale"].every((key) => then.reading.method[key] === now.reading.method[key]),
   );
+
+/**
+ * Where points that were placed by hand only on the later photo keep two values apart: the earlier
+ * `{ photo, measurement }`, whose point at `askIndex` is the next to place.
+ */
+export function unmatchedPoints({ verdict, earlier, later }) {
+  if (verdict !== "otherMethod" || methodGapOf(earlier.method, later.method) !== "points") return [];
+  return refinablePairs({ earlier, later }).flatMap(([then, now]) => {
+    const askIndex = then.reading.span.find((index) => isPlaced(now, index, {}) && !isPlaced(then, index, {}));
+    return askIndex === undefined ? [] : { photo: then.photo, measurement: { ...then.measurement, askIndex } };
+  });
+}
 
 /** For each pair, a step for each of the value's points, and then one for its result, whose `index` is null. */
 export const stepsOf = (change) =>

@@ -1,10 +1,13 @@
 import { groups } from "d3-array";
+import uniqBy from "lodash/uniqBy";
 import { StyleSheet, View } from "react-native";
+import { unmatchedPoints } from "../../change/refining";
 import { promptsOf } from "../../measure/named/catalog";
 import { titleOf } from "../../measure/readings";
 import { useHugeText } from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
 import counted from "../../utils/counted";
+import { formatTaken } from "../../utils/dates";
 import { placeOf, placeTitle } from "../../visits/places";
 import { isUndated } from "../../visits/plan";
 import questionAbout from "../../visits/questions";
@@ -19,6 +22,7 @@ const DISAGREEMENTS = { frontal: "Front and back disagree", sagittal: "The two s
 
 const listed = (words) => [...new Set(words)].join(", ");
 const titlesOf = (places) => listed(places.map(({ place }) => placeTitle(place)));
+const askedPointOf = (measurement) => promptsOf(measurement)[measurement.askIndex].label;
 
 // A task is `{ key, title, text, buttons }`, with a `photo` or an `icon`.
 
@@ -44,7 +48,7 @@ const placingTasks = ({ places }, actions) =>
   places.flatMap((one) => {
     const { place, photo, problems, unsure, asBefore } = one;
     if (problems.length > 0 || unsure.length + asBefore.length === 0) return [];
-    const points = new Set(unsure.map((measurement) => promptsOf(measurement)[measurement.askIndex].label));
+    const points = new Set(unsure.map(askedPointOf));
     const text = [
       unsure.length > 0 &&
         `Detection is unsure of ${counted(points.size, "point")} (${listed(points)}), needed for ${listed(unsure.map(titleOf))}.`,
@@ -53,6 +57,21 @@ const placingTasks = ({ places }, actions) =>
     const buttons = [{ label: "Place points", onPress: () => actions.placePoints(one, [...unsure, ...asBefore]) }];
     return { key: `points ${place}`, photo, title: placeTitle(place), text: text.filter(Boolean).join(" "), buttons };
   });
+
+function matchingTasks({ values }, actions) {
+  const due = values.flatMap(({ value, sincePrevious }) =>
+    value.name && sincePrevious ? unmatchedPoints(sincePrevious) : [],
+  );
+  return groups(uniqBy(due, "measurement.id"), ({ photo }) => photo.id).map(([key, own]) => {
+    const [{ photo }] = own;
+    const asked = own.map(({ measurement }) => measurement);
+    return {
+      ...{ key, photo, title: `Photo of ${formatTaken(photo)}` },
+      text: `To show the change, place by hand on this photo too: ${listed(asked.map(askedPointOf))}.`,
+      buttons: [{ label: "Open the earlier photo", onPress: () => actions.placePoints({ photo }, asked) }],
+    };
+  });
+}
 
 function disagreementTasks({ values }, actions) {
   const disputed = values.map(({ value }) => value).filter(({ disagree }) => disagree);
@@ -84,7 +103,7 @@ function dateTasks({ visit }, actions) {
 
 /** What a visit still needs from the user, each with the way to do it. */
 export const tasksOf = (review, actions) =>
-  [dateTasks, problemTasks, placingTasks, disagreementTasks].flatMap((list) => list(review, actions));
+  [dateTasks, problemTasks, placingTasks, matchingTasks, disagreementTasks].flatMap((list) => list(review, actions));
 
 function Task({ photo, icon, title, text, buttons }) {
   const wordsOnly = useHugeText();

@@ -386,3 +386,11 @@ describe("one unsure point", () => {
     expect(await sent.stored()).toMatchObject([{ viewpoint, points: [{ source: "manual" }, ...points.slice(1)] }]);
   });
 });
+
+test("a sure point that a visit asks for is not called unclear", async () => {
+  const work = await open({ people: [side] });
+  await work.press("detectPose");
+  work.startNamed({ name: "knee_angle", side: "right", view: "right" });
+  const sent = await open({ prompts: [{ ...work.current(), askIndex: 2 }] });
+  expect(sent.step().text).toBe("Right ankle by hand, as on the other photo. Tap where it is.");
+});

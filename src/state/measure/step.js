@@ -1,3 +1,4 @@
+import { isSure } from "../../body/landmarks";
 import { trialTitle } from "../../bodyTests/catalog";
 import { TESTS } from "../../bodyTests/table";
 import { POINTS_OVERLAP, pointsOverlap } from "../../measure/angles";
@@ -69,7 +70,8 @@ function pointStep(state, measurement) {
   if (!isAsked(measurement)) return placing("point", text);
   const { length } = askingAlike(state.draft, measurement);
   const ask = length > 1 ? `Tap it to finish ${length} measurements.` : "Tap where it is.";
-  return placing("point", `${label} not seen clearly. ${ask}`);
+  const why = isSure(measurement.points[index]) ? "by hand, as on the other photo" : "not seen clearly";
+  return placing("point", `${label} ${why}. ${ask}`);
 }
 
 function doubtStep(state) {

@@ -1,6 +1,7 @@
 import trialScene, { kneeBend } from "../../../dev/figure/trialScene";
 import { rightAngleOn } from "../../../test/createTestStorage";
 import createVisitApp, { setDay } from "../../../test/createVisitApp";
+import { unmatchedPoints } from "../../change/refining";
 import { titleOf } from "../../measure/readings";
 import { PLACES } from "../../visits/places";
 
@@ -55,4 +56,28 @@ test("the user's own measurements return by name: placed ones are asked for, and
   expect(second.asBefore).toMatchObject([{ ownName: "Wrist", side: "left", earlier: { photo: { id: photo.id } } }]);
   expect(second.measurements.map(titleOf)).toContain("Leg");
   expect((await visitOn(15)).asBefore).toEqual([]);
+});
+
+test("a point that a follow-up asks for is then asked for on the earlier photo, which gives the change", async () => {
+  async function visitOn(day, degrees, unsure) {
+    setDay(day);
+    const camera = await app.open({ personId, plan: [KNEE[0]] });
+    await camera.take({ ...trialScene(PLACES[KNEE[0]], kneeBend(degrees)), unsure });
+    return app.review(camera.id());
+  }
+  function place({ id: mediaId }, { askIndex, points, ...measurement }) {
+    const { x, y } = points[askIndex];
+    const placed = points.with(askIndex, { x, y, source: "manual" });
+    return app.storage.measurements.save([{ ...measurement, mediaId, points: placed }]);
+  }
+  const first = await visitOn(1, 72);
+  const { visit, places } = await visitOn(8, 112, ["right_ankle"]);
+  const change = async () => (await app.review(visit.id)).named("knee_angle").sincePrevious;
+
+  await place(places[0].photo, places[0].unsure[0]);
+  const due = unmatchedPoints(await change());
+  expect(due).toMatchObject([{ photo: { visitId: first.visit.id }, measurement: { askIndex: 2 } }]);
+  await place(due[0].photo, due[0].measurement);
+  const matched = await change();
+  expect([matched.verdict, Math.round(matched.difference), unmatchedPoints(matched)]).toEqual(["changed", 40, []]);
 });
