@@ -52,8 +52,9 @@ function rankedEntries(history, { pins, since, decimals }) {
 
 function subjectText({ value, range }, decimals) {
   if (range) return `${range.title} ${rangeText(range, decimals)}`;
-  const { text, direction } = shownCounted(value, decimals);
+  const { text, direction, sense, sizeText } = shownCounted(value, decimals);
   if (!direction) return `${value.title} ${text}`;
+  if (sense === "unclear") return `${value.title}: ${sizeText}, no clear direction`;
   return fold(direction).includes(fold(value.title)) ? text : `${value.title}: ${lowerFirst(text)}`;
 }
 

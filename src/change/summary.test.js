@@ -70,6 +70,10 @@ test("a first visit gives its tests and then the clearest of its posture", () =>
   expect(summaryText(summary)).not.toContain(CHANGE_NOTE);
 });
 
+test("a value inside its ± is named once, and is no finding", () => {
+  expect(sentencesOf([head(1, "left", -2, { by: "new" })])).toEqual(["Head position: -2.0°, no clear direction"]);
+});
+
 test("five lines are shown, with pins first, and the text has every change", () => {
   const summary = summarise([standing(1, 0), standing(8, 15)], { goals: { "Head tilt": null, "Trunk lean": "5" } });
   expect(summary.headline).toBe("Changed in 6 of 6 measurements");
