@@ -35,6 +35,10 @@ export function photoTitle(trial, view) {
   return isUsual ? trialTitle(trial) : `${trialTitle(trial)}, ${lowerFirst(VIEWS[view].title)}`;
 }
 
+/** The same for any stored photo, as far as its test and view are known. */
+export const captionOf = (photo) =>
+  photo.test && photo.view ? photoTitle(photo, photo.view) : VIEWS[photo.view]?.title;
+
 export const instructionOf = ({ test, testSide }) => TESTS[test].instruction.replaceAll("{side}", testSide);
 
 /** The views that show a test, the usual one first. */

@@ -1,7 +1,7 @@
 import { bisector } from "d3-array";
 import { useState } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
-import { VIEWS } from "../../measure/named/views";
+import { captionOf } from "../../bodyTests/catalog";
 import { NO_SCALE, shownReadings, titleOf } from "../../measure/readings";
 import { useChecklist } from "../../state/export/useExportChoices";
 import useSettings from "../../state/useSettings";
@@ -82,7 +82,7 @@ const PHOTO_EXTRA = scaled(16) + space.s;
 const photoWords = ({ photo, personName }) => ({
   start: <Thumbnail photo={photo} style={styles.thumbnail} />,
   title: [photo.label, personName].filter(Boolean).join(" · ") || "Photo",
-  subtitle: [VIEWS[photo.view]?.title, formatTakenAt(photo)].filter(Boolean).join(" · "),
+  subtitle: [captionOf(photo), formatTakenAt(photo)].filter(Boolean).join(" · "),
 });
 
 function measurementWords({ measurement, photo }, decimals) {

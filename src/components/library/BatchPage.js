@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { VIEWS } from "../../measure/named/views";
+import { captionOf } from "../../bodyTests/catalog";
 import { toAnalyze } from "../../state/library/createBatchStore";
 import { tally } from "../../state/library/wording";
 import { colors, scaled } from "../../theme";
@@ -46,7 +46,7 @@ function PhotoCard({ title, footer, photos, batch, children }) {
         <PhotoRow
           key={photo.id}
           photo={photo}
-          title={[formatTaken(photo), VIEWS[photo.view]?.title].filter(Boolean).join(" · ")}
+          title={[formatTaken(photo), captionOf(photo)].filter(Boolean).join(" · ")}
           subtitle={detailOf(photo, batch)}
           onPress={() => navigation.navigate("Measure", { mediaId: photo.id })}
         />

@@ -2,8 +2,7 @@ import { Image } from "expo-image";
 import isEqual from "lodash/isEqual";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { photoTitle } from "../../bodyTests/catalog";
-import { VIEWS } from "../../measure/named/views";
+import { captionOf } from "../../bodyTests/catalog";
 import { RECORD_WORDS } from "../../state/library/wording";
 import { colors, fonts, radius, scaled, space, textScales, type as typeStyles } from "../../theme";
 import counted from "../../utils/counted";
@@ -31,10 +30,9 @@ export const captionHeight = (textScale) =>
 
 /** Two lines under a thumbnail, where they hide nothing of the body. */
 function Caption({ record }) {
-  const { label, personName, view, note, measurementCount } = record;
+  const { label, personName, note, measurementCount } = record;
   const words = RECORD_WORDS[record.type];
-  const shows = record.test && view ? photoTitle(record, view) : VIEWS[view]?.title;
-  const [title = words.shortTitle ?? words.title, detail] = [label, personName, shows].filter(Boolean);
+  const [title = words.shortTitle ?? words.title, detail] = [label, personName, captionOf(record)].filter(Boolean);
   return (
     <TextScaleLimit most={textScales.table}>
       <View style={styles.caption}>
