@@ -66,7 +66,7 @@ function matchingTasks({ values }, actions) {
     const [{ photo }] = own;
     const asked = own.map(({ measurement }) => measurement);
     return {
-      ...{ key, photo, title: `Photo of ${formatTaken(photo)}` },
+      ...{ key, icon: "locate", title: `Photo of ${formatTaken(photo)}` },
       text: `To show the change, place by hand on this photo too: ${listed(asked.map(askedPointOf))}.`,
       buttons: [{ label: "Open the earlier photo", onPress: () => actions.placePoints({ photo }, asked) }],
     };
