@@ -387,10 +387,15 @@ describe("one unsure point", () => {
   });
 });
 
-test("a sure point that a visit asks for is not called unclear", async () => {
+test("a sure point that a visit asks for is not called unclear, and is saved without waiting for a detection", async () => {
   const work = await open({ people: [side] });
   await work.press("detectPose");
   work.startNamed({ name: "knee_angle", side: "right", view: "right" });
-  const sent = await open({ prompts: [{ ...work.current(), askIndex: 2 }] });
+  const sent = await open({ prompts: [{ ...work.current(), askIndex: 2 }], people: [side], late: true });
   expect(sent.step().text).toBe("Right ankle by hand, as on the other photo. Tap where it is.");
+  sent.tap(...side.spots("right_ankle"));
+  expect(sent.state().search).toBeNull();
+  await sent.press("save");
+  const { viewpoint } = work.current();
+  expect(await sent.stored()).toMatchObject([{ viewpoint, points: { 2: { source: "manual" } } }]);
 });

@@ -209,8 +209,13 @@ export function followed(measurement, { before, after }, photo) {
 /** Whether a named measurement is new, or stored in another view. */
 export const isNewlyNamed = (one, saved) => Boolean(one.name) && one.view !== saved[one.id]?.view;
 
+/** One that a visit has detected but for one point comes with its viewpoint. */
+const bringsViewpoint = ({ prompt, view }) =>
+  prompt?.askIndex !== undefined && prompt.viewpoint !== undefined && prompt.view === view;
+
 /** Whether a measurement waits for the subject's viewpoint. A distance takes its scale and its plane from that. */
-export const wantsViewpoint = (one, saved) => isNewlyNamed(one, saved) || (needsScale(one) && !saved[one.id]);
+export const wantsViewpoint = (one, saved) =>
+  (isNewlyNamed(one, saved) && !bringsViewpoint(one)) || (needsScale(one) && !saved[one.id]);
 
 /**
  * Gives each new named measurement the subject's viewpoint, so that the number shown is the number saved. A stored one
