@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import Papa from "papaparse";
 import createTestStorage, { rightAngleOn } from "../../test/createTestStorage";
-import { shoulders } from "../../test/measuredFigure";
+import { kneeCheck, shoulders } from "../../test/measuredFigure";
 import { measurementAt, PHOTO } from "../../test/measurements";
 import { everyNamedOn } from "../../test/reportContents";
 import { visitChanges } from "../change/history";
@@ -109,6 +109,11 @@ describe("a visit's value", () => {
         change_plus_minus_deg: sincePrevious.plusMinus.toFixed(1),
       },
     ]);
+  });
+
+  test("comes with its test, which tells a bent knee from a straightened one", async () => {
+    const rows = await rowsFor([...kneeCheck(1, 3, 112), first[0]], 0, 1, 2);
+    expect(rows.map((row) => row.test)).toEqual(["knee_extension.right", "knee_flexion.right", "standing_posture"]);
   });
 
   test("has no change in degrees against another method", async () => {

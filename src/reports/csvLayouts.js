@@ -86,6 +86,7 @@ const ANGLE_HEADER = [
   ...["kind", "reference", "angle_index", "reading"],
   ...["angle_deg", "plus_minus_deg", "level_correction_deg", "levelled_deg", "geometric_deg"],
   ...["method", "doubts", "visit_id", ...Object.keys(VISIT_COLUMNS), ...Object.keys(CHANGE_COLUMNS), ...LENGTH_COLUMNS],
+  "test",
 ];
 
 const withoutDegrees = (row) => row.map((cell, column) => (ANGLE_HEADER[column].endsWith("_deg") ? null : cell));
@@ -108,6 +109,8 @@ function angleRows({ measurement, photo, personName, counted }, decimals) {
     ...cellsOf(VISIT_COLUMNS, counted?.[index].value, decimals),
     ...cellsOf(CHANGE_COLUMNS, counted?.[index].sincePrevious, decimals),
     ...lengthCells(reading, counted?.[index]),
+    // An older photo stores no test, and is sorted by its points where it counts.
+    trialKey(photo) ?? trialKey(counted?.[index].value ?? {}),
   ];
   return shownReadings(measurement, photo, decimals).map((reading, index) =>
     isLength(reading) ? withoutDegrees(rowOf(reading, index)) : rowOf(reading, index),
@@ -133,6 +136,7 @@ function typedAngleCells(typed, decimals) {
     ...typedCells(typed, decimals),
     ...{ person: personName, title: value.title, name: value.name, side: value.side, visit_id: value.visitId },
     kind: "goniometer",
+    test: trialKey(value),
     reading: shownReading(value, decimals).text,
     plus_minus_deg: plusMinusCell(value.plusMinus, decimals),
     method: methodCell(value.method),
