@@ -1,6 +1,7 @@
 import { infiniteStream, nat, noBias, sample } from "fast-check";
 import fs from "node:fs";
 import sharp from "sharp";
+import { THREE_SQUATS } from "../dev/video/exercise";
 import addPerson from "./support/addPerson";
 import { capturing } from "./support/capturing";
 import { expect, needsSharedData, sharedData, test } from "./support/fixtures";
@@ -99,6 +100,21 @@ async function addOthers(page) {
   );
 }
 
+/** Gives everyone a video that is labelled with their name, and a goniometer reading in a visit. */
+const addVideosAndReadings = (page) =>
+  page.evaluate(
+    async (exercise) => {
+      const { storage, videoTools } = window.stanceline;
+      for (const { id: personId, name } of await storage.people.list()) {
+        const video = await videoTools.addSampleVideo(window.stanceline, exercise);
+        await storage.media.update(video.id, { personId, label: name });
+        const [visit] = await storage.visits.list({ personId });
+        await storage.typed.save({ visitId: visit.id, test: "knee_flexion", testSide: "right", degrees: 112 });
+      }
+    },
+    { ...THREE_SQUATS, seconds: 1, frameRate: 4 },
+  );
+
 /** Notes the word wherever it enters the page, also hidden, unspoken or for one frame. */
 function watchFor(word) {
   const look = () => (window.sawSecret ||= document.getElementById("root")?.innerHTML.includes(word));
@@ -138,6 +154,19 @@ function pressAny({ draw, pressed }) {
   return control && nameOf(control);
 }
 
+// Where the tour sets out from after each restart. Left to itself, it spends its time among Measure's many controls.
+const LEGS = [
+  ["Progress"],
+  ["Progress", "Visits", /^Visit of/],
+  ["Progress", "Progress report"],
+  ["Progress", "Then and now"],
+  ["Videos", /^Video, /],
+  ["Compare", "Choose left photo", "Videos", /^Video, /, "Choose right video"],
+  ["Compare", "Choose left photo"],
+  [],
+];
+const LEG_STEPS = 15;
+
 const everything = async (app) => [
   await storedFiles(app),
   await app.page.evaluate(async () => {
@@ -151,8 +180,8 @@ test("shown to a client, a random tour meets nobody else and changes nothing, al
   app,
   page,
 }) => {
-  const steps = Number(process.env.STEPS ?? 200);
-  test.setTimeout(steps * 3000);
+  const steps = Number(process.env.STEPS ?? LEGS.length * LEG_STEPS);
+  test.setTimeout(steps * 5000);
   const views = ["front", "right"];
   const personId = await addPerson(page, {
     name: "Ana Client",
@@ -167,6 +196,7 @@ test("shown to a client, a random tour meets nobody else and changes nothing, al
     await images.add({ renderUri: photo.uri, photo, measurement });
   }, personId);
   await addOthers(page);
+  await addVideosAndReadings(page);
   await page.evaluate(watchFor, SECRET);
   await expect.poll(() => secretsShown(page)).toEqual({ picture: true, word: true });
 
@@ -181,9 +211,11 @@ test("shown to a client, a random tour meets nobody else and changes nothing, al
   const [draws] = sample(infiniteStream(noBias(nat())), { seed: Number(process.env.SEED ?? 20270107), numRuns: 1 });
   const pressed = {};
   for (let step = 0; step < steps; step++) {
-    if (step % 50 === 49) await app.reload();
+    const leg = step % LEG_STEPS === 0 && LEGS[(step / LEG_STEPS) % LEGS.length];
+    if (leg && step > 0) await app.reload();
     await app.simulate({ detector: "fixed" });
     await page.evaluate(() => void (window.stanceline.device.lock.askOwner = async () => false));
+    for (const name of leg || []) await app.button(name).first().click();
     await settled(page);
     expect(await secretsShown(page), `after ${step} presses`).toEqual({ picture: false, word: false });
     const name = await page.evaluate(pressAny, { draw: draws.next().value, pressed });
