@@ -1,4 +1,5 @@
-import { formatAngle, formatNumber, roundAngle, shownDifference } from "../measure/format";
+import { changeBetween } from "../change/changeBetween";
+import { formatAngle, formatNumber, roundAngle } from "../measure/format";
 import { isTyped, markedTitle } from "../measure/method";
 import { isResult, withSide } from "./catalog";
 import { RANGES } from "./table";
@@ -57,8 +58,9 @@ export const otherSideOf = (result, values) =>
 
 /** A result beside the other side's: "18° less than the left", "4° less straight than the left". */
 export function sideGapText(result, other, decimals) {
-  const gap = shownDifference(other.value, result.value, decimals);
-  if (gap === 0) return `level with the ${other.testSide}`;
+  const { difference: gap, verdict } = changeBetween(other, result, decimals);
+  if (verdict === "otherMethod") return `measured differently from the ${other.testSide}`;
+  if (verdict === "tooSmall") return `no clear gap to the ${other.testSide}`;
   const [more, less] = straightens(result) ? ["less straight", "straighter"] : ["more", "less"];
   return `${formatAngle(Math.abs(gap), decimals)} ${gap > 0 ? more : less} than the ${other.testSide}`;
 }

@@ -99,6 +99,11 @@ test("a day's results read as ranges, beside the other side's", () => {
   ]);
 });
 
+test("a gap between the sides that lies within its ± names no lesser side", () => {
+  const [left, right] = countedValues([knee(1, "right", 129), knee(1, "left", 130)].flat());
+  expect(sideGapText(right, left, 0)).toBe("no clear gap to the left");
+});
+
 test.each([
   ["knee", -0.4, 120, "0–120°"],
   ["neck", 45, 50, "45–0–50°"],
