@@ -2,6 +2,7 @@
 // A blanking is `{ start, end }` for zeros, or `{ start, bytes }`. Made in order, they leave a file that plays at every
 // step, and in which the rest of them are found again.
 import { bisectRight, range, sort, sum } from "d3-array";
+import once from "lodash/once";
 import { dataViewOf, readBoxes } from "../utils/binaryFile";
 import matroskaBlankings from "./matroskaBlankings";
 
@@ -19,8 +20,11 @@ const FREE = new TextEncoder().encode("free");
 const MAX_TABLE_BYTES = 16e6;
 
 function createReader(file) {
+  // A fragmented file has thousands of boxes at its top, and each costs a read.
+  const topBoxes = once(() => readBoxes(file));
+  const boxesIn = (box) => (box.type === "file" ? topBoxes() : readBoxes(file, box));
   const all = async (box, ...types) =>
-    (box ? await readBoxes(file, box) : []).filter(({ type, cut }) => !cut && types.includes(type));
+    (box ? await boxesIn(box) : []).filter(({ type, cut }) => !cut && types.includes(type));
   const find = async (box, type, ...path) => (type ? find((await all(box, type))[0], ...path) : box);
 
   /** The content as 32-bit numbers. One past its end is NaN. */
@@ -38,7 +42,7 @@ function createReader(file) {
     return { box, kind, tables, id: header(header(0) >>> 24 ? 5 : 3), played: PLAYED.includes(kind) };
   }
 
-  return { file, all, find, wordsOf, describe };
+  return { file, topBoxes, boxesIn, all, find, wordsOf, describe };
 }
 
 const longAt = (word, index) => word(index) * 2 ** 32 + word(index + 1);
@@ -104,7 +108,7 @@ async function playedSpans(reader, { tracks, extension, fragments }) {
 
   const chunks = sort(lists.flat(), ({ start }) => start);
   // A chunk of unknown length is kept up to the next one, or to the end of its box.
-  const boxEnds = (await readBoxes(reader.file)).map(({ end }) => end);
+  const boxEnds = (await reader.topBoxes()).map(({ end }) => end);
   const edges = sort([...chunks.map(({ start }) => start), ...boxEnds].filter(Number.isFinite));
   const spans = chunks
     .filter(({ id }) => tracks.some((track) => track.played && Object.is(track.id, id)))
@@ -143,7 +147,7 @@ async function mp4Blankings(file) {
 
   async function within(parent) {
     const found = [];
-    for (const box of await readBoxes(file, parent)) {
+    for (const box of await reader.boxesIn(parent)) {
       const { type, start, contentStart, end } = box;
       if (!NEEDED[parent.type].includes(type) || dropped.includes(start)) {
         const [clear] = outside(start + 4, start + 8);
@@ -167,7 +171,7 @@ async function mp4Blankings(file) {
 
   // Between the chunks lie timed GPS and motion data, and indexes that a recorder wrote as it went. They go before the
   // tracks that say where they are.
-  const data = (await readBoxes(file)).filter(({ type }) => type === "mdat");
+  const data = (await reader.topBoxes()).filter(({ type }) => type === "mdat");
   const found = [data.flatMap(({ contentStart, end }) => outside(contentStart, end)), await within(whole)];
   for (const track of tracks) if (track.kind === "vide") found.push(await encoderNames(track));
   return found.flat();
