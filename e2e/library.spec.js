@@ -100,10 +100,13 @@ test("records are assigned together, then found by person or by words without ac
 });
 
 test("a long list scrolls to its oldest record and back, drawing only a part of it", async ({ app, page }) => {
+  // Covered, the Library is not drawn again for each photo.
+  await app.tap("Settings");
   await addPhotos(
     app,
     Array.from({ length: 70 }, (_, index) => ({ label: `No. ${index + 1}.` })),
   );
+  await app.tap("Back");
   const scrollUntil = (top, label) =>
     expect(async () => {
       await page.getByTestId("records").evaluate((list, to) => (list.scrollTop = to), top);

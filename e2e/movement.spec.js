@@ -81,7 +81,7 @@ test("four taps save the deepest knee angle; the curve then reopens, changes ang
 });
 
 test("a chosen stretch is the only part analyzed, and a cancel keeps the curve from before", async ({ app, page }) => {
-  await filmAndOpen(app, { ...THREE_SQUATS, frameRate: 10, loops: 12 });
+  await filmAndOpen(app, { ...THREE_SQUATS, frameRate: 10, loops: 11, width: 270, height: 480 });
   await app.tap("Analyze movement");
   await expect(page.getByText("From 0:00.00 to 1:00.00")).toBeVisible();
   for (let step = 0; step < 21; step++) await page.getByRole("slider").press("ArrowRight");

@@ -18,7 +18,8 @@ const SHAPES = [
   { width: 4000, height: 800 },
   { width: 600, height: 2400 },
 ];
-const LONGEST_NAME = "名".repeat(200);
+// The widest letter that every machine has. Without a font for it, "名" is drawn narrow, and is very slow to lay out.
+const LONGEST_NAME = "W".repeat(200);
 
 const greyPicture = async () =>
   `data:image/jpeg;base64,${(await plainPhoto([150, 150, 150])).buffer.toString("base64")}`;

@@ -1,8 +1,10 @@
-function stopClock() {
-  const { now } = Date;
-  const stoppedAt = now();
-  Date.now = () => stoppedAt;
-  return () => void (Date.now = now);
+function stopClocks() {
+  const starts = [Date, performance].map((clock) => {
+    const [{ now }, stoppedAt] = [clock, clock.now()];
+    clock.now = () => stoppedAt;
+    return () => (clock.now = now);
+  });
+  return () => starts.forEach((start) => start());
 }
 
 /** What tests and benchmarks do on any screen. */
@@ -14,12 +16,12 @@ export default function driveApp(page) {
     page,
     button,
     tap: (name) => button(name).click(),
-    /** The page's clock stands still meanwhile, so that a busy machine cannot stretch the pause between the taps. */
+    /** The page's clocks stand still meanwhile, so that a busy machine cannot stretch the pause between the taps. */
     async tapTwice(name) {
       await button(name).click({ trial: true });
-      const startClock = await page.evaluateHandle(stopClock);
+      const startClocks = await page.evaluateHandle(stopClocks);
       await button(name).dblclick();
-      await startClock.evaluate((start) => start());
+      await startClocks.evaluate((start) => start());
     },
     /** Text on the screen in front; the screens under it stay in the page, hidden. */
     text: (words) => page.getByText(words, { exact: true }).filter({ visible: true }),
