@@ -18,7 +18,7 @@ const SHAPES = [
   { width: 4000, height: 800 },
   { width: 600, height: 2400 },
 ];
-// The widest letter that every machine has. Without a font for it, "名" is drawn narrow, and is very slow to lay out.
+// The widest letter that every machine has. Without a font for it, "名" is drawn as a narrow box.
 const LONGEST_NAME = "W".repeat(200);
 
 const greyPicture = async () =>

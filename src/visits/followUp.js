@@ -1,4 +1,5 @@
 import { groups, sort } from "d3-array";
+import once from "lodash/once";
 import { detectedPoints, isSure, withMeasuredJoints } from "../body/landmarks";
 import { changeBetween } from "../change/changeBetween";
 import { canMatch, matchItems } from "../compare/pairs";
@@ -121,16 +122,19 @@ export function followUp(posture, photo, earlier) {
 const plainPairs = (before, current) =>
   matchItems(...[before, current].map(withMeasuredJoints)).pairs.filter(({ left }) => !left.name);
 
-/** The change in each value of a plain measurement, against the one on the same part of the body `before`. */
-export function plainChanges(measurement, current, before, decimals) {
-  // A plain tilt changes in two ways, in the picture and levelled, and only Compare has room for both.
-  if (!before || measurement.name || needsReference(measurement.kind)) return [];
-  const pair = plainPairs(before, current).find(({ right, doubtful }) => right === measurement && !doubtful);
-  if (!pair) return [];
-  const then = readingsOf(pair.left, before.photo);
-  if (then.length === 0) return [];
-  if (pair.reversed) then.reverse();
-  return readingsOf(measurement, current.photo).map((now, index) => changeBetween(then[index], now, decimals));
+/** Gives the function from a plain measurement to the change in each of its values, against its pair `before`. */
+export function plainChanges(current, before, decimals) {
+  const pairs = once(() => plainPairs(before, current));
+  return (measurement) => {
+    // A plain tilt changes in two ways, in the picture and levelled, and only Compare has room for both.
+    if (!before || measurement.name || needsReference(measurement.kind)) return [];
+    const pair = pairs().find(({ right, doubtful }) => right === measurement && !doubtful);
+    if (!pair) return [];
+    const then = readingsOf(pair.left, before.photo);
+    if (then.length === 0) return [];
+    if (pair.reversed) then.reverse();
+    return readingsOf(measurement, current.photo).map((now, index) => changeBetween(then[index], now, decimals));
+  };
 }
 
 function namedToPlace(earlier, { photo, measurements }) {

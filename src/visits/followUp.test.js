@@ -136,5 +136,5 @@ test("plain angles placed by hand are asked for again, and each changes against 
     { kind: "angle", points: [], earlier: { points: earlier.right.measurements[0].points } },
   ]);
   expect(stillToPlace(earlier, holding(knee, elbow)).asBefore).toEqual([]);
-  expect(plainChanges(knee, holding(knee, elbow), earlier.right, 1)).toMatchObject([{ difference: 6 }]);
+  expect(plainChanges(holding(knee, elbow), earlier.right, 1)(knee)).toMatchObject([{ difference: 6 }]);
 });

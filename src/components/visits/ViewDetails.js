@@ -46,7 +46,8 @@ function AnnotatedPhoto({ photo, annotations, decimals }) {
 
 /** What a measurement reads on this photo. A plain one has no value for the visit, so its change is given here. */
 function MeasurementRow({ annotation: { measurement, number, color, quiet }, shown, decimals, onPress }) {
-  const changes = plainChanges(measurement, shown, shown.earlier, decimals).map((one) => shownChange(one, decimals));
+  const changesOf = plainChanges(shown, shown.earlier, decimals);
+  const changes = changesOf(measurement).map((one) => shownChange(one, decimals));
   return (
     <Touchable
       testID="visit-measurement"

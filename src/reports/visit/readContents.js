@@ -30,8 +30,9 @@ const countedItems = (latest) =>
 function plainItems(current, before, decimals) {
   const dated = (change) =>
     change && { ...change, earlier: { ...change.earlier, at: Date.parse(before.photo.capturedAt) } };
+  const changesOf = plainChanges(current, before, decimals);
   function itemOf(measurement) {
-    const changes = plainChanges(measurement, current, before, decimals);
+    const changes = changesOf(measurement);
     const rowOf = (value, index) => ({
       title: index === 0 ? titleOf(measurement) : "",
       value,
