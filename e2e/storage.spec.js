@@ -32,7 +32,7 @@ test("a reload in the middle of a statement opens the records again", async ({ a
       "WITH RECURSIVE endless AS (SELECT 1 UNION ALL SELECT 1 FROM endless) SELECT count(*) FROM endless",
     );
   });
-  await app.reload();
+  await app.page.reload();
   await app.tap("People");
   await expect(app.button("Ana")).toBeVisible();
 });

@@ -32,6 +32,8 @@ export default function driveApp(page) {
       await started();
     },
     async reload() {
+      // A setting shows before it is stored, and a read waits its turn behind that. It fails if a test closed storage.
+      await page.evaluate(() => window.stanceline.storage?.settings.all().catch(() => {}));
       await page.reload();
       await started();
     },
