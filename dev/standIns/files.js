@@ -24,8 +24,11 @@ function urlFor(blob, name) {
   return url;
 }
 
+// A screen may draw a file once more before it hears of its deletion. A phone shows nothing, but Chromium logs an error.
+const REVOKE_AFTER_MS = 10000;
+
 function release(url) {
-  URL.revokeObjectURL(url.split("#")[0]);
+  setTimeout(() => URL.revokeObjectURL(url.split("#")[0]), REVOKE_AFTER_MS);
   blobsByUrl.delete(url);
   temporaries.delete(url);
 }
