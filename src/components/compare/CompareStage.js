@@ -13,11 +13,11 @@ import PhotoStage from "../stage/PhotoStage";
 import { useStage } from "../stage/StageContext";
 import StageOverlay from "../stage/StageOverlay";
 import Icon from "../ui/Icon";
-import IconTile from "../ui/IconTile";
 import Text from "../ui/Text";
 import TextScaleLimit from "../ui/TextScaleLimit";
 import Touchable from "../ui/Touchable";
 import BlendLayer from "./BlendLayer";
+import EmptyPane from "./EmptyPane";
 
 export const SLOT_WORDS = {
   left: { photo: "Left photo", choose: "Choose left photo", change: "Change left photo" },
@@ -59,15 +59,12 @@ function Pane({ side, item, annotations, decimals, onPick, onTapLine, onCrop }) 
     );
   }
   return (
-    <Touchable label={SLOT_WORDS[side].choose} onPress={onPick} style={styles.empty}>
-      <IconTile round icon={item ? "warning" : "add"} color={item ? colors.amber : colors.white} />
-      <Text variant="label" color={colors.white} centered>
-        {SLOT_WORDS[side].choose}
-      </Text>
-      <Text variant="caption" color={colors.mutedOnBlack} centered maxFontSizeMultiplier={textScales.table}>
-        {item ? "This photo’s file is missing" : "or a measurement image"}
-      </Text>
-    </Touchable>
+    <EmptyPane
+      label={SLOT_WORDS[side].choose}
+      problem={item && "This photo’s file is missing"}
+      note="or a measurement image"
+      onPress={onPick}
+    />
   );
 }
 
@@ -170,16 +167,6 @@ export default function CompareStage({ store, items, lit, alignment, decimals, o
 }
 
 const styles = StyleSheet.create({
-  empty: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.s,
-    marginHorizontal: space.xs,
-    padding: space.s,
-    borderRadius: radius.card,
-    backgroundColor: colors.ink,
-  },
   slots: {
     flexDirection: "row",
     alignItems: "flex-end",
