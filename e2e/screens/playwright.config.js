@@ -1,0 +1,8 @@
+const base = require("../../playwright.config");
+
+module.exports = {
+  ...base,
+  testDir: ".",
+  testMatch: "strips.js",
+  webServer: base.webServer && { ...base.webServer, cwd: "../.." },
+};
