@@ -1,7 +1,26 @@
 import addPerson from "../addPerson";
 import { LONG_NAME } from "./seed";
 
-export default async function change({ page, taps, stop, dialog, button }) {
+export async function people({ page, taps, stop, dialog }) {
+  await taps("People");
+  await stop("People", LONG_NAME);
+  await dialog("Add person", "Add person");
+  await taps(LONG_NAME);
+  await stop("Person", "Repeat");
+  const chart = page.getByRole("img", { name: /^Chart of/ }).first();
+  await chart.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await stop("Person, chart", chart);
+  await taps("Progress report");
+  await stop("Progress report", page.getByTitle("Preview"));
+  await dialog("Record number", "Record number");
+  await taps("Back", "More");
+  await dialog("Consent date", "Consent date");
+  await dialog("Person menu", "More", "Delete person");
+  await stop("Delete person question", "Cancel");
+  await taps("Cancel", "Back", "Back");
+}
+
+export async function change({ page, taps, stop, dialog, button }) {
   await taps("People", "Add person");
   await page.getByRole("textbox", { name: "Name" }).fill(LONG_NAME);
   await dialog("Name in use", "Add", "Change the name");

@@ -38,6 +38,20 @@ export async function settings({ taps, stop, dialog }) {
   await taps("Back", "Back", "Back");
 }
 
+export async function capture({ taps, stop, text, simulate }) {
+  await taps("Capture");
+  await stop("Capture, level", text("Level"));
+  await simulate({ rollDeg: 6, pitchDeg: 14 });
+  await taps("Video", "Timer: off");
+  await stop("Capture, tilted video", text("Tilted"));
+  await taps("Timer: 3 s", "Timer: 10 s", "Back");
+  await simulate({ rollDeg: 0, pitchDeg: 0, cameraPermission: "denied" });
+  await taps("Capture");
+  await stop("Capture, no permission", "Open Settings");
+  await taps("Back");
+  await simulate({ cameraPermission: "granted" });
+}
+
 export async function recovery({ page, stop, dialog, reload, simulate }) {
   const screen = await page.evaluate(async () => {
     const { storage, device, simulation } = window.stanceline;

@@ -1,9 +1,10 @@
-import change from "./change";
-import { firstRun, recovery, settings } from "./firstRun";
+import { change, people } from "./change";
+import { capture, firstRun, recovery, settings } from "./firstRun";
 import lengths from "./lengths";
-import { backup, exporting, importSeveral, library, lockAndClient, people } from "./records";
+import { backup, exporting, importSeveral, library, lockAndClient } from "./records";
 import seed from "./seed";
-import { capture, compare, measure, savedImage, video } from "./stages";
+import { compare, measure, savedImage } from "./stages";
+import video from "./video";
 import visits from "./visits";
 
 /**
@@ -19,6 +20,27 @@ export const LEGS = {
   visits: [seed, visits],
   "backups, the lock, importing and recovery": [seed, backup, lockAndClient, importSeveral, recovery],
 };
+
+/** The routes at which each chapter must stop with no dialog over them. Together they must be all of the app's. */
+const ROUTES = new Map([
+  [firstRun, ["SelfCheck"]],
+  [settings, ["Settings", "About", "Licences"]],
+  [capture, ["Capture"]],
+  [measure, ["Measure"]],
+  [savedImage, ["ImageViewer", "CoverFaces"]],
+  [compare, ["Compare", "ComparePicker", "ComparePreview"]],
+  [video, ["VideoViewer", "MovementReport"]],
+  [library, ["Library"]],
+  [people, ["People", "Person", "ProgressReport"]],
+  [exporting, ["Export", "MeasurementReport"]],
+  [change, ["Refine"]],
+  [lengths, ["ThenAndNow"]],
+  [visits, ["NewVisit", "Visit", "VisitReview", "VisitPhotoPicker", "VisitReport"]],
+  [backup, ["Backup"]],
+  [importSeveral, ["ImportSeveral", "AnalyzeSeveral"]],
+]);
+
+export const routesOf = (chapters) => chapters.flatMap((chapter) => ROUTES.get(chapter) ?? []);
 
 /** Resolves when nothing in the app has changed for a few frames and no spinner is left. */
 export const settled = (page) =>

@@ -6,20 +6,6 @@ const KNEE = [
   { x: 0.46, y: 0.84 },
 ];
 
-export async function capture({ taps, stop, text, simulate }) {
-  await taps("Capture");
-  await stop("Capture, level", text("Level"));
-  await simulate({ rollDeg: 6, pitchDeg: 14 });
-  await taps("Video", "Timer: off");
-  await stop("Capture, tilted video", text("Tilted"));
-  await taps("Timer: 3 s", "Timer: 10 s", "Back");
-  await simulate({ rollDeg: 0, pitchDeg: 0, cameraPermission: "denied" });
-  await taps("Capture");
-  await stop("Capture, no permission", "Open Settings");
-  await taps("Back");
-  await simulate({ cameraPermission: "granted" });
-}
-
 export async function measure(app) {
   const { taps, stop, dialog, text, button } = app;
   const { tapAt } = measuring(app);
@@ -76,24 +62,4 @@ export async function compare({ page, taps, stop, dialog }) {
   await taps("Side by side", "Export");
   await stop("Compare Preview", page.getByLabel("Comparison image"));
   await taps("Back", "Back");
-}
-
-export async function video({ taps, stop, dialog }) {
-  await taps("Videos", /^Video, Squats/, /^Repetition 2/);
-  await stop("Movement", "Save this angle");
-  await dialog("Choose angle", /^Choose angle/);
-  await dialog("Export curve", "Export curve");
-  await dialog("Video menu", "More", "Hide movement");
-  await stop("Video Viewer", "Show movement");
-  await taps("Show movement", "More", "Analyze again");
-  await stop("Movement, stretch", "Start here");
-  await taps("Cancel", "More", "Level");
-  await stop("Video, level", "Done");
-  await taps("Cancel", "More", "Compare");
-  await stop("Compare, one video", "Choose right video");
-  await taps("Choose right video", /^Video, Squats/);
-  await stop("Compare, two videos", /^Line up the right/);
-  await taps("Overlay");
-  await stop("Compare, videos overlaid", "Side by side");
-  await taps("Back", "Back", "Photos");
 }
