@@ -16,7 +16,7 @@ const zones = [
   ...LAYERS.slice(1).map((layer, index) => ({
     target: inSrc(layer),
     from: inSrc(LAYERS.slice(0, index + 1).flat()),
-    message: "Imports run downward (docs/architecture.md).",
+    message: "Imports run downward (docs/dev/architecture.md).",
   })),
   {
     target: [...inSrc(LAYERS.flat()), "./App.js"],

@@ -21,7 +21,7 @@ function Screens() {
   );
 }
 
-/** Starts the phone check, in place of the app, on the services that it is handed (docs/phone-checklist.md). */
+/** Starts the phone check, in place of the app, on the services that it is handed (docs/dev/phone-checklist.md). */
 export default function startCheck(device, onStart) {
   const apart = sandbox(device, "check");
   registerRootComponent(() => (

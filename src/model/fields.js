@@ -1,5 +1,5 @@
 /**
- * All that is stored is declared in this folder, as tables of fields (docs/model.md). A field has:
+ * All that is stored is declared in this folder, as tables of fields (docs/dev/data.md). A field has:
  *
  * - `type`: "id", "text", "time", "number", "integer" or "boolean"; or, kept as JSON, "object" (with `fields`), "list" or
  *   "map" (with the field `of` their values), or "json" for what its own module describes

@@ -52,7 +52,7 @@ function withRebuiltMarked(pair) {
 }
 
 /**
- * Joins this phone's copy of a record with a backup's, field by field (docs/backup.md). `fields` is its table in the
+ * Joins this phone's copy of a record with a backup's, field by field (docs/dev/data.md). `fields` is its table in the
  * model. `overruled` says that both set something other than a text, and that ours was kept.
  */
 export default function mergeRecords(fields, here, arriving) {

@@ -28,7 +28,7 @@ function evenness(field, rim, middle) {
   return contrasts.sort((a, b) => a - b)[RAYS.length / 8] / (blotchiness + 1);
 }
 
-/** Above 0 for a sticker. The weights are rounded from a logistic fit (docs/stickers.md). */
+/** Above 0 for a sticker. The weights are rounded from a logistic fit on the tuning photos of bench:stickers. */
 export function stickerLikeness(field, rim) {
   if (rim.minor < SMALLEST_RADIUS || rim.minor < rim.major * FLATTEST) return -Infinity;
   const middle = field.colourAt(rim.x, rim.y);
