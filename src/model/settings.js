@@ -37,13 +37,3 @@ export const SETTINGS = {
   timerSeconds: { type: "integer", min: 0, default: 0, means: "The shutter's delay" },
   myPersonId: { type: "id", means: "The person whom “Me” stands for" },
 };
-
-/** What storage notes for itself, in the same table. */
-export const BOOKKEEPING = {
-  lastBackup: { type: "json", means: "When the last backup was made, and what it covered" },
-  lastFullBackup: { type: "json", means: "When everything was last backed up, and the records' state then" },
-  restoredParts: { type: "json", means: "For each backup in parts, by its time: { parts, done }" },
-  backedUpUntil: { type: "time", means: "Records added before this are in a backup of everyone" },
-  videoCleaningDue: { type: "boolean", means: "Stored videos may still hold their location, device or author" },
-  vacuumDue: { type: "boolean", means: "The database has not been compacted since a deletion" },
-};

@@ -4,6 +4,7 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 import openStorage from "../storage/openStorage";
 import createDialogStore from "./createDialogStore";
 import createStores from "./createStores";
@@ -23,6 +24,16 @@ async function openRecords(services) {
   }
 }
 
+// In the background nobody waits for a query, and no timer runs.
+function watchCompaction({ watch, run }) {
+  const stop = watch();
+  const listener = AppState.addEventListener("change", (state) => state === "background" && run());
+  return () => {
+    stop();
+    listener.remove();
+  };
+}
+
 /** Opens the records and loads the fonts. `app` is null until both are done; `restart` tries again. */
 export default function useStartup(device) {
   const [app, setApp] = useState(null);
@@ -36,6 +47,7 @@ export default function useStartup(device) {
 
   useEffect(() => app?.stores.shots?.getState().watch(), [app]);
   useEffect(() => app?.stores.lock.getState().watch(), [app]);
+  useEffect(() => (app?.storage ? watchCompaction(app.storage.compaction) : undefined), [app]);
 
   // After a failure it is tried again at the next start, and before any backup.
   useEffect(() => void app?.storage?.cleanOlderVideos().catch(() => {}), [app]);

@@ -2,7 +2,11 @@ import { min, range, union } from "d3-array";
 import { subMonths } from "date-fns/subMonths";
 import { TABLES } from "../model/records";
 
-// The keys are declared in model/settings.js.
+// Noted in the settings table:
+//   lastBackup      when the last backup was made, and what it covered
+//   lastFullBackup  when everything was last backed up, and the records' state then
+//   restoredParts   for each backup in parts, by its time: { parts, done }
+//   backedUpUntil   records added before this are in a backup of everyone
 const noted = async (sql, id) => (await sql.find("settings", id))?.value ?? null;
 const note = (sql, values) =>
   sql.put(

@@ -8,11 +8,15 @@ export default function createDatabase(connection, files) {
   const sql = createSql(connection);
   const turn = new Mutex();
   const listeners = new Set();
+  let idleSince = performance.now();
 
   const inTurn = (work) =>
-    turn.runExclusive(work).catch(async (error) => {
-      throw await explainIfDamaged(explainIfFull(error), files);
-    });
+    turn
+      .runExclusive(work)
+      .finally(() => (idleSince = performance.now()))
+      .catch(async (error) => {
+        throw await explainIfDamaged(explainIfFull(error), files);
+      });
 
   async function transaction(work) {
     try {
@@ -36,6 +40,9 @@ export default function createDatabase(connection, files) {
       for (const listener of [...listeners]) listener();
       return result;
     },
+
+    /** How long ago the last query ended. */
+    idleMs: () => (turn.isLocked() ? 0 : performance.now() - idleSince),
 
     subscribe(listener) {
       listeners.add(listener);

@@ -7,21 +7,12 @@ import { among } from "./sql";
 // For tidying that the next save, deletion or start repeats: its failure must not undo a finished commit.
 const retriedLater = () => {};
 
-const VACUUM_DUE = "vacuumDue";
-
-// secure_delete blanks a deleted row, but not the copies that SQLite left behind when it moved the row between pages.
-async function vacuumIfDue(sql) {
-  if (!(await sql.find("settings", VACUUM_DUE))) return;
-  await sql.exec("VACUUM");
-  await sql.remove("settings", ["id = ?", VACUUM_DUE]);
-}
-
 /**
  * Keeps files and rows in step. A file that is being added or deleted waits in the pending folder, and one rule
  * settles it after a commit, a rollback or a crash: it goes to the media folder if a row names it, and else is deleted.
  * A fresh recording, of which there is no other copy, waits in the shots folder instead, and is never deleted from there.
  */
-export default function createVault({ files, resizer }, database) {
+export default function createVault({ files, resizer }, database, compaction) {
   const turn = new Mutex();
 
   async function settlePending(sql) {
@@ -41,7 +32,6 @@ export default function createVault({ files, resizer }, database) {
   async function clearTraces() {
     await files.clearTemporary().catch(retriedLater);
     await resizer.clearCache().catch(retriedLater);
-    await database.read(vacuumIfDue).catch(retriedLater);
   }
 
   const uriOf = async (path) =>
@@ -69,7 +59,7 @@ export default function createVault({ files, resizer }, database) {
     for (const path of records.flatMap(filesOf)) {
       if ((await files.sizeOf(path)) !== null) await files.move(path, pendingPath(path));
     }
-    await sql.put("settings", [{ id: VACUUM_DUE, value: true }]);
+    await compaction.noteDue(sql);
   }
 
   return {

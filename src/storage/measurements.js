@@ -3,6 +3,7 @@ import { computeAngles, saveProblem } from "../measure/angles";
 import { needsReference } from "../measure/kinds";
 import cleanValue from "../model/cleanValue";
 import { valuesOf } from "../model/fields";
+import { formerKey } from "../model/history";
 import { MEASURED } from "../model/records";
 import { UserError } from "../utils/errors";
 import { recordSearch } from "./search";
@@ -24,6 +25,10 @@ export function checkedFields(measurement, photo) {
   };
 }
 
+/** Whether this is a copy of a stored measurement that has been deleted since it was read. */
+const wasDeleted = (measurement, photo) =>
+  measurement.id && measurement.createdAt && formerKey(measurement) in (photo.former ?? {});
+
 /** Saves measurements inside the caller's transaction, and gives them back with their ids and angles. */
 export async function putMeasurements(sql, stamps, measurements) {
   const saved = [];
@@ -31,6 +36,9 @@ export async function putMeasurements(sql, stamps, measurements) {
     const photo = await sql.require("media", measurement.mediaId);
     const fields = { mediaId: photo.id, ...checkedFields(measurement, photo) };
     const before = await sql.find("measurements", measurement.id);
+    if (!before && wasDeleted(measurement, photo)) {
+      throw new UserError("A measurement has been deleted meanwhile, so nothing was saved.", { code: "deleted" });
+    }
     saved.push(before ? stamps.edited(before, fields) : { ...stamps.created(measurement.id), ...fields });
   }
   await sql.put("measurements", saved);

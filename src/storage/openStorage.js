@@ -1,6 +1,7 @@
 import createBackups from "./backups";
 import { createVideoCleaning } from "./cleanVideos";
 import clientParts from "./clientParts";
+import createCompaction from "./compaction";
 import createDatabase from "./createDatabase";
 import createVault from "./createVault";
 import { checkHealth } from "./health";
@@ -69,12 +70,14 @@ export default async function openStorage(device) {
     await database.close();
     throw error;
   }
-  const vault = createVault(device, database);
+  const compaction = createCompaction(database);
+  const vault = createVault(device, database, compaction);
   await vault.tidy();
 
   const parts = { device, database, vault, stamps: createStamps(device.ids) };
   return {
     ...storageOn(parts),
+    compaction,
     /** The same storage with only this person in it, and nothing that can be changed. */
     forClient: (personId) => storageOn(clientParts(parts, connection, personId)),
   };

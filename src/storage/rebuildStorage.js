@@ -1,4 +1,4 @@
-import sum from "lodash/sum";
+import { sum } from "d3-array";
 import { noteCleaningDue } from "./cleanVideos";
 import createDatabase from "./createDatabase";
 import { migrateFrom } from "./migrate";

@@ -7,7 +7,7 @@ import createCameraStore from "./createCameraStore";
 
 /** A camera store that lives as long as the screen, and holds the phone's services while the screen is in front. */
 export default function useCamera() {
-  const { device, stores } = useApp();
+  const { device, storage, stores } = useApp();
   const navigation = useNavigation();
   const [camera] = useState(() => createCameraStore(device, stores));
 
@@ -28,6 +28,9 @@ export default function useCamera() {
       return () => releases.forEach((release) => release());
     }, [camera, device]),
   );
+
+  // No shot may wait for the database to be rewritten.
+  useFocusEffect(storage.compaction.hold);
 
   // iOS throws away a photo or recording whose preview goes before it is finished.
   const capturing = useStore(camera, ({ phase }) => phase === "shooting" || phase === "recording");

@@ -127,6 +127,19 @@ describe("placing by hand", () => {
     work.receive(await work.read());
     expect(work.all()).toMatchObject([{ points: [THREE[0]] }]);
   });
+
+  test("a save brings back no deleted measurement unseen, but keeps hand work that is still on the screen", async () => {
+    const work = await open();
+    work.tap(...THREE);
+    await work.press("save");
+    work.drag(1, at(0.2, 0.4));
+    await library.storage.measurements.remove(work.current().id);
+    await work.press("save", "OK");
+    expect(await work.stored()).toEqual([]);
+
+    await work.press("save");
+    expect(await work.stored()).toMatchObject([{ points: [THREE[0], at(0.2, 0.4), THREE[2]] }]);
+  });
 });
 
 describe("leaving", () => {

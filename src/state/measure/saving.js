@@ -1,4 +1,5 @@
 import isMatch from "lodash/isMatch";
+import omit from "lodash/omit";
 import { trialFields } from "../../bodyTests/guess";
 import { agreedView } from "../../measure/named/catalog";
 import { titleOf } from "../../measure/readings";
@@ -88,7 +89,10 @@ export default function saving(kit, level, finishLine) {
       (id) => saved[id],
     );
     const view = hasViewForVisit(state) ? draft.view : viewAfter(state, { save, remove });
-    receive(await storage.measurements.revise(photo.id, { save, remove, view, trial: trialAfter(state, view) }), save);
+    // Hand work on a measurement that an analysis has dropped meanwhile is saved as a new one.
+    const sent = save.map((one) => (saved[one.id] ? one : omit(one, "createdAt")));
+    const trial = trialAfter(state, view);
+    receive(await storage.measurements.revise(photo.id, { save: sent, remove, view, trial }), save);
 
     const { draft: written, mode } = get();
     const aside = written.aside.filter(({ id }) => !draft.aside.some((one) => one.id === id));
@@ -150,7 +154,6 @@ export default function saving(kit, level, finishLine) {
       danger: true,
     });
     if (!confirmed) return;
-    // Behind a dialog, since a save in the meantime would bring the measurement back.
     await dialogs.run({ busy: "Deleting", failure: "Could not delete the measurement" }, async () => {
       const remove = [measurement.id];
       const { photo } = get();
