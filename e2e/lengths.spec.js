@@ -86,7 +86,7 @@ test("Then and now traces stored photos, says why it cannot, and shares an image
   page,
 }) => {
   await app.simulate({ detector: "failing" });
-  await openAda(app, { heightCm: 170 });
+  await openAda(app, { heights: [{ cm: 170 }] });
   await app.tap("Then and now");
   await expect(app.text(/^Detection could not run/)).toBeVisible();
   await expect(app.button("Share")).toBeDisabled();

@@ -28,7 +28,7 @@ export function castOntoPlane(photo, viewpoint) {
  * `at` which it was taken. Lengths can be compared only if their scales have the same `key`. Null without a scale.
  */
 export function scaleOf(photo, viewpoint) {
-  const { knownLength, heightCm } = photo;
+  const { knownLength, heightCm, heightsKey = heightCm } = photo;
   if (knownLength) {
     const cast = castOntoPlane(photo, viewpoint);
     const { from, to } = knownLength;
@@ -37,6 +37,7 @@ export function scaleOf(photo, viewpoint) {
     if (size > 0)
       return {
         key: "known length",
+        title: "known length",
         cm: knownLength.cm / distance(cast(from), cast(to)),
         share,
         drift: share,
@@ -45,5 +46,7 @@ export function scaleOf(photo, viewpoint) {
   }
   // A bent neck or a raised arm moves the top of the outline.
   if (!heightCm || !viewpoint?.tall || (photo.test && !TESTS[photo.test].posture)) return null;
-  return { key: `height ${heightCm} cm`, cm: heightCm / viewpoint.tall, ...HEIGHT_SLACK, at: viewpoint.centre };
+  // The heights of someone who grows are one scale. A saved image keeps its own, which may have been corrected since.
+  const names = { key: `heights ${heightsKey}`, title: `height ${heightCm} cm` };
+  return { ...names, cm: heightCm / viewpoint.tall, ...HEIGHT_SLACK, at: viewpoint.centre };
 }

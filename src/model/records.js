@@ -56,13 +56,24 @@ const PIN = {
   rising: { type: "boolean", means: "Whether the goal is met from below" },
 };
 
+const HEIGHT = {
+  cm: { type: "number", ...HEIGHT_CM, required: true, means: "In centimetres" },
+  from: { type: "time", means: "When it starts to hold. Null for a first one" },
+};
+
 export const PERSON = {
   ...STAMPS,
   name: { ...label, required: true, means: "Any name. Two people may share one" },
   recordNumber: written(40, " / ", "The number of their record in a clinic's own system"),
   byNumber: { type: "boolean", default: false, editable: true, means: "Shared files leave the name out" },
   consentAt: { type: "time", editable: true, means: "When they agreed to being photographed" },
-  heightCm: { type: "number", ...HEIGHT_CM, editable: true, means: "Their height, which scales their photos" },
+  heights: {
+    type: "list",
+    of: { type: "object", fields: HEIGHT },
+    default: [],
+    editable: true,
+    means: "How tall they were, oldest first, which scales their photos",
+  },
   pins: {
     type: "list",
     of: { type: "object", fields: PIN },
@@ -222,7 +233,7 @@ export const PHOTO_SETTINGS = { lengthUnit: SETTINGS.lengthUnit, plumbLine: SETT
 export const PHOTO_SNAPSHOT = {
   ...fieldsMarked(MEDIA, "snapshot"),
   ...PHOTO_SETTINGS,
-  heightCm: PERSON.heightCm,
+  heightCm: { type: "number", ...HEIGHT_CM, means: "How tall its person was" },
 };
 
 /** Serves as both the measurement and its photo wherever src/measure asks for the two. */

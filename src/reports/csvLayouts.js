@@ -5,6 +5,7 @@ import { isLength, LENGTH_DECIMALS, shownPlusMinus, shownValue } from "../measur
 import { needsReference } from "../measure/kinds";
 import { HAND, isTyped } from "../measure/method";
 import { readingsOf, shownReading, shownReadings, titleOf } from "../measure/readings";
+import { scaleOf } from "../measure/scale";
 import { shiftChangeOf, shiftOf, SHIFTS } from "../measure/shifts";
 import { doubtsOf } from "../visits/doubts";
 import { degreesCell, takenCell } from "./csv";
@@ -60,7 +61,7 @@ const LENGTH_COLUMNS = [
 ];
 
 /** Those cells for a distance, or for an angle's shift. */
-function lengthCells(reading, { value, sincePrevious } = {}) {
+function lengthCells(reading, scale, { value, sincePrevious } = {}) {
   const compared = sincePrevious?.verdict !== "otherMethod" && sincePrevious;
   const [own, visits, change] = isLength(reading)
     ? [reading, value, compared]
@@ -70,12 +71,11 @@ function lengthCells(reading, { value, sincePrevious } = {}) {
       ? [degreesCell(one.difference ?? one.value, LENGTH_DECIMALS), plusMinusCell(one.plusMinus, LENGTH_DECIMALS)]
       : [null, null];
   if (!own && !visits) return LENGTH_COLUMNS.map(() => null);
-  const scale = reading.arm?.scale.key ?? reading.method.scale;
   return [
     SHIFTS[reading.name] ?? reading.kind,
     (own ?? visits).unit.id,
     ...pair(own),
-    scale,
+    own && scale.title,
     pair(visits)[0],
     ...pair(change),
   ];
@@ -108,7 +108,7 @@ function angleRows({ measurement, photo, personName, counted }, decimals) {
     photo.visitId,
     ...cellsOf(VISIT_COLUMNS, counted?.[index].value, decimals),
     ...cellsOf(CHANGE_COLUMNS, counted?.[index].sincePrevious, decimals),
-    ...lengthCells(reading, counted?.[index]),
+    ...lengthCells(reading, scaleOf(photo, measurement.viewpoint), counted?.[index]),
     // An older photo stores no test, and is sorted by its points where it counts.
     trialKey(photo) ?? trialKey(counted?.[index].value ?? {}),
   ];

@@ -106,7 +106,9 @@ function Comparison({ person, views, view, pair, options, outlines, rows, proble
   const [framing, setFraming] = useState("whole");
   const photos = pair.map(({ photo }) => photo);
   const [from, to] = photos.map(takenOn);
-  const drawing = { outlines, framing, heightCm: person.heightCm, lengthUnit };
+  // The two are drawn equally tall, so no one scale bar fits someone who has grown.
+  const heightCm = photos[0].heightCm === photos[1].heightCm ? photos[0].heightCm : null;
+  const drawing = { outlines, framing, heightCm, lengthUnit };
   const words = { title: `${TITLE}, ${VIEWS[view].phrase}`, dates: photos.map(formatTaken), notes: NOTES };
   const lines = rows.map((row) => lineOf(row, decimals));
   const drawn = useFlattened("outlines", outlines && { ...drawing, ...words, lines });

@@ -134,7 +134,7 @@ export const MIGRATIONS = [
   ALTER TABLE people ADD consentAt TEXT;
   ALTER TABLE people ADD pins TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE people ADD reportNote TEXT;
-  ALTER TABLE people ADD heightCm REAL;
+  ALTER TABLE people ADD heights TEXT NOT NULL DEFAULT '[]';
   ALTER TABLE media ADD knownLength TEXT;
   ALTER TABLE visits ADD history TEXT;
   ALTER TABLE media ADD history TEXT;

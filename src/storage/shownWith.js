@@ -1,12 +1,18 @@
+import { heightFor } from "../measure/heights";
 import { PHOTO_SETTINGS } from "../model/records";
 import { among } from "./sql";
+
+function heightFields(photo, heights = []) {
+  const heightCm = heightFor(heights, photo)?.cm;
+  return heightCm && { heightCm, heightsKey: heights.map(({ cm }) => cm).join() };
+}
 
 /** Photos with what else they are read and drawn by, where it is set: their person's height, and a few settings. */
 export default async function shownWith(sql, photos) {
   const personIds = [...new Set(photos.map(({ personId }) => personId))];
-  const people = await sql.select("people", [among("id", personIds), ["heightCm IS NOT NULL"]]);
+  const people = await sql.select("people", [among("id", personIds), ["heights <> '[]'"]]);
   const saved = await sql.select("settings", [among("id", Object.keys(PHOTO_SETTINGS))]);
-  const heights = new Map(people.map(({ id, heightCm }) => [id, { heightCm }]));
+  const heights = new Map(people.map((person) => [person.id, person.heights]));
   const settings = Object.fromEntries(saved.map(({ id, value }) => [id, value]));
-  return photos.map((photo) => ({ ...photo, ...settings, ...heights.get(photo.personId) }));
+  return photos.map((photo) => ({ ...photo, ...settings, ...heightFields(photo, heights.get(photo.personId)) }));
 }

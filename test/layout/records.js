@@ -41,9 +41,9 @@ export async function addAnalyzedVideo(app, fields) {
 }
 
 /** A person with two analyzed visits, each `{ id, photos }` with a front and a right view. */
-export async function addPerson(app, { outlined, heightCm } = {}) {
+export async function addPerson(app, { outlined, heights } = {}) {
   const { people, visits, measurements } = app.storage;
-  const person = { ...(await people.add({ name: NAME, note: NOTE, heightCm })), visits: [] };
+  const person = { ...(await people.add({ name: NAME, note: NOTE, heights })), visits: [] };
   for (const { day, pose } of VISITS) {
     const at = new Date(`${day}T12:00`).toISOString();
     const { id } = await visits.add({ personId: person.id, note: NOTE, startedAt: at, finishedAt: at });

@@ -80,7 +80,8 @@ async function readPerson(person, shots, { folder, detector, points }) {
   const { device, storage } = await createTestStorage();
   const fileAt = new Map();
   const pose = { detectPose: async (uri) => detector(await device.files.read(uri), fileAt.get(uri)) };
-  const { id: personId } = await storage.people.add({ name: String(person), heightCm: shots[0].heightCm });
+  const heights = shots[0].heightCm && [{ cm: shots[0].heightCm }];
+  const { id: personId } = await storage.people.add({ name: String(person), heights });
   const visits = groups(
     sort(shots, ({ visit }) => visit),
     ({ visit }) => visit,

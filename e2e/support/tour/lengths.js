@@ -10,7 +10,10 @@ export default async function lengths(app) {
   await taps("People", "Kim", "More", "Add height", "Save");
   await stop("Height, refused", text("Type a number."));
   await page.getByRole("textbox", { name: "Centimetres" }).fill("170");
-  await taps("Save", "Then and now");
+  await taps("Save", "More", "Height");
+  await stop("Heights", "New height");
+  await dialog("New height", "New height");
+  await taps("Then and now");
   await stop("Then and now", "Show the upper body");
   await dialog("Then and now, dates", /^Then: /);
   await taps("Back", "Visits", /^Visit of/, /^Right side: /, "Adjust");

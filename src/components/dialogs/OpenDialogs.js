@@ -1,6 +1,7 @@
 import { useStore } from "zustand";
 import { useApp } from "../../state/AppContext";
-import LengthModal, { HeightModal } from "../lengths/LengthModal";
+import LengthModal from "../lengths/LengthModal";
+import HeightModal from "../people/HeightModal";
 import TypedReadingModal from "../typed/TypedReadingModal";
 import PasswordModal from "../backup/PasswordModal";
 import BusyModal from "./BusyModal";

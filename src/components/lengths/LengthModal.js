@@ -19,7 +19,8 @@ const UNIT_OPTIONS = Object.values(LENGTH_UNITS).map(({ id, title }) => ({ value
 export const UnitPills = (props) => <Pills label="Unit of length" options={UNIT_OPTIONS} {...props} />;
 
 /** Asks for a length, which goes to `save` in centimetres. The unit in which it was typed becomes the app's. */
-export default function LengthModal({ title, message, cm: stored = null, isHeight, removeLabel, save, onAnswer }) {
+export default function LengthModal({ title, message, cm: stored = null, isHeight, removeLabel, children, ...ends }) {
+  const { save, onAnswer } = ends;
   const { haptics } = useApp().device;
   const dialogs = useDialogs();
   const settings = useSettings();
@@ -84,25 +85,11 @@ export default function LengthModal({ title, message, cm: stored = null, isHeigh
           {problem}
         </Text>
       )}
+      {children}
       {stored && removeLabel && (
         <Button size="compact" tone="plainDanger" label={removeLabel} onPress={() => keep(null)} />
       )}
     </Dialog>
-  );
-}
-
-export function HeightModal({ person, onAnswer }) {
-  const { people } = useApp().storage;
-  return (
-    <LengthModal
-      isHeight
-      title="Height"
-      message="It gives a scale to every photo that shows them standing, from head to feet."
-      cm={person.heightCm}
-      removeLabel="Remove the height"
-      save={(heightCm) => people.update(person.id, { heightCm })}
-      onAnswer={onAnswer}
-    />
   );
 }
 

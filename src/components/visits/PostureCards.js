@@ -23,7 +23,7 @@ export default function PostureCards({ visit, person, places, history }) {
   const { clientId } = useApp();
   const { value: askHeight, ...height } = useHeightOption(person);
   const hidden = groups(places.filter(lacksCurve), ({ photo }) => photo.analysis.hiddenBy);
-  const asksHeight = person && !person.heightCm && places.some(couldHaveLengths);
+  const asksHeight = person?.heights.length === 0 && places.some(couldHaveLengths);
   return (
     <>
       <ThenAndNowLink personId={person?.id} visitId={visit.id} history={history} />

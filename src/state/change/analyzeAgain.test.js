@@ -50,7 +50,7 @@ test("a height brings older photos on offer even with no newer one, and they the
   await storage.media.remove((await ada.measured())[0].photo.id);
   expect(await ada.outdated()).toEqual([]);
 
-  await storage.people.update(personId, { heightCm: 170 });
+  await storage.people.update(personId, { heights: [{ cm: 170 }] });
   const shifts = async () => historyOf(await ada.measured())[0].map((value) => shiftOf(value)?.unit.id);
   expect(await shifts()).toEqual([undefined, undefined]);
   expect(await ada.analyze(async () => [...LANDMARKS, ...FIGURE.ends])).toEqual([]);

@@ -119,7 +119,7 @@ export default function createMeasureStore(services, { photo, measurements, sele
     const { draft, mode, saved: before, photo: photoBefore } = get();
     const records = stored.measurements.map((one) => (isEqual(one, before[one.id]) ? before[one.id] : one));
     const saved = keyBy(records, "id");
-    const photo = withLevelPreview({ ...omit(photoBefore, "heightCm"), ...stored.photo }, mode);
+    const photo = withLevelPreview({ ...omit(photoBefore, "heightCm", "heightsKey"), ...stored.photo }, mode);
     const view = heldView(records, photo);
     const viewMoved = view !== heldView(Object.values(before), photoBefore);
     if (!isEqual(photo, photoBefore)) set({ photo });

@@ -22,12 +22,12 @@ export default function scaling({ get, storage, dialogs }, level) {
 
   async function chooseScale() {
     if (!isMeasuring(get())) return;
-    const { personId, knownLength, heightCm, lengthUnit = "cm" } = get().photo;
+    const { personId, capturedAt, knownLength, heightCm, lengthUnit = "cm" } = get().photo;
     const person = personId && (await storage.people.get(personId));
     const options = [
       person &&
         !knownLength && {
-          value: () => dialogs.askHeight({ person }),
+          value: () => dialogs.askHeight({ person, at: capturedAt }),
           icon: "body",
           title: heightCm ? "Change their height" : "Type their height",
           subtitle: heightCm ? heightText(heightCm, lengthUnit) : "Once, for all their standing photos",

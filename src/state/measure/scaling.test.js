@@ -4,6 +4,7 @@ import createTestStorage, { plainJpeg } from "../../../test/createTestStorage";
 import openMeasure, { figureAt } from "../../../test/openMeasure";
 import { historyOf, latestChanges } from "../../change/history";
 import { aimOf, goalText, pinOf, withPin } from "../../change/pins";
+import { heightFor, withHeight } from "../../measure/heights";
 import { readingsOf } from "../../measure/readings";
 import { shiftOf } from "../../measure/shifts";
 import measurementsCsv from "../../reports/measurementsCsv";
@@ -63,19 +64,19 @@ test("a known length that is not typed leaves its line to be finished or cancell
 });
 
 test("a height scales a distance once the person is found, and stops when it is removed", async () => {
-  const ada = await storage.people.add({ name: "Ada", heightCm: 170 });
+  const ada = await storage.people.add({ name: "Ada", heights: [{ cm: 170 }] });
   const work = await open(ada, { people });
   await measureDistance(work, upright(0.13, 0.91));
   const [{ value, plusMinus }] = readingsOf((await work.stored())[0], work.state().photo);
   expect(Math.abs(value - 170)).toBeLessThan(Math.min(plusMinus, 9));
 
-  await storage.people.update(ada.id, { heightCm: null });
+  await storage.people.update(ada.id, { heights: [] });
   await work.answer();
   expect(work.step().id).toBe("scale");
 });
 
 test("a corrected height moves all of a person's lengths together, and leaves a saved image as it was", async () => {
-  const ada = await storage.people.add({ name: "Ada", heightCm: 150 });
+  const ada = await storage.people.add({ name: "Ada", heights: [{ cm: 150 }] });
   const work = await open(ada, { people });
   await work.press("analyze");
   await work.press("save");
@@ -92,11 +93,26 @@ test("a corrected height moves all of a person's lengths together, and leaves a 
   const before = await shifts();
   expect(before).toHaveLength(3);
 
-  await storage.people.update(ada.id, { heightCm: 180 });
+  await storage.people.update(ada.id, { heights: [{ cm: 180 }] });
   await storage.settings.update({ lengthUnit: "in" });
   expect(await shifts()).toEqual(before.map((cm) => expect.closeTo((1.2 * cm) / 2.54)));
   const { snapshot } = await storage.images.get(id);
   expect(shiftOf(readingsOf(snapshot, snapshot)[0]).value).toBeCloseTo(before[0]);
+});
+
+test("a new height leaves older photos' lengths alone, and a distance then shows the growth", async () => {
+  const ada = await storage.people.add({ name: "Ada", heights: [{ cm: 120 }] });
+  for (const capturedAt of ["2023-03-02T12:00", "2026-03-09T08:00"]) {
+    await measureDistance(await open(ada, { people }, { capturedAt }), upright(0.5, 0.9), { ownName: "Leg" });
+  }
+  const legs = async () => historyOf(await storage.measurements.withPhotos({ personId: ada.id }))[0];
+  const [{ value }] = await legs();
+
+  const heights = withHeight(ada.heights, { cm: 150, from: new Date("2026-03-09T17:00") });
+  await storage.people.update(ada.id, { heights });
+  expect(await legs()).toMatchObject([{ value }, { value: expect.closeTo(1.25 * value) }]);
+  expect(latestChanges(await legs(), 1).sinceFirst.verdict).toBe("changed");
+  expect(heightFor(heights, { capturedAt: new Date().toISOString(), undated: true })).toBeUndefined();
 });
 
 test("the back's two curves stay joined where a saved point of both is dragged", async () => {
@@ -113,7 +129,7 @@ test("the back's two curves stay joined where a saved point of both is dragged",
 
 describe("a named distance over time", () => {
   async function twoDays() {
-    const ada = await storage.people.add({ name: "Ada", heightCm: 170 });
+    const ada = await storage.people.add({ name: "Ada", heights: [{ cm: 170 }] });
     for (const [capturedAt, end] of [
       ["2026-03-02", 0.8],
       ["2026-03-09", 0.5],

@@ -9,7 +9,9 @@ export async function height({ app, open, press, type, see }) {
   await type("Feet", "6");
   await press("Save");
   await open("Person", { personId });
-  await press(/^All \d+ measurements/, "More", "Height");
+  await press(/^All \d+ measurements/, "More", "Height", "New height", /^From /, "Cancel");
+  await type("Feet", "7");
+  await press("Save", "More", "Height", /^Correct 7 ft/);
   await see("Remove the height");
   await press("Cancel");
   await open("Measure", { mediaId: visits[0].photos[1].id });
@@ -26,7 +28,7 @@ export async function distance({ app, open, press, see }) {
 export async function thenAndNow({ app, open, press, see }) {
   const { landmarks, ends } = drawFigure({ view: "right" });
   app.device.pose.detectPose.mockRejectedValue(new Error("the model did not load"));
-  await open("Person", { personId: (await addPerson(app, { outlined: true, heightCm: 170 })).id });
+  await open("Person", { personId: (await addPerson(app, { outlined: true, heights: [{ cm: 170 }] })).id });
   await press("Then and now");
   await see("Try again");
   app.device.pose.detectPose.mockImplementation(async (_, { onOutline }) => {
