@@ -1,9 +1,9 @@
-import lowerFirst from "lodash/lowerFirst";
 import { isEstimated } from "../measure/method";
 import { valueTitle } from "../measure/named/catalog";
 import { NAMED } from "../measure/named/table";
 import { SIDES, VIEWS } from "../measure/named/views";
 import { ownIdentityOf, ownTitle } from "../measure/own";
+import { midSentence } from "../utils/capitalise";
 import { POSITIONS, STANDING_POSTURE, TESTS } from "./table";
 
 // A "trial" is `{ test, testSide, position }`: what a photo shows being done. A photo and a counted value are trials
@@ -22,17 +22,21 @@ export const trialOf = (test, testSide = null) => ({
 export const trialKey = ({ test, testSide, position }) =>
   test ? [test, testSide].filter(Boolean).join(".") : position;
 
-export const withSide = (title, side) => (side ? `${SIDES[side]} ${lowerFirst(title)}` : title);
+export const withSide = ({ title, phrase }, side) => (side ? `${SIDES[side]} ${phrase}` : title);
 
 /** "Right knee flexion", "Standing posture", "Lying" */
 export const trialTitle = ({ test, testSide, position }) =>
-  test ? withSide(TESTS[test].title, testSide) : POSITIONS[position].title;
+  test ? withSide(TESTS[test], testSide) : POSITIONS[position].title;
+
+/** The same inside a sentence: "right knee flexion" */
+export const trialPhrase = ({ test, testSide, position }) =>
+  test ? [testSide, TESTS[test].phrase].filter(Boolean).join(" ") : POSITIONS[position].phrase;
 
 /** What a photo of a trial is called: "Right knee flexion", "Seated at a desk, left side", and for standing "Front". */
 export function photoTitle(trial, view) {
   if (trial.test === STANDING_POSTURE) return VIEWS[view].title;
   const isUsual = trial.test && !TESTS[trial.test].posture && viewsOfTrial(trial)[0] === view;
-  return isUsual ? trialTitle(trial) : `${trialTitle(trial)}, ${lowerFirst(VIEWS[view].title)}`;
+  return isUsual ? trialTitle(trial) : `${trialTitle(trial)}, ${VIEWS[view].noun}`;
 }
 
 /** The same for any stored photo, as far as its test and view are known. */
@@ -69,11 +73,11 @@ export function isResult({ test, testSide, name, side }) {
 export function titleInTrial(value) {
   if (isEstimated(value)) return `${titleInTrial({ ...value, method: null })}, estimated`;
   const { test, position, ownName, partLabel } = value;
-  if (ownName) return [ownTitle(value), lowerFirst(partLabel)].filter(Boolean).join(", ");
+  if (ownName) return [ownTitle(value), partLabel && midSentence(partLabel)].filter(Boolean).join(", ");
   if (test === STANDING_POSTURE) return valueTitle(value);
   if (isResult(value)) return trialTitle(value);
   if (!test) return `${valueTitle(value)}, ${POSITIONS[position].phrase}`;
-  return `${valueTitle(value)}, ${TESTS[test].posture ? "" : "in "}${lowerFirst(trialTitle(value))}`;
+  return `${valueTitle(value)}, ${TESTS[test].posture ? "" : "in "}${trialPhrase(value)}`;
 }
 
 /** What a value has in common with its mirror image, the same thing on the other side: a `key` and a `title`. */

@@ -43,7 +43,7 @@ export function rangesAmong(values) {
         const from = results.find(
           (one) => one.test === row.from && one.testSide === to.testSide && isReadAlike(one, to),
         );
-        const title = markedTitle(withSide(row.title, to.testSide), to);
+        const title = markedTitle(withSide(row, to.testSide), to);
         return from ? [{ range, side: to.testSide, title, from, to }] : [];
       }),
   );

@@ -1,5 +1,6 @@
 // Every test of the body is one row.
 //   title, icon    what users read, and its Ionicon
+//   phrase         the title inside a sentence, or after Left or Right
 //   region         the heading that it is listed under
 //   position       the key of POSITIONS in which it is taught. A photo may show it in another
 //   views          where it can be seen from. A limb's test in profile is seen from that limb's side
@@ -31,6 +32,7 @@ const FILMED = { region: "Leg", position: "standing", views: PROFILE, measures: 
 export const TESTS = {
   standing_posture: {
     title: "Standing posture",
+    phrase: "standing posture",
     icon: "body-outline",
     region: "Posture",
     position: "standing",
@@ -46,6 +48,7 @@ export const TESTS = {
   },
   seated_desk: {
     title: "Seated at a desk",
+    phrase: "seated at a desk",
     icon: "desktop-outline",
     region: "Posture",
     position: "sitting",
@@ -59,6 +62,7 @@ export const TESTS = {
   knee_flexion: {
     ...LEG,
     title: "Knee flexion",
+    phrase: "knee flexion",
     icon: "chevron-up-outline",
     instruction: "Lie on your back, {side} side to the camera, and bend your {side} knee as far as it goes.",
     measures: ["knee_angle"],
@@ -67,6 +71,7 @@ export const TESTS = {
   knee_extension: {
     ...LEG,
     title: "Knee extension",
+    phrase: "knee extension",
     icon: "remove-outline",
     instruction: "Lie on your back, {side} side to the camera, and straighten your {side} knee as far as it goes.",
     measures: ["knee_angle"],
@@ -75,6 +80,7 @@ export const TESTS = {
   hip_flexion: {
     ...LEG,
     title: "Hip flexion",
+    phrase: "hip flexion",
     icon: "return-up-back-outline",
     instruction: "Lie on your back, {side} side to the camera, and bring your {side} knee toward your chest.",
     measures: ["hip_angle"],
@@ -83,6 +89,7 @@ export const TESTS = {
   straight_leg_raise: {
     ...LEG,
     title: "Straight leg raise",
+    phrase: "straight leg raise",
     icon: "trending-up-outline",
     instruction: "Lie on your back, {side} side to the camera, and lift your {side} leg with the knee straight.",
     measures: ["leg_raise"],
@@ -91,6 +98,7 @@ export const TESTS = {
   ankle_lunge: {
     ...LEG,
     title: "Ankle lunge",
+    phrase: "ankle lunge",
     icon: "footsteps-outline",
     position: "standing",
     instruction: "Step your {side} foot forward, side-on to the camera, and push the knee ahead with the heel down.",
@@ -104,6 +112,7 @@ export const TESTS = {
   shoulder_flexion: {
     ...ARM,
     title: "Shoulder flexion",
+    phrase: "shoulder flexion",
     icon: "arrow-up-outline",
     instruction: "Stand with your {side} side to the camera, and raise that arm forward as high as it goes.",
     measures: ["shoulder_angle"],
@@ -112,6 +121,7 @@ export const TESTS = {
   shoulder_abduction: {
     ...ARM,
     title: "Shoulder abduction",
+    phrase: "shoulder abduction",
     icon: "accessibility-outline",
     views: ["front", "back"],
     instruction: "Face the camera, and raise your {side} arm out to the side as high as it goes.",
@@ -121,6 +131,7 @@ export const TESTS = {
   shoulder_external_rotation: {
     ...ARM,
     title: "Shoulder external rotation",
+    phrase: "shoulder external rotation",
     icon: "arrow-undo-outline",
     instruction: "Stand side-on, point your bent {side} elbow at the camera, and turn the forearm up and back.",
     measures: ["shoulder_external_rotation"],
@@ -129,6 +140,7 @@ export const TESTS = {
   shoulder_internal_rotation: {
     ...ARM,
     title: "Shoulder internal rotation",
+    phrase: "shoulder internal rotation",
     icon: "arrow-redo-outline",
     instruction: "Stand side-on, point your bent {side} elbow at the camera, and turn the forearm down.",
     measures: ["shoulder_internal_rotation"],
@@ -137,6 +149,7 @@ export const TESTS = {
   elbow_flexion: {
     ...ARM,
     title: "Elbow flexion",
+    phrase: "elbow flexion",
     icon: "barbell-outline",
     instruction: "Stand with your {side} side to the camera, and bend that elbow as far as it goes.",
     measures: ["elbow_angle"],
@@ -145,6 +158,7 @@ export const TESTS = {
   elbow_extension: {
     ...ARM,
     title: "Elbow extension",
+    phrase: "elbow extension",
     icon: "resize-outline",
     instruction: "Stand with your {side} side to the camera, hold that arm a little forward, and straighten it fully.",
     measures: ["elbow_angle"],
@@ -154,6 +168,7 @@ export const TESTS = {
   neck_flexion: {
     ...NECK,
     title: "Neck flexion",
+    phrase: "neck flexion",
     icon: "arrow-down-circle-outline",
     instruction: "Stand side-on to the camera with your back still, and lower your chin toward your chest.",
     measures: ["neck_flexion"],
@@ -162,6 +177,7 @@ export const TESTS = {
   neck_extension: {
     ...NECK,
     title: "Neck extension",
+    phrase: "neck extension",
     icon: "arrow-up-circle-outline",
     instruction: "Stand side-on to the camera with your back still, and tip your head back to look up.",
     measures: ["neck_extension"],
@@ -170,6 +186,7 @@ export const TESTS = {
   neck_side_flexion: {
     ...NECK,
     title: "Neck side flexion",
+    phrase: "neck side flexion",
     icon: "ear-outline",
     views: ["front"],
     sided: true,
@@ -180,6 +197,7 @@ export const TESTS = {
   forward_bend: {
     ...SPINE,
     title: "Forward bend",
+    phrase: "forward bend",
     icon: "return-down-forward-outline",
     instruction: "Stand side-on to the camera with your knees straight, and reach down toward your toes.",
     measures: ["trunk_lean"],
@@ -189,6 +207,7 @@ export const TESTS = {
   squat: {
     ...FILMED,
     title: "Squat",
+    phrase: "squat",
     icon: "arrow-down-outline",
     instruction: "Squat as deep as is comfortable with your heels down, and stand up again.",
     pose: { trunkLean: 33, hipFlexion: 96, kneeFlexion: 90, shoulderFlexion: 70 },
@@ -196,6 +215,7 @@ export const TESTS = {
   step_down: {
     ...FILMED,
     title: "Step-down",
+    phrase: "step-down",
     icon: "trending-down-outline",
     sided: true,
     instruction: "Stand on your {side} leg on a step, and lower the other heel to the floor.",
@@ -204,6 +224,7 @@ export const TESTS = {
   chair_stand: {
     ...FILMED,
     title: "Chair stand",
+    phrase: "chair stand",
     icon: "arrow-up-outline",
     instruction: "Stand up from the chair without using your hands, and sit down again.",
     pose: { trunkLean: 25, hipFlexion: 105, kneeFlexion: 95, elbowFlexion: 120 },
@@ -215,14 +236,15 @@ export const TESTS = {
  * other end; a knee that is 3° short of straight is already 3° on its way.
  */
 export const RANGES = {
-  knee: { title: "Knee", from: "knee_extension", to: "knee_flexion", toWord: "flexion" },
+  knee: { title: "Knee", phrase: "knee", from: "knee_extension", to: "knee_flexion", toWord: "flexion" },
   shoulder_rotation: {
     title: "Shoulder rotation",
+    phrase: "shoulder rotation",
     from: "shoulder_external_rotation",
     to: "shoulder_internal_rotation",
     toWord: "internal rotation",
     opposed: true,
   },
-  elbow: { title: "Elbow", from: "elbow_extension", to: "elbow_flexion", toWord: "flexion" },
-  neck: { title: "Neck", from: "neck_extension", to: "neck_flexion", toWord: "flexion", opposed: true },
+  elbow: { title: "Elbow", phrase: "elbow", from: "elbow_extension", to: "elbow_flexion", toWord: "flexion" },
+  neck: { title: "Neck", phrase: "neck", from: "neck_extension", to: "neck_flexion", toWord: "flexion", opposed: true },
 };

@@ -25,6 +25,16 @@ export function detectAgain(measurement, { landmarks, viewpoint }, photo) {
   return points.every(Boolean) && !saveProblem(again, photo) ? again : null;
 }
 
+/**
+ * The back's curves among a new analysis's `measurements`, for a standing photo whose `stored` ones were detected
+ * before there were any. One that a visit gave it and the user deleted does not come back.
+ */
+export function curvesToAdd(stored, { measurements }, photo) {
+  const isDetected = stored.some(({ name, points }) => name && points.some((point) => placedBy(point) !== HAND));
+  const had = [...stored.map(({ name }) => name), ...(photo.analysis?.given ?? [])].join();
+  return isDetected ? measurements.filter(({ kind, name }) => kind === "curve" && !had.includes(name)) : [];
+}
+
 // A height scales a photo through its viewpoint, which the first release did not store.
 const lacksScale = ({ measurement, photo }) =>
   measurement.name && !measurement.viewpoint && photo.heightCm && photo.test === STANDING_POSTURE;

@@ -109,7 +109,7 @@ function endsOf(earlier, later, changed) {
  * - `verdictText`, and the `detail` behind it: "14.0° further back (±5.0°)", "1.2° apart, within ±5.0°"
  * - `fromTo`: "Head forward 20.0° → 6.0°", and its two `ends`; `spoken`: all three, for screen readers
  * - `differenceText` ("-14.0°") and `plusMinusText`; both are null between two methods
- * - `moveText`: "14.0° further back", or null unless the person has changed
+ * - `moveText` ("14.0° further back") and `byText` ("by 14.0° ±5.0°"); both are null unless the person has changed
  */
 export function shownChange(change, angleDecimals) {
   const decimals = decimalsOf(change.later, angleDecimals);
@@ -135,6 +135,7 @@ export function shownChange(change, angleDecimals) {
     verdictText: verdictTextOf(change),
     differenceText: alike ? formatSigned(difference, decimals, later.unit) : null,
     moveText: move,
+    byText: move && `by ${sizeOf(change, decimals)}${later.unit === COUNT ? "" : ` ${plusMinusText}`}`,
     fromTo: ends.join(" → "),
     spoken: `${VERDICTS[verdict]}: ${detail}. ${alike ? `From ${earlier.text} to ${later.text}` : later.text}`,
   };

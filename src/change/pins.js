@@ -1,6 +1,6 @@
-import lowerFirst from "lodash/lowerFirst";
 import { decimalsOf, formatValue, isLength, roundAngle, shownDifference } from "../measure/format";
 import { PERSON } from "../model/records";
+import { midSentence } from "../utils/capitalise";
 import { UserError } from "../utils/errors";
 import { signWordsFor } from "./phrases";
 
@@ -59,7 +59,7 @@ export function goalText(pin, value) {
   if (pin.goal === 0) return size;
   const { negative, atLeast } = goalFormOf(pin, value);
   const direction = signWordsFor(value)?.[negative ? "negative" : "positive"];
-  return `${atLeast ? "at least" : "at most"} ${size}${direction ? ` (${lowerFirst(direction)})` : ""}`;
+  return `${atLeast ? "at least" : "at most"} ${size}${direction ? ` (${midSentence(direction)})` : ""}`;
 }
 
 /** "8° to goal", "at goal", "3° past goal" */

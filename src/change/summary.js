@@ -1,9 +1,9 @@
 import { max, sort } from "d3-array";
-import lowerFirst from "lodash/lowerFirst";
 import { otherSideOf, rangesAmong, rangeText, sideGapText } from "../bodyTests/ranges";
 import { RANGES } from "../bodyTests/table";
 import { withOutlineNote } from "../measure/disclaimer";
-import { capitalise } from "../utils/capitalise";
+import { NAMED } from "../measure/named/table";
+import { capitalise, midSentence } from "../utils/capitalise";
 import { formatDate } from "../utils/dates";
 import { fold } from "../utils/fold";
 import { doubtFinding, doubtsOf } from "../visits/doubts";
@@ -17,6 +17,7 @@ import { goalGapText, goalText, hasGoal, pinOf } from "./pins";
 
 export const MOST_LINES = 5;
 const LINES_WITHOUT_NEWS = 3;
+const SAME_VALUE = 0.01;
 const SINCE = { sinceFirst: "Since the first values", sincePrevious: "Since the previous values" };
 
 /** The range that a value leads, if its other end was measured on the same occasion. */
@@ -24,9 +25,19 @@ const rangeLedBy = (value, latest) =>
   value.isResult &&
   rangesAmong(latest.filter(({ occasion }) => occasion === value.occasion)).find(({ to }) => to === value);
 
+/** Whether a part of a chain says just what a measurement of its own says. */
+function isRepeat(values, history) {
+  const [{ name, index }] = values;
+  const repeated = NAMED[name]?.parts?.[index].repeats;
+  const agrees = (one, at) => one.name === repeated && Math.abs(one.value - values[at].value) < SAME_VALUE;
+  return Boolean(repeated) && history.some((other) => other.length === values.length && other.every(agrees));
+}
+
 /** Each thing's latest value: the pinned first, then the changed, then what was measured on purpose, then the rest. */
 function rankedEntries(history, { pins, since, decimals }) {
-  const all = history.map((values) => ({ values, ...latestChanges(values, decimals) }));
+  const all = history
+    .filter((values) => pinOf(pins, values[0]) || !isRepeat(values, history))
+    .map((values) => ({ values, ...latestChanges(values, decimals) }));
   const answer = answerOf(all.map((one) => one[since]));
   const ranked = answer ? [...answer.changed, ...answer.tooSmall, ...answer.otherMethod] : [];
   const latest = all.map(({ value }) => value);
@@ -55,7 +66,8 @@ function subjectText({ value, range }, decimals) {
   const { text, direction, sense, sizeText } = shownCounted(value, decimals);
   if (!direction) return `${value.title} ${text}`;
   if (sense === "unclear") return `${value.title}: ${sizeText}, no clear direction`;
-  return fold(direction).includes(fold(value.title)) ? text : `${value.title}: ${lowerFirst(text)}`;
+  if (fold(value.title).includes(fold(direction))) return `${value.title} ${sizeText}`;
+  return fold(direction).includes(fold(value.title)) ? text : `${value.title}: ${midSentence(text)}`;
 }
 
 const clauses = (...parts) => parts.filter(Boolean).join(", ");
@@ -98,21 +110,23 @@ function cautionsOf({ value, change }) {
 const datesOf = ({ value, change }) =>
   [...new Set([change?.earlier, value].filter(Boolean).map(({ at }) => formatDate(at)))].join(" to ");
 
-/** The numbers behind a sentence: `figures` to stand under it, and `dated` to stand alone. */
+/**
+ * The numbers behind a sentence: the two values as `fromTo`, the `figures` that go with the verdict, and `dated`, which
+ * can stand alone. A ± always follows the number that it belongs to.
+ */
 function evidenceOf({ value, change }, decimals) {
   const { text, plusMinusText } = shownCounted(value, decimals);
   const alone = `${text} ${plusMinusText} on ${formatDate(value.at)}`;
   if (!change) return { verdict: null, verdictText: "First value", figures: plusMinusText, dated: alone };
 
-  const { verdict, verdictText, earlier, fromTo, detail, ...shown } = shownChange(change, decimals);
+  const { verdict, verdictText, earlier, fromTo, detail, byText } = shownChange(change, decimals);
   const since = formatDate(earlier.at);
   if (verdict === "otherMethod") {
     return { verdict, verdictText, figures: detail, dated: `${alone}, not compared with ${since}. ${detail}` };
   }
   return {
-    ...{ verdict, verdictText },
-    figures: change.plusMinus === 0 ? fromTo : `${fromTo} (${shown.plusMinusText})`,
-    dated: `${earlier.text} on ${since}, ${lowerFirst(text)} on ${formatDate(value.at)}, ${detail}`,
+    ...{ verdict, verdictText, fromTo, figures: byText ?? detail },
+    dated: `${earlier.text} on ${since}, ${midSentence(text)} on ${formatDate(value.at)}, ${detail}`,
   };
 }
 
@@ -131,7 +145,7 @@ function headingOf(answer, lines, since) {
  * A `historyOf` summed up, `since` the first values or the previous ones. Null for an empty one.
  *
  * - `headline`, its `verdict` (null with nothing to compare) and `period`, which `isDated` if it holds for every line
- * - `lines`: at most five, each with its `sentence`, `verdictText`, `figures`, `dates`, `sideGap` and `cautions`
+ * - `lines`: at most five, each with its `sentence`, `fromTo`, `verdictText`, `figures`, `dates`, `sideGap`, `cautions`
  * - `everyLine`: those, and any further ones that have changed
  * - `entries`: all things in the same order, each with its `values`, latest `value`, `change` and `pin`, as lines have
  * - `hasChoice`: whether the other `since` would say something else
@@ -162,7 +176,7 @@ export function summaryOf(history, { pins = [], since = "sinceFirst", decimals }
 /** All that there is to say after a line's sentence, with dates, method and ±. */
 export const lineDetails = ({ value, pin, verdictText, dated, sideGap, cautions }) =>
   [
-    `${verdictText}: ${lowerFirst(dated)}.`,
+    `${verdictText}: ${midSentence(dated)}.`,
     sideGap && `${capitalise(sideGap)}.`,
     hasGoal(pin) && `Goal: ${goalText(pin, value)}.`,
     `${methodText(value)}.`,

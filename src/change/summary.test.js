@@ -35,12 +35,18 @@ test("a knee reads as a range, with its gain and what is left to its goal", () =
   const goals = { "Right knee flexion": "120" };
   expect(sentencesOf(checks, { goals })).toEqual(["Right knee 3–112°, up 40°, 8° to goal"]);
   expect(sentencesOf(checks)).toEqual(["Right knee 3–112°, up 40°"]);
+  expect(summarise(checks).lines).toMatchObject([{ fromTo: "72.0° → 112.0°", figures: "by 40.0° ±7.5°" }]);
   expect(summaryText(summarise(checks, { goals })).split("\n")).toEqual([
     expect.stringMatching(
       /^Right knee 3–112°, up 40°, 8° to goal\. Changed: 72\.0° on 1 Mar 2026, 112\.0° on 8 Mar 2026, up 40\.0° \(±[\d.]+°\)\. Goal: at least 120°\. Points placed on stickers in a photo\.$/,
     ),
     CHANGE_NOTE,
   ]);
+});
+
+test("an abbreviation keeps its capitals inside a sentence", () => {
+  const upright = measuredFigure(1, { name: "trunk_shift", view: "back" }, {}, { by: "hand" });
+  expect(summaryText(summarise([upright]))).toMatch(/^Trunk shift: C7 over sacrum 0\.0°\. First value: C7 over/);
 });
 
 test("a knee that has lost its extension says so beside its gain in flexion", () => {

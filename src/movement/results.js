@@ -1,5 +1,4 @@
 import { groups, sort } from "d3-array";
-import lowerFirst from "lodash/lowerFirst";
 import { withSide } from "../bodyTests/catalog";
 import { TESTS } from "../bodyTests/table";
 import { COUNT, DEGREES } from "../measure/format";
@@ -48,10 +47,11 @@ export function resultOf(track, test, source) {
 const wordsFor = (noun, rise, fall) => ({ positive: noun, negative: noun, zero: noun, unclear: noun, rise, fall });
 
 function valuesOf({ video, result: { test, sides } }) {
-  const { title, position, sided } = TESTS[test];
+  const { title, phrase, position, sided } = TESTS[test];
   const valueOf = (what, side, fields) => ({
-    ...{ key: `${test}:${what}:${side ?? ""}`, title: withSide(`${title} ${lowerFirst(what)}`, side) },
-    chart: { key: `${test}:${what}`, title: `${title} ${lowerFirst(what)}` },
+    key: `${test}:${what}:${side ?? ""}`,
+    title: withSide({ title: `${title} ${what}`, phrase: `${phrase} ${what}` }, side),
+    chart: { key: `${test}:${what}`, title: `${title} ${what}` },
     ...{ kind: "angle", name: null, index: 0, side, test, testSide: sided ? side : null, position, plane: "video" },
     ...{ at: Date.parse(video.capturedAt), occasion: video.id, visitId: null, videoId: video.id },
     ...{
@@ -67,7 +67,7 @@ function valuesOf({ video, result: { test, sides } }) {
   const ranges = sides
     .filter(({ range }) => range !== null)
     .map(({ side, range, noise, estimated }) =>
-      valueOf(estimated ? "Range, estimated" : "Range", side, {
+      valueOf(estimated ? "range, estimated" : "range", side, {
         value: range,
         noise,
         unit: DEGREES,
@@ -77,7 +77,7 @@ function valuesOf({ video, result: { test, sides } }) {
     );
   const counted = sided ? sides : sides.slice(0, 1).map((first) => ({ ...first, side: null }));
   const counts = counted.map(({ side, repetitions }) =>
-    valueOf("Repetitions", side, {
+    valueOf("repetitions", side, {
       value: repetitions,
       noise: 0,
       unit: COUNT,

@@ -35,11 +35,12 @@ export const FINDINGS_STYLES = `
 /** A `summaryOf`: its headline, with any `remark` beside it, over its lines. */
 export function summaryBlock(summary, width, remark) {
   if (!summary) return NOTHING;
-  const lines = summary.lines.map(({ sentence, verdict, verdictText, figures, dates, sideGap, pin, value }) => {
+  const lines = summary.lines.map(({ sentence, fromTo, verdict, verdictText, figures, dates, sideGap, pin, value }) => {
     const details = [
+      fromTo,
       `${verdictText}${verdict ? ":" : ","} ${figures}`,
-      ...[!summary.isDated && dates, sideGap, hasGoal(pin) && `Goal: ${goalText(pin, value)}`].filter(Boolean),
-    ];
+      ...[!summary.isDated && dates, sideGap, hasGoal(pin) && `Goal: ${goalText(pin, value)}`],
+    ].filter(Boolean);
     return [
       fitText(sentence, { width: 0.94 * width, height: LINE.sentence, sizes: [14, 12, 10, 8] }),
       fitText(details.join(" · "), { width, height: LINE.details, sizes: [10.5, 9, 7.5] }),

@@ -16,7 +16,7 @@ test("it has the summary, first and latest photos of one test, the goal, and a r
   const fields = { pins, recordNumber: "A-12", note: "Private", reportNote: "Keep cycling", clinician: "Jo Park" };
   const { words, pictured } = reportOn([...checks, head(15, "left", 9)], fields);
   expect(words).toContain("Ada King · Record A-12 · 1 Mar 2026 to 15 Mar 2026");
-  expect(words).toContain("Right knee 3–112°, up 40°, 8° to goal Changed, and held: 72.0° → 112.0°");
+  expect(words).toContain("Right knee 3–112°, up 40°, 8° to goal 72.0° → 112.0° · Changed, and held: by 40.0° ±7.5°");
   expect(words).toContain("1 Mar 2026 72.0° 3.0° 8 Mar 2026 95.0° 3.0° 15 Mar 2026 112.0° 3.0°");
   expect(words).toMatch(/Goal 120°.*Keep cycling Clinician: Jo Park/);
   expect(words).not.toContain("Private");

@@ -1,4 +1,3 @@
-import lowerFirst from "lodash/lowerFirst";
 import { useState } from "react";
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from "react-native";
 import { CHANGE_NOTE, shownChange, shownCounted } from "../change/phrases";
@@ -25,6 +24,7 @@ import useLayoutSize from "../state/useLayoutSize";
 import useSettings from "../state/useSettings";
 import useDoubtCheck from "../state/visits/useDoubtCheck";
 import { colors, radius, space, TARGET } from "../theme";
+import { midSentence } from "../utils/capitalise";
 import { formatDate, formatTaken, formatTakenAt, takenOn } from "../utils/dates";
 import { fileName } from "../utils/fileName";
 
@@ -37,7 +37,7 @@ function lineOf({ value, change }, decimals) {
   const move = shown?.moveText && `${shown.moveText} than before`;
   return {
     title: value.title,
-    finding: shown ? (move ?? lowerFirst(shown.verdictText)) : `only on ${formatDate(value.at)}`,
+    finding: shown ? (move ?? midSentence(shown.verdictText)) : `only on ${formatDate(value.at)}`,
     figures: shown?.plusMinusText ? `${shown.fromTo} (${shown.plusMinusText})` : `${text} ${plusMinusText}`,
   };
 }

@@ -1,5 +1,4 @@
-import lowerFirst from "lodash/lowerFirst";
-import { trialTitle } from "../bodyTests/catalog";
+import { trialPhrase } from "../bodyTests/catalog";
 import { POSITIONS } from "../bodyTests/table";
 import { VIEWS } from "../measure/named/views";
 import { adviceFor } from "../viewpoint/photoDoubts";
@@ -36,7 +35,7 @@ const TEXTS = {
   otherTest({ shows }) {
     const trial = PLACES[shows];
     if (!trial.test) return `The person seems to be ${POSITIONS[trial.position].phrase}.`;
-    return `This looks like another test: ${lowerFirst(trialTitle(trial))}.`;
+    return `This looks like another test: ${trialPhrase(trial)}.`;
   },
   notUpright: () => "The person is not upright, so tilts are left out.",
 };

@@ -1,8 +1,16 @@
 import { cross, sort } from "d3-array";
-import lowerFirst from "lodash/lowerFirst";
-import { instructionOf, photoTitle, testsFor, trialKey, trialOf, trialTitle, viewsOfTrial } from "../bodyTests/catalog";
+import {
+  instructionOf,
+  photoTitle,
+  testsFor,
+  trialKey,
+  trialOf,
+  trialPhrase,
+  viewsOfTrial,
+} from "../bodyTests/catalog";
 import { POSITIONS, STANDING_POSTURE, TESTS } from "../bodyTests/table";
 import { VIEWS } from "../measure/named/views";
+import { midSentence } from "../utils/capitalise";
 import counted from "../utils/counted";
 
 // A place holds one photo of a visit. It is a trial and a view in one word, "knee_flexion.right:right", and for
@@ -34,11 +42,12 @@ export const isSameTrial = (one, other) => trialKey(PLACES[one]) === trialKey(PL
 export const placeTitle = (place) => photoTitle(PLACES[place], PLACES[place].view);
 
 /** What follows "the photo": "from the front", "for right knee flexion" */
-export const placePhrase = (place) => (isInRound(place) ? VIEWS[place].phrase : `for ${lowerFirst(placeTitle(place))}`);
+export const placePhrase = (place) =>
+  isInRound(place) ? VIEWS[place].phrase : `for ${midSentence(placeTitle(place))}`;
 
 /** "2 photos: right knee flexion, right knee extension" */
 export function planText(places) {
-  const titles = [...new Set(places.map((place) => lowerFirst(trialTitle(PLACES[place]))))];
+  const titles = [...new Set(places.map((place) => trialPhrase(PLACES[place])))];
   const tests = titles.length > 2 ? `${titles[0]} and ${titles.length - 1} more tests` : titles.join(", ");
   return `${counted(places.length, "photo")}: ${tests}`;
 }

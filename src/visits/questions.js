@@ -1,5 +1,4 @@
-import lowerFirst from "lodash/lowerFirst";
-import { trialTitle } from "../bodyTests/catalog";
+import { trialPhrase } from "../bodyTests/catalog";
 import { doubtText, isAboutTest, isAboutView, isViewInDoubt } from "./doubts";
 import { isOfNearLimb, placeOf, PLACES, seenFrom } from "./places";
 import { photoOf } from "./plan";
@@ -16,7 +15,7 @@ const TRY_AGAIN = { label: "Try again", action: "analyze" };
 const PLACE = { label: "Place points", action: "place" };
 
 const confirmingTest = (place) => ({
-  label: `It is ${lowerFirst(trialTitle(PLACES[place]))}`,
+  label: `It is ${trialPhrase(PLACES[place])}`,
   action: "confirm",
   place,
 });

@@ -1,5 +1,4 @@
 import { sort } from "d3-array";
-import lowerFirst from "lodash/lowerFirst";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { shownCounted, signWordsFor } from "../../change/phrases";
@@ -8,6 +7,7 @@ import usePerson from "../../state/people/usePerson";
 import usePersonActions from "../../state/people/usePersonActions";
 import useSettings from "../../state/useSettings";
 import { colors, radius, space } from "../../theme";
+import { midSentence } from "../../utils/capitalise";
 import { messageFor } from "../../utils/errors";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -53,14 +53,14 @@ export function GoalModal({ person, value, onClose }) {
   return (
     <Dialog
       title={value.title}
-      message={`Latest: ${lowerFirst(shownCounted(value, decimals).text)}`}
+      message={`Latest: ${midSentence(shownCounted(value, decimals).text)}`}
       buttons={buttons}
       onClose={onClose}
       onBackdrop={null}
     >
       <TextField
         autoFocus
-        label={`Goal in ${lowerFirst(value.unit.title)}`}
+        label={`Goal in ${midSentence(value.unit.title)}`}
         inputMode="decimal"
         maxLength={5}
         value={form.size}

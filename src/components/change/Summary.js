@@ -31,8 +31,8 @@ const SINCE = [
 const FOOTERS = { changed: CHANGE_NOTE, tooSmall: CHANGE_NOTE, null: "A follow-up will show what has changed." };
 
 function Line({ line, isDated, onPress }) {
-  const { sentence, verdict, verdictText, figures, dates, sideGap, cautions, pin } = line;
-  const remarks = [!isDated && dates, sideGap].filter(Boolean).join(" · ");
+  const { sentence, fromTo, verdict, verdictText, figures, dates, sideGap, cautions, pin } = line;
+  const remarks = [fromTo, !isDated && dates, sideGap].filter(Boolean).join(" · ");
   return (
     <Touchable
       testID="summary-line"

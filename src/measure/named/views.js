@@ -5,6 +5,7 @@
 export const VIEWS = {
   front: {
     title: "Front",
+    noun: "front",
     short: "Front",
     phrase: "from the front",
     facing: "Facing the camera",
@@ -14,6 +15,7 @@ export const VIEWS = {
   },
   right: {
     title: "Right side",
+    noun: "right side",
     short: "Right",
     phrase: "from the right",
     facing: "Facing right in the photo",
@@ -23,6 +25,7 @@ export const VIEWS = {
   },
   back: {
     title: "Back",
+    noun: "back",
     short: "Back",
     phrase: "from the back",
     facing: "Facing away",
@@ -32,6 +35,7 @@ export const VIEWS = {
   },
   left: {
     title: "Left side",
+    noun: "left side",
     short: "Left",
     phrase: "from the left",
     facing: "Facing left in the photo",

@@ -1,9 +1,9 @@
-import lowerFirst from "lodash/lowerFirst";
 import { CHANGE_NOTE } from "../../change/phrases";
 import { withOutlineNote } from "../../measure/disclaimer";
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
 import { PRECISION_NOTE } from "../../measure/precision";
+import { midSentence } from "../../utils/capitalise";
 import { clamp } from "../../utils/clamp";
 import { formatDate, formatDateTime } from "../../utils/dates";
 import { cautionsBlock, FINDINGS_STYLES, summaryBlock, trendCharts, TRENDS, verdictsKey } from "../findings";
@@ -36,7 +36,7 @@ export default function visitReport(contents, { sources, paper, decimals }) {
   const news = summary && { ...summary, lines: summary.lines.filter(({ isNews, isAsked }) => isNews || isAsked) };
   const top = [
     heading("Visit report", [subject], width),
-    summaryBlock(news, width, overall && `Since ${formatDate(overall.since)}: ${lowerFirst(overall.headline)}`),
+    summaryBlock(news, width, overall && `Since ${formatDate(overall.since)}: ${midSentence(overall.headline)}`),
     cautionsBlock(contents.cautions, { width, height: 100 }),
   ];
   const firstCharts = trendCharts(trends.slice(0, TRENDS.across), { width, height }, keyOf);

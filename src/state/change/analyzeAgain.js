@@ -1,5 +1,6 @@
 import { mean } from "d3-array";
-import { detectAgain } from "../../change/detectAgain";
+import { STANDING_POSTURE } from "../../bodyTests/table";
+import { curvesToAdd, detectAgain } from "../../change/detectAgain";
 import { methodKey, methodsOf } from "../../measure/method";
 import { analyzePosture } from "../../measure/named/proposals";
 import detect, { PIPELINE } from "../../pose/detect";
@@ -17,12 +18,18 @@ async function analyzeOne({ pose, storage }, { photo, measurements }, signal) {
   if (rough || cause) return cause ?? TOO_SLOW;
 
   const ids = measurements.map(({ id }) => id);
-  const stored = (await storage.measurements.forMedia(photo.id)).filter(({ id }) => ids.includes(id));
+  const all = await storage.measurements.forMedia(photo.id);
+  const stored = all.filter(({ id }) => ids.includes(id));
   const renewed = stored.flatMap((measurement) => {
     const again = detectAgain(measurement, analyzePosture(landmarks, photo, { view: measurement.view }), photo);
     return again && methodText(again) !== methodText(measurement) ? again : [];
   });
-  if (renewed.length > 0) await storage.measurements.save(renewed);
+  // Only joints that were found again show that this is the same person.
+  const view = renewed.find(({ name }) => name)?.view;
+  const standing =
+    view && photo.test === STANDING_POSTURE && analyzePosture(landmarks, photo, { view, standing: true });
+  const added = standing ? curvesToAdd(all, standing, photo).map((one) => ({ ...one, mediaId: photo.id })) : [];
+  if (renewed.length > 0) await storage.measurements.save([...renewed, ...added]);
   if (renewed.length === stored.length) return null;
   // Another try would end the same, so the photo is not offered again.
   await storage.media.update(photo.id, { retriedBy: PIPELINE });

@@ -12,6 +12,9 @@ import analyzeAgain from "./analyzeAgain";
 
 const FIGURE = drawFigure({ view: "left", pose: { forwardHead: 20 } });
 const LANDMARKS = FIGURE.landmarks.map((landmark) => ({ ...landmark, confidence: 1, pipeline: PIPELINE }));
+const BACK = ["neck_base", "upper_back", "lower_back", "sacrum"].map((landmark, row) => ({
+  ...{ landmark, x: 0.54 + 0.02 * (row % 2), y: 0.25 + 0.08 * row, confidence: 1, pipeline: PIPELINE },
+}));
 
 /** One posture at several visits: the last analyzed by this version, and each earlier one as `older` says. */
 async function personWith(...older) {
@@ -42,6 +45,14 @@ test("older photos become comparable, and are then offered no more", async () =>
   expect(await ada.outdated()).toHaveLength(2);
   expect(await ada.analyze(async () => LANDMARKS)).toEqual([]);
   expect(await ada.change()).toMatchObject({ verdict: "tooSmall", difference: 0 });
+  expect(await ada.outdated()).toEqual([]);
+});
+
+test("older standing photos gain the back's curves, once", async () => {
+  const ada = await personWith("old");
+  await ada.analyze(async () => [...LANDMARKS, ...BACK]);
+  const names = (await ada.measured()).map(({ measurement }) => measurement.name);
+  expect(names.sort()).toEqual(["head_position", "head_position", "lower_back_curve", "upper_back_curve"]);
   expect(await ada.outdated()).toEqual([]);
 });
 
