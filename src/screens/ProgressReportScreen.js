@@ -7,7 +7,7 @@ import { useApp } from "../state/AppContext";
 import usePerson from "../state/people/usePerson";
 import useDialogs from "../state/useDialogs";
 import useSettings from "../state/useSettings";
-import useStored from "../state/useStored";
+import useStored, { useWithFiles } from "../state/useStored";
 
 const TITLE = "Progress report";
 
@@ -25,6 +25,8 @@ function ProgressReport({ person, history, photos }) {
     (page) => progressReport(progress, { ...page, decimals, clinician }),
     [progress, decimals, clinician],
   );
+  const pictured = useWithFiles(progress.pictured.map(({ photo }) => photo));
+  if (!pictured) return <NoReport title={TITLE} loading />;
 
   const editNote = () =>
     dialogs.prompt({
@@ -43,7 +45,7 @@ function ProgressReport({ person, history, photos }) {
       title={TITLE}
       subtitle={person.name}
       {...{ compose, person }}
-      photos={progress.pictured.map(({ photo }) => photo)}
+      photos={pictured}
       mediaIds={progress.mediaIds}
       nameParts={["Stanceline", sharedName(person), "progress", new Date()]}
       edits={[

@@ -59,3 +59,13 @@ export default function useStored(query, deps = [], { keepPrevious } = {}) {
   if (result.key === key) return result;
   return keepPrevious ? { ...result, loading: true } : LOADING;
 }
+
+const NO_FILES = { uri: null, thumbnailUri: null };
+
+/** These photos with their URIs, where they were read without: a long past has too many files to look for them all. */
+export function useWithFiles(photos) {
+  const ids = photos.filter(({ uri }) => uri === undefined).map(({ id }) => id);
+  const { data, loading } = useStored((storage) => (ids.length > 0 ? storage.media.urisOf(ids) : {}), ids);
+  if (ids.length === 0) return photos;
+  return loading ? undefined : photos.map((photo) => ({ ...NO_FILES, ...photo, ...data?.[photo.id] }));
+}

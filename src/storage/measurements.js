@@ -8,7 +8,7 @@ import { MEASURED } from "../model/records";
 import { UserError } from "../utils/errors";
 import { recordSearch } from "./search";
 import shownWith from "./shownWith";
-import { among, where } from "./sql";
+import { among, anyOf, where, within } from "./sql";
 import { patchWithVisits } from "./visitRules";
 
 const VIEWS_DIFFER = "This photo has been measured in another view meanwhile. Check the view, then save again.";
@@ -54,23 +54,36 @@ const NEWEST_FIRST = "ORDER BY p.capturedAt DESC, p.createdAt DESC, p.id DESC, m
 const ALIKE = `p.view, p.position, p.test, p.testSide, p.analysis -> 'doubts', p.analysis -> 'outcome',
   m.name, m.side, m.view, instr(m.points, '"manual"') > 0`;
 
+const PLACE = ['"view"', "position", "test", "testSide"];
+/** A follow-up looks back over at most this many photos of each place. */
+export const LOOKS_BACK = 10;
+
 /** The photos on which a person's earlier visits last had each sort of measurement. */
 function lastOfEach(personId, { id = null, startedAt }) {
+  const inVisits = "personId = ? AND visitId IS NOT NULL";
   const { clause, params } = where([
-    ["p.personId = ? AND p.visitId IS NOT NULL AND p.visitId IS NOT ? AND NOT p.undated", personId, id],
-    startedAt && ["p.capturedAt < ?", startedAt],
+    [`${inVisits} AND visitId IS NOT ? AND NOT undated`, personId, id],
+    ...PLACE.map((column) => [`${column} IS place.${column}`]),
+    startedAt && ["capturedAt < ?", startedAt],
   ]);
-  const newest = `SELECT p.id, max(p.capturedAt || p.createdAt || p.id) ${JOINED} ${clause} GROUP BY ${ALIKE}`;
-  return [`p.id IN (SELECT id FROM (${newest}))`, ...params];
+  const newest = `SELECT p.id, max(p.capturedAt || p.createdAt || p.id)
+    FROM (SELECT DISTINCT ${PLACE} FROM media WHERE ${inVisits}) place
+    CROSS JOIN media p ON p.rowid IN (SELECT rowid FROM media ${clause} ORDER BY capturedAt DESC LIMIT ${LOOKS_BACK})
+    CROSS JOIN measurements m ON m.mediaId = p.id
+    GROUP BY ${ALIKE}`;
+  return [`p.id IN (SELECT id FROM (${newest}))`, personId, ...params];
 }
 
-const matching = ({ ids, personId, visitId, search, own, lastBefore }) => [
+const matching = ({ ids, personId, visitId, search, own, lastBefore, since, until, names }) => [
   ...recordSearch(search),
   ids && among("m.id", ids),
   own && ["m.ownName IS NOT NULL AND p.personId IS ?", personId ?? null],
   personId && ["p.personId = ?", personId],
   visitId && ["p.visitId = ?", visitId],
   lastBefore && lastOfEach(personId, lastBefore),
+  ...within("p.capturedAt", { since, until }),
+  // Until a photo has a position, all of its measurements tell its test.
+  names && anyOf([among("m.name", names), ["m.ownName IS NOT NULL OR p.position IS NULL"]]),
   !ids && !visitId && ["p.type = 'photo'"],
 ];
 
@@ -109,7 +122,8 @@ export default function createMeasurements({ database, vault, stamps }) {
 
     /**
      * `[{ measurement, photo }]`, newest photo first. With `uris` false, no file is looked for. `own` gives those that
-     * the user named, of that person or of nobody. `lastBefore` a visit keeps to the photos that it may look back to.
+     * the user named, of that person or of nobody. `lastBefore` a visit keeps to the photos that it may look back to,
+     * `since` and `until` to those of a time, and `names` to what their values and the user's own are made from.
      */
     withPhotos: ({ uris = true, ...filter } = {}) =>
       database.read(async (sql) => {

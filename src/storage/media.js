@@ -62,6 +62,13 @@ export default function createMedia({ device, database, vault, stamps }) {
         return vault.resolve(record);
       }),
 
+    /** The `uri` and `thumbnailUri` of these records by id, for those that were read without. */
+    urisOf: (ids) =>
+      database.read(async (sql) => {
+        const records = await Promise.all((await sql.select("media", [among("id", ids)])).map(vault.resolve));
+        return Object.fromEntries(records.map(({ id, uri, thumbnailUri }) => [id, { uri, thumbnailUri }]));
+      }),
+
     /**
      * Stores a normalised copy of the picture at `asset.uri`, which is left where it is. With `once`, a photo that the
      * person already has is given back instead, marked `repeated`.

@@ -18,6 +18,12 @@ export const anyOf = (conditions) => [
   ...conditions.flatMap(([, ...params]) => params),
 ];
 
+/** The conditions that a column's time lies in a span, of which either end may be open. */
+export const within = (column, { since, until }) => [
+  since && [`${column} >= ?`, new Date(since).toISOString()],
+  until && [`${column} <= ?`, new Date(until).toISOString()],
+];
+
 /** Joins `[sql, ...params]` conditions, skipping falsy ones. */
 export function where(conditions) {
   const used = conditions.filter(Boolean);

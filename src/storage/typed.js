@@ -4,13 +4,15 @@ import { valuesOf } from "../model/fields";
 import { TYPED } from "../model/records";
 import { UserError } from "../utils/errors";
 import { cleanNew, cleanPatch } from "./records";
-import { where } from "./sql";
+import { where, within } from "./sql";
 
 // A reading in a visit stores neither person nor date, so it follows the visit wherever that is moved.
 const WITH_VISITS = `
   SELECT t.id, t.visitId, t.test, t.testSide, t.degrees, t.createdAt, t.updatedAt,
     ifnull(v.personId, t.personId) AS personId, ifnull(v.startedAt, t.takenAt) AS takenAt
   FROM typed t LEFT JOIN visits v ON v.id = t.visitId`;
+
+const THEIRS = "SELECT id FROM typed WHERE personId = ? OR visitId IN (SELECT id FROM visits WHERE personId = ?)";
 
 /** Hands a visit's readings to its person, before the visit is deleted. */
 export async function keepTypedOf(sql, stamps, visitId) {
@@ -55,9 +57,13 @@ export async function putTyped(sql, stamps, { id, ...fields }) {
 export default function createTyped({ database, vault, stamps }) {
   return {
     /** Oldest first, each with its `personId` and `takenAt`. */
-    list: ({ personId, visitId } = {}) =>
+    list: ({ personId, visitId, ...span } = {}) =>
       database.read((sql) => {
-        const { clause, params } = where([personId && ["personId = ?", personId], visitId && ["visitId = ?", visitId]]);
+        const { clause, params } = where([
+          personId && [`id IN (${THEIRS})`, personId, personId],
+          visitId && ["visitId = ?", visitId],
+          ...within("takenAt", span),
+        ]);
         return sql.all(`SELECT * FROM (${WITH_VISITS}) ${clause} ORDER BY takenAt, createdAt`, params);
       }),
 

@@ -27,12 +27,12 @@ const measuredIn = async (sql, visitId) => withMeasurements(sql, await photosIn(
 const MAY_HAVE_PROBLEMS = "json_array_length(analysis, '$.doubts') OR json_extract(analysis, '$.outcome') != 'found'";
 
 export default function createVisits({ database, vault, stamps }) {
-  const read = (conditions, limit = -1) =>
+  const read = (conditions, { limit = -1, uris = true } = {}) =>
     database.read(async (sql) => {
       const visits = await sql.select("visits", conditions, `ORDER BY startedAt DESC, id LIMIT ${Number(limit)}`);
       const ids = visits.map(({ id }) => id);
       const media = await shownWith(sql, await sql.select("media", [among("visitId", ids)], "ORDER BY createdAt"));
-      const photos = group(await Promise.all(media.map(vault.resolve)), ({ visitId }) => visitId);
+      const photos = group(uris ? await Promise.all(media.map(vault.resolve)) : media, ({ visitId }) => visitId);
       const typed = group(
         await sql.select("typed", [among("visitId", ids)], "ORDER BY createdAt"),
         (one) => one.visitId,
@@ -64,9 +64,24 @@ export default function createVisits({ database, vault, stamps }) {
   return {
     get: async (id) => (await read([["id = ?", id ?? null]]))[0] ?? null,
 
-    /** Newest first, each with its `photos` and `typed` readings. A `personId` of null gives nobody's visits. */
-    list: ({ personId, unfinished, limit } = {}) =>
-      read([personId !== undefined && ["personId IS ?", personId], unfinished && ["finishedAt IS NULL"]], limit),
+    /**
+     * Newest first, each with its `photos` and `typed` readings. A `personId` of null gives nobody's visits. With `uris`
+     * false, no file is looked for.
+     */
+    list: ({ personId, unfinished, ...options } = {}) =>
+      read([personId !== undefined && ["personId IS ?", personId], unfinished && ["finishedAt IS NULL"]], options),
+
+    /** Of a person's visits before this one, when the `nth` from the start and the `nth` from the end began, or null. */
+    nthBefore: ({ personId, startedAt }, nth) =>
+      database.read(async (sql) => {
+        const nthIn = (order) =>
+          sql.first(
+            `SELECT startedAt FROM visits WHERE personId = ? AND startedAt < ? ORDER BY startedAt ${order} LIMIT 1 OFFSET ?`,
+            [personId, startedAt, nth - 1],
+          );
+        const [early, late] = [await nthIn("ASC"), await nthIn("DESC")];
+        return early && { early: Date.parse(early.startedAt), late: Date.parse(late.startedAt) };
+      }),
 
     /** Each of these photos as a `{ photo, measurements }`. */
     withMeasurements: (photos) => database.read((sql) => withMeasurements(sql, photos)),

@@ -1,18 +1,28 @@
 import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
+import { useWithFiles } from "../../state/useStored";
 import { colors, radius } from "../../theme";
 import Icon from "../ui/Icon";
 
-export default function Thumbnail({ photo, style }) {
+function Framed({ photo, style }) {
   return (
     <View style={[styles.frame, style]}>
-      {photo.thumbnailUri ? (
+      {photo?.thumbnailUri ? (
         <Image source={photo.thumbnailUri} cachePolicy="none" accessibilityLabel="" style={styles.picture} />
       ) : (
-        <Icon name="image-outline" color={colors.muted} />
+        photo && <Icon name="image-outline" color={colors.muted} />
       )}
     </View>
   );
+}
+
+function LookedFor({ photo, style }) {
+  const [found] = useWithFiles([photo]) ?? [];
+  return <Framed photo={found} style={style} />;
+}
+
+export default function Thumbnail(props) {
+  return props.photo.thumbnailUri === undefined ? <LookedFor {...props} /> : <Framed {...props} />;
 }
 
 const styles = StyleSheet.create({

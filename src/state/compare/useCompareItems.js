@@ -1,4 +1,5 @@
-import { isSameDay } from "date-fns/isSameDay";
+import { endOfDay } from "date-fns/endOfDay";
+import { startOfDay } from "date-fns/startOfDay";
 import { useMemo } from "react";
 import { countedValues } from "../../change/values";
 import { countedOn } from "../../compare/differences";
@@ -12,9 +13,8 @@ import useDetections from "./useDetections";
 /** The values of a photo's visit, or of its person's day, that it has gone into. */
 async function readCounted(storage, { id, visitId, personId, capturedAt }) {
   if (!visitId && !personId) return [];
-  const measured = await storage.measurements.withPhotos({ ...(visitId ? { visitId } : { personId }), uris: false });
-  const atTheTime = measured.filter(({ photo }) => visitId || isSameDay(photo.capturedAt, capturedAt));
-  return countedOn({ id }, countedValues(atTheTime));
+  const occasion = visitId ? { visitId } : { personId, since: startOfDay(capturedAt), until: endOfDay(capturedAt) };
+  return countedOn({ id }, countedValues(await storage.measurements.withPhotos({ ...occasion, uris: false })));
 }
 
 // A measurement image is compared as its clean photo and its snapshot, so that its lines can be lit or left out.

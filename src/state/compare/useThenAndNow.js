@@ -3,7 +3,7 @@ import { countedValues } from "../../change/values";
 import { changesBetween, outlineViews, standingOutline } from "../../compare/outlines";
 import { formatTaken } from "../../utils/dates";
 import useSettings from "../useSettings";
-import useStored from "../useStored";
+import useStored, { useWithFiles } from "../useStored";
 import useDetections from "./useDetections";
 
 function problemOf({ cause, rough }, { photo }) {
@@ -27,12 +27,14 @@ function pairAmong(shots, { then, now }) {
  */
 export default function useThenAndNow({ personId, visitId }) {
   const decimals = useSettings((settings) => settings.decimals);
+  // Every file is looked for only once one turns out to be lost, so that the lost ones are no longer offered.
+  const [hasLost, setHasLost] = useState(false);
   const { data, error } = useStored(
     async (storage) => ({
       person: await storage.people.get(personId),
-      measured: await storage.measurements.withPhotos({ personId }),
+      measured: await storage.measurements.withPhotos({ personId, uris: hasLost }),
     }),
-    [personId],
+    [personId, hasLost],
   );
   const [chosen, setChosen] = useState({ now: visitId });
   const views = useMemo(() => data && outlineViews(countedValues(data.measured)), [data]);
@@ -42,14 +44,18 @@ export default function useThenAndNow({ personId, visitId }) {
     return shown ? { view: shown.view, ...pairAmong(shown.shots, chosen) } : { pair: [] };
   }, [views, chosen]);
 
-  const wanted = pair.map(({ photo, centre }) => ({ uri: photo.uri, near: centre }));
-  const { detections, detecting, retry } = useDetections(wanted, { outlined: true });
+  const photos = useWithFiles(pair.map(({ photo }) => photo)) ?? [];
+  if (!hasLost && photos.some(({ uri }) => !uri)) setHasLost(true);
+  const wanted = photos.map(({ uri }, index) => ({ uri, near: pair[index].centre }));
+  const { detections, retry } = useDetections(wanted, { outlined: true });
+  const [earlier, later] = photos.map(({ uri }) => detections[uri]);
   const traced = useMemo(() => {
-    if (detecting || pair.length === 0) return {};
-    const outlines = pair.map(({ photo }) => standingOutline(detections[photo.uri], photo, view));
-    const failed = pair[outlines.indexOf(null)];
-    return failed ? { problem: problemOf(detections[failed.photo.uri], failed) } : { outlines };
-  }, [detections, detecting, pair, view]);
+    if (!earlier || !later) return {};
+    const found = [earlier, later];
+    const outlines = pair.map(({ photo }, index) => standingOutline(found[index], photo, view));
+    const failed = outlines.indexOf(null);
+    return failed < 0 ? { outlines } : { problem: problemOf(found[failed], pair[failed]) };
+  }, [earlier, later, pair, view]);
 
   return {
     ...{ person: data?.person, error, views, view, pair, options, retry, ...traced },

@@ -6,8 +6,8 @@ import useStored from "../useStored";
 async function readRecords(storage, personId) {
   const [contents, visits, measured, typed, clips, undated] = await Promise.all([
     storage.people.contents(personId),
-    storage.visits.list({ personId }),
-    storage.measurements.withPhotos({ personId }),
+    storage.visits.list({ personId, uris: false }),
+    storage.measurements.withPhotos({ personId, uris: false }),
     storage.typed.list({ personId }),
     storage.tracks.results(personId),
     storage.library.count({ personId, undated: true }),

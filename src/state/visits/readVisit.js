@@ -1,32 +1,69 @@
+import uniqBy from "lodash/uniqBy";
+import { historyOf } from "../../change/history";
+import { isSameMethod } from "../../measure/method";
 import { problemsOf } from "../../visits/doubts";
 import { earlierViews, stillToPlace } from "../../visits/followUp";
 import { placeOf } from "../../visits/places";
 import { placesOf, progressOf } from "../../visits/plan";
 
-async function earlierAmong(storage, measured, visit) {
-  const earlier = earlierViews(measured, visit);
-  for (const one of Object.values(earlier)) one.photo = (await storage.media.get(one.photo.id)) ?? one.photo;
+// The longest day. A value is made from photos no further apart than this.
+const DAY_MS = 25 * 3600e3;
+const VISITS_AT_EACH_END = 2;
+
+const readMeasured = (storage, { personId }, filter) =>
+  storage.measurements.withPhotos({ personId, uris: false, ...filter });
+
+/** What a visit looks back to, as `earlierViews` gives it. */
+export async function readEarlier(storage, visit) {
+  if (!visit.personId) return {};
+  const earlier = earlierViews(await readMeasured(storage, visit, { lastBefore: visit }), visit);
+  const uris = await storage.media.urisOf(Object.values(earlier).map(({ photo }) => photo.id));
+  for (const one of Object.values(earlier)) one.photo = { ...one.photo, ...uris[one.photo.id] };
   return earlier;
 }
 
-const readPast = (storage, { personId }, filter) =>
-  personId ? storage.measurements.withPhotos({ personId, uris: false, ...filter }) : [];
-
-/** What a visit looks back to, as `earlierViews` gives it. */
-export const readEarlier = async (storage, visit) =>
-  earlierAmong(storage, await readPast(storage, visit, { lastBefore: visit }), visit);
+/** All that a person has `measured` and `typed` under any of these filters. */
+async function readAny(storage, visit, filters) {
+  const [measured, typed] = await Promise.all([
+    Promise.all(filters.map((filter) => readMeasured(storage, visit, filter))),
+    Promise.all(filters.map(({ since, until }) => storage.typed.list({ personId: visit.personId, since, until }))),
+  ]);
+  return { measured: uniqBy(measured.flat(), "measurement.id"), typed: uniqBy(typed.flat(), "id") };
+}
 
 /**
- * A visit as its review shows it: its `person`, its `places`, and their `measured` and `typed` past. Null once deleted.
- * Only the files of the places are looked for, so the `uri` of a photo of the past is undefined.
+ * As much of a person's past as gives a visit's values the same `changesAt` as all of it would. Those look only at the
+ * first value of the same method, the last, and the last of another day, so the past's two ends nearly always do.
+ */
+async function readPast(storage, visit) {
+  const startedAt = Date.parse(visit.startedAt);
+  const until = startedAt + 2 * DAY_MS;
+  const daysBefore = { personId: visit.personId, startedAt: new Date(startedAt - DAY_MS).toISOString() };
+  const { early, late } = (await storage.visits.nthBefore(daysBefore, VISITS_AT_EACH_END)) ?? {};
+  if (!(early < late)) return readAny(storage, visit, [{ until }]);
+
+  const ends = [{ until: early + DAY_MS }, { since: late - DAY_MS, until }];
+  const past = await readAny(storage, visit, ends);
+  function isAtBothEnds(value, values) {
+    const alike = values.filter((other) => other.at < value.at - DAY_MS && isSameMethod(other, value));
+    // The usual setting of a measurement of the user's own may first show anywhere.
+    return value.name && alike[0]?.at <= early && alike.at(-1).at >= late;
+  }
+  const names = historyOf(past.measured, past.typed)
+    .flatMap((values) => values.filter((value) => value.visitId === visit.id && !isAtBothEnds(value, values)))
+    .map(({ name }) => name);
+  return names.length > 0 ? readAny(storage, visit, [...ends, { until, names }]) : past;
+}
+
+/**
+ * A visit as its review shows it: its `person`, its `places`, and what it needs of their `measured` and `typed` past.
+ * Null once deleted. Only the files of the places are looked for, so the `uri` of a photo of the past is undefined.
  */
 export async function readReview(storage, visitId) {
   const visit = await storage.visits.get(visitId);
   if (!visit) return null;
-  const measured = await readPast(storage, visit);
-  const earlier = await earlierAmong(storage, measured, visit);
+  const earlier = await readEarlier(storage, visit);
   const taken = await storage.visits.withMeasurements(visit.photos);
-  const own = taken.flatMap(({ photo, measurements }) => measurements.map((measurement) => ({ measurement, photo })));
 
   const places = placesOf(visit).map((place) => {
     const current = taken.find(({ photo }) => placeOf(photo) === place);
@@ -35,11 +72,11 @@ export async function readReview(storage, visitId) {
       : { photo: null, measurements: [], problems: [], unsure: [], asBefore: [] };
     return { place, progress: progressOf(visit, place), earlier: earlier[place], ...details };
   });
-  return {
-    visit,
-    places,
-    person: visit.personId && (await storage.people.get(visit.personId)),
-    measured: visit.personId ? measured : own,
-    typed: await storage.typed.list(visit.personId ? { personId: visit.personId } : { visitId }),
-  };
+  if (visit.personId) {
+    return { visit, places, person: await storage.people.get(visit.personId), ...(await readPast(storage, visit)) };
+  }
+  const measured = taken.flatMap(({ photo, measurements }) =>
+    measurements.map((measurement) => ({ measurement, photo })),
+  );
+  return { visit, places, person: null, measured, typed: await storage.typed.list({ visitId }) };
 }
