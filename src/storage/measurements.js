@@ -78,13 +78,12 @@ const matching = ({ ids, personId, visitId, search, own, lastBefore, since, unti
   ...recordSearch(search),
   ids && among("m.id", ids),
   own && ["m.ownName IS NOT NULL AND p.personId IS ?", personId ?? null],
-  personId && ["p.personId = ?", personId],
+  personId && (lastBefore ? lastOfEach(personId, lastBefore) : ["p.personId = ?", personId]),
   visitId && ["p.visitId = ?", visitId],
-  lastBefore && lastOfEach(personId, lastBefore),
   ...within("p.capturedAt", { since, until }),
   // Until a photo has a position, all of its measurements tell its test.
   names && anyOf([among("m.name", names), ["m.ownName IS NOT NULL OR p.position IS NULL"]]),
-  !ids && !visitId && ["p.type = 'photo'"],
+  !ids && !visitId && !lastBefore && ["p.type = 'photo'"],
 ];
 
 export default function createMeasurements({ database, vault, stamps }) {
