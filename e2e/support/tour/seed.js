@@ -12,7 +12,7 @@ export const LONG_NOTE =
 
 const SQUATS = { ...THREE_SQUATS, frameRate: 5, scale: 0.6, width: 360, height: 640 };
 
-async function addAnalyzedVideo(page) {
+export async function addAnalyzedVideo(page) {
   const { device, clip, video } = figureClip(SQUATS);
   const track = await trackMovement(device, clip, video, { fromMs: 0, toMs: SQUATS.seconds * 1000 });
   await page.evaluate(
