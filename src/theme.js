@@ -60,7 +60,7 @@ export const shadows = {
 
 export const fonts = { medium: "Inter_500Medium", semibold: "Inter_600SemiBold", bold: "Inter_700Bold" };
 
-/** How far words follow the system's text size. Bars stop early, as the system's do, to leave the photo its room. */
+/** How far words follow the system's text size around a photo, and on the pages of the smallest phone. */
 export const textScales = { reading: 2, title: 1.5, table: 1.5, bar: 1.3 };
 
 const textStyle = (fontFamily, size, color) => ({
@@ -71,7 +71,6 @@ const textStyle = (fontFamily, size, color) => ({
 });
 
 export const type = {
-  heading: { ...textStyle(fonts.bold, 32, colors.ink), letterSpacing: -0.8 },
   title: { ...textStyle(fonts.bold, 20, colors.ink), letterSpacing: -0.3 },
   subtitle: textStyle(fonts.semibold, 16, colors.ink),
   body: textStyle(fonts.medium, 15, colors.body),

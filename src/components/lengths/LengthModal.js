@@ -5,18 +5,15 @@ import { cmOf, fieldsFor, HEIGHT_CM, KNOWN_LENGTH_CM, lengthProblem, textsOf } f
 import { useApp } from "../../state/AppContext";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
-import { colors, space } from "../../theme";
+import { space } from "../../theme";
 import { messageFor } from "../../utils/errors";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Dialog from "../ui/Dialog";
 import Pills from "../ui/Pills";
-import Text from "../ui/Text";
-import TextField from "../ui/TextField";
+import TextField, { FieldError } from "../ui/TextField";
 
 const UNIT_OPTIONS = Object.values(LENGTH_UNITS).map(({ id, title }) => ({ value: id, label: title }));
-
-export const UnitPills = (props) => <Pills label="Unit of length" options={UNIT_OPTIONS} {...props} />;
 
 /** Asks for a length, which goes to `save` in centimetres. The unit in which it was typed becomes the app's. */
 export default function LengthModal({ title, message, cm: stored = null, isHeight, removeLabel, children, ...ends }) {
@@ -63,7 +60,12 @@ export default function LengthModal({ title, message, cm: stored = null, isHeigh
   );
   return (
     <Dialog title={title} message={message} buttons={buttons} onClose={dismiss}>
-      <UnitPills value={unitId} onChange={(chosen) => chosen !== unitId && change(formFor(cm, chosen))} />
+      <Pills
+        label="Unit of length"
+        options={UNIT_OPTIONS}
+        value={unitId}
+        onChange={(chosen) => chosen !== unitId && change(formFor(cm, chosen))}
+      />
       <View style={styles.fields}>
         {fields.map(({ label }, index) => (
           <TextField
@@ -80,11 +82,7 @@ export default function LengthModal({ title, message, cm: stored = null, isHeigh
           />
         ))}
       </View>
-      {problem && (
-        <Text role="alert" variant="caption" color={colors.dangerText}>
-          {problem}
-        </Text>
-      )}
+      {problem && <FieldError>{problem}</FieldError>}
       {children}
       {stored && removeLabel && (
         <Button size="compact" tone="plainDanger" label={removeLabel} onPress={() => keep(null)} />

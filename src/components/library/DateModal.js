@@ -4,13 +4,13 @@ import { set } from "date-fns/set";
 import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import useRecordActions from "../../state/library/useRecordActions";
-import { colors, space } from "../../theme";
+import { space } from "../../theme";
 import { messageFor, UserError } from "../../utils/errors";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Dialog from "../ui/Dialog";
 import Text from "../ui/Text";
-import TextField from "../ui/TextField";
+import TextField, { FieldError } from "../ui/TextField";
 
 const FIELDS = [
   { part: "day", label: "Day", digits: 2 },
@@ -88,15 +88,11 @@ export default function DateModal({ value, count = 1, fileName, ofVisit, save, o
             inputMode="numeric"
             maxLength={digits}
             selectTextOnFocus={Boolean(value)}
-            style={{ flex: digits + 2 }}
+            style={{ flex: digits + 4 }}
           />
         ))}
       </View>
-      {error && (
-        <Text role="alert" variant="caption" color={colors.dangerText}>
-          {error}
-        </Text>
-      )}
+      {error && <FieldError>{error}</FieldError>}
       {children}
     </Dialog>
   );

@@ -3,7 +3,6 @@ import { trialOf, trialTitle } from "../../bodyTests/catalog";
 import { parseDegrees, sidesOfZero, TYPED_TESTS, typedProblem } from "../../bodyTests/typed";
 import { useApp } from "../../state/AppContext";
 import useDialogs from "../../state/useDialogs";
-import { colors } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import { messageFor } from "../../utils/errors";
 import DateModal from "../library/DateModal";
@@ -16,8 +15,7 @@ import Dialog from "../ui/Dialog";
 import IconTile from "../ui/IconTile";
 import Pills from "../ui/Pills";
 import Row from "../ui/Row";
-import Text from "../ui/Text";
-import TextField from "../ui/TextField";
+import TextField, { FieldError } from "../ui/TextField";
 
 const formOf = ({ test = null, testSide = null, degrees, takenAt }) => ({
   ...{ test, testSide, takenAt: takenAt ?? new Date().toISOString() },
@@ -132,11 +130,7 @@ export default function TypedReadingModal({ reading, save, onAnswer }) {
           onChange={(chosen) => change({ side: chosen })}
         />
       )}
-      {problem && problem.field !== "degrees" && (
-        <Text role="alert" variant="caption" color={colors.dangerText}>
-          {problem.message}
-        </Text>
-      )}
+      {problem && problem.field !== "degrees" && <FieldError>{problem.message}</FieldError>}
       {reading.id && <Button label="Delete reading" tone="plainDanger" onPress={remove} />}
     </Dialog>
   );

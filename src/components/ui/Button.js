@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-import useTextScale from "../../state/useTextScale";
+import useTextScale, { useHugeText } from "../../state/useTextScale";
 import { colors, radius, scaled, space, TARGET, textScales } from "../../theme";
 import Icon from "./Icon";
 import Text from "./Text";
@@ -21,7 +21,8 @@ export default function Button({ label, icon, tone = "action", size = "large", b
   const { fill, ink } = TONES[tone];
   const most = size === "large" ? textScales.reading : textScales.bar;
   const held = useTextScale() > most;
-  const pictured = icon && !(held && size === "compact");
+  const huge = useHugeText();
+  const pictured = icon && !{ large: huge, compact: held || huge }[size];
   return (
     <Touchable
       label={label}
@@ -30,7 +31,7 @@ export default function Button({ label, icon, tone = "action", size = "large", b
       accessibilityShowsLargeContentViewer={held}
       accessibilityLargeContentTitle={label}
       disabled={disabled || busy}
-      style={[styles.button, styles[size], { backgroundColor: fill }, style]}
+      style={[styles.button, styles[size], huge && size === "large" && styles.snug, { backgroundColor: fill }, style]}
       {...rest}
     >
       {busy ? <ActivityIndicator aria-hidden color={ink} /> : pictured && <Icon name={icon} size={18} color={ink} />}
@@ -60,6 +61,7 @@ const styles = StyleSheet.create({
   large: { minHeight: scaled(50), gap: space.s, paddingHorizontal: space.l, borderRadius: radius.tile },
   compact: { gap: scaled(6), paddingHorizontal: scaled(10) },
   stacked: { flexDirection: "column", paddingHorizontal: space.xs },
+  snug: { paddingHorizontal: space.s },
   tracked: { letterSpacing: -0.2 },
   words: { flexShrink: 1, maxWidth: "100%" },
 });

@@ -1,11 +1,13 @@
 import { StyleSheet } from "react-native";
+import { useHugeText } from "../../state/useTextScale";
 import { colors, radius, space } from "../../theme";
 import Icon from "./Icon";
 import IconTile from "./IconTile";
-import Row from "./Row";
+import Row, { Chevron } from "./Row";
 
 /** One option of a chooser: an icon (or a drawing, as `glyph`), a title and a subtitle. */
 export default function ChooserCard({ icon, glyph, color = colors.action, selected, ...rest }) {
+  const huge = useHugeText();
   const tile = (
     <IconTile icon={icon} color={color} size={glyph ? 64 : 44}>
       {glyph}
@@ -13,7 +15,7 @@ export default function ChooserCard({ icon, glyph, color = colors.action, select
   );
   return (
     <Row start={tile} selected={selected} style={styles.card} {...rest}>
-      {selected ? <Icon name="checkmark-circle" size={22} color={colors.action} /> : null}
+      {selected ? <Icon name="checkmark-circle" size={22} color={colors.action} /> : !huge && <Chevron />}
     </Row>
   );
 }

@@ -1,26 +1,35 @@
 import { ScrollView, StyleSheet, View } from "react-native";
 import useLayoutSize from "../../state/useLayoutSize";
-import { useHugeText } from "../../state/useTextScale";
+import useTextScale from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
 import IconTile from "./IconTile";
 import Text from "./Text";
 
-// Over a keyboard there is less height than this, and the words need all of it.
-const ROOM_FOR_ICON = scaled(260);
+const ICON = 72;
 
-/** Fills a screen that has nothing to show, or that failed, and says what to do next. Children are its buttons. */
-export default function EmptyState({ icon, color, title, message, onBlack, children }) {
+/** Takes what height the words leave, up to `most`, and stays empty where that is less than an icon's. */
+function PictureSlot({ most, children }) {
   const [size, onLayout] = useLayoutSize();
-  const cramped = useHugeText() || size?.height < ROOM_FOR_ICON;
-  const column = [styles.column, cramped && styles.wide];
   return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      onLayout={onLayout}
-      contentContainerStyle={[styles.content, cramped && styles.tight]}
-    >
-      {!cramped && <IconTile round icon={icon} color={color ?? (onBlack ? colors.white : colors.action)} size={72} />}
+    <View onLayout={onLayout} style={[styles.slot, { maxHeight: scaled(most) }]}>
+      {size?.height > scaled(ICON) - 1 && <View style={styles.picture}>{children}</View>}
+    </View>
+  );
+}
+
+/**
+ * Fills a screen that has nothing to show, or that failed, and says what to do next. Children are its buttons. A
+ * `picture` of at most `pictureHeight` can take the icon's place.
+ */
+export default function EmptyState({ icon, color, picture, pictureHeight = ICON, title, message, onBlack, children }) {
+  const column = [styles.column, { maxWidth: scaled(320) * useTextScale() }];
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <PictureSlot most={pictureHeight}>
+        {picture ?? (
+          <IconTile round icon={icon} color={color ?? (onBlack ? colors.white : colors.action)} size={ICON} />
+        )}
+      </PictureSlot>
       <View style={column}>
         <Text role="heading" aria-level={2} variant="title" centered color={onBlack ? colors.white : undefined}>
           {title}
@@ -35,8 +44,15 @@ export default function EmptyState({ icon, color, title, message, onBlack, child
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: space.xl, padding: space.xxl },
-  tight: { gap: space.m, paddingHorizontal: space.l, paddingVertical: space.s },
-  column: { width: "100%", maxWidth: scaled(300), gap: space.s },
-  wide: { maxWidth: scaled(440) },
+  content: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.l,
+    paddingHorizontal: space.l,
+    paddingBottom: space.s,
+  },
+  slot: { flexGrow: 1, alignSelf: "stretch" },
+  picture: { position: "absolute", inset: 0, alignItems: "center" },
+  column: { width: "100%", gap: space.s },
 });

@@ -30,7 +30,7 @@ export default function ModalHost({ children }) {
             <Pressable aria-hidden tabIndex={-1} onPress={() => top.onBackdrop?.()} style={styles.scrim} />
             {[...layers].map(([id, layer]) => (
               <KeyboardAvoidingView key={id} behavior="padding" style={[styles.layer, layer !== top && styles.covered]}>
-                <SafeAreaView style={styles.centre}>{layer.children}</SafeAreaView>
+                <SafeAreaView style={styles.margins}>{layer.children}</SafeAreaView>
               </KeyboardAvoidingView>
             ))}
           </FadeIn>
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
   scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim, cursor: "auto" },
   layer: { flex: 1, pointerEvents: "box-none" },
   covered: { display: "none" },
-  centre: { flex: 1, alignItems: "center", justifyContent: "center", padding: space.l, pointerEvents: "box-none" },
+  margins: { flex: 1, paddingVertical: space.l, paddingHorizontal: space.s, pointerEvents: "box-none" },
 });

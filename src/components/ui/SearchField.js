@@ -1,16 +1,19 @@
 import { StyleSheet, View } from "react-native";
+import { useHugeText } from "../../state/useTextScale";
 import { colors, radius, space, TARGET } from "../../theme";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
 import { Input } from "./TextField";
 
 export default function SearchField({ label = "Search", value, onChange, style }) {
+  // A placeholder cannot wrap.
+  const placeholder = useHugeText() ? "Search" : label;
   return (
     <View style={[styles.field, style]}>
       <Icon name="search" size={18} color={colors.muted} />
       <Input
         aria-label={label}
-        placeholder={label}
+        placeholder={placeholder}
         value={value}
         onChangeText={onChange}
         autoCorrect={false}

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space, type } from "../../theme";
+import { Revealed } from "./Dialog";
 import Text from "./Text";
 
 /**
@@ -30,7 +31,17 @@ export function Input({ value, onChangeText, style, ...rest }) {
   );
 }
 
-export default function TextField({ label, error, multiline, style, ...rest }) {
+/** Why a form was refused. */
+export const FieldError = ({ children }) => (
+  <Revealed key={children}>
+    <Text role="alert" variant="caption" color={colors.dangerText}>
+      {children}
+    </Text>
+  </Revealed>
+);
+
+/** A `hint` says what the field takes, until there is an `error`. */
+export default function TextField({ label, hint, error, multiline, style, ...rest }) {
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="small">
@@ -43,11 +54,7 @@ export default function TextField({ label, error, multiline, style, ...rest }) {
         style={[styles.input, multiline && styles.multiline, error && styles.invalid]}
         {...rest}
       />
-      {error ? (
-        <Text role="alert" variant="caption" color={colors.dangerText}>
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError>{error}</FieldError> : hint && <Text variant="caption">{hint}</Text>}
     </View>
   );
 }
