@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import Checklist, { NothingToExport } from "../components/export/Checklist";
 import LibraryFilters from "../components/library/LibraryFilters";
 import Button from "../components/ui/Button";
@@ -8,11 +8,12 @@ import HintWithAction from "../components/ui/HintWithAction";
 import Page from "../components/ui/Page";
 import Pills from "../components/ui/Pills";
 import SwitchRow from "../components/ui/SwitchRow";
+import TextScaleLimit from "../components/ui/TextScaleLimit";
 import { sharedName } from "../reports/identity";
 import useExportChoices from "../state/export/useExportChoices";
 import useShareMeasurements from "../state/export/useShareMeasurements";
 import useKeyboardShown from "../state/useKeyboardShown";
-import { radius, TARGET } from "../theme";
+import { radius, space, TARGET, textScales } from "../theme";
 import counted from "../utils/counted";
 
 const FORMATS = ["PDF", "CSV"].map((value) => ({ value, label: value }));
@@ -24,6 +25,7 @@ const LAYOUTS = [
   { value: "points", label: "Row per point" },
   { value: "angles", label: "Row per angle" },
 ];
+const MOST_FOR_DETAILS = 0.28;
 
 const Option = (props) => (
   <Card rows style={styles.card}>
@@ -31,15 +33,15 @@ const Option = (props) => (
   </Card>
 );
 
-function ExportOptions({ format, layout, dialect, offersDialect, withTyped, typedCount, onChange }) {
+function CsvOptions({ layout, dialect, offersDialect, withTyped, typedCount, onChange }) {
   const sets = (key) => (value) => onChange({ [key]: value });
   return (
     <>
-      {format === "CSV" && <Pills label="Layout" options={LAYOUTS} value={layout} onChange={sets("layout")} />}
-      {format === "CSV" && typedCount > 0 && (
+      <Pills label="Layout" options={LAYOUTS} value={layout} onChange={sets("layout")} />
+      {typedCount > 0 && (
         <Option title={counted(typedCount, "goniometer reading")} value={withTyped} onChange={sets("withTyped")} />
       )}
-      {format === "CSV" && offersDialect && (
+      {offersDialect && (
         <Option
           title="Decimal commas"
           subtitle="12,5 and ; between columns"
@@ -47,9 +49,17 @@ function ExportOptions({ format, layout, dialect, offersDialect, withTyped, type
           onChange={(on) => onChange({ dialect: on ? "semicolon" : "comma" })}
         />
       )}
-      {/* Last, so that it stays under the finger as the others come and go. */}
-      <Pills label="Format" options={FORMATS} value={format} onChange={sets("format")} />
     </>
+  );
+}
+
+/** Scrolls rather than take the list's room, as large text on a small phone would. */
+function FooterDetails({ children }) {
+  const maxHeight = useWindowDimensions().height * MOST_FOR_DETAILS;
+  return (
+    <ScrollView persistentScrollbar bounces={false} style={{ maxHeight }} contentContainerStyle={styles.details}>
+      <TextScaleLimit most={textScales.bar}>{children}</TextScaleLimit>
+    </ScrollView>
   );
 }
 
@@ -60,6 +70,7 @@ export default function ExportScreen({ route }) {
   const share = useShareMeasurements();
   // On a small phone, the options and the keyboard together would leave the list no room.
   const typing = useKeyboardShown();
+  const offersCsvOptions = options.format === "CSV" && !typing;
   const any = listed?.length > 0;
   const sharedTyped = options.format === "CSV" && options.withTyped ? typed : [];
   const onlyTyped = !any && !filter.search && typed.length > 0;
@@ -76,12 +87,25 @@ export default function ExportScreen({ route }) {
   );
   const footer = (any || hiddenCount + typed.length > 0) && (
     <>
-      {hiddenCount > 0 && (
-        <HintWithAction label="Show the whole list" icon="eye-outline" onPress={showAll}>
-          {`Also in the file: ${counted(hiddenCount, "ticked measurement")} that this list hides.`}
-        </HintWithAction>
+      {(hiddenCount > 0 || offersCsvOptions) && (
+        <FooterDetails>
+          {hiddenCount > 0 && (
+            <HintWithAction label="Show the whole list" icon="eye-outline" onPress={showAll}>
+              {`Also in the file: ${counted(hiddenCount, "ticked measurement")} that this list hides.`}
+            </HintWithAction>
+          )}
+          {offersCsvOptions && <CsvOptions {...options} typedCount={typed.length} onChange={choices.setOptions} />}
+        </FooterDetails>
       )}
-      {!typing && <ExportOptions {...options} typedCount={typed.length} onChange={choices.setOptions} />}
+      {/* Last, so that it stays under the finger as the others come and go. */}
+      {!typing && (
+        <Pills
+          label="Format"
+          options={FORMATS}
+          value={options.format}
+          onChange={(format) => choices.setOptions({ format })}
+        />
+      )}
       <Button
         {...ACTIONS[options.format]}
         disabled={ticked.size + sharedTyped.length === 0 || choices.loading}
@@ -123,6 +147,7 @@ export default function ExportScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
+  details: { gap: space.s },
   card: { borderRadius: radius.pill },
   row: { minHeight: TARGET, paddingVertical: 0 },
 });

@@ -66,7 +66,7 @@ function CheckRow({ start, title, subtitle, checked, onPress, style }) {
           <Text variant={start ? "subtitle" : "label"} numberOfLines={1}>
             {title}
           </Text>
-          <Text variant="caption" numberOfLines={lines}>
+          <Text variant="caption" numberOfLines={start ? 2 : lines}>
             {subtitle}
           </Text>
         </TextScaleLimit>
