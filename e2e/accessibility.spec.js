@@ -4,7 +4,7 @@ import { expect, test } from "./support/fixtures";
 import { measuring, RIGHT_ANGLE } from "./support/measuring";
 import { plainPhoto } from "./support/pictures";
 import tour, { LEGS, settled } from "./support/tour";
-import { LONG_LABEL, LONG_NAME, LONG_NOTE } from "./support/tour/seed";
+import { OWN_TEXTS } from "./support/tour/seed";
 
 const AA = 4.5;
 
@@ -20,10 +20,7 @@ test.describe("on a small phone", () => {
         for (const textSize of ["200%", "100%"]) {
           await app.simulate({ textSize });
           await settled(page);
-          const faults = [
-            ...(await smallTargets(page)),
-            ...(await clippedWords(page, [LONG_NAME, LONG_LABEL, LONG_NOTE])),
-          ];
+          const faults = [...(await smallTargets(page)), ...(await clippedWords(page, OWN_TEXTS))];
           expect.soft(faults, `${name} at ${textSize}`).toEqual([]);
         }
       }

@@ -114,11 +114,15 @@ test("the timer shows digits and beeps, and a double tap makes one record", asyn
   expect(await stored()).toHaveLength(1);
 });
 
-test("a recording shows its time and opens in the Video Viewer", async ({ app }) => {
+test("a recording shows its time, opens in the Video Viewer and is listed on the way back", async ({ app }) => {
   await startRecording(app);
   await app.tap("Stop recording");
   await expect(app.button("Use this frame")).toBeVisible();
   expect(await capturing(app).stored("video")).toMatchObject([{ camera: "back", width: 540, height: 960 }]);
+  await app.tap("Back");
+  await expect(app.button(/^Video, /)).toBeVisible();
+  await app.tap("Capture");
+  await expect(app.button("Record video")).toBeVisible();
 });
 
 test("a landscape recording is upright in the player, its frames and the Library, and Rotate turns them all", async ({
@@ -211,8 +215,8 @@ test("Settings keeps the decimals, and leads to the help, About and the licences
   await app.tap("Settings");
   await app.tap("0 decimals");
   await app.tap("Help");
-  await app.tap("Square-on");
-  await expect(page.getByText("Line the feet up")).toBeVisible();
+  await app.tap("Repeat it");
+  await expect(page.getByText("On another day")).toBeVisible();
   await app.tap("Done");
   await app.tap("About");
   await expect(page.getByText(/^Version \d/)).toBeVisible();

@@ -133,6 +133,9 @@ test("Import several files photos under a person, lists the bad and the undated,
   await app.tap("Analyze all");
   await expect(app.text("4 of 4 measured")).toBeVisible();
   await expect(app.button("7 Jun 2024 · Front")).toBeVisible();
+  await app.tap("See what has changed");
+  await expect(page.getByRole("heading", { name: "Anna" })).toBeVisible();
+  await app.tap("Back");
   await app.tap("Done");
 
   await app.tap("2 without a date");

@@ -96,7 +96,12 @@ test("records are assigned together, then found by person or by words without ac
 
   await app.tap("Filter by person");
   await app.tap("Zoë Müller");
-  await expect(tiles(app)).toHaveText([/Third/, /First/]);
+  await expect(tiles(app)).toHaveText([/Third$/, /First$/]);
+  await app.tap("Progress");
+  await expect(page.getByRole("heading", { name: "Zoë Müller" })).toBeVisible();
+  await app.tap("Back");
+  await fromMenu(app, tiles(app).first(), "Progress");
+  await expect(page.getByRole("heading", { name: "Zoë Müller" })).toBeVisible();
 });
 
 test("a long list scrolls to its oldest record and back, drawing only a part of it", async ({ app, page }) => {

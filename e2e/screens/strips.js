@@ -1,30 +1,35 @@
-// npm run screens: saves each stop of the accessibility tour as one strip of screenshots, to be looked at.
+// npm run screens: saves each stop of the accessibility tour as one strip of screenshots, and lists cut words.
 import { mkdirSync } from "node:fs";
 import path from "node:path";
 import kebabCase from "lodash/kebabCase";
 import sharp from "sharp";
+import { clippedWords, smallTargets } from "../support/audits";
 import { test } from "../support/fixtures";
 import tour, { LEGS, settled } from "../support/tour";
+import { OWN_TEXTS } from "../support/tour/seed";
 
 // The app starts on the first, and takes a tablet's larger sizes only if that is the tablet.
 const DISPLAYS = {
   small: { width: 320, height: 568 },
   large: { width: 320, height: 568, textSize: "200%" },
   phone: { width: 390, height: 844 },
+  phoneLarge: { width: 390, height: 844, textSize: "200%" },
   tablet: { width: 820, height: 1180 },
+  tabletLarge: { width: 820, height: 1180, textSize: "200%" },
 };
+const USUAL_DISPLAYS = ["small", "large", "phone", "tablet"];
 const STRIP_HEIGHT = 844;
 const GAP = 12;
 
-function chosenIn(variable, all) {
-  const names = process.env[variable]?.split(",") ?? all;
+function chosenIn(variable, all, usual = all) {
+  const names = process.env[variable]?.split(",") ?? usual;
   const unknown = names.find((name) => !all.includes(name));
   if (unknown) throw new Error(`${variable} has "${unknown}". Choose from: ${all.join(", ")}.`);
   return names;
 }
 
 const chosen = chosenIn("CHAPTERS", [...new Set(Object.values(LEGS).flatMap((leg) => leg.map(({ name }) => name)))]);
-const displays = chosenIn("DISPLAYS", Object.keys(DISPLAYS)).map((name) => DISPLAYS[name]);
+const displays = chosenIn("DISPLAYS", Object.keys(DISPLAYS), USUAL_DISPLAYS).map((name) => DISPLAYS[name]);
 const stops = new RegExp(process.env.STOPS ?? "", "i");
 const folder = path.resolve(process.env.OUT ?? "test-results/screens");
 
@@ -39,6 +44,8 @@ async function saveStrip(app, name) {
   let [left, height] = [0, 0];
   for (const display of displays) {
     await show(app, display);
+    const faults = [...(await smallTargets(app.page)), ...(await clippedWords(app.page, OWN_TEXTS))];
+    for (const fault of faults) console.log(`${name} at ${Object.values(display).join(" ")}: ${fault}`);
     const { data, info } = await sharp(await app.page.screenshot())
       .resize({ height: STRIP_HEIGHT, withoutEnlargement: true })
       .toBuffer({ resolveWithObject: true });

@@ -1,17 +1,17 @@
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import config from "../../app.json";
+import AppIcon from "../components/shell/AppIcon";
 import Card from "../components/ui/Card";
 import Page from "../components/ui/Page";
 import Row from "../components/ui/Row";
 import Text from "../components/ui/Text";
-import { colors, scaled, space } from "../theme";
+import { colors, space } from "../theme";
 
 export default function AboutScreen({ navigation }) {
   return (
     <Page title="About">
       <View style={styles.identity}>
-        <Image accessibilityLabel="" source={require("../../assets/icon/icon.png")} style={styles.icon} />
+        <AppIcon />
         <Text variant="title">{config.expo.name}</Text>
         <Text variant="caption">Version {config.expo.version}</Text>
       </View>
@@ -47,5 +47,4 @@ export default function AboutScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: "center", gap: space.xs },
-  icon: { width: scaled(72), height: scaled(72), borderRadius: scaled(16), marginBottom: space.xs },
 });

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import CameraPage from "../components/capture/CameraPage";
-import HelpButton from "../components/help/HelpButton";
+import HelpButton from "../components/shell/HelpButton";
 import Icon from "../components/ui/Icon";
 import IconButton from "../components/ui/IconButton";
 import Pills from "../components/ui/Pills";
@@ -61,7 +61,7 @@ const MODES = [
 ];
 
 export default function CaptureScreen({ navigation, route }) {
-  const [mode, setMode] = useState("photo");
+  const [mode, setMode] = useState(route.params?.mode ?? "photo");
   const camera = useCamera();
   const phase = useStore(camera, (state) => state.phase);
   const phaseStartedAt = useStore(camera, (state) => state.phaseStartedAt);

@@ -91,7 +91,7 @@ export default function ImportSeveralScreen({ route }) {
         {!action && <Row icon="add" title="Choose more photos" onPress={batch.choose} />}
       </Card>
       {!begun && waiting.length === 0 && (
-        <Card rows>
+        <Card rows title="What happens next">
           {STEPS.map((step) => (
             <Row key={step.icon} color={colors.muted} {...step} />
           ))}

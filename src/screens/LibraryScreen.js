@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
+import HelpButton, { APP_HELP } from "../components/shell/HelpButton";
 import ActionBar from "../components/library/ActionBar";
 import { RecordDateModal } from "../components/library/DateModal";
 import EmptyList from "../components/library/EmptyList";
@@ -7,6 +8,7 @@ import LibraryFilters from "../components/library/LibraryFilters";
 import RecordGrid from "../components/library/RecordGrid";
 import { RecordMenu, SelectionBar } from "../components/library/RecordActions";
 import Reminders from "../components/library/Reminders";
+import ActionRow from "../components/ui/ActionRow";
 import Button from "../components/ui/Button";
 import Hint from "../components/ui/Hint";
 import IconButton from "../components/ui/IconButton";
@@ -14,12 +16,27 @@ import Page from "../components/ui/Page";
 import useImport from "../state/library/useImport";
 import useLibrary, { UNFILTERED } from "../state/library/useLibrary";
 import useAndroidBack from "../state/useAndroidBack";
-import { space } from "../theme";
+import useTextScale from "../state/useTextScale";
+import { colors, scaled, space, TARGET } from "../theme";
 import { viewerOf } from "./routes";
+
+const LIST_OF_VIEWER = { Measure: "photo", VideoViewer: "video" };
+const WIDTH_FOR_WORDS = scaled(320);
+
+/** People's pages say who has changed, so the way there has its name wherever the header has the room. */
+function PeopleButton({ onPress }) {
+  const named = useWindowDimensions().width / useTextScale() >= WIDTH_FOR_WORDS;
+  const button = { label: "People", icon: "people-outline", onPress };
+  return named ? (
+    <Button {...button} size="compact" tone="neutral" style={styles.people} />
+  ) : (
+    <IconButton {...button} />
+  );
+}
 
 export default function LibraryScreen({ navigation, route }) {
   const { filter, person, listIsEmpty, undatedCount, selection, ...library } = useLibrary();
-  const { setFilter, startSelecting, stopSelecting, toggle } = library;
+  const { setFilter, showList, startSelecting, stopSelecting, toggle } = library;
   const { importMedia } = useImport();
   const [menuRecord, setMenuRecord] = useState(null);
   const [recordToDate, setRecordToDate] = useState(null);
@@ -31,10 +48,16 @@ export default function LibraryScreen({ navigation, route }) {
   useEffect(() => {
     if (route.params) setFilter({ ...UNFILTERED, ...(route.params.undated && { type: "photo" }), ...route.params });
   }, [route.params, setFilter]);
+  // A video that was just recorded or imported must be there on the way back, whichever list was open before.
+  useEffect(
+    () => navigation.addListener("state", ({ data }) => showList(LIST_OF_VIEWER[data.state.routes[1]?.name])),
+    [navigation, showList],
+  );
   useAndroidBack(selection && stopSelecting);
 
+  const mode = filter.type === "video" ? "video" : "photo";
   const waysToAdd = [
-    { label: "Capture", icon: "camera", tone: "action", onPress: opens("Capture", { personId }) },
+    { label: "Capture", icon: "camera", tone: "action", onPress: opens("Capture", { personId, mode }) },
     { label: "Import", icon: "images", onPress: () => importMedia({ fields: { personId } }) },
   ];
   const importSeveral = {
@@ -51,8 +74,9 @@ export default function LibraryScreen({ navigation, route }) {
     <Button label="Done" size="compact" tone="plain" onPress={stopSelecting} />
   ) : (
     <>
+      <PeopleButton onPress={opens("People")} />
       {listIsEmpty === false && <IconButton {...importSeveral} />}
-      <IconButton label="People" icon="people-outline" onPress={opens("People")} />
+      {listIsEmpty && <HelpButton help={APP_HELP} />}
       <IconButton label="Settings" icon="settings-outline" onPress={opens("Settings")} />
     </>
   );
@@ -71,6 +95,7 @@ export default function LibraryScreen({ navigation, route }) {
         undatedCount={undatedCount}
         searchable={!listIsEmpty}
         onChange={setFilter}
+        onProgress={!selection && opens("Person", { personId })}
       >
         {listIsEmpty === false && !selection && (
           <IconButton label="Select" icon="checkmark-circle-outline" onPress={startSelecting} />
@@ -95,7 +120,10 @@ export default function LibraryScreen({ navigation, route }) {
               {filter.type === "photo" && (
                 <>
                   <Button tone="neutral" label="Check my posture" icon="body" onPress={opens("SelfCheck")} />
-                  <Button tone="plain" {...importSeveral} />
+                  <ActionRow>
+                    <Button tone="plain" size="compact" {...importSeveral} icon={null} />
+                    <Button tone="plain" size="compact" label="Restore backup" onPress={opens("Backup")} />
+                  </ActionRow>
                 </>
               )}
             </EmptyList>
@@ -119,5 +147,6 @@ export default function LibraryScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  people: { paddingHorizontal: space.m, borderRadius: TARGET / 2, backgroundColor: colors.card },
   hint: { marginHorizontal: space.m, marginBottom: space.s },
 });

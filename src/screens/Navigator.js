@@ -31,7 +31,7 @@ export function NavigationRoot({ children }) {
   };
   const forClient = { onUnhandledAction: () => toast("Not while showing to a client") };
   return (
-    <NavigationContainer key={clientId} documentTitle={{ enabled: false }} {...(clientId ? forClient : forOwner)}>
+    <NavigationContainer key={clientId} {...(clientId ? forClient : forOwner)}>
       {children}
     </NavigationContainer>
   );

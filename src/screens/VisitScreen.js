@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { TYPED_TESTS } from "../bodyTests/typed";
 import CameraPage from "../components/capture/CameraPage";
-import HelpButton from "../components/help/HelpButton";
+import HelpButton from "../components/shell/HelpButton";
 import Button from "../components/ui/Button";
 import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";

@@ -8,6 +8,8 @@ export async function firstRun({ page, taps, stop, text, importFile }) {
   await stop("Export, empty", text("No measurements yet"));
   await taps("Back", "People");
   await stop("People, empty", text("No people yet"));
+  await taps("Back", "Restore backup");
+  await stop("Backup, empty", text("Nothing to back up yet"));
   await taps("Back");
   await importFile({ name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("not a photo") });
   await stop("Import refused", "OK");
@@ -29,7 +31,7 @@ export async function settings({ taps, stop, dialog }) {
   await taps("Settings");
   await stop("Settings", "About");
   await taps("Help");
-  await dialog("Help", "Distance", "Done");
+  await dialog("Help", "Read the answer", "Done");
   await taps("About");
   await stop("About", "Licences");
   await taps("Licences");
@@ -38,9 +40,11 @@ export async function settings({ taps, stop, dialog }) {
   await taps("Back", "Back", "Back");
 }
 
-export async function capture({ taps, stop, text, simulate }) {
+export async function capture({ taps, stop, dialog, text, simulate }) {
   await taps("Capture");
   await stop("Capture, level", text("Level"));
+  await taps("Help");
+  await dialog("Camera help", "Distance", "Done");
   await simulate({ rollDeg: 6, pitchDeg: 14 });
   await taps("Video", "Timer: off");
   await stop("Capture, tilted video", text("Tilted"));

@@ -29,6 +29,7 @@ export async function library({ page, taps, stop, dialog, button, text }) {
   await stop("Assign to person", "Add “Max”");
   await taps("Cancel", "Done");
   await dialog("Filter by person", "Filter by person", LONG_NAME);
+  await stop("Library, one person", "Progress");
   await page.getByRole("textbox", { name: "Search" }).fill("elbow");
   await stop("Library, nothing found", "Show all records");
   await page.getByRole("textbox", { name: "Search" }).blur();

@@ -6,9 +6,10 @@ import { addMeasuredPhoto } from "../comparing";
 import { figurePhoto } from "../measuring";
 
 export const LONG_NAME = "Maximiliana Featherstone-Oyelaran de la Cruz";
-export const LONG_LABEL = "Standing barefoot before the morning class";
+const LONG_LABEL = "Standing barefoot before the morning class";
 export const LONG_NOTE =
   "Works at a desk. Neck and right shoulder are stiff by the afternoon, and more so after a drive.";
+export const OWN_TEXTS = [LONG_NAME, LONG_LABEL, LONG_NOTE];
 
 const SQUATS = { ...THREE_SQUATS, frameRate: 5, scale: 0.6, width: 360, height: 640 };
 

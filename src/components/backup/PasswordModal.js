@@ -62,6 +62,7 @@ export default function PasswordModal({ title, message, isNew, openWith, mayGoWi
       <TextField
         autoFocus
         label="Password"
+        hint={isNew && `At least ${LEAST_CHARACTERS} characters.`}
         returnKeyType={isNew ? "next" : "done"}
         submitBehavior="submit"
         onSubmitEditing={isNew ? () => repeatField.current.focus() : submit}

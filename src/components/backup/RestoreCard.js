@@ -55,9 +55,9 @@ const cautionsOf = ({ joined, overruled, leftOut, badTracks, namesakes }) => [
 function RestoreDialog({ contents, changes, hasEffect, neededBytes, partsLeft, answer }) {
   const { createdAt, part, parts } = contents;
   const effects = [
-    ...(hasEffect ? effectsOf(changes, neededBytes) : ["This backup brings nothing new."]),
+    ...(hasEffect ? effectsOf(changes, neededBytes) : []),
     partsLeft.length && `${stillToRestore(partsLeft)}.`,
-  ];
+  ].filter(Boolean);
   const close = () => answer(false);
   return (
     <Dialog
@@ -71,7 +71,7 @@ function RestoreDialog({ contents, changes, hasEffect, neededBytes, partsLeft, a
         </>
       }
     >
-      <Hint>{effects.filter(Boolean).join(" ")}</Hint>
+      {effects.length > 0 && <Hint>{effects.join(" ")}</Hint>}
       {cautionsOf(changes)
         .filter(Boolean)
         .map((caution) => (

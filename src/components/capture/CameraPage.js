@@ -19,15 +19,13 @@ import Viewfinder from "./Viewfinder";
 const NO_PERMISSION = {
   icon: "camera-outline",
   title: "Camera access is off",
-  message:
-    "Stanceline needs your permission to use the camera. What you capture stays on this device. " +
-    "Allow the camera in Settings, or import from your library.",
+  message: "Stanceline needs your permission to use the camera. Photos stay on this device.",
 };
 
 const FAILED = {
   icon: "alert-circle-outline",
   title: "The camera did not start",
-  message: "Another app may be using it. Close that app and try again, or import from your library.",
+  message: "Another app may be using it. Close that app and try again.",
 };
 
 /** Takes the preview's place when there can be none. Children are further buttons. */

@@ -6,10 +6,11 @@ import { guideStatus, leanHint } from "../../capture/attitude";
 import { crossLines } from "../../capture/framing";
 import { formatSigned } from "../../measure/format";
 import useSettings from "../../state/useSettings";
-import { colors, scaled, shadows, space } from "../../theme";
+import { colors, scaled, shadows, space, textScales } from "../../theme";
 import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
 import GuideLines from "./GuideLines";
 
 const STIFF = { mass: 0.3, stiffness: 900, damping: 33 };
@@ -71,7 +72,9 @@ export default function UprightGuide({ camera, size }) {
     <View style={StyleSheet.absoluteFill}>
       <GuideLines {...size} look="reference" lines={crossLines(size)} />
       {status !== "notUpright" && <TrueCross camera={camera} size={size} look={status} />}
-      <RollReading camera={camera} status={status} />
+      <TextScaleLimit most={textScales.bar}>
+        <RollReading camera={camera} status={status} />
+      </TextScaleLimit>
     </View>
   );
 }

@@ -27,7 +27,7 @@ const PROBLEMS = {
 const photosWith = (outcome, { photos, findings }) =>
   photos.filter((photo) => photo.measurementCount === 0 && findings[photo.id]?.outcome === outcome);
 
-const PhotoRow = ({ photo, ...row }) => <Row start={<Thumbnail photo={photo} style={styles.thumbnail} />} {...row} />;
+const PhotoRow = ({ photo, ...row }) => <Row picture={<Thumbnail photo={photo} style={styles.thumbnail} />} {...row} />;
 
 function detailOf(photo, { findings, names }) {
   if (photo.measurementCount > 0) return counted(photo.measurementCount, "measurement");
@@ -93,6 +93,9 @@ export default function BatchPage({ batch, action, children, ...page }) {
   const undated = photos.filter((photo) => photo.undated);
   const withProblems = Object.keys(PROBLEMS).flatMap((outcome) => photosWith(outcome, batch));
   const anyAnalyzed = Object.values(findings).some(({ outcome }) => outcome === "measured");
+  const anyCharted = photos.some((photo) => photo.measurementCount > 0 && !photo.undated);
+  const owners = new Set(photos.map((photo) => photo.personId));
+  const personId = owners.size === 1 && photos[0].personId;
 
   const analyzing = toAnalyze(photos, findings).length > 0 && {
     label: Object.keys(findings).length > 0 ? "Analyze the rest" : "Analyze all",
@@ -115,6 +118,15 @@ export default function BatchPage({ batch, action, children, ...page }) {
   return (
     <Page {...page} footer={buttons}>
       {children}
+      {anyCharted && personId && (
+        <Card rows>
+          <Row
+            icon="trending-up"
+            title="See what has changed"
+            onPress={() => navigation.navigate("Person", { personId })}
+          />
+        </Card>
+      )}
       {error && <Hint tone="caution">{messageFor(error)}</Hint>}
       {refused.length > 0 && (
         <Card rows title={`Not imported (${refused.length})`}>

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import useKeyboardShown from "../../state/useKeyboardShown";
 import { useHugeText } from "../../state/useTextScale";
 import { space } from "../../theme";
 import PersonPickerModal from "../people/PersonPickerModal";
@@ -18,12 +19,22 @@ const ActiveFilter = (chip) => (
   <Chip tone="tinted" endIcon="close" aria-label={`${chip.label}, remove filter`} {...chip} />
 );
 
-/** The children are further tools, beside the search field. */
-export default function LibraryFilters({ filter, person, types, undatedCount, searchable = true, onChange, children }) {
+/** The children are further tools, beside the search field. `onProgress` leads to the chosen person's page. */
+export default function LibraryFilters({
+  filter,
+  person,
+  types,
+  undatedCount,
+  searchable = true,
+  onChange,
+  onProgress,
+  children,
+}) {
   const [choosing, setChoosing] = useState(false);
   const lists = LISTS.filter(({ value }) => !types || types.includes(value));
   // Over a keyboard, two rows of huge pills would leave a search no room for its results.
-  const crowded = useHugeText() && Boolean(filter.search);
+  const typing = useKeyboardShown();
+  const crowded = useHugeText() && typing;
   const undatedChip = { icon: "calendar", label: `${undatedCount} without a date` };
 
   function choose(chosen) {
@@ -50,7 +61,18 @@ export default function LibraryFilters({ filter, person, types, undatedCount, se
       )}
       {(person || undatedCount > 0) && (
         <View style={styles.chips}>
-          {person && <ActiveFilter icon="person" label={person.name} onPress={() => choose(null)} />}
+          {person && (
+            <ActiveFilter
+              icon="person"
+              label={person.name}
+              lines={1}
+              style={onProgress && styles.name}
+              onPress={() => choose(null)}
+            />
+          )}
+          {person && onProgress && (
+            <Chip tone="action" label="Progress" endIcon="chevron-forward" onPress={onProgress} />
+          )}
           {filter.undated && <ActiveFilter {...undatedChip} onPress={() => onChange({ undated: false })} />}
           {!filter.undated && undatedCount > 0 && (
             <Chip
@@ -80,6 +102,7 @@ export default function LibraryFilters({ filter, person, types, undatedCount, se
 const styles = StyleSheet.create({
   filters: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.s },
   row: { flexDirection: "row", alignItems: "center", gap: space.s },
+  name: { maxWidth: "56%" },
   search: { flex: 1 },
   chips: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s, marginVertical: -space.s },
 });

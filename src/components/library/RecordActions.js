@@ -69,6 +69,13 @@ export function RecordMenu({ record, onClose }) {
           onPress={() => setStep("date")}
         />
       )}
+      {record.personId && (
+        <ChooserCard
+          icon="trending-up"
+          title="Progress"
+          onPress={closeAnd(({ personId }) => navigation.navigate("Person", { personId }))}
+        />
+      )}
       {record.visitId && (
         <ChooserCard
           icon="body"

@@ -1,9 +1,10 @@
 import { useLayoutEffect, useRef, useState } from "react";
 import { StyleSheet, useWindowDimensions, View, VirtualizedList } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useApp } from "../../state/AppContext";
 import { useRecordWindow } from "../../state/library/useLibrary";
 import useTextScale from "../../state/useTextScale";
-import { colors, radius, scaled, space } from "../../theme";
+import { colors, radius, scaled, space, textScales } from "../../theme";
 import ErrorState from "../ui/ErrorState";
 import RecordTile, { captionHeight } from "./RecordTile";
 
@@ -15,9 +16,10 @@ function useGrid() {
   const { left, right } = useSafeAreaInsets();
   const room = width - left - right - 2 * MARGIN + GAP;
   const textScale = useTextScale();
+  const caption = captionHeight(useTextScale(textScales.table));
   const columns = Math.max(2, Math.floor(room / (scaled(112) * textScale)));
   const tileWidth = room / columns - GAP;
-  const tile = { width: tileWidth, height: Math.round((tileWidth * 4) / 3) + captionHeight(textScale) };
+  const tile = { width: tileWidth, height: Math.round((tileWidth * 4) / 3) + caption };
   const rowHeight = tile.height + GAP;
   return { columns, tile, rowHeight, visibleRows: Math.ceil(height / rowHeight) };
 }
@@ -25,6 +27,7 @@ function useGrid() {
 /** One of the Library's lists, newest first. `empty` stands in for a list with nothing in it. */
 export default function RecordGrid({ filter, selection, bottomGap, empty, onPress, onMenu }) {
   const { columns, tile, rowHeight, visibleRows } = useGrid();
+  const { clientId } = useApp();
   const [scroll, setScroll] = useState({ filter, row: 0 });
   const focus = scroll.filter === filter ? scroll.row * columns : 0;
   const { error, shown, length, recordAt } = useRecordWindow(filter, focus, (visibleRows + 1) * columns);
@@ -50,7 +53,15 @@ export default function RecordGrid({ filter, selection, bottomGap, empty, onPres
     if (!record) return <View key={index} style={[styles.waiting, tile]} />;
     const selected = selection?.has(record.id);
     return (
-      <RecordTile key={record.id} record={record} size={tile} selected={selected} onPress={onPress} onMenu={onMenu} />
+      <RecordTile
+        key={record.id}
+        record={record}
+        size={tile}
+        named={!(shown.personId || clientId)}
+        selected={selected}
+        onPress={onPress}
+        onMenu={onMenu}
+      />
     );
   }
 

@@ -25,14 +25,15 @@ function spokenName(record) {
   return [RECORD_WORDS[type].title, label, personName, dateOf(record), ...extras].filter(Boolean).join(", ");
 }
 
-export const captionHeight = (textScale) =>
-  Math.ceil(2 * typeStyles.small.lineHeight * Math.min(textScale, textScales.table)) + space.s;
+export const captionHeight = (textScale) => Math.ceil(2 * typeStyles.small.lineHeight * textScale) + space.s;
 
 /** Two lines under a thumbnail, where they hide nothing of the body. */
-function Caption({ record }) {
+function Caption({ record, named }) {
   const { label, personName, note, measurementCount } = record;
   const words = RECORD_WORDS[record.type];
-  const [title = words.shortTitle ?? words.title, detail] = [label, personName, captionOf(record)].filter(Boolean);
+  const [title = words.shortTitle ?? words.title, detail] = [label, named && personName, captionOf(record)].filter(
+    Boolean,
+  );
   return (
     <TextScaleLimit most={textScales.table}>
       <View style={styles.caption}>
@@ -58,12 +59,13 @@ function Caption({ record }) {
   );
 }
 
-/** `selected` is undefined unless the list is being selected from. */
-function RecordTile({ record, size, selected, onPress, onMenu }) {
+/** `selected` is undefined unless the list is being selected from. In one person's list, a tile is not `named`. */
+function RecordTile({ record, size, named, selected, onPress, onMenu }) {
   const { type, thumbnailUri, missing, undated } = record;
   return (
     <Touchable
       label={spokenName(record)}
+      accessibilityHint={captionOf(record) || undefined}
       selected={selected}
       onPress={() => onPress(record)}
       onLongPress={() => onMenu(record)}
@@ -97,7 +99,7 @@ function RecordTile({ record, size, selected, onPress, onMenu }) {
           </View>
         )}
       </View>
-      <Caption record={record} />
+      <Caption record={record} named={named} />
     </Touchable>
   );
 }

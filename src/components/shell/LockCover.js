@@ -7,6 +7,7 @@ import useAndroidBack from "../../state/useAndroidBack";
 import { colors } from "../../theme";
 import Button from "../ui/Button";
 import EmptyState from "../ui/EmptyState";
+import AppIcon from "./AppIcon";
 
 /** Covers the app while it is locked or in the app switcher. The screens stay as they are, with any unsaved work. */
 export default function LockCover({ children }) {
@@ -26,14 +27,18 @@ export default function LockCover({ children }) {
       {covered && (
         <SafeAreaView testID="lock cover" accessibilityViewIsModal style={styles.cover}>
           <StatusBar style="dark" />
-          {isLocked && (
+          {isLocked ? (
             <EmptyState
-              icon="lock-closed"
+              picture={<AppIcon />}
               title="Stanceline is locked"
               message={failure ?? "Unlock it as you unlock this device."}
             >
               <Button label="Unlock" icon="lock-open" onPress={unlock} />
             </EmptyState>
+          ) : (
+            <View style={styles.centre}>
+              <AppIcon />
+            </View>
           )}
         </SafeAreaView>
       )}
@@ -43,6 +48,7 @@ export default function LockCover({ children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  centre: { flex: 1, alignItems: "center", justifyContent: "center" },
   hidden: { opacity: 0 },
   cover: { position: "absolute", inset: 0, backgroundColor: colors.page },
 });

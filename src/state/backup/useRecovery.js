@@ -8,8 +8,8 @@ import useLongTask from "./useLongTask";
 const REBUILD_QUESTION = {
   title: "Rebuild the Library?",
   message:
-    "Every photo and video is kept, and saved measurement images become plain photos. People, labels, dates and " +
-    "measurements are lost, unless you then restore a backup. Save your files first.",
+    "People, labels, dates and measurements are lost, unless you then restore a backup. Every photo and video is " +
+    "kept, and measurement images become plain photos. Save your files first.",
   confirmLabel: "Rebuild",
   danger: true,
 };

@@ -5,13 +5,14 @@ import useStored from "../useStored";
 export const UNFILTERED = { personId: undefined, search: "", undated: false };
 
 const createLibraryStore = (type) =>
-  createStore((set) => ({
+  createStore((set, get) => ({
     chosen: { type, ...UNFILTERED },
     /** Records by id while the user is selecting, otherwise null. */
     selection: null,
     // Nothing that a filter hides may stay selected, where it could be deleted unseen.
     setFilter: (patch) =>
       set(({ chosen, selection }) => ({ chosen: { ...chosen, ...patch }, selection: selection && new Map() })),
+    showList: (type) => type && type !== get().chosen.type && get().setFilter({ type, search: "", undated: false }),
     startSelecting: () => set({ selection: new Map() }),
     stopSelecting: () => set({ selection: null }),
     toggle: (record) =>

@@ -14,9 +14,7 @@ const NEEDS_PASSCODE = "This device has no passcode. Set one in the system’s s
 const OFFER = {
   icon: "lock-closed",
   title: "Lock Stanceline?",
-  message:
-    "It now holds several people’s records. With the lock on, it opens only with this device’s face unlock, " +
-    "fingerprint or passcode. You can change this in Settings.",
+  message: "It holds several people’s records. Locked, it opens only with your face, fingerprint or passcode.",
   confirmLabel: "Turn on the lock",
   cancelLabel: "No thanks",
 };

@@ -3,7 +3,7 @@ import { lens, resetLens } from "../../phone/expoCamera";
 import { Accelerometer } from "../../phone/expoSensors";
 
 export async function camera({ press, see }) {
-  await press("Capture", "Video", "Timer: off");
+  await press("Capture", "Help", "Distance", "Done", "Video", "Timer: off");
   act(() => Accelerometer.emit({ x: 0, y: 0, z: 1, timestamp: 1 }));
   await see("Hold upright");
 }

@@ -1,7 +1,7 @@
 import { act } from "@testing-library/react-native";
 
 export async function helpAndLicences({ press, see }) {
-  await press("Settings", "Help", "Distance", "Done", "About", "Licences", /^BlazePose/);
+  await press("Settings", "Help", "Start a visit", "Done", "About", "Licences", /^BlazePose/);
   await see("Done");
 }
 
