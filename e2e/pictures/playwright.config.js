@@ -1,0 +1,1 @@
+module.exports = { ...require("../screens/playwright.config"), testMatch: "takePictures.js", workers: 1 };
