@@ -148,7 +148,7 @@ function typedAngleCells(typed, decimals) {
 /**
  * `rowsOf({ measurement, photo, personName }, decimals)` gives a measurement's rows. One that `needsHistory` also takes
  * `counted`: for each angle, what `changesAt` gives for its visit. `typedCellsOf` gives a goniometer reading's one
- * row by column, from its `changesAt` and `personName`. docs/export.md has the columns.
+ * row by column, from its `changesAt` and `personName`. docs/dev/formats.md has the columns.
  */
 export const CSV_LAYOUTS = {
   points: {
