@@ -135,10 +135,10 @@ export default function MatchList({ lines, total, headings, lit, detection, onSe
         <View aria-hidden style={[styles.cells, styles.headings]}>
           {headings.map(({ text, note }, column) => (
             <View key={column} testID="heading" style={styles.cell}>
-              <Text variant="small" color={colors.ink}>
+              <Text variant="small" color={colors.ink} maxFontSizeMultiplier={textScales.bar}>
                 {text}
               </Text>
-              <Text variant="small" color={colors.muted}>
+              <Text variant="small" color={colors.muted} maxFontSizeMultiplier={textScales.bar}>
                 {note}
               </Text>
             </View>

@@ -3,6 +3,7 @@ import { KINDS } from "../../measure/kinds";
 import { displayNameOf, isSure, offerOrder } from "../../body/landmarks";
 import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import { offeredPose, selected } from "../../state/measure/selectors";
+import { useHugeText } from "../../state/useTextScale";
 import { colors, radius, space, TARGET } from "../../theme";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";
@@ -12,6 +13,7 @@ import Touchable from "../ui/Touchable";
 
 function Landmark({ point, order, onPress }) {
   const name = displayNameOf(point.landmark);
+  const ownRow = useHugeText();
   const remark = [point.far && "far side", !isSure(point) && "unsure"].filter(Boolean).join(", ");
   return (
     <Touchable
@@ -19,7 +21,7 @@ function Landmark({ point, order, onPress }) {
       selected={order > 0}
       haptic={null}
       onPress={onPress}
-      style={[styles.landmark, !isSure(point) && styles.unsure]}
+      style={[styles.landmark, ownRow && styles.ownRow, !isSure(point) && styles.unsure]}
     >
       <View style={styles.words}>
         <Text variant="label" color={isSure(point) ? colors.ink : colors.muted}>
@@ -77,6 +79,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.field,
     backgroundColor: colors.card,
   },
+  ownRow: { flexBasis: "100%" },
   unsure: { backgroundColor: colors.fill },
   words: { flex: 1 },
 });
