@@ -98,7 +98,6 @@ test("a line that the user names returns at the follow-up, and is compared and r
   await expect(app.page.getByRole("img", { name: "Point 1 at the last visit" })).toBeVisible();
   await measure.tapAt({ x: 0.4, y: 0.9 }, { x: 0.4, y: 0.6 });
   await measure.save();
-  await app.tap("Back");
   await expect(shown(app, `${NAME}, left 0.0°, 45.0° further anticlockwise`)).toBeVisible();
   await app.tap("Visit report");
   await expect(app.page.frameLocator("iframe").first().locator("body")).toContainText(`${NAME}, left`);

@@ -19,7 +19,8 @@ export async function measure(app) {
   await taps("Done nudging", "Save image");
   await stop("Measure, image saved", text("Image saved in the app"));
   await dialog("Own name", "Name this measurement");
-  await dialog("Test chooser", /^(Which test|Test: )/);
+  await taps("More");
+  await dialog("Test chooser", "Change test");
   await dialog("Delete question", "Delete measurement");
   await dialog("Measure menu", "More", "Done");
   await taps("Tilt", "Detect pose");

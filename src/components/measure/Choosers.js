@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { trialTitle } from "../../bodyTests/catalog";
 import { isWork } from "../../state/measure/draft";
-import { isMeasuring, knownView, selected, shownTrial, testDoubtOf } from "../../state/measure/selectors";
+import { isMeasuring, isReviewing, knownView, selected, shownTrial, testDoubtOf } from "../../state/measure/selectors";
 import { useMeasure, useMeasureActions, useMeasureStore } from "../../state/measure/useMeasure";
 import NamedChooserModal from "../named/NamedChooserModal";
 import OwnNameModal from "../named/OwnNameModal";
@@ -89,9 +89,11 @@ function chipOf(state) {
   return { tone, label: trialTitle(trial), "aria-label": `Test: ${trialTitle(trial)}` };
 }
 
-/** Shows the photo's test or position, and changes it. */
-export function TestChip(props) {
+/** Shows the photo's test or position, and changes it. Lying `onPhoto`, it shows only a question or what is unsaved. */
+export function TestChip({ onPhoto, ...props }) {
   const chip = useMeasure(useShallow(chipOf));
   const measuring = useMeasure(isMeasuring);
-  return measuring && <Opener as={Chip} opens={TestChooser} endIcon="chevron-down" {...chip} {...props} />;
+  const isUnsaved = useMeasure((state) => isReviewing(state) || Boolean(state.draft.trial));
+  if (!measuring || (onPhoto && chip.tone !== "amber" && !isUnsaved)) return null;
+  return <Opener as={Chip} opens={TestChooser} endIcon="chevron-down" {...chip} {...props} />;
 }

@@ -97,7 +97,7 @@ export function StackedPanels({ rail, onRoom }) {
             />
           </View>
           {short && <OwnerChip personId={personId} style={[styles.corner, styles.owner]} />}
-          <TestChip lines={short ? 2 : 1} style={[styles.chip, short && styles.corner]} />
+          <TestChip onPhoto={short} lines={short ? 2 : 1} style={[styles.chip, short && styles.corner]} />
         </View>
         {(short || count > 1 || toggled) && (
           <View style={styles.rail}>

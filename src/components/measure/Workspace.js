@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { trialTitle } from "../../bodyTests/catalog";
 import { DISCLAIMER } from "../../measure/disclaimer";
 import { formatSigned } from "../../measure/format";
 import { isLevelled } from "../../measure/level";
@@ -8,7 +9,7 @@ import { VIEWS } from "../../measure/named/views";
 import { PRECISION_NOTE } from "../../measure/precision";
 import { plumbLineOf } from "../../overlay/plumbLine";
 import useRecordActions from "../../state/library/useRecordActions";
-import { canSave, isMeasuring, needsView } from "../../state/measure/selectors";
+import { canSave, isMeasuring, needsView, shownTrial } from "../../state/measure/selectors";
 import { useMeasure, useMeasureActions, useMeasureStore } from "../../state/measure/useMeasure";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
@@ -22,7 +23,7 @@ import Row from "../ui/Row";
 import StagePage from "../ui/StagePage";
 import SwitchRow from "../ui/SwitchRow";
 import Text from "../ui/Text";
-import { ViewChooser } from "./Choosers";
+import { TestChooser, ViewChooser } from "./Choosers";
 import MeasureStage from "./MeasureStage";
 import { RailButton, SidePanel, StackedPanels } from "./Panels";
 import { Announcer } from "./PointTargets";
@@ -49,7 +50,7 @@ export function Disclaimer() {
 /** What is needed too seldom to take room from the photo. */
 function MeasureMenu({ onClose }) {
   const store = useMeasureStore();
-  const { save, chooseKind, chooseScale } = store.getState().actions;
+  const { saveAndStay, chooseKind, chooseScale } = store.getState().actions;
   const photo = useMeasure((state) => state.photo);
   const view = useMeasure(({ draft }) => draft.view);
   const hasView = useMeasure((state) => isMeasuring(state) && (Boolean(state.draft.view) || needsView(state)));
@@ -61,10 +62,11 @@ function MeasureMenu({ onClose }) {
   const { plumbLine, update } = useSettings();
   const { textOptions } = useRecordActions();
   const navigation = useNavigation();
-  const [choosingView, setChoosingView] = useState(false);
+  const trial = shownTrial(store.getState());
+  const [choosing, setChoosing] = useState(null);
 
   async function exportAll() {
-    if (mustSave && !(await save())) return;
+    if (mustSave && !(await saveAndStay())) return;
     navigation.navigate("Export", { measurementIds: Object.keys(store.getState().saved) });
   }
 
@@ -73,13 +75,22 @@ function MeasureMenu({ onClose }) {
     action(choice);
   };
 
-  if (choosingView) return <ViewChooser view={view} onClose={onClose} />;
+  if (choosing === "view") return <ViewChooser view={view} onClose={onClose} />;
+  if (choosing === "test") return <TestChooser onClose={onClose} />;
   return (
     <ChooserModal title={photo.label || "Photo"} message={formatTakenAt(photo)} closeLabel="Done" onClose={onClose}>
       {photo.note && <Text centered>{photo.note}</Text>}
       <Card rows>
         {hasView && (
-          <Row icon="eye" title="Change view" subtitle={VIEWS[view]?.title} onPress={() => setChoosingView(true)} />
+          <Row icon="eye" title="Change view" subtitle={VIEWS[view]?.title} onPress={() => setChoosing("view")} />
+        )}
+        {measuring && (
+          <Row
+            icon="body"
+            title="Change test"
+            subtitle={trial.position && trialTitle(trial)}
+            onPress={() => setChoosing("test")}
+          />
         )}
         {measuring && <Row icon="resize" title="Measure a distance" onPress={closeAnd(() => chooseKind("distance"))} />}
         {measuring && (

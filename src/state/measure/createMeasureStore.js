@@ -12,7 +12,7 @@ import editing from "./editing";
 import levelling, { withLevelPreview } from "./levelling";
 import saving from "./saving";
 import scaling from "./scaling";
-import { isReviewing } from "./selectors";
+import { hasUnsaved, isReviewing } from "./selectors";
 import { fitted, heldView, withViewpoints } from "./subject";
 
 // | State        | Holds                                                                                             |
@@ -65,6 +65,7 @@ export default function createMeasureStore(services, { photo, measurements, sele
     search: null,
     saving: null,
     notice: null,
+    answered: false,
   }));
   const { getState: get, setState: set, subscribe } = store;
   let lastTap = null;
@@ -179,6 +180,14 @@ export default function createMeasureStore(services, { photo, measurements, sele
       chooseScale,
       finishLine,
       receive,
+
+      async save() {
+        const worked = await keeping.save();
+        const isAsking = get().draft.measurements.some((one) => one.prompt);
+        set({ answered: worked && prompts.length > 0 && !isAsking && !hasUnsaved(get()) });
+        return worked;
+      },
+      saveAndStay: keeping.save,
 
       /** Goes back to before the last tap, and applies again what arrived since. */
       takeTapBack() {

@@ -394,7 +394,9 @@ describe("one unsure point", () => {
     const sent = await open({ prompts: [{ ...work.current(), id: undefined }] });
     expect([sent.step().text, hasUnsaved(sent.state())]).toEqual([work.step().text, false]);
     sent.tap(hip);
+    expect(sent.state().answered).toBe(false);
     await sent.press("save");
+    expect(sent.state().answered).toBe(true);
     const { viewpoint, points } = work.current();
     expect(await sent.stored()).toMatchObject([{ viewpoint, points: [{ source: "manual" }, ...points.slice(1)] }]);
   });

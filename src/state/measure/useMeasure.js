@@ -32,6 +32,12 @@ export function useOpenPhoto(stored, opening) {
   useEffect(() => open(), [open]);
   useEffect(() => void receive(stored), [receive, stored]);
 
+  // Whoever was sent here to place points has no more to do once those are saved.
+  const isAnswered = useStore(store, ({ answered }) => answered);
+  useEffect(() => {
+    if (isAnswered && navigation.isFocused()) navigation.goBack();
+  }, [isAnswered, navigation]);
+
   useAndroidBack(
     useStore(store, ({ mode }) => ["review", "person", "level", "scale"].includes(mode.type)) ? cancel : null,
   );

@@ -4,7 +4,7 @@ export async function savedAngle({ app, open, press, see }) {
   await open("Measure", { mediaId: (await addImage(app)).sourceMediaId });
   await press("Point 2", "Done nudging", "Name this measurement");
   await see("Your own measurement");
-  await press("Cancel", /^(Which test|Test: )/, "Cancel", "Delete measurement", "Cancel", "More");
+  await press("Cancel", "More", "Change test", "Cancel", "Delete measurement", "Cancel", "More");
   await see("Done");
 }
 
