@@ -142,7 +142,9 @@ function namedToPlace(earlier, { photo, measurements }) {
   return [...byIdentity(earlier[placeOf(photo)].measurements)].flatMap(([identity, before]) => {
     const now = present.get(identity);
     const afresh = correctedAsBefore(namedMeasurement(before), photo.analysis?.viewpoint, photo, earlier);
-    if (!now) return [afresh];
+    // A hand cannot find an outline that is hidden either.
+    const isHidden = before.kind === "curve" && photo.analysis?.hiddenBy && !hasHandWork(before);
+    if (!now) return isHidden ? [] : [afresh];
     const isDue = before.points.map((point, index) => isByHand(point) && !isByHand(now.points[index]));
     if (isDue.every(Boolean)) return [{ ...afresh, id: now.id }];
     return isDue.includes(true) ? [{ ...now, askIndex: isDue.indexOf(true) }] : [];

@@ -138,3 +138,16 @@ test("plain angles placed by hand are asked for again, and each changes against 
   expect(stillToPlace(earlier, holding(knee, elbow)).asBefore).toEqual([]);
   expect(plainChanges(holding(knee, elbow), earlier.right, 1)(knee)).toMatchObject([{ difference: 6 }]);
 });
+
+test("a curve that was detected last time is not asked for while an arm hides it", () => {
+  const withBack = (hiddenBy) => [
+    ...drawFigure({ view: "left" }).landmarks,
+    ...["neck_base", "upper_back", "lower_back", "sacrum"].map((landmark, row) => ({
+      ...{ landmark, x: 0.54 + 0.02 * (row % 2), y: 0.25 + 0.08 * row, confidence: 1, hiddenBy },
+    })),
+  ];
+  const first = analyzed(withBack(), "left").measurements;
+  expect(first.filter(({ kind }) => kind === "curve")).toHaveLength(2);
+  const earlier = after("left", [first]);
+  expect(stillToPlace(earlier, analyzed(withBack("arm"), "left", earlier))).toEqual({ unsure: [], asBefore: [] });
+});
