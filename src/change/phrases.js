@@ -1,5 +1,13 @@
 import { resultText, straightens } from "../bodyTests/ranges";
-import { COUNT, decimalsOf, formatPlusMinus, formatSigned, formatValue, isLength } from "../measure/format";
+import {
+  COUNT,
+  decimalsOf,
+  formatPlusMinus,
+  formatSigned,
+  formatValue,
+  isLength,
+  LENGTH_DECIMALS,
+} from "../measure/format";
 import { isTyped, methodGapOf, shareByHand } from "../measure/method";
 import { signWordsOf } from "../measure/named/signed";
 import { shownReading } from "../measure/readings";
@@ -97,6 +105,15 @@ export function methodText(value) {
   return `${how} in ${photos}${method.corrected ? ", corrected for viewpoint" : ""}`;
 }
 
+/** "by 14.0° ±5.0° (3.5 cm ±1.3 cm)" */
+function byText(change, decimals) {
+  const sized = ({ difference, plusMinus }, places, unit) =>
+    formatValue(Math.abs(difference), places, unit) + (plusMinus ? ` ${formatPlusMinus(plusMinus, places, unit)}` : "");
+  const shift = shiftChangeOf(change);
+  const length = shift ? ` (${sized(shift, LENGTH_DECIMALS, shift.unit)})` : "";
+  return `by ${sized(change, decimals, change.later.unit)}${length}`;
+}
+
 function endsOf(earlier, later, changed) {
   if (!later.name || earlier.sense !== later.sense) return [earlier.text, later.text];
   // A change can be clear where neither value is, and "No clear…" over it would seem to deny it.
@@ -135,7 +152,7 @@ export function shownChange(change, angleDecimals) {
     verdictText: verdictTextOf(change),
     differenceText: alike ? formatSigned(difference, decimals, later.unit) : null,
     moveText: move,
-    byText: move && `by ${sizeOf(change, decimals)}${later.unit === COUNT ? "" : ` ${plusMinusText}`}`,
+    byText: move && byText(change, decimals),
     fromTo: ends.join(" → "),
     spoken: `${VERDICTS[verdict]}: ${detail}. ${alike ? `From ${earlier.text} to ${later.text}` : later.text}`,
   };

@@ -1,4 +1,6 @@
 import { extent, greatest, groups, min, sort } from "d3-array";
+import uniqBy from "lodash/uniqBy";
+import zip from "lodash/zip";
 import { photoTitle, trialKey } from "../bodyTests/catalog";
 import { CHANGE_NOTE, methodText, shownCounted, signWordsFor } from "../change/phrases";
 import { summaryCharts, thenAndNow } from "../change/progressCharts";
@@ -52,6 +54,12 @@ function unmeasuredPairs(photos) {
   return [{ title, first: { photo: first }, latest: { photo: latest } }];
 }
 
+/** A pair for each of the summary's lines in turn, before any line gets its opposite view. Lone photos come last. */
+function pairsOf(lines) {
+  const inTurn = zip(...lines.map((line) => thenAndNow([{ lines: [line] }]))).flat();
+  return sort(uniqBy(inTurn.filter(Boolean), "key"), ({ first, latest }) => first.photo.id === latest.photo.id);
+}
+
 const picturedOf = ({ title, first, latest }) =>
   (first.photo.id === latest.photo.id ? [latest] : [first, latest]).map(({ photo, measurement }) => ({
     ...{ photo, title: formatDate(photo.capturedAt), remark: title },
@@ -63,7 +71,7 @@ export function progressOf({ person, history, photos = [] }, decimals) {
   const summary = summaryOf(sharedHistory(history, person), { pins: person.pins, decimals });
   const { lines = [], entries = [] } = summary ?? {};
   const charts = summary ? summaryCharts(summary).filter(({ leading }) => leading) : [];
-  const pairs = thenAndNow(charts);
+  const pairs = pairsOf(lines);
   const tabled = new Set(lines.flatMap(({ value, range }) => (range ? [value, range.from] : [value])));
   const behind = lines.flatMap(({ value, change }) => [...value.sources, ...(change?.earlier.sources ?? [])]);
   return {
@@ -194,7 +202,7 @@ export default function progressReport(progress, { sources, paper, decimals, cli
     pages: [[...top, strip, charts, table, remarks, signed].map(({ markup }) => markup)],
     footnote: withOutlineNote(
       summary?.verdict ? CHANGE_NOTE : PRECISION_NOTE,
-      summary?.entries.map(({ value }) => value) ?? [],
+      summary?.lines.map(({ value }) => value) ?? [],
     ),
     paper,
     styles: STYLES,

@@ -47,3 +47,14 @@ test("a person with unmeasured photos gets the first and latest of one view", ()
   expect(pictured.map(({ photo }) => photo.id)).toEqual(["1 left", "3 left"]);
   expect(words).toContain("No measurement is being followed yet.");
 });
+
+test("its photos show two of its findings, and not one from both sides", () => {
+  const visit = (day, by) => [shoulders(day, "front", by), shoulders(day, "back", by), head(day, "left", 2 * by)];
+  const { pictured } = reportOn([...visit(1, 12), ...visit(8, 1)]);
+  expect(pictured.map(({ annotations }) => annotations[0].measurement.name).sort()).toEqual([
+    "head_position",
+    "head_position",
+    "shoulder_level",
+    "shoulder_level",
+  ]);
+});

@@ -27,6 +27,7 @@ const notesOf = (visit, views) =>
 export default function visitReport(contents, { sources, paper, decimals }) {
   const { visit, person, views, sections, summary, overall } = contents;
   const trends = contents.trends.slice(0, 2 * TRENDS.across);
+  const across = clamp(trends.length, 2, TRENDS.across);
   const keyOf = verdictsKey(decimals);
   const { width, height } = roomOn(paper);
   const roomAfter = (...blocks) => roomLeft(height, blocks);
@@ -47,7 +48,7 @@ export default function visitReport(contents, { sources, paper, decimals }) {
   });
   const values = valueTables(sections, decimals);
   const spareAfter = (...blocks) => roomAfter(...top, remarks, ...blocks) - STRIP_HEIGHT.least;
-  const chartsAfter = (...blocks) => trendCharts(trends, { width, height: spareAfter(...blocks) - GAP }, keyOf);
+  const chartsAfter = (...blocks) => trendCharts(trends, { width, across, height: spareAfter(...blocks) - GAP }, keyOf);
   // A second row of charts is not worth a second page.
   const onePage = spareAfter(values) >= 0 && (trends.length === 0 || chartsAfter(values).height > 0);
   const alsoFirst = onePage ? [values] : [];
