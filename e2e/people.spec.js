@@ -248,8 +248,7 @@ test("with the name left out, no report, CSV or image has it, and the consent da
 
 test("a person's videos are listed, and open", async ({ app, page }) => {
   const personId = await openPerson(app, { name: "Sam" });
-  await app.tap("Videos");
-  await expect(app.text("No videos yet")).toBeVisible();
+  await expect(app.text("Nothing to chart yet")).toBeVisible();
   await page.evaluate(
     async ({ exercise, fields }) => {
       const { videoTools, storage } = window.stanceline;

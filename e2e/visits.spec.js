@@ -30,7 +30,7 @@ const showNext = (app, ...views) => app.page.evaluate((shown) => window.shown.pu
 
 async function atEach(app, views, button) {
   for (const view of views) {
-    await heading(app, TITLES[view]).waitFor();
+    await heading(app, `${TITLES[view]} view`).waitFor();
     await expect(capturing(app).viewfinder.getByTestId(`outline-${view}`)).toBeVisible();
     await app.tap(button);
   }
@@ -121,12 +121,12 @@ test("an interrupted visit resumes, and a view can be skipped, imported and reta
   await startForNewPerson(app);
   await atEach(app, ["front"], "Take photo");
   await atEach(app, ["right"], "Skip");
-  await heading(app, "Back").waitFor();
+  await heading(app, "Back view").waitFor();
 
   await app.reload();
   await poseFigure(app, {});
   await page.getByRole("button", { name: "Resume visit" }).click();
-  await heading(app, "Back").waitFor();
+  await heading(app, "Back view").waitFor();
   await app.importFile((await figurePhoto({ view: "back" })).file);
   await atEach(app, ["left"], "Take photo");
   await expectMeasured(app, ["front", "back", "left"]);
@@ -193,7 +193,6 @@ test("a follow-up prompts for the points that were placed by hand", async ({ app
   await expect(page.getByText("Tap the right ASIS")).toBeVisible();
   await measuring(app).tapAt(...pelvisOf({ hipLevel: 15 }));
   await measuring(app).save();
-  await app.tap("Back");
   await expectMeasured(app, ["front"]);
   await expect(app.button(/^Pelvic level.*Changed.*Right pelvis lower 15/)).toBeVisible();
 });
@@ -223,7 +222,6 @@ test("a point that is corrected at a follow-up is asked for on the earlier photo
   await expect(page.getByText("Right ear by hand")).toBeVisible();
   await measuring(app).tapAt(drawFigure({ pose: { headTilt: 15 } }).points.right_ear);
   await measuring(app).save();
-  await app.tap("Back");
   await expect(app.button(/^Head tilt.*Changed/)).toBeVisible();
   await expect(page.getByTestId("visit-task")).toHaveCount(0);
 });

@@ -1,4 +1,5 @@
-import { extent } from "d3-array";
+import { extent, pairs, sum } from "d3-array";
+import { distance, toPixels } from "../measure/geometry";
 import { clamp } from "../utils/clamp";
 import { fitBox } from "./viewport";
 
@@ -20,6 +21,13 @@ export function regionAround(points) {
 export function columnAround(measurements, photo, leastWidth = 0) {
   const { x, width } = regionAround(measurements.flatMap(({ points }) => points));
   return { ...WHOLE, x, width: clamp(width + (2 * ELBOW_ROOM * photo.height) / photo.width, leastWidth, 1) };
+}
+
+/** A square around a line through the points. It goes by the line's length, so a bent limb is as large as a straight one. */
+export function closeUpOf(points, photo) {
+  const length = sum(pairs(points.map((point) => toPixels(point, photo))), (ends) => distance(...ends));
+  const side = length + 2 * ELBOW_ROOM * photo.height;
+  return { ...regionAround(points), width: Math.min(1, side / photo.width), height: Math.min(1, side / photo.height) };
 }
 
 /** Where a picture lies when a region of it fills the frame. It overhangs, and leaves no more empty than it must. */

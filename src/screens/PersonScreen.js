@@ -1,8 +1,6 @@
-import { useState } from "react";
 import { StyleSheet } from "react-native";
-import DateModal from "../components/library/DateModal";
 import PersonHistory from "../components/people/PersonHistory";
-import RecordNumberModal from "../components/people/RecordNumberModal";
+import PersonMenu from "../components/people/PersonMenu";
 import ActionRow from "../components/ui/ActionRow";
 import Button from "../components/ui/Button";
 import ErrorState from "../components/ui/ErrorState";
@@ -11,40 +9,16 @@ import Page from "../components/ui/Page";
 import RepeatButton from "../components/visits/RepeatButton";
 import { useApp } from "../state/AppContext";
 import usePerson from "../state/people/usePerson";
-import usePersonMenu from "../state/people/usePersonMenu";
 import { personSummary } from "../state/people/wording";
-import useDialogs from "../state/useDialogs";
 import { space } from "../theme";
 import { messageFor } from "../utils/errors";
 import { nextVisitLabel } from "../visits/plan";
-
-function ConsentModal({ person: { id, consentAt }, onClose }) {
-  const { people } = useApp().storage;
-  const dialogs = useDialogs();
-  const save = (date) => people.update(id, { consentAt: date });
-  const remove = () => dialogs.run({ failure: "Could not remove the date" }, () => save(null).then(onClose));
-  return (
-    <DateModal
-      title="Consent date"
-      message="When they agreed to photos being taken and kept."
-      value={consentAt ?? new Date()}
-      save={save}
-      onClose={onClose}
-    >
-      {consentAt && <Button size="compact" tone="plainDanger" label="Remove the date" onPress={remove} />}
-    </DateModal>
-  );
-}
-
-const EDITORS = { recordNumber: RecordNumberModal, consentAt: ConsentModal };
 
 export default function PersonScreen({ navigation, route }) {
   const { personId } = route.params;
   const { error, ...records } = usePerson(personId);
   const { person, contents, visits } = records;
   const { clientId } = useApp();
-  const [edited, setEdited] = useState(null);
-  const openMenu = usePersonMenu(person, contents, setEdited);
 
   if (!person) {
     const cause = error ? messageFor(error) : person === null && "They have been deleted.";
@@ -57,7 +31,7 @@ export default function PersonScreen({ navigation, route }) {
       {contents.measurementCount + contents.typedCount > 0 && (
         <IconButton label="Export" icon="share-outline" onPress={opens("Export", { layout: "angles" })} />
       )}
-      <IconButton label="More" icon="ellipsis-horizontal" onPress={openMenu} />
+      <PersonMenu person={person} contents={contents} />
     </>
   );
   const hasRecords = contents.photoCount > 0 || records.history.length > 0;
@@ -71,7 +45,6 @@ export default function PersonScreen({ navigation, route }) {
       )}
     </ActionRow>
   );
-  const Editor = EDITORS[edited];
   return (
     <Page
       scroll={false}
@@ -81,7 +54,6 @@ export default function PersonScreen({ navigation, route }) {
       footer={footer}
     >
       <PersonHistory {...records} />
-      {Editor && <Editor person={person} onClose={() => setEdited(null)} />}
     </Page>
   );
 }

@@ -3,7 +3,7 @@ import RecordPicker from "../components/library/RecordPicker";
 import { useApp } from "../state/AppContext";
 import useDialogs from "../state/useDialogs";
 import addToVisit from "../state/visits/addToVisit";
-import { placeTitle } from "../visits/places";
+import { placePhrase } from "../visits/places";
 
 const TYPES = ["photo"];
 
@@ -29,5 +29,5 @@ export default function VisitPhotoPickerScreen({ navigation, route }) {
     adding.current = false;
   }
 
-  return <RecordPicker title={placeTitle(place)} types={TYPES} onChoose={choose} />;
+  return <RecordPicker title={`Photo ${placePhrase(place)}`} types={TYPES} onChoose={choose} />;
 }

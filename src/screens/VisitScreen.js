@@ -11,7 +11,7 @@ import VisitGuide from "../components/visits/VisitGuide";
 import useCamera from "../state/capture/useCamera";
 import useStored from "../state/useStored";
 import useGuidedVisit from "../state/visits/useGuidedVisit";
-import { isInRound, PLACES, placeTitle } from "../visits/places";
+import { isInRound, PLACES, placeHeading } from "../visits/places";
 
 const TIPS = {
   lying: "Phone upright, as low as the body",
@@ -52,7 +52,7 @@ export default function VisitScreen({ route }) {
     <>
       <CameraPage
         camera={camera}
-        header={{ title: placeTitle(shown), titleLines: 4, subtitle: person?.name ?? "Guided visit", actions }}
+        header={{ title: placeHeading(shown), titleLines: 4, subtitle: person?.name ?? "Guided visit", actions }}
         renderOverlay={(size) => <VisitGuide size={size} place={shown} ghost={ghostShown ? ghost : null} />}
         tip={TIPS[PLACES[shown].position]}
         fallback={place && <Button label="Skip" tone="dark" disabled={busy} onPress={guided.skip} />}

@@ -41,6 +41,9 @@ export const isSameTrial = (one, other) => trialKey(PLACES[one]) === trialKey(PL
 /** "Front", "Right knee flexion" */
 export const placeTitle = (place) => photoTitle(PLACES[place], PLACES[place].view);
 
+/** The same as a screen's title, where "Back" alone would seem to name the arrow beside it. */
+export const placeHeading = (place) => (isInRound(place) ? `${placeTitle(place)} view` : placeTitle(place));
+
 /** What follows "the photo": "from the front", "for right knee flexion" */
 export const placePhrase = (place) =>
   isInRound(place) ? VIEWS[place].phrase : `for ${midSentence(placeTitle(place))}`;
@@ -55,7 +58,7 @@ export function planText(places) {
 const TURNS = {
   front: "Face the camera, arms relaxed",
   right: "Right shoulder toward the camera",
-  back: "Back to the camera",
+  back: "Turn your back to the camera",
   left: "Left shoulder toward the camera",
 };
 

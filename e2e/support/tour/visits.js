@@ -3,7 +3,10 @@ import { LONG_NAME } from "./seed";
 export default async function visits({ taps, stop, dialog, simulate }) {
   await taps("People", LONG_NAME, "Visits");
   await stop("Person, visits", /^Visit of/);
-  await taps(/^Visit of/, /^Front:/);
+  await taps(/^Visit of/);
+  await stop("Visit review, summary", "Copy as text");
+  await dialog("Whose visit", "Change person");
+  await taps(/^Front:/);
   await stop("Visit review", "Adjust");
   await dialog("Visit photo menu", "More", "Correct the view");
   await stop("Correct the view", "Left side");
@@ -33,5 +36,7 @@ export default async function visits({ taps, stop, dialog, simulate }) {
   await stop("Choose tests", "Right knee flexion");
   await taps("Start visit");
   await stop("Guided visit, lying", "Hands-free");
+  await taps("Hands-free");
+  await stop("Hands-free", "Cancel timer");
   await taps("Back");
 }

@@ -40,7 +40,7 @@ export default function ChangeRow({ value, change, title = value.title, start, o
         <View style={[styles.heading, refinable && { paddingRight: refineWidth - space.m }]}>
           {start}
           <Text variant="caption" style={styles.title}>
-            {date ? `${title} · since ${date}` : title}
+            {!date ? title : title ? `${title} · since ${date}` : `Since ${date}`}
           </Text>
         </View>
         <View testID="values" style={styles.values}>

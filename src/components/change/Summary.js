@@ -1,28 +1,26 @@
 import { useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { CHANGE_NOTE } from "../../change/phrases";
-import { hasGoal } from "../../change/pins";
-import { refinablePairs } from "../../change/refining";
-import { lineDetails, summaryOf, summaryText } from "../../change/summary";
-import { photoPairs } from "../../change/values";
+import { summaryOf, summaryText } from "../../change/summary";
 import { withOutlineNote } from "../../measure/disclaimer";
 import { useApp } from "../../state/AppContext";
-import useChangeLinks from "../../state/change/useChangeLinks";
+import useAnalyzeAgain from "../../state/change/useAnalyzeAgain";
 import usePersonActions from "../../state/people/usePersonActions";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
-import { colors, space, TARGET } from "../../theme";
+import { colors, SHORT_SCREEN, space, TARGET } from "../../theme";
 import counted from "../../utils/counted";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
+import Hint from "../ui/Hint";
 import Icon from "../ui/Icon";
 import Pills from "../ui/Pills";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 import ChangeRow from "./ChangeRow";
 import PinsModal, { GoalModal } from "./PinsModal";
-import Verdict from "./Verdict";
+import SummaryLine, { LineModal, LinePhotos } from "./SummaryLine";
 
 const SINCE = [
   { value: "sinceFirst", label: "Since first" },
@@ -30,45 +28,19 @@ const SINCE = [
 ];
 const FOOTERS = { changed: CHANGE_NOTE, tooSmall: CHANGE_NOTE, null: "A follow-up will show what has changed." };
 
-function Line({ line, isDated, onPress }) {
-  const { sentence, fromTo, verdict, verdictText, figures, dates, sideGap, cautions, pin } = line;
-  const remarks = [fromTo, !isDated && dates, sideGap].filter(Boolean).join(" · ");
+/** Offers to bring the photos of a `historyOf` to one method. Draws nothing where they have one. */
+function AnalyzeAgain({ history }) {
+  const { count, start } = useAnalyzeAgain(history);
+  if (count === 0) return null;
   return (
-    <Touchable
-      testID="summary-line"
-      label={[sentence, `${verdictText}: ${figures}`, remarks, pin && "Pinned", ...cautions].filter(Boolean).join(". ")}
-      accessibilityHint="Shows its details, photos and goal"
-      onPress={onPress}
-      style={styles.row}
-    >
-      <View style={styles.words}>
-        <Text testID="sentence" variant="subtitle">
-          {sentence}
-        </Text>
-        {verdict && <Verdict change={{ verdict, verdictText, detail: figures }} />}
-        {!verdict && <Text variant="caption">{`${verdictText}, ${figures}`}</Text>}
-        {remarks !== "" && <Text variant="caption">{remarks}</Text>}
-        {cautions.length > 0 && (
-          <Text variant="caption" color={colors.caution}>
-            {cautions[0]}
-          </Text>
-        )}
-      </View>
-      <Icon name={pin ? "bookmark" : "chevron-forward"} size={16} color={pin ? colors.action : colors.muted} />
-    </Touchable>
+    <>
+      <Hint icon="information-circle">
+        {`${counted(count, "photo")} measured by an older method cannot be compared with newer ones, or given lengths. `}
+        A new analysis keeps every point that you placed.
+      </Hint>
+      <Button size="compact" tone="neutral" icon="refresh" label="Analyze again" onPress={start} />
+    </>
   );
-}
-
-function sourceOption({ value, change }, links) {
-  if (change && photoPairs(change.earlier, value).length > 0) {
-    return { icon: "git-compare", title: "Compare the photos", value: () => links.compareValues(change) };
-  }
-  const [icon, title] = value.typed
-    ? ["create", "Edit the reading"]
-    : value.videoId
-      ? ["videocam", "Open the video"]
-      : ["image", "Open the photo"];
-  return { icon, title, value: () => links.openValue(value) };
 }
 
 /**
@@ -79,18 +51,21 @@ function sourceOption({ value, change }, links) {
 export default function Summary({ history, person, since: opening = "sinceFirst", onSince, children }) {
   const { device, clientId } = useApp();
   const dialogs = useDialogs();
-  const links = useChangeLinks();
   const { togglePin } = usePersonActions();
   const decimals = useSettings((settings) => settings.decimals);
   const [since, setSince] = useState(opening);
   const [unfolded, setUnfolded] = useState(false);
   const [pinning, setPinning] = useState(false);
   const [aimed, setAimed] = useState(null);
+  const [opened, setOpened] = useState(null);
+  const { height } = useWindowDimensions();
   const pins = person?.pins;
   const summary = useMemo(() => summaryOf(history, { pins, since, decimals }), [history, pins, since, decimals]);
   if (!summary) return null;
 
   const { headline, period, isDated, verdict, lines, entries, hasChoice } = summary;
+  // A short screen needs its room for the words, and has the photos in each line's dialog.
+  const isPictured = height >= SHORT_SCREEN && lines[0].verdict !== "otherMethod";
   const canPin = Boolean(person) && !clientId;
   const foldLabel = entries.length === 1 ? "The measurement in full" : `All ${counted(entries.length, "measurement")}`;
 
@@ -105,31 +80,13 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
       dialogs.toast("Copied");
     });
 
-  async function openLine(line) {
-    const { value, change, pin } = line;
-    const options = [
-      sourceOption(line, links),
-      change &&
-        !clientId &&
-        refinablePairs(change).length > 0 && {
-          ...{ icon: "locate", title: "Refine", subtitle: "Place its points by hand to narrow the ±" },
-          value: () => links.refine(change),
-        },
-      canPin && { icon: "bookmark", title: pin ? "Unpin" : "Pin", value: () => togglePin(person, value) },
-      canPin && { icon: "flag", title: hasGoal(pin) ? "Change goal" : "Set goal", value: () => setAimed(value) },
-    ];
-    const details = <Text variant="caption">{lineDetails(line)}</Text>;
-    const chosen = await dialogs.choose({ title: value.title, options: options.filter(Boolean), children: details });
-    await chosen?.();
-  }
-
   return (
     <>
       <Card
         rows
         footer={withOutlineNote(
           FOOTERS[verdict],
-          entries.map(({ value }) => value),
+          (unfolded ? entries : lines).map(({ value }) => value),
         )}
       >
         <View testID="answer" style={styles.block}>
@@ -140,9 +97,11 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
             <Text variant="caption">{period}</Text>
           </View>
           {children}
+          {!clientId && <AnalyzeAgain history={history} />}
+          {isPictured && <LinePhotos line={lines[0]} />}
         </View>
         {lines.map((line) => (
-          <Line key={line.value.key} line={line} isDated={isDated} onPress={() => openLine(line)} />
+          <SummaryLine key={line.value.key} {...{ line, isDated }} isFirst={!verdict} onPress={() => setOpened(line)} />
         ))}
         <View style={styles.block}>
           {hasChoice && <Pills label="Change" options={SINCE} value={since} onChange={chooseSince} />}
@@ -159,6 +118,14 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
         </Touchable>
         {unfolded && entries.map(({ value, change }) => <ChangeRow key={value.key} value={value} change={change} />)}
       </Card>
+      {opened && (
+        <LineModal
+          line={opened}
+          onPin={canPin && (() => togglePin(person, opened.value))}
+          onGoal={canPin && (() => setAimed(opened.value))}
+          onClose={() => setOpened(null)}
+        />
+      )}
       {pinning && <PinsModal personId={person.id} onClose={() => setPinning(false)} />}
       {aimed && <GoalModal person={person} value={aimed} onClose={() => setAimed(null)} />}
     </>

@@ -3,6 +3,7 @@ import { useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { summaryCharts, thenAndNow } from "../../change/progressCharts";
 import { summaryOf } from "../../change/summary";
+import { withOutlineNote } from "../../measure/disclaimer";
 import { useApp } from "../../state/AppContext";
 import useChangeLinks from "../../state/change/useChangeLinks";
 import usePersonActions from "../../state/people/usePersonActions";
@@ -12,7 +13,6 @@ import counted from "../../utils/counted";
 import { formatDate, formatTaken } from "../../utils/dates";
 import formatClock from "../../video/formatClock";
 import { isViewInDoubt } from "../../visits/doubts";
-import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
 import Summary from "../change/Summary";
 import ThenAndNowLink from "../compare/ThenAndNowLink";
 import Button from "../ui/Button";
@@ -33,19 +33,27 @@ const TABS = [
   { value: "visits", label: "Visits" },
   { value: "videos", label: "Videos" },
 ];
-const EMPTY = {
-  charts: {
-    icon: "analytics",
-    title: "Nothing to chart yet",
-    message: "Start a visit, or use Analyze posture on one of their photos. Each named measurement gets a chart here.",
-  },
-  visits: {
-    icon: "body",
-    title: "No visits yet",
-    message: "A visit guides you through this person’s tests and measures them as you go.",
-  },
-  videos: { icon: "videocam", title: "No videos yet", message: "Record or import one under More." },
-};
+const BAND_NOTE = "The band is how far a value moves between photos of one posture. Tap a point to open it.";
+
+function NoCharts({ personId }) {
+  const navigation = useNavigation();
+  const { clientId } = useApp();
+  const message = clientId
+    ? "Your measurements will be here after your first visit."
+    : "Start a visit to take the first values, or import photos that you already have.";
+  return (
+    <EmptyState icon="analytics" title="Nothing to chart yet" message={message}>
+      {!clientId && (
+        <Button
+          tone="neutral"
+          icon="albums"
+          label="Import several"
+          onPress={() => navigation.navigate("ImportSeveral", { personId })}
+        />
+      )}
+    </EmptyState>
+  );
+}
 
 function Note({ person }) {
   const [, noteOption] = usePersonActions().textOptions(person);
@@ -138,10 +146,11 @@ function VideoCard({ video }) {
 
 /** A person's summary, over the charts of its lines, their visits or their videos. */
 export default function PersonHistory({ person, history, measured, undated, visits, videos }) {
-  const navigation = useNavigation();
   const { clientId } = useApp();
   const decimals = useSettings((settings) => settings.decimals);
-  const [tab, setTab] = useState(history.length === 0 && videos.length > 0 ? "videos" : "charts");
+  const [chosenTab, setTab] = useState(null);
+  const tabs = TABS.filter(({ value }) => ({ charts: history, visits, videos })[value].length > 0);
+  const tab = (tabs.find(({ value }) => value === chosenTab) ?? tabs[0] ?? TABS[0]).value;
   const [since, setSince] = useState("sinceFirst");
   const [showsAll, setShowsAll] = useState(false);
   const { pins, consentAt } = person;
@@ -163,19 +172,21 @@ export default function PersonHistory({ person, history, measured, undated, visi
       {!clientId && (
         <>
           <UnsortedCard measured={measured} />
-          <AnalyzeAgainCard history={history} />
           <Waiting person={person} undated={undated} visits={visits} />
           {person.note ? <Note person={person} /> : null}
         </>
       )}
       {consentAt && <Text variant="caption" style={styles.aside}>{`Consent given on ${formatDate(consentAt)}`}</Text>}
-      <Pills label="Show" options={TABS} value={tab} onChange={setTab} />
+      {tabs.length > 1 && <Pills label="Show" options={tabs} value={tab} onChange={setTab} />}
     </View>
   );
   const footer = tab === "charts" && charts.length > 0 && (
     <View style={styles.stack}>
       <Text variant="caption" style={styles.aside}>
-        The band is how far a value moves between photos of one posture. Tap a point to open its photo.
+        {withOutlineNote(
+          BAND_NOTE,
+          charts.map(({ lines }) => lines[0].values[0]),
+        )}
       </Text>
       {charts.length < allCharts.length && (
         <Button
@@ -196,18 +207,7 @@ export default function PersonHistory({ person, history, measured, undated, visi
       maxToRenderPerBatch={tab === "charts" ? 2 : 10}
       ListHeaderComponent={header}
       ListFooterComponent={footer || null}
-      ListEmptyComponent={
-        <EmptyState {...EMPTY[tab]}>
-          {tab === "charts" && !clientId && (
-            <Button
-              tone="neutral"
-              icon="albums"
-              label="Import several"
-              onPress={() => navigation.navigate("ImportSeveral", { personId: person.id })}
-            />
-          )}
-        </EmptyState>
-      }
+      ListEmptyComponent={<NoCharts personId={person.id} />}
       contentContainerStyle={[styles.stack, styles.content]}
     />
   );

@@ -88,7 +88,7 @@ function ProgressCard({ chart: { title, unit, lines, series, goals, signWords },
         key={value.key}
         value={value}
         change={change}
-        title={markedTitle(SIDES[value.side] ?? "Latest", value)}
+        title={change && !value.side && !value.typed ? null : markedTitle(SIDES[value.side] ?? "Latest", value)}
         start={swatch}
       />
     );

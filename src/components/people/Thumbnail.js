@@ -8,7 +8,13 @@ function Framed({ photo, style }) {
   return (
     <View style={[styles.frame, style]}>
       {photo?.thumbnailUri ? (
-        <Image source={photo.thumbnailUri} cachePolicy="none" accessibilityLabel="" style={styles.picture} />
+        <Image
+          source={photo.thumbnailUri}
+          contentFit="contain"
+          cachePolicy="none"
+          accessibilityLabel=""
+          style={styles.picture}
+        />
       ) : (
         photo && <Icon name="image-outline" color={colors.muted} />
       )}
@@ -21,13 +27,16 @@ function LookedFor({ photo, style }) {
   return <Framed photo={found} style={style} />;
 }
 
-export default function Thumbnail(props) {
-  return props.photo.thumbnailUri === undefined ? <LookedFor {...props} /> : <Framed {...props} />;
+export const isLandscape = (photo) => photo?.width > photo?.height;
+
+/** The whole of a photo, so that someone who lies across it keeps their head and feet. */
+export default function Thumbnail({ photo, style }) {
+  const Frame = photo.thumbnailUri === undefined ? LookedFor : Framed;
+  return <Frame photo={photo} style={[{ aspectRatio: isLandscape(photo) ? 4 / 3 : 3 / 4 }, style]} />;
 }
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 3 / 4,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.hint,

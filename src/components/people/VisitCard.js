@@ -10,13 +10,13 @@ import Chip from "../ui/Chip";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
-import Thumbnail from "./Thumbnail";
+import Thumbnail, { isLandscape } from "./Thumbnail";
 
 /** A visit's photos. It opens the visit's review. */
 export default function VisitCard({ visit }) {
   const { id, startedAt, finishedAt, note } = visit;
   const navigation = useNavigation();
-  const wide = { width: useTextScale() > 1 ? "50%" : "33%" };
+  const wide = { width: useTextScale() > 1 || visit.photos.some(isLandscape) ? "50%" : "33%" };
   const date = formatDate(startedAt);
   return (
     <Touchable

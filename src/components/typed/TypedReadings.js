@@ -7,8 +7,8 @@ import useStored from "../../state/useStored";
 import Card from "../ui/Card";
 import Row from "../ui/Row";
 
-/** A visit's goniometer readings, each one tap from its correction, and the way to add another. */
-export default function TypedReadings({ visitId }) {
+/** A visit's goniometer readings, each one tap from its correction, and the way to add another, after the `children`. */
+export default function TypedReadings({ visitId, children }) {
   const { clientId, storage } = useApp();
   const { typeReading } = useDialogs();
   const decimals = useSettings((settings) => settings.decimals);
@@ -27,6 +27,7 @@ export default function TypedReadings({ visitId }) {
           onPress={clientId ? undefined : opens(reading)}
         />
       ))}
+      {!clientId && children}
       {!clientId && <Row icon="keypad-outline" title="Type a goniometer reading" onPress={opens({})} />}
     </Card>
   );

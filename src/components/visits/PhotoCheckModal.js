@@ -1,6 +1,7 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { useApp } from "../../state/AppContext";
+import { useHugeText } from "../../state/useTextScale";
 import { scaled, space } from "../../theme";
 import { placeOf, placePhrase } from "../../visits/places";
 import questionAbout from "../../visits/questions";
@@ -12,6 +13,7 @@ import Text from "../ui/Text";
 /** Brings up what is wrong with a photo while the person is still in front of the camera. */
 export default function PhotoCheckModal({ photo, problems, visit, onAnswer }) {
   const { haptics } = useApp().device;
+  const wordsOnly = useHugeText();
   // Whoever holds the phone is looking at the person.
   useEffect(() => void haptics.heavy(), [haptics]);
 
@@ -38,7 +40,7 @@ export default function PhotoCheckModal({ photo, problems, visit, onAnswer }) {
       onBackdrop={null}
     >
       <View style={styles.finding}>
-        <Thumbnail photo={photo} style={styles.photo} />
+        {!wordsOnly && <Thumbnail photo={photo} style={styles.photo} />}
         <Text style={styles.words}>{text}</Text>
       </View>
     </Dialog>

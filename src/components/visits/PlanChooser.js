@@ -6,7 +6,7 @@ import { POSITIONS, TESTS } from "../../bodyTests/table";
 import { SIDES, VIEWS } from "../../measure/named/views";
 import { useHugeText } from "../../state/useTextScale";
 import { colors, scaled, space } from "../../theme";
-import { isInRound, isSameTrial, PHOTO_TESTS, PLACES, placesOfTest, placeTitle } from "../../visits/places";
+import { isInRound, isSameTrial, PHOTO_TESTS, placeHeading, PLACES, placesOfTest } from "../../visits/places";
 import TrialPicture from "../named/TrialPicture";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
@@ -57,7 +57,7 @@ function TestChoice({ test, plan, onChange }) {
               key={place}
               size="compact"
               label={isInRound(place) ? VIEWS[place].short : SIDES[PLACES[place].testSide]}
-              aria-label={isInRound(place) ? `${placeTitle(place)} view` : trialTitle(PLACES[place])}
+              aria-label={isInRound(place) ? placeHeading(place) : trialTitle(PLACES[place])}
               icon={isInRound(place) ? undefined : isOn(place) ? "checkmark" : "add"}
               tone={isOn(place) ? "action" : "neutral"}
               haptic="light"

@@ -21,9 +21,10 @@ const couldHaveLengths = ({ measurements }) =>
 /** What more a review's posture photos can give. None of it is a task, so it holds nothing back. */
 export default function PostureCards({ visit, person, places, history }) {
   const { clientId } = useApp();
-  const { value: askHeight, ...height } = useHeightOption(person);
+  const { value: askHeight, ...height } = useHeightOption(person, visit.startedAt);
   const hidden = groups(places.filter(lacksCurve), ({ photo }) => photo.analysis.hiddenBy);
-  const asksHeight = person?.heights.length === 0 && places.some(couldHaveLengths);
+  // It stays once it is known, so that a child's is seen to be out of date.
+  const asksHeight = person && places.some(couldHaveLengths);
   return (
     <>
       <ThenAndNowLink personId={person?.id} visitId={visit.id} history={history} />

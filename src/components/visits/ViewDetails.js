@@ -24,11 +24,11 @@ import Touchable from "../ui/Touchable";
 /** The photo with its lines, as large as the card and the screen allow. */
 function AnnotatedPhoto({ photo, annotations, decimals }) {
   const [size, onLayout] = useLayoutSize();
-  const room = size?.width ?? 0;
-  const { width, height } = fitBox(photo, { x: 0, y: 0, width: room, height: useWindowDimensions().height * 0.5 });
+  const screen = useWindowDimensions();
+  const { width, height } = fitBox(photo, { x: 0, y: 0, width: (size ?? screen).width, height: screen.height * 0.5 });
   return (
-    <View style={styles.stage} onLayout={onLayout}>
-      {room > 0 && (
+    <View style={[styles.stage, { height }]} onLayout={onLayout}>
+      {size && (
         <View style={{ width, height }}>
           <Image
             accessibilityLabel={`Photo ${placePhrase(placeOf(photo))}`}

@@ -1,9 +1,10 @@
-import { Image } from "expo-image";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, space, textScales } from "../../theme";
 import { isInRound, PLACES, placeTitle } from "../../visits/places";
 import TrialPicture from "../named/TrialPicture";
+import LinedPhoto from "../people/LinedPhoto";
+import { isLandscape } from "../people/Thumbnail";
 import Icon from "../ui/Icon";
 import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
@@ -24,6 +25,8 @@ function statusOf({ photo, progress, measurements, problems, unsure, asBefore },
 /** One place of a visit, small, with its state. Where a visit has few, they are `roomy`. */
 export default function ViewTile({ shown, pending, selected, roomy, onPress }) {
   const twoAcross = useTextScale() > (isInRound(shown.place) ? textScales.bar : 1) || roomy;
+  const { photo, measurements } = shown;
+  const isWide = isLandscape(photo);
   const [title, trial] = [placeTitle(shown.place), PLACES[shown.place]];
   const { words, icon, color } = statusOf(shown, pending);
   return (
@@ -31,21 +34,21 @@ export default function ViewTile({ shown, pending, selected, roomy, onPress }) {
       label={`${title}: ${words}`}
       selected={selected}
       onPress={onPress}
-      style={twoAcross ? styles.half : styles.quarter}
+      style={[twoAcross ? styles.half : styles.quarter, isWide && styles.wide]}
     >
       <View style={[styles.ring, selected && styles.selected]}>
-        <View style={styles.picture}>
-          {shown.photo?.thumbnailUri ? (
-            <Image
-              accessibilityLabel=""
-              source={{ uri: shown.photo.thumbnailUri }}
-              cachePolicy="none"
+        <View style={[styles.picture, { aspectRatio: isWide ? 4 / 3 : 3 / 4 }]}>
+          {photo?.thumbnailUri ? (
+            <LinedPhoto
+              {...{ photo, measurements }}
+              uri={photo.thumbnailUri}
+              scale={0.4}
               style={StyleSheet.absoluteFill}
             />
           ) : (
             <TrialPicture trial={trial} view={trial.view} size={60} />
           )}
-          {shown.photo && (
+          {photo && (
             <View style={styles.badge}>
               {icon ? <Icon name={icon} color={color} /> : <ActivityIndicator aria-hidden color={colors.action} />}
             </View>
@@ -65,10 +68,10 @@ export default function ViewTile({ shown, pending, selected, roomy, onPress }) {
 const styles = StyleSheet.create({
   quarter: { width: "25%", maxWidth: scaled(104) },
   half: { width: "50%", maxWidth: scaled(140), paddingBottom: space.s },
+  wide: { maxWidth: scaled(200) },
   ring: { padding: 2, borderWidth: 2.5, borderColor: colors.clear, borderRadius: radius.tile + 2, marginBottom: 2 },
   selected: { borderColor: colors.action },
   picture: {
-    aspectRatio: 3 / 4,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.field,
@@ -78,7 +81,7 @@ const styles = StyleSheet.create({
   badge: {
     position: "absolute",
     right: space.xs,
-    bottom: space.xs,
+    top: space.xs,
     width: scaled(24),
     height: scaled(24),
     borderRadius: scaled(12),

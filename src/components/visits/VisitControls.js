@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import useTextScale from "../../state/useTextScale";
 import { colors, scaled, space, TARGET, textScales } from "../../theme";
 import { awaitsAnalysis, problemsOf } from "../../visits/doubts";
 import { isInRound, placeInstruction, placeTitle } from "../../visits/places";
@@ -34,6 +35,13 @@ function stateOf(visit, place) {
 export default function VisitControls({ visit, place, spoken, ready, busy, onHandsFree, onSkip, onReview }) {
   const steps = placesOf(visit).map((step) => [placeTitle(step), step === place ? "now" : stateOf(visit, step)]);
   const words = spoken ?? (place ? placeInstruction(place) : "Checking the photos");
+  const textScale = useTextScale(textScales.bar);
+  const progress = `Review so far. ${steps.map(([title, state]) => `${title}: ${STEPS[state].words}`).join(", ")}`;
+  // The dots are read from across the room, so they are not dimmed while they open nothing.
+  const [Dots, dots] =
+    visit.id && !spoken
+      ? [Touchable, { label: progress, disabled: busy, onPress: onReview }]
+      : [View, { accessible: true, role: "img", "aria-label": progress }];
   const small = { tone: "dark", size: "compact", style: styles.words };
   return (
     <View style={styles.controls}>
@@ -48,32 +56,34 @@ export default function VisitControls({ visit, place, spoken, ready, busy, onHan
       </Text>
       <View style={styles.row}>
         {spoken ? (
-          <Text variant="caption" color={colors.mutedOnBlack} style={styles.words}>
-            Hold still for the long beep.{isInRound(place) && " At each chime, make a quarter turn to your left."}
+          <Text
+            variant="caption"
+            color={colors.mutedOnBlack}
+            maxFontSizeMultiplier={textScales.bar}
+            style={styles.words}
+          >
+            Hold still for the long beep.{isInRound(place) && " Turn left at each chime."}
           </Text>
         ) : (
           <Button
             {...small}
-            style={styles.wider}
+            style={[styles.words, { minWidth: scaled(104) * textScale }]}
             label="Hands-free"
             disabled={busy || !ready || !place}
             onPress={onHandsFree}
           />
         )}
-        <Touchable
-          label={`Review so far. ${steps.map(([title, state]) => `${title}: ${STEPS[state].words}`).join(", ")}`}
-          disabled={!visit.id || busy}
-          onPress={onReview}
-          style={styles.steps}
-        >
-          {steps.length > MOST_DOTS ? (
-            <Chip tone="raised" icon="checkmark-circle" label={`${visit.photos.length} of ${steps.length}`} />
-          ) : (
-            steps.map(([title, state]) => (
-              <Icon key={title} size={18} name={STEPS[state].icon} color={STEPS[state].color} />
-            ))
-          )}
-        </Touchable>
+        {steps.length > 1 && (
+          <Dots {...dots} style={styles.steps}>
+            {steps.length > MOST_DOTS ? (
+              <Chip tone="raised" icon="checkmark-circle" label={`${visit.photos.length} of ${steps.length}`} />
+            ) : (
+              steps.map(([title, state]) => (
+                <Icon key={title} size={18} name={STEPS[state].icon} color={STEPS[state].color} />
+              ))
+            )}
+          </Dots>
+        )}
         {!spoken && <Button {...small} label="Skip" disabled={busy || !place} onPress={onSkip} />}
       </View>
     </View>
@@ -84,7 +94,6 @@ const styles = StyleSheet.create({
   controls: { width: "100%", maxWidth: scaled(360), gap: space.s },
   row: { minHeight: TARGET, flexDirection: "row", alignItems: "center", gap: space.s },
   words: { flex: 1 },
-  wider: { flex: 1, minWidth: scaled(104) },
   steps: {
     minHeight: TARGET,
     minWidth: TARGET,

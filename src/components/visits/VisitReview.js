@@ -1,14 +1,16 @@
-import { useMemo, useState } from "react";
+import { useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 import { historyOf, historyUpTo, latestChanges } from "../../change/history";
 import { useApp } from "../../state/AppContext";
 import useSettings from "../../state/useSettings";
 import useMeasuring from "../../state/visits/useMeasuring";
 import useReviewActions from "../../state/visits/useReviewActions";
+import { scaled } from "../../theme";
 import { formatTaken } from "../../utils/dates";
 import { isUndated, isUnfinished } from "../../visits/plan";
-import AnalyzeAgainCard from "../change/AnalyzeAgainCard";
 import DateModal from "../library/DateModal";
+import { isLandscape } from "../people/Thumbnail";
 import TypedReadings from "../typed/TypedReadings";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -22,6 +24,8 @@ import VisitAnswer from "./VisitAnswer";
 import VisitTasks, { tasksOf } from "./VisitTasks";
 import WhoModal from "./WhoModal";
 
+const TILES_KEPT_IN_VIEW = scaled(96);
+
 /** A visit as `readReview` gives it: whether the person has changed, what is left to check, and the photos. */
 export default function VisitReview({ visit, person, places, measured, typed }) {
   const { clientId } = useApp();
@@ -31,6 +35,9 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
   const [chosenPlace, setChosenPlace] = useState(null);
   const [pickingPerson, setPickingPerson] = useState(false);
   const [changingDate, setChangingDate] = useState(false);
+  const page = useRef(null);
+  const isOpening = useRef(false);
+  const reducedMotion = useReducedMotion();
 
   const history = useMemo(() => historyUpTo(historyOf(measured, typed), visit.id), [measured, typed, visit.id]);
   const values = useMemo(() => history.map((own) => latestChanges(own, decimals)), [history, decimals]);
@@ -47,16 +54,28 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
   const unfinished = !clientId && isUnfinished(visit);
   const date = formatTaken({ capturedAt: visit.startedAt, undated: isUndated(visit) });
 
+  // A photo opens under its tile, which may be the last thing on the screen.
+  function revealDetails({ nativeEvent: { layout } }) {
+    if (isOpening.current) page.current?.scrollTo({ y: layout.y - TILES_KEPT_IN_VIEW, animated: !reducedMotion });
+    isOpening.current = false;
+  }
+
+  function toggle({ place }) {
+    isOpening.current = true;
+    setChosenPlace(place === chosenPlace ? null : place);
+  }
+
   return (
     <Page
+      scrollRef={page}
       title="Visit review"
       subtitle={[date, person?.name].filter(Boolean).join(" · ")}
       footer={
         <ActionRow>
-          {unfinished && <Button label="Resume visit" icon="camera" onPress={actions.resume} />}
+          {unfinished && <Button label="Resume visit" onPress={actions.resume} />}
           <Button
             label="Visit report"
-            icon="document-text"
+            icon={!unfinished && "document-text"}
             tone={unfinished ? "neutral" : "action"}
             disabled={visit.photos.length + visit.typed.length === 0}
             onPress={actions.openReport}
@@ -69,30 +88,34 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
         hasTasks={tasks.length > 0}
         onAssign={() => setPickingPerson(true)}
       />
-      {!pending && !clientId && <AnalyzeAgainCard history={history} />}
       <VisitTasks tasks={tasks} />
-      {!pending && <PostureCards {...{ visit, person, places, history }} />}
       <View role="group" aria-label="Photos" style={styles.tiles}>
         {places.map((one) => (
           <ViewTile
             key={one.place}
             shown={one}
             pending={isMeasuring(one.photo)}
-            roomy={places.length < 3}
+            roomy={places.length < 3 || visit.photos.some(isLandscape)}
             selected={one === shown}
-            onPress={() => setChosenPlace(one === shown ? null : one.place)}
+            onPress={() => toggle(one)}
           />
         ))}
       </View>
-      {shown && <ViewDetails shown={shown} pending={isMeasuring(shown.photo)} actions={actions} />}
-      <TypedReadings visitId={visit.id} />
+      {shown && (
+        <View key={shown.place} onLayout={revealDetails}>
+          <ViewDetails shown={shown} pending={isMeasuring(shown.photo)} actions={actions} />
+        </View>
+      )}
+      {!pending && <PostureCards {...{ visit, person, places, history }} />}
+      <TypedReadings visitId={visit.id}>
+        <Row icon="add-circle" title="Add a test" onPress={actions.changeTests} />
+      </TypedReadings>
       {!clientId && (
         <>
           <Card rows>
             {history.some((own) => own.length > 1) && person && (
               <Row icon="trending-up" title="Charts" subtitle="Every value over time" onPress={actions.openPerson} />
             )}
-            <Row icon="add-circle" title="Add a test" onPress={actions.changeTests} />
             <Row
               icon="create"
               title={visit.note ? "Note" : "Add note"}
@@ -101,7 +124,7 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
             />
             <Row icon="calendar" title="Change date" subtitle={date} onPress={() => setChangingDate(true)} />
             {person && (
-              <Row icon="person" title="Person" subtitle={person.name} onPress={() => setPickingPerson(true)} />
+              <Row icon="person" title="Change person" subtitle={person.name} onPress={() => setPickingPerson(true)} />
             )}
             {unfinished && (
               <Row

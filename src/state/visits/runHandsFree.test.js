@@ -53,7 +53,7 @@ test("says what to change, takes the view again, and keeps only the good photo",
     said: [
       ...["Face the camera, arms relaxed", "Step into the picture"],
       ...["Right shoulder toward the camera", "Right shoulder toward the camera"],
-      ...["Back to the camera", "The feet are cut off. Stand further back, or aim the camera lower."],
+      ...["Turn your back to the camera", "The feet are cut off. Stand further back, or aim the camera lower."],
       ...["Left shoulder toward the camera", "Too small in the photo. Stand closer to the camera.", "Finished"],
     ],
     states: ALL_MEASURED,

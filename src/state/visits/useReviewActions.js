@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { VIEWS } from "../../measure/named/views";
 import { colors } from "../../theme";
-import { PLACES, placeTitle, ROUND, seenFrom } from "../../visits/places";
+import { placeHeading, PLACES, ROUND, seenFrom } from "../../visits/places";
 import { openPlaces } from "../../visits/plan";
 import { useApp } from "../AppContext";
 import useImport from "../library/useImport";
@@ -67,7 +67,7 @@ export default function useReviewActions({ visit }) {
 
     async openMenu(one) {
       const action = await dialogs.choose({
-        title: placeTitle(one.place),
+        title: placeHeading(one.place),
         options: [
           { icon: "images", title: "Import another photo", value: importPhoto },
           { icon: "albums", title: "Use a Library photo", value: chooseFromLibrary },

@@ -13,9 +13,16 @@ export async function person({ app, press, see }) {
   await press("Cancel", "More", "Delete person", "Cancel");
 }
 
+export async function withoutRecords({ app, open, see }) {
+  await open("Person", { personId: (await app.storage.people.add({ name: NAME })).id });
+  await see("Nothing to chart yet");
+}
+
 export async function goals({ app, open, press, type, see }) {
   await open("Person", { personId: (await addPerson(app)).id });
-  await press(/^Head position: /, "Set goal", "Save");
+  await press(/^Head position: /);
+  await see("Compare the photos");
+  await press("Set goal", "Save");
   await see(/^Enter a number/);
   await type("Goal in degrees", "2");
   await press("Save", "Copy as text", "Pins and goals");
