@@ -9,6 +9,9 @@
 //   from             the lowest value, where the range is not centred on zero
 //   hingeLimit       the furthest that a hinge can bend backward; beyond it the limb is flexed and rotated
 //   detectedFrom     the views in which detected points show at least 80% of a true change, where that is not all
+//   jointsAt         by part, where the joint lies from its detected point, in statures: `outward` from the front or
+//                    back; in profile `down` the first line, or `behind` it
+//   flatAt           the part in whose plane a model sees all the points
 //   standingOnly     only standing posture proposes it
 //   testOnly         only a test that has it proposes it (../../bodyTests)
 //   proposedUpTo     larger values are not proposed, as they come from a pose that the measurement is not meant for
@@ -279,6 +282,9 @@ export const NAMED = {
     titles: { left: "Left shoulder angle", right: "Right shoulder angle" },
     summary: "Flexion or extension of the arm on the trunk",
     points: ["hip", "shoulder", "elbow"],
+    // A raised arm turns about a point below the model's shoulder, against the line down the chest's side.
+    jointsAt: { shoulder: { down: 0.008 }, hip: { behind: 0.015 } },
+    flatAt: "shoulder",
     zero: 180,
     from: -120,
     words: {
@@ -465,6 +471,7 @@ export const NAMED = {
     summary: "The upper arm against the trunk’s midline",
     views: FRONTAL,
     points: ["mid_shoulder", "mid_hip", "shoulder", "elbow"],
+    jointsAt: { shoulder: { outward: 0.015 } },
     from: -120,
     words: reaching("Shoulder abduction", "Shoulder adduction"),
   },
