@@ -1,7 +1,7 @@
-import { least, mean, sum } from "d3-array";
+import { intersection, least, sum } from "d3-array";
 import { bodyOf, partOf, sideOf, torsoLength } from "../body/landmarks";
 import { JOINTS } from "../body/parts";
-import { distance, toPixels } from "../measure/geometry";
+import { distance, toPixels, vector } from "../measure/geometry";
 import { isSquare, viewOf } from "../measure/named/orientation";
 import { VIEWS } from "../measure/named/views";
 
@@ -75,31 +75,40 @@ const assumedFrame = ({ photo }) => ({
   torso: ASSUMED_TORSO_SHARE * photo.height,
 });
 
-function offsetFrom(anchor, point, { photo, anchors, torso }) {
-  const { x, y } = toPixels(point, photo);
-  return { x: (x - anchors[anchor].x) / torso, y: (y - anchors[anchor].y) / torso };
+/**
+ * For each of two items, a function that locates points on its body, for `gapBetween`. Each is located from the joint
+ * nearest to it, so a knee stays a knee wherever the person stands and however they bend.
+ */
+export function bodyLocators(left, right) {
+  const found = (item) => (item.landmarks ?? []).map(({ landmark }) => landmark);
+  const joints = [...intersection(found(left), found(right))];
+  const frames = [left, right].map(joints.length > 0 ? frameOf : assumedFrame);
+  const inTorsos = ({ x, y }, { torso }) => ({ x: x / torso, y: y / torso });
+  const anchors = (joints.length > 0 ? joints : ["centre"]).map((name) =>
+    frames.map((frame) => inTorsos(frame.anchors[name], frame)),
+  );
+
+  return frames.map((frame, side) => (point) => {
+    const { x, y } = inTorsos(toPixels(point, frame.photo), frame);
+    const anchor = least(anchors, (both) => distance({ x, y }, both[side]));
+    // `drift` is how far that joint lies from itself on the other photo.
+    return { x, y, drift: vector(...anchor), landmark: point.landmark };
+  });
 }
 
-/**
- * For two items, a function that tells how far apart two lists of points lie on the body, in torso lengths. Each point
- * is located from the joint nearest to it, so a knee stays a knee wherever the person stands and however they bend.
- */
-export function bodyGapBetween(left, right) {
-  const found = (item) => (item.landmarks ?? []).map(({ landmark }) => landmark);
-  const joints = found(left).filter((name) => found(right).includes(name));
-  const frames = [left, right].map(joints.length > 0 ? frameOf : assumedFrame);
-  const anchors = joints.length > 0 ? joints : ["centre"];
+const lengthOf = (x, y) => Math.sqrt(x * x + y * y);
 
-  const nearestAnchor = (point, frame) =>
-    least(anchors, (anchor) => distance(toPixels(point, frame.photo), frame.anchors[anchor]));
+function pointGap(a, b) {
+  if (a.landmark && b.landmark) return a.landmark === b.landmark ? 0 : 1;
+  const x = b.x - a.x;
+  const y = b.y - a.y;
+  return (lengthOf(x - a.drift.x, y - a.drift.y) + lengthOf(x - b.drift.x, y - b.drift.y)) / 2;
+}
 
-  function pointGap(points) {
-    if (points.every(({ landmark }) => landmark)) return points[0].landmark === points[1].landmark ? 0 : 1;
-    const gapFrom = (anchor) => distance(...points.map((point, side) => offsetFrom(anchor, point, frames[side])));
-    return mean(points, (point, side) => gapFrom(nearestAnchor(point, frames[side])));
-  }
-
+/** How far apart two lists of located points lie on the body, in torso lengths. It runs for every two that could pair. */
+export function gapBetween(lefts, rights) {
   // Squares, because then a shift of the whole line cannot change which point order fits better.
-  return (leftPoints, rightPoints) =>
-    Math.sqrt(mean(leftPoints, (point, index) => pointGap([point, rightPoints[index]]) ** 2));
+  let squares = 0;
+  for (let index = 0; index < lefts.length; index += 1) squares += pointGap(lefts[index], rights[index]) ** 2;
+  return Math.sqrt(squares / lefts.length);
 }

@@ -109,12 +109,10 @@ export function comparisonOf(items, pairings, decimals) {
     };
   }
 
+  const [byLeft, byRight] = SLOTS.map((side) => new Map(pairs.map((pair) => [pair[side], pair])));
   const lines = [
-    ...left.measurements.map((measurement) => {
-      const pair = pairs.find((one) => one.left === measurement);
-      return pair ? together(pair) : alone("left", measurement);
-    }),
-    ...right.measurements.filter((one) => !pairs.some((pair) => pair.right === one)).map((one) => alone("right", one)),
+    ...left.measurements.map((one) => (byLeft.has(one) ? together(byLeft.get(one)) : alone("left", one))),
+    ...right.measurements.filter((one) => !byRight.has(one)).map((one) => alone("right", one)),
   ];
   const marks = annotationsOf(lines.map((line) => line.left ?? line.right));
   return lines.map((line, index) => ({ ...line, number: marks[index].number, color: marks[index].color }));

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { drawFigure, squatPose } from "../../dev/figure";
 import { between, measurementAt, PHOTO, separatePixels } from "../../test/measurements";
-import { canMatch, matchItems, withPairing } from "./pairs";
+import { canMatch, matchItems, possiblePairs, withPairing } from "./pairs";
 
 const KNEE = ["right_hip", "right_knee", "right_ankle"];
 const OTHER_KNEE = ["left_hip", "left_knee", "left_ankle"];
@@ -130,7 +130,7 @@ test("without a body, nothing is called the same part of it", () => {
   expect(pairs).toMatchObject([{ place: "samePlace" }]);
 });
 
-test("pairs obey the rule, use no measurement twice, and exist whenever the rule allows one", () => {
+test("pairs obey the rule, use no measurement twice, are the closest, and exist whenever the rule allows one", () => {
   const shapes = [
     { kind: "angle", count: 3 },
     { kind: "consecutive", count: 4 },
@@ -150,6 +150,13 @@ test("pairs obey the rule, use no measurement twice, and exist whenever the rule
       expect(pairs.every((pair) => canMatch(pair.left, pair.right))).toBe(true);
       expect(new Set(pairs.map((pair) => pair.right)).size).toBe(pairs.length);
       expect(pairs.length > 0).toBe(left.measurements.some((a) => right.measurements.some((b) => canMatch(a, b))));
+
+      // No two that line up are nearer to each other than both are to their partners.
+      const gapOf = (slot, one) => pairs.find((pair) => pair[slot] === one)?.gap ?? Infinity;
+      const passedOver = left.measurements
+        .flatMap((one) => possiblePairs(left, right, one))
+        .filter((pair) => !pair.doubtful && pair.gap < Math.min(gapOf("left", pair.left), gapOf("right", pair.right)));
+      expect(passedOver).toEqual([]);
     }),
   );
 });

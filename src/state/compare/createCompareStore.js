@@ -86,7 +86,7 @@ export function useChoosePartner(store, items, decimals) {
   }
 
   return async function choosePartner(line) {
-    const partners = possiblePairs(items.left, items.right).filter(({ left }) => left === line.left);
+    const partners = possiblePairs(items.left, items.right, line.left);
     const reverse = line.pair && spansOf(line.left).length > 1 && !line.left.name;
     const options = [
       ...partners.map((pair) => partnerOption(pair, line)),
