@@ -6,7 +6,7 @@ import { toRadians, wrapTilt } from "../measure/geometry";
 import { formOf } from "../measure/kinds";
 import { bodyPointsOf } from "../measure/named/catalog";
 import { signedValuesOf } from "../measure/named/signed";
-import { handSlackPx, spreadOf, torsoPxOf } from "../measure/precision";
+import { handSlackPx, isAimed, spreadOf, torsoPxOf } from "../measure/precision";
 import { bearingOf, focalPxOf } from "../viewpoint/camera";
 import { cameraFor, TORSOS_PER_STATURE } from "../viewpoint/viewpointOf";
 
@@ -54,7 +54,7 @@ const ROLL_DEG = { sensor: 0.4, line: 0.8, unknown: 3 };
 const ASSUMED = { pitchDeg: 12, stature: 1.4, turnSdDeg: 5.5 };
 
 function slackPx(point, photo, { torsoPx, offPlane, detected }) {
-  if (point.source !== "pose") return Math.hypot(offPlane * torsoPx, handSlackPx(point, photo));
+  if (isAimed(point)) return Math.hypot(offPlane * torsoPx, handSlackPx(point, photo));
   const doubt = Math.sqrt(1 / Math.max(point.confidence ?? 1, 0.05) - 1);
   const unclear = Math.hypot(RESTING[photo.position] ?? 1, doubt / UNCLEAR.doubt, UNCLEAR.torsoPx / torsoPx);
   return torsoPx * Math.hypot(offPlane, detected * unclear);
@@ -108,7 +108,7 @@ export function noiseOf(measurement, photo) {
   const slacks = points.map((point) => Math.hypot(slackPx(point, photo, wander), slantPx));
   const fromViewpoint = name ? viewpointNoiseOf(measurement, photo, torsoPx) : [];
   const fromRoll = formOf(measurement).needsReference ? ROLL_DEG[photo.levelSource ?? "unknown"] : 0;
-  const isDetected = points.some(({ source }) => source === "pose");
+  const isDetected = !points.every(isAimed);
   const fromSize = wander.ofValue && isDetected ? wander.ofValue * signedValuesOf(measurement, photo)[0] : 0;
   return spreadOf(measurement, photo, slacks).map((spread, index) =>
     Math.hypot(spread, fromRoll, fromSize, fromViewpoint[index] ?? 0),

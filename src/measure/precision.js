@@ -27,14 +27,17 @@ const USUAL_TORSO_SHARE = 0.25;
 /** The length of the torso that a point lies on, in pixels. */
 export const torsoPxOf = (point, photo) => point.torsoPx ?? USUAL_TORSO_SHARE * Math.max(photo.width, photo.height);
 
-/** How far a point that was placed by hand may lie from its mark. */
+/** Whether a finger chose its place, which nudging a detected point does not. */
+export const isAimed = ({ source, nudged }) => source !== "pose" && !nudged;
+
+/** How far such a point may lie from its mark. */
 export function handSlackPx({ sticker, zoom }, { width, height }) {
   const finger = FINGER_POINTS / (zoom ?? USUAL_PHOTO_POINTS / Math.max(width, height));
   return sticker ? STICKER_PX : Math.hypot(STICKER_PX, finger);
 }
 
 const slackPx = (point, photo, detectedSlack) =>
-  point.source === "pose" ? detectedSlack * torsoPxOf(point, photo) : handSlackPx(point, photo);
+  isAimed(point) ? handSlackPx(point, photo) : detectedSlack * torsoPxOf(point, photo);
 
 /** For each value, what it does to it that each point may be off by its `slacks`, in pixels. */
 export function spreadOf(measurement, photo, slacks) {

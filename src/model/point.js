@@ -8,6 +8,7 @@ export const POINT = {
   torsoPx: { type: "number", min: 0, means: "The length of the detected torso, by which its error scales" },
   pipeline: { type: "text", max: 100, means: "How it was detected. Points stored in database 1 have none" },
   zoom: { type: "number", min: 0.001, means: "Screen points a photo pixel when a finger placed it" },
+  nudged: { type: "boolean", means: "It was only nudged from where detection put it, and keeps that ±" },
   sticker: { type: "boolean", means: "It snapped to the centre of a sticker" },
 };
 

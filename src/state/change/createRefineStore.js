@@ -1,5 +1,6 @@
 import { createStore } from "zustand";
 import { finishedMeasurements, isPlaced, stepsOf, withPlaced } from "../../change/refining";
+import { isAimed } from "../../measure/precision";
 import { nudged } from "../measure/points";
 
 // steps   from `stepsOf`; `at` is the place of the one in hand
@@ -12,6 +13,12 @@ export const stepOf = ({ steps, at }) => steps[at];
 export function unplacedSide(state) {
   const { pair, index } = stepOf(state);
   return index === null ? -1 : pair.findIndex((source) => !isPlaced(source, index, state.placed));
+}
+
+/** Whether the step's point was only nudged from where detection put it, on either photo, which narrows no ±. */
+export function isOnlyNudged(state) {
+  const { pair, index } = stepOf(state);
+  return pair.some((source) => !isAimed(withPlaced(source, state.placed).points[index]));
 }
 
 export const toSave = ({ change, placed }) => finishedMeasurements(change, placed);
@@ -50,12 +57,11 @@ export default function createRefineStore(change) {
           return true;
         },
 
-        /** `zoom` is that of the photo on the screen. */
-        nudge(side, dx, dy, zoom) {
+        nudge(side, dx, dy) {
           const { pair, index } = stepOf(get());
           if (index === null) return;
           const point = withPlaced(pair[side], get().placed).points[index];
-          place(side, nudged({ ...point, zoom }, dx, dy, pair[side].photo));
+          place(side, nudged(point, dx, dy, pair[side].photo));
         },
 
         takeBack: () => set(({ before }) => ({ placed: before })),

@@ -38,6 +38,22 @@ test("the ± shrinks with each point, and again with the second view", () => {
   expect(toSave(get())).toHaveLength(4);
 });
 
+test("nudging narrows no ±: neither that of a detected point, nor that of one placed from afar", () => {
+  for (const by of ["new", "hand"]) {
+    const { get, nudge, next } = refining([...visit(1, 20, by, ["right"]), ...visit(8, 16, by, ["right"])]);
+    const { change } = get();
+    for (const side of [0, 1, 0, 1]) {
+      nudge(side, 1, 0);
+      nudge(side, -1, 0);
+      if (side === 1) next();
+    }
+    const refined = refinedChange(change, get().placed, 1);
+    expect(toSave(get())).toHaveLength(2);
+    expect(refined.plusMinus).toBeCloseTo(change.plusMinus, 5);
+    expect(refined.later.plusMinus).toBeCloseTo(change.later.plusMinus, 5);
+  }
+});
+
 test("a detected point cannot be passed as placed, and half a double tap is taken back", () => {
   const { get, tap, next, takeBack } = refining([...visit(1, 20, "hand"), ...visit(8, 16, "new")]);
   next();
@@ -54,7 +70,7 @@ test("a sticker that is found late moves only a point that still lies where it w
   const { get, tap, nudge } = refining([...visit(1, 20, "new"), ...visit(8, 16, "new")]);
   const findSticker = async (point) => ({ ...point, sticker: true });
   const snaps = [tap(0, findSticker), tap(1, findSticker)];
-  nudge(1, 1, 0, 1);
+  nudge(1, 1, 0);
   expect(await Promise.all(snaps)).toEqual([true, false]);
   expect(Object.values(get().placed).map((points) => points[0].sticker)).toEqual([true, undefined]);
 });
