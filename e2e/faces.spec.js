@@ -67,6 +67,23 @@ test("where no face is found, a cover is placed, moved and sized by hand", async
   expect(isCover(exported.at(exported.width - size.width / 2, elsewhere.y * size.height))).toBe(false);
 });
 
+test("without a touch, a cover is added, moved onto the face and removed", async ({ app, page }) => {
+  await app.simulate({ detector: "empty" });
+  const figure = await figurePhoto({ view: "front", x: 0.35 });
+  await addMeasuredPhoto(page, figure.file, {}, [byHand(RIGHT_ANGLE)]);
+  await app.tap(/^Photo,/);
+  await saveImage(app);
+  for (const button of ["Back", "Measurement images", /^Measurement image,/]) await app.tap(button);
+  await coverSwitch(page).click();
+
+  for (const name of ["Add a cover", "Add a cover", /^Cover 1/, "Remove"]) await app.button(name).press("Enter");
+  for (const key of ["Shift+ArrowLeft", "ArrowLeft"]) await app.button(/^Cover 1/).press(key);
+  await expect(page.getByTestId("cover")).toHaveCount(1);
+  await app.button("Done").press("Enter");
+  const exported = await pixelsOf((await exportedPhoto(app)).bytes);
+  expect(facePixels(exported, figure, { x: 0, width: exported.width, height: (exported.width * 4) / 3 })).toBe(0);
+});
+
 test("a cover that is removed without Done stays on a comparison that was approved", async ({ app, page }) => {
   await app.simulate({ detector: "failing" });
   const figure = await figurePhoto({ view: "front" });

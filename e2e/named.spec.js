@@ -2,14 +2,16 @@ import sharp from "sharp";
 import { expect, needsSharedData, sharedData, test } from "./support/fixtures";
 import { figurePhoto, measuring, RIGHT_ANGLE } from "./support/measuring";
 
-test("Analyze posture proposes a view's measurements, takes a correction, and saves all in one tap", async ({
-  app,
-  page,
-}) => {
+async function analyzeFigure(app) {
   const measure = measuring(app);
   await measure.openFigure();
   await app.simulate({ detector: "fixed" });
   await app.tap("Analyze posture");
+  return measure;
+}
+
+test("Analyze proposes a view's measurements, takes a correction, and saves all in one tap", async ({ app, page }) => {
+  const measure = await analyzeFigure(app);
   await app.tapTwice("Cancel");
   await expect(app.text("No points yet")).toBeVisible();
   await expect(page.getByTestId("landmarks")).toBeHidden();
@@ -31,14 +33,8 @@ test("Analyze posture proposes a view's measurements, takes a correction, and sa
   await expect(app.text("Saved. Tap the photo to start another.")).toBeVisible();
 });
 
-test("the chip shows the test that Analyze guessed, and the user's choice replaces it for good", async ({
-  app,
-  page,
-}) => {
-  const measure = measuring(app);
-  await measure.openFigure();
-  await app.simulate({ detector: "fixed" });
-  await app.tap("Analyze posture");
+test("the chip shows the test that Analyze guessed, until the user's choice replaces it", async ({ app, page }) => {
+  const measure = await analyzeFigure(app);
   await expect(page.getByText(/place Pelvic level by hand/)).toBeVisible();
   await app.tap("All measurements");
   await expect(page.getByTestId("label-number")).toHaveCount(0);
@@ -156,6 +152,26 @@ test("two taps on a door frame level the photo's tilts, and the chip removes the
   await app.tap("All measurements");
   await expect(measure.readings).toHaveText(["No clear shoulder drop +3.0°", "0.0°"]);
   await expect(page.getByRole("button", { name: "Set level" })).toBeVisible();
+});
+
+test("without a touch, a level line is added, moved, heard and removed", async ({ app, page }) => {
+  const press = (name, key = "Enter") => app.button(name).press(key);
+  await measuring(app).openFigure({ width: 750, height: 1000 });
+  await press("Set level");
+  await press("Add the line");
+  await press("Remove the line");
+  await expect(app.button("End 1 of the line")).toBeHidden();
+
+  await press("Add the line");
+  await press("End 1 of the line", "Shift+ArrowLeft");
+  await expect(app.button("Done")).toBeDisabled();
+  await press("Next after end 1");
+  await press("Move right");
+  // 20 pixels one way and 1 the other, over 500.
+  await expect(page.getByTestId("announcement")).toHaveText("Corrected by +2.4°");
+  await press("Done");
+  await expect(app.button("Analyze posture")).toBeVisible();
+  await expect(app.button("Level +2.4°")).toBeVisible();
 });
 
 test("with Stickers on, a point snaps to a sticker, one undo takes that back, and the switch is kept", async ({

@@ -27,8 +27,14 @@ export function levelFromLine(points, photo) {
   return { levelDeg: wrap(-lineTilt(a, b, "vertical"), 90), levelSource: "line" };
 }
 
+/** A line with the ends that it lacks, upright. Nobody has aimed those, so it counts only once they have been moved. */
+export function withBothEnds([first = { x: 0.5, y: 0.25, unmoved: true }]) {
+  return [first, { x: first.x, y: (first.y + 0.5) % 1, unmoved: true }];
+}
+
 /** Why two points cannot level the photo, in words for the user, or null. */
 export function levelLineProblem(points, photo) {
+  if (points.some(({ unmoved }) => unmoved)) return "Move each end of the line into place";
   const [a, b] = points.map((point) => toPixels(point, photo));
   const tooShort = distance(a, b) < MIN_LEVEL_LINE * Math.max(photo.width, photo.height);
   return tooShort ? "Place the two points further apart" : null;

@@ -1,5 +1,6 @@
 import { mean, ticks } from "d3-array";
 import { formOf, segmentsOf } from "../measure/kinds";
+import { shownReadings } from "../measure/readings";
 import { BLACK, WHITE } from "./palette";
 import { covers } from "./placement";
 import { locate } from "./steps";
@@ -59,6 +60,14 @@ function pointLabel(index, scale) {
   };
 }
 
+/** A measurement's labels where they stand, with the values that it has now. */
+export function withFiguresOf({ measurement, number, color }, labels, photo, { decimals, scale }) {
+  const readings = shownReadings(measurement, photo, decimals);
+  return labels.map((label) =>
+    readings[label.nth] ? { ...label, ...badgeLabel(number, readings[label.nth].valueText, color, scale) } : label,
+  );
+}
+
 const REACH = { point: 9, badge: 12, badgePastPoint: 27, badgeBesideLine: 20, number: 18 };
 const SHARES = ticks(0, 1, 50);
 const HEADING_STEP = Math.PI / 6;
@@ -73,7 +82,7 @@ function clearHeading(index, placed, segments) {
     sum.x += Math.cos(heading);
     sum.y += Math.sin(heading);
   }
-  // In steps, so that labels hold still during a drag instead of swimming around their points.
+  // In steps, so that a nudge does not make labels swim around their points.
   return Math.round(Math.atan2(sum.y, sum.x) / HEADING_STEP) * HEADING_STEP;
 }
 
@@ -101,7 +110,7 @@ export function labelWishes(
   }
 
   const badges = marks.map(({ tip: { index } }, nth) => {
-    const label = badgeLabel(number, readings[nth].valueText, color, scale);
+    const label = { ...badgeLabel(number, readings[nth].valueText, color, scale), nth };
     if (!formOf(measurement).onLine) return wish(label, index, pointNumbers ? REACH.badgePastPoint : REACH.badge);
     // The value belongs to a line and not to a point, so its badge stands beside the middle of what shows of that line.
     const along = (share) => ({ ...points[index], toward: points[index + 1], share });

@@ -47,10 +47,10 @@ function sketch(annotation, photo, options) {
  *
  * - `box`: the rectangle that the whole photo fills in the output
  * - `scale`: output units per point of line width and type size
- * - `bounds`: the part of `box` that labels must stay in; `taken`: rectangles that they must avoid
+ * - `bounds`: the part of `box` that labels must stay in
  */
 export function overlayShapes(annotations, photo, options) {
-  const { scale = 1, decimals = 1, pointNumbers = true, taken } = options;
+  const { scale = 1, decimals = 1, pointNumbers = true } = options;
   const box = { x: 0, y: 0, ...options.box };
   const bounds = options.bounds ?? box;
   const middleX = mean(annotations.flatMap(({ measurement }) => measurement.points.map(({ x }) => x)));
@@ -58,7 +58,7 @@ export function overlayShapes(annotations, photo, options) {
     .filter(({ measurement }) => measurement.points.length > 0)
     .map((annotation) => sketch(annotation, photo, { box, bounds, scale, decimals, pointNumbers, middleX }));
 
-  const place = createPlacer({ bounds, marks: sketches, scale, taken });
+  const place = createPlacer({ bounds, marks: sketches, scale });
   for (const role of LABEL_ROLES) {
     for (const { wishes, labels } of sketches) {
       for (const wish of wishes) {

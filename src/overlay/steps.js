@@ -20,9 +20,10 @@ export function toFraction({ x, y }, box) {
  */
 export function locate(place, box, drag) {
   "worklet";
-  const [a, b] = [place, place.toward ?? place].map((end) => (drag && drag.handle === end.handle ? drag : end));
-  const share = place.share ?? 0;
-  return toOutput({ x: a.x + share * (b.x - a.x), y: a.y + share * (b.y - a.y) }, box);
+  const a = drag && drag.handle === place.handle ? drag : place;
+  if (!place.toward) return toOutput(a, box);
+  const b = drag && drag.handle === place.toward.handle ? drag : place.toward;
+  return toOutput({ x: a.x + place.share * (b.x - a.x), y: a.y + place.share * (b.y - a.y) }, box);
 }
 
 function pair(x, y) {

@@ -112,6 +112,13 @@ export default function createPhone({ width, height, scale, insets, keyboard }, 
       for (const name of names) await operate(name, tap);
     },
 
+    /** One of the actions that a control offers to screen readers, by its words. */
+    perform: (name, words) =>
+      operate(name, (control) => {
+        const { name: actionName } = control.props.accessibilityActions.find(({ label }) => label === words);
+        return act(async () => void fireEvent(control, "accessibilityAction", { nativeEvent: { actionName } }));
+      }),
+
     hold: (name) => operate(name, touch("longPress")),
 
     type: (name, text) => operate(name, (instance) => typeAndCheck({ instance, name }, text)),

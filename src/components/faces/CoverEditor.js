@@ -1,8 +1,10 @@
+import mapValues from "lodash/mapValues";
 import { useRef, useState } from "react";
-import { StyleSheet } from "react-native";
-import { coverAt, coverIndexAt, resized } from "../../faces/covers";
+import { StyleSheet, View } from "react-native";
+import { coverAt, coverBox, coverIndexAt, resized } from "../../faces/covers";
 import { useApp } from "../../state/AppContext";
-import { colors, scaled } from "../../theme";
+import { colors, scaled, space } from "../../theme";
+import { NudgeTarget } from "../stage/Nudging";
 import PhotoStage from "../stage/PhotoStage";
 import Pinned from "../stage/Pinned";
 import StageLayout from "../stage/StageLayout";
@@ -11,10 +13,20 @@ import Button from "../ui/Button";
 import Hint from "../ui/Hint";
 import HintWithAction from "../ui/HintWithAction";
 import Icon from "../ui/Icon";
+import IconButton from "../ui/IconButton";
 import Covers from "./Covers";
 
 const SIZE_STEP = 1.2;
+// Of the photo's long side.
+const MOVE_SHARE = { step: 0.01, jump: 0.1 };
+const USUAL_HEAD = { x: 0.5, y: 0.15 };
 const HANDLE = scaled(22);
+
+const TOOLS = {
+  Smaller: { icon: "contract", change: (cover) => resized(cover, 1 / SIZE_STEP) },
+  Larger: { icon: "expand", change: (cover) => resized(cover, SIZE_STEP) },
+  Remove: { icon: "trash", change: () => [] },
+};
 
 /** Marks the centre of each cover, where it can be grabbed; the selected one is larger and carries arrows. */
 function CoverHandles({ covers, selected }) {
@@ -64,13 +76,20 @@ export default function CoverEditor({ photo, draft, onChange, onSearch, onDone }
     if (Math.min(point.x, point.y) < 0 || Math.max(point.x, point.y) > 1) return;
     const hit = coverIndexAt(covers, point, photo);
     haptics.medium();
-    setChosen(hit < 0 ? covers.length : hit);
-    if (hit < 0) onChange([...covers, coverAt(point)]);
+    if (hit < 0) add(point);
+    else setChosen(hit);
   }
 
-  const tool = (label, icon, change) => (
-    <Button size="stacked" tone="neutral" {...{ label, icon }} disabled={none} onPress={() => edit(selected, change)} />
-  );
+  function add(point) {
+    setChosen(covers.length);
+    onChange([...covers, coverAt(point)]);
+  }
+
+  function nudge(handle, dx, dy) {
+    const { x, y } = covers[handle];
+    setChosen(handle);
+    move({ x: x + dx / photo.width, y: y + dy / photo.height, handle });
+  }
 
   const stage = (
     <PhotoStage
@@ -84,16 +103,41 @@ export default function CoverEditor({ photo, draft, onChange, onSearch, onDone }
       onDrop={move}
     >
       <CoverHandles covers={covers} selected={selected} />
+      {covers.map((cover, index) => (
+        <NudgeTarget
+          key={index}
+          photo={photo}
+          anchor={cover}
+          label={`Cover ${index + 1}, ${Math.round(100 * coverBox(cover, photo).width)}% of the photo’s width`}
+          selected={index === selected}
+          {...mapValues(MOVE_SHARE, (share) => share * Math.max(photo.width, photo.height))}
+          more={mapValues(TOOLS, (tool) => () => edit(index, tool.change))}
+          onNudge={(dx, dy) => nudge(index, dx, dy)}
+          onPress={() => setChosen(index)}
+        />
+      ))}
     </PhotoStage>
   );
 
   return (
     <StageLayout stage={stage}>
-      <NextStep draft={draft} onSearch={onSearch} />
+      <View style={styles.row}>
+        <View style={styles.step}>
+          <NextStep draft={draft} onSearch={onSearch} />
+        </View>
+        <IconButton label="Add a cover" icon="add" tone="neutral" onPress={() => add(USUAL_HEAD)} />
+      </View>
       <ActionRow>
-        {tool("Smaller", "remove", (cover) => resized(cover, 1 / SIZE_STEP))}
-        {tool("Larger", "add", (cover) => resized(cover, SIZE_STEP))}
-        {tool("Remove", "trash", () => [])}
+        {Object.entries(TOOLS).map(([label, { icon, change }]) => (
+          <Button
+            key={label}
+            size="stacked"
+            tone="neutral"
+            {...{ label, icon }}
+            disabled={none}
+            onPress={() => edit(selected, change)}
+          />
+        ))}
         <Button size="stacked" label="Done" icon="checkmark" onPress={onDone} />
       </ActionRow>
     </StageLayout>
@@ -103,4 +147,6 @@ export default function CoverEditor({ photo, draft, onChange, onSearch, onDone }
 const styles = StyleSheet.create({
   handle: { width: HANDLE, height: HANDLE, alignItems: "center", justifyContent: "center", borderRadius: HANDLE / 2 },
   selected: { backgroundColor: colors.action },
+  row: { flexDirection: "row", alignItems: "center", gap: space.s },
+  step: { flex: 1 },
 });

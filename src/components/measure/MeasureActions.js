@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
-import { canSave, isFinished, savable, selected } from "../../state/measure/selectors";
+import { canSave, hasMarkedLine, isFinished, savable, selected } from "../../state/measure/selectors";
 import { now, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useTextScale from "../../state/useTextScale";
 import { isTablet, TARGET } from "../../theme";
@@ -25,7 +25,7 @@ function useFirstTapOnly() {
 }
 
 /** The panel's last row. One button is filled: Analyze, until there is something to save. */
-export default function MeasureActions({ step, wide }) {
+export default function MeasureActions({ wide }) {
   const actions = useMeasureActions();
   const mode = useMeasure((state) => state.mode.type);
   const purpose = useMeasure(({ search }) => search?.purpose);
@@ -33,6 +33,7 @@ export default function MeasureActions({ step, wide }) {
   const toSave = useMeasure((state) => savable(state).length);
   const isSavable = useMeasure(canSave);
   const finished = useMeasure((state) => isFinished(selected(state), state.photo));
+  const marked = useMeasure(hasMarkedLine);
   const refining = useMeasure(({ search }) => Boolean(search?.quick));
   const cramped = useWindowDimensions().width / useTextScale() < WHOLE_NAME_FROM;
   const once = useFirstTapOnly();
@@ -47,7 +48,7 @@ export default function MeasureActions({ step, wide }) {
             icon="checkmark"
             tone="success"
             size="compact"
-            disabled={step.id !== "levelled"}
+            disabled={!marked}
             onPress={once(actions.finishLine)}
           />
         )}

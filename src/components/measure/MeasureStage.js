@@ -4,15 +4,15 @@ import { StyleSheet, View } from "react-native";
 import { isSure } from "../../body/landmarks";
 import { BONES } from "../../body/parts";
 import { circle, handlesOf, lineTo, moveTo } from "../../overlay/steps";
-import { lineSteps, strokesOf } from "../../overlay/strokes";
+import { lineSteps } from "../../overlay/strokes";
 import { isAsked, isComplete, movableOf } from "../../state/measure/draft";
-import { levelLineOf } from "../../state/measure/levelling";
 import { isMeasuring, offeredPose, selected, shownLandmarks } from "../../state/measure/selectors";
 import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useSettings from "../../state/useSettings";
 import { colors } from "../../theme";
 import LiveStrokes from "../stage/LiveStrokes";
 import Loupe from "../stage/Loupe";
+import MarkedLine, { endsOf } from "../stage/MarkedLine";
 import PhotoStage from "../stage/PhotoStage";
 import { STAGE_SCALE, useStage } from "../stage/StageContext";
 import StageOverlay from "../stage/StageOverlay";
@@ -100,17 +100,10 @@ function Measurements({ overlayRef, listed }) {
   );
 }
 
-/** The line along a door frame that levels the photo. */
-function LevelLine({ photo, line }) {
-  const { box, drag } = useStage();
-  const annotation = { measurement: levelLineOf(line), color: colors.level };
-  const strokes = strokesOf(annotation, handlesOf(annotation.measurement), [], STAGE_SCALE);
-  return (
-    <>
-      <LiveStrokes strokes={strokes} box={box} drag={drag} />
-      <Loupe photo={photo} {...annotation} />
-    </>
-  );
+function Line(props) {
+  const { selectPoint, nudge, removeLine } = useMeasureActions();
+  const chosen = useMeasure((state) => state.pointIndex);
+  return <MarkedLine {...props} chosen={chosen} onChoose={selectPoint} onNudge={nudge} onRemove={removeLine} />;
 }
 
 /** The photo, with what the mode draws on it. Its measurements are `listed` while the legend shows them all. */
@@ -119,7 +112,7 @@ export default function MeasureStage({ insets, listed }) {
   const photo = useMeasure((state) => state.photo);
   const line = useMeasure(({ mode }) => mode.line);
   const measurement = useMeasure((state) => isMeasuring(state) && selected(state));
-  const handles = useMemo(() => movableOf(measurement || levelLineOf(line ?? [])), [measurement, line]);
+  const handles = useMemo(() => (measurement ? movableOf(measurement) : endsOf(line ?? [])), [measurement, line]);
   const overlay = useRef(null);
   return (
     <PhotoStage
@@ -134,7 +127,7 @@ export default function MeasureStage({ insets, listed }) {
       onDragTakenBack={actions.putBack}
       onDrop={actions.drop}
     >
-      {line && <LevelLine photo={photo} line={line} />}
+      {line && <Line photo={photo} points={line} />}
       {measurement && (
         <>
           <Landmarks />

@@ -1,19 +1,15 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { displayNameOf } from "../../body/landmarks";
+import { formatSigned } from "../../measure/format";
 import { promptsOf } from "../../measure/named/catalog";
 import { spokenReadings } from "../../overlay/spoken";
 import { isComplete, movableOf } from "../../state/measure/draft";
 import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
-import { selected } from "../../state/measure/selectors";
+import { hasMarkedLine, selected } from "../../state/measure/selectors";
 import useSettings from "../../state/useSettings";
-import { colors, scaled, shadows, TARGET } from "../../theme";
-import { NUDGES } from "../stage/NudgePad";
-import Pinned from "../stage/Pinned";
-import FadeIn from "../ui/FadeIn";
+import { colors } from "../../theme";
+import { NudgeTarget, Ring } from "../stage/Nudging";
 import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
-
-const ACTIONS = NUDGES.map(({ name, label }) => ({ name, label }));
 
 /** What a point stands on ("Left knee"), or null for a plain one placed by hand. */
 export function pointName(measurement, index) {
@@ -22,46 +18,44 @@ export function pointName(measurement, index) {
   return landmark ? displayNameOf(landmark) : null;
 }
 
-/**
- * The selected measurement's points for screen readers and keyboards; fingers pass through to the stage. Each also
- * carries the ring that marks it as chosen, or as just moved onto a sticker.
- */
+/** The selected measurement's points for screen readers and keyboards, with a ring on the chosen or snapped one. */
 export default function PointTargets() {
   const actions = useMeasureActions();
   const measurement = useMeasure(selected);
   const pointIndex = useMeasure((state) => state.pointIndex);
   const snapped = useMeasure((state) => state.notice?.snapped);
+  const photo = useMeasure((state) => state.photo);
+  const anchors = movableOf(measurement);
+  const onSticker = anchors[measurement.points.indexOf(snapped)];
+  const ringed = onSticker ?? anchors[pointIndex];
 
-  function act(index, { actionName }) {
-    const nudge = NUDGES.find(({ name }) => name === actionName);
-    if (nudge) actions.nudge(index, nudge.dx, nudge.dy);
-    else actions.selectPoint(index);
-  }
-
-  return movableOf(measurement).map((anchor, index) => (
-    <Pinned key={index} anchor={anchor} dx={-TARGET / 2} dy={-TARGET / 2}>
-      <Touchable
-        label={[`Point ${index + 1}`, pointName(measurement, index)].filter(Boolean).join(", ")}
-        selected={index === pointIndex}
-        accessibilityActions={[{ name: "activate" }, ...ACTIONS]}
-        onAccessibilityAction={({ nativeEvent }) => act(index, nativeEvent)}
-        onAccessibilityTap={() => actions.selectPoint(index)}
-        onPress={() => actions.selectPoint(index)}
-        style={styles.target}
-      >
-        {measurement.points[index] === snapped && <FadeIn style={[styles.ring, styles.snapped]} />}
-        {index === pointIndex && <View style={styles.ring} />}
-      </Touchable>
-    </Pinned>
-  ));
+  return (
+    <>
+      {anchors.map((anchor, index) => (
+        <NudgeTarget
+          key={index}
+          {...{ photo, anchor }}
+          label={[`Point ${index + 1}`, pointName(measurement, index)].filter(Boolean).join(", ")}
+          selected={index === pointIndex}
+          onNudge={(dx, dy) => actions.nudge(index, dx, dy)}
+          onPress={() => actions.selectPoint(index)}
+        />
+      ))}
+      {ringed && <Ring anchor={ringed} snapped={Boolean(onSticker)} />}
+    </>
+  );
 }
 
-/** Speaks the selected measurement's angles each time they settle. */
+function announcementOf(state, decimals) {
+  const { mode, photo } = state;
+  if (!mode.line) return isComplete(selected(state)) ? spokenReadings(selected(state), photo, decimals) : "";
+  return mode.type === "level" && hasMarkedLine(state) ? `Corrected by ${formatSigned(photo.levelDeg, decimals)}` : "";
+}
+
+/** Speaks the selected measurement's angles, or a level line's correction, each time they settle. */
 export function Announcer() {
-  const measurement = useMeasure(selected);
-  const photo = useMeasure((state) => state.photo);
   const decimals = useSettings((settings) => settings.decimals);
-  const words = isComplete(measurement) ? spokenReadings(measurement, photo, decimals) : "";
+  const words = useMeasure((state) => announcementOf(state, decimals));
 
   return (
     <Text testID="announcement" role="status" aria-live="polite" color={colors.white} style={styles.unseen}>
@@ -72,14 +66,4 @@ export function Announcer() {
 
 const styles = StyleSheet.create({
   unseen: { position: "absolute", width: 1, height: 1, overflow: "hidden" },
-  target: { width: TARGET, height: TARGET, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
-  ring: {
-    width: scaled(20),
-    height: scaled(20),
-    borderRadius: scaled(10),
-    borderWidth: 1.5,
-    borderColor: colors.white,
-    boxShadow: shadows.glow(colors.black),
-  },
-  snapped: { borderWidth: 2.5, borderColor: colors.level },
 });

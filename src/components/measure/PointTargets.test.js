@@ -18,7 +18,8 @@ test("a screen reader moves a point by one pixel and hears the new angle", () =>
   ].map(([x, y]) => ({ x, y, source: "manual" }));
   const app = { device: {}, stores: { dialogs: createDialogStore(), settings: createStore(() => ({ decimals: 1 })) } };
   const store = createMeasureStore(app, { photo, measurements: [{ id: "a", kind: "angle", points }] });
-  const stage = { box: makeMutable({ x: 0, y: 0, width: 200, height: 200 }), drag: makeMutable(null) };
+  const settled = { x: 0, y: 0, width: 200, height: 200 };
+  const stage = { settled, box: makeMutable(settled), drag: makeMutable(null) };
   const announce = jest.spyOn(AccessibilityInfo, "announceForAccessibilityWithOptions");
   render(
     <AppContext value={app}>

@@ -1,25 +1,25 @@
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { REFERENCES } from "../../measure/kinds";
 import { nextIndexOf } from "../../state/measure/draft";
 import { offersLandmarks, selected } from "../../state/measure/selectors";
+import stepOf from "../../state/measure/step";
 import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useTextScale from "../../state/useTextScale";
-import { hintColors, radius, scaled, space, TARGET, type } from "../../theme";
+import { hintColors, scaled, space, type } from "../../theme";
 import PointDiagram from "../named/PointDiagram";
-import NudgePad from "../stage/NudgePad";
+import { endName, LineButton } from "../stage/MarkedLine";
+import { NudgeRow, STEP_HEIGHT } from "../stage/Nudging";
 import Button from "../ui/Button";
 import Hint from "../ui/Hint";
 import IconButton from "../ui/IconButton";
 import Pills from "../ui/Pills";
 import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
 import { Opener, TestChooser, ViewChooser } from "./Choosers";
 import Glyph from "./Glyph";
 import LandmarkModal from "./LandmarkModal";
 import { pointName } from "./PointTargets";
 
-// Two lines of a hint.
-const STEP_HEIGHT = 46;
 // A longer hint needs the room of its icon.
 const ICON_UP_TO = 44;
 
@@ -29,38 +29,27 @@ const REFERENCE_OPTIONS = Object.entries(REFERENCES).map(([value, label]) => ({
   glyph: (ink) => <Glyph name={value} color={ink} />,
 }));
 
-/** Moves the chosen point a pixel at a time. */
-function NudgeRow({ step }) {
+/** Moves the chosen point, or end of a line, a pixel at a time. */
+function Arrows({ step }) {
   const actions = useMeasureActions();
   const measurement = useMeasure(selected);
+  const line = useMeasure(({ mode }) => mode.line);
   const index = useMeasure((state) => state.pointIndex);
-  const enlarged = useTextScale() > 1;
-  const { text, fill } = hintColors[step.tone];
-
   return (
-    <View style={[styles.nudging, { backgroundColor: fill }]}>
-      <Touchable
-        label={`Next after point ${index + 1}`}
-        onPress={() => actions.selectPoint((index + 1) % measurement.points.length)}
-        style={[styles.name, enlarged && styles.ownLine]}
-      >
-        <Text variant="label" color={text}>
-          Point {index + 1}
-        </Text>
-        <Text variant="small" color={text} numberOfLines={enlarged ? undefined : 1}>
-          {step.text ?? pointName(measurement, index) ?? "1 pixel a tap"}
-        </Text>
-      </Touchable>
-      <NudgePad color={text} onNudge={(dx, dy) => actions.nudge(index, dx, dy)} />
-      <IconButton
-        label="Done nudging"
-        icon="checkmark-circle"
-        tone="plain"
-        color={text}
-        onPress={() => actions.selectPoint(null)}
-      />
-    </View>
+    <NudgeRow
+      name={line ? endName(index) : `Point ${index + 1}`}
+      detail={line ? null : (step.text ?? pointName(measurement, index))}
+      tone={step.tone}
+      onNudge={(dx, dy) => actions.nudge(index, dx, dy)}
+      onNext={() => actions.selectPoint((index + 1) % (line ?? measurement.points).length)}
+      onDone={() => actions.selectPoint(null)}
+    />
   );
+}
+
+function LineControls() {
+  const { addLine, removeLine } = useMeasureActions();
+  return <LineButton points={useMeasure(({ mode }) => mode.line)} onAdd={addLine} onRemove={removeLine} />;
 }
 
 function StopButton() {
@@ -117,6 +106,7 @@ function PlainControls() {
 }
 
 const CONTROLS = {
+  line: LineControls,
   search: StopButton,
   view: ViewButton,
   trial: TestButton,
@@ -154,28 +144,12 @@ function HintRow({ step: { id, tone, text, cause } }) {
 }
 
 /** What to do next, with the few controls that belong to that step. */
-export default function StepRow({ step }) {
-  return step.id === "nudge" ? <NudgeRow step={step} /> : <HintRow step={step} />;
+export default function StepRow() {
+  const step = useMeasure(useShallow(stepOf));
+  return step.id === "nudge" ? <Arrows step={step} /> : <HintRow step={step} />;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.xs + 2 },
   hint: { flexGrow: 1, flexShrink: 1 },
-  nudging: {
-    minHeight: scaled(STEP_HEIGHT) + 1,
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "space-around",
-    alignItems: "center",
-    borderRadius: radius.hint,
-  },
-  name: { flexGrow: 1, flexBasis: 0, minHeight: TARGET, justifyContent: "center", paddingLeft: space.s + 2 },
-  ownLine: {
-    flexBasis: "100%",
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "center",
-    alignItems: "baseline",
-    columnGap: space.s,
-  },
 });

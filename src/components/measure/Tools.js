@@ -1,11 +1,9 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import { KINDS } from "../../measure/kinds";
 import { identityOf } from "../../measure/named/catalog";
 import { ANGLE_COLORS, LINE_COLORS } from "../../overlay/palette";
 import { isMeasuring, selected } from "../../state/measure/selectors";
-import stepOf from "../../state/measure/step";
 import { useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useTextScale from "../../state/useTextScale";
 import { scaled, space, textScales } from "../../theme";
@@ -80,7 +78,6 @@ export function FloatingRedo({ style }) {
 /** The panel's three rows. Their content changes with the step, but their height does not, so the photo holds still. */
 export default function Tools({ wide }) {
   const actions = useMeasureActions();
-  const step = useMeasure(useShallow(stepOf));
   const measuring = useMeasure(isMeasuring);
   const reviewing = useMeasure(({ mode }) => mode.type === "review");
   const view = useMeasure(({ draft }) => draft.view);
@@ -107,8 +104,8 @@ export default function Tools({ wide }) {
         />
         {withRedo && <Redo tone="plain" />}
       </View>
-      <StepRow step={step} />
-      <MeasureActions step={step} wide={wide} />
+      <StepRow />
+      <MeasureActions wide={wide} />
     </>
   );
 }

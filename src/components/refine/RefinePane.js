@@ -1,4 +1,4 @@
-import { useImperativeHandle, useMemo } from "react";
+import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { focusOf, isPlaced, withPlaced } from "../../change/refining";
@@ -9,58 +9,33 @@ import { useApp } from "../../state/AppContext";
 import { stepOf } from "../../state/change/createRefineStore";
 import { byHand } from "../../state/measure/points";
 import useStickerFinder from "../../state/useStickerFinder";
-import { colors, radius, scaled, shadows, space, TARGET } from "../../theme";
+import { colors, radius, scaled, shadows, space } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import Loupe from "../stage/Loupe";
-import { NUDGES } from "../stage/NudgePad";
+import { NudgeTarget } from "../stage/Nudging";
 import PhotoStage from "../stage/PhotoStage";
 import Pinned from "../stage/Pinned";
-import { useStage } from "../stage/StageContext";
 import StageOverlay from "../stage/StageOverlay";
 import Chip from "../ui/Chip";
-import Touchable from "../ui/Touchable";
 
 const PHOTO_NAMES = ["Earlier photo", "Later photo"];
 const POINT_NAMES = [(label) => `${label} on the earlier photo`, (label) => `${label} on the later photo`];
-const ACTIONS = [{ name: "activate" }, ...NUDGES.map(({ name, label }) => ({ name, label }))];
+const RING = scaled(28);
 
-/**
- * The point in hand, as a ring that leaves the spot in view. It is the point's button for screen readers and
- * keyboards; fingers pass through to the stage. Its `ref` nudges it.
- */
-function Target({ anchor, name, placed, chosen, photo, onChoose, onNudge, ref }) {
-  const zoom = useStage().settled.width / photo.width;
-  const nudge = (dx, dy) => onNudge(dx, dy, zoom);
-  useImperativeHandle(ref, () => ({ nudge }));
-
-  function act({ nativeEvent: { actionName } }) {
-    const way = NUDGES.find((one) => one.name === actionName);
-    if (way) nudge(way.dx, way.dy);
-    else onChoose();
-  }
-
+/** The point in hand, as a ring that leaves the spot in view. */
+function Sight({ anchor, placed }) {
   const color = placed ? colors.level : colors.amber;
   return (
-    <Pinned anchor={anchor} dx={-TARGET / 2} dy={-TARGET / 2}>
-      <Touchable
-        label={`${name}, ${placed ? "placed" : "not yet placed"}`}
-        selected={chosen}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={act}
-        onAccessibilityTap={onChoose}
-        onPress={onChoose}
-        style={styles.target}
-      >
-        <View style={[styles.ring, { borderColor: color, borderStyle: placed ? "solid" : "dashed" }]}>
-          <View style={[styles.dot, { backgroundColor: color }]} />
-        </View>
-      </Touchable>
+    <Pinned anchor={anchor} dx={-RING / 2} dy={-RING / 2}>
+      <View style={[styles.ring, { borderColor: color, borderStyle: placed ? "solid" : "dashed" }]}>
+        <View style={[styles.dot, { backgroundColor: color }]} />
+      </View>
     </Pinned>
   );
 }
 
-/** One of Refine's two photos, close in on the step's point. The `ref` has `nudge(dx, dy)`. */
-export default function RefinePane({ store, side, decimals, ref }) {
+/** One of Refine's two photos, close in on the step's point. */
+export default function RefinePane({ store, side, decimals }) {
   const { haptics } = useApp().device;
   const state = useStore(store);
   const { actions, placed } = state;
@@ -97,15 +72,14 @@ export default function RefinePane({ store, side, decimals, ref }) {
       >
         {placing ? (
           <>
-            <Target
-              ref={ref}
-              anchor={handles[0]}
-              name={POINT_NAMES[side](promptsOf(measurement)[index].label)}
-              placed={done}
-              chosen={chosen}
+            <Sight anchor={handles[0]} placed={done} />
+            <NudgeTarget
               photo={photo}
-              onChoose={() => actions.choose(side)}
-              onNudge={(dx, dy, zoom) => actions.nudge(side, dx, dy, zoom)}
+              anchor={handles[0]}
+              label={`${POINT_NAMES[side](promptsOf(measurement)[index].label)}, ${done ? "placed" : "not yet placed"}`}
+              selected={chosen}
+              onNudge={(dx, dy) => actions.nudge(side, dx, dy)}
+              onPress={() => actions.choose(side)}
             />
             <Loupe photo={photo} measurement={measurement} color={color} />
           </>
@@ -127,13 +101,12 @@ const styles = StyleSheet.create({
   pane: { flex: 1, overflow: "hidden", borderRadius: radius.tile, borderWidth: 2, borderColor: colors.clear },
   chosen: { borderColor: colors.white },
   date: { position: "absolute", top: space.s, left: space.s, right: space.s, pointerEvents: "none" },
-  target: { width: TARGET, height: TARGET, alignItems: "center", justifyContent: "center", pointerEvents: "none" },
   ring: {
-    width: scaled(28),
-    height: scaled(28),
+    width: RING,
+    height: RING,
     alignItems: "center",
     justifyContent: "center",
-    borderRadius: scaled(14),
+    borderRadius: RING / 2,
     borderWidth: 2,
     boxShadow: shadows.glow(colors.black),
   },

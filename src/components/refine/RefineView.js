@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { shownChange, VIEWS_DISAGREE } from "../../change/phrases";
@@ -6,13 +6,18 @@ import { plusMinusOn, refinedChange } from "../../change/refining";
 import { decimalsOf, formatPlusMinus } from "../../measure/format";
 import { promptsOf } from "../../measure/named/catalog";
 import { VIEWS } from "../../measure/named/views";
-import createRefineStore, { stepOf, touchedCount, unplacedSide } from "../../state/change/createRefineStore";
+import createRefineStore, {
+  isOnlyNudged,
+  stepOf,
+  touchedCount,
+  unplacedSide,
+} from "../../state/change/createRefineStore";
 import useSaveRefined from "../../state/change/useSaveRefined";
 import useSettings from "../../state/useSettings";
 import { colors, space } from "../../theme";
 import Verdict from "../change/Verdict";
 import PointDiagram from "../named/PointDiagram";
-import NudgePad from "../stage/NudgePad";
+import { NudgePad } from "../stage/Nudging";
 import StageLayout from "../stage/StageLayout";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -26,7 +31,7 @@ import RefinePane from "./RefinePane";
 const STILL_TO_PLACE = ["Place it on the earlier photo", "Place it on the later photo"];
 const FURTHER_VIEW = { front: "Add the front", right: "Add right side", back: "Add the back", left: "Add left side" };
 
-function Placing({ state, decimals, previous, onNudge }) {
+function Placing({ state, decimals, previous }) {
   const { change, placed, actions } = state;
   const { pair, index } = stepOf(state);
   const { measurement } = pair[state.side];
@@ -49,12 +54,12 @@ function Placing({ state, decimals, previous, onNudge }) {
             {now}
           </Text>
         </Text>
-        <NudgePad color={colors.actionText} onNudge={onNudge} />
+        <NudgePad color={colors.actionText} onNudge={(dx, dy) => actions.nudge(state.side, dx, dy)} />
       </View>
       <View style={styles.row}>
         {previous}
         <Text aria-live="polite" variant="label" style={styles.fill}>
-          {waiting ?? "Same spot on both?"}
+          {waiting ?? (isOnlyNudged(state) ? "Tap the spot to narrow the ±" : "Same spot on both?")}
         </Text>
         <Button size="compact" label="Next" disabled={Boolean(waiting)} onPress={actions.next} style={styles.next} />
       </View>
@@ -96,7 +101,6 @@ export default function RefineView({ change, decimals }) {
   const save = useSaveRefined(store);
   const stickers = useSettings((settings) => settings.stickers);
   const update = useSettings((settings) => settings.update);
-  const [earlierPane, laterPane] = [useRef(null), useRef(null)];
 
   const { pair, index } = stepOf(state);
   const { span, view } = pair[1].reading;
@@ -115,11 +119,10 @@ export default function RefineView({ change, decimals }) {
   );
   const stage = (
     <View style={styles.panes}>
-      <RefinePane ref={earlierPane} store={store} side={0} decimals={decimals} />
-      <RefinePane ref={laterPane} store={store} side={1} decimals={decimals} />
+      <RefinePane store={store} side={0} decimals={decimals} />
+      <RefinePane store={store} side={1} decimals={decimals} />
     </View>
   );
-  const nudge = (dx, dy) => (state.side === 0 ? earlierPane : laterPane).current?.nudge(dx, dy);
 
   return (
     <StagePage
@@ -131,7 +134,7 @@ export default function RefineView({ change, decimals }) {
         {index === null ? (
           <Result state={state} decimals={decimals} previous={previous} onSave={save} />
         ) : (
-          <Placing state={state} decimals={decimals} previous={previous} onNudge={nudge} />
+          <Placing state={state} decimals={decimals} previous={previous} />
         )}
       </StageLayout>
     </StagePage>

@@ -1,5 +1,5 @@
 import isEqual from "lodash/isEqual";
-import { memo } from "react";
+import { createContext, memo, useContext } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { G, Rect, Text } from "react-native-svg";
@@ -40,9 +40,10 @@ export const RestingLabels = memo(function RestingLabels({ labels }) {
   const { box, settled } = useStage();
   const follow = useAnimatedStyle(() => {
     const { x, y, width } = box.get();
+    const pans = Math.abs(width - settled.width) < 2;
     return {
-      opacity: Math.abs(width - settled.width) < 2 ? 1 : 0,
-      transform: [{ translateX: x - settled.x }, { translateY: y - settled.y }],
+      opacity: pans ? 1 : 0,
+      transform: [{ translateX: pans ? x - settled.x : 0 }, { translateY: pans ? y - settled.y : 0 }],
     };
   });
   return (
@@ -62,11 +63,29 @@ const Face = memo(function Face({ width, height, ...label }) {
   );
 }, isEqual);
 
-/** A label from `overlayShapes` that rides on the photo through every zoom and drag. */
-export const LiveLabel = memo(function LiveLabel({ label: { role, anchor, dx, dy, width, height, plates, texts } }) {
+const LabelsContext = createContext(null);
+
+function FaceOf({ id }) {
+  const { width, height, plates, texts } = useContext(LabelsContext).find(({ key }) => key === id);
+  return <Face {...{ width, height, plates, texts }} />;
+}
+
+// New figures reach a face through the context, so that the animated view around it does not render again.
+const Rider = memo(function Rider({ id, role, ...place }) {
   return (
-    <Pinned testID={`label-${role}`} anchor={anchor} dx={dx} dy={dy}>
-      <Face width={width} height={height} plates={plates} texts={texts} />
+    <Pinned testID={`label-${role}`} {...place}>
+      <FaceOf id={id} />
     </Pinned>
   );
 }, isEqual);
+
+/** Labels from `overlayShapes` that ride on the photo through every zoom and drag. */
+export function LiveLabels({ labels }) {
+  return (
+    <LabelsContext value={labels}>
+      {labels.map(({ key, role, anchor, dx, dy }) => (
+        <Rider key={key} id={key} {...{ role, anchor, dx, dy }} />
+      ))}
+    </LabelsContext>
+  );
+}

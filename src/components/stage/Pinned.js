@@ -8,7 +8,8 @@ export default function Pinned({ anchor, dx = 0, dy = 0, style, ...rest }) {
   const { box, drag } = useStage();
   const position = useAnimatedStyle(() => {
     const at = locate(anchor, box.get(), drag.get());
-    return { transform: [{ translateX: at.x + dx }, { translateY: at.y + dy }] };
+    // As a string, which Reanimated can compare, so that a drag leaves alone all that it does not move.
+    return { transform: `translateX(${(at.x + dx).toFixed(2)}px) translateY(${(at.y + dy).toFixed(2)}px)` };
   });
   return <Animated.View style={[styles.pinned, style, position]} {...rest} />;
 }

@@ -3,18 +3,31 @@ import { useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { fingersDown, fingersMove, fingersUp, NO_TOUCH, tapDrawn } from "./touches";
 
-function stageGesture({ touch, box, drag, fit, handles, report }) {
+function stageGesture({ touch, undrawn, box, drag, fit, handles, report }) {
+  // Each finger can report its move apart, and more often than the screen is drawn.
+  function drawNextFrame(next) {
+    "worklet";
+    const isWaiting = undrawn.get() !== null;
+    undrawn.set(next);
+    if (isWaiting) return;
+    requestAnimationFrame(() => {
+      box.set(undrawn.get());
+      undrawn.set(null);
+    });
+  }
+
   function advance(step, changedTouches, cancelled) {
     "worklet";
     const before = touch.get();
     const held = drag.get();
-    const next = step(before, changedTouches, { box: box.get(), fit, handles, now: Date.now(), cancelled });
+    const from = undrawn.get() ?? box.get();
+    const next = step(before, changedTouches, { box: from, fit, handles, now: Date.now(), cancelled });
     touch.set(next.state);
-    if (next.box) box.set(next.box);
+    if (next.box) drawNextFrame(next.box);
     if (next.drag !== undefined) drag.set(next.drag);
     const event = next.event ?? (next.state.mode === "drag" ? "drag" : null);
     if (event === "tap") requestAnimationFrame(() => touch.set(tapDrawn(touch.get(), Date.now())));
-    if (event) scheduleOnRN(report, event, { at: before.start, box: box.get(), point: next.drag ?? held });
+    if (event) scheduleOnRN(report, event, { at: before.start, box: next.box ?? from, point: next.drag ?? held });
   }
 
   return Gesture.Manual()
@@ -46,5 +59,6 @@ function stageGesture({ touch, box, drag, fit, handles, report }) {
 /** Moves the shared `box` and `drag` on the UI thread, and tells `report(event, { at, box, point })` what happened. */
 export default function useStageGesture(stage) {
   const touch = useSharedValue(NO_TOUCH);
-  return stageGesture({ ...stage, touch });
+  const undrawn = useSharedValue(null);
+  return stageGesture({ ...stage, touch, undrawn });
 }

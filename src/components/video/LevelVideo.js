@@ -1,20 +1,19 @@
 import { leastIndex } from "d3-array";
 import { useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { formatSigned } from "../../measure/format";
 import { distance } from "../../measure/geometry";
-import { levelFromLine, levelLineProblem } from "../../measure/level";
-import { handlesOf } from "../../overlay/steps";
-import { strokesOf } from "../../overlay/strokes";
+import { levelFromLine, levelLineProblem, withBothEnds } from "../../measure/level";
 import { useApp } from "../../state/AppContext";
+import { nudged } from "../../state/measure/points";
 import useAndroidBack from "../../state/useAndroidBack";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
-import { colors } from "../../theme";
-import LiveStrokes from "../stage/LiveStrokes";
-import Loupe from "../stage/Loupe";
+import { space } from "../../theme";
+import MarkedLine, { endName, endsOf, LineButton } from "../stage/MarkedLine";
+import { NudgeRow } from "../stage/Nudging";
 import PhotoStage from "../stage/PhotoStage";
-import { STAGE_SCALE, useStage } from "../stage/StageContext";
 import StageLayout from "../stage/StageLayout";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -22,32 +21,25 @@ import Hint from "../ui/Hint";
 
 const ASK = "Tap the two ends of something truly upright or level, such as a door frame.";
 
-function LevelLine({ photo, line }) {
-  const { box, drag } = useStage();
-  const annotation = { measurement: line, color: colors.level };
-  return (
-    <>
-      <LiveStrokes strokes={strokesOf(annotation, handlesOf(line), [], STAGE_SCALE)} box={box} drag={drag} />
-      <Loupe photo={photo} {...annotation} />
-    </>
-  );
-}
-
 /** Levels the whole video by a line on the frame that is showing. */
 export default function LevelVideo({ video, playback, onClose }) {
   const { media } = useApp().storage;
   const { run } = useDialogs();
   const decimals = useSettings((settings) => settings.decimals);
   const photo = useStore(playback.store, ({ still }) => still?.picture);
-  const [[points, before], setPoints] = useState([[], []]);
-  const line = useMemo(() => ({ id: "level", kind: "line", points }), [points]);
-  const handles = useMemo(() => handlesOf(line), [line]);
+  const [{ points, before, chosen }, setLine] = useState({ points: [], before: [] });
+  const handles = useMemo(() => endsOf(points), [points]);
   useAndroidBack(onClose);
+
+  const show = (next, end) => setLine({ points: next, before: points, chosen: end });
+  const withEnd = (index, point) => Object.assign([...points], { [index]: point });
 
   function place({ x, y, index }) {
     const free = points.length < 2 ? points.length : leastIndex(points, (point) => distance(point, { x, y }));
-    setPoints([Object.assign([...points], { [index ?? free]: { x, y } }), points]);
+    show(withEnd(index ?? free, { x, y }));
   }
+  const nudge = (index, dx, dy) => show(withEnd(index, nudged(points[index], dx, dy, photo)), index);
+  const remove = () => show([]);
 
   const problem = points.length < 2 ? ASK : levelLineProblem(points, video);
   const level = !problem && levelFromLine(points, video);
@@ -58,17 +50,33 @@ export default function LevelVideo({ video, playback, onClose }) {
       label="Frame to level by"
       onTap={place}
       onDrop={place}
-      onTapTakenBack={() => setPoints([before, before])}
+      onTapTakenBack={() => show(before)}
     >
-      <LevelLine photo={photo} line={line} />
+      <MarkedLine
+        {...{ photo, points, chosen }}
+        onChoose={(end) => show(points, end)}
+        onNudge={nudge}
+        onRemove={remove}
+      />
     </PhotoStage>
   );
 
   return (
     <StageLayout stage={stage} sideWidth={400}>
-      <Hint tone={level ? "editing" : "placing"}>
-        {problem ?? `Tilts will be corrected by ${formatSigned(level.levelDeg, decimals)} in the whole video.`}
-      </Hint>
+      <View style={styles.row}>
+        <Hint tone={level ? "editing" : "placing"} style={styles.hint}>
+          {problem ?? `Tilts will be corrected by ${formatSigned(level.levelDeg, decimals)} in the whole video.`}
+        </Hint>
+        <LineButton points={points} onAdd={() => show(withBothEnds(points))} onRemove={remove} />
+      </View>
+      {points[chosen] && (
+        <NudgeRow
+          name={endName(chosen)}
+          onNudge={(dx, dy) => nudge(chosen, dx, dy)}
+          onNext={() => show(points, 1 - chosen)}
+          onDone={() => show(points)}
+        />
+      )}
       <ActionRow>
         <Button label="Cancel" tone="neutral" size="compact" onPress={onClose} />
         <Button label="Done" icon="checkmark" size="compact" disabled={!level} onPress={keep} />
@@ -76,3 +84,8 @@ export default function LevelVideo({ video, playback, onClose }) {
     </StageLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: space.s },
+  hint: { flex: 1, alignSelf: "stretch" },
+});

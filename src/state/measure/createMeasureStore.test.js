@@ -215,7 +215,7 @@ describe("level", () => {
     for (const end of [at(0.1, 0.1), at(0.11, 0.15)]) {
       work.tap(end);
       expect(await work.press("finishLevel")).toBe(false);
-      expect(work.step().id).toBe("level");
+      expect(work.step().id).toBe("line");
     }
     expect(work.step().text).toBe("Place the two points further apart");
     expect((await work.read()).photo.levelDeg).toBeNull();

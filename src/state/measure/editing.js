@@ -103,6 +103,18 @@ export default function editing(kit, { detection, level, save }) {
     }
   }
 
+  function tapToMark({ at, box }, point) {
+    const { line } = get().mode;
+    const end = nearestWithin(line, box, at, REACH.point);
+    if (line.length === 2) selectPoint(end && line.indexOf(end));
+    else if (point) {
+      level.setLine([...line, point]);
+      haptics.heavy();
+    }
+  }
+
+  const moveEnd = (index, point) => level.setLine(Object.assign([...get().mode.line], { [index]: point }));
+
   /** The next measurement is like this one, where its kind can be the tool. */
   function takeTool({ name, kind, reference }) {
     const { tool } = get();
@@ -153,10 +165,7 @@ export default function editing(kit, { detection, level, save }) {
       const point = covers(tap.box, tap.at, REACH.edge) ? byHand(tap, tap.box, photo) : null;
       if (isMeasuring(get())) tapToMeasure(tap, point);
       else if (point && mode.type === "person") detection.findPersonAt(point);
-      else if (point && mode.line.length < 2) {
-        level.setLine([...mode.line, point]);
-        haptics.heavy();
-      }
+      else if (mode.line) tapToMark(tap, point);
     },
 
     grab() {
@@ -175,7 +184,7 @@ export default function editing(kit, { detection, level, save }) {
       release();
       const { mode, draft, photo } = get();
       const point = byHand(handle, box, photo);
-      if (mode.line) return level.setLine(mode.line.map((end, index) => (index === handle.index ? point : end)));
+      if (mode.line) return moveEnd(handle.index, point);
       // The selection can have moved on between the finger's landing and its first move.
       const owner = draft.measurements.find((one) => movableOf(one)[handle.index]?.handle === handle.handle);
       if (!owner || !isMeasuring(get())) return set({ dragging: false });
@@ -184,9 +193,11 @@ export default function editing(kit, { detection, level, save }) {
     },
 
     nudge(index, dx, dy) {
-      const { draft, photo } = get();
+      const { draft, mode, photo } = get();
+      const point = nudged((mode.line ?? selectedOf(draft).points)[index], dx, dy, photo);
+      if (mode.line) moveEnd(index, point);
       selectPoint(index);
-      move(draft, index, nudged(selectedOf(draft).points[index], dx, dy, photo));
+      if (!mode.line) move(draft, index, point);
     },
 
     removePoint(index) {

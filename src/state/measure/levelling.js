@@ -1,5 +1,5 @@
 import { formatSigned } from "../../measure/format";
-import { isLevelled, levelFromLine, levelFromRoll, NO_LEVEL } from "../../measure/level";
+import { isLevelled, levelFromLine, levelFromRoll, NO_LEVEL, withBothEnds } from "../../measure/level";
 import { colors } from "../../theme";
 import { hasMarkedLine } from "./selectors";
 
@@ -7,9 +7,6 @@ const CORRECTED_BY = {
   sensor: (degrees) => `Tilts are corrected by ${degrees}, from the phone’s tilt at capture.`,
   line: (degrees) => `Tilts are corrected by ${degrees}, from a line marked on the photo.`,
 };
-
-/** The line of the level mode, shaped so that it can be drawn and dragged as a measurement is. */
-export const levelLineOf = (points) => ({ id: "level", kind: "line", points });
 
 /** While a usable line is being marked, the photo shows its level. Only Done stores it. */
 export function withLevelPreview(photo, mode) {
@@ -35,6 +32,8 @@ export default function levelling({ get, set, show, storage, stores, dialogs }) 
     const stored = { levelDeg: photo.levelDeg, levelSource: photo.levelSource };
     enter({ type, from: mode.from ?? mode, line: [], stored });
   }
+
+  const setLine = (line) => enter({ ...get().mode, line });
 
   async function finishLevel() {
     const { mode, photo } = get();
@@ -72,8 +71,13 @@ export default function levelling({ get, set, show, storage, stores, dialogs }) 
 
   return {
     startLine,
-    setLine: (line) => enter({ ...get().mode, line }),
+    setLine,
     leave: () => enter(get().mode.from, get().mode.stored),
-    actions: { chooseLevel, finishLevel },
+    actions: {
+      chooseLevel,
+      finishLevel,
+      addLine: () => setLine(withBothEnds(get().mode.line)),
+      removeLine: () => setLine([]),
+    },
   };
 }

@@ -51,11 +51,12 @@ const ANGLE_STEPS = [
 
 const LINE_STARTS = { level: "Tap one end of a door frame or plumb line", scale: "Tap one end of a known length" };
 
-function lineStep({ mode: { type, line }, photo }) {
-  if (line.length === 0) return placing("level", LINE_STARTS[type]);
-  if (line.length === 1) return placing("level", "Tap its other end");
+function lineStep({ mode: { type, line }, photo, pointIndex }) {
+  if (pointIndex !== null) return editing("nudge", null);
+  if (line.length === 0) return placing("line", LINE_STARTS[type]);
+  if (line.length === 1) return placing("line", "Tap its other end");
   const problem = levelLineProblem(line, photo);
-  return problem ? caution("level", problem) : editing("levelled", "Drag either end to fine-tune, then tap Done");
+  return problem ? caution("line", problem) : editing("line", "Drag or tap either end to fine-tune it");
 }
 
 /** Asks for one particular point, if the selected measurement waits for one. */
@@ -140,13 +141,12 @@ function restingStep(state, measurement) {
     return editing("adjust", text);
   }
   if (unmeasuredText(state)) return editing("saved", unmeasuredText(state));
-  const text = corrected ? "Saved, corrected for viewpoint." : "Saved.";
-  return editing("saved", `${text} Tap the photo to start another.`);
+  return editing("saved", corrected ? "Saved, corrected for viewpoint" : "Saved. Tap the photo to start another.");
 }
 
 /**
  * The step that the user is at, as `{ id, tone, text, cause? }`. The panel shows the controls that go with its id:
- * level, levelled, person, nudge, search, wait, news, notice, point, view, trial, scale, review, place, adjust or saved.
+ * line, person, nudge, search, wait, news, notice, point, view, trial, scale, review, place, adjust or saved.
  */
 export default function stepOf(state) {
   const { mode, search, saving, notice, pointIndex, photo } = state;
