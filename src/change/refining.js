@@ -77,5 +77,7 @@ export function focusOf({ measurement, photo, reading }, index) {
   const points = (index === null ? reading.span : [index]).map((one) => measurement.points[one]);
   const margin = CLOSE_UP * torsoPxOf(measurement.points.find(({ torsoPx }) => torsoPx) ?? {}, photo);
   const region = regionAround(points);
-  return { ...region, width: region.width + margin / photo.width, height: region.height + margin / photo.height };
+  // A square that does not depend on how the line leans, so that both photos are shown at one size.
+  const side = Math.hypot(region.width * photo.width, region.height * photo.height) + margin;
+  return { ...region, width: side / photo.width, height: side / photo.height };
 }

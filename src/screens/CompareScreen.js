@@ -6,8 +6,9 @@ import { comparisonOf, lineHolds, linesAbout, SLOTS } from "../compare/compariso
 import { headingsOf } from "../compare/table";
 import { timeBetween } from "../compare/timeBetween";
 import BlendControls from "../components/compare/BlendControls";
-import CompareStage from "../components/compare/CompareStage";
+import CompareStage, { commonOwnerOf } from "../components/compare/CompareStage";
 import MatchList, { NoMatches } from "../components/compare/MatchList";
+import OwnerChip from "../components/stage/OwnerChip";
 import StageLayout from "../components/stage/StageLayout";
 import ActionRow from "../components/ui/ActionRow";
 import Button from "../components/ui/Button";
@@ -15,6 +16,7 @@ import ErrorState from "../components/ui/ErrorState";
 import IconButton from "../components/ui/IconButton";
 import StagePage from "../components/ui/StagePage";
 import TwoVideos from "../components/video/TwoVideos";
+import { useApp } from "../state/AppContext";
 import createCompareStore, { useChoosePartner, workOn } from "../state/compare/createCompareStore";
 import useCompareItems from "../state/compare/useCompareItems";
 import useSettings from "../state/useSettings";
@@ -58,7 +60,7 @@ function CompareView({ store, items, loading, detection, measurable, onPick, onM
           size="stacked"
           label="Match"
           icon="git-compare"
-          tone={listing ? "neutral" : "action"}
+          tone={listing || alignment ? "neutral" : "action"}
           aria-expanded={Boolean(listing)}
           disabled={!ready}
           onPress={toggleMatching}
@@ -75,7 +77,7 @@ function CompareView({ store, items, loading, detection, measurable, onPick, onM
           size="stacked"
           label="Export"
           icon="share-outline"
-          tone={listing ? "action" : "neutral"}
+          tone={listing || alignment ? "action" : "neutral"}
           disabled={!ready}
           busy={loading || detection.running}
           onPress={onExport}
@@ -87,6 +89,7 @@ function CompareView({ store, items, loading, detection, measurable, onPick, onM
 
 function TwoPhotos({ navigation, route }) {
   const slots = route.params ?? {};
+  const { clientId } = useApp();
   const [store] = useState(() => createCompareStore(route.params));
   const overlaid = useStore(store, (state) => state.overlaid);
   const { items, error, loading, detection } = useCompareItems(slots, overlaid);
@@ -115,6 +118,7 @@ function TwoPhotos({ navigation, route }) {
   return (
     <StagePage
       title="Compare"
+      chip={<OwnerChip personId={commonOwnerOf({ left, right })} />}
       subtitle={left && right && timeBetween(left.photo, right.photo)}
       actions={
         <IconButton
@@ -130,7 +134,7 @@ function TwoPhotos({ navigation, route }) {
       {items && (
         <CompareView
           {...{ store, items, loading, detection }}
-          measurable={SLOTS.filter((side) => slots[side]?.type === "photo")}
+          measurable={SLOTS.filter((side) => !clientId && slots[side]?.type === "photo")}
           onPick={pick}
           onMeasure={(side) => navigation.push("Measure", { mediaId: slots[side].id })}
           onExport={preview}

@@ -1,14 +1,10 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import Workspace, { Disclaimer } from "../components/measure/Workspace";
-import Legend from "../components/stage/Legend";
-import EmptyState from "../components/ui/EmptyState";
+import ShownPhoto from "../components/measure/ShownPhoto";
+import Workspace from "../components/measure/Workspace";
 import StagePage from "../components/ui/StagePage";
-import { annotationsOf } from "../overlay/annotations";
+import { useApp } from "../state/AppContext";
 import { MeasureContext, now, useOpenPhoto } from "../state/measure/useMeasure";
-import useSettings from "../state/useSettings";
 import useStored from "../state/useStored";
-import { scaled, space } from "../theme";
 import { messageFor } from "../utils/errors";
 
 function wordsFor(error, photo) {
@@ -21,19 +17,6 @@ function wordsFor(error, photo) {
   };
 }
 
-/** Measure without a photo to show. The angles are still listed, since they do not need the file. */
-function UnavailablePhoto({ error, photo, measurements = [] }) {
-  const decimals = useSettings((settings) => settings.decimals);
-  return (
-    <StagePage title={photo?.label || "Measure"} footer={<Disclaimer />}>
-      <EmptyState onBlack icon="image-outline" {...wordsFor(error, photo)} />
-      {measurements.length > 0 && (
-        <Legend entries={annotationsOf(measurements)} photo={photo} decimals={decimals} style={styles.legend} />
-      )}
-    </StagePage>
-  );
-}
-
 function OpenPhoto({ stored, children, ...opening }) {
   return <MeasureContext value={useOpenPhoto(stored, opening)}>{children}</MeasureContext>;
 }
@@ -41,6 +24,7 @@ function OpenPhoto({ stored, children, ...opening }) {
 /** Opens on `measurementId`, or asks for the missing points of each measurement in `place`. */
 export default function MeasureScreen({ route }) {
   const { mediaId, measurementId, place } = route.params;
+  const { clientId } = useApp();
   const [openedAt] = useState(now);
   const { data, error, loading } = useStored(
     async (storage) => ({
@@ -51,14 +35,11 @@ export default function MeasureScreen({ route }) {
   );
 
   if (loading) return <StagePage />;
-  if (!data?.photo?.uri) return <UnavailablePhoto error={error} {...data} />;
+  if (!data?.photo?.uri) return <ShownPhoto {...data} problem={wordsFor(error, data?.photo)} />;
+  if (clientId) return <ShownPhoto {...data} selectedId={measurementId} />;
   return (
     <OpenPhoto stored={data} selectedId={measurementId} prompts={place} openedAt={openedAt}>
       <Workspace />
     </OpenPhoto>
   );
 }
-
-const styles = StyleSheet.create({
-  legend: { width: "100%", maxWidth: scaled(480), maxHeight: "40%", alignSelf: "center", padding: space.s },
-});

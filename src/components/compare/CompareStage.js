@@ -24,6 +24,10 @@ export const SLOT_WORDS = {
   right: { photo: "Right photo", choose: "Choose right photo", change: "Change right photo" },
 };
 
+/** The person whom both photos show, who is then named once, in the header. */
+export const commonOwnerOf = ({ left, right }) =>
+  left?.photo.personId === right?.photo.personId ? left?.photo.personId : undefined;
+
 function CropReporter({ onCrop }) {
   const { settled, frame } = useStage();
   const report = useEffectEvent(onCrop);
@@ -53,18 +57,15 @@ function Pane({ side, item, annotations, decimals, onPick, onTapLine, onCrop }) 
           photo={item.photo}
           decimals={decimals}
           pointNumbers={pointNumbers}
+          quietLabels={false}
+          pastEdges
         />
         <CropReporter onCrop={onCrop} />
       </PhotoStage>
     );
   }
   return (
-    <EmptyPane
-      label={SLOT_WORDS[side].choose}
-      problem={item && "This photo’s file is missing"}
-      note="or a measurement image"
-      onPress={onPick}
-    />
+    <EmptyPane label={SLOT_WORDS[side].choose} problem={item && "This photo’s file is missing"} onPress={onPick} />
   );
 }
 
@@ -133,7 +134,7 @@ export default function CompareStage({ store, items, lit, alignment, decimals, o
         <View style={styles.slots}>
           {SLOTS.map((side) => (
             <View key={side} testID={`${side}-slot`} style={styles.slot}>
-              <OwnerChip personId={items[side]?.photo.personId} />
+              {!commonOwnerOf(items) && <OwnerChip personId={items[side]?.photo.personId} />}
               {items[side] && <SlotButton side={side} item={items[side]} onPress={() => onPick(side)} />}
             </View>
           ))}
@@ -179,8 +180,8 @@ const styles = StyleSheet.create({
     minHeight: TARGET,
     flexDirection: "row",
     alignItems: "center",
-    gap: space.xs,
-    paddingHorizontal: space.m,
+    paddingLeft: space.s + 2,
+    paddingRight: space.xs + 2,
     borderRadius: radius.field,
     backgroundColor: colors.fillOnBlack,
   },

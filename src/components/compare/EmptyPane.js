@@ -5,17 +5,16 @@ import Text from "../ui/Text";
 import Touchable from "../ui/Touchable";
 
 /** The button that fills a slot of Compare: an empty one, or one whose record has a `problem`. */
-export default function EmptyPane({ label, problem, note, onPress }) {
-  const caption = problem || note;
+export default function EmptyPane({ label, problem, onPress }) {
   return (
-    <Touchable label={label} accessibilityHint={caption || undefined} onPress={onPress} style={styles.pane}>
+    <Touchable label={label} accessibilityHint={problem || undefined} onPress={onPress} style={styles.pane}>
       <IconTile round icon={problem ? "warning" : "add"} color={problem ? colors.amber : colors.white} />
-      <Text variant="label" color={colors.white} centered>
+      <Text variant="label" color={colors.white} centered maxFontSizeMultiplier={textScales.table}>
         {label}
       </Text>
-      {caption ? (
+      {problem ? (
         <Text variant="caption" color={colors.mutedOnBlack} centered maxFontSizeMultiplier={textScales.table}>
-          {caption}
+          {problem}
         </Text>
       ) : null}
     </Touchable>

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { CHANGE_NOTE } from "../../change/phrases";
 import { cellsOf } from "../../compare/table";
 import { withOutlineNote } from "../../measure/disclaimer";
+import useTextScale from "../../state/useTextScale";
 import { colors, radius, space, TARGET, textScales } from "../../theme";
 import Verdict from "../change/Verdict";
 import NumberDisc from "../stage/NumberDisc";
@@ -89,6 +90,23 @@ function MatchRow({ line, headings, selected, onSelect, onChange, onLayout }) {
   );
 }
 
+function Headings({ headings }) {
+  return (
+    <View aria-hidden style={[styles.cells, styles.headings]}>
+      {headings.map(({ text, note }, column) => (
+        <View key={column} testID="heading" style={styles.cell}>
+          <Text variant="small" color={colors.ink} maxFontSizeMultiplier={textScales.bar}>
+            {text}
+          </Text>
+          <Text variant="small" color={colors.muted} maxFontSizeMultiplier={textScales.bar}>
+            {note}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 function DetectionState({ running, cause, retry }) {
   if (running) return <Hint>Checking which body parts these are on…</Hint>;
   if (!cause) return null;
@@ -123,6 +141,7 @@ export function NoMatches({ sides, onMeasure }) {
 /** `lines` of the `total` that there are, under the `headings` of their columns. */
 export default function MatchList({ lines, total, headings, lit, detection, onSelect, onChange, onShowAll }) {
   const { width, height } = useWindowDimensions();
+  const enlarged = useTextScale() > 1;
   const maxHeight = height * (width > height ? HEIGHT_SHARE.beside : HEIGHT_SHARE.under);
 
   // The lit line can lie far down once Show all has put the others before it.
@@ -132,18 +151,7 @@ export default function MatchList({ lines, total, headings, lit, detection, onSe
   return (
     <TextScaleLimit most={textScales.table}>
       <View role="group" aria-label="Matches">
-        <View aria-hidden style={[styles.cells, styles.headings]}>
-          {headings.map(({ text, note }, column) => (
-            <View key={column} testID="heading" style={styles.cell}>
-              <Text variant="small" color={colors.ink} maxFontSizeMultiplier={textScales.bar}>
-                {text}
-              </Text>
-              <Text variant="small" color={colors.muted} maxFontSizeMultiplier={textScales.bar}>
-                {note}
-              </Text>
-            </View>
-          ))}
-        </View>
+        {!enlarged && <Headings headings={headings} />}
         <ScrollView
           key={lines.length === total}
           ref={list}
@@ -153,6 +161,8 @@ export default function MatchList({ lines, total, headings, lit, detection, onSe
           style={{ maxHeight }}
           contentContainerStyle={styles.list}
         >
+          {/* Under large text they would leave no room for the list, so they scroll with it. */}
+          {enlarged && <Headings headings={headings} />}
           <DetectionState {...detection} />
           {lines.map((line) => (
             <MatchRow

@@ -22,6 +22,7 @@ export default function ImageActions({ image, name, faces, mayShare = () => true
             tone={faces.on ? "success" : "neutral"}
             disabled={!faces.possible}
             onPress={faces.toggle}
+            style={styles.fitted}
           />
         )}
         <Button
@@ -31,7 +32,7 @@ export default function ImageActions({ image, name, faces, mayShare = () => true
           tone="neutral"
           disabled={!image}
           onPress={send(exportToPhotos)}
-          style={styles.wide}
+          style={styles.fitted}
         />
         <Button size="stacked" label="Share" icon="share-outline" disabled={!image} onPress={send(shareFile)} />
       </ActionRow>
@@ -40,5 +41,5 @@ export default function ImageActions({ image, name, faces, mayShare = () => true
 }
 
 const styles = StyleSheet.create({
-  wide: { flexGrow: 1.5 },
+  fitted: { flexBasis: "auto" },
 });

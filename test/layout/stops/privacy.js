@@ -21,7 +21,9 @@ export async function lockAndShowToClient({ app, open, restart, press, see }) {
 }
 
 const changesOffered = () =>
-  screen.queryAllByRole("button", { name: /^(Delete|Label and note|Rename|Rotate|Import|Analyze|Use this|Save this)/ });
+  screen.queryAllByRole("button", {
+    name: /^(Delete|Label and note|Rename|Rotate|Import|Analyze|Use this|Save|Detect|Set level)/,
+  });
 
 export async function clientIsOfferedNoChange({ app, open, press, see }) {
   const { id: personId } = await app.storage.people.add({ name: "Ana" });
@@ -30,6 +32,7 @@ export async function clientIsOfferedNoChange({ app, open, press, see }) {
   await open("Person", { personId });
   for (const [names, shown] of [
     [["More", "Show to client", "Measurement images", /^Measurement image, /], "Share"],
+    [["Back", "Photos", /^Photo, /], "Angles"],
     [["Back", "Videos", /^Video, /], "Export curve"],
     [["More"], "Hide movement"],
     [["Hide movement"], "Show movement"],
