@@ -124,3 +124,16 @@ test("an unplayable file is refused with the cause, and leaves nothing", async (
   expect(await count(app, "video")).toBe(0);
   expect(await storedFiles(app)).toEqual([]);
 });
+
+test("a full phone refuses to record before it counts down", async ({ app, page }) => {
+  for (const name of ["Capture", "Video", "Timer: off", "Timer: 3 s"]) await app.tap(name);
+  await app.simulate({ storageFull: true });
+  const beeps = await page.evaluateHandle(() => {
+    const played = [];
+    window.stanceline.device.sounds.play = (sound) => played.push(sound);
+    return played;
+  });
+  await app.tap("Record video");
+  await expect(page.getByRole("dialog")).toContainText("Free some space to record a video");
+  expect(await beeps.jsonValue()).toEqual([]);
+});

@@ -3,10 +3,12 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { useStore } from "zustand";
 import { PLOT_INSETS } from "../../charts/chartShapes";
 import { curveTitle } from "../../movement/namings";
+import { MAX_STRETCH_MS } from "../../movement/stretch";
 import { chartOf, momentsOf } from "../../movement/summary";
 import { useApp } from "../../state/AppContext";
 import useLayoutSize from "../../state/useLayoutSize";
 import useSettings from "../../state/useSettings";
+import useTextScale from "../../state/useTextScale";
 import { colors, radius, scaled, TARGET } from "../../theme";
 import { clamp } from "../../utils/clamp";
 import formatClock from "../../video/formatClock";
@@ -88,10 +90,11 @@ function RepetitionRow({ playback, curve }) {
 
 export function StretchControls({ playback, movement }) {
   const { stretch } = movement;
+  const limit = playback.clip.timeline.durationMs > MAX_STRETCH_MS ? " (60 s at most)" : "";
   return (
     <>
       <Hint tone="placing">
-        {`From ${formatClock(stretch.fromMs)} to ${formatClock(stretch.toMs)} (60 s at most).\n`}
+        {`From ${formatClock(stretch.fromMs)} to ${formatClock(stretch.toMs)}${limit}.\n`}
         Several people? Tap the one to follow.
       </Hint>
       <TimeBar playback={playback} stretch={stretch} />
@@ -122,6 +125,8 @@ export function CurveControls({ playback, movement, keepFrame, isShort }) {
   const { clientId } = useApp();
   const [curve] = movement.curves;
   const inGap = useStore(playback.store, ({ frame }) => !curve.at(playback.clip.timeline.startOf(frame)));
+  // Two buttons would take a row each, and leave the video none.
+  const fitsOne = useTextScale() > 1 && isShort;
   const repetitions = curve.maximum && <RepetitionRow playback={playback} curve={curve} />;
   return (
     <>
@@ -130,20 +135,24 @@ export function CurveControls({ playback, movement, keepFrame, isShort }) {
       <Transport playback={playback}>{isShort && repetitions}</Transport>
       {!clientId && (
         <ActionRow>
-          <Button
-            label="Use this frame"
-            icon={!isShort && "scan"}
-            tone="neutral"
-            size="compact"
-            onPress={() => keepFrame()}
-          />
-          <Button
-            label="Save this angle"
-            icon={!isShort && "checkmark"}
-            size="compact"
-            disabled={inGap}
-            onPress={() => keepFrame(movement)}
-          />
+          {(inGap || !fitsOne) && (
+            <Button
+              label="Use this frame"
+              icon={!isShort && "scan"}
+              tone="neutral"
+              size="compact"
+              onPress={() => keepFrame()}
+            />
+          )}
+          {!(inGap && fitsOne) && (
+            <Button
+              label="Save this angle"
+              icon={!isShort && "checkmark"}
+              size="compact"
+              disabled={inGap}
+              onPress={() => keepFrame(movement)}
+            />
+          )}
         </ActionRow>
       )}
     </>

@@ -48,9 +48,10 @@ function AngleChooserModal({ track, namings, chosen, onChoose, onClose }) {
 
 const HEADINGS = ["Min", "Max", "Range", "Reps"];
 
-function Line({ cells, variant, color, children }) {
-  const textScale = useTextScale();
-  const widthOf = (index) => scaled(11 + (index === cells.length - 1 ? 28 : 45) * textScale);
+// In points: figures are all one width, and the headings' letters come to about the same.
+const CHARACTER = 7.3;
+
+function Line({ cells, widths, variant, color, children }) {
   return (
     <View style={styles.line}>
       <View style={styles.lead}>{children}</View>
@@ -62,7 +63,7 @@ function Line({ cells, variant, color, children }) {
           figures
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[styles.cell, { width: widthOf(index) }]}
+          style={[styles.cell, { width: widths[index] }]}
         >
           {cell}
         </Text>
@@ -81,7 +82,12 @@ export function FiguresCard({ title, headings, names, rows, chooser }) {
     ({ name, cells }) => `${name}: ${cells.map((text, index) => `${names[index]} ${text}`).join(", ")}`,
   );
 
-  const enlarged = useTextScale() > 1;
+  const textScale = useTextScale();
+  const enlarged = textScale > 1;
+  const widths = headings.map((heading, index) => {
+    const longest = Math.max(heading.length, ...rows.map(({ cells }) => cells[index].length));
+    return scaled(CHARACTER * (1 + longest * textScale));
+  });
   const heading = (
     <>
       <Text variant="small" color={colors.white} style={styles.title}>
@@ -96,11 +102,11 @@ export function FiguresCard({ title, headings, names, rows, chooser }) {
       <Touchable label={["Choose angle", ...spoken].join(". ")} onPress={() => setChoosing(true)} style={styles.card}>
         <TextScaleLimit most={textScales.bar}>
           {enlarged && <View style={styles.line}>{heading}</View>}
-          <Line cells={headings} variant="small" color={colors.mutedOnBlack}>
+          <Line cells={headings} widths={widths} variant="small" color={colors.mutedOnBlack}>
             {!enlarged && heading}
           </Line>
           {rows.map((row) => (
-            <Line key={row.name} cells={row.cells} variant="label" color={colors.white}>
+            <Line key={row.name} cells={row.cells} widths={widths} variant="label" color={colors.white}>
               {row.curve && <ChartMarks marks={swatchMarks(row.curve)} width={24} height={12} />}
               <Text variant="small" color={colors.mutedOnBlack} numberOfLines={1} style={styles.title}>
                 {row.title}

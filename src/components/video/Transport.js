@@ -38,7 +38,7 @@ export function Scrubber({ playback, fromMs, toMs, ...area }) {
   );
 }
 
-/** The whole video as a bar to scrub, with the time and frame number. A `stretch` is marked on it. */
+/** The whole video as a bar to scrub, with the time, and either the frame number or a marked `stretch`. */
 export function TimeBar({ playback, stretch }) {
   const { timeline } = playback.clip;
   const frame = useStore(playback.store, (state) => state.frame);
@@ -58,7 +58,7 @@ export function TimeBar({ playback, stretch }) {
             {formatClock(timeMs)}
             <Text variant="caption" figures>{` / ${formatClock(timeline.durationMs)}`}</Text>
           </Text>
-          <Text variant="caption" figures>{`Frame ${frame + 1} of ${timeline.last + 1}`}</Text>
+          {!stretch && <Text variant="caption" figures>{`Frame ${frame + 1} of ${timeline.last + 1}`}</Text>}
         </View>
         <View>
           {marked && <View style={[styles.stretch, marked]} />}

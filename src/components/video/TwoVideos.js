@@ -66,6 +66,7 @@ function Fade({ amount, onChange }) {
 function PlainControls({ slots }) {
   const navigation = useNavigation();
   const [{ playback }] = slots;
+  if (slots.some(({ loading }) => loading)) return <Hint>Opening…</Hint>;
   if (!slots.every((slot) => slot.playback)) return <Hint tone="placing">Choose two videos to play together.</Hint>;
   const analyze = ({ id, clip }, index) =>
     !clip.track && (
@@ -173,6 +174,7 @@ export default function TwoVideos({ left, right }) {
           tone="dark"
           label="Swap"
           icon="swap-horizontal"
+          disabled={left?.id === right?.id}
           onPress={() => navigation.setParams({ left: right, right: left })}
         />
       }

@@ -1,13 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
-import { colors, radius, space, textScales } from "../../theme";
+import { colors, space, textScales } from "../../theme";
 import { formatTaken } from "../../utils/dates";
 import { percentBox } from "../../utils/percentBox";
+import EmptyPane from "../compare/EmptyPane";
 import OwnerChip from "../stage/OwnerChip";
 import Chip from "../ui/Chip";
-import IconTile from "../ui/IconTile";
-import Text from "../ui/Text";
 import TextScaleLimit from "../ui/TextScaleLimit";
-import Touchable from "../ui/Touchable";
 import VideoStage, { CurveLines, VideoPicture } from "./VideoStage";
 
 export const SLOTS = [
@@ -38,19 +36,8 @@ function Pane({ words, slot: { video, playback, clip, loading }, curve, onPick }
       </VideoStage>
     );
   }
-  return (
-    <Touchable label={words.choose} onPress={onPick} style={styles.empty}>
-      <IconTile round icon={video ? "warning" : "add"} color={video ? colors.amber : colors.white} />
-      <Text variant="label" color={colors.white} centered>
-        {words.choose}
-      </Text>
-      {video && (
-        <Text variant="caption" color={colors.mutedOnBlack} centered maxFontSizeMultiplier={textScales.table}>
-          {video.missing ? "This video’s file is missing" : "This video cannot be played"}
-        </Text>
-      )}
-    </Touchable>
-  );
+  const problem = video && (video.missing ? "This video’s file is missing" : "This video cannot be played");
+  return <EmptyPane label={words.choose} problem={problem} onPress={onPick} />;
 }
 
 /** Two videos side by side, or the right one over the left at `overlay`. With `named`, each shows whose it is. */
@@ -71,7 +58,7 @@ export default function VideoPanes({ slots, curves, overlay, named, onPick }) {
         </VideoStage>
       ) : (
         SLOTS.map((words, index) => (
-          <View key={words.side} testID={`${words.side}-pane`} style={styles.fill}>
+          <View key={slots[index].key} testID={`${words.side}-pane`} style={styles.fill}>
             <Pane words={words} slot={slots[index]} curve={curves?.[index]} onPick={() => onPick(index)} />
           </View>
         ))
@@ -106,14 +93,4 @@ const styles = StyleSheet.create({
   slot: { position: "absolute", top: 0, maxWidth: "48%" },
   left: { left: space.xs },
   right: { right: space.xs, alignItems: "flex-end" },
-  empty: {
-    flex: 1,
-    alignItems: "center",
-    justifyContent: "center",
-    gap: space.s,
-    marginHorizontal: space.xs,
-    padding: space.s,
-    borderRadius: radius.card,
-    backgroundColor: colors.ink,
-  },
 });

@@ -72,7 +72,12 @@ export default function createMovementStore({ device, storage, dialogs }, playba
       show: () => set({ mode: "shown" }),
       startHere: () => set({ stretch: startingAt(get().stretch, now(), timeline.durationMs) }),
       endHere: () => set({ stretch: endingAt(get().stretch, now(), timeline.durationMs) }),
-      pickPerson: (near) => set({ near }),
+
+      /** The person is looked for in the stretch's first frame, so the mark is shown on that one. */
+      pickPerson(near) {
+        set({ near });
+        playback.goTo(timeline.frameAt(get().stretch.fromMs));
+      },
 
       async choose(naming) {
         kept = { ...kept, naming, namingChosen: true };

@@ -7,7 +7,7 @@ import { follow } from "./createPlayback";
 import usePlayback from "./usePlayback";
 
 /** One slot's `video` with its `playback` and `track`. Each is absent while it loads, or where there is none. */
-function useSlot(id) {
+function useSlot(id, key) {
   const stored = useStored(
     async ({ media, tracks }) => (id ? { record: await media.get(id), track: await tracks.get(id) } : {}),
     [id],
@@ -16,7 +16,8 @@ function useSlot(id) {
   const video = record && uprightVideo(record);
   const { playback, error = stored.error } = usePlayback(video?.uri, video?.turnDeg);
   const clip = useTrackOn(video ?? {}, playback?.clip ?? {}, playback && track);
-  return { id, video, playback, clip, error, loading: stored.loading || Boolean(video?.uri && !playback && !error) };
+  const loading = stored.loading || Boolean(video?.uri && !playback && !error);
+  return { id, key, video, playback, clip, error, loading };
 }
 
 /**
@@ -24,7 +25,10 @@ function useSlot(id) {
  * at which they are lined up, with both curves `together` on that clock. Until then they start at once.
  */
 export default function useTwoVideos(leftId, rightId) {
-  const slots = [useSlot(leftId), useSlot(rightId)];
+  // Opened in an order that a swap leaves alone, so that both stay open.
+  const [first, second] = [leftId, rightId].sort();
+  const opened = [useSlot(first, "first"), useSlot(second, "second")];
+  const slots = first === leftId ? opened : [opened[1], opened[0]];
   const [{ clip: left, playback: leader }, { clip: right, playback: follower }] = slots;
   const [chosen, chooseAngle] = useState(null);
   const [repetitions, setRepetitions] = useState({});
