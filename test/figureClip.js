@@ -3,7 +3,7 @@ import { drawFigure } from "../dev/figure";
 import { degreesAt, MOVES } from "../dev/video/exercise";
 import { partOf, sideOf } from "../src/body/landmarks";
 import { PARTS } from "../src/body/parts";
-import { rotated } from "../src/measure/geometry";
+import { moved, rotated, vector } from "../src/measure/geometry";
 import curveOf from "../src/movement/curve";
 import trackMovement from "../src/movement/trackMovement";
 import { steadyTimeline } from "../src/video/timeline";
@@ -19,7 +19,11 @@ const [STATURE, DISTANCE] = [1.7, 2.4];
  */
 function landmarksOf(figure, yawDeg) {
   const perMetre = (figure.scale * video.height) / STATURE;
-  return drawFigure(figure).landmarks.map((point) => {
+  const { landmarks, points } = drawFigure(figure);
+  // The drawing lets its far side peep out, which under a real lens would be a twisted body.
+  const peep = vector(points.right_hip, points.left_hip);
+  const untwisted = (point) => (sideOf(point.landmark) === "left" ? { ...point, ...moved(point, peep, -1) } : point);
+  return (yawDeg === undefined ? landmarks : landmarks.map(untwisted)).map((point) => {
     const toLeft = STATURE * (PARTS[partOf(point.landmark)]?.out ?? 0) * (sideOf(point.landmark) === "left" ? 1 : -1);
     if (yawDeg === undefined) return { ...point, depth: toLeft * ({ right: 1, left: -1 }[figure.view] ?? 0) };
     const { x, y: depth } = rotated({ x: ((point.x - 0.5) * video.width) / perMetre, y: toLeft }, yawDeg - 90);

@@ -17,6 +17,8 @@ const SWAY_DEG = 12;
 const SQUARE_DEG = { sagittal: 16, frontal: 10, lying: 22 };
 const NEARLY_FACE_ON_DEG = 20;
 const STANDING_LOOKS = 15;
+// From behind there is no nose, and the heels hide the toes.
+const SEEN_TURN_SHARE = { front: 0.8, back: 0.5 };
 const MID_TURN_DEG = 47;
 
 /** The model sometimes takes a front for a back. Nobody turns round without showing their side on the way. */
@@ -75,17 +77,20 @@ function lyingDegOf(samples, video) {
   return Math.abs(lean) > 60 ? 90 * Math.sign(lean) : 0;
 }
 
-/** Nearly face on, the nose and toes of someone who stands tall tell their turn as well as the model does. */
+/**
+ * Nearly face on, the nose and toes of someone who stands tall tell their turn better than the model's depth. One photo
+ * is drawn toward square to quieten it. Many frames need no such help, and what it leaves would pass for valgus.
+ */
 function withTurnSeen(yawDeg, samples, video) {
   const view = Math.abs(yawDeg) > 90 ? "back" : "front";
   const camera = { ...video, fovDeg: VIDEO_FOV_DEG };
   const heightOf = ({ joints }) => joints.nose[1] - joints.left_ankle[1];
   const tallest = sort(samples, heightOf).slice(0, Math.min(STANDING_LOOKS, Math.ceil(samples.length / 4)));
   const bearing = median(tallest, ({ joints }) => {
-    const viewpoint = viewpointOf(toLandmarks(joints), camera, view);
+    const viewpoint = viewpointOf(toLandmarks(joints), camera, view, { stanceSdDeg: Infinity });
     return viewpoint && bearingOf(camera, viewpoint);
   });
-  return wrap(yawDeg + (wrap(bearing - yawDeg, 180) / 2 || 0), 360);
+  return wrap(yawDeg + (SEEN_TURN_SHARE[view] * wrap(bearing - yawDeg, 180) || 0), 360);
 }
 
 /** How the person stands through samples that each lie `off` the yaw that is `held`. */
@@ -97,7 +102,7 @@ function bearingIn(samples, video) {
   const [plane, off] = offSide(yawDeg) < 45 ? ["sagittal", offSide(yawDeg)] : ["frontal", 90 - offSide(yawDeg)];
   const lyingDeg = lyingDegOf(samples, video);
   const square = off <= (lyingDeg ? SQUARE_DEG.lying : SQUARE_DEG[plane]);
-  return { yawDeg: Math.round(yawDeg) + 0, view: facing[plane], facing, square, lyingDeg };
+  return { yawDeg: Math.round(10 * yawDeg) / 10 + 0, view: facing[plane], facing, square, lyingDeg };
 }
 
 /**

@@ -8,8 +8,8 @@ import { runsOf } from "./joints";
 const SIDES = ["left", "right"];
 const FEET_LEVEL = 0.06;
 const SWING_PER_SECOND = 0.45;
-// A thigh that points at the camera has no line to measure from.
-const LEAST_THIGH = 0.13;
+// On a thigh that is foreshortened further, the 2° to which a turn is known would pass for over 5° of valgus.
+const LEAST_THIGH = 0.2;
 
 /** For each sample that shows them, both legs' `{ hip, knee, ankle }` as a level camera sees them. */
 function legsIn(samples, video) {

@@ -44,12 +44,12 @@ const ODD_CUE_DEG = 10;
 const BUILD_SD = 0.12;
 
 /** How far the body is turned from the line of sight, from its `places` in a plane that faces the camera. */
-function turnOf(places, view, facing, bearingDeg) {
+function turnOf(places, view, facing, bearingDeg, stanceSdDeg) {
   const seen = cuesFor(view).flatMap(({ pairs, apart, lag = 0, sd }) => {
     const slide = mean(pairs, ([near, far]) => places[far]?.x - places[near]?.x) - facing * lag;
     return Number.isNaN(slide) ? [] : { degrees: toDegrees(Math.asin(clamp(slide / apart, -1, 1))), sd };
   });
-  const cues = [...seen, { degrees: -bearingDeg, sd: STANCE_SD_DEG }];
+  const cues = [...seen, { degrees: -bearingDeg, sd: stanceSdDeg }];
   const middle = median(cues, ({ degrees }) => degrees);
   const weightOf = ({ degrees, sd }) => 1 / (sd * sd * (1 + ((degrees - middle) / ODD_CUE_DEG) ** 4));
   const weight = sum(cues, weightOf);
@@ -79,8 +79,11 @@ function feetOf(byName, view) {
 // From higher up, someone seen in profile lies on their side.
 const STEEPEST_PITCH_DEG = 50;
 
-/** Where the camera stood against a body that is seen from `view`. Null unless the plane that it shows is vertical. */
-export function viewpointOf(landmarks, photo, view) {
+/**
+ * Where the camera stood against a body that is seen from `view`. Null unless the plane that it shows is vertical. The
+ * smaller `stanceSdDeg` is, the more the person is trusted to stand square.
+ */
+export function viewpointOf(landmarks, photo, view, { stanceSdDeg = STANCE_SD_DEG } = {}) {
   const byName = landmarksByName(landmarks);
   const middle = byName.mid_hip ?? byName.mid_shoulder;
   const torsoPx = torsoLength(bodyOf(landmarks, photo));
@@ -99,7 +102,7 @@ export function viewpointOf(landmarks, photo, view) {
   }
   const stature = TORSOS_PER_STATURE * torsoLength(placesAt(1), 0);
   const facing = VIEWS[viewsOf(landmarks, photo).sagittal].mirror;
-  const turn = turnOf(upright ? placesAt(stature) : {}, view, facing, bearingDeg);
+  const turn = turnOf(upright ? placesAt(stature) : {}, view, facing, bearingDeg, stanceSdDeg);
   const viewpoint = { ...camera, centre, stature, ...turn };
   const tall = upright && tallOf(byName, photo, view, viewpoint);
   return tall ? { ...viewpoint, tall, feet: feetOf(byName, view) } : viewpoint;
