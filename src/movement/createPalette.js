@@ -1,7 +1,7 @@
 import { least, median, range, sum } from "d3-array";
 import { isSure, partOf } from "../body/landmarks";
 import { BONES } from "../body/parts";
-import { isInside } from "../measure/geometry";
+import { directionTo, isInside, turnBetween } from "../measure/geometry";
 
 const endsOf = (...bones) => bones.flat().map(({ ends }) => ends);
 // Arms are too thin to judge by, but lend their colours, as they lie over the trunk and thighs.
@@ -16,6 +16,8 @@ const STOPS = [0.15, 0.3, 0.45, 0.6, 0.75];
 const STRANGE_STOPS = 4;
 // A distance in RGB, each 0 to 255.
 const SAME_COLOUR = 50;
+// A limb that has turned this far catches the light differently, by up to these factors.
+const TURNED = { degrees: 20, shades: [0.5, 0.7, 1, 1.4] };
 // A colour that stays on the person for about two seconds is theirs, and was only hidden before.
 const FRAMES_TO_ADOPT = 10;
 
@@ -35,7 +37,7 @@ export function swatchesOf(body, segments, picture) {
       const offset = 4 * (y * picture.width + x);
       return [...picture.data.subarray(offset, offset + 3)];
     });
-    return { end, part: partOf(end), colours, light };
+    return { end, part: partOf(end), colours, light, way: directionTo(body[start], body[end]) };
   });
 }
 
@@ -45,29 +47,33 @@ export default function createPalette() {
   let strangeFrames = 0;
 
   // The camera's exposure may have changed since, which lifts some colours as much as the room and others less.
-  const matches = (known, colour, light) =>
+  const matches = (known, colour, light, shade) =>
     [0, 0.5, 1].some(
       (share) =>
         apart(
           colour,
-          known.colour.map((value) => value + share * (light - known.light)),
-        ) < SAME_COLOUR,
+          known.colour.map((value) => shade * (value + share * (light - known.light))),
+        ) <
+        Math.min(1, shade) * SAME_COLOUR,
     );
 
-  function isStrange({ part, colours, light }) {
+  function isStrange({ part, colours, light, way }) {
     if (!own.some((known) => known.part === part)) return false;
     const lent = own.filter((known) => LENDERS[part]?.includes(known.part) ?? true);
-    return colours.filter((colour) => !lent.some((known) => matches(known, colour, light))).length >= STRANGE_STOPS;
+    const shadesOf = (known) => (Math.abs(turnBetween(known.way, way)) > TURNED.degrees ? TURNED.shades : [1]);
+    const isKnown = (colour) =>
+      lent.some((known) => shadesOf(known).some((shade) => matches(known, colour, light, shade)));
+    return colours.filter((colour) => !isKnown(colour)).length >= STRANGE_STOPS;
   }
 
   function learn({ swatches, strange }) {
     strangeFrames = strange.length > 0 ? strangeFrames + 1 : 0;
     if (strangeFrames > 0 && strangeFrames < FRAMES_TO_ADOPT) return;
-    for (const { part, colours, light } of swatches) {
+    for (const { part, colours, light, way } of swatches) {
       // Only the typical colour: the odd one out is often the wall behind.
       const colour = least(colours, (one) => sum(colours, (other) => apart(one, other)));
       const isNew = !own.some((known) => known.part === part && apart(known.colour, colour) < SAME_COLOUR / 2);
-      if (isNew) own.push({ part, colour, light });
+      if (isNew) own.push({ part, colour, light, way });
     }
   }
 

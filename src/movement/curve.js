@@ -1,6 +1,6 @@
 import { greatest, groups, least, range } from "d3-array";
 import { VIEWS } from "../measure/named/views";
-import { stintAt } from "./joints";
+import { runsOf, stintAt } from "./joints";
 import findRepetitions, { findCircles, WOBBLE_DEG } from "./repetitions";
 import smoothAt, { widthFor } from "./smoothing";
 import stanceOf, { travelOf } from "./stance";
@@ -111,6 +111,8 @@ export default function curveOf(track, naming, source) {
       lean: leanAt(timeline.startOf(bottom.frame))?.value ?? null,
     }));
 
+  const isTurn = (gap) =>
+    stintAt(track, gap[0].timeMs) !== stintAt(track, (sampled[sampled.indexOf(gap.at(-1)) + 1] ?? gap[0]).timeMs);
   const repetitions = leanAt ? atBottoms : (circles ?? swings);
   const [minimum, maximum] = [-1, 1].map(extremeOf);
   const byFrame = new Map([...sampled, ...repetitions, minimum, maximum].map((point) => [point.frame, point]));
@@ -119,5 +121,6 @@ export default function curveOf(track, naming, source) {
     points: [...byFrame.values()].sort((a, b) => a.frame - b.frame),
     unfinished: repetitions === swings ? cutShort : undefined,
     circling: Boolean(circles),
+    hasOnlyTurnGaps: runsOf(sampled, (point) => !isSeen(point)).every(isTurn),
   };
 }

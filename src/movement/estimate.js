@@ -31,7 +31,8 @@ export const THIGH_SHARE = 0.67;
 // Cues that show less than this share of the bend that the leg's length does have missed it.
 const AGREEING_SHARE = [0.5, 0.7];
 // Between rendered people, who read low, and real ones, who read high.
-const KNEE_GAIN = 1.02;
+// From behind, the model also leaves the hips up to a twelfth of a leg too high.
+const KNEE_GAIN = { usual: 1.02, behind: 0.05 };
 // A leg that is bent by less is hardly shorter than its own wobble.
 const HARDLY_BENT_DEG = [10, 40];
 // Nearer to face on than this, the picture holds too little of a forward movement to stretch it out again.
@@ -138,6 +139,7 @@ export default function estimatorFor(stint, samples, { name, side, view }, video
     fovDeg: VIDEO_FOV_DEG,
     turnDeg: 90 * Math.sign(yawDeg) - yawDeg,
   };
+  const gain = KNEE_GAIN.usual + KNEE_GAIN.behind * Math.max(0, -Math.cos(toRadians(yawDeg)));
   const hasTrunk = ["hip_angle", "trunk_lean"].includes(name);
   const arm = name === "elbow_angle" && !lyingDeg && [`${side}_shoulder`, `${side}_elbow`];
 
@@ -182,8 +184,7 @@ export default function estimatorFor(stint, samples, { name, side, view }, video
     );
     // The model's hip slides along the thigh, which misleads the length but not the direction.
     const byDirection = Math.min(bySpan, Math.max(hint, seen));
-    const bent =
-      KNEE_GAIN * (bySpan + ((byDirection - bySpan) * rising(byDirection / (bySpan || 1), AGREEING_SHARE)) / 2);
+    const bent = gain * (bySpan + ((byDirection - bySpan) * rising(byDirection / (bySpan || 1), AGREEING_SHARE)) / 2);
     const trust = rising(seen === null ? bySpan : Math.max(seen, bySpan - HARDLY_BENT_DEG[1] / 2), HARDLY_BENT_DEG);
     return trust * bent + (1 - trust) * (seen ?? 0);
   }

@@ -8,8 +8,8 @@ import { turnedPoint } from "../video/turn";
 
 // "Joints" are one frame's landmarks as they are stored: `{ left_knee: [x, y, confidence, depth], … }` (model/track.js).
 
-/** The parts whose left and right the model confuses together. */
-export const LIMBS = ["leg", "arm", "head"].map(jointsOf);
+/** The parts whose left and right the model confuses together. It can hang each leg from the other one's hip. */
+export const LIMBS = [["hip"], jointsOf("leg").slice(1), jointsOf("arm"), jointsOf("head")];
 
 export const rounded = (value) => Math.round(value * 1e4) / 1e4;
 

@@ -1,9 +1,9 @@
 // Errors of single frames that the rest of the clip lets us take out of its joints.
-import { mean } from "d3-array";
+import { mean, median } from "d3-array";
 import mapValues from "lodash/mapValues";
 import { isSure, partOf, SURE_CONFIDENCE, torsoLength } from "../body/landmarks";
 import { PARTS } from "../body/parts";
-import { directionTo, distance, midpoint, moved, toRadians } from "../measure/geometry";
+import { directionTo, distance, midpoint, moved, toRadians, vertexAngle } from "../measure/geometry";
 import { SIDES, VIEWS } from "../measure/named/views";
 import { bendFromSpan, bendOf, bodyIn, during, legOf, rising, spanOf, straightLegs, THIGH_SHARE } from "./estimate";
 import { rounded, samplesIn, stintAt, stintsOf } from "./joints";
@@ -14,6 +14,8 @@ const FOLDED_DEG = 150;
 const DEEP_BEND_DEG = [50, 80];
 // In torsos.
 const SAME_FOOT = 0.35;
+const MOST_HIP_SHIFT = 0.025;
+const SLIPPED = { torsos: 0.12, degrees: 10 };
 const BENT_DEG = [20, 40];
 // How far the trunk usually tips forward for each degree of the knees' bend.
 const TRUNK_SHARE = 0.35;
@@ -34,11 +36,33 @@ function withWholeBones(legs) {
   });
 }
 
+const flankOf = (body, side) => ["shoulder", "hip", "knee"].map((part) => body[`${side}_${part}`]);
+
+/** From shoulder to hip on each side, while that hip is straight. */
+const trunkLengths = (samples, video) =>
+  mapValues(SIDES, (_, side) => {
+    const flanks = samples.map(({ joints }) => flankOf(bodyIn(joints, video), side));
+    return median(flanks, (flank) => (bendOf(flank) < BENT_DEG[0] ? distance(flank[0], flank[1]) : undefined));
+  });
+
+/** Lying, it cuts the hip's corner as a straight leg lifts. This moves the hip out until the trunk has its length. */
+const withWholeTrunk = (lengths) => (_, body) =>
+  Object.entries(lengths).flatMap(([side, length]) => {
+    const [shoulder, hip, knee] = flankOf(body, side);
+    const bendDeg = bendOf([shoulder, hip, knee]);
+    const lost = length - distance(hip, shoulder);
+    if (!(lost > 0) || bendDeg <= BENT_DEG[0]) return [];
+    const inside = midpoint(...[shoulder, knee].map((end) => moved(hip, directionTo(hip, end), 1)));
+    const weight = rising(bendDeg, BENT_DEG) * (1 - rising(bendOf(legOf(body, side)), BENT_DEG));
+    const further = Math.min(lost / Math.sin(toRadians(bendDeg / 2)), MOST_HIP_SHIFT * length);
+    return [[`${side}_hip`, { ...hip, ...moved(hip, directionTo(inside, hip), weight * further) }]];
+  });
+
 /**
  * Face on, knees and shoulders that go forward slide across the picture if the person is turned at all: 8° would make
  * 25° of valgus in a deep squat. This slides them back, by the turn that shows while the person stands.
  */
-function withoutTurn(legs, body, yawDeg) {
+function withoutTurn(legs, body, { yawDeg }) {
   if (legs.length === 0) return [];
   const back = (point, ahead) => ({ ...point, x: point.x - ahead * Math.sin(toRadians(yawDeg)) });
   const bendIn = ({ bendDeg }) => toRadians(bendDeg * rising(bendDeg, BENT_DEG));
@@ -52,10 +76,16 @@ function withoutTurn(legs, body, yawDeg) {
   return [...knees, ...upper.map((name) => [name, back(body[name], trunk)])];
 }
 
-/** An ankle that is unclear for a while, as at the frame's edge, is still where its foot was planted. */
-function withFeetKept(legs, body) {
-  const isLost = ({ leg: [, , ankle], straight: { foot } }) =>
-    foot && !isSure(ankle) && distance(ankle, foot) < SAME_FOOT * torsoLength(body);
+/**
+ * An ankle that is unclear for a while, as at the frame's edge, is still where its foot was planted. So is one that
+ * slips up its shin for a moment, which at a slant would pass for a bend.
+ */
+function withFeetKept(legs, body, { square }) {
+  function isLost({ leg: [, knee, ankle], straight: { foot } }) {
+    const off = foot ? distance(ankle, foot) / torsoLength(body) : Infinity;
+    const hasSlipped = () => !square && off > SLIPPED.torsos && vertexAngle(ankle, knee, foot) < SLIPPED.degrees;
+    return off < SAME_FOOT && (!isSure(ankle) || hasSlipped());
+  }
   return legs
     .filter(isLost)
     .map(({ side, straight }) => [`${side}_ankle`, { ...straight.foot, confidence: SURE_CONFIDENCE }]);
@@ -63,8 +93,9 @@ function withFeetKept(legs, body) {
 
 function menderFor(stint, samples, video) {
   const runs = mapValues(SIDES, (_, side) => straightLegs(stint, samples, side, video));
-  const whenSquare = VIEWS[stint.view].plane === "sagittal" ? withWholeBones : withoutTurn;
-  const cures = stint.square ? [withFeetKept, whenSquare] : [withFeetKept];
+  const sideOn = stint.lyingDeg ? [withWholeBones, withWholeTrunk(trunkLengths(samples, video))] : [withWholeBones];
+  const whenSquare = VIEWS[stint.view].plane === "sagittal" ? sideOn : [withoutTurn];
+  const cures = stint.square ? [withFeetKept, ...whenSquare] : [withFeetKept];
 
   const cured = (timeMs) => (joints, cure) => {
     const body = bodyIn(joints, video);
@@ -72,7 +103,7 @@ function menderFor(stint, samples, video) {
       const [leg, straight] = [legOf(body, side), during(runs[side], timeMs)];
       return straight ? { side, leg, straight, bendDeg: bendFromSpan(leg, straight, stint.yawDeg, video) } : [];
     });
-    const places = new Map(cure(planted, body, stint.yawDeg));
+    const places = new Map(cure(planted, body, stint));
     const stored = ({ x, y, confidence }, depth) => [x / video.width, y / video.height, confidence, depth].map(rounded);
     return mapValues(joints, (joint, name) => (places.has(name) ? stored(places.get(name), joint[3]) : joint));
   };

@@ -93,19 +93,22 @@ export default function findRepetitions(seen, givenSign) {
   const all = peaksOf(points, sign, swing);
   if (all.length === 0) return { sign, peaks: [] };
   const [start, end, last] = [points[0], points.at(-1), all.at(-1)];
-  const missedFirst = beyond(all[0], start) < LEAST_SWING_DEG;
+  const shortfallOf = (peak, others) => median(others, (other) => beyond(other, peak));
+  const shortfall = shortfallOf(last, all.slice(0, -1));
 
   function hasArrived() {
     const rest = least(points.slice(all.at(-2)?.index ?? 0), ({ value }) => sign * value);
     const leaving = points.findLastIndex((point) => beyond(point, rest) < WOBBLE_DEG);
-    if (beyond(last, end) >= WOBBLE_DEG || hasStopped(points.slice(leaving))) return true;
-    const shortfall = median(all.slice(0, -1), (peak) => beyond(peak, last));
-    // A clip that begins just short of the far end, and stops there too, holds whole repetitions.
-    const closesFirst = missedFirst && beyond(last, start) < LEAST_SWING_DEG;
-    return shortfall < WOBBLE_DEG + (closesFirst ? LEAST_SWING_DEG + beyond(end, points.at(-2)) : 0);
+    return beyond(last, end) >= WOBBLE_DEG || hasStopped(points.slice(leaving)) || shortfall < WOBBLE_DEG;
   }
 
   const unfinished = hasArrived() ? undefined : seen[last.index];
+  // A clip that begins at the far end, and stops just short of it, holds whole repetitions. It saw the first extreme.
+  const isWhole =
+    unfinished &&
+    shortfall < WOBBLE_DEG + LEAST_SWING_DEG + beyond(end, points.at(-2)) &&
+    shortfallOf(all[0], all.slice(1)) < WOBBLE_DEG;
+  const missedFirst = beyond(all[0], start) < LEAST_SWING_DEG && !isWhole;
   const peaks = all.map((peak, index) => ({ ...seen[peak.index], durationMs: durationOf(points, all, index, sign) }));
   return { sign, peaks: peaks.slice(missedFirst ? 1 : 0, unfinished && -1), unfinished };
 }

@@ -1,5 +1,6 @@
 import { cumsum, range } from "d3-array";
 import fc from "fast-check";
+import createPalette from "./createPalette";
 import findRepetitions from "./repetitions";
 import smoothAt from "./smoothing";
 import { endingAt, longestStretch, MAX_STRETCH_MS, startingAt } from "./stretch";
@@ -54,10 +55,23 @@ test("whole cycles are counted exactly from any phase, through wobble, and each 
       }));
       const { peaks } = findRepetitions(points);
       expect(peaks).toHaveLength(count);
+      for (const { value } of peaks) expect(Math.abs(value - 50)).toBeGreaterThan(43);
       for (const { durationMs } of peaks.slice(1, -1)) expect(Math.abs(durationMs / periodMs - 1)).toBeLessThan(0.06);
     }),
     { numRuns: 400 },
   );
+});
+
+test("a limb that turns into the shade keeps its owner, and one as dark that has not turned is a stranger's", () => {
+  const shin = (colour, way) => ({ part: "ankle", light: 120, way, colours: Array(5).fill(colour) });
+  const palette = createPalette();
+  palette.learn({ swatches: [shin([120, 140, 170], { x: 1, y: 0 })], strange: [] });
+  const seen = [
+    shin([65, 75, 95], { x: 0.7, y: 0.7 }),
+    shin([65, 75, 95], { x: 1, y: 0 }),
+    shin([120, 60, 50], { x: 0.7, y: 0.7 }),
+  ];
+  expect(seen.map(palette.isStrange)).toEqual([false, true, true]);
 });
 
 test("however its ends are moved, a stretch stays inside the video and the limit", () => {

@@ -137,12 +137,13 @@ export function chartOf({ fromMs, toMs }, curves) {
 }
 
 /** The one thing that a reader most needs to know before trusting a curve, or null. */
-export function cautionFor({ coverage, naming, points }) {
+export function cautionFor({ coverage, naming, points, hasOnlyTurnGaps }) {
   if (coverage === 0) return "This angle was not seen clearly. Choose another.";
   const { plusMinus } = points.find((point) => point.plusMinus) ?? {};
   if (plusMinus) return `Estimated to ${formatPlusMinus(plusMinus, 0)}. Film side-on to measure.`;
   if (coverage === 1) return null;
+  if (hasOnlyTurnGaps) return "Gaps: the person turned.";
   return naming.name === "knee_alignment"
     ? "Gaps: the leg was lifted, too bent or unclear."
-    : "Gaps: the joints were not seen clearly.";
+    : "Gaps: a joint was unclear.";
 }

@@ -1,5 +1,6 @@
 import { greatest } from "d3-array";
-import { distance, isInside } from "../../measure/geometry";
+import { distance, isInside, moved, rotated, turnBetween, vector } from "../../measure/geometry";
+import { clamp } from "../../utils/clamp";
 import { locate } from "./locate";
 import { lookAt } from "./lookAt";
 import { nextRegion } from "./mannequin";
@@ -17,6 +18,9 @@ const DOUBTFUL_HEAT = 0.33;
 // Both in torsos.
 const KNEES_APART = 0.25;
 const STEADY_SPREAD = 0.08;
+const IN_PROFILE = { full: 0.3, none: 0.5 };
+// Side-on, the model leaves out this share of what a shoulder or an elbow bends beyond the usual.
+const ARM_PULL = { share: 0.04, fromDeg: 80, fadeDeg: 30 };
 
 async function findAfresh(scene, near) {
   const sighting = await locate(scene, near);
@@ -40,16 +44,39 @@ async function catchUp(scene, last) {
   return lookAt(scene, "heavy", nextRegion(quick, last.fromBehind)).catch(() => quick);
 }
 
+const torsoOf = (sighting) => distance(middleOf(sighting, "hip"), middleOf(sighting, "shoulder"));
+
 /** The model calls a far leg hidden out of habit. Where it stands clear of the near one, its peak tells better. */
 function withConfidenceInMotion(sighting, photo) {
-  const torso = distance(middleOf(sighting, "hip"), middleOf(sighting, "shoulder"));
-  const legsApart = distance(...pairOf(sighting, "knee")) > KNEES_APART * torso;
+  const legsApart = distance(...pairOf(sighting, "knee")) > KNEES_APART * torsoOf(sighting);
   return toLandmarks({ ...sighting, marks: [] }, photo).map((point, index) => {
     const { heat, depth, spread = 0 } = sighting.points[index];
     const isClear = legsApart && /knee|ankle/.test(point.landmark) && heat >= CLEAR_KNEE && spread < STEADY_SPREAD;
     const confidence = isClear && point.confidence > 0 ? Math.max(point.confidence, CLEAR_KNEE) : point.confidence;
     return { ...point, depth, confidence: Math.min(confidence, heat / DOUBTFUL_HEAT / 2) };
   });
+}
+
+/** The turn that gives a bend back what was left out. It fades toward a half turn, where the two ways meet. */
+function pullOn(bendDeg) {
+  const { share, fromDeg, fadeDeg } = ARM_PULL;
+  const size = Math.abs(bendDeg);
+  return Math.sign(bendDeg) * share * Math.max(0, size - fromDeg) * Math.min(1, (180 - size) / fadeDeg);
+}
+
+function withoutArmPull(sighting) {
+  const [hips, shoulders, elbows, wrists] = ["hip", "shoulder", "elbow", "wrist"].map((part) => pairOf(sighting, part));
+  const { full, none } = IN_PROFILE;
+  const weight = clamp((none - distance(...shoulders) / torsoOf(sighting)) / (none - full), 0, 1);
+  const places = new Map();
+  shoulders.forEach((shoulder, side) => {
+    const [upperArm, forearm] = [vector(shoulder, elbows[side]), vector(elbows[side], wrists[side])];
+    const lift = weight * pullOn(turnBetween(vector(shoulder, hips[side]), upperArm));
+    const fold = weight * pullOn(turnBetween(upperArm, forearm));
+    const elbow = moved(shoulder, rotated(upperArm, lift), 1);
+    places.set(elbows[side], elbow).set(wrists[side], moved(elbow, rotated(forearm, lift + fold), 1));
+  });
+  return { ...sighting, points: sighting.points.map((point) => ({ ...point, ...places.get(point) })) };
 }
 
 const readClosely = async (scene, region) => finish(scene, await refine(scene, region));
@@ -64,6 +91,6 @@ export async function track(scene, { previous, near, precise }) {
   const sighting = await (previous ? resume(scene, previous.region) : findAfresh(scene, near));
   if (!sighting || clarityOf(sighting, scene.photo) < STILL_THERE) return null;
   const region = previous ? nextRegion(sighting, previous.region.fromBehind) : sighting.region;
-  const landmarks = withConfidenceInMotion(sighting, scene.photo);
+  const landmarks = withConfidenceInMotion(withoutArmPull(sighting), scene.photo);
   return { landmarks, region };
 }
