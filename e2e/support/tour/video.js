@@ -5,6 +5,9 @@ export default async function video({ taps, stop, dialog }) {
   await dialog("Export curve", "Export curve", "PDF");
   await stop("Movement report", "Share PDF");
   await taps("Back");
+  await taps("More", "Add to charts", /^Maximiliana/);
+  await stop("Movement, test chooser", "Squat");
+  await taps("Cancel");
   await dialog("Video menu", "More", "Hide movement");
   await stop("Video Viewer", "Show movement");
   await taps("Show movement", "More", "Analyze again");
@@ -15,6 +18,7 @@ export default async function video({ taps, stop, dialog }) {
   await stop("Compare, one video", "Choose right video");
   await taps("Choose right video", /^Video, Squats/);
   await stop("Compare, two videos", /^Line up the right/);
+  await dialog("Compare, line up", /^Line up the right/);
   await taps("Overlay");
   await stop("Compare, videos overlaid", "Side by side");
   await taps("Back", "Back", "Photos");

@@ -9,7 +9,7 @@ import { useApp } from "../../state/AppContext";
 import useLayoutSize from "../../state/useLayoutSize";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
-import { colors, radius, scaled, TARGET } from "../../theme";
+import { colors, radius, scaled, TARGET, textScales } from "../../theme";
 import { clamp } from "../../utils/clamp";
 import formatClock from "../../video/formatClock";
 import Chart from "../chart/Chart";
@@ -77,7 +77,13 @@ function RepetitionRow({ playback, curve }) {
             style={[styles.turn, selected && styles.selected]}
           >
             {[title, ...lines].map((line, at) => (
-              <Text key={at} variant={at === 1 ? "label" : "small"} figures color={selected ? colors.white : undefined}>
+              <Text
+                key={at}
+                variant={at === 1 ? "label" : "small"}
+                figures
+                maxFontSizeMultiplier={textScales.bar}
+                color={selected ? colors.white : undefined}
+              >
                 {line}
               </Text>
             ))}
@@ -125,34 +131,37 @@ export function CurveControls({ playback, movement, keepFrame, isShort }) {
   const { clientId } = useApp();
   const [curve] = movement.curves;
   const inGap = useStore(playback.store, ({ frame }) => !curve.at(playback.clip.timeline.startOf(frame)));
-  // Two buttons would take a row each, and leave the video none.
-  const fitsOne = useTextScale() > 1 && isShort;
+  // In large text each button would take a row, and leave the video none. The one that applies joins the transport.
+  const isCramped = useTextScale() > 1 && isShort;
   const repetitions = curve.maximum && <RepetitionRow playback={playback} curve={curve} />;
+  const frameButton = (
+    <Button
+      label="Use this frame"
+      icon={!isShort && "scan"}
+      tone="neutral"
+      size="compact"
+      onPress={() => keepFrame()}
+    />
+  );
+  const angleButton = (
+    <Button
+      label="Save this angle"
+      icon={!isShort && "checkmark"}
+      size="compact"
+      disabled={inGap}
+      onPress={() => keepFrame(movement)}
+    />
+  );
+  const beside = isCramped ? !clientId && (inGap ? frameButton : angleButton) : isShort && repetitions;
   return (
     <>
       <CurveScrubber playback={playback} track={movement.track} curves={movement.curves} />
-      {!isShort && repetitions}
-      <Transport playback={playback}>{isShort && repetitions}</Transport>
-      {!clientId && (
+      {beside !== repetitions && repetitions}
+      <Transport playback={playback}>{beside}</Transport>
+      {!clientId && !isCramped && (
         <ActionRow>
-          {(inGap || !fitsOne) && (
-            <Button
-              label="Use this frame"
-              icon={!isShort && "scan"}
-              tone="neutral"
-              size="compact"
-              onPress={() => keepFrame()}
-            />
-          )}
-          {!(inGap && fitsOne) && (
-            <Button
-              label="Save this angle"
-              icon={!isShort && "checkmark"}
-              size="compact"
-              disabled={inGap}
-              onPress={() => keepFrame(movement)}
-            />
-          )}
+          {frameButton}
+          {angleButton}
         </ActionRow>
       )}
     </>

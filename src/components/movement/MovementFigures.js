@@ -82,11 +82,11 @@ export function FiguresCard({ title, headings, names, rows, chooser }) {
     ({ name, cells }) => `${name}: ${cells.map((text, index) => `${names[index]} ${text}`).join(", ")}`,
   );
 
-  const textScale = useTextScale();
+  const textScale = useTextScale(textScales.bar);
   const enlarged = textScale > 1;
   const widths = headings.map((heading, index) => {
     const longest = Math.max(heading.length, ...rows.map(({ cells }) => cells[index].length));
-    return scaled(CHARACTER * (1 + longest * textScale));
+    return scaled(CHARACTER * longest * textScale) + (enlarged ? space.xs : space.m);
   });
   const heading = (
     <>

@@ -1,8 +1,10 @@
-import { addAnalyzedVideo } from "../records";
+import { addAnalyzedVideo, NAME } from "../records";
 
 export async function movement({ app, open, press, see }) {
-  await open("VideoViewer", { mediaId: await addAnalyzedVideo(app) });
+  const { id: personId } = await app.storage.people.add({ name: NAME });
+  await open("VideoViewer", { mediaId: await addAnalyzedVideo(app, { personId }) });
   await press(/^Repetition 2/, /^Choose angle/, "Cancel", "Export curve", "Cancel");
+  await press("More", "Add to charts", "Squat");
   await press("More", "Hide movement", "Show movement", "More", "Analyze again");
   await see("Start here");
   await press("Cancel", "More", "Level");
