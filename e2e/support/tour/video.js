@@ -16,7 +16,7 @@ export default async function video({ taps, stop, dialog }) {
   await stop("Video, level", "Done");
   await taps("Cancel", "More", "Compare");
   await stop("Compare, one video", "Choose right video");
-  await taps("Choose right video", /^Video, Squats/);
+  await taps("Choose right video", /^Video, /);
   await stop("Compare, two videos", /^Line up the right/);
   await dialog("Compare, line up", /^Line up the right/);
   await taps("Overlay");
