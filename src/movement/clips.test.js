@@ -101,9 +101,10 @@ describe("from the front", () => {
 
   test.each([7, -9, 174])("a turn to %d° does not pass for valgus", async (yawDeg) => {
     const clip = await analyze(evenly({ count: 1, degrees: 85 }), () => ({ yawDeg }));
-    const knees = ["left", "right"].flatMap((side) => valuesOf(curveFor(clip, "knee_alignment", side)));
+    const knees = ["left", "right"].map((side) => curveFor(clip, "knee_alignment", side).repetitions[0].value);
+    expect(knees).not.toContain(null);
     // In the picture, each knee is swung about 15° toward the turn.
-    expect(Math.abs(knees[1] - knees[0]) / 2).toBeLessThan(3);
+    expect(Math.abs(knees[1] - knees[0]) / 2).toBeLessThan(2);
   });
 
   test("a squat so deep that the thighs point at the camera is counted, without an alignment", async () => {

@@ -8,8 +8,10 @@ import { runsOf } from "./joints";
 const SIDES = ["left", "right"];
 const FEET_LEVEL = 0.06;
 const SWING_PER_SECOND = 0.45;
-// On a thigh that is foreshortened further, the 2° to which a turn is known would pass for over 5° of valgus.
-const LEAST_THIGH = 0.2;
+// A thigh that points at the camera has no line to measure from.
+const LEAST_THIGH = 0.13;
+// A knee bend of about 100°. Any deeper, the 2° to which a turn is known would pass for over 5° of valgus.
+const MOST_DROP = 0.38;
 
 /** For each sample that shows them, both legs' `{ hip, knee, ankle }` as a level camera sees them. */
 function legsIn(samples, video) {
@@ -48,11 +50,8 @@ export default function stanceOf(samples, video) {
     const speeds = SIDES.map((side) => (1000 * travelOf(near, side)) / (near.at(-1).timeMs - near[0].timeMs));
     const swinging = SIDES.find((_, index) => speeds[index] > SWING_PER_SECOND + speeds[1 - index]);
     const standing = legs.standing.filter((side) => side !== swinging);
-    return {
-      ...legs,
-      standing,
-      aligned: standing.filter((side) => legs[side].knee.y - legs[side].hip.y > LEAST_THIGH),
-      dropped: 1 - mean(legs.standing, (side) => legs[side].ankle.y) + mean(SIDES, (side) => legs[side].hip.y),
-    };
+    const dropped = 1 - mean(legs.standing, (side) => legs[side].ankle.y) + mean(SIDES, (side) => legs[side].hip.y);
+    const hasLine = (side) => dropped < MOST_DROP && legs[side].knee.y - legs[side].hip.y > LEAST_THIGH;
+    return { ...legs, standing, dropped, aligned: standing.filter(hasLine) };
   });
 }
