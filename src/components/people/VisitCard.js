@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 import { VIEWS } from "../../measure/named/views";
 import useTextScale from "../../state/useTextScale";
-import { colors, radius, scaled, space } from "../../theme";
+import { colors, radius, scaled, space, textScales } from "../../theme";
 import { formatDate } from "../../utils/dates";
 import { isInRound, placeTitle } from "../../visits/places";
 import { photoOf, placesOf } from "../../visits/plan";
@@ -37,7 +37,7 @@ export default function VisitCard({ visit }) {
           return (
             <View key={place} style={[styles.place, !isInRound(place) && wide]}>
               {photo ? <Thumbnail photo={photo} /> : <View style={styles.untaken} />}
-              <Text variant="small" centered color={colors.muted}>
+              <Text variant="small" centered color={colors.muted} maxFontSizeMultiplier={textScales.table}>
                 {isInRound(place) ? VIEWS[place].short : placeTitle(place)}
               </Text>
             </View>
