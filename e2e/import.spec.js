@@ -147,6 +147,15 @@ test("Import several files photos under a person, lists the bad and the undated,
   await expect(app.button(/^Photo, Anna/)).toHaveText([/8 Jul 2024/, /8 Jul 2024/, /7 Jun 2024/, /6 May 2024/]);
 });
 
+test("Import several goes on without a person who was deleted meanwhile", async ({ app, page }) => {
+  const { id } = await page.evaluate(() => window.stanceline.storage.people.add({ name: "Anna" }));
+  for (const name of ["Import several", "Choose a person", "Anna"]) await app.tap(name);
+  await page.evaluate((personId) => window.stanceline.storage.people.remove(personId, { keepRecords: true }), id);
+  await expect(app.button("Choose a person")).toBeVisible();
+  await app.importFile(fileOf("one.jpg", await picture(300, 400).jpeg().toBuffer()), "Choose photos");
+  await expect(app.text("1 photo imported")).toBeVisible();
+});
+
 test.describe("photos as cameras and editors save them", () => {
   needsSharedData();
   test.use({ timezoneId: "Europe/Rome" });

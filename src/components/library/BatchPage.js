@@ -123,7 +123,7 @@ export default function BatchPage({ batch, action, children, ...page }) {
           <Row
             icon="trending-up"
             title="See what has changed"
-            onPress={() => navigation.navigate("Person", { personId })}
+            onPress={() => navigation.navigate("Person", { personId }, { pop: true })}
           />
         </Card>
       )}

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useApp } from "../../state/AppContext";
 import useShotReminder from "../../state/capture/useShotReminder";
 import { useLockReminder } from "../../state/lock/useLock";
@@ -10,7 +10,7 @@ import { isInRound } from "../../visits/places";
 import { isUnderWay } from "../../visits/plan";
 import Chip from "../ui/Chip";
 
-/** Quiet pointers to what is left undone. */
+/** Quiet pointers to what is left undone. They keep to one row, so that the list keeps its room. */
 export default function Reminders() {
   const navigation = useNavigation();
   const { data: [visit] = [] } = useStored((storage) => storage.visits.list({ unfinished: true, limit: 1 }));
@@ -49,14 +49,21 @@ export default function Reminders() {
 
   if (reminders.length === 0) return null;
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {reminders.map((reminder) => (
         <Chip key={reminder.label} endIcon="chevron-forward" {...reminder} />
       ))}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: space.s, paddingHorizontal: space.m, marginTop: -space.s },
+  scroller: { flexGrow: 0, flexShrink: 0, marginTop: -space.s },
+  row: { gap: space.s, paddingHorizontal: space.m },
 });

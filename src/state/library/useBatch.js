@@ -23,6 +23,12 @@ export default function useBatch(start) {
   if (photos && (batch !== shown.batch || photos !== shown.photos)) setShown({ batch, photos });
 
   const { personId } = shown.batch;
-  const { data: person } = useStored(() => personId && storage.people.get(personId), [personId]);
+  const { data: person, loading } = useStored(() => personId && storage.people.get(personId), [personId]);
+  // Their page can be opened from here, and they can be deleted or merged on it.
+  const personIsGone = Boolean(personId) && !loading && !person;
+  useEffect(() => {
+    if (personIsGone) store.getState().setPerson(null);
+  }, [personIsGone, store]);
+
   return { ...shown.batch, photos: shown.photos, picking: batch?.phase === "picking", person, error };
 }

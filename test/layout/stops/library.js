@@ -10,6 +10,8 @@ export async function empty({ press, see }) {
   await see("No measurements yet");
   await press("Back", "People");
   await see("No people yet");
+  await press("Back", "Restore backup");
+  await see("Nothing to back up yet");
 }
 
 export async function recordMenu({ app, hold, press, see, type }) {
