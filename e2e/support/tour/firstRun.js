@@ -1,4 +1,4 @@
-export async function firstRun({ page, taps, stop, text, importFile }) {
+export async function firstRun({ page, taps, stop, text, importFile, simulate, dialog }) {
   await stop("Library, empty", text("No records yet"));
   await taps("Check my posture");
   await stop("Check my posture", "Start");
@@ -14,6 +14,9 @@ export async function firstRun({ page, taps, stop, text, importFile }) {
   await importFile({ name: "notes.jpg", mimeType: "image/jpeg", buffer: Buffer.from("not a photo") });
   await stop("Import refused", "OK");
   await taps("OK");
+  await simulate({ photoAccessDenied: true });
+  await dialog("No access to photos", "Import");
+  await simulate({ photoAccessDenied: false });
   // Real work ends too soon to be looked at.
   await page.evaluate(() => {
     const halfDone = ({ signal, onProgress }) =>
@@ -40,7 +43,7 @@ export async function settings({ taps, stop, dialog }) {
   await taps("Back", "Back", "Back");
 }
 
-export async function capture({ taps, stop, dialog, text, simulate }) {
+export async function capture({ page, taps, stop, dialog, text, simulate }) {
   await taps("Capture");
   await stop("Capture, level", text("Level"));
   await taps("Help");
@@ -48,8 +51,14 @@ export async function capture({ taps, stop, dialog, text, simulate }) {
   await simulate({ rollDeg: 6, pitchDeg: 14 });
   await taps("Video", "Timer: off");
   await stop("Capture, tilted video", text("Tilted"));
-  await taps("Timer: 3 s", "Timer: 10 s", "Back");
-  await simulate({ rollDeg: 0, pitchDeg: 0, cameraPermission: "denied" });
+  await taps("Timer: 3 s", "Timer: 10 s", "Photo");
+  await page.evaluate(() => Promise.all(["Ana", "Ben"].map((name) => window.stanceline.storage.people.add({ name }))));
+  await simulate({ storageFull: true });
+  await dialog("Storage full", "Take photo", "OK");
+  await taps("Back");
+  await stop("Library, reminders", "Lock these records");
+  await dialog("Unsaved photo", "Photo not saved yet");
+  await simulate({ storageFull: false, rollDeg: 0, pitchDeg: 0, cameraPermission: "denied" });
   await taps("Capture");
   await stop("Capture, no permission", "Open Settings");
   await taps("Back");

@@ -87,11 +87,17 @@ export async function backup(app) {
   const { name, bytes } = await sharedFile(app, "Share");
   await stop("Backup question", "Yes, it is saved");
   await taps("Yes, it is saved");
+  await app.page.evaluate(async () => {
+    const { library, media } = window.stanceline.storage;
+    await media.remove((await library.page({ type: "video" })).items.map(({ id }) => id));
+  });
   await importFile({ name, mimeType: "application/zip", buffer: bytes }, "Restore from a backup");
   await stop("Restore password", "Open");
   await openProtected(app);
-  await stop("Restore", "OK");
-  await taps("OK", "Back", "Back");
+  await stop("Restore", "Restore");
+  await taps("Restore");
+  await app.text("Backup restored").waitFor();
+  await taps("Back", "Back");
 }
 
 export async function lockAndClient({ page, taps, stop }) {
@@ -102,5 +108,8 @@ export async function lockAndClient({ page, taps, stop }) {
   await stop("Locked", "Unlock");
   await taps("Unlock", "Pass as the owner", "People", LONG_NAME, "More", "Show to client");
   await stop("Shown to a client", "Progress");
+  await taps(/^Photo, /);
+  await stop("Measure, shown to a client", page.getByRole("group", { name: "Angles" }));
+  await taps("Back");
   await taps("Unlock", "Pass as the owner", "Back");
 }
