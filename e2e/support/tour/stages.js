@@ -27,7 +27,11 @@ export async function measure(app) {
   await stop("Measure, landmarks", "Landmark list");
   await dialog("Landmark list", "Landmark list", "Done");
   await dialog("Named measurements", "Named measurement");
-  await taps("Set level");
+  await taps("Set level", "Add the line");
+  await stop("Measure, level line added", "Remove the line");
+  await button("End 1 of the line").press("Enter");
+  await stop("Measure, nudging an end", "Move left");
+  await taps("Done nudging", "Remove the line");
   await tapAt({ x: 0.2, y: 0.3 }, { x: 0.21, y: 0.85 });
   await stop("Measure, levelling", /^Level /);
   await taps("Done");

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { createContext, useContext, useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 import { trialTitle } from "../../bodyTests/catalog";
 import { isWork } from "../../state/measure/draft";
@@ -20,16 +20,26 @@ const closing = (onClose, action) => ({
   },
 });
 
-/** A control, given as `as`, that opens a chooser. */
-export function Opener({ as: Control, opens: Chooser, ...props }) {
-  const [open, setOpen] = useState(false);
+const OpenContext = createContext(null);
+
+/** Holds the open chooser above the controls, which are built anew when the screen turns. Typed text survives that. */
+export function ChooserHost({ children }) {
+  const [{ Chooser }, open] = useState({});
   return (
-    <>
-      <Control {...props} onPress={() => setOpen(true)} />
-      {open && <Chooser onClose={() => setOpen(false)} />}
-    </>
+    <OpenContext value={open}>
+      {children}
+      {Chooser && <Chooser onClose={() => open({})} />}
+    </OpenContext>
   );
 }
+
+export function useOpener(Chooser) {
+  const open = useContext(OpenContext);
+  return () => open({ Chooser });
+}
+
+/** A control, given as `as`, that opens a chooser. */
+export const Opener = ({ as: Control, opens, ...props }) => <Control {...props} onPress={useOpener(opens)} />;
 
 export function ViewChooser({ view, onClose }) {
   return <ViewChooserModal view={view} {...closing(onClose, useMeasureActions().chooseView)} />;

@@ -1,3 +1,4 @@
+import { useLayoutEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { KINDS } from "../../measure/kinds";
 import { displayNameOf, isSure, offerOrder } from "../../body/landmarks";
@@ -43,6 +44,10 @@ export default function LandmarkModal({ onClose }) {
   const { kind, points } = useMeasure(selected);
   const { minPoints, maxPoints } = KINDS[kind];
   const count = minPoints === maxPoints ? minPoints : `${minPoints} to ${maxPoints}`;
+
+  useLayoutEffect(() => {
+    if (!pose) onClose();
+  }, [pose, onClose]);
 
   return (
     <ChooserModal title="Landmarks" message={`Pick ${count}, in order.`} closeLabel="Done" onClose={onClose}>

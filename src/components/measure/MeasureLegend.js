@@ -81,12 +81,12 @@ const LiveRow = memo(function LiveRow({ open, withButtons, ...entry }) {
 });
 
 /** Every measurement on the photo when `open`; otherwise only the selected one. */
-export default function MeasureLegend({ open, withButtons, style }) {
+export default function MeasureLegend({ open, withButtons, onRowLayout, style }) {
   const entries = useAnnotations();
   const renderRow = (entry) => <LiveRow {...entry} open={open} withButtons={withButtons && !entry.quiet} />;
   if (open) return <Legend entries={entries} renderRow={renderRow} style={style} />;
   return (
-    <View role="group" aria-label="Angles" style={[styles.closed, style]}>
+    <View role="group" aria-label="Angles" onLayout={onRowLayout} style={[styles.closed, style]}>
       {renderRow(entries.find(({ quiet }) => !quiet))}
     </View>
   );

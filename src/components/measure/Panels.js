@@ -1,18 +1,18 @@
 import { useLayoutEffect, useMemo, useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { isReviewing } from "../../state/measure/selectors";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { isComplete } from "../../state/measure/draft";
+import { isReviewing, selected } from "../../state/measure/selectors";
 import { useMeasure } from "../../state/measure/useMeasure";
 import useLayoutSize from "../../state/useLayoutSize";
 import useTextScale from "../../state/useTextScale";
-import { colors, radius, scaled, space, TARGET } from "../../theme";
+import { scaled, space, TARGET, textScales } from "../../theme";
 import { clamp } from "../../utils/clamp";
 import OwnerChip from "../stage/OwnerChip";
+import RailButton from "../stage/RailButton";
 import BackButton from "../ui/BackButton";
 import Glass from "../ui/Glass";
-import Icon from "../ui/Icon";
-import Text from "../ui/Text";
+import TextScaleLimit from "../ui/TextScaleLimit";
 import ToolPanel from "../ui/ToolPanel";
-import Touchable from "../ui/Touchable";
 import { TestChip } from "./Choosers";
 import MeasureLegend, { SelectionButtons } from "./MeasureLegend";
 import Tools, { FloatingRedo } from "./Tools";
@@ -23,24 +23,11 @@ const OPEN_ROWS = 3.5;
 const ROOMY_ROWS = 11;
 const RAIL = TARGET + space.l;
 
-/** A small control in the header or beside the photo: a word of `text` over an icon. Green when `on`. */
-export function RailButton({ icon, text, on, ...rest }) {
-  const [fill, ink] = on ? [colors.level, colors.black] : [colors.fillOnBlack, colors.white];
-  return (
-    <Touchable style={[styles.railButton, { backgroundColor: fill }]} {...rest}>
-      <Text variant="small" color={ink} maxFontSizeMultiplier={1.3} figures>
-        {text}
-      </Text>
-      <Icon name={icon} size={15} color={ink} />
-    </Touchable>
-  );
-}
-
 /**
- * Shares out a stage between the legend and the photo, as { open, listHeight, insets }. It never depends on what the
- * legend lists, so the photo holds still from one tap to the next.
+ * Shares out a stage between the legend and the photo, as { open, listHeight, insets }. The photo holds still from one tap
+ * to the next: it gives way only to the `tallest` reading in words so far, which would otherwise hide the head.
  */
-function legendRoom({ size, cover, aspect, row, short, proposing, toggled }) {
+function legendRoom({ size, cover, aspect, row, tallest, short, proposing, toggled }) {
   const room = size.height - cover;
   const chip = short ? 0 : TARGET;
   const spare = room - size.width * aspect - 2 * space.xs - chip;
@@ -51,7 +38,7 @@ function legendRoom({ size, cover, aspect, row, short, proposing, toggled }) {
     fitsFreely && !proposing && !toggled ? Math.max(2 * row, spare - TARGET) : room / 2,
   );
 
-  const top = (open ? listHeight : row) + chip + (short ? 2 : 1) * space.xs;
+  const top = (open ? listHeight : Math.max(row, tallest)) + chip + (short ? 2 : 1) * space.xs;
   // Where height is left over, the photo also keeps clear of the panel's tab.
   const bottom = cover + space.xs + clamp(spare + chip - top, 0, TARGET);
   const right = short ? RAIL : 0;
@@ -66,7 +53,9 @@ function legendRoom({ size, cover, aspect, row, short, proposing, toggled }) {
  * Back shares the legend's row and the header's other controls run down beside the photo.
  */
 export function StackedPanels({ rail, onRoom }) {
-  const row = TARGET * useTextScale();
+  const short = Boolean(rail);
+  const mostScale = short ? textScales.bar : textScales.reading;
+  const row = TARGET * useTextScale(mostScale);
   const aspect = useMeasure(({ photo }) => photo.height / photo.width);
   const personId = useMeasure(({ photo }) => photo.personId);
   const count = useMeasure(({ draft }) => draft.measurements.length);
@@ -74,15 +63,21 @@ export function StackedPanels({ rail, onRoom }) {
   const [size, onLayout] = useLayoutSize();
   const [cover, setCover] = useState(null);
   const [toggled, setToggled] = useState(null);
+  const inWords = useMeasure(
+    (state) => !state.dragging && Boolean(selected(state).name) && isComplete(selected(state)),
+  );
+  const setting = `${useWindowDimensions().width} ${row}`;
+  const [{ [setting]: tallest = 0 }, setTallest] = useState({});
 
-  const short = Boolean(rail);
   const { open, listHeight, insets } = useMemo(
-    () => (size && cover !== null ? legendRoom({ size, cover, aspect, row, short, proposing, toggled }) : {}),
-    [size, cover, aspect, row, short, proposing, toggled],
+    () => (size && cover !== null ? legendRoom({ size, cover, aspect, row, tallest, short, proposing, toggled }) : {}),
+    [size, cover, aspect, row, tallest, short, proposing, toggled],
   );
   useLayoutEffect(() => {
     if (insets) onRoom({ insets, open });
   }, [onRoom, insets, open]);
+  const noteHeight = ({ nativeEvent: { layout } }) =>
+    inWords && setTallest({ [setting]: Math.max(tallest, layout.height) });
 
   return (
     <View style={styles.layer} onLayout={onLayout}>
@@ -90,17 +85,24 @@ export function StackedPanels({ rail, onRoom }) {
         <View style={styles.heading}>
           <View style={styles.row}>
             {short && <BackButton onBlack />}
-            <MeasureLegend
-              open={open}
-              withButtons={!short}
-              style={[styles.legend, open && { maxHeight: listHeight }]}
-            />
+            <TextScaleLimit most={mostScale}>
+              <MeasureLegend
+                onRowLayout={noteHeight}
+                open={open}
+                withButtons={!short}
+                style={[styles.legend, open && { maxHeight: listHeight }]}
+              />
+            </TextScaleLimit>
           </View>
           {short && <OwnerChip personId={personId} style={[styles.corner, styles.owner]} />}
           <TestChip onPhoto={short} lines={short ? 2 : 1} style={[styles.chip, short && styles.corner]} />
         </View>
         {(short || count > 1 || toggled) && (
-          <View style={styles.rail}>
+          <ScrollView
+            bounces={false}
+            style={[styles.railRoom, size && { maxHeight: size.height - cover - TARGET - space.xs }]}
+            contentContainerStyle={styles.rail}
+          >
             <RailButton
               label="All measurements"
               aria-expanded={Boolean(open)}
@@ -114,7 +116,7 @@ export function StackedPanels({ rail, onRoom }) {
                 <SelectionButtons tone="dark" />
               </View>
             )}
-          </View>
+          </ScrollView>
         )}
       </View>
       {cover > 0 && <FloatingRedo style={[styles.redo, { bottom: cover + space.xs }]} />}
@@ -162,7 +164,9 @@ const styles = StyleSheet.create({
   // These lie on the photo's corner, and must stay clear of the head.
   corner: { maxWidth: "40%" },
   owner: { marginTop: space.xs },
-  rail: { gap: space.xs, pointerEvents: "box-none" },
+  // Under large text the rail is longer than the room above the panel's tab.
+  railRoom: { flexGrow: 0, flexShrink: 0 },
+  rail: { gap: space.xs },
   // Delete keeps its place when the other comes.
   selection: { flexDirection: "column-reverse", alignItems: "center", gap: space.xs },
   redo: { position: "absolute", left: space.xs },
@@ -170,12 +174,4 @@ const styles = StyleSheet.create({
   sideLegend: { flex: 1, minHeight: scaled(60) },
   glass: { flexShrink: 1 },
   tools: { padding: scaled(10), gap: space.s },
-  railButton: {
-    minWidth: TARGET,
-    minHeight: TARGET,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: 3,
-    borderRadius: radius.field,
-  },
 });

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { KINDS } from "../../measure/kinds";
 import { identityOf } from "../../measure/named/catalog";
@@ -10,7 +9,7 @@ import { scaled, space, textScales } from "../../theme";
 import ViewPills from "../named/ViewPills";
 import IconButton from "../ui/IconButton";
 import Pills from "../ui/Pills";
-import { NamedChooser } from "./Choosers";
+import { NamedChooser, useOpener } from "./Choosers";
 import Glyph from "./Glyph";
 import MeasureActions from "./MeasureActions";
 import StepRow from "./StepRow";
@@ -43,20 +42,17 @@ const KIND_OPTIONS = [
 function KindPills({ disabled }) {
   const { chooseKind } = useMeasureActions();
   const value = useMeasure((state) => (identityOf(selected(state)) ? "named" : selected(state).kind));
-  const [choosing, setChoosing] = useState(false);
-  const onChange = (kind) => (kind === "named" ? setChoosing(true) : chooseKind(kind));
+  const chooseNamed = useOpener(NamedChooser);
+  const onChange = (kind) => (kind === "named" ? chooseNamed() : chooseKind(kind));
   return (
-    <>
-      <Pills
-        oneRow
-        label="Kind of measurement"
-        options={KIND_OPTIONS}
-        value={value}
-        disabled={disabled}
-        onChange={onChange}
-      />
-      {choosing && <NamedChooser onClose={() => setChoosing(false)} />}
-    </>
+    <Pills
+      oneRow
+      label="Kind of measurement"
+      options={KIND_OPTIONS}
+      value={value}
+      disabled={disabled}
+      onChange={onChange}
+    />
   );
 }
 

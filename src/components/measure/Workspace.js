@@ -11,11 +11,11 @@ import { plumbLineOf } from "../../overlay/plumbLine";
 import useRecordActions from "../../state/library/useRecordActions";
 import { canSave, isMeasuring, needsView, shownTrial } from "../../state/measure/selectors";
 import { useMeasure, useMeasureActions, useMeasureStore } from "../../state/measure/useMeasure";
-import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
 import { colors, fonts, SHORT_SCREEN, space, textScales } from "../../theme";
 import { formatTaken, formatTakenAt } from "../../utils/dates";
 import OwnerChip from "../stage/OwnerChip";
+import RailButton, { StickersSwitch } from "../stage/RailButton";
 import Card from "../ui/Card";
 import ChooserModal from "../ui/ChooserModal";
 import IconButton from "../ui/IconButton";
@@ -23,9 +23,9 @@ import Row from "../ui/Row";
 import StagePage from "../ui/StagePage";
 import SwitchRow from "../ui/SwitchRow";
 import Text from "../ui/Text";
-import { TestChooser, ViewChooser } from "./Choosers";
+import { ChooserHost, TestChooser, ViewChooser } from "./Choosers";
 import MeasureStage from "./MeasureStage";
-import { RailButton, SidePanel, StackedPanels } from "./Panels";
+import { SidePanel, StackedPanels } from "./Panels";
 import { Announcer } from "./PointTargets";
 
 const WIDE_FROM = 700;
@@ -135,27 +135,6 @@ function LevelButton() {
   );
 }
 
-function StickersSwitch() {
-  const on = useSettings((settings) => settings.stickers);
-  const update = useSettings((settings) => settings.update);
-  const { toast } = useDialogs();
-  function toggle() {
-    update({ stickers: !on });
-    if (!on) toast("Points snap to round stickers");
-  }
-  return (
-    <RailButton
-      role="switch"
-      aria-checked={on}
-      label="Stickers"
-      text="Stickers"
-      icon={on ? "radio-button-on" : "radio-button-off"}
-      on={on}
-      onPress={toggle}
-    />
-  );
-}
-
 /** The Measure screen once its photo is loaded. */
 export default function Workspace() {
   const { width, height } = useWindowDimensions();
@@ -196,7 +175,7 @@ export default function Workspace() {
     >
       <View style={styles.row}>
         {(wide || room) && <MeasureStage insets={wide ? null : room.insets} listed={wide || room.open} />}
-        {wide ? <SidePanel /> : <StackedPanels rail={short && controls} onRoom={setRoom} />}
+        <ChooserHost>{wide ? <SidePanel /> : <StackedPanels rail={short && controls} onRoom={setRoom} />}</ChooserHost>
       </View>
       <Announcer />
       {menuOpen && <MeasureMenu onClose={() => setMenuOpen(false)} />}

@@ -13,15 +13,14 @@ import createRefineStore, {
   unplacedSide,
 } from "../../state/change/createRefineStore";
 import useSaveRefined from "../../state/change/useSaveRefined";
-import useSettings from "../../state/useSettings";
 import { colors, space } from "../../theme";
 import Verdict from "../change/Verdict";
 import PointDiagram from "../named/PointDiagram";
 import { NudgePad } from "../stage/Nudging";
+import { StickersSwitch } from "../stage/RailButton";
 import StageLayout from "../stage/StageLayout";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
-import Chip from "../ui/Chip";
 import Hint from "../ui/Hint";
 import IconButton from "../ui/IconButton";
 import StagePage from "../ui/StagePage";
@@ -99,23 +98,12 @@ export default function RefineView({ change, decimals }) {
   const [store] = useState(() => createRefineStore(change));
   const state = useStore(store);
   const save = useSaveRefined(store);
-  const stickers = useSettings((settings) => settings.stickers);
-  const update = useSettings((settings) => settings.update);
 
   const { pair, index } = stepOf(state);
   const { span, view } = pair[1].reading;
   const progress = index === null ? "Result" : `Point ${span.indexOf(index) + 1} of ${span.length}`;
   const previous = state.at > 0 && (
     <IconButton label="Previous step" icon="arrow-undo" tone="neutral" onPress={state.actions.previous} />
-  );
-  const stickerSwitch = (
-    <Chip
-      label="Stickers"
-      icon="locate"
-      tone={stickers ? "level" : "raised"}
-      selected={stickers}
-      onPress={() => update({ stickers: !stickers })}
-    />
   );
   const stage = (
     <View style={styles.panes}>
@@ -127,8 +115,9 @@ export default function RefineView({ change, decimals }) {
   return (
     <StagePage
       title={change.later.title}
+      titleLines={2}
       subtitle={[VIEWS[view]?.title, progress].filter(Boolean).join(" · ")}
-      actions={stickerSwitch}
+      actions={<StickersSwitch />}
     >
       <StageLayout stage={stage}>
         {index === null ? (
