@@ -28,10 +28,10 @@ const anyMeasurement = fc
 test("a bright measurement shows its value and numbers its points; a quiet one shows only its number", () => {
   const [quiet, bright] = overlayShapes(annotationsOf([square, { ...square, id: "b" }], "a"), photo, { box });
   expect(words(bright)).toEqual(["1 90.0°", "1", "2", "3"]);
-  expect(strokeOf(bright, "line").d).toBe("M60 80L60 200M60 200L240 200");
+  expect(strokeOf(bright, "line").d).toBe("M60 80L60 200L240 200");
   expect(strokeOf(bright, "arc").d).toBe("M60 200m0 -22a22 22 0 0 1 22 22");
   expect(words(quiet)).toEqual(["2"]);
-  expect(quiet.strokes).toHaveLength(1);
+  expect(quiet.strokes.map(({ role }) => role)).toEqual(["quiet", "quietDot"]);
 });
 
 test("every measurement keeps a label, inside the photo and clear of all others, at any output size", () => {

@@ -15,8 +15,8 @@ const paint = (stroke, strokeWidth, rest) => ({
 });
 
 export const lineSteps = (measurement, points) =>
-  segmentsOf(measurement).flatMap(([from, to]) => [
-    moveTo(points[from]),
+  segmentsOf(measurement).flatMap(([from, to], index, all) => [
+    ...(all[index - 1]?.[1] === from ? [] : [moveTo(points[from])]),
     formOf(measurement).smooth
       ? curveTo(points[from - 1] ?? points[from], points[from], points[to], points[to + 1] ?? points[to])
       : lineTo(points[to]),
@@ -24,10 +24,12 @@ export const lineSteps = (measurement, points) =>
 
 function layersOf({ measurement, color, quiet }, points, marks, scale) {
   const lines = lineSteps(measurement, points);
-  // A quiet measurement is a single path, so that many of them cost little to redraw during a pinch.
   if (quiet) {
-    const steps = [...lines, ...points.map((point) => moveTo(point, circle(1.75 * scale)))];
-    return [{ role: "quiet", steps, paint: paint(color, 1.5 * scale, { fill: color, strokeOpacity: 0.75 }) }];
+    const dots = points.map((point) => moveTo(point, circle(2.5 * scale)));
+    return [
+      { role: "quiet", steps: lines, paint: paint(color, 1.5 * scale, { strokeOpacity: 0.75 }) },
+      { role: "quietDot", steps: dots, paint: { fill: color } },
+    ];
   }
 
   const sizeOf = ({ guided }) => (guided ? GUIDED_ARC_RADIUS : ARC_RADIUS) * scale;

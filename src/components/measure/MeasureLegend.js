@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { titleOf } from "../../measure/readings";
 import { isAsked } from "../../state/measure/draft";
+import { FIGURES_EVERY_MS } from "../../state/measure/editing";
 import { isMeasuring, isNameable, isSaved, selected } from "../../state/measure/selectors";
 import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useSettings from "../../state/useSettings";
@@ -47,7 +48,7 @@ export function SelectionButtons(props) {
 const neededText = (measurement) => `${pointName(measurement, measurement.askIndex)} needed`;
 
 function LiveReadings({ measurement, ...rest }) {
-  const dragged = useDragged(measurement);
+  const dragged = useDragged(measurement, FIGURES_EVERY_MS / 2);
   if (!isAsked(measurement)) return <LegendReadings measurement={dragged ?? measurement} {...rest} />;
   return (
     <Text variant="label" color={colors.white}>

@@ -2,7 +2,7 @@ import isEqual from "lodash/isEqual";
 import { createContext, memo, useContext } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
-import Svg, { G, Rect, Text } from "react-native-svg";
+import Svg, { G, Path, Rect, Text } from "react-native-svg";
 import { fonts } from "../../theme";
 import Pinned from "./Pinned";
 import { useStage } from "./StageContext";
@@ -35,8 +35,8 @@ export function PlacedLabels({ labels }) {
   ));
 }
 
-/** Any number of labels as one sheet: it pans with the photo and steps aside for a zoom, until laid out again. */
-export const RestingLabels = memo(function RestingLabels({ labels }) {
+/** Any number of dots and labels as one layer: it pans with the photo and steps aside for a zoom, until laid out again. */
+export const RestingMarks = memo(function RestingMarks({ dots, labels = [] }) {
   const { box, settled } = useStage();
   const follow = useAnimatedStyle(() => {
     const { x, y, width } = box.get();
@@ -49,6 +49,9 @@ export const RestingLabels = memo(function RestingLabels({ labels }) {
   return (
     <Animated.View style={[StyleSheet.absoluteFill, follow]}>
       <Svg width="100%" height="100%">
+        {dots.map(({ key, d, paint }) => (
+          <Path key={key} d={d} {...paint} />
+        ))}
         <PlacedLabels labels={labels} />
       </Svg>
     </Animated.View>

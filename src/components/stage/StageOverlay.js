@@ -6,7 +6,7 @@ import { withFiguresOf } from "../../overlay/labels";
 import { overlayShapes } from "../../overlay/shapes";
 import { toOutput } from "../../overlay/steps";
 import { intersection } from "../../overlay/viewport";
-import { LiveLabels, RestingLabels } from "./Labels";
+import { LiveLabels, RestingMarks } from "./Labels";
 import LiveStrokes from "./LiveStrokes";
 import { STAGE_SCALE, useStage } from "./StageContext";
 
@@ -43,7 +43,8 @@ export default function StageOverlay({
     const shapes = overlayShapes(entries, photo, options);
     const { strokes, labels } = layerOf(shapes.filter((shape) => shape.quiet));
     const bright = layerOf(shapes.filter((shape) => !shape.quiet));
-    return { options, shapes, bright, quiet: { labels, strokes: onePathPerColor(strokes) } };
+    const [dots, lines] = [true, false].map((wanted) => strokes.filter(({ role }) => (role === "quietDot") === wanted));
+    return { options, shapes, bright, quiet: { labels, dots, strokes: onePathPerColor(lines) } };
   }, [entries, photo, settled, frame, decimals, pointNumbers, pastEdges]);
 
   // Strokes and anchors follow a drag on the UI thread by themselves; only the figures come from React.
@@ -54,7 +55,7 @@ export default function StageOverlay({
   return (
     <View testID="overlay" aria-hidden style={StyleSheet.absoluteFill}>
       <LiveStrokes strokes={quiet.strokes} box={box} />
-      {quietLabels && quiet.labels.length > 0 && <RestingLabels labels={quiet.labels} />}
+      {quiet.dots.length > 0 && <RestingMarks dots={quiet.dots} labels={quietLabels ? quiet.labels : undefined} />}
       <LiveStrokes strokes={bright.strokes} box={box} drag={drag} />
       <LiveLabels labels={labels} />
     </View>

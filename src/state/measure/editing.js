@@ -38,7 +38,7 @@ export const PLAIN_KINDS = ["angle", "consecutive", "tilt", "distance"];
 
 const REACH = { landmark: 16, point: 22, edge: 4 };
 // Lines follow a drag every frame; figures that changed faster than this could not be read.
-const FIGURES_EVERY_MS = 80;
+export const FIGURES_EVERY_MS = 120;
 
 /** What taps and drags on the photo do, and the choice of a kind or a view. */
 export default function editing(kit, { detection, level, save }) {

@@ -57,19 +57,24 @@ export function useAnnotations() {
 
 /**
  * The measurement as it is in mid-drag, or null. It arrives as a transition, which a store hook cannot, so that React
- * draws the new figures between frames and never holds one up.
+ * draws the new figures between frames and never holds one up. Figures that come `lateMs` after do not share a frame.
  */
-export function useDragged(measurement) {
+export function useDragged(measurement, lateMs = 0) {
   const { dragged } = useMeasureStore().getState();
   const [latest, setLatest] = useState(null);
-  useEffect(
-    () =>
-      dragged.subscribe((held, before) => {
-        const { index, handle } = held ?? before;
-        if (handlesOf(measurement)[index]?.handle !== handle) return;
-        startTransition(() => setLatest(held && { measurement, ...held }));
-      }),
-    [dragged, measurement],
-  );
+  useEffect(() => {
+    let timer;
+    const stop = dragged.subscribe((held, before) => {
+      const { index, handle } = held ?? before;
+      if (handlesOf(measurement)[index]?.handle !== handle) return;
+      clearTimeout(timer);
+      if (held) timer = setTimeout(() => startTransition(() => setLatest({ measurement, ...held })), lateMs);
+      else setLatest(null);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [dragged, measurement, lateMs]);
   return latest?.measurement === measurement ? withPoint(measurement, latest.index, latest.point) : null;
 }
