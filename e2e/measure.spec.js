@@ -151,6 +151,7 @@ test("a point grabbed off centre does not jump, with a finger or a mouse, and ea
   await page.mouse.move(x + 0.1 * width, y + 12, { steps: 4 });
   await page.mouse.up();
   await expect.poll(() => measure.placeOf("Point 2")).toEqual(near({ x: 0.45, y: 0.6 }));
+  await expect(page.getByTestId("loupe")).toHaveCSS("opacity", "0");
 
   await app.tap("Undo");
   await app.tap("Undo");

@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { distanceToSegment } from "../measure/geometry";
 import { annotationsOf } from "./annotations";
 import { measurementAt } from "./hit";
+import { withFiguresOf } from "./labels";
 import { overlayMarkup } from "./markup";
 import { ANGLE_COLORS, LINE_COLORS } from "./palette";
 import { overlaps } from "./placement";
@@ -79,7 +80,16 @@ test("zooming moves dots without enlarging them, and a drag moves only its own p
   const zoomed = { x: -100, y: -100, width: 3000, height: 4000 };
   expect(pathData(strokeOf(shape, "dot").steps, zoomed)).toMatch(/^M500 700m-4 0a4 4 /);
   const drag = { handle: "a/2", x: 1, y: 1 };
-  expect(pathData(strokeOf(shape, "line").steps, box, drag)).toBe("M60 80L60 200M60 200L300 400");
+  expect(pathData(strokeOf(shape, "line").steps, box, drag)).toBe("M60 80L60 200L300 400");
+});
+
+test("in a drag, labels keep their places and badges take the new value", () => {
+  const [annotation] = annotationsOf([square]);
+  const [{ labels }] = overlayShapes([annotation], photo, { box });
+  const measurement = { ...square, points: [...square.points.slice(0, 2), at(0.2, 0.9)] };
+  const moved = withFiguresOf({ ...annotation, measurement }, labels, photo, { decimals: 1, scale: 1 });
+  expect(words({ labels: moved })).toEqual(["1 180.0°", "1", "2", "3"]);
+  expect(moved).toMatchObject(labels.map(({ key, anchor, dx, dy }) => ({ key, anchor, dx, dy })));
 });
 
 test("a tap finds the measurement whose line or label is under it", () => {

@@ -1,6 +1,7 @@
+import { useEffect, useReducer } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useSharedValue } from "react-native-reanimated";
-import { scheduleOnRN } from "react-native-worklets";
+import { scheduleOnRN, scheduleOnUI } from "react-native-worklets";
 import { fingersDown, fingersMove, fingersUp, NO_TOUCH, tapDrawn } from "./touches";
 
 function stageGesture({ touch, undrawn, box, drag, fit, handles, report }) {
@@ -24,7 +25,7 @@ function stageGesture({ touch, undrawn, box, drag, fit, handles, report }) {
     const next = step(before, changedTouches, { box: from, fit, handles, now: Date.now(), cancelled });
     touch.set(next.state);
     if (next.box) drawNextFrame(next.box);
-    if (next.drag !== undefined) drag.set(next.drag);
+    if (next.drag !== undefined && next.event !== "drop") drag.set(next.drag);
     const event = next.event ?? (next.state.mode === "drag" ? "drag" : null);
     if (event === "tap") requestAnimationFrame(() => touch.set(tapDrawn(touch.get(), Date.now())));
     if (event) scheduleOnRN(report, event, { at: before.start, box: next.box ?? from, point: next.drag ?? held });
@@ -60,5 +61,22 @@ function stageGesture({ touch, undrawn, box, drag, fit, handles, report }) {
 export default function useStageGesture(stage) {
   const touch = useSharedValue(NO_TOUCH);
   const undrawn = useSharedValue(null);
-  return stageGesture({ ...stage, touch, undrawn });
+  const [drops, countDrop] = useReducer((count) => count + 1, 0);
+  const { drag } = stage;
+
+  // A dropped point is let go only once React has drawn it there, or it would spring back for a frame or two.
+  useEffect(() => {
+    if (drops === 0) return;
+    scheduleOnUI(() => {
+      "worklet";
+      const { mode } = touch.get();
+      if (mode === "none" || mode === "view") drag.set(null);
+    });
+  }, [drops, touch, drag]);
+
+  function report(event, details) {
+    stage.report(event, details);
+    if (event === "drop") countDrop();
+  }
+  return stageGesture({ ...stage, touch, undrawn, report });
 }
