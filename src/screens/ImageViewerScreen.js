@@ -96,7 +96,7 @@ export default function ImageViewerScreen({ navigation, route }) {
 
   const record = { ...data, type: "image" };
   const deleteAndLeave = async () => (await remove([record])) && navigation.goBack();
-  const title = record.label || "Saved image";
+  const title = record.label || "Image";
   const editText = async () => (await dialogs.choose({ title, options: textOptions(record) }))?.();
   const actions = (
     <>

@@ -30,7 +30,7 @@ export default function MeasurementRender({ photo, measurement, decimals, covers
 
   return (
     <View style={[styles.render, { width: toPoints(Math.max(width, CAPTION.leastWidth)) }]}>
-      <RenderPhoto {...{ photo, width, height, covers, entries, decimals }} />
+      <RenderPhoto {...{ photo, width, height, covers, entries, decimals }} pointNumbers={!measurement.name} />
       <View style={styles.caption}>
         <View>
           <RenderText variant="title" numberOfLines={2}>

@@ -1,12 +1,13 @@
 import keyBy from "lodash/keyBy";
 import { useMemo, useRef } from "react";
 import { StyleSheet, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { isSure } from "../../body/landmarks";
 import { BONES } from "../../body/parts";
 import { circle, handlesOf, lineTo, moveTo } from "../../overlay/steps";
 import { lineSteps } from "../../overlay/strokes";
 import { isAsked, isComplete, movableOf } from "../../state/measure/draft";
-import { isMeasuring, offeredPose, selected, shownLandmarks } from "../../state/measure/selectors";
+import { isMeasuring, offeredPose, photoInTrial, selected, shownLandmarks } from "../../state/measure/selectors";
 import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useSettings from "../../state/useSettings";
 import { colors } from "../../theme";
@@ -75,7 +76,7 @@ const unlessAsked = (annotation) =>
     : annotation;
 
 function Measurements({ overlayRef, listed }) {
-  const photo = useMeasure((state) => state.photo);
+  const photo = useMeasure(useShallow(photoInTrial));
   const decimals = useSettings((settings) => settings.decimals);
   const annotations = useAnnotations();
   const drawn = useMemo(() => annotations.map(unlessAsked), [annotations]);

@@ -59,7 +59,7 @@ export function StackedPanels({ rail, onRoom }) {
   const aspect = useMeasure(({ photo }) => photo.height / photo.width);
   const personId = useMeasure(({ photo }) => photo.personId);
   const count = useMeasure(({ draft }) => draft.measurements.length);
-  const proposing = useMeasure(isReviewing);
+  const proposing = useMeasure(isReviewing) && count > 1;
   const [size, onLayout] = useLayoutSize();
   const [cover, setCover] = useState(null);
   const [toggled, setToggled] = useState(null);
@@ -95,7 +95,7 @@ export function StackedPanels({ rail, onRoom }) {
             </TextScaleLimit>
           </View>
           {short && <OwnerChip personId={personId} style={[styles.corner, styles.owner]} />}
-          <TestChip onPhoto={short} lines={short ? 2 : 1} style={[styles.chip, short && styles.corner]} />
+          <TestChip onPhoto={short} lines={short ? undefined : 1} style={[styles.chip, short && styles.corner]} />
         </View>
         {(short || count > 1 || toggled) && (
           <ScrollView

@@ -24,8 +24,8 @@ export default function ShownPhoto({ photo, measurements, selectedId, problem })
   const entries = useMemo(() => annotationsOf(measurements ?? [], chosen?.id), [measurements, chosen]);
   const overlay = useRef(null);
   const wide = width > height;
-  const [title = "Measure", ...details] = photo
-    ? [photo.label, formatTaken(photo), viewTitleOf({ photo, measurements })].filter(Boolean)
+  const [title = "Photo", ...details] = photo
+    ? [photo.label, !photo.undated && formatTaken(photo), viewTitleOf({ photo, measurements })].filter(Boolean)
     : [];
 
   return (

@@ -9,7 +9,7 @@ import { VIEWS } from "../../measure/named/views";
 import { PRECISION_NOTE } from "../../measure/precision";
 import { plumbLineOf } from "../../overlay/plumbLine";
 import useRecordActions from "../../state/library/useRecordActions";
-import { canSave, isMeasuring, needsView, shownTrial } from "../../state/measure/selectors";
+import { canSave, isMeasuring, needsView, photoInTrial, shownTrial } from "../../state/measure/selectors";
 import { useMeasure, useMeasureActions, useMeasureStore } from "../../state/measure/useMeasure";
 import useSettings from "../../state/useSettings";
 import { colors, fonts, SHORT_SCREEN, space, textScales } from "../../theme";
@@ -58,7 +58,7 @@ function MeasureMenu({ onClose }) {
   const mustSave = useMeasure(canSave);
   const corrected = useMeasure(({ draft }) => draft.measurements.some(({ viewpoint }) => viewpoint));
   const measuring = useMeasure(isMeasuring);
-  const hasPlumbLine = useMeasure(({ draft }) => Boolean(plumbLineOf(draft.measurements, photo)));
+  const hasPlumbLine = useMeasure((state) => Boolean(plumbLineOf(state.draft.measurements, photoInTrial(state))));
   const { plumbLine, update } = useSettings();
   const { textOptions } = useRecordActions();
   const navigation = useNavigation();

@@ -91,7 +91,7 @@ export function NudgeRow({ name, detail, tone = "editing", onNudge, onNext, onDo
           {name}
         </Text>
         <Text variant="small" color={text} numberOfLines={enlarged ? undefined : 1}>
-          {detail ?? "1 pixel"}
+          {detail ?? (enlarged ? "1 pixel a tap" : "1 pixel")}
         </Text>
       </Touchable>
       <NudgePad color={text} onNudge={onNudge} />

@@ -38,6 +38,12 @@ export function shownTrial(state) {
   return isGuessing ? guessedTrial(draft, photo) : trialFor(draft, photo);
 }
 
+/** The photo with that trial, saved or not, by which it has a plumb line or none. */
+export function photoInTrial(state) {
+  const { test, position } = shownTrial(state);
+  return { ...state.photo, test, position };
+}
+
 /** A visit's doubt about the photo's test, until the user has chosen one. */
 export const testDoubtOf = ({ draft, photo }) => (draft.trial ? undefined : doubtsOf(photo).find(isAboutTest));
 
