@@ -77,7 +77,8 @@ test("without a touch, a cover is added, moved onto the face and removed", async
   await coverSwitch(page).click();
 
   for (const name of ["Add a cover", "Add a cover", /^Cover 1/, "Remove"]) await app.button(name).press("Enter");
-  for (const key of ["Shift+ArrowLeft", "ArrowLeft"]) await app.button(/^Cover 1/).press(key);
+  const keys = ["Shift+ArrowLeft", "ArrowLeft", ...Array(4).fill("ArrowDown")];
+  for (const key of keys) await app.button(/^Cover 1/).press(key);
   await expect(page.getByTestId("cover")).toHaveCount(1);
   await app.button("Done").press("Enter");
   const exported = await pixelsOf((await exportedPhoto(app)).bytes);
