@@ -67,6 +67,11 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
   const update = (failure, patch) => () => run({ failure }, () => storage.media.update(video.id, patch));
   const rotate = update("Could not rotate", { turnDeg: asTurn(video.turnDeg + 90) });
 
+  function chooseTestOnceAssigned() {
+    setAssigning(false);
+    chooseTest();
+  }
+
   async function chooseSpeed() {
     const { speed } = playback.store.getState();
     const options = SPEEDS.map(({ value, name }) => ({ value, title: name, icon: "play", selected: value === speed }));
@@ -129,7 +134,9 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
         disabled={mode === "running"}
         onPress={openMenu}
       />
-      {assigning && <AssignModal records={[video]} onDone={chooseTest} onClose={() => setAssigning(false)} />}
+      {assigning && (
+        <AssignModal records={[video]} onDone={chooseTestOnceAssigned} onClose={() => setAssigning(false)} />
+      )}
     </>
   );
 }
