@@ -19,13 +19,13 @@ test("goniometer readings are typed without a photo, charted, corrected and expo
     await app.tap("More");
     await app.tap("Type a goniometer reading");
     await app.tap(title);
-    await field(app, "Degrees").fill(degrees);
+    await field(app, "Degrees by goniometer").fill(degrees);
   }
   await openMaya(app);
   await typeReading("Right knee flexion", "720");
   await app.tap("Save");
   await expect(app.text("That is more than 200°.")).toBeVisible();
-  await field(app, "Degrees").fill("72");
+  await field(app, "Degrees by goniometer").fill("72");
   await app.tap(/^\d+ \w+ \d{4}$/);
   for (const [name, digits] of Object.entries({ Day: "2", Month: "3", Year: "2025" }))
     await field(app, name).fill(digits);
@@ -40,7 +40,7 @@ test("goniometer readings are typed without a photo, charted, corrected and expo
   await expect(shown(app, "Right knee (goniometer) 3–0–112°, up 40°")).toBeVisible();
 
   await app.button(/^Right knee flexion \(goniometer\), 2 Mar 2025/).press("Enter");
-  await field(app, "Degrees").fill("105,5");
+  await field(app, "Degrees by goniometer").fill("105,5");
   await app.tap("Save");
   await expect(app.page.getByRole("heading", { name: "Too small to tell with a goniometer" })).toBeVisible();
 
@@ -59,7 +59,7 @@ test("a visit's test takes a reading in place of its photo", async ({ app }) => 
   await app.page.evaluate((fields) => window.stanceline.storage.visits.add(fields), visit);
   await app.tap("Resume visit");
   await app.tap("Type a goniometer reading");
-  await field(app, "Degrees").fill("95");
+  await field(app, "Degrees by goniometer").fill("95");
   await app.tap("Save");
   await expect(shown(app, "Left knee flexion (goniometer) 95°")).toBeVisible();
   await expect(app.button("Left knee flexion: Goniometer")).toBeVisible();
@@ -71,6 +71,20 @@ test("a visit's test takes a reading in place of its photo", async ({ app }) => 
   await app.tap("Delete reading");
   await app.tap("Delete");
   await expect(app.button("Left knee flexion: Not taken")).toBeVisible();
+});
+
+test("where nobody is found, a test's own points are asked for, and Save returns to the review", async ({ app }) => {
+  const visit = { personId: await openMaya(app), plan: ["knee_flexion.right:right"] };
+  await app.page.evaluate((fields) => window.stanceline.storage.visits.add(fields), visit);
+  await app.simulate({ detector: "failing" });
+  for (const name of ["Resume visit", "Take photo", "Place points"]) await app.tap(name);
+  await expect(shown(app, "Tap the right hip")).toBeVisible();
+  await measuring(app).tapAt({ x: 0.4, y: 0.55 }, { x: 0.6, y: 0.4 }, { x: 0.8, y: 0.55 });
+  await measuring(app).save();
+  await expect(app.page.getByTestId("sentence").filter({ visible: true })).toHaveText(
+    /^Right knee flexion (89|9[01])°$/,
+  );
+  await expect(app.button("Right knee flexion: Measured")).toBeVisible();
 });
 
 test("a line that the user names returns at the follow-up, and is compared and reported as text", async ({ app }) => {

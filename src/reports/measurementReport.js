@@ -1,3 +1,4 @@
+import { trialTitle } from "../bodyTests/catalog";
 import { formatSigned } from "../measure/format";
 import { needsReference, needsScale } from "../measure/kinds";
 import { isLevelled } from "../measure/level";
@@ -93,7 +94,13 @@ function measurementPage({ measurement, photo, person }, source, { width, height
   const readings = shownReadings(measurement, photo, decimals);
   const top = heading(
     titleOf(measurement),
-    [subjectOf(person), photo.label, formatTaken(photo), ...doubtsOf(photo).map(doubtFinding)],
+    [
+      subjectOf(person),
+      photo.test && trialTitle(photo),
+      photo.label,
+      formatTaken(photo),
+      ...doubtsOf(photo).map(doubtFinding),
+    ],
     width,
   );
   const free = height - top.height - TABLE.header - readings.length * TABLE.row - 3 * GAP;

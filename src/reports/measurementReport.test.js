@@ -15,6 +15,10 @@ test("a page has the angle as the screen has it, and a date only if the photo ha
   expect(pageOf({ undated: true })).not.toContain("9 Mar 2026");
 });
 
+test("a page names its test, since one angle serves two", () => {
+  expect(pageOf({ test: "knee_extension", testSide: "left" })).toContain("Left knee extension");
+});
+
 test("a page that is shared despite a doubt says so", () => {
   const doubt = { code: "turned" };
   expect(pageOf({ analysis: { doubts: [doubt] } })).toContain(doubtFinding(doubt));

@@ -30,11 +30,17 @@ export default function VisitScreen({ route }) {
   if (!shown) return <StagePage />;
 
   const ghost = earlier[shown]?.photo.uri ? earlier[shown].photo : null;
+  const isTypable = place && TYPED_TESTS.includes(PLACES[place].test);
+  const typing = { label: "Type a goniometer reading", tone: "dark", disabled: busy, onPress: guided.type };
+  const fallback = place && (
+    <>
+      {isTypable && <Button {...typing} />}
+      <Button label="Skip" tone="dark" disabled={busy} onPress={guided.skip} />
+    </>
+  );
   const actions = (
     <>
-      {place && TYPED_TESTS.includes(PLACES[place].test) && (
-        <IconButton label="Type a goniometer reading" icon="keypad" tone="dark" disabled={busy} onPress={guided.type} />
-      )}
+      {isTypable && <IconButton icon="keypad" {...typing} />}
       {ghost && (
         <IconButton
           label="Show last visit"
@@ -55,7 +61,7 @@ export default function VisitScreen({ route }) {
         header={{ title: placeHeading(shown), titleLines: 4, subtitle: person?.name ?? "Guided visit", actions }}
         renderOverlay={(size) => <VisitGuide size={size} place={shown} ghost={ghostShown ? ghost : null} />}
         tip={TIPS[PLACES[shown].position]}
-        fallback={place && <Button label="Skip" tone="dark" disabled={busy} onPress={guided.skip} />}
+        fallback={fallback}
         label="Take photo"
         waiting={!spoken && (busy || !place)}
         onShoot={guided.shoot}

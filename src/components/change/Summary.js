@@ -67,7 +67,7 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
   // A short screen needs its room for the words, and has the photos in each line's dialog.
   const isPictured = height >= SHORT_SCREEN && lines[0].verdict !== "otherMethod";
   const canPin = Boolean(person) && !clientId;
-  const foldLabel = entries.length === 1 ? "The measurement in full" : `All ${counted(entries.length, "measurement")}`;
+  const foldLabel = `All ${entries.length} measurements`;
 
   function chooseSince(choice) {
     setSince(choice);
@@ -110,12 +110,19 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
             {canPin && <Button size="compact" tone="neutral" label="Pins and goals" onPress={() => setPinning(true)} />}
           </ActionRow>
         </View>
-        <Touchable label={foldLabel} aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)} style={styles.row}>
-          <Text variant="label" style={styles.words}>
-            {foldLabel}
-          </Text>
-          <Icon name={unfolded ? "chevron-up" : "chevron-down"} size={18} color={colors.muted} />
-        </Touchable>
+        {entries.length > 1 && (
+          <Touchable
+            label={foldLabel}
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+            style={styles.row}
+          >
+            <Text variant="label" style={styles.words}>
+              {foldLabel}
+            </Text>
+            <Icon name={unfolded ? "chevron-up" : "chevron-down"} size={18} color={colors.muted} />
+          </Touchable>
+        )}
         {unfolded && entries.map(({ value, change }) => <ChangeRow key={value.key} value={value} change={change} />)}
       </Card>
       {opened && (

@@ -45,7 +45,7 @@ function Question({ unsorted: [first, ...rest] }) {
         footer={`${counted(1 + rest.length, "photo")} left out of the charts until you say.`}
       >
         <Row
-          start={<Thumbnail photo={photo} style={styles.photo} />}
+          picture={<Thumbnail photo={photo} style={styles.photo} />}
           title={`Photo of ${formatDate(photo.capturedAt)}`}
           subtitle={titles.join(", ")}
           onPress={() => navigation.navigate("Measure", { mediaId: photo.id })}

@@ -94,26 +94,11 @@ export default function TypedReadingModal({ reading, save, onAnswer }) {
       <TrialPicture trial={trial} size={44} />
     </IconTile>
   );
+  // The field comes first, since a small phone's keyboard leaves room for little else.
   return (
-    <Dialog wide title="Goniometer reading" buttons={buttons} onClose={dismiss}>
-      <Card rows>
-        <Row
-          start={picture}
-          title={trialTitle(trial)}
-          accessibilityHint="Changes the test"
-          onPress={() => setAsking("test")}
-        />
-        {reading.personId && !reading.visitId && (
-          <Row
-            icon="calendar"
-            title={formatDate(takenAt)}
-            accessibilityHint="Changes the date"
-            onPress={() => setAsking("date")}
-          />
-        )}
-      </Card>
+    <Dialog wide title={trialTitle(trial)} buttons={buttons} onClose={dismiss}>
       <TextField
-        label="Degrees"
+        label="Degrees by goniometer"
         autoFocus={!reading.id}
         inputMode="decimal"
         maxLength={6}
@@ -131,6 +116,17 @@ export default function TypedReadingModal({ reading, save, onAnswer }) {
         />
       )}
       {problem && problem.field !== "degrees" && <FieldError>{problem.message}</FieldError>}
+      <Card rows>
+        <Row start={picture} title="Change test" onPress={() => setAsking("test")} />
+        {reading.personId && !reading.visitId && (
+          <Row
+            icon="calendar"
+            title={formatDate(takenAt)}
+            accessibilityHint="Changes the date"
+            onPress={() => setAsking("date")}
+          />
+        )}
+      </Card>
       {reading.id && <Button label="Delete reading" tone="plainDanger" onPress={remove} />}
     </Dialog>
   );

@@ -46,7 +46,7 @@ export default function ViewTile({ shown, pending, selected, roomy, onPress }) {
               style={StyleSheet.absoluteFill}
             />
           ) : (
-            <TrialPicture trial={trial} view={trial.view} size={60} />
+            <TrialPicture trial={trial} view={trial.view} size={twoAcross ? 104 : 60} />
           )}
           {photo && (
             <View style={styles.badge}>

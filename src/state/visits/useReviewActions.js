@@ -1,4 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
+import { namingsOf } from "../../bodyTests/catalog";
+import { TESTS } from "../../bodyTests/table";
+import { namedMeasurement } from "../../measure/named/catalog";
 import { VIEWS } from "../../measure/named/views";
 import { colors } from "../../theme";
 import { placeHeading, PLACES, ROUND, seenFrom } from "../../visits/places";
@@ -8,6 +11,13 @@ import useImport from "../library/useImport";
 import { noteOption } from "../textOptions";
 import useDialogs from "../useDialogs";
 import addToVisit from "./addToVisit";
+
+/** What to ask for where nothing was detected. Of a posture's long list, the user chooses. */
+function toPlaceByHand(place) {
+  const { view, ...trial } = PLACES[place];
+  if (!trial.test || TESTS[trial.test].posture) return [];
+  return namingsOf(trial, view).map(namedMeasurement);
+}
 
 /** What the buttons of a visit's review do. Most take one of its `places`, as `readReview` gives them. */
 export default function useReviewActions({ visit }) {
@@ -20,12 +30,13 @@ export default function useReviewActions({ visit }) {
   const attempt = (failure, task) => dialogs.run({ failure }, task);
 
   const adjust = ({ photo }, measurementId) => navigation.navigate("Measure", { mediaId: photo.id, measurementId });
+  const placePoints = ({ photo }, place) => navigation.navigate("Measure", { mediaId: photo.id, place });
   const take = ({ place }) => navigation.navigate("Visit", { visitId, place });
   const chooseFromLibrary = ({ place }) => navigation.navigate("VisitPhotoPicker", { visitId, place });
 
   function answer(one, reply) {
     if (reply.action === "retake") return take(one);
-    if (reply.action === "place") return adjust(one);
+    if (reply.action === "place") return placePoints(one, toPlaceByHand(one.place));
     return attempt("Could not measure the photo", () => analysis.answer(one.photo, reply));
   }
 
@@ -56,9 +67,8 @@ export default function useReviewActions({ visit }) {
     });
 
   return {
-    ...{ adjust, take, importPhoto, chooseFromLibrary, answer },
+    ...{ adjust, placePoints, take, importPhoto, chooseFromLibrary, answer },
     analyze: (one) => answer(one, { action: "analyze" }),
-    placePoints: ({ photo }, place) => navigation.navigate("Measure", { mediaId: photo.id, place }),
     openReport: () => navigation.navigate("VisitReport", { visitId }),
     resume: () => navigation.navigate("Visit", { visitId }),
     changeTests: () => navigation.navigate("NewVisit", { visitId }),

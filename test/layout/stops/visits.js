@@ -13,7 +13,7 @@ export async function typedReading({ app, press, see }) {
   const reading = { personId: (await app.storage.people.add({ name: NAME })).id };
   await act(async () => void app.stores.dialogs.getState().actions.typeReading({ reading }));
   await press(/^Right knee flexion/, "Save");
-  await see("Goniometer reading");
+  await see("Change test");
 }
 
 export async function selfCheckAndPlan({ press, see }) {
