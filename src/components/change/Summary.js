@@ -8,7 +8,7 @@ import useAnalyzeAgain from "../../state/change/useAnalyzeAgain";
 import usePersonActions from "../../state/people/usePersonActions";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
-import { colors, SHORT_SCREEN, space, TARGET } from "../../theme";
+import { colors, SHORT_SCREEN, space } from "../../theme";
 import counted from "../../utils/counted";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -16,8 +16,8 @@ import Card from "../ui/Card";
 import Hint from "../ui/Hint";
 import Icon from "../ui/Icon";
 import Pills from "../ui/Pills";
+import Row from "../ui/Row";
 import Text from "../ui/Text";
-import Touchable from "../ui/Touchable";
 import ChangeRow from "./ChangeRow";
 import PinsModal, { GoalModal } from "./PinsModal";
 import SummaryLine, { LineModal, LinePhotos } from "./SummaryLine";
@@ -111,17 +111,9 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
           </ActionRow>
         </View>
         {entries.length > 1 && (
-          <Touchable
-            label={foldLabel}
-            aria-expanded={unfolded}
-            onPress={() => setUnfolded(!unfolded)}
-            style={styles.row}
-          >
-            <Text variant="label" style={styles.words}>
-              {foldLabel}
-            </Text>
+          <Row title={foldLabel} aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
             <Icon name={unfolded ? "chevron-up" : "chevron-down"} size={18} color={colors.muted} />
-          </Touchable>
+          </Row>
         )}
         {unfolded && entries.map(({ value, change }) => <ChangeRow key={value.key} value={value} change={change} />)}
       </Card>
@@ -141,13 +133,4 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
 
 const styles = StyleSheet.create({
   block: { gap: space.s, paddingHorizontal: space.l, paddingVertical: space.m },
-  row: {
-    minHeight: TARGET,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.s,
-    paddingHorizontal: space.l,
-    paddingVertical: space.m,
-  },
-  words: { flex: 1, gap: space.xs },
 });
