@@ -60,6 +60,14 @@ export default function useStored(query, deps = [], { keepPrevious } = {}) {
   return keepPrevious ? { ...result, loading: true } : LOADING;
 }
 
+/** As `useStored` with `keepPrevious`, for a `query(storage, quick)` whose quick form gives enough to open a screen on. */
+export function useQuickThenWhole(query, deps) {
+  const [quick, setQuick] = useState(true);
+  const result = useStored((storage) => query(storage, quick), [quick, ...deps], { keepPrevious: true });
+  if (quick && !result.loading) setQuick(false);
+  return result;
+}
+
 const NO_FILES = { uri: null, thumbnailUri: null };
 
 /** These photos with their URIs, where they were read without: a long past has too many files to look for them all. */

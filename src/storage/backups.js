@@ -53,21 +53,24 @@ export async function notingRestore(sql, manifest, writeRows) {
 export default function createBackups({ database }) {
   return {
     /**
-     * The `bytes` that all records take; the last `full` backup and whether it `isCurrent` (null if that is not known);
-     * a `partial` one made after it; and the `unfinished` restores, each with the parts `left`.
+     * The `bytes` that all records take, of which `videoBytes`; the last `full` backup and whether it `isCurrent` (null
+     * if that is not known); a `partial` one made after it; and the `unfinished` restores, each with the parts `left`.
+     * A `quick` one leaves `isCurrent` unknown, since that takes a pass over every record.
      */
-    status: () =>
+    status: ({ quick } = {}) =>
       database.read(async (sql) => {
-        const { fileBytes, rowBytes, people } = await sql.first(
+        const { fileBytes, videoBytes, rowBytes, people } = await sql.first(
           `SELECT ${inBothLists((table) => `SELECT total(bytes) FROM ${table}`)} AS fileBytes,
+             (SELECT total(bytes) FROM media WHERE type = 'video') AS videoBytes,
              (SELECT page_count * page_size FROM pragma_page_count, pragma_page_size) AS rowBytes,
              (SELECT count(*) FROM people) AS people`,
         );
         const [full, last] = [await noted(sql, "lastFullBackup"), await noted(sql, "lastBackup")];
         return {
           bytes: fileBytes + rowBytes,
+          videoBytes,
           hasRecords: fileBytes + people > 0,
-          full: full && { at: full.at, isCurrent: full.state ? full.state === (await stateOf(sql)) : null },
+          full: full && { at: full.at, isCurrent: full.state && !quick ? full.state === (await stateOf(sql)) : null },
           partial: last?.everyone && last.videos ? null : last,
           unfinished: Object.entries((await noted(sql, "restoredParts")) ?? {})
             .map(([createdAt, progress]) => ({ createdAt, parts: progress.parts, left: partsLeft(progress) }))

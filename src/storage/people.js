@@ -13,6 +13,8 @@ const COUNTS = `
    WHERE personId = people.id OR visitId IN (SELECT id FROM visits WHERE personId = people.id)) AS typedCount,
   (SELECT count(*) FROM visits WHERE personId = people.id) AS visitCount`;
 
+const BY_NAME = "ORDER BY searchName, createdAt";
+
 async function putPerson(sql, person) {
   if (!person.name) throw new UserError("Enter a name.", { code: "nameMissing" });
   await sql.put("people", [person]);
@@ -26,7 +28,7 @@ export default function createPeople({ database, vault, stamps }) {
     count: () => database.read(async (sql) => (await sql.first("SELECT count(*) AS total FROM people")).total),
 
     /** By name, each with counts of their records. A `name` must match whole, though not in case or accents. */
-    list: ({ search, name } = {}) =>
+    list: ({ search, name, limit = -1 } = {}) =>
       database.read((sql) => {
         const { clause, params } = where([
           ...searchWords(search).map((word) => ["instr(searchText, ?)", word]),
@@ -34,8 +36,8 @@ export default function createPeople({ database, vault, stamps }) {
         ]);
         return sql.all(
           `SELECT *, ${COUNTS}, (SELECT max(capturedAt) FROM media WHERE personId = people.id) AS lastRecordAt
-           FROM people ${clause} ORDER BY searchName, createdAt`,
-          params,
+           FROM (SELECT * FROM people ${clause} ${BY_NAME} LIMIT ?) people ${BY_NAME}`,
+          [...params, limit],
         );
       }),
 

@@ -145,6 +145,8 @@ export const MIGRATIONS = [
   ALTER TABLE media ADD former TEXT;
   ALTER TABLE media ADD rebuilt INTEGER NOT NULL DEFAULT 0;
   CREATE INDEX mediaUndated ON media (type, personId) WHERE undated = 1;
+  CREATE INDEX mediaBytes ON media (bytes);
+  CREATE INDEX visitsByStart ON visits (startedAt);
   CREATE INDEX mediaByPlace ON media (personId, "view", position, test, testSide, capturedAt) WHERE visitId IS NOT NULL;
 
   CREATE TABLE typed (

@@ -2,11 +2,17 @@ import { useState } from "react";
 import loadBackup from "../../backup/load";
 import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
-import useStored from "../useStored";
+import { useQuickThenWhole } from "../useStored";
 import useHandOver from "./useHandOver";
 import useLongTask from "./useLongTask";
 
 const FAILURE = "Could not back up";
+
+async function readStatus(storage, personId, options) {
+  const status = await storage.backups.status(options);
+  // Everyone's backup is about as large as the storage used, which is known without weighing each record.
+  return { ...status, sizes: personId ? await storage.outgoing.sizes(personId) : status };
+}
 
 /** What to back up (`person` is null for everyone), and the action that does it. */
 export default function useBackup() {
@@ -17,12 +23,9 @@ export default function useBackup() {
   const [person, setPerson] = useState(null);
   const [videos, setVideos] = useState(true);
   const personId = person?.id;
-  const { data: status, error } = useStored(
-    async (storage) => ({ ...(await storage.backups.status()), sizes: await storage.outgoing.sizes(personId) }),
+  const { data: status, error } = useQuickThenWhole(
+    (storage, quick) => readStatus(storage, personId, { quick }),
     [personId],
-    {
-      keepPrevious: true,
-    },
   );
 
   const backUp = longTask(async () => {
