@@ -17,10 +17,10 @@ export async function addAnalyzedVideo(page) {
   const { device, clip, video } = figureClip(SQUATS);
   const track = await trackMovement(device, clip, video, { fromMs: 0, toMs: SQUATS.seconds * 1000 });
   await page.evaluate(
-    async ({ exercise, track }) => {
+    // Not async, since a benchmark's Babel would give it helpers that the page lacks.
+    ({ exercise, track }) => {
       const { videoTools, storage } = window.stanceline;
-      const { id } = await videoTools.addSampleVideo(window.stanceline, exercise);
-      await storage.tracks.save(id, track);
+      return videoTools.addSampleVideo(window.stanceline, exercise).then(({ id }) => storage.tracks.save(id, track));
     },
     { exercise: SQUATS, track },
   );
