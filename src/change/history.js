@@ -23,8 +23,8 @@ export function historyOf(measured, typed = []) {
 }
 
 /** Whether the last day before had shown the same change already, and nothing has gone back since. */
-function hasHeld({ earlier, later, difference }, alike, decimals) {
-  const witness = alike.findLast(({ at }) => !isSameDay(at, later.at));
+function hasHeld({ earlier, later, difference }, before, decimals) {
+  const witness = before.findLast((one) => isSameMethod(one, later) && !isSameDay(one.at, later.at));
   const moves = (from, to, way) => {
     const change = changeBetween(from, to, decimals);
     return change.verdict === "changed" && Math.sign(change.difference) === way * Math.sign(difference);
@@ -38,13 +38,14 @@ function hasHeld({ earlier, later, difference }, alike, decimals) {
  */
 export function changesAt(values, index, decimals) {
   const value = values[index];
-  const alike = values.slice(0, index).filter((earlier) => isSameMethod(earlier, value));
+  const before = values.slice(0, index);
+  const isAlike = (earlier) => isSameMethod(earlier, value);
   const since = (earlier = values[index - 1]) => (earlier ? changeBetween(earlier, value, decimals) : null);
-  const sinceFirst = since(alike[0]);
+  const sinceFirst = since(before.find(isAlike));
   return {
     value,
-    sinceFirst: sinceFirst && hasHeld(sinceFirst, alike, decimals) ? { ...sinceFirst, verdict: "held" } : sinceFirst,
-    sincePrevious: since(alike.at(-1)),
+    sinceFirst: sinceFirst && hasHeld(sinceFirst, before, decimals) ? { ...sinceFirst, verdict: "held" } : sinceFirst,
+    sincePrevious: since(before.findLast(isAlike)),
   };
 }
 

@@ -1,4 +1,4 @@
-import { extent, groups, max, sort } from "d3-array";
+import { extent, group, groups, max, sort } from "d3-array";
 import uniqBy from "lodash/uniqBy";
 import { landmarksByName } from "../body/landmarks";
 import { PARTS } from "../body/parts";
@@ -31,10 +31,9 @@ export function outlineViews(values) {
       ...{ view, photo, centre: viewpoint?.centre, occasion: value.occasion },
     })),
   );
+  const byOccasion = group(standing, ({ occasion }) => occasion);
   const valuesAt = ({ view, occasion }) =>
-    SHOWN_BESIDE[VIEWS[view].plane].flatMap((name) =>
-      standing.filter((value) => value.name === name && value.occasion === occasion),
-    );
+    SHOWN_BESIDE[VIEWS[view].plane].flatMap((name) => byOccasion.get(occasion).filter((value) => value.name === name));
   const views = groups(
     shots.filter(({ photo }) => photo.uri !== null),
     ({ view }) => view,

@@ -60,11 +60,17 @@ export default function useStored(query, deps = [], { keepPrevious } = {}) {
   return keepPrevious ? { ...result, loading: true } : LOADING;
 }
 
+// About as long as a screen takes to slide in.
+const OPENING_MS = 300;
+
 /** As `useStored` with `keepPrevious`, for a `query(storage, quick)` whose quick form gives enough to open a screen on. */
 export function useQuickThenWhole(query, deps) {
   const [quick, setQuick] = useState(true);
   const result = useStored((storage) => query(storage, quick), [quick, ...deps], { keepPrevious: true });
-  if (quick && !result.loading) setQuick(false);
+  useEffect(() => {
+    const timer = result.loading ? undefined : setTimeout(() => setQuick(false), OPENING_MS);
+    return () => clearTimeout(timer);
+  }, [result.loading]);
   return result;
 }
 
