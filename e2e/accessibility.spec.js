@@ -1,12 +1,17 @@
+import routes from "../src/screens/routes";
 import { clippedWords, contrasts, seriousViolations, smallTargets } from "./support/audits";
 import { addMeasuredPhoto, byHand, openCompare } from "./support/comparing";
 import { expect, test } from "./support/fixtures";
 import { measuring, RIGHT_ANGLE } from "./support/measuring";
 import { plainPhoto } from "./support/pictures";
-import tour, { LEGS, settled } from "./support/tour";
+import tour, { LEGS, routesOf, settled } from "./support/tour";
 import { OWN_TEXTS } from "./support/tour/seed";
 
 const AA = 4.5;
+
+test("every route has a chapter in the tour", () => {
+  expect([...new Set(routesOf(Object.values(LEGS).flat()))].sort()).toEqual(Object.keys(routes).sort());
+});
 
 test.describe("on a small phone", () => {
   // Without fades, a stop is ready sooner.
@@ -15,7 +20,10 @@ test.describe("on a small phone", () => {
   for (const [leg, chapters] of Object.entries(LEGS)) {
     test(`${leg}: every stop passes axe, has 44-point targets and clips no word at 200%`, async ({ app, page }) => {
       test.slow();
+      const unseen = new Set(routesOf(chapters));
       async function look(name) {
+        // The navigator names the page after the route in front.
+        if ((await page.getByRole("dialog").count()) === 0) unseen.delete(await page.title());
         expect.soft(await seriousViolations(page), name).toEqual([]);
         for (const textSize of ["200%", "100%"]) {
           await app.simulate({ textSize });
@@ -25,11 +33,13 @@ test.describe("on a small phone", () => {
         }
       }
       await tour(app, look, chapters);
+      expect([...unseen], "routes without a stop").toEqual([]);
     });
   }
 
   test("with 200% text and a keyboard, a first angle is saved and named", async ({ app, page }) => {
     const { openFigure, box, tapAt, save, stored, readings } = measuring(app);
+    await page.setViewportSize({ width: 360, height: 640 });
     await app.simulate({ textSize: "200%", keyboard: true });
     await openFigure();
     expect((await box()).height).toBeGreaterThan(240);
@@ -44,6 +54,24 @@ test.describe("on a small phone", () => {
     await expect(page.getByRole("textbox")).toBeFocused();
     for (const control of [page.getByRole("textbox"), app.button("Save")]) {
       await expect(control).toBeInViewport({ ratio: 1 });
+    }
+  });
+
+  test("with 200% text and a keyboard, a dialog shows why it refuses", async ({ app, page }) => {
+    await page.evaluate(() => window.stanceline.storage.people.add({ name: "Ana" }));
+    await app.simulate({ textSize: "200%", keyboard: true });
+    for (const name of ["Settings", "Backup and restore", "Back up"]) await app.tap(name);
+    await page.getByLabel("Password", { exact: true }).fill("four words or more");
+    await app.button("Protect").dispatchEvent("click");
+    await expect(page.getByRole("alert")).toHaveText("The two passwords are not the same.");
+    await expect(page.getByRole("alert")).toBeInViewport({ ratio: 0.95 });
+  });
+
+  test("a page's bars grow further on wider screens, and reach 200% on a tablet", async ({ app, page }) => {
+    await app.simulate({ textSize: "200%" });
+    for (const [width, size] of Object.entries({ 320: "26px", 400: "32.5px", 820: "40px" })) {
+      await page.setViewportSize({ width: Number(width), height: 844 });
+      await expect(page.getByRole("heading", { name: "Library" })).toHaveCSS("font-size", size);
     }
   });
 });
