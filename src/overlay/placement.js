@@ -10,8 +10,8 @@ const COST = { turn: 6, point: 200, line: 45, reserved: 120 };
 const QUIET_WEIGHT = 0.4;
 const MARGIN = 2;
 const POINT_GAP = 4;
-// A little larger than a label.
-const CELL = 40;
+// About a label's height.
+const CELL = 24;
 // How much nearer to its own line than to any other a label must be, to be read as that line's.
 const OWN_LINE_SHARE = 0.7;
 
@@ -115,6 +115,7 @@ export function createPlacer({ bounds, marks, scale }) {
     const { from, heading, reach, rivals = [] } = wish;
     // The middle of each line is left for its own label, which may have nowhere else to go.
     const reserved = rivals.map((ends) => midpoint(...ends)).map(({ x, y }) => rectAround(x, y, size));
+    const costOfReserved = (rect) => (reserved.some((spot) => overlaps(rect, spot, margin)) ? COST.reserved : 0);
     let best = { rect: null, cost: Infinity };
     for (const ring of RINGS) {
       for (const turn of TURNS) {
@@ -125,7 +126,7 @@ export function createPlacer({ bounds, marks, scale }) {
         const y = from.y + Math.sin(heading + turn) * (away + size.height / 2);
         const rect = rectAround(x, y, size);
         if (!isFree(rect) || !isByOwnLine(rect, wish)) continue;
-        cost += costOfHiding(rect) + (reserved.some((spot) => overlaps(rect, spot, margin)) ? COST.reserved : 0);
+        cost += costOfHiding(rect) + costOfReserved(rect);
         if (cost < best.cost) best = { rect, cost };
       }
     }
