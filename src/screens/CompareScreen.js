@@ -8,7 +8,6 @@ import { timeBetween } from "../compare/timeBetween";
 import BlendControls from "../components/compare/BlendControls";
 import CompareStage, { commonOwnerOf } from "../components/compare/CompareStage";
 import MatchList, { NoMatches } from "../components/compare/MatchList";
-import OwnerChip from "../components/stage/OwnerChip";
 import StageLayout from "../components/stage/StageLayout";
 import ActionRow from "../components/ui/ActionRow";
 import Button from "../components/ui/Button";
@@ -20,6 +19,7 @@ import { useApp } from "../state/AppContext";
 import createCompareStore, { useChoosePartner, workOn } from "../state/compare/createCompareStore";
 import useCompareItems from "../state/compare/useCompareItems";
 import useSettings from "../state/useSettings";
+import useStored from "../state/useStored";
 
 /** The Compare screen once its slots are loaded. */
 function CompareView({ store, items, loading, detection, measurable, onPick, onMeasure, onExport }) {
@@ -94,6 +94,8 @@ function TwoPhotos({ navigation, route }) {
   const overlaid = useStore(store, (state) => state.overlaid);
   const { items, error, loading, detection } = useCompareItems(slots, overlaid);
   const { left, right } = items ?? {};
+  const ownerId = commonOwnerOf({ left, right });
+  const { data: owner } = useStored(({ people }) => (ownerId ? people.get(ownerId) : null), [ownerId]);
 
   function swap() {
     store.getState().swap(items);
@@ -117,8 +119,7 @@ function TwoPhotos({ navigation, route }) {
 
   return (
     <StagePage
-      title="Compare"
-      chip={<OwnerChip personId={commonOwnerOf({ left, right })} />}
+      title={owner?.name ?? "Compare"}
       subtitle={left && right && timeBetween(left.photo, right.photo)}
       actions={
         <IconButton
