@@ -57,8 +57,9 @@ function pairOf(a, b, order) {
 
 /** Every pair that the rule allows a measurement of the left item, the likeliest first. */
 export function possiblePairs(left, right, measurement) {
-  const [[own], others] = candidatesOf({ ...left, measurements: [measurement] }, right);
-  const pairs = others.filter(({ shape }) => shape === own.shape).map((other) => pairOf(own, other));
+  const [lefts, rights] = candidatesOf(left, right);
+  const own = lefts.find((one) => one.measurement === measurement);
+  const pairs = rights.filter(({ shape }) => shape === own.shape).map((other) => pairOf(own, other));
   return sort(pairs, ({ gap }) => gap);
 }
 
