@@ -1,4 +1,5 @@
 import { intersection, least, sum } from "d3-array";
+import memoize from "lodash/memoize";
 import { bodyOf, partOf, sideOf, torsoLength } from "../body/landmarks";
 import { JOINTS } from "../body/parts";
 import { distance, toPixels, vector } from "../measure/geometry";
@@ -12,22 +13,34 @@ export const SAME_PART_GAP = 0.3;
 // From 0 midway between two limbs to 1 on one of them.
 const ON_A_SIDE = 0.35;
 
+/** For what every measurement of an item asks again. */
+const oncePerItem = (work) => Object.assign(memoize(work), { cache: new WeakMap() });
+
+const frameOf = oncePerItem(({ photo, landmarks }) => {
+  const body = bodyOf(landmarks ?? [], photo);
+  return { photo, anchors: body, torso: torsoLength(body) };
+});
+
+const isJoint = ({ landmark }) => landmark && JOINTS.includes(partOf(landmark));
+const jointsOf = oncePerItem(({ landmarks = [] }) => landmarks.filter(isJoint));
+
 /** The view that the user has given the photo, or its named measurements. */
 export const statedViewOf = ({ photo, measurements }) => photo.view ?? measurements.find(({ view }) => view)?.view;
 
 /** The same, or else the detected view where that is beyond doubt. */
-export function knownViewOf(item) {
+export const knownViewOf = oncePerItem((item) => {
   const { landmarks, photo } = item;
   const detected = landmarks?.length > 0 && viewOf(landmarks, photo);
   return statedViewOf(item) ?? (detected && isSquare(landmarks, photo, detected) ? detected : undefined);
-}
+});
 
 /** The key in PARTS of the main joint that a point is on or near, if any. */
-export function jointNear({ photo, landmarks = [] }, point) {
-  const joints = [point, ...landmarks].filter(({ landmark }) => landmark && JOINTS.includes(partOf(landmark)));
+export function jointNear(item, point) {
+  const { photo, torso } = frameOf(item);
+  const joints = isJoint(point) ? [point] : jointsOf(item);
   const away = (joint) => distance(toPixels(joint, photo), toPixels(point, photo));
   const nearest = least(joints, away);
-  const isNear = nearest && away(nearest) <= SAME_PART_GAP * torsoLength(bodyOf(landmarks, photo));
+  const isNear = nearest && away(nearest) <= SAME_PART_GAP * torso;
   return isNear ? partOf(nearest.landmark) : undefined;
 }
 
@@ -40,7 +53,7 @@ export function bodySideOf(item, points) {
     const sides = new Set(points.map(({ landmark }) => sideOf(landmark)));
     return sides.size === 1 ? [...sides][0] : null;
   }
-  const body = bodyOf(item.landmarks ?? [], item.photo);
+  const { anchors: body, torso } = frameOf(item);
   const twins = JOINTS.map((joint) => [body[`left_${joint}`], body[`right_${joint}`]]).filter((both) =>
     both.every(Boolean),
   );
@@ -55,7 +68,7 @@ export function bodySideOf(item, points) {
   const apart = sum(leanings, (one) => one.apart);
 
   const view = knownViewOf(item);
-  if (VIEWS[view]?.plane === "sagittal" && apart <= points.length * SAME_PART_GAP * torsoLength(body)) return view;
+  if (VIEWS[view]?.plane === "sagittal" && apart <= points.length * SAME_PART_GAP * torso) return view;
   const toLeft = sum(leanings, (one) => one.toLeft) / apart;
   return toLeft >= ON_A_SIDE ? "left" : toLeft <= -ON_A_SIDE ? "right" : null;
 }
@@ -63,11 +76,6 @@ export function bodySideOf(item, points) {
 // With no pose to go by, the body is taken to stand in the middle of the photo. The share is generous for a torso,
 // since framing differs from day to day.
 const ASSUMED_TORSO_SHARE = 0.36;
-
-function frameOf({ photo, landmarks }) {
-  const body = bodyOf(landmarks, photo);
-  return { photo, anchors: body, torso: torsoLength(body) };
-}
 
 const assumedFrame = ({ photo }) => ({
   photo,
