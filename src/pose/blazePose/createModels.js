@@ -1,17 +1,22 @@
-import { Mutex } from "async-mutex";
-import { least } from "d3-array";
+import { Semaphore } from "async-mutex";
+import { range } from "d3-array";
+import mapValues from "lodash/mapValues";
 import { CancelledError } from "../../utils/errors";
 
 // An interpreter uses one core. At most three work at once, which is the size of fast-tflite's thread pool.
-const INTERPRETERS = ["detector", "full", "heavy", "heavy"];
+const THREADS = 3;
+const INTERPRETERS = { detector: 1, full: 3, heavy: 2 };
 
 /**
  * Loads each interpreter at its first use and keeps it. It takes one run at a time, also when the caller has given
  * up on the last one, so runs queue for it while different interpreters work side by side.
  */
 export function createModels(loadModel) {
-  const lanes = INTERPRETERS.map((name) => ({ name, queue: new Mutex(), waiting: 0, loading: null }));
-  const lanesOf = (name) => lanes.filter((lane) => lane.name === name);
+  const threads = new Semaphore(THREADS);
+  const pools = mapValues(INTERPRETERS, (count, name) => ({
+    free: new Semaphore(count),
+    lanes: range(count).map(() => ({ name, isBusy: false, loading: null })),
+  }));
 
   function load(lane) {
     if (!lane.loading) {
@@ -22,17 +27,20 @@ export function createModels(loadModel) {
   }
 
   /** The input is made only when its turn comes, which spreads the pixel work out. */
-  async function run(name, makeInput) {
-    const lane = least(lanesOf(name), ({ waiting }) => waiting);
-    lane.waiting += 1;
+  async function runOnIdle(lanes, makeInput) {
+    const lane = lanes.find(({ isBusy }) => !isBusy);
+    lane.isBusy = true;
     try {
-      return await lane.queue.runExclusive(async () => {
-        const model = await load(lane);
-        return model.run(makeInput());
-      });
+      const model = await load(lane);
+      return await model.run(makeInput());
     } finally {
-      lane.waiting -= 1;
+      lane.isBusy = false;
     }
+  }
+
+  function run(name, makeInput) {
+    const { free, lanes } = pools[name];
+    return free.runExclusive(() => threads.runExclusive(() => runOnIdle(lanes, makeInput)));
   }
 
   /** Runs for one photo. Those still queued after a cancel or `close()` never touch its pixels, which may be freed. */
@@ -45,5 +53,5 @@ export function createModels(loadModel) {
     return { run: (name, makeInput) => run(name, whileOpen(makeInput)), close: () => (isOpen = false) };
   }
 
-  return { openSession, startLoading: (name) => lanesOf(name).forEach(load) };
+  return { openSession, startLoading: (name) => void load(pools[name].lanes[0]) };
 }

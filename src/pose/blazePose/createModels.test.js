@@ -1,3 +1,4 @@
+import { max, sum } from "d3-array";
 import { CancelledError } from "../../utils/errors";
 import { createModels } from "./createModels";
 
@@ -25,21 +26,30 @@ test("models load at their first use, and each interpreter takes one run at a ti
 
   const names = ["full", "heavy", "full", "heavy", "heavy", "heavy"];
   expect(await Promise.all(names.map((name, index) => run(name, () => index)))).toEqual([0, 1, 2, 3, 4, 5]);
-  expect(interpreters).toEqual(["full", "heavy", "heavy"].map((name) => ({ name, running: 0, most: 1 })));
+  expect(interpreters).toEqual(["full", "heavy", "full", "heavy"].map((name) => ({ name, running: 0, most: 1 })));
+});
+
+test("three runs work at once and no more, whichever models they need", async () => {
+  const { interpreters, loadModel } = createLoader();
+  const { run } = createModels(loadModel).openSession();
+  const othersRunning = () => sum(interpreters, ({ running }) => running);
+  const mostAtOnce = async (names) => 1 + max(await Promise.all(names.map((name) => run(name, othersRunning))));
+  expect(await mostAtOnce(["full", "full", "full", "full"])).toBe(3);
+  expect(await mostAtOnce(["heavy", "heavy", "full", "full", "full", "detector"])).toBe(3);
 });
 
 test("a cancelled photo's queued runs read no pixels, and the next photo waits for the one under way", async () => {
   const { interpreters, loadModel } = createLoader();
   const [models, controller, readPixels] = [createModels(loadModel), new AbortController(), jest.fn()];
   const { run } = models.openSession(controller.signal);
-  run("full", () => controller.abort());
-  const queued = run("full", readPixels);
-  const next = models.openSession().run("full", () => "next");
+  run("detector", () => controller.abort());
+  const queued = run("detector", readPixels);
+  const next = models.openSession().run("detector", () => "next");
 
   await expect(queued).rejects.toThrow(CancelledError);
   expect(readPixels).not.toHaveBeenCalled();
   expect(await next).toBe("next");
-  expect(interpreters).toEqual([{ name: "full", running: 0, most: 1 }]);
+  expect(interpreters).toEqual([{ name: "detector", running: 0, most: 1 }]);
 });
 
 test("a model that failed to load is tried again", async () => {
