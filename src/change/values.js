@@ -1,4 +1,5 @@
 import { cross, groups, mean, min, sort } from "d3-array";
+import memoize from "lodash/memoize";
 import { isResult, titleInTrial, trialKey } from "../bodyTests/catalog";
 import { trialOn } from "../bodyTests/guess";
 import { POSITIONS, TESTS } from "../bodyTests/table";
@@ -118,12 +119,17 @@ function combined(views) {
   };
 }
 
+// A review works out the same past twice: to see how much of it to read, and to show it.
+const sourcesIn = memoize(({ measurement, photo }) =>
+  readingsOf(measurement, photo).map((reading) => ({ measurement, photo, reading })),
+);
+sourcesIn.cache = new WeakMap();
+
 function valuesOn(occasion, measured) {
   const at = min(measured, ({ photo }) => Date.parse(photo.capturedAt));
   const visitId = measured[0].photo.visitId ?? null;
-  const read = sort(latestAmong(measured), ({ measurement }) => VIEW_ORDER.indexOf(measurement.view)).flatMap(
-    ({ measurement, photo }) => readingsOf(measurement, photo).map((reading) => ({ measurement, photo, reading })),
-  );
+  const latest = sort(latestAmong(measured), ({ measurement }) => VIEW_ORDER.indexOf(measurement.view));
+  const read = latest.flatMap(sourcesIn);
   return groups(read, (one) => valueKey(one, one.reading.index)).map(([key, views]) => ({
     ...{ key, occasion, visitId, at },
     ...combined(views),

@@ -22,13 +22,16 @@ export async function readEarlier(storage, visit) {
   return earlier;
 }
 
-/** All that a person has `measured` and `typed` under any of these filters. */
-async function readAny(storage, visit, filters) {
+/** All that a person has `measured` and `typed` under any of these filters, with what is `known` already. */
+async function readAny(storage, visit, filters, known = { measured: [], typed: [] }) {
   const [measured, typed] = await Promise.all([
     Promise.all(filters.map((filter) => readMeasured(storage, visit, filter))),
     Promise.all(filters.map(({ since, until }) => storage.typed.list({ personId: visit.personId, since, until }))),
   ]);
-  return { measured: uniqBy(measured.flat(), "measurement.id"), typed: uniqBy(typed.flat(), "id") };
+  return {
+    measured: uniqBy(known.measured.concat(...measured), "measurement.id"),
+    typed: uniqBy(known.typed.concat(...typed), "id"),
+  };
 }
 
 /**
@@ -52,7 +55,7 @@ async function readPast(storage, visit) {
   const names = historyOf(past.measured, past.typed)
     .flatMap((values) => values.filter((value) => value.visitId === visit.id && !isAtBothEnds(value, values)))
     .map(({ name }) => name);
-  return names.length > 0 ? readAny(storage, visit, [...ends, { until, names }]) : past;
+  return names.length > 0 ? readAny(storage, visit, [{ until, names }], past) : past;
 }
 
 /**
