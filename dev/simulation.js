@@ -10,6 +10,8 @@ export const simulation = createStore(() => ({
   pitchDeg: 0,
   cameraPermission: "granted",
   cameraSource: "figure",
+  // A JPEG Blob that the next shot gives at once, for a benchmark that must not time the drawing of the figure.
+  readyShot: null,
   lens: "26 mm",
   figureView: "front",
   figurePose: { shoulderLevel: 2, hipLevel: -1, headTilt: 2, forwardHead: 8, trunkLean: 2 },

@@ -11,7 +11,7 @@ export const TIME_LIMIT_MS = 9700;
 class TimedOutError extends Error {}
 
 /**
- * Makes `detectPose(uri, { onFirst, onOutline, near, limitMs, signal })` from a search, which reports
+ * Makes `detectPose(uri, { onFirst, onOutline, near, everyLook, limitMs, signal })` from a search, which reports
  * `onFirst(landmarks)` and then `onBetter(() => landmarks)`. At the limit it gives the best of those, marked `rough`, or
  * fails if there are none.
  */
@@ -61,4 +61,19 @@ export default async function detect(pose, uri, options) {
   } catch (error) {
     return { ...failureOf(error), landmarks: [], rough: false };
   }
+}
+
+const MISSING = { outcome: "failed", landmarks: [], rough: false, cause: "The photo’s file is missing." };
+
+/**
+ * As `detect`, for photos that are measured unwatched. They get every look, since stopping early adds up to a seventh to
+ * the noise of a change, and a second try, since loading the models can use up a first one's time.
+ */
+export async function detectInFull(pose, uri, options) {
+  if (!uri) return MISSING;
+  const attempt = () => detect(pose, uri, { ...options, everyLook: true });
+  const first = await attempt();
+  if (!first.rough && first.outcome !== "timedOut") return first;
+  const again = await attempt();
+  return again.outcome === "found" || !first.rough ? again : first;
 }

@@ -15,6 +15,9 @@ export default async function createStores({ device, storage }, dialogs) {
     settings: await createSettingsStore(storage, dialogs.getState().actions),
   };
   const app = { device, storage, stores };
-  stores.shots = createShotStore(app, { onLatePhoto: (photo, forVisit) => adoptLatePhoto(app, photo, forVisit) });
+  stores.shots = createShotStore(app, {
+    onVisitShot: stores.analysis.getState().startOnShot,
+    onLatePhoto: (photo, forVisit) => adoptLatePhoto(app, photo, forVisit),
+  });
   return stores;
 }

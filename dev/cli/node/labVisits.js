@@ -21,12 +21,12 @@ import createTestStorage from "../../../test/createTestStorage";
 const DECIMALS = 1;
 const FIRST_DAY = new Date(2020, 0, 1, 12);
 
-/** Gives `detectPose` for a photo's bytes. Each is looked at once, however often it is stored. */
+/** Gives the landmarks that a visit finds in a photo's bytes. Each is looked at once, however often it is stored. */
 export function createDetector(pose) {
   const known = new Map();
   return async (bytes) => {
     const key = hash("sha1", bytes);
-    const landmarks = known.get(key) ?? (await pose.detectPose(bytes));
+    const landmarks = known.get(key) ?? (await pose.detectPose(bytes, { everyLook: true }));
     if (!landmarks.some(({ rough }) => rough)) known.set(key, landmarks);
     return landmarks;
   };

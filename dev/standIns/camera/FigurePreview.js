@@ -26,7 +26,7 @@ async function photograph({ rollDeg, ...scene }, landscape) {
   await paintThroughLens(canvas, { ...scene, rollDeg: rollDeg - 90 * quarterTurns });
   const jpeg = await (await fetch(canvas.toDataURL("image/jpeg", 0.92))).arrayBuffer();
   const tagged = withExif(new Uint8Array(jpeg), { equivalentMm: scene.lensMm });
-  return { uri: temporaryUri(new Blob([tagged], { type: "image/jpeg" }), "shot.jpg") };
+  return new Blob([tagged], { type: "image/jpeg" });
 }
 
 /** A camera that points at the drawn figure, who squats while being filmed. */
@@ -48,7 +48,9 @@ export default function FigurePreview({ ref, mode, facing, onReady }) {
     const squatAt = (ms) => squatPose(45 * (1 - Math.cos((2 * Math.PI * ms) / SQUAT_MS)));
     return {
       ...createRecorder(surface, (ms) => paintThroughLens(surface, { ...inView(), pose: squatAt(ms) })),
-      takePhoto: () => photograph(inView(), landscape),
+      takePhoto: async () => ({
+        uri: temporaryUri(simulation.getState().readyShot ?? (await photograph(inView(), landscape)), "shot.jpg"),
+      }),
       // As on Android, a recording is not turned with the phone.
       uprightAtDeg: () => 0,
     };

@@ -27,7 +27,7 @@ export function createPose({ pixels, loadModel }) {
     }
   }
 
-  const detect = (uri, { near, onFirst, onBetter, onOutline, signal }) =>
+  const detect = (uri, { near, everyLook = false, onFirst, onBetter, onOutline, signal }) =>
     inScene(uri, { longSide: WORKING_SIDE, signal }, async (scene) => {
       const offer = (sighting) =>
         sighting.isPerson ? toLandmarks(sighting, scene.photo).filter(({ confidence }) => confidence > 0) : [];
@@ -35,7 +35,8 @@ export function createPose({ pixels, loadModel }) {
       const first = await locate(scene, near);
       if (!first) return [];
       if (first.isPerson) onFirst(offer(first));
-      const refined = await refine(scene, first.region, (soFar) => onBetter(() => offer(soFar())));
+      const onProgress = (soFar) => onBetter(() => offer(soFar()));
+      const refined = await refine(scene, first.region, { onProgress, everyLook });
       const finished = finish(scene, refined);
       if (finished.coverAt) onOutline?.(traceOutline(finished.points, finished.coverAt, scene.photo));
       return offer(finished);

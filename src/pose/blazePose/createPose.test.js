@@ -17,6 +17,7 @@ import { analyzePosture } from "../../measure/named/proposals";
 import { readingsOf } from "../../measure/readings";
 import { isSure, landmarksByName } from "../../body/landmarks";
 import { createPose } from "./createPose";
+import { PIPELINES } from "./landmarks";
 
 // A busy machine must not run into the 10 s limit.
 jest.mock("../detect", () => ({
@@ -24,7 +25,12 @@ jest.mock("../detect", () => ({
 }));
 
 const pixels = createPixels({ loadSkia: () => skia, readPhoto });
-const pose = createPose({ pixels, loadModel });
+const runs = [];
+async function loadCounted(name) {
+  const model = await loadModel(name);
+  return { run: (input) => runs.push(name) && model.run(input) };
+}
+const pose = createPose({ pixels, loadModel: loadCounted });
 const LEGS = ["hip", "knee", "ankle"].flatMap((part) => [`left_${part}`, `right_${part}`]);
 
 /** The figure's pixels, from just above the landmark `below`, and its true joints in those pixels. */
@@ -51,6 +57,17 @@ test("measures a bent knee from the side, after a quick first result", async () 
   expect(leg.map((name) => isSure(landmarksByName(found)[name]))).toEqual([true, true, true]);
   expect(onFirst).toHaveBeenCalledTimes(1);
   expect(onFirst.mock.calls[0][0]).toHaveLength(33);
+});
+
+test.each([
+  ["a clear whole body", 2, {}, null],
+  ["a small person", 4, { width: 270, height: 360 }, null],
+  ["a body without its head", 4, {}, "left_shoulder"],
+])("%s is refined with %i heavy looks", async (_, looks, size, below) => {
+  runs.length = 0;
+  const found = await pose.detectPose(await photograph({ view: "front", ...size }, below));
+  expect(runs.filter((name) => name === "heavy")).toHaveLength(looks);
+  expect(found[0].pipeline).toBe(PIPELINES.refined);
 });
 
 async function readingOn(name, options) {
@@ -99,6 +116,7 @@ test("still finds someone lying down on a phone that can load only one of the mo
   const photo = await photograph({ view: "front", turnDeg: 90, width: 800, height: 800 });
   const found = await createPose({ pixels, loadModel: onlyFull }).detectPose(photo);
   expect(worstLegError(found, photo)).toBeLessThan(25);
+  expect(found[0].pipeline).toBe(PIPELINES.quick);
 });
 
 describeWithData("among bystanders", () => {

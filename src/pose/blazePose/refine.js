@@ -1,5 +1,6 @@
 import { mean, median, sum } from "d3-array";
-import { toRadians } from "../../measure/geometry";
+import { SURE_CONFIDENCE } from "../../body/landmarks";
+import { isInside, toRadians } from "../../measure/geometry";
 import { viewOf } from "../../measure/named/orientation";
 import { throwIfCancelled } from "../../utils/errors";
 import alignEars from "../alignEars";
@@ -8,18 +9,28 @@ import markOutline from "../markOutline";
 import { combine } from "./combine";
 import { PIPELINES } from "./landmarks";
 import { lookAt } from "./lookAt";
-import { clarityOf, evidenceOf, isHeadless, portraitOf, toLandmarks } from "./sighting";
+import { clarityOf, evidenceOf, isHeadless, pairOf, portraitOf, toLandmarks } from "./sighting";
 
 // A model's error changes with every crop, so the mean over many is steady. Each look is also taken mirrored, which
-// makes a mirrored photo give mirrored points. The two models run side by side and finish at about the same time.
-const LOOKS = [
-  { model: "heavy", weight: 3, scale: 0.95, degrees: 8 },
-  { model: "heavy", weight: 3, scale: 0.82, degrees: -5 },
-  { model: "full", weight: 1, scale: 0.9, degrees: -8 },
-  { model: "full", weight: 1, scale: 1.05, degrees: 4 },
-  { model: "full", weight: 1, scale: 0.85, degrees: 16 },
-  { model: "full", weight: 1, scale: 0.97, degrees: -20 },
-].flatMap((look) => [look, { ...look, degrees: -look.degrees, mirrored: true }]);
+// makes a mirrored photo give mirrored points. In a round, the models run side by side and finish at about the same time.
+const ROUNDS = [
+  [
+    { model: "heavy", weight: 3, scale: 0.95, degrees: 8 },
+    { model: "full", weight: 1, scale: 0.9, degrees: -8 },
+    { model: "full", weight: 1, scale: 0.85, degrees: 16 },
+  ],
+  [
+    { model: "heavy", weight: 3, scale: 0.82, degrees: -5 },
+    { model: "full", weight: 1, scale: 1.05, degrees: 4 },
+    { model: "full", weight: 1, scale: 0.97, degrees: -20 },
+  ],
+].map((round) => round.flatMap((look) => [look, { ...look, degrees: -look.degrees, mirrored: true }]));
+
+const WHOLE_BODY = ["ear", "shoulder", "elbow", "wrist", "hip", "knee", "ankle"];
+// In torsos.
+const AGREED_SPREAD = 0.05;
+// Two pixels for each that the model sees. On smaller bodies, stopping early left angles an eighth less steady.
+const SHARP_REGION_PX = 512;
 
 const [LIKELY, CERTAIN] = [0.53, 0.73];
 // Short of certain, a body with its head in the photo must have a fair face too, which a toy or a pet has not.
@@ -34,11 +45,19 @@ function conclude(looks, photo) {
   return { ...body, certainty, isPerson: certainty >= needed };
 }
 
+/** Whether more looks would add little: the body is large and whole, and they agree on every joint that shows. */
+const isSettled = (sighting, photo) =>
+  sighting.certainty >= CERTAIN &&
+  sighting.region.size >= SHARP_REGION_PX &&
+  WHOLE_BODY.flatMap((part) => pairOf(sighting, part)).every(
+    (point) => isInside(point, photo) && (point.visibility < SURE_CONFIDENCE || point.spread <= AGREED_SPREAD),
+  );
+
 /**
  * A careful sighting of the body in a region, which says whether it `isPerson`. As looks come in, `onProgress` is
- * given a function that makes the same from those so far.
+ * given a function that makes the same from those so far. Without `everyLook`, it stops once a round has settled the body.
  */
-export async function refine(scene, region, onProgress) {
+export async function refine(scene, region, { onProgress, everyLook = true } = {}) {
   const done = [];
   async function take({ model, weight, scale, degrees, mirrored }) {
     const crop = { ...region, size: scale * region.size, turn: region.turn + toRadians(degrees), mirrored };
@@ -48,12 +67,18 @@ export async function refine(scene, region, onProgress) {
     return look;
   }
 
-  // A phone that has no memory for one model still gets the other's looks.
-  const outcomes = await Promise.allSettled(LOOKS.map(take));
-  throwIfCancelled(scene.signal);
-  if (done.length === 0) throw outcomes[0].reason;
-  const looks = outcomes.flatMap(({ value }) => value ?? []);
-  return { ...conclude(looks, scene.photo), looks };
+  const outcomes = [];
+  let sighting;
+  for (const round of ROUNDS) {
+    // A phone that has no memory for one model still gets the other's looks.
+    outcomes.push(...(await Promise.allSettled(round.map(take))));
+    throwIfCancelled(scene.signal);
+    if (done.length === 0) throw outcomes[0].reason;
+    const looks = outcomes.flatMap(({ value }) => value ?? []);
+    sighting = { ...conclude(looks, scene.photo), looks, lacksLook: looks.length < outcomes.length };
+    if (!everyLook && !sighting.lacksLook && isSettled(sighting, scene.photo)) break;
+  }
+  return sighting;
 }
 
 /**
@@ -61,7 +86,7 @@ export async function refine(scene, region, onProgress) {
  * `coverAt`. One that lacks a look stays as it is.
  */
 export function finish({ photo }, sighting) {
-  if (!sighting.isPerson || sighting.looks.length < LOOKS.length) return sighting;
+  if (!sighting.isPerson || sighting.lacksLook) return sighting;
   const careful = sighting.looks.filter(({ model }) => model === "heavy");
   const coverAt = (point) => mean(careful, (look) => look.coverAt(point));
   const fitted = fitToOutline(sighting.points, coverAt);

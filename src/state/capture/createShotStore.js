@@ -32,9 +32,10 @@ const retriedLater = () => {};
 /**
  * Takes shots (storage/shots.js) from the camera to their records, and never gives one up. Those that failed on the way
  * are `waiting`, each with its `error`, and are tried again whenever the app starts or comes to the front. By then no
- * screen is left to put a photo in its visit, so `onLatePhoto(photo, forVisit)` does.
+ * screen is left to put a photo in its visit, so `onLatePhoto(photo, forVisit)` does. `onVisitShot(shot)` hears of a
+ * visit's photo as soon as its file is safe.
  */
-export default function createShotStore(app, { onLatePhoto } = {}) {
+export default function createShotStore(app, { onVisitShot, onLatePhoto } = {}) {
   const { device, storage, stores } = app;
   const turn = new Mutex();
   let departures = 0;
@@ -132,6 +133,7 @@ export default function createShotStore(app, { onLatePhoto } = {}) {
         const [taken] = await Promise.allSettled([capture(), storage.shots.note(shot)]);
         shot.cameraUri = (taken.value ?? (await salvage(shot, taken.reason))).uri;
         await secure(shot).catch(retriedLater);
+        if (forVisit && shot.path) onVisitShot?.(shot).catch(retriedLater);
         return turn.runExclusive(() => save(shot), AHEAD_OF_RETRIES);
       },
 

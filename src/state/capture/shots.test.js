@@ -68,7 +68,11 @@ async function startApp({ database = createSqlJsDatabase(), onStep = () => {}, .
     settings: createStore(() => ({ cameraFacing: "back", gridSave: false, guideSave: false, ...settings })),
   };
   const onLatePhoto = jest.fn();
-  stores.shots = createShotStore({ device, storage, stores }, { onLatePhoto });
+  const onVisitShot = jest.fn(async ({ id, path }) => ({
+    bytes: await files.sizeOf(path),
+    record: await storage.media.get(id),
+  }));
+  stores.shots = createShotStore({ device, storage, stores }, { onVisitShot, onLatePhoto });
   const { watch, retry, discard } = stores.shots.getState();
   const stop = watch();
 
@@ -109,7 +113,20 @@ async function startApp({ database = createSqlJsDatabase(), onStep = () => {}, .
   }
 
   const waiting = () => stores.shots.getState().waiting;
-  return { device, storage, stores, onLatePhoto, openCamera, capture, restart, idle, retry, discard, waiting };
+  return {
+    device,
+    storage,
+    stores,
+    onVisitShot,
+    onLatePhoto,
+    openCamera,
+    capture,
+    restart,
+    idle,
+    retry,
+    discard,
+    waiting,
+  };
 }
 
 /** The one record, whole, with nothing left over from its capture. */
@@ -237,6 +254,14 @@ describe.each(["ios", "android"])("on %s", (system) => {
     const photo = await onlyRecord(app);
     expect(photo).toMatchObject({ view: "front", overlaysBaked: { grid: false } });
     expect(app.onLatePhoto.mock.calls).toEqual([[photo, { view: "front" }]]);
+  });
+
+  test("only a visit's photo is offered for detection, as a whole file and before it is a record", async () => {
+    const app = await startApp();
+    await app.capture("photo", {});
+    await app.capture("photo", {}, { place: "front" });
+    const offered = await Promise.all(app.onVisitShot.mock.results.map(({ value }) => value));
+    expect(offered.map(({ bytes, record }) => [bytes > 0, record])).toEqual([[true, null]]);
   });
 
   test("a recording that ends in an error is saved as far as it got", async () => {

@@ -3,7 +3,7 @@ import { STANDING_POSTURE } from "../../bodyTests/table";
 import { curvesToAdd, detectAgain } from "../../change/detectAgain";
 import { methodKey, methodsOf } from "../../measure/method";
 import { analyzePosture } from "../../measure/named/proposals";
-import detect, { PIPELINE } from "../../pose/detect";
+import { detectInFull, PIPELINE } from "../../pose/detect";
 
 const NOT_FOUND = "The same joints were not found again, or the body is not whole in the photo.";
 const TOO_SLOW = "Detection ran out of time.";
@@ -14,7 +14,7 @@ const methodText = (measurement) => methodsOf(measurement).map(methodKey).join("
 async function analyzeOne({ pose, storage }, { photo, measurements }, signal) {
   const points = measurements.flatMap((measurement) => measurement.points);
   const near = { x: mean(points, ({ x }) => x), y: mean(points, ({ y }) => y) };
-  const { landmarks, rough, cause } = await detect(pose, photo.uri, { near, signal });
+  const { landmarks, rough, cause } = await detectInFull(pose, photo.uri, { near, signal });
   if (rough || cause) return cause ?? TOO_SLOW;
 
   const ids = measurements.map(({ id }) => id);

@@ -1,7 +1,7 @@
 import { guessTrial, trialFields } from "../../bodyTests/guess";
 import { TESTS } from "../../bodyTests/table";
 import { analyzePosture } from "../../measure/named/proposals";
-import detect from "../../pose/detect";
+import { detectInFull } from "../../pose/detect";
 import { adviceFor, photoDoubts } from "../../viewpoint/photoDoubts";
 
 const NOBODY = "No pose found — place points manually";
@@ -30,9 +30,7 @@ export default async function analyzeUnmeasured({ device, storage }, id, signal)
   const before = await unmeasuredPhoto(storage, id);
   if (!before) return { outcome: "leftAlone" };
 
-  let found = await detect(device.pose, before.uri, { signal });
-  // Loading the models can use up a first detection's time.
-  if (found.rough || found.outcome === "timedOut") found = await detect(device.pose, before.uri, { signal });
+  const found = await detectInFull(device.pose, before.uri, { signal });
   if (found.outcome === "nobody") return { outcome: "nobody", cause: NOBODY };
   if (found.outcome !== "found" || found.rough) return { outcome: "failed", cause: found.cause ?? ROUGH };
 

@@ -1,20 +1,9 @@
-import detect from "../../pose/detect";
+import { detectInFull } from "../../pose/detect";
 import analyzeView from "../../visits/analyzeView";
 import { awaitsAnalysis, doubtsOf, isAboutView } from "../../visits/doubts";
 import { judgeView } from "../../visits/judgePhoto";
 import { placeOf } from "../../visits/places";
 import { readEarlier } from "./readVisit";
-
-const MISSING = { outcome: "failed", landmarks: [], cause: "The photo’s file is missing." };
-
-/** Loading the models can use up a first detection's time, which leaves a rough pose or none. */
-export async function detectInFull(pose, { uri }) {
-  if (!uri) return MISSING;
-  const first = await detect(pose, uri);
-  if (!first.rough && first.outcome !== "timedOut") return first;
-  const again = await detect(pose, uri);
-  return again.outcome === "found" || !first.rough ? again : first;
-}
 
 /** Whether what a photo's neighbours show has overturned what was decided about its view. */
 function isMisjudged({ photo }, others) {
@@ -28,7 +17,7 @@ function isMisjudged({ photo }, others) {
 async function measure({ storage, pose }, photoId, { place, detection }) {
   const stored = await storage.media.get(photoId);
   if (!stored?.visitId) return null;
-  detection ??= await detectInFull(pose, stored);
+  detection ??= await detectInFull(pose, stored.uri);
   // The visit may have been deleted, assigned or dated meanwhile.
   const visit = await storage.visits.get(stored.visitId);
   const earlier = await readEarlier(storage, visit ?? {});

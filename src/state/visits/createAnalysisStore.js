@@ -1,12 +1,22 @@
 import { Mutex } from "async-mutex";
 import { createStore } from "zustand";
+import { detectInFull } from "../../pose/detect";
 import { awaitsAnalysis } from "../../visits/doubts";
-import analyzePhoto, { detectInFull } from "./analyzePhoto";
+import analyzePhoto from "./analyzePhoto";
 
 /** Measures visit photos while the user carries on. `pending` has a key for each photo that waits or is being measured. */
 export default function createAnalysisStore({ device, storage }) {
   // One at a time, or waiting for the model would use up each photo's time limit.
   const turn = new Mutex();
+  let headStart = null;
+
+  /** What was found on a photo while it was being stored, once. */
+  function takeHeadStart({ id }) {
+    if (headStart?.id !== id) return undefined;
+    const { detection } = headStart;
+    headStart = null;
+    return detection;
+  }
 
   return createStore((set, get) => {
     function count(id, step) {
@@ -19,7 +29,8 @@ export default function createAnalysisStore({ device, storage }) {
       return turn.runExclusive(job).finally(() => count(id, -1));
     }
 
-    const analyze = ({ id }, options) => analyzePhoto({ storage, pose: device.pose }, id, options);
+    const analyze = (photo, { place, detection = takeHeadStart(photo) } = {}) =>
+      analyzePhoto({ storage, pose: device.pose }, photo.id, { place, detection });
 
     async function isDue({ id }) {
       const photo = await storage.media.get(id);
@@ -38,7 +49,19 @@ export default function createAnalysisStore({ device, storage }) {
         action === "accept" ? storage.visits.acceptDoubts(photo.id, codes) : get().analyze(photo, { place }),
 
       /** Only detects, for a photo that is not in its visit yet. */
-      detect: (photo) => inTurn(photo, () => detectInFull(device.pose, photo)),
+      detect: (photo) => inTurn(photo, () => takeHeadStart(photo) ?? detectInFull(device.pose, photo.uri)),
+
+      /**
+       * Detects on the camera's own file while that is stored. The file goes soon, so it cannot wait for a turn, and
+       * whatever fails is left to the stored photo.
+       */
+      async startOnShot({ id, path }) {
+        if (turn.isLocked()) return;
+        await turn.runExclusive(async () => {
+          const detection = await detectInFull(device.pose, await device.files.uriOf(path));
+          if (detection.outcome === "found" && !detection.rough) headStart = { id, detection };
+        });
+      },
 
       /** Measures those of a visit's photos that a restart or a change of place left unmeasured. */
       catchUp: ({ photos }) =>

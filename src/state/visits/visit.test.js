@@ -1,5 +1,5 @@
 import { drawFigure } from "../../../dev/figure";
-import createVisitApp, { onDay, setDay } from "../../../test/createVisitApp";
+import createVisitApp, { landmarksIn, onDay, setDay } from "../../../test/createVisitApp";
 import { placedOnFigure } from "../../../test/figureMeasurements";
 import addToVisit from "./addToVisit";
 import adoptLatePhoto from "./adoptLatePhoto";
@@ -30,6 +30,55 @@ test("a visit is stored from its first photo on, with the views skipped before i
   await camera.take("back", "left");
   expect(await storage.visits.list({ unfinished: true })).toEqual([]);
   expect(app.asked).toEqual([]);
+});
+
+describe("detection that starts on the camera's own file", () => {
+  let looked;
+
+  /** Takes a photo that shows `stored`, where the camera's file shows `early`. */
+  async function take(camera, early, stored) {
+    looked = [];
+    app.device.pose.detectPose = async (uri) => {
+      looked.push(uri.includes("shots/") ? "shot" : "record");
+      return landmarksIn(looked.at(-1) === "shot" ? early : stored);
+    };
+    async function shoot(fields) {
+      const { id, uri } = await app.shoot(stored, fields);
+      await app.device.files.copy(uri, `shots/${id}.jpg`);
+      app.stores.analysis.getState().startOnShot({ id, path: `shots/${id}.jpg` });
+      return storage.media.get(id);
+    }
+    await (
+      await camera.state().fill(shoot, "camera")
+    ).finding;
+  }
+
+  const FRONT = { view: "front" };
+
+  test("is the only one, for a retake too", async () => {
+    const camera = await app.open();
+    for (const place of [null, "front"]) {
+      await camera.state().retake(place);
+      await take(camera, FRONT, FRONT);
+      expect([looked, (await app.review(camera.id())).states]).toEqual([["shot"], "measured open open open"]);
+    }
+  });
+
+  test.each([{ failure: "The file has gone" }, { person: false }])("is made again after %j", async (early) => {
+    const camera = await app.open();
+    await take(camera, early, FRONT);
+    expect([looked, (await app.review(camera.id())).states]).toEqual([["shot", "record"], "measured open open open"]);
+  });
+
+  test("never stands for another photo", async () => {
+    const camera = await app.open();
+    const { detectPose } = app.device.pose;
+    app.device.pose.detectPose = async () => landmarksIn({ view: "left" });
+    await app.stores.analysis.getState().startOnShot({ id: "unsaved", path: "shots/unsaved.jpg" });
+    app.device.pose.detectPose = detectPose;
+    await camera.take("front");
+    expect((await app.review(camera.id())).states).toBe("measured open open open");
+  });
 });
 
 describe("a visit is one day", () => {
