@@ -15,7 +15,7 @@ test("every route has a chapter in the tour", () => {
 
 test.describe("on a small phone", () => {
   // Without fades, a stop is ready sooner.
-  test.use({ viewport: { width: 360, height: 640 }, contextOptions: { reducedMotion: "reduce" } });
+  test.use({ viewport: { width: 320, height: 568 }, contextOptions: { reducedMotion: "reduce" } });
 
   for (const [leg, chapters] of Object.entries(LEGS)) {
     test(`${leg}: every stop passes axe, has 44-point targets and clips no word at 200%`, async ({ app, page }) => {
