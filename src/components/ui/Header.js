@@ -53,6 +53,6 @@ const styles = StyleSheet.create({
     pointerEvents: "box-none",
   },
   words: { flex: 1, minHeight: TARGET, justifyContent: "center", paddingLeft: space.xs, pointerEvents: "none" },
-  details: { flexDirection: "row", alignItems: "center", gap: space.xs + 2 },
+  details: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: space.xs + 2 },
   subtitle: { flexShrink: 1 },
 });
