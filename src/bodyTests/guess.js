@@ -2,7 +2,7 @@ import { greatest, max } from "d3-array";
 import uniqBy from "lodash/uniqBy";
 import { isSure, landmarksByName, oppositeOf, partOf } from "../body/landmarks";
 import { jointsOf } from "../body/parts";
-import { AXES, distance, turnBetween, vector, vertexAngle, wrapTilt } from "../measure/geometry";
+import { along, AXES, directionTo, distance, turnBetween, vector, vertexAngle, wrapTilt } from "../measure/geometry";
 import { agreedView, bodyPointsOf } from "../measure/named/catalog";
 import { viewOf } from "../measure/named/orientation";
 import { NAMED } from "../measure/named/table";
@@ -20,6 +20,9 @@ const NOWHERE = { x: NaN, y: NaN };
 const [STRAIGHT, BENT] = [30, 45];
 // From upright: a lying leg this far round is off the couch.
 const LIFTED = 108;
+
+// A turned face seems tipped when its chin is only lifted. It is turned with its nose this many of its widths aside.
+const NECK_TIPPED = { square: 15, turned: 25, noseAside: 0.25 };
 
 const bendAt = (a, b, c) => 180 - vertexAngle(a, b, c);
 
@@ -120,6 +123,9 @@ function guessInProfile(body, view) {
   return { position: trials?.length === 0 && angles.knee > STRAIGHT ? "other" : position, trials };
 }
 
+const isFaceTurned = ({ nose = NOWHERE, left_ear: left = NOWHERE, right_ear: right = NOWHERE }) =>
+  Math.abs(along(directionTo(left, right), left, nose) / distance(left, right) - 0.5) > NECK_TIPPED.noseAside;
+
 function guessFaceOn(body, view) {
   const sides = Object.keys(SIDES).map((side) => anglesOf(body, side, view));
   const straighter = greatest(sides, ({ thighInShins }) => thighInShins) ?? sides[0];
@@ -127,12 +133,13 @@ function guessFaceOn(body, view) {
   const position = halfDown ? "other" : positionOf(straighter);
   const across = (part) => vector(body[`right_${part}`] ?? NOWHERE, body[`left_${part}`] ?? NOWHERE);
   const neck = VIEWS[view].mirror * wrapTilt(turnBetween(across("shoulder"), across("ear")));
+  const isTipped = Math.abs(neck) > NECK_TIPPED[isFaceTurned(body) ? "turned" : "square"];
   const isOutward = ({ side, arm, armBack }) => arm > 150 || armBack > 0 === (side === "left");
   const raised = sides.filter((one) => one.arm > 35 && !(one.elbow > 50) && isOutward(one));
   function trials() {
     if (halfDown || position === "lying" || max(sides, ({ trunk }) => trunk) > 35) return [];
     if (raised.length > 0) return [trialOf("shoulder_abduction", raised.length === 1 ? raised[0].side : null)];
-    if (Math.abs(neck) > 15 && view === "front") return [trialOf("neck_side_flexion", neck > 0 ? "right" : "left")];
+    if (isTipped && view === "front") return [trialOf("neck_side_flexion", neck > 0 ? "right" : "left")];
     return (position ?? "standing") === "standing" ? [trialOf(STANDING_POSTURE)] : [];
   }
   return { position, trials: trials() };

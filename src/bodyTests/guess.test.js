@@ -181,3 +181,13 @@ test("any few landmarks give a trial or a question with answers", () => {
     }),
   );
 });
+
+test.each([
+  [18, "standing_posture"],
+  [32, "neck_side_flexion"],
+])("a turned face whose ears slope by %i° is taken for %s", (neckSideFlexion, expected) => {
+  const figure = drawFigure({ view: "front", pose: { neckSideFlexion } });
+  const { x, y } = figure.points.left_ear;
+  const turned = figure.landmarks.map((point) => (point.landmark === "nose" ? { ...point, x, y } : point));
+  expect(guessTrial(turned, figure, "front").test).toBe(expected);
+});
