@@ -186,7 +186,7 @@ test.each([
   [18, "standing_posture"],
   [32, "neck_side_flexion"],
 ])("a turned face whose ears slope by %i° is taken for %s", (neckSideFlexion, expected) => {
-  const figure = drawFigure({ view: "front", pose: { neckSideFlexion } });
+  const figure = posed(trialOf("neck_side_flexion", "left"), "front", neckSideFlexion);
   const { x, y } = figure.points.left_ear;
   const turned = figure.landmarks.map((point) => (point.landmark === "nose" ? { ...point, x, y } : point));
   expect(guessTrial(turned, figure, "front").test).toBe(expected);
