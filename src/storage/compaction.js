@@ -28,8 +28,9 @@ export default function createCompaction(database) {
       .catch(() => {});
 
   function runIfTimely() {
-    if (dueSince === null || holds > 0) return;
-    if (database.idleMs() >= PAUSE_MS || performance.now() - dueSince >= LATEST_MS) run();
+    if (dueSince === null) return;
+    const isPause = holds === 0 && database.idleMs() >= PAUSE_MS;
+    if (isPause || performance.now() - dueSince >= LATEST_MS) run();
   }
 
   return {
@@ -47,13 +48,10 @@ export default function createCompaction(database) {
       return () => clearInterval(timer);
     },
 
-    /** Keeps `watch` from starting it, until the function that this gives is called and then a pause's length more. */
+    /** Puts it off to the latest moment, until the function that this gives is called. */
     hold() {
       holds += 1;
-      return () => {
-        holds -= 1;
-        if (dueSince !== null) dueSince = Math.max(dueSince, performance.now() + PAUSE_MS - LATEST_MS);
-      };
+      return () => void (holds -= 1);
     },
   };
 }

@@ -95,16 +95,19 @@ describe("the copies of rows that have moved", () => {
     expect(rewrites()).toBe(1);
   });
 
-  test("wait for the camera to close, and for what follows it", async () => {
-    const { storage, rewrites, deleteOne, keepBusy } = await start();
+  test("wait while the camera is open, but still go within the minute", async () => {
+    const { storage, rewrites, deleteOne } = await start();
     const release = storage.compaction.hold();
     await deleteOne();
-    await jest.advanceTimersByTimeAsync(2 * LATEST_MS);
-    release();
-    await keepBusy(PAUSE_MS - 1000);
+    await jest.advanceTimersByTimeAsync(LATEST_MS - 1000);
     expect(rewrites()).toBe(0);
-    await keepBusy(1000);
+    await jest.advanceTimersByTimeAsync(1000);
     expect(rewrites()).toBe(1);
+
+    await deleteOne();
+    release();
+    await jest.advanceTimersByTimeAsync(PAUSE_MS);
+    expect(rewrites()).toBe(2);
   });
 
   test("go after the next start, which does not wait for it", async () => {

@@ -29,7 +29,7 @@ export default function useCamera() {
     }, [camera, device]),
   );
 
-  // No shot may wait for the database to be rewritten.
+  // Lining up a shot is no pause: its record would have to wait for the rewrite.
   useFocusEffect(storage.compaction.hold);
 
   // iOS throws away a photo or recording whose preview goes before it is finished.
