@@ -130,6 +130,15 @@ describe("from the front", () => {
   });
 });
 
+test("a hip that the model leaves up the trunk in a squat loses a third of its error or more", async () => {
+  const { curve } = await analyze(evenly({ count: 1, degrees: 90 }), ({ pose: { kneeFlexion: bend } }) => ({
+    edit: (point) =>
+      /hip/.test(point.landmark) ? { ...point, x: point.x + bend / 5500, y: point.y - bend / 6500 } : point,
+  }));
+  // As seen, the knee is bent by 84°.
+  expect(Math.abs(curve.maximum.value - 90)).toBeLessThan(4);
+});
+
 test("lying, a hip that the model draws after the lifted thigh is put back", async () => {
   const clip = await analyze(evenly({ count: 1, degrees: 60 }), ({ pose: { kneeFlexion: lift } }) => ({
     figure: { turnDeg: -90, scale: 0.5, pose: { hipFlexion: { left: 0, right: lift } } },

@@ -1,5 +1,5 @@
 // Errors of single frames that the rest of the clip lets us take out of its joints.
-import { mean, median } from "d3-array";
+import { mean, median, min } from "d3-array";
 import mapValues from "lodash/mapValues";
 import { isSure, partOf, SURE_CONFIDENCE, torsoLength } from "../body/landmarks";
 import { PARTS } from "../body/parts";
@@ -9,13 +9,15 @@ import { bendFromSpan, bendOf, bodyIn, during, legOf, rising, spanOf, straightLe
 import { rounded, samplesIn, stintAt, stintsOf } from "./joints";
 
 // A hip that slides along the thigh shortens it too, and that does no harm.
-const MOST_GAIN = 1.1;
+const MOST_GAIN = 1.15;
 const FOLDED_DEG = 150;
 const DEEP_BEND_DEG = [50, 80];
 // In torsos.
 const SAME_FOOT = 0.35;
-const MOST_HIP_SHIFT = 0.025;
-const SLIPPED = { torsos: 0.12, degrees: 10 };
+const MOST_HIP_SHIFT = { lying: 0.025, squatting: 0.04 };
+const SLIPPED = { torsos: 0.04, degrees: 10 };
+// A back that rounds is truly shorter, so this much of a loss is left alone.
+const ROUNDED_BACK = 0.05;
 const BENT_DEG = [20, 40];
 // How far the trunk usually tips forward for each degree of the knees' bend.
 const TRUNK_SHARE = 0.35;
@@ -54,8 +56,17 @@ const withWholeTrunk = (lengths) => (_, body) =>
     if (!(lost > 0) || bendDeg <= BENT_DEG[0]) return [];
     const inside = midpoint(...[shoulder, knee].map((end) => moved(hip, directionTo(hip, end), 1)));
     const weight = rising(bendDeg, BENT_DEG) * (1 - rising(bendOf(legOf(body, side)), BENT_DEG));
-    const further = Math.min(lost / Math.sin(toRadians(bendDeg / 2)), MOST_HIP_SHIFT * length);
+    const further = Math.min(lost / Math.sin(toRadians(bendDeg / 2)), MOST_HIP_SHIFT.lying * length);
     return [[`${side}_hip`, { ...hip, ...moved(hip, directionTo(inside, hip), weight * further) }]];
+  });
+
+/** In a squat, it leaves the hip part of the way up the trunk. This moves the hip back down. */
+const withHipSunk = (lengths) => (_, body) =>
+  Object.entries(lengths).flatMap(([side, length]) => {
+    const [shoulder, hip] = flankOf(body, side);
+    const lost = Math.min((1 - ROUNDED_BACK) * length - distance(hip, shoulder), MOST_HIP_SHIFT.squatting * length);
+    const further = rising(bendOf(legOf(body, side)), DEEP_BEND_DEG) * lost;
+    return further > 0 ? [[`${side}_hip`, { ...hip, ...moved(hip, directionTo(shoulder, hip), further) }]] : [];
   });
 
 /**
@@ -81,10 +92,14 @@ function withoutTurn(legs, body, { yawDeg }) {
  * slips up its shin for a moment, which at a slant would pass for a bend.
  */
 function withFeetKept(legs, body, { square }) {
-  function isLost({ leg: [, knee, ankle], straight: { foot } }) {
-    const off = foot ? distance(ankle, foot) / torsoLength(body) : Infinity;
-    const hasSlipped = () => !square && off > SLIPPED.torsos && vertexAngle(ankle, knee, foot) < SLIPPED.degrees;
-    return off < SAME_FOOT && (!isSure(ankle) || hasSlipped());
+  const offOf = ({ leg, straight: { foot } }) => (foot ? distance(leg[2], foot) / torsoLength(body) : Infinity);
+  // What both feet have moved by is the phone's doing.
+  const shake = legs.length > 1 ? min(legs, offOf) : 2 * SLIPPED.torsos;
+  function isLost(one) {
+    const [, knee, ankle] = one.leg;
+    if (offOf(one) >= SAME_FOOT) return false;
+    const isAlongShin = vertexAngle(ankle, knee, one.straight.foot) < SLIPPED.degrees;
+    return !isSure(ankle) || (!square && isAlongShin && offOf(one) > shake + SLIPPED.torsos);
   }
   return legs
     .filter(isLost)
@@ -93,7 +108,8 @@ function withFeetKept(legs, body, { square }) {
 
 function menderFor(stint, samples, video) {
   const runs = mapValues(SIDES, (_, side) => straightLegs(stint, samples, side, video));
-  const sideOn = stint.lyingDeg ? [withWholeBones, withWholeTrunk(trunkLengths(samples, video))] : [withWholeBones];
+  const withHipBack = stint.lyingDeg ? withWholeTrunk : withHipSunk;
+  const sideOn = [withHipBack(trunkLengths(samples, video)), withWholeBones];
   const whenSquare = VIEWS[stint.view].plane === "sagittal" ? sideOn : [withoutTurn];
   const cures = stint.square ? [withFeetKept, ...whenSquare] : [withFeetKept];
 

@@ -86,7 +86,7 @@ export function FiguresCard({ title, headings, names, rows, chooser }) {
   const enlarged = textScale > 1;
   const widths = headings.map((heading, index) => {
     const longest = Math.max(heading.length, ...rows.map(({ cells }) => cells[index].length));
-    return scaled(CHARACTER * longest * textScale) + (enlarged ? space.xs : space.m);
+    return scaled(CHARACTER * longest * textScale) + (enlarged ? space.s : space.m);
   });
   const heading = (
     <>
@@ -107,7 +107,9 @@ export function FiguresCard({ title, headings, names, rows, chooser }) {
           </Line>
           {rows.map((row) => (
             <Line key={row.name} cells={row.cells} widths={widths} variant="label" color={colors.white}>
-              {row.curve && <ChartMarks marks={swatchMarks(row.curve)} width={24} height={12} />}
+              {row.curve && !(enlarged && row.title) && (
+                <ChartMarks marks={swatchMarks(row.curve)} width={24} height={12} />
+              )}
               <Text variant="small" color={colors.mutedOnBlack} numberOfLines={1} style={styles.title}>
                 {row.title}
               </Text>
