@@ -6,7 +6,7 @@ import VideoViewer from "../components/video/VideoViewer";
 import useStored from "../state/useStored";
 import usePlayback from "../state/video/usePlayback";
 import { colors } from "../theme";
-import { formatTakenAt } from "../utils/dates";
+import { formatTaken } from "../utils/dates";
 import { messageFor } from "../utils/errors";
 import { uprightVideo } from "../video/turn";
 
@@ -17,11 +17,13 @@ export default function VideoViewerScreen({ route }) {
   const { data: video, error: readError } = useStored((storage) => storage.media.get(mediaId), [mediaId]);
   const track = useStored((storage) => storage.tracks.get(mediaId), [mediaId]);
   const { playback, error = readError } = usePlayback(video?.uri, video?.turnDeg);
-  const header = {
-    title: video?.label || "Video",
-    chip: <OwnerChip personId={video?.personId} />,
-    subtitle: video && formatTakenAt(video),
-  };
+  // As in Measure, the person's name takes the date's line, and the date stands in for a missing label.
+  const header = video?.personId
+    ? {
+        title: video.label || (video.undated ? "Video" : formatTaken(video)),
+        chip: <OwnerChip personId={video.personId} />,
+      }
+    : { title: video?.label || "Video", subtitle: video && formatTaken(video) };
   if (playback && !track.loading)
     return <VideoViewer video={uprightVideo(video)} playback={playback} storedTrack={track.data} {...header} />;
 

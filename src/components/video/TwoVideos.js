@@ -7,13 +7,13 @@ import { cautionFor, momentsOf } from "../../movement/summary";
 import { COLUMNS, overlayOf, sharedNamings, tableOf } from "../../movement/twoClips";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
+import useStored from "../../state/useStored";
 import useTextScale from "../../state/useTextScale";
 import useTwoVideos from "../../state/video/useTwoVideos";
 import { TARGET } from "../../theme";
 import { clamp } from "../../utils/clamp";
 import { CurveScrubber } from "../movement/MovementControls";
 import { FiguresCard, Remark } from "../movement/MovementFigures";
-import OwnerChip from "../stage/OwnerChip";
 import StageLayout from "../stage/StageLayout";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -144,6 +144,8 @@ export default function TwoVideos({ left, right }) {
   const { slots, clips, curves, moments } = pair;
   const videos = slots.map(({ video }) => video);
   const owners = [...new Set(videos.filter(Boolean).map(({ personId }) => personId))];
+  const ownerId = owners.length === 1 && owners[0];
+  const { data: owner } = useStored(({ people }) => (ownerId ? people.get(ownerId) : null), [ownerId]);
   const overlay = clips && fade !== null ? { ...overlayOf(clips, moments), fade } : null;
   const caution = [...new Set(curves?.map(cautionFor))].filter(Boolean).join("\n");
 
@@ -166,9 +168,8 @@ export default function TwoVideos({ left, right }) {
 
   return (
     <StagePage
-      title="Compare"
+      title={owner?.name ?? "Compare"}
       subtitle={videos.every(Boolean) && timeBetween(...videos)}
-      chip={owners.length === 1 && <OwnerChip personId={owners[0]} />}
       actions={
         <IconButton
           tone="dark"
