@@ -1,6 +1,7 @@
 import { decimalsOf, shownDifference, shownPlusMinus } from "../measure/format";
 import { wrapTilt } from "../measure/geometry";
 import { isSameMethod } from "../measure/method";
+import { noiseBetween } from "./noise";
 
 /**
  * The change between two readings, or two of `countedValues`. Its `difference` is that of the two as they are shown,
@@ -10,7 +11,7 @@ import { isSameMethod } from "../measure/method";
 export function changeBetween(earlier, later, angleDecimals) {
   const decimals = decimalsOf(later, angleDecimals);
   const difference = shownDifference(earlier.value, later.value, decimals, later.wraps);
-  const plusMinus = Math.hypot(earlier.noise, later.noise);
+  const plusMinus = noiseBetween(earlier, later);
   const change = { earlier, later, difference, plusMinus };
   if (!isSameMethod(earlier, later)) return { ...change, verdict: "otherMethod" };
 

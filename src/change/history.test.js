@@ -18,6 +18,14 @@ describe("a change", () => {
     expect(verdicts).toEqual(["tooSmall", "changed", "tooSmall", "changed"]);
   });
 
+  test("is never made by a view that disagrees with its opposite, and that the other visit lacks", () => {
+    const both = (day) => [head(day, "left", 12), head(day, "right", 40)];
+    expect(latestOf(head(1, "left", 12), head(8, "left", 8)).sinceFirst.verdict).toBe("tooSmall");
+    expect(latestOf(...both(1), head(8, "left", 8)).sinceFirst.verdict).toBe("tooSmall");
+    expect(latestOf(head(1, "left", 8), ...both(8)).sinceFirst.verdict).toBe("tooSmall");
+    expect(latestOf(...both(1), head(8, "left", -5)).sinceFirst.verdict).toBe("changed");
+  });
+
   test("of a tilt takes the short way round", () => {
     const [earlier, later] = [89, -89].map((value) => valued(value, 3, { wraps: true }));
     expect(changeBetween(earlier, later, 1)).toMatchObject({ difference: 2, verdict: "tooSmall" });

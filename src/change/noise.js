@@ -129,3 +129,13 @@ export function combineViews(readings) {
     disagree: high - low > DISAGREEMENT * expectedGap,
   };
 }
+
+/**
+ * The ± of the change between two values. Where one has views that disagree and the other a single view, half their gap
+ * is in the difference for certain, so it comes on top of what two single views may differ by.
+ */
+export function noiseBetween(a, b) {
+  const [disputed, other] = a.disagree ? [a, b] : [b, a];
+  const isLopsided = disputed.disagree && other.viewCount === 1;
+  return isLopsided ? disputed.noise + Math.SQRT2 * other.noise : Math.hypot(a.noise, b.noise);
+}

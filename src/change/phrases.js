@@ -12,6 +12,7 @@ import { isTyped, methodGapOf, shareByHand } from "../measure/method";
 import { signWordsOf } from "../measure/named/signed";
 import { shownReading } from "../measure/readings";
 import { shiftChangeOf, withShift, withShiftPlusMinus } from "../measure/shifts";
+import { formatDate } from "../utils/dates";
 import { hasChanged } from "./changeBetween";
 
 // Photos can show a change, but never that there was none, so nothing here may read as "stable".
@@ -32,7 +33,12 @@ export function verdictTextOf({ verdict, later }) {
 export const CHANGE_NOTE =
   "The ± of a change assumes like clothing, and leaves out how a person’s stance varies from day to day.";
 
-export const VIEWS_DISAGREE = "The two views disagree, which widens the ±";
+/** The caution for a value whose two views disagree, or whose `change` starts from such a one. Else null. */
+export function disagreementOf(value, change) {
+  const earlier = change?.verdict !== "otherMethod" && change?.earlier;
+  if (!value.disagree && !earlier?.disagree) return null;
+  return `The two views${value.disagree ? "" : ` of ${formatDate(earlier.at)}`} disagree, which widens the ±`;
+}
 
 const METHOD_GAPS = {
   typed: "One is a goniometer reading and the other is from a photo",

@@ -10,7 +10,7 @@ import { doubtFinding, doubtsOf } from "../visits/doubts";
 import { answerOf } from "./answer";
 import { hasChanged } from "./changeBetween";
 import { hasTwoChanges, latestChanges } from "./history";
-import { CHANGE_NOTE, methodText, moveText, shownChange, shownCounted, VIEWS_DISAGREE } from "./phrases";
+import { CHANGE_NOTE, disagreementOf, methodText, moveText, shownChange, shownCounted } from "./phrases";
 import { goalGapText, goalText, hasGoal, pinOf } from "./pins";
 
 // The answer in a few plain lines, worded here alone for the review, the person's page, copied text and reports.
@@ -104,7 +104,8 @@ function cautionsOf({ value, change }) {
       doubtsOf(photo).map((doubt) => `Photo of ${formatDate(at)}: ${doubtFinding(doubt)}`),
     ),
   );
-  return [...new Set([...doubts, ...(value.disagree ? [`${VIEWS_DISAGREE}.`] : [])])];
+  const disagreement = disagreementOf(value, change);
+  return [...new Set(doubts), ...(disagreement ? [`${disagreement}.`] : [])];
 }
 
 const datesOf = ({ value, change }) =>

@@ -30,6 +30,14 @@ const standing = (day, by) => [
   ].map((what) => measuredFigure(day, ...what)),
 ];
 
+test("a line says when the views of either of its visits disagree", () => {
+  const views = (day, right) => [head(day, "left", 5), head(day, "right", right)];
+  const cautionsOf = (then, now) => summarise([views(1, then), views(8, now)]).lines[0].cautions;
+  expect(cautionsOf(5, 5)).toEqual([]);
+  expect(cautionsOf(5, 35)).toEqual(["The two views disagree, which widens the ±."]);
+  expect(cautionsOf(35, 5)).toEqual(["The two views of 1 Mar 2026 disagree, which widens the ±."]);
+});
+
 test("a knee reads as a range, with its gain and what is left to its goal", () => {
   const checks = [kneeCheck(1, 3, 72), kneeCheck(8, 3, 112)];
   const goals = { "Right knee flexion": "120" };

@@ -106,6 +106,7 @@ function combined(views) {
   return {
     ...trial,
     ...{ kind, name, side, index, unit, wraps, method, value, noise, disagree, sources },
+    viewCount: sources.length,
     title: titleInTrial({ ...lead, ...trial }),
     isResult: isResult({ ...lead, ...trial }),
     plane: planeOf(lead),
@@ -207,7 +208,7 @@ export const inTableOrder = (values) =>
  * - `key`, equal for values of the same thing in the same test, with its `title` and `plane`
  * - its trial's `test`, `testSide` and `position`, and whether it `isResult` of that test
  * - `occasion`, its `visitId` or null, and the time that it began `at`
- * - `sources`: the one or two `{ measurement, photo, reading }` behind it, and whether they `disagree`
+ * - `sources`: the one or two `{ measurement, photo, reading }` behind it, their `viewCount`, and whether they `disagree`
  * - `setAside`: an opposite view that is left out, as it was measured by another method
  */
 export function countedValues(measured) {

@@ -13,7 +13,7 @@ export const countedOn = ({ id }, values) =>
   values.flatMap(({ sources, setAside, ...value }) =>
     sources
       .filter(({ photo }) => photo.id === id)
-      .map(({ measurement }) => ({ ...value, measurementId: measurement.id, viewCount: sources.length })),
+      .map(({ measurement }) => ({ ...value, measurementId: measurement.id })),
   );
 
 /** The visits' own values for two readings, where a second view has gone into either. */

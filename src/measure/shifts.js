@@ -1,4 +1,5 @@
 import { mean } from "d3-array";
+import { noiseBetween } from "../change/noise";
 import { planePointsOf } from "../viewpoint/planePoints";
 import { formatPlusMinus, formatSigned, formatValue, LENGTH_DECIMALS, shownDifference, shownPlusMinus } from "./format";
 import { distance, toRadians } from "./geometry";
@@ -58,9 +59,10 @@ export function shiftChangeOf({ earlier, later, difference: degrees, verdict }) 
   if (!then || !now || verdict === "otherMethod") return null;
   if (earlier.arm.scale.key !== later.arm.scale.key || then.unit.id !== now.unit.id) return null;
   const difference = shownDifference(then.value, now.value, LENGTH_DECIMALS);
-  const change = { difference, plusMinus: Math.hypot(then.noise, now.noise), unit: now.unit };
-  if (verdict === "tooSmall") return { ...change, plusMinus: Math.max(change.plusMinus, Math.abs(difference)) };
-  return difference * Math.sign(degrees) > shownPlusMinus(change.plusMinus, LENGTH_DECIMALS) ? change : null;
+  const plusMinus = noiseBetween({ ...earlier, ...then }, { ...later, ...now });
+  const change = { difference, plusMinus, unit: now.unit };
+  if (verdict === "tooSmall") return { ...change, plusMinus: Math.max(plusMinus, Math.abs(difference)) };
+  return difference * Math.sign(degrees) > shownPlusMinus(plusMinus, LENGTH_DECIMALS) ? change : null;
 }
 
 /** "3.2 cm", or with its sign, for a shift or its change. */

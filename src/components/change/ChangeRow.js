@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { shownChange, shownCounted, VIEWS_DISAGREE } from "../../change/phrases";
+import { disagreementOf, shownChange, shownCounted } from "../../change/phrases";
 import { refinablePairs } from "../../change/refining";
 import { useApp } from "../../state/AppContext";
 import useChangeLinks from "../../state/change/useChangeLinks";
@@ -24,7 +24,7 @@ export default function ChangeRow({ value, change, title = value.title, start, o
   // An arrow between two methods would read as a change in the person.
   const compared = change && change.verdict !== "otherMethod";
   const date = change && formatDate(change.earlier.at);
-  const caution = value.disagree && VIEWS_DISAGREE;
+  const caution = disagreementOf(value, change);
   const spoken = shown ? `${value.title}, since ${date}. ${shown.spoken}` : `${value.title}. ${text} ${plusMinusText}`;
   const refinable = !useApp().clientId && change && refinablePairs(change).length > 0;
   return (

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-import { shownChange, VIEWS_DISAGREE } from "../../change/phrases";
+import { disagreementOf, shownChange } from "../../change/phrases";
 import { plusMinusOn, refinedChange } from "../../change/refining";
 import { decimalsOf, formatPlusMinus } from "../../measure/format";
 import { promptsOf } from "../../measure/named/catalog";
@@ -69,6 +69,7 @@ function Placing({ state, decimals, previous }) {
 function Result({ state: { change, placed, steps, at, actions }, decimals, previous, onSave }) {
   const refined = shownChange(refinedChange(change, placed, decimals), decimals);
   const before = shownChange(change, decimals).plusMinusText;
+  const caution = disagreementOf(refined.later, refined);
   const further = steps[at + 1]?.pair[1].measurement.view;
   return (
     <>
@@ -81,7 +82,7 @@ function Result({ state: { change, placed, steps, at, actions }, decimals, previ
           {`The ± of this change went from ${before} to ${refined.plusMinusText}`}
         </Text>
       )}
-      {(refined.earlier.disagree || refined.later.disagree) && <Hint tone="caution">{VIEWS_DISAGREE}</Hint>}
+      {caution && <Hint tone="caution">{caution}</Hint>}
       <View style={styles.row}>
         {previous}
         <ActionRow style={styles.fill}>
