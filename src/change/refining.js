@@ -2,6 +2,7 @@ import { HAND, isEstimated, methodGapOf, placedBy } from "../measure/method";
 import { torsoPxOf } from "../measure/precision";
 import { readingsOf } from "../measure/readings";
 import { regionAround } from "../overlay/framing";
+import { wasGiven } from "../visits/analyzeView";
 import { changeBetween } from "./changeBetween";
 import { countedValues, photoPairs, viewsBehind } from "./values";
 
@@ -23,11 +24,14 @@ export const refinablePairs = ({ earlier, later }) =>
 
 /**
  * Where points that were placed by hand only on the later photo keep two values apart: the earlier
- * `{ photo, measurement }`, whose point at `askIndex` is the next to place.
+ * `{ photo, measurement }`, whose point at `askIndex` is the next to place. Someone who passed over all of a detected
+ * measurement has chosen another method, and is asked for nothing.
  */
 export function unmatchedPoints({ verdict, earlier, later }) {
-  if (verdict !== "otherMethod" || methodGapOf(earlier.method, later.method) !== "points") return [];
+  const gap = verdict === "otherMethod" && methodGapOf(earlier.method, later.method);
+  if (gap !== "points" && gap !== "hand") return [];
   return refinablePairs({ earlier, later }).flatMap(([then, now]) => {
+    if (gap === "hand" && wasGiven(now.measurement, now.photo)) return [];
     const askIndex = then.reading.span.find((index) => isPlaced(now, index, {}) && !isPlaced(then, index, {}));
     return askIndex === undefined ? [] : { photo: then.photo, measurement: { ...then.measurement, askIndex } };
   });

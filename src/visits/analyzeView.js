@@ -13,6 +13,9 @@ import { isInRound, isSameTrial, movedTo, placeOf } from "./places";
 
 const keyOf = (measurement) => (measurement.name ? `${identityOf(measurement)}:${measurement.view}` : "plain");
 
+/** Whether detection has given a visit's photo such a measurement, whatever has become of it since. */
+export const wasGiven = (measurement, photo) => Boolean(photo.analysis?.given?.includes(keyOf(measurement)));
+
 /**
  * A photo's measurements if it shows `view`; those that were made in another pass through `renew`. Hand work that has
  * no meaning in that view is kept as it is.
@@ -37,7 +40,7 @@ function merged({ photo, measurements }, posture, detected) {
     return isEqual(fresh?.points, one.points) ? { ...one, viewpoint: fresh.viewpoint } : one;
   }
   const present = turnedTo(posture.view, measurements, renew).map(updated);
-  const wasDeleted = (one) => present.length > 0 && photo.analysis?.given?.includes(keyOf(one));
+  const wasDeleted = (one) => present.length > 0 && wasGiven(one, photo);
   return [...present, ...detected.filter((one) => !present.some(isLike(one)) && !wasDeleted(one))];
 }
 

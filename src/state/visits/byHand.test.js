@@ -58,26 +58,52 @@ test("the user's own measurements return by name: placed ones are asked for, and
   expect((await visitOn(15)).asBefore).toEqual([]);
 });
 
-test("a point that a follow-up asks for is then asked for on the earlier photo, which gives the change", async () => {
+describe("what a follow-up has by hand is asked for on the earlier photo", () => {
   async function visitOn(day, degrees, unsure) {
     setDay(day);
     const camera = await app.open({ personId, plan: [KNEE[0]] });
     await camera.take({ ...trialScene(PLACES[KNEE[0]], kneeBend(degrees)), unsure });
     return app.review(camera.id());
   }
+  const byHand = ({ x, y }) => ({ x, y, source: "manual" });
   function place({ id: mediaId }, { askIndex, points, ...measurement }) {
-    const { x, y } = points[askIndex];
-    const placed = points.with(askIndex, { x, y, source: "manual" });
+    const placed = askIndex === undefined ? points.map(byHand) : points.with(askIndex, byHand(points[askIndex]));
     return app.storage.measurements.save([{ ...measurement, mediaId, points: placed }]);
   }
-  const first = await visitOn(1, 72);
-  const { visit, places } = await visitOn(8, 112, ["right_ankle"]);
-  const change = async () => (await app.review(visit.id)).named("knee_angle").sincePrevious;
+  const kneeIn = ({ measurements }) => measurements.find(({ name }) => name === "knee_angle");
+  const changeAt = async ({ id }) => (await app.review(id)).named("knee_angle").sincePrevious;
 
-  await place(places[0].photo, places[0].unsure[0]);
-  const due = unmatchedPoints(await change());
-  expect(due).toMatchObject([{ photo: { visitId: first.visit.id }, measurement: { askIndex: 2 } }]);
-  await place(due[0].photo, due[0].measurement);
-  const matched = await change();
-  expect([matched.verdict, Math.round(matched.difference), unmatchedPoints(matched)]).toEqual(["changed", 40, []]);
+  test("where detection was unsure of a point, which gives the change", async () => {
+    const first = await visitOn(1, 72);
+    const { visit, places } = await visitOn(8, 112, ["right_ankle"]);
+
+    await place(places[0].photo, places[0].unsure[0]);
+    const due = unmatchedPoints(await changeAt(visit));
+    expect(due).toMatchObject([{ photo: { visitId: first.visit.id }, measurement: { askIndex: 2 } }]);
+    await place(due[0].photo, due[0].measurement);
+    const matched = await changeAt(visit);
+    expect([matched.verdict, Math.round(matched.difference), unmatchedPoints(matched)]).toEqual(["changed", 40, []]);
+  });
+
+  test("where it missed the whole measurement", async () => {
+    const { id, ...knee } = kneeIn((await visitOn(1, 72)).places[0]);
+    const { visit, places } = await visitOn(8, 72, ["right_knee", "right_ankle"]);
+    expect(kneeIn(places[0])).toBeUndefined();
+
+    await place(places[0].photo, knee);
+    for (const askIndex of [0, 1, 2]) {
+      const due = unmatchedPoints(await changeAt(visit));
+      expect(due).toMatchObject([{ measurement: { id, askIndex } }]);
+      await place(due[0].photo, due[0].measurement);
+    }
+    expect((await changeAt(visit)).verdict).toBe("tooSmall");
+  });
+
+  test("but not where the user chose to place every point", async () => {
+    await visitOn(1, 72);
+    const { visit, places } = await visitOn(8, 112);
+    await place(places[0].photo, kneeIn(places[0]));
+    const change = await changeAt(visit);
+    expect([change.verdict, unmatchedPoints(change)]).toEqual(["otherMethod", []]);
+  });
 });
