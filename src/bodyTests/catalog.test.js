@@ -1,4 +1,5 @@
-import { captionOf, trialOf } from "./catalog";
+import { captionOf, trialOf, trialPhrase } from "./catalog";
+import { TESTS } from "./table";
 
 test.each([
   [{ ...trialOf("knee_flexion", "right"), view: "right" }, "Right knee flexion"],
@@ -8,4 +9,8 @@ test.each([
   [trialOf("knee_flexion", "right"), undefined],
 ])("a list calls the photo %j %s", (photo, caption) => {
   expect(captionOf(photo)).toBe(caption);
+});
+
+test("every test can be named inside a sentence", () => {
+  expect(Object.keys(TESTS).filter((test) => !trialPhrase({ test }))).toEqual([]);
 });
