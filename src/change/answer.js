@@ -1,5 +1,6 @@
 import { mode, sort } from "d3-array";
 import { NAMED } from "../measure/named/table";
+import counted from "../utils/counted";
 import { hasChanged } from "./changeBetween";
 import { verdictTextOf } from "./phrases";
 
@@ -25,7 +26,7 @@ export function answerOf(changes) {
   const headlines = {
     changed:
       distinct.length > 1
-        ? `Changed in ${changed.length} of ${distinct.length} measurements`
+        ? `Changed in ${changed.length} of ${counted(changed.length + tooSmall.length, "measurement")}`
         : "The measurement has changed",
     tooSmall: tooSmall.length > 0 && verdictTextOf(tooSmall[0]),
     otherMethod: "Cannot be compared yet",

@@ -144,6 +144,12 @@ describe("the answer", () => {
     expect(answerTo(knee(1, "left", 90), knee(8, "left", 130)).headline).toBe("The measurement has changed");
   });
 
+  test("does not count what could not be compared as unchanged", () => {
+    const heads = [head(1, "left", 40), head(8, "left", 0, { by: "new" })];
+    const answer = answerTo(...heads, knee(1, "left", 90), knee(8, "left", 130));
+    expect(answer.headline).toBe("Changed in 1 of 1 measurement");
+  });
+
   test("says when there is too little to tell, or nothing to compare", () => {
     expect(answerTo(head(1, "left", 10), head(8, "left", 10)).headline).toBe("Too small to tell from these photos");
     expect(answerTo(head(1, "left", 40), head(8, "left", 0, { by: "new" })).headline).toBe("Cannot be compared yet");
