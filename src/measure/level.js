@@ -21,6 +21,10 @@ export function levelFromRoll({ deviceRollDeg, camera, sourceVideoId, sourceTime
   return { levelDeg: wrap(camera === "front" ? -deviceRollDeg : deviceRollDeg, 90), levelSource: "sensor" };
 }
 
+/** A video's level fields: the phone's, unless a line has set them. */
+export const levelOfVideo = (video) =>
+  isLevelled(video) ? { levelDeg: video.levelDeg, levelSource: video.levelSource } : levelFromRoll(video);
+
 /** A photo's level fields from two points on something truly upright or truly level, whichever is nearer. */
 export function levelFromLine(points, photo) {
   const [a, b] = points.map((point) => toPixels(point, photo));

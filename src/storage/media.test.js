@@ -49,6 +49,20 @@ test("deleting a video takes its track and keeps the photos made from it", async
   expect(await storage.media.get(frame.id)).toEqual({ ...frame, sourceVideoId: null });
 });
 
+test("frames follow their video's level as it is marked and removed, unless they have their own", async () => {
+  const { storage, addPhoto, addVideo } = await createTestStorage();
+  const video = await addVideo({ deviceRollDeg: 3 });
+  const frames = [
+    await addPhoto({ sourceVideoId: video.id, levelDeg: 3, levelSource: "sensor" }),
+    await addPhoto({ sourceVideoId: video.id, levelDeg: 1, levelSource: "line" }),
+  ];
+  const levels = () => Promise.all(frames.map(async ({ id }) => (await storage.media.get(id)).levelDeg));
+  await storage.media.update(video.id, { levelDeg: -8, levelSource: "line" });
+  expect(await levels()).toEqual([-8, 1]);
+  await storage.media.update(video.id, { levelDeg: null, levelSource: null });
+  expect(await levels()).toEqual([3, 1]);
+});
+
 test("a deletion rolls back when one of the files cannot be taken away", async () => {
   const { device, storage, addPhoto } = await createTestStorage();
   const photo = await addPhoto();

@@ -1,5 +1,6 @@
 import isMatch from "lodash/isMatch";
 import pick from "lodash/pick";
+import { levelOfVideo } from "../measure/level";
 import { withPlaceTraded, withWordOn } from "../visits/doubts";
 import { movedTo, placeOf } from "../visits/places";
 import { isOnDayOf, isUndated } from "../visits/plan";
@@ -20,12 +21,17 @@ export function removeEmptiedVisits(sql, gone) {
   return sql.remove("visits", [`${theirs} AND ${HOLDS_NOTHING}`, ids]);
 }
 
-/** A frame shows whoever its video shows, on that day. One that has a person, date or visit of its own keeps it. */
+/** A frame has its video's person, date and level. One that has a visit, or any of those of its own, keeps it. */
 async function editFrames(sql, stamps, video, next) {
   const changed = ["personId", "capturedAt", "undated"].filter((key) => next[key] !== video[key]);
+  const [level, nextLevel] = [video, next].map(levelOfVideo);
   for (const frame of await sql.select("media", [["sourceVideoId = ? AND visitId IS NULL", video.id]])) {
     const inherited = changed.filter((key) => frame[key] === video[key]);
-    if (inherited.length > 0) await editRecord(sql, stamps, frame, pick(next, inherited));
+    const following = {
+      ...pick(next, inherited),
+      ...(isMatch(frame, level) && !isMatch(frame, nextLevel) && nextLevel),
+    };
+    if (!isMatch(frame, following)) await editRecord(sql, stamps, frame, following);
   }
 }
 

@@ -1,4 +1,4 @@
-import { isLevelled, levelFromRoll } from "../measure/level";
+import { levelOfVideo } from "../measure/level";
 import { percentBox } from "../utils/percentBox";
 
 // A video's file is never rewritten. Its `turnDeg`, clockwise, is applied wherever its pictures are shown or read.
@@ -16,11 +16,11 @@ export function turnedPoint({ x, y }, turnDeg) {
   return { x: across, y: down };
 }
 
-/** A video's record with the size of its frames as they are shown, and the phone's level unless a line has set one. */
+/** A video's record with the size and the level of its frames as they are shown. */
 export const uprightVideo = (video) => ({
   ...video,
   ...turnedSize(video, video.turnDeg),
-  ...(!isLevelled(video) && levelFromRoll(video)),
+  ...levelOfVideo(video),
 });
 
 /** The style of a layer that, once turned, fills a parent of the given shape. */
