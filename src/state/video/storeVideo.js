@@ -1,10 +1,13 @@
+import { least } from "d3-array";
 import isEqual from "lodash/isEqual";
+import isMatch from "lodash/isMatch";
 import { trialOf } from "../../bodyTests/catalog";
 import { guessTrial, trialFields } from "../../bodyTests/guess";
-import { TESTS } from "../../bodyTests/table";
+import { RANGES, TESTS } from "../../bodyTests/table";
 import { HAND, placedBy } from "../../measure/method";
 import { identityOf } from "../../measure/named/catalog";
 import { jointsNear, toLandmarks } from "../../movement/joints";
+import { WOBBLE_DEG } from "../../movement/repetitions";
 import { clamp } from "../../utils/clamp";
 import { openFile } from "../../utils/binaryFile";
 import { UserError } from "../../utils/errors";
@@ -60,11 +63,23 @@ export function storeFrame(storage, video, { picture, timeMs }, more) {
   return storage.media.addPhoto({ uri: picture.uri }, fields, { once: true });
 }
 
-/** A moment of a movement is never a posture that was held. */
-function trialAt(track, timeMs, { side, view }, video) {
-  if (track.result) return trialFields(trialOf(track.result.test, side), "user");
+/** Whether a curve has by then gone the way that a test goes, as far as that repetition takes it. */
+function isAtEndOf(test, { at, sign, minimum, maximum, repetitions }, timeMs) {
+  const straightens = Object.values(RANGES).some(({ from, opposed }) => from === test && !opposed);
+  const way = TESTS[test].filmed ? sign : straightens ? -1 : 1;
+  const repetition = way === sign && least(repetitions, (one) => Math.abs(one.timeMs - timeMs));
+  const end = repetition || (way > 0 ? maximum : minimum);
+  return way * (end.value - at(timeMs).value) < WOBBLE_DEG;
+}
+
+/** A moment of a movement is never a posture that was held, and one on the way is not a test's result. */
+function trialAt(track, curve, timeMs, video) {
+  const { name, side, view } = curve.at(timeMs).measurement;
+  const shows = (test) =>
+    test && !TESTS[test].posture && (name !== TESTS[test].measures[0] || isAtEndOf(test, curve, timeMs));
+  if (shows(track.result?.test)) return trialFields(trialOf(track.result.test, side), "user");
   const guess = guessTrial(toLandmarks(jointsNear(track, timeMs)), video, view);
-  return trialFields(guess.test && !TESTS[guess.test].posture ? guess : { position: "other" }, "pose");
+  return trialFields(shows(guess.test) ? guess : { position: "other" }, "pose");
 }
 
 /**
@@ -73,8 +88,8 @@ function trialAt(track, timeMs, { side, view }, video) {
  */
 export async function storeAngle(storage, video, still, { track, curves: [curve] }) {
   const { measurement: shown } = curve.at(still.timeMs);
-  const { levelDeg, levelSource } = video;
-  const trial = trialAt(track, still.timeMs, shown, video);
+  const { levelDeg = null, levelSource = null } = video;
+  const trial = trialAt(track, curve, still.timeMs, video);
   const photo = await storeFrame(storage, video, still, { view: shown.view, ...trial });
   const before = (await storage.measurements.forMedia(photo.id)).find((one) => identityOf(one) === identityOf(shown));
   if (before?.points.some((point) => placedBy(point) === HAND))
@@ -87,14 +102,15 @@ export async function storeAngle(storage, video, still, { track, curves: [curve]
     y: clamp(point.y, 0, 1),
     pipeline,
   }));
-  if (isEqual(before?.points, points) && photo.levelDeg === levelDeg)
-    return { photo, measurement: before, outcome: "repeated" };
-  const ownLevel = photo.levelSource === "line" && levelSource !== "line";
-  await storage.media.update(photo.id, {
+  const fields = {
     view: shown.view,
-    ...(!ownLevel && { levelDeg, levelSource }),
+    // A frame follows its video's line, so one that differs was marked on the frame itself.
+    ...(photo.levelSource !== "line" && { levelDeg, levelSource }),
     ...(photo.testBy !== "user" && trial),
-  });
+  };
+  if (isEqual(before?.points, points) && before.estimate?.value === shown.estimate?.value && isMatch(photo, fields))
+    return { photo, measurement: before, outcome: "repeated" };
+  await storage.media.update(photo.id, fields);
   const [measurement] = await storage.measurements.save([{ ...shown, points, id: before?.id, mediaId: photo.id }]);
   return { photo, measurement, outcome: "saved" };
 }

@@ -16,8 +16,9 @@ async function setUp(scene, { naming, ...level } = {}) {
   const { id: personId } = await storage.people.add({ name: "Ada" });
   const video = { ...(await addVideo({ personId })), ...clip.video, ...level };
   const curve = curveOf(clip.track, naming ?? clip.track.naming, { ...clip, video });
-  const still = { picture: { uri: await pictureUri(clip.video) }, timeMs: curve.maximum.timeMs };
-  const save = () => storeAngle(storage, video, still, { track: clip.track, curves: [curve] });
+  const picture = { uri: await pictureUri(clip.video) };
+  const save = ({ timeMs = curve.maximum.timeMs, result } = {}) =>
+    storeAngle(storage, video, { picture, timeMs }, { track: { ...clip.track, result }, curves: [curve] });
   return { storage, clip, video, curve, save };
 }
 
@@ -42,6 +43,26 @@ test("saving again adds nothing, and leaves a corrected point alone", async () =
   await storage.measurements.save([{ ...measurement, points }]);
   expect((await save()).outcome).toBe("corrected");
   expect(await storage.measurements.withPhotos()).toMatchObject([{ measurement: { id: measurement.id, points } }]);
+});
+
+test("saving again leaves a level that was marked on the frame alone", async () => {
+  const { storage, save } = await setUp({}, { levelDeg: 6, levelSource: "line" });
+  const { photo } = await save();
+  await storage.media.update(photo.id, { levelDeg: 2, levelSource: "line" });
+  expect((await save()).outcome).toBe("repeated");
+  expect((await storage.media.get(photo.id)).levelDeg).toBe(2);
+});
+
+test.each([
+  ["knee_flexion", "maximum"],
+  ["knee_extension", "minimum"],
+  ["squat", "maximum"],
+])("a frame of a clip of %s is that test's result only at the curve's %s", async (test, end) => {
+  const { storage, curve, save } = await setUp({});
+  const halfway = curve.points.find(({ value }) => value > 45);
+  for (const { timeMs } of [curve.minimum, halfway, curve.maximum]) await save({ timeMs, result: { test } });
+  const filed = (await storage.measurements.withPhotos()).filter(({ photo }) => photo.test === test);
+  expect(filed.map(({ photo }) => photo.sourceTimeMs)).toEqual([Math.round(curve[end].timeMs)]);
 });
 
 test("an estimate keeps its value, its mark and its ±, and is not charted as seen from the side", async () => {
