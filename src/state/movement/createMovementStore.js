@@ -1,6 +1,8 @@
+import isEqual from "lodash/isEqual";
 import { createStore } from "zustand";
+import { landmarksByName } from "../../body/landmarks";
 import curveOf from "../../movement/curve";
-import { turnedTrack } from "../../movement/joints";
+import { jointsNear, toLandmarks, turnedTrack } from "../../movement/joints";
 import { mainNaming, SAMPLES_TO_JUDGE_BY, sameAngleIn } from "../../movement/namings";
 import { resultOf, testsIn } from "../../movement/results";
 import { endingAt, longestStretch, startingAt } from "../../movement/stretch";
@@ -9,6 +11,13 @@ import trackMovement from "../../movement/trackMovement";
 
 // Working the curve out again costs more as it grows, so a long analysis redraws it no more often than a short one.
 const REDRAW_STEP = 0.025;
+
+/** Where a track's person is at a time within it, so that another analysis follows the same one. */
+function personAt(track, timeMs) {
+  if (timeMs < track.fromMs || timeMs > track.toMs) return undefined;
+  const { x, y } = landmarksByName(toLandmarks(jointsNear(track, timeMs))).mid_hip;
+  return { x, y };
+}
 
 /**
  * The analysis of the open video. `mode` is "off", "setup" (choosing the stretch and the person), "running" or "shown".
@@ -32,8 +41,19 @@ export default function createMovementStore({ device, storage, dialogs }, playba
 
     const save = () => dialogs.run({ failure: "Could not save the analysis" }, () => store(kept));
 
+    /** What a clip that is on the charts has there with this upright `track`, or null. */
+    function chartedFrom(track, source) {
+      const test = kept?.result?.test;
+      if (!test) return null;
+      const result = testsIn(track).includes(test) ? resultOf(track, test, source) : null;
+      if (result?.sides.length > 0) return result;
+      dialogs.toast("Taken off the charts: no repetitions seen");
+      return null;
+    }
+
     async function analyze(video, signal) {
-      const { stretch, near } = get();
+      const { stretch } = get();
+      const near = get().near ?? (kept ? personAt(turnedTrack(kept, video.turnDeg), stretch.fromMs) : undefined);
       const source = { video, timeline };
       const chosenIn = (track) => kept?.namingChosen && sameAngleIn(track, kept.naming);
       const chooseAngle = (track) => chosenIn(track) || mainNaming(track, source);
@@ -46,11 +66,7 @@ export default function createMovementStore({ device, storage, dialogs }, playba
       }
 
       const track = await trackMovement(device, clip, video, { ...stretch, near, signal, onProgress, chooseAngle });
-      const test = testsIn(track).find((one) => one === kept?.result?.test);
-      const remembered = {
-        namingChosen: Boolean(chosenIn(track)),
-        result: test ? resultOf(track, test, source) : null,
-      };
+      const remembered = { namingChosen: Boolean(chosenIn(track)), result: chartedFrom(track, source) };
       kept = turnedTrack({ ...track, ...remembered }, -video.turnDeg);
       set({ unsaved: true });
       const furthest = furthestOf(curveOf(track, track.naming, source));
@@ -91,6 +107,13 @@ export default function createMovementStore({ device, storage, dialogs }, playba
         const done = await dialogs.run({ failure: "Could not change the charts" }, () => store({ ...kept, result }));
         if (done) set({ track: (kept = { ...kept, result }) });
         return done;
+      },
+
+      /** Another level or turn of the video changes its curves, and the charts follow them. */
+      async rechart(video) {
+        if (!kept?.result) return;
+        const result = chartedFrom(turnedTrack(kept, video.turnDeg), { video, timeline });
+        if (!isEqual(result, kept.result)) await get().chart(result);
       },
 
       async start(video) {

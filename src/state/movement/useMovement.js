@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useStore } from "zustand";
 import { turnedTrack } from "../../movement/joints";
 import { mainNaming, sameAngleIn } from "../../movement/namings";
@@ -27,12 +27,17 @@ export default function useMovement(video, playback, storedTrack) {
     createMovementStore({ device, storage, dialogs }, playback, { id: video.id, track: storedTrack }),
   );
   const state = useStore(store);
-  const { mode, cancel } = state;
+  const { mode, cancel, rechart } = state;
   useEffect(() => cancel, [cancel]);
   useAndroidBack(mode === "setup" || mode === "running" ? cancel : null);
 
   const { track, source } = useTrackOn(video, playback.clip, state.track);
   const curves = useMemo(() => track && curvesOf(track, track.naming, source), [track, source]);
+  const charted = useRef(source);
+  useEffect(() => {
+    if (charted.current !== source) rechart(video);
+    charted.current = source;
+  }, [source, video, rechart]);
   const [opening] = useState(() => curves && furthestOf(curves[0]));
   useEffect(() => void (opening && playback.goTo(opening.frame)), [opening, playback]);
   return {
