@@ -117,7 +117,7 @@ const datesOf = ({ value, change }) =>
  */
 function evidenceOf({ value, change }, decimals) {
   const { text, plusMinusText } = shownCounted(value, decimals);
-  const alone = `${text} ${plusMinusText} on ${formatDate(value.at)}`;
+  const alone = [text, plusMinusText, "on", formatDate(value.at)].filter(Boolean).join(" ");
   if (!change) return { verdict: null, verdictText: "First value", figures: plusMinusText, dated: alone };
 
   const { verdict, verdictText, earlier, fromTo, detail, byText } = shownChange(change, decimals);

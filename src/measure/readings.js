@@ -1,6 +1,6 @@
 import { noiseOf } from "../change/noise";
 import { computeAngles } from "./angles";
-import { decimalsOf, formatPlusMinus, formatSigned, formatValue, shownValue } from "./format";
+import { COUNT, decimalsOf, formatPlusMinus, formatSigned, formatValue, shownValue } from "./format";
 import { toPixels } from "./geometry";
 import { bySpan, contextOf, formOf, KINDS, needsScale, spansOf } from "./kinds";
 import { isLevelled, levelledTilt } from "./level";
@@ -134,6 +134,7 @@ export function shownReading(reading, angleDecimals) {
     ...(reading.name ? namedTexts : plainTexts)(reading, decimals, shift),
     shift,
     plusMinusText: withShiftPlusMinus(formatPlusMinus(reading.plusMinus, decimals, reading.unit), shift),
+    ...(reading.unit === COUNT && { plusMinusText: "" }),
     ...(isEstimated(reading) && estimatedTexts(reading)),
   };
 }

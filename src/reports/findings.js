@@ -38,7 +38,7 @@ export function summaryBlock(summary, width, remark) {
   const lines = summary.lines.map(({ sentence, fromTo, verdict, verdictText, figures, dates, sideGap, pin, value }) => {
     const details = [
       fromTo,
-      `${verdictText}${verdict ? ":" : ","} ${figures}`,
+      [verdictText, figures].filter(Boolean).join(verdict ? ": " : ", "),
       ...[!summary.isDated && dates, sideGap, hasGoal(pin) && `Goal: ${goalText(pin, value)}`],
     ].filter(Boolean);
     return [

@@ -112,7 +112,9 @@ export default function SummaryLine({ line, isDated, isFirst, onPress }) {
   return (
     <Touchable
       testID="summary-line"
-      label={[sentence, `${verdictText}: ${figures}`, remarks, pin && "Pinned", ...cautions].filter(Boolean).join(". ")}
+      label={[sentence, figures ? `${verdictText}: ${figures}` : verdictText, remarks, pin && "Pinned", ...cautions]
+        .filter(Boolean)
+        .join(". ")}
       accessibilityHint="Shows its details, photos and goal"
       onPress={onPress}
       style={styles.row}

@@ -6,7 +6,8 @@ export const RECORD_WORDS = {
     title: "Video",
     one: "video",
     many: "videos",
-    stays: "Photos taken from video frames and saved measurement images stay.",
+    stays:
+      "Any range and repetitions leave the charts. Photos taken from video frames and saved measurement images stay.",
   },
   image: {
     title: "Measurement image",
