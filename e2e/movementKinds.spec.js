@@ -98,3 +98,31 @@ test("two days' clips of a test put their range and count on the person's charts
   await expect(page.getByRole("img", { name: "Chart of Squat range" })).toBeVisible();
   await expect(page.getByRole("img", { name: "Chart of Squat repetitions" })).toBeVisible();
 });
+
+test("an undated clip is asked for its date on its way to the charts", async ({ app, page }) => {
+  const { id: personId } = await page.evaluate(() => window.stanceline.storage.people.add({ name: "Ada" }));
+  await page.evaluate(() => {
+    const { media } = window.stanceline.storage;
+    const { addVideo } = media;
+    media.addVideo = (video, fields) => addVideo({ ...video, takenAt: null }, { ...fields, undated: true });
+  });
+  await addAnalyzed(app, THREE_SQUATS, undefined, { personId });
+  await openVideo(app);
+  for (const name of ["More", "Add to charts", "Squat"]) await app.tap(name);
+  for (const [label, text] of Object.entries({ Day: "22", Month: "9", Year: "2025" })) {
+    await app.dialog("Set date").getByLabel(label).fill(text);
+  }
+  await app.tap("Save");
+  await expect(app.text("Added to the charts")).toBeVisible();
+  await app.tap("More");
+  await expect(app.button("On the charts")).toBeVisible();
+});
+
+test("one video in both slots opens on its first repetition beside its last", async ({ app }) => {
+  await addAnalyzed(app, THREE_SQUATS);
+  await openVideo(app);
+  for (const name of ["More", "Hide movement", "More", "Compare", "Choose right video", /^Video, /])
+    await app.tap(name);
+  await expect(app.button("Line up the left video at: Rep 1")).toBeVisible();
+  await expect(app.button("Line up the right video at: Rep 3")).toBeVisible();
+});

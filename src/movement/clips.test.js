@@ -6,6 +6,7 @@ import omit from "lodash/omit";
 import { squatPose } from "../../dev/figure";
 import { paced, THREE_SQUATS } from "../../dev/video/exercise";
 import { analyze } from "../../test/figureClip";
+import { shownCounted } from "../change/phrases";
 import { uprightVideo } from "../video/turn";
 import curveOf from "./curve";
 import { namingsIn, sameAngleIn } from "./namings";
@@ -225,6 +226,7 @@ test("a person's clips become one line for each side's range and one for the cou
     ["Left squat range", 111, "again", "later"],
     ["Squat repetitions", 3, "again", "later"],
   ]);
+  expect(shownCounted(history[2][0], 1)).toMatchObject({ text: "3", plusMinusText: "" });
 });
 
 test("two clips are set side by side at a repetition each, and overlaid at one size, facing one way", async () => {
@@ -239,4 +241,11 @@ test("two clips are set side by side at a repetition each, and overlaid at one s
     ["-20°", "-20°", "+0.6 s", "-1"],
   ]);
   expect(overlayOf(clips, moments)).toMatchObject({ mirrored: true, height: expect.closeTo(1.5, 2) });
+});
+
+test("two clips open on whole repetitions, so that their times can be compared, and name the limb", async () => {
+  const { curve } = await analyze({ ...THREE_SQUATS, seconds: 3.5 });
+  expect(valuesOf(curve)).toEqual([85, 115]);
+  const [row] = tableOf([curve, curve], [momentOf(curve), momentOf(curve)], 0);
+  expect(row).toEqual({ title: "Right", cells: ["85°", "81°", "1.8 s", "2"] });
 });

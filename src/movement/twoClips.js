@@ -36,8 +36,14 @@ function curveLike(naming, { track, source }) {
 export const curvesFor = ([left, right], naming) =>
   withColors([curveOf(left.track, naming, left.source), curveLike(naming, right)]);
 
-/** The point at which a curve is lined up: the repetition at `index`, or else its furthest. Null if it has none. */
-export const momentOf = (curve, index) => curve.repetitions[index] ?? furthestOf(curve) ?? null;
+/**
+ * The point at which a curve is lined up: the repetition at `index`, or else the furthest, of those with a duration to
+ * compare if there are any. Null if the curve has no point.
+ */
+export function momentOf(curve, index) {
+  const timed = curve.repetitions.filter(({ durationMs }) => durationMs);
+  return curve.repetitions[index] ?? furthestOf(timed.length > 0 ? { ...curve, repetitions: timed } : curve) ?? null;
+}
 
 /** The second curve on the first one's clock, cut to the first one's stretch. */
 export function shifted(curve, offsetMs, { fromMs, toMs }) {
@@ -61,9 +67,8 @@ export function tableOf(curves, moments, decimals) {
       count: curve.repetitions.length,
     };
   });
-  const sidesDiffer = left.turn.side && right.turn.side && left.turn.side !== right.turn.side;
   const own = [left, right].map(({ turn, range, ms, count }) => ({
-    title: sidesDiffer ? SIDES[turn.side] : "",
+    title: SIDES[turn.side] ?? "",
     cells: [turnText(turn, decimals), turnText(range, decimals), durationText(ms), String(count)],
   }));
   const cells = [

@@ -31,9 +31,12 @@ function Differences({ pair: { clips, curves, moments, chooseAngle } }) {
   const decimals = useSettings((settings) => settings.decimals);
   const enlarged = useTextScale() > 1;
   const [{ naming }] = curves;
-  const rows = tableOf(curves, moments, decimals).map((row, index) => ({
+  const table = tableOf(curves, moments, decimals);
+  // In large text a side takes the swatch's place, so it stands there only if it tells the rows apart.
+  const shortTitle = ({ title }, index) => (!SLOTS[index] ? "Diff." : table[0].title === table[1].title ? "" : title);
+  const rows = table.map((row, index) => ({
     ...row,
-    title: enlarged && !SLOTS[index] ? "Diff." : row.title,
+    title: enlarged ? shortTitle(row, index) : row.title,
     curve: curves[index],
     name: SLOTS[index] ? [SLOTS[index].video, row.title].filter(Boolean).join(", ") : row.title,
   }));

@@ -11,14 +11,15 @@ import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
 import { colors } from "../../theme";
 import { asTurn } from "../../video/turn";
+import { RecordDateModal } from "../library/DateModal";
 import { AssignModal } from "../library/RecordActions";
 import IconButton from "../ui/IconButton";
 import { SPEEDS } from "./Transport";
 
 const LEVELLED_BY = { sensor: "from the phone’s tilt", line: "from a marked line" };
 
-/** Asks under which test the clip's range and repetitions go on its person's charts. */
-function useCharting(video, { track, source, chart }) {
+/** Asks under which test the clip's range and repetitions go on its person's charts, and for a date if it has none. */
+function useCharting(video, { track, source, chart }, askDate) {
   const { alert, choose, toast } = useDialogs();
   return async function chooseTest() {
     const current = track.result?.test;
@@ -41,13 +42,8 @@ function useCharting(video, { track, source, chart }) {
         message: `No repetitions of this test were seen: ${TESTS[test].title}.`,
       });
     } else if (await chart(result)) {
-      toast(
-        !test
-          ? "Taken off the charts"
-          : video.undated
-            ? "It will be charted once it has a date"
-            : "Added to the charts",
-      );
+      if (test && video.undated) askDate();
+      else toast(test ? "Added to the charts" : "Taken off the charts");
     }
   };
 }
@@ -56,12 +52,14 @@ function useCharting(video, { track, source, chart }) {
 export default function VideoActions({ video, playback, movement, isShort, onLevel }) {
   const { clientId, storage } = useApp();
   const navigation = useNavigation();
-  const { choose, run } = useDialogs();
+  const { choose, run, toast } = useDialogs();
   const decimals = useSettings((settings) => settings.decimals);
   const { textOptions, remove } = useRecordActions();
   const exportCurves = useExportCurves(video, movement);
-  const chooseTest = useCharting(video, movement);
   const [assigning, setAssigning] = useState(false);
+  const [dating, setDating] = useState(false);
+  const askDate = () => setDating(true);
+  const chooseTest = useCharting(video, movement, askDate);
   const { mode, track } = movement;
 
   const update = (failure, patch) => () => run({ failure }, () => storage.media.update(video.id, patch));
@@ -78,19 +76,21 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
     playback.setSpeed((await choose({ title: "Speed", options })) ?? speed);
   }
 
+  const compareOption = {
+    title: "Compare",
+    subtitle: "With another video",
+    icon: "git-compare",
+    value: () => navigation.navigate("Compare", { left: { id: video.id, type: "video" } }),
+  };
+
   const curveOptions = () => [
     !clientId && {
-      title: track.result ? "On the charts" : "Add to charts",
+      title: !track.result ? "Add to charts" : video.undated ? "Charted once it has a date" : "On the charts",
       subtitle: track.result ? TESTS[track.result.test].title : "Its range and repetitions, under a test",
       icon: "trending-up",
       value: video.personId ? chooseTest : () => setAssigning(true),
     },
-    {
-      title: "Compare",
-      subtitle: "With another video",
-      icon: "git-compare",
-      value: () => navigation.navigate("Compare", { left: { id: video.id, type: "video" } }),
-    },
+    compareOption,
     isShort && { title: "Speed", subtitle: "Play in slow motion", icon: "speedometer", value: chooseSpeed },
     !clientId && {
       title: "Analyze again",
@@ -112,13 +112,15 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
         icon: "close",
         value: update("Could not change the level", NO_LEVEL),
       },
+      video.undated && { title: "Set date", icon: "calendar", value: askDate },
       ...textOptions(video),
       { title: "Delete", icon: "trash", color: colors.danger, value: () => remove([video]).then(leave) },
     ];
   }
 
   async function openMenu() {
-    const options = [mode === "shown" && curveOptions(), !clientId && recordOptions()].flat().filter(Boolean);
+    const leading = mode === "shown" ? curveOptions() : mode === "off" && compareOption;
+    const options = [leading, !clientId && recordOptions()].flat().filter(Boolean);
     (await choose({ title: video.label || "Video", options }))?.();
   }
 
@@ -136,6 +138,13 @@ export default function VideoActions({ video, playback, movement, isShort, onLev
       />
       {assigning && (
         <AssignModal records={[video]} onDone={chooseTestOnceAssigned} onClose={() => setAssigning(false)} />
+      )}
+      {dating && (
+        <RecordDateModal
+          records={[video]}
+          onDone={() => track?.result && video.personId && toast("Added to the charts")}
+          onClose={() => setDating(false)}
+        />
       )}
     </>
   );

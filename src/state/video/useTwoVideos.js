@@ -37,7 +37,8 @@ export default function useTwoVideos(leftId, rightId) {
   const curves = useMemo(() => clips && curvesFor(clips, openingNaming(clips, chosen)), [clips, chosen]);
   // One video may fill both slots, to set its first repetition beside its last.
   const keys = leftId === rightId ? ["left", "right"] : [leftId, rightId];
-  const moments = curves?.map((curve, index) => momentOf(curve, repetitions[keys[index]]));
+  const wanted = { left: 0, right: curves?.[1].repetitions.length - 1, ...repetitions };
+  const moments = curves?.map((curve, index) => momentOf(curve, wanted[keys[index]]));
   const isLinedUp = Boolean(moments?.every(Boolean));
   const [frame, offsetMs] = isLinedUp ? [moments[0].frame, moments[1].timeMs - moments[0].timeMs] : [0, 0];
 
