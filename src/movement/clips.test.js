@@ -12,7 +12,7 @@ import curveOf from "./curve";
 import { namingsIn, sameAngleIn } from "./namings";
 import { clipHistory, resultOf } from "./results";
 import { cautionFor, curvesOf, figuresOf, momentsOf, sidesText } from "./summary";
-import { curvesFor, momentOf, openingNaming, overlayOf, tableOf } from "./twoClips";
+import { curvesFor, momentOf, openingNaming, overlayOf, peaksText, tableOf } from "./twoClips";
 
 const valuesOf = ({ repetitions }) => repetitions.map(({ value }) => Math.round(value) + 0);
 const curveFor = (clip, name, side = null) =>
@@ -248,4 +248,13 @@ test("two clips open on whole repetitions, so that their times can be compared, 
   expect(valuesOf(curve)).toEqual([85, 115]);
   const [row] = tableOf([curve, curve], [momentOf(curve), momentOf(curve)], 0);
   expect(row).toEqual({ title: "Right", cells: ["85°", "81°", "1.8 s", "2"] });
+});
+
+test("two peaks within their ± are not passed off as a difference", async () => {
+  const curves = await Promise.all(
+    [100, 102, 130].map(async (degrees) => (await analyze(evenly({ count: 1, degrees }))).curve),
+  );
+  const textOf = (...pair) => peaksText(pair, [momentOf(pair[0]), momentOf(pair[1])], 0);
+  expect(textOf(curves[0], curves[1])).toMatch(/^No clear difference in peak \(±\d+°\)$/);
+  expect(textOf(curves[0], curves[2])).toBeNull();
 });

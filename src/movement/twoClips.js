@@ -1,7 +1,9 @@
 import { median } from "d3-array";
 import { bodyOf, torsoLength } from "../body/landmarks";
-import { formatNumber, shownDifference } from "../measure/format";
+import { changeBetween } from "../change/changeBetween";
+import { formatNumber, formatPlusMinus, shownDifference } from "../measure/format";
 import { SIDES } from "../measure/named/views";
+import { readingsOf } from "../measure/readings";
 import curveOf from "./curve";
 import { isFaceOn, jointsNear, stintAt, toLandmarks } from "./joints";
 import { isWellSeen, leadingSide, namingsIn, sameAngleIn } from "./namings";
@@ -77,6 +79,18 @@ export function tableOf(curves, moments, decimals) {
     signed(right.count - left.count, 0),
   ];
   return [...own, { title: "Difference", cells }];
+}
+
+/** "No clear difference in peak (±5.0°)" where two measured peaks lie within what two takes may differ by, else null. */
+export function peaksText(curves, moments, decimals) {
+  if (moments.some((turn) => !turn || turn.value === null || turn.partial || turn.circle || turn.plusMinus))
+    return null;
+  const readings = curves.map(({ at, video, naming }, index) => {
+    const { measurement, value } = at(moments[index].timeMs);
+    return { ...readingsOf(measurement, video)[naming.index], value };
+  });
+  const { verdict, plusMinus } = changeBetween(...readings, decimals);
+  return verdict === "tooSmall" ? `No clear difference in peak (${formatPlusMinus(plusMinus, decimals)})` : null;
 }
 
 /**

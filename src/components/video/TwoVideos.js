@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { timeBetween } from "../../compare/timeBetween";
 import { axisTitle } from "../../movement/namings";
 import { cautionFor, momentsOf } from "../../movement/summary";
-import { COLUMNS, overlayOf, sharedNamings, tableOf } from "../../movement/twoClips";
+import { COLUMNS, overlayOf, peaksText, sharedNamings, tableOf } from "../../movement/twoClips";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
 import useStored from "../../state/useStored";
@@ -143,6 +143,7 @@ function CurveControls({ pair: { slots, clips, curves, moments, together, choose
 export default function TwoVideos({ left, right }) {
   const navigation = useNavigation();
   const pair = useTwoVideos(left?.id, right?.id);
+  const decimals = useSettings((settings) => settings.decimals);
   const [fade, setFade] = useState(null);
   const { slots, clips, curves, moments } = pair;
   const videos = slots.map(({ video }) => video);
@@ -151,6 +152,7 @@ export default function TwoVideos({ left, right }) {
   const { data: owner } = useStored(({ people }) => (ownerId ? people.get(ownerId) : null), [ownerId]);
   const overlay = clips && fade !== null ? { ...overlayOf(clips, moments), fade } : null;
   const caution = [...new Set(curves?.map(cautionFor))].filter(Boolean).join("\n");
+  const remarks = [curves && peaksText(curves, moments, decimals), overlay?.mirrored && "The right video is mirrored."];
 
   function pick(slot) {
     const other = videos[1 - slot];
@@ -165,7 +167,7 @@ export default function TwoVideos({ left, right }) {
     <View style={styles.fill}>
       {curves && <Differences pair={pair} />}
       <VideoPanes {...{ slots, curves, overlay }} named={owners.length > 1} onPick={pick} />
-      <Remark caution={caution}>{overlay?.mirrored && "The right video is mirrored."}</Remark>
+      <Remark caution={caution}>{remarks.filter(Boolean).join("\n")}</Remark>
     </View>
   );
 
