@@ -21,25 +21,30 @@ import Hint from "../ui/Hint";
 
 const ASK = "Tap the two ends of something truly upright or level, such as a door frame.";
 
+const withEnd = (points, index, point) => Object.assign([...points], { [index]: point });
+
+function withEndPlaced(points, { x, y, index }) {
+  const free = points.length < 2 ? points.length : leastIndex(points, (point) => distance(point, { x, y }));
+  return withEnd(points, index ?? free, { x, y });
+}
+
 /** Levels the whole video by a line on the frame that is showing. */
 export default function LevelVideo({ video, playback, onClose }) {
   const { media } = useApp().storage;
   const { run } = useDialogs();
   const decimals = useSettings((settings) => settings.decimals);
   const photo = useStore(playback.store, ({ still }) => still?.picture);
-  const [{ points, before, chosen }, setLine] = useState({ points: [], before: [] });
+  const [{ points, chosen }, setLine] = useState({ points: [], before: [] });
   const handles = useMemo(() => endsOf(points), [points]);
   useAndroidBack(onClose);
 
-  const show = (next, end) => setLine({ points: next, before: points, chosen: end });
-  const withEnd = (index, point) => Object.assign([...points], { [index]: point });
-
-  function place({ x, y, index }) {
-    const free = points.length < 2 ? points.length : leastIndex(points, (point) => distance(point, { x, y }));
-    show(withEnd(index ?? free, { x, y }));
-  }
-  const nudge = (index, dx, dy) => show(withEnd(index, nudged(points[index], dx, dy, photo)), index);
-  const remove = () => show([]);
+  // A second tap can arrive before the first has been drawn.
+  const change = (pointsAfter, end) =>
+    setLine((line) => ({ points: pointsAfter(line.points, line.before), before: line.points, chosen: end }));
+  const place = (end) => change((now) => withEndPlaced(now, end));
+  const nudge = (index, dx, dy) => change((now) => withEnd(now, index, nudged(now[index], dx, dy, photo)), index);
+  const choose = (end) => change((now) => now, end);
+  const remove = () => change(() => []);
 
   const problem = points.length < 2 ? ASK : levelLineProblem(points, video);
   const level = !problem && levelFromLine(points, video);
@@ -50,14 +55,9 @@ export default function LevelVideo({ video, playback, onClose }) {
       label="Frame to level by"
       onTap={place}
       onDrop={place}
-      onTapTakenBack={() => show(before)}
+      onTapTakenBack={() => change((_, before) => before)}
     >
-      <MarkedLine
-        {...{ photo, points, chosen }}
-        onChoose={(end) => show(points, end)}
-        onNudge={nudge}
-        onRemove={remove}
-      />
+      <MarkedLine {...{ photo, points, chosen }} onChoose={choose} onNudge={nudge} onRemove={remove} />
     </PhotoStage>
   );
 
@@ -67,14 +67,14 @@ export default function LevelVideo({ video, playback, onClose }) {
         <Hint tone={level ? "editing" : "placing"} style={styles.hint}>
           {problem ?? `Tilts will be corrected by ${formatSigned(level.levelDeg, decimals)} in the whole video.`}
         </Hint>
-        <LineButton points={points} onAdd={() => show(withBothEnds(points))} onRemove={remove} />
+        <LineButton points={points} onAdd={() => change((now) => withBothEnds(now))} onRemove={remove} />
       </View>
       {points[chosen] && (
         <NudgeRow
           name={endName(chosen)}
           onNudge={(dx, dy) => nudge(chosen, dx, dy)}
           onNext={() => show(points, 1 - chosen)}
-          onDone={() => show(points)}
+          onDone={() => choose()}
         />
       )}
       <ActionRow>
