@@ -66,6 +66,8 @@ export function StackedPanels({ rail, onRoom }) {
   const inWords = useMeasure(
     (state) => !state.dragging && Boolean(selected(state).name) && isComplete(selected(state)),
   );
+  // One short figure has room to grow in full.
+  const isOneFigure = useMeasure((state) => !selected(state).name && selected(state).kind === "angle");
   const setting = `${useWindowDimensions().width} ${row}`;
   const [{ [setting]: tallest = 0 }, setTallest] = useState({});
 
@@ -85,7 +87,7 @@ export function StackedPanels({ rail, onRoom }) {
         <View style={styles.heading}>
           <View style={styles.row}>
             {short && <BackButton onBlack />}
-            <TextScaleLimit most={mostScale}>
+            <TextScaleLimit most={isOneFigure && !open ? textScales.reading : mostScale}>
               <MeasureLegend
                 onRowLayout={noteHeight}
                 open={open}
