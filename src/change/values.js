@@ -68,6 +68,8 @@ const oldestFirst = (measured) =>
   sort(
     measured,
     ({ photo }) => photo.capturedAt,
+    // A video's frames all have its time.
+    ({ photo }) => photo.createdAt,
     ({ photo }) => photo.id,
     ({ measurement }) => measurement.updatedAt,
     ({ measurement }) => measurement.createdAt,

@@ -86,3 +86,8 @@ test("in any order there is one value for each thing and occasion, of one method
     { numRuns: 40 },
   );
 });
+
+test("of frames kept from one video, the last kept counts, whatever their ids", () => {
+  const kept = (id, hour) => ({ ...LOOSE, ...at(9), id, createdAt: at(hour).capturedAt });
+  expect(numbersOf(head(1, "left", 10, kept("b", 10)), head(1, "left", 30, kept("a", 11)))).toEqual([30]);
+});
