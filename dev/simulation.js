@@ -16,7 +16,7 @@ export const simulation = createStore(() => ({
   figureView: "front",
   figurePose: { shoulderLevel: 2, hipLevel: -1, headTilt: 2, forwardHead: 8, trunkLean: 2 },
   // How far the figure goes in a test of the body, by test, and the scene of the one that it is doing.
-  testAngles: { knee_flexion: kneeBend(112), knee_extension: kneeBend(3) },
+  testAngles: { knee_flexion: kneeBend(110), knee_extension: kneeBend(3) },
   testScene: null,
   photoAccessDenied: false,
   storageFull: false,

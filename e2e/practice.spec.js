@@ -71,7 +71,7 @@ test("a weekly knee check is copied as text in at most 7 taps, and a progress re
 
   await letAWeekPass(app);
   for (const caption of ["Right knee flexion", "Right knee extension"]) await expect(app.text(caption)).toBeVisible();
-  await setKnee(app, 3, 112);
+  await setKnee(app, 3, 110);
   await expectTaps(app, "knee check", 7, async () => {
     await taps(app, "People", /^Ines/, "Repeat");
     await expect(page.getByTestId("ghost")).toBeVisible();
@@ -85,7 +85,7 @@ test("a weekly knee check is copied as text in at most 7 taps, and a progress re
     .match(/^Right knee (\d+)–(\d+)°, up (\d+)°, (\d+)° to goal$/)
     .slice(1)
     .map(Number);
-  for (const error of [from - 3, to - 112, gain - 40]) expect(Math.abs(error)).toBeLessThanOrEqual(TOLERANCE_DEG);
+  for (const error of [from - 3, to - 110, gain - 38]) expect(Math.abs(error)).toBeLessThanOrEqual(TOLERANCE_DEG);
   expect(to + toGoal).toBe(120);
   const copied = await page.evaluate(() => navigator.clipboard.readText());
   expect(copied).toMatch(new RegExp(`^${sentence}\\. Changed: .* on .*±`));
