@@ -73,7 +73,7 @@ export default function LevelVideo({ video, playback, onClose }) {
         <NudgeRow
           name={endName(chosen)}
           onNudge={(dx, dy) => nudge(chosen, dx, dy)}
-          onNext={() => show(points, 1 - chosen)}
+          onNext={() => choose(1 - chosen)}
           onDone={() => choose()}
         />
       )}
