@@ -59,7 +59,7 @@ export default function createAnalysisStore({ device, storage }) {
         if (turn.isLocked()) return;
         await turn.runExclusive(async () => {
           const detection = await detectInFull(device.pose, await device.files.uriOf(path));
-          if (detection.outcome === "found" && !detection.rough) headStart = { id, detection };
+          if (!detection.cause && !detection.rough) headStart = { id, detection };
         });
       },
 
