@@ -126,6 +126,13 @@ test("movement", async ({ page, taps, addSample, take }) => {
 test("knee", async ({ app, page, taps, addSample, take }) => {
   await addSample("Add a sample knee");
   await taps("People", /^Ines Okafor/);
+  // Once scrolled under the header, the close-ups would never load.
+  await app
+    .button(/^Close-up of/)
+    .locator("img")
+    .first()
+    .waitFor();
+  await page.waitForFunction(picturesInViewAreLoaded);
   await app.button("Charts").evaluate((tab) => tab.parentElement.scrollIntoView());
   await take("chart", page.getByRole("img", { name: /^Chart of/ }));
   await taps("Progress report");
