@@ -77,8 +77,8 @@ const plainPicture = (background) =>
     .jpeg()
     .toBuffer();
 
-// All that belongs to anyone else has this word in it, or this colour.
-const [SECRET, SECRET_COLOR] = ["Zqx", [255, 0, 255]];
+// All that belongs to anyone else has this word in it, or this colour. A short word would turn up in a frame's base64.
+const [SECRET, SECRET_COLOR] = ["Zqxvwkj", [255, 0, 255]];
 
 async function addOthers(page) {
   const uri = `data:image/jpeg;base64,${(await plainPicture(`rgb(${SECRET_COLOR})`)).toString("base64")}`;
