@@ -1,5 +1,4 @@
 import { cross, groups, mean, min, sort } from "d3-array";
-import memoize from "lodash/memoize";
 import { isResult, titleInTrial, trialKey } from "../bodyTests/catalog";
 import { trialOn } from "../bodyTests/guess";
 import { POSITIONS, TESTS } from "../bodyTests/table";
@@ -11,6 +10,7 @@ import { planeOf, VIEWS } from "../measure/named/views";
 import { readingsOf } from "../measure/readings";
 import { combinedArm } from "../measure/shifts";
 import { isViewInDoubt } from "../visits/doubts";
+import oncePerObject from "../utils/oncePerObject";
 import { combineViews } from "./noise";
 
 // The one rule for what counts. Something "measured" is a `{ measurement, photo }`.
@@ -123,10 +123,9 @@ function combined(views) {
 }
 
 // A review works out the same past twice: to see how much of it to read, and to show it.
-const sourcesIn = memoize(({ measurement, photo }) =>
+const sourcesIn = oncePerObject(({ measurement, photo }) =>
   readingsOf(measurement, photo).map((reading) => ({ measurement, photo, reading })),
 );
-sourcesIn.cache = new WeakMap();
 
 function valuesOn(occasion, measured) {
   const at = min(measured, ({ photo }) => Date.parse(photo.capturedAt));

@@ -1,10 +1,10 @@
 import { intersection, least, sum } from "d3-array";
-import memoize from "lodash/memoize";
 import { bodyOf, partOf, sideOf, torsoLength } from "../body/landmarks";
 import { JOINTS } from "../body/parts";
 import { distance, toPixels, vector } from "../measure/geometry";
 import { isSquare, viewOf } from "../measure/named/orientation";
 import { VIEWS } from "../measure/named/views";
+import oncePerObject from "../utils/oncePerObject";
 
 // Where on an item's body a measurement lies.
 
@@ -13,22 +13,20 @@ export const SAME_PART_GAP = 0.3;
 // From 0 midway between two limbs to 1 on one of them.
 const ON_A_SIDE = 0.35;
 
-/** For what every measurement of an item asks again. */
-const oncePerItem = (work) => Object.assign(memoize(work), { cache: new WeakMap() });
-
-const frameOf = oncePerItem(({ photo, landmarks }) => {
+// Every measurement of an item asks for these again.
+const frameOf = oncePerObject(({ photo, landmarks }) => {
   const body = bodyOf(landmarks ?? [], photo);
   return { photo, anchors: body, torso: torsoLength(body) };
 });
 
 const isJoint = ({ landmark }) => landmark && JOINTS.includes(partOf(landmark));
-const jointsOf = oncePerItem(({ landmarks = [] }) => landmarks.filter(isJoint));
+const jointsOf = oncePerObject(({ landmarks = [] }) => landmarks.filter(isJoint));
 
 /** The view that the user has given the photo, or its named measurements. */
 export const statedViewOf = ({ photo, measurements }) => photo.view ?? measurements.find(({ view }) => view)?.view;
 
 /** The same, or else the detected view where that is beyond doubt. */
-export const knownViewOf = oncePerItem((item) => {
+export const knownViewOf = oncePerObject((item) => {
   const { landmarks, photo } = item;
   const detected = landmarks?.length > 0 && viewOf(landmarks, photo);
   return statedViewOf(item) ?? (detected && isSquare(landmarks, photo, detected) ? detected : undefined);

@@ -7,6 +7,7 @@ import { namedMeasurement } from "../measure/named/catalog";
 import { signedValuesOf } from "../measure/named/signed";
 import { SIDES } from "../measure/named/views";
 import { clamp } from "../utils/clamp";
+import oncePerObject from "../utils/oncePerObject";
 import { castOntoBody, focalPxOf } from "../viewpoint/camera";
 import { toLandmarks } from "./joints";
 
@@ -48,11 +49,7 @@ export const bendOf = (leg) => 180 - vertexAngle(...leg);
 export const rising = (value, [from, to]) => clamp((value - from) / (to - from), 0, 1);
 
 // Many angles are read from the same samples.
-const bodies = new WeakMap();
-export function bodyIn(joints, video) {
-  if (!bodies.has(joints)) bodies.set(joints, bodyOf(toLandmarks(joints), video));
-  return bodies.get(joints);
-}
+export const bodyIn = oncePerObject((joints, video) => bodyOf(toLandmarks(joints), video));
 
 /**
  * The times through which a leg keeps its distance from the camera, because its foot is planted or the person lies,
