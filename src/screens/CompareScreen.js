@@ -19,7 +19,7 @@ import { useApp } from "../state/AppContext";
 import createCompareStore, { useChoosePartner, workOn } from "../state/compare/createCompareStore";
 import useCompareItems from "../state/compare/useCompareItems";
 import useSettings from "../state/useSettings";
-import useStored from "../state/useStored";
+import useCompareTitle from "../state/compare/useCompareTitle";
 
 /** The Compare screen once its slots are loaded. */
 function CompareView({ store, items, loading, detection, measurable, onPick, onMeasure, onExport }) {
@@ -95,7 +95,7 @@ function TwoPhotos({ navigation, route }) {
   const { items, error, loading, detection } = useCompareItems(slots, overlaid);
   const { left, right } = items ?? {};
   const ownerId = commonOwnerOf({ left, right });
-  const { data: owner } = useStored(({ people }) => (ownerId ? people.get(ownerId) : null), [ownerId]);
+  const title = useCompareTitle(ownerId);
 
   function swap() {
     store.getState().swap(items);
@@ -119,7 +119,7 @@ function TwoPhotos({ navigation, route }) {
 
   return (
     <StagePage
-      title={owner?.name ?? "Compare"}
+      title={title}
       subtitle={left && right && timeBetween(left.photo, right.photo)}
       actions={
         <IconButton

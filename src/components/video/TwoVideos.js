@@ -7,7 +7,7 @@ import { cautionFor, momentsOf } from "../../movement/summary";
 import { COLUMNS, overlayOf, peaksText, sharedNamings, tableOf } from "../../movement/twoClips";
 import useDialogs from "../../state/useDialogs";
 import useSettings from "../../state/useSettings";
-import useStored from "../../state/useStored";
+import useCompareTitle from "../../state/compare/useCompareTitle";
 import useTextScale from "../../state/useTextScale";
 import useTwoVideos from "../../state/video/useTwoVideos";
 import { TARGET } from "../../theme";
@@ -149,7 +149,7 @@ export default function TwoVideos({ left, right }) {
   const videos = slots.map(({ video }) => video);
   const owners = [...new Set(videos.filter(Boolean).map(({ personId }) => personId))];
   const ownerId = owners.length === 1 && owners[0];
-  const { data: owner } = useStored(({ people }) => (ownerId ? people.get(ownerId) : null), [ownerId]);
+  const title = useCompareTitle(ownerId);
   const overlay = clips && fade !== null ? { ...overlayOf(clips, moments), fade } : null;
   const caution = [...new Set(curves?.map(cautionFor))].filter(Boolean).join("\n");
   const remarks = [curves && peaksText(curves, moments, decimals), overlay?.mirrored && "The right video is mirrored."];
@@ -173,7 +173,7 @@ export default function TwoVideos({ left, right }) {
 
   return (
     <StagePage
-      title={owner?.name ?? "Compare"}
+      title={title}
       subtitle={videos.every(Boolean) && timeBetween(...videos)}
       actions={
         <IconButton
