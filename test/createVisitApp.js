@@ -100,7 +100,7 @@ export default async function createVisitApp({ device = createTestDevice(), scen
 
     /** What `readReview` gives, with its `values`, each place by name, and their `states` in words. */
     async review(visitId, decimals = 1) {
-      const review = await readReview(storage, visitId);
+      const review = await readReview(storage, visitId, await stores.analysis.getState().readAhead.take(visitId));
       const stateOf = ({ progress, problems, measurements }) =>
         problems[0]?.code ?? (measurements.length > 0 ? "measured" : progress);
       const values = visitChanges(review.measured, visitId, decimals, review.typed);

@@ -123,15 +123,15 @@ function combined(views) {
 }
 
 // A review works out the same past twice: to see how much of it to read, and to show it.
-const sourcesIn = oncePerObject(({ measurement, photo }) =>
-  readingsOf(measurement, photo).map((reading) => ({ measurement, photo, reading })),
+const sourcesOn = oncePerObject((photo) =>
+  oncePerObject((measurement) => readingsOf(measurement, photo).map((reading) => ({ measurement, photo, reading }))),
 );
 
 function valuesOn(occasion, measured) {
   const at = min(measured, ({ photo }) => Date.parse(photo.capturedAt));
   const visitId = measured[0].photo.visitId ?? null;
   const latest = sort(latestAmong(measured), ({ measurement }) => VIEW_ORDER.indexOf(measurement.view));
-  const read = latest.flatMap(sourcesIn);
+  const read = latest.flatMap(({ measurement, photo }) => sourcesOn(photo)(measurement));
   return groups(read, (one) => valueKey(one, one.reading.index)).map(([key, views]) => ({
     ...{ key, occasion, visitId, at },
     ...combined(views),

@@ -34,10 +34,13 @@ export default function createDatabase(connection, files) {
   return {
     read: (work) => inTurn(() => work(sql)),
 
-    /** Runs `work` in a transaction. `afterwards` runs on commit and on rollback, before anyone else reads. */
-    async write(work, afterwards) {
+    /**
+     * Runs `work` in a transaction. `afterwards` runs on commit and on rollback, before anyone else reads. Listeners
+     * are given the `change`, where a write can say how little it touches.
+     */
+    async write(work, { afterwards, change = {} } = {}) {
       const result = await inTurn(() => transaction(work).finally(() => afterwards?.(sql)));
-      for (const listener of [...listeners]) listener();
+      for (const listener of [...listeners]) listener(change);
       return result;
     },
 

@@ -51,7 +51,7 @@ export default function createVault({ files, resizer }, database, compaction) {
         await database.read(settle);
         throw explainIfFull(error);
       });
-      return database.write((sql) => writeRows(sql, written), settle);
+      return database.write((sql) => writeRows(sql, written), { afterwards: settle });
     });
 
   /** Gives up the files of records that this transaction has deleted. */
@@ -86,7 +86,7 @@ export default function createVault({ files, resizer }, database, compaction) {
     /** `deleteRows` gives the deleted records. If one of their files cannot be taken away, nothing is deleted. */
     remove: (deleteRows) =>
       turn.runExclusive(async () => {
-        await database.write(async (sql) => takeAway(sql, await deleteRows(sql)), settle);
+        await database.write(async (sql) => takeAway(sql, await deleteRows(sql)), { afterwards: settle });
         await clearTraces();
       }),
   };

@@ -1,4 +1,5 @@
 import keyBy from "lodash/keyBy";
+import memoize from "lodash/memoize";
 import { computeAngles, saveProblem } from "../measure/angles";
 import { needsReference } from "../measure/kinds";
 import cleanValue from "../model/cleanValue";
@@ -31,11 +32,14 @@ const wasDeleted = (measurement, photo) =>
 
 /** Saves measurements inside the caller's transaction, and gives them back with their ids and angles. */
 export async function putMeasurements(sql, stamps, measurements) {
+  const photoOf = memoize((id) => sql.require("media", id));
+  const ids = measurements.map(({ id }) => id);
+  const stored = keyBy(await sql.select("measurements", [among("id", ids)]), "id");
   const saved = [];
   for (const measurement of measurements) {
-    const photo = await sql.require("media", measurement.mediaId);
+    const photo = await photoOf(measurement.mediaId);
     const fields = { mediaId: photo.id, ...checkedFields(measurement, photo) };
-    const before = await sql.find("measurements", measurement.id);
+    const before = stored[measurement.id];
     if (!before && wasDeleted(measurement, photo)) {
       throw new UserError("A measurement has been deleted meanwhile, so nothing was saved.", { code: "deleted" });
     }

@@ -61,6 +61,24 @@ export default function createVisits({ database, vault, stamps }) {
     await patchVisit(sql, stamps, id, { finishedAt: new Date().toISOString() });
   }
 
+  async function putAnalysis(sql, photoId, decide) {
+    const visitId = (await sql.find("media", photoId))?.visitId;
+    if (!visitId) return null;
+    const [[own], others] = partition(await measuredIn(sql, visitId), ({ photo }) => photo.id === photoId);
+    const { measurements, ...patch } = decide(own, others);
+    const dropped = differenceBy(own.measurements, measurements, "id").map(({ id }) => id);
+    await sql.remove("measurements", among("id", dropped));
+    const changed = differenceWith(measurements, own.measurements, isEqual);
+    await putMeasurements(
+      sql,
+      stamps,
+      changed.map((one) => ({ ...one, mediaId: photoId })),
+    );
+    await patchWithVisits(sql, stamps, [own.photo], patch);
+    await finishIfDone(sql, visitId);
+    return measuredIn(sql, visitId);
+  }
+
   return {
     get: async (id) => (await read([["id = ?", id ?? null]]))[0] ?? null,
 
@@ -142,25 +160,10 @@ export default function createVisits({ database, vault, stamps }) {
     /**
      * Stores the `{ view, analysis, measurements }` that `decide(own, others)` gives for a photo, from the visit's
      * `{ photo, measurements }` as they are at that moment. Gives those afterwards, or null if it is in no visit.
+     * Nothing outside that visit changes, and listeners are told which photo was `analyzed`.
      */
     saveAnalysis: (photoId, decide) =>
-      database.write(async (sql) => {
-        const visitId = (await sql.find("media", photoId))?.visitId;
-        if (!visitId) return null;
-        const [[own], others] = partition(await measuredIn(sql, visitId), ({ photo }) => photo.id === photoId);
-        const { measurements, ...patch } = decide(own, others);
-        const dropped = differenceBy(own.measurements, measurements, "id").map(({ id }) => id);
-        await sql.remove("measurements", among("id", dropped));
-        const changed = differenceWith(measurements, own.measurements, isEqual);
-        await putMeasurements(
-          sql,
-          stamps,
-          changed.map((one) => ({ ...one, mediaId: photoId })),
-        );
-        await patchWithVisits(sql, stamps, [own.photo], patch);
-        await finishIfDone(sql, visitId);
-        return measuredIn(sql, visitId);
-      }),
+      database.write((sql) => putAnalysis(sql, photoId, decide), { change: { analyzed: photoId } }),
 
     acceptDoubts: (photoId, codes) =>
       database.write(async (sql) => {

@@ -14,13 +14,14 @@ function isMisjudged({ photo }, others) {
   return view !== photo.view || doubt?.code !== doubtsOf(photo).find(isAboutView)?.code;
 }
 
-async function measure({ storage, pose }, photoId, { place, detection }) {
+async function measure({ storage, pose, readAhead }, photoId, { place, detection }) {
   const stored = await storage.media.get(photoId);
   if (!stored?.visitId) return null;
   detection ??= await detectInFull(pose, stored.uri);
   // The visit may have been deleted, assigned or dated meanwhile.
-  const visit = await storage.visits.get(stored.visitId);
-  const earlier = await readEarlier(storage, visit ?? {});
+  const earlier =
+    (await readAhead?.of(stored.visitId))?.earlier ??
+    (await readEarlier(storage, (await storage.visits.get(stored.visitId)) ?? {}));
   const views = await storage.visits.saveAnalysis(photoId, (own, others) =>
     analyzeView(detection, own, { others, earlier, place }),
   );

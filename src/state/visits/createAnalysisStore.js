@@ -3,11 +3,13 @@ import { createStore } from "zustand";
 import { detectInFull } from "../../pose/detect";
 import { awaitsAnalysis } from "../../visits/doubts";
 import analyzePhoto from "./analyzePhoto";
+import createReadAhead from "./createReadAhead";
 
 /** Measures visit photos while the user carries on. `pending` has a key for each photo that waits or is being measured. */
 export default function createAnalysisStore({ device, storage }) {
   // One at a time, or waiting for the model would use up each photo's time limit.
   const turn = new Mutex();
+  const readAhead = createReadAhead(storage);
   let headStart = null;
 
   /** What was found on a photo while it was being stored, once. */
@@ -30,7 +32,7 @@ export default function createAnalysisStore({ device, storage }) {
     }
 
     const analyze = (photo, { place, detection = takeHeadStart(photo) } = {}) =>
-      analyzePhoto({ storage, pose: device.pose }, photo.id, { place, detection });
+      analyzePhoto({ storage, pose: device.pose, readAhead }, photo.id, { place, detection });
 
     async function isDue({ id }) {
       const photo = await storage.media.get(id);
@@ -40,6 +42,7 @@ export default function createAnalysisStore({ device, storage }) {
 
     return {
       pending: {},
+      readAhead,
 
       /** As `analyzePhoto`. */
       analyze: (photo, options) => inTurn(photo, () => analyze(photo, options)),

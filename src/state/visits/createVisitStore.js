@@ -146,6 +146,7 @@ export default function createVisitStore({ storage, stores }) {
         last = { photoId: photo.id };
         unheard.add(photo.id);
         const { checked } = await whileChecking(analyzed, { visitId });
+        if (!get().place) stores.analysis.getState().readAhead.start(get().visit);
         return { finding: checked.then(() => findingOf(photo.id, place)) };
       },
 

@@ -34,19 +34,24 @@ async function readAny(storage, visit, filters, known = { measured: [], typed: [
   };
 }
 
-/**
- * As much of a person's past as gives a visit's values the same `changesAt` as all of it would. Those look only at the
- * first value of the same method, the last, and the last of another day, so the past's two ends nearly always do.
- */
-async function readPast(storage, visit) {
+/** The two ends of a person's past, which reach to `early` and from `late`. A short past is read whole, and has neither. */
+async function readEnds(storage, visit) {
   const startedAt = Date.parse(visit.startedAt);
   const until = startedAt + 2 * DAY_MS;
   const daysBefore = { personId: visit.personId, startedAt: new Date(startedAt - DAY_MS).toISOString() };
   const { early, late } = (await storage.visits.nthBefore(daysBefore, VISITS_AT_EACH_END)) ?? {};
   if (!(early < late)) return readAny(storage, visit, [{ until }]);
+  const ends = await readAny(storage, visit, [{ until: early + DAY_MS }, { since: late - DAY_MS, until }]);
+  return { ...ends, reach: { early, late, until, wholeNames: [] } };
+}
 
-  const ends = [{ until: early + DAY_MS }, { since: late - DAY_MS, until }];
-  const past = await readAny(storage, visit, ends);
+/**
+ * As much of a person's past as gives a visit's values the same `changesAt` as all of it would. Those look only at the
+ * first value of the same method, the last, and the last of another day, so the past's two ends nearly always do.
+ */
+async function withMiddles(storage, visit, past) {
+  if (!past.reach) return past;
+  const { early, late, until, wholeNames } = past.reach;
   function isAtBothEnds(value, values) {
     const alike = values.filter((other) => other.at < value.at - DAY_MS && isSameMethod(other, value));
     // The usual setting of a measurement of the user's own may first show anywhere.
@@ -54,19 +59,32 @@ async function readPast(storage, visit) {
   }
   const names = historyOf(past.measured, past.typed)
     .flatMap((values) => values.filter((value) => value.visitId === visit.id && !isAtBothEnds(value, values)))
-    .map(({ name }) => name);
-  return names.length > 0 ? readAny(storage, visit, [{ until, names }], past) : past;
+    .map(({ name }) => name)
+    .filter((name) => !wholeNames.includes(name));
+  if (names.length === 0) return past;
+  const reach = { ...past.reach, wholeNames: [...wholeNames, ...names] };
+  return { ...(await readAny(storage, visit, [{ until, names }], past)), reach };
+}
+
+/** What a visit's review needs from outside the visit. */
+async function readOutside(storage, visit) {
+  const earlier = await readEarlier(storage, visit);
+  if (!visit.personId) {
+    return { earlier, person: null, measured: [], typed: await storage.typed.list({ visitId: visit.id }) };
+  }
+  return { earlier, person: await storage.people.get(visit.personId), ...(await readEnds(storage, visit)) };
 }
 
 /**
  * A visit as its review shows it: its `person`, its `places`, and what it needs of their `measured` and `typed` past.
  * Null once deleted. Only the files of the places are looked for, so the `uri` of a photo of the past is undefined.
+ * A review from `before` spares reading the past, if only this visit's photos have been analyzed since.
  */
-export async function readReview(storage, visitId) {
+export async function readReview(storage, visitId, before) {
   const visit = await storage.visits.get(visitId);
   if (!visit) return null;
-  const earlier = await readEarlier(storage, visit);
   const taken = await storage.visits.withMeasurements(visit.photos);
+  const { earlier, person, typed, reach, ...outside } = before ?? (await readOutside(storage, visit));
 
   const places = placesOf(visit).map((place) => {
     const current = taken.find(({ photo }) => placeOf(photo) === place);
@@ -75,11 +93,9 @@ export async function readReview(storage, visitId) {
       : { photo: null, measurements: [], problems: [], unsure: [], asBefore: [] };
     return { place, progress: progressOf(visit, place), earlier: earlier[place], ...details };
   });
-  if (visit.personId) {
-    return { visit, places, person: await storage.people.get(visit.personId), ...(await readPast(storage, visit)) };
-  }
-  const measured = taken.flatMap(({ photo, measurements }) =>
-    measurements.map((measurement) => ({ measurement, photo })),
-  );
-  return { visit, places, person: null, measured, typed: await storage.typed.list({ visitId }) };
+  const measured = [
+    ...outside.measured.filter(({ photo }) => photo.visitId !== visitId),
+    ...taken.flatMap(({ photo, measurements }) => measurements.map((measurement) => ({ measurement, photo }))),
+  ];
+  return { visit, places, earlier, person, ...(await withMiddles(storage, visit, { measured, typed, reach })) };
 }

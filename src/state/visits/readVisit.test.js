@@ -10,7 +10,7 @@ import { PIPELINE } from "../../pose/detect";
 import { LOOKS_BACK } from "../../storage/measurements";
 import { earlierViews } from "../../visits/followUp";
 import { withFiles } from "../change/analyzeAgain";
-import { readEarlier } from "./readVisit";
+import { readEarlier, readReview } from "./readVisit";
 
 let app, personId;
 beforeEach(async () => {
@@ -67,6 +67,50 @@ test("a review offers to analyze older photos again only where their file is the
   const { measured } = await app.review(latest.visit.id);
   const offered = await withFiles(app.storage, outdatedPhotos(historyOf(measured), PIPELINE));
   expect(offered.map(({ photo }) => photo.uri)).toEqual([kept.right.photo.uri]);
+});
+
+describe("while the last photo is with the detector", () => {
+  /** Takes a sixth visit's only photo, and does `meanwhile` once its past has been read. */
+  async function takeLast(meanwhile) {
+    const reviews = await visitsOf(Array(5).fill("right"));
+    setDay(6);
+    const camera = await app.open({ personId, plan: ["right"] });
+    const { detectPose } = app.device.pose;
+    app.device.pose.detectPose = async (uri) => {
+      const { readAhead } = app.stores.analysis.getState();
+      while (!(await readAhead.of(camera.id()))) await new Promise(setImmediate);
+      await meanwhile(reviews);
+      return detectPose(uri);
+    };
+    await camera.take("right");
+    return camera.id();
+  }
+  const changesIn = ({ measured, typed, visit }) => visitChanges(measured, visit.id, 1, typed);
+  const sizesIn = (review) =>
+    changesIn(review).map(({ sinceFirst, sincePrevious }) => [sinceFirst, sincePrevious].map((one) => one.difference));
+
+  test("the past is read, so that the review needs none of it afterwards", async () => {
+    let withPhotos;
+    const visitId = await takeLast(() => (withPhotos = jest.spyOn(app.storage.measurements, "withPhotos")));
+    const review = await app.review(visitId);
+    expect(withPhotos).not.toHaveBeenCalled();
+    expect(review.states).toBe("measured");
+    expect(changesIn(review)).toEqual(changesIn(await readReview(app.storage, visitId)));
+  });
+
+  test("an edit of the past still counts", async () => {
+    const leaning = (point) => ({ ...point, x: point.x + 0.1 * (1 - point.y) });
+    const visitId = await takeLast((reviews) => changePoints(reviews.at(-1), "trunk_lean", leaning));
+    const review = await app.review(visitId);
+    expect(Math.abs(review.named("trunk_lean").sincePrevious.difference)).toBeGreaterThan(2);
+    expect(sizesIn(review)).toEqual(sizesIn(await readReview(app.storage, visitId)));
+  });
+});
+
+test("a measurement's readings are worked out once, however often its history is", async () => {
+  const [{ measured }] = await visitsOf(["right"]);
+  const [first, again] = [measured, [...measured]].map((list) => historyOf(list)[0][0].sources[0].reading);
+  expect(again).toBe(first);
 });
 
 describe("a long past", () => {
