@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { KINDS } from "../../measure/kinds";
 import { identityOf } from "../../measure/named/catalog";
@@ -72,7 +73,7 @@ export function FloatingRedo({ style }) {
 }
 
 /** The panel's three rows. Their content changes with the step, but their height does not, so the photo holds still. */
-export default function Tools({ wide }) {
+function Tools({ wide }) {
   const actions = useMeasureActions();
   const measuring = useMeasure(isMeasuring);
   const reviewing = useMeasure(({ mode }) => mode.type === "review");
@@ -105,6 +106,9 @@ export default function Tools({ wide }) {
     </>
   );
 }
+
+// The panels around it are laid out several times as a photo opens.
+export default memo(Tools);
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { trialTitle } from "../../bodyTests/catalog";
 import { DISCLAIMER } from "../../measure/disclaimer";
@@ -135,6 +135,20 @@ function LevelButton() {
   );
 }
 
+function StageAndPanels({ wide, rail }) {
+  const [room, setRoom] = useState(null);
+  const panels = useMemo(
+    () => <ChooserHost>{wide ? <SidePanel /> : <StackedPanels rail={rail} onRoom={setRoom} />}</ChooserHost>,
+    [wide, rail],
+  );
+  return (
+    <View style={styles.row}>
+      {(wide || room) && <MeasureStage insets={wide ? null : room.insets} listed={wide || room.open} />}
+      {panels}
+    </View>
+  );
+}
+
 /** The Measure screen once its photo is loaded. */
 export default function Workspace() {
   const { width, height } = useWindowDimensions();
@@ -143,7 +157,6 @@ export default function Workspace() {
   // An upright photo on a short screen needs the header's height and leaves a margin for its controls.
   const short = !wide && height < SHORT_SCREEN && photo.height > 1.1 * photo.width;
   const [menuOpen, setMenuOpen] = useState(false);
-  const [room, setRoom] = useState(null);
 
   const controls = (
     <>
@@ -173,10 +186,7 @@ export default function Workspace() {
       actions={<View style={styles.controls}>{controls}</View>}
       footer={<Disclaimer />}
     >
-      <View style={styles.row}>
-        {(wide || room) && <MeasureStage insets={wide ? null : room.insets} listed={wide || room.open} />}
-        <ChooserHost>{wide ? <SidePanel /> : <StackedPanels rail={short && controls} onRoom={setRoom} />}</ChooserHost>
-      </View>
+      <StageAndPanels wide={wide} rail={short && controls} />
       <Announcer />
       {menuOpen && <MeasureMenu onClose={() => setMenuOpen(false)} />}
     </StagePage>

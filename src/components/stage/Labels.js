@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import Svg, { G, Path, Rect, Text } from "react-native-svg";
 import { fonts } from "../../theme";
-import Pinned from "./Pinned";
+import Pinned, { translation } from "./Pinned";
 import { useStage } from "./StageContext";
 
 const Plate = memo(Rect);
@@ -41,10 +41,7 @@ export const RestingMarks = memo(function RestingMarks({ dots, labels = [] }) {
   const follow = useAnimatedStyle(() => {
     const { x, y, width } = box.get();
     const pans = Math.abs(width - settled.width) < 2;
-    return {
-      opacity: pans ? 1 : 0,
-      transform: [{ translateX: pans ? x - settled.x : 0 }, { translateY: pans ? y - settled.y : 0 }],
-    };
+    return { opacity: pans ? 1 : 0, transform: pans ? translation(x - settled.x, y - settled.y) : translation(0, 0) };
   });
   return (
     <Animated.View style={[StyleSheet.absoluteFill, follow]}>
