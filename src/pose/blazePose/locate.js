@@ -1,4 +1,5 @@
 import { greatest, least, min, sort } from "d3-array";
+import once from "lodash/once";
 import { distance, midpoint, toPixels } from "../../measure/geometry";
 import { lookAt } from "./lookAt";
 import { nextRegion } from "./mannequin";
@@ -29,12 +30,13 @@ function reachTo(tap, sighting) {
 }
 
 async function searchRound(scene, { faces = [], guesses = [] }, isWanted) {
-  const seen = await Promise.all(guesses.map((region) => glance(scene, region)));
+  const seen = [];
   for (const region of faces) {
     const sighting = await glance(scene, region);
     if (isClear(sighting) && isWanted(sighting)) return [sighting];
     seen.push(sighting);
   }
+  seen.push(...(await Promise.all(guesses.map((region) => glance(scene, region)))));
   const promising = sort(seen, clarity)
     .slice(-SECOND_LOOKS)
     .filter((sighting) => sighting.clarity >= PROMISING);
@@ -46,10 +48,17 @@ async function search(scene, tap) {
   const isWanted = (sighting) =>
     tap ? reachTo(tap, sighting) <= TAP_REACH : sighting.region.size >= PROMINENT * scene.photo.height;
 
+  const rounds = (tap ? startsNear(scene, tap) : startsAnywhere(scene)).map(once);
+  const searches = rounds.map((round) => once(async () => searchRound(scene, await round(), isWanted)));
+  // Faces that are all too small will hardly end the search, so the next round runs beside them.
+  if (!tap && !(await rounds[0]()).faces.some((region) => isWanted({ region }))) {
+    Promise.allSettled([searches[0](), searches[1]()]);
+  }
+
   const seen = [];
-  for (const round of tap ? startsNear(scene, tap) : startsAnywhere(scene)) {
+  for (const searchNext of searches) {
     const isFirstRound = seen.length === 0;
-    seen.push(await searchRound(scene, await round(), isWanted));
+    seen.push(await searchNext());
     const clear = seen.flat().filter(isClear);
     if (clear.some(isWanted)) return greatest(clear.filter(isWanted), clarity);
     // Someone small will do once the guesses have found nobody larger whose face is out of the photo.
