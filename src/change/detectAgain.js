@@ -5,6 +5,7 @@ import { saveProblem } from "../measure/angles";
 import { distance, toPixels } from "../measure/geometry";
 import { needsScale } from "../measure/kinds";
 import { HAND, placedBy } from "../measure/method";
+import { wasGiven } from "../visits/analyzeView";
 import { viewsBehind } from "./values";
 
 // In torsos. A landmark that lands further than this from where it was is on another limb, or on someone else.
@@ -31,8 +32,8 @@ export function detectAgain(measurement, { landmarks, viewpoint }, photo) {
  */
 export function curvesToAdd(stored, { measurements }, photo) {
   const isDetected = stored.some(({ name, points }) => name && points.some((point) => placedBy(point) !== HAND));
-  const had = [...stored.map(({ name }) => name), ...(photo.analysis?.given ?? [])].join();
-  return isDetected ? measurements.filter(({ kind, name }) => kind === "curve" && !had.includes(name)) : [];
+  const isNew = (curve) => !stored.some(({ name }) => name === curve.name) && !wasGiven(curve, photo);
+  return isDetected ? measurements.filter((one) => one.kind === "curve" && isNew(one)) : [];
 }
 
 // A height scales a photo through its viewpoint, which the first release did not store.
