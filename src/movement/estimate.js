@@ -6,8 +6,8 @@ import { distance, midpoint, moved, toDegrees, toPixels, toRadians, vector, vert
 import { namedMeasurement } from "../measure/named/catalog";
 import { signedValuesOf } from "../measure/named/signed";
 import { SIDES } from "../measure/named/views";
-import { clamp } from "../utils/clamp";
 import oncePerObject from "../utils/oncePerObject";
+import { rising } from "../utils/ramps";
 import { castOntoBody, focalPxOf } from "../viewpoint/camera";
 import { toLandmarks } from "./joints";
 
@@ -44,9 +44,6 @@ const SQUARE = { width: 1000, height: 1000 };
 export const legOf = (body, side) => ["hip", "knee", "ankle"].map((part) => body[`${side}_${part}`]);
 export const spanOf = ([hip, , ankle]) => distance(hip, ankle);
 export const bendOf = (leg) => 180 - vertexAngle(...leg);
-
-/** 0 up to `from`, and 1 from `to` on. */
-export const rising = (value, [from, to]) => clamp((value - from) / (to - from), 0, 1);
 
 // Many angles are read from the same samples.
 export const bodyIn = oncePerObject((joints, video) => bodyOf(toLandmarks(joints), video));

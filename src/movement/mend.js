@@ -5,7 +5,8 @@ import { isSure, partOf, SURE_CONFIDENCE, torsoLength } from "../body/landmarks"
 import { PARTS } from "../body/parts";
 import { directionTo, distance, midpoint, moved, toRadians, vertexAngle } from "../measure/geometry";
 import { SIDES, VIEWS } from "../measure/named/views";
-import { bendFromSpan, bendOf, bodyIn, during, legOf, rising, spanOf, straightLegs, THIGH_SHARE } from "./estimate";
+import { falling, rising } from "../utils/ramps";
+import { bendFromSpan, bendOf, bodyIn, during, legOf, spanOf, straightLegs, THIGH_SHARE } from "./estimate";
 import { rounded, samplesIn, stintAt, stintsOf } from "./joints";
 
 // A hip that slides along the thigh shortens it too, and that does no harm.
@@ -55,7 +56,7 @@ const withWholeTrunk = (lengths) => (_, body) =>
     const lost = length - distance(hip, shoulder);
     if (!(lost > 0) || bendDeg <= BENT_DEG[0]) return [];
     const inside = midpoint(...[shoulder, knee].map((end) => moved(hip, directionTo(hip, end), 1)));
-    const weight = rising(bendDeg, BENT_DEG) * (1 - rising(bendOf(legOf(body, side)), BENT_DEG));
+    const weight = rising(bendDeg, BENT_DEG) * falling(bendOf(legOf(body, side)), BENT_DEG);
     const further = Math.min(lost / Math.sin(toRadians(bendDeg / 2)), MOST_HIP_SHIFT.lying * length);
     return [[`${side}_hip`, { ...hip, ...moved(hip, directionTo(inside, hip), weight * further) }]];
   });

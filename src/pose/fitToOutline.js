@@ -4,6 +4,7 @@ import { mean, sum } from "d3-array";
 import { landmarksByName } from "../body/landmarks";
 import { along, directionTo, distance, moved, rotated, toRadians, vertexAngle } from "../measure/geometry";
 import { clamp } from "../utils/clamp";
+import { falling, rising } from "../utils/ramps";
 
 // Lengths are in torsos.
 const STEP = 0.015;
@@ -26,9 +27,6 @@ const PLAUSIBLE = [0.06, 0.12];
 const KNEE_PULL = { upright: 0.1, lying: 0.25, most: 0.04 };
 const SIDES = { left: -1, right: 1 };
 
-/** 1 up to `full`, 0 from `none` on. */
-const fade = (value, [full, none]) => clamp((none - value) / (none - full), 0, 1);
-
 /** Measures a body's outline, in torsos. */
 export function createRuler(body, coverAt) {
   const torso = distance(body.mid_hip, body.mid_shoulder);
@@ -48,22 +46,22 @@ export function createRuler(body, coverAt) {
 
   return {
     ...{ torso, up, across, toEdge },
-    lying: fade(Math.abs(up.y), [0.35, 0.6]),
+    lying: falling(Math.abs(up.y), [0.35, 0.6]),
     toMiddle: (from) => (toEdge(from, across) - toEdge(from, rotated(across, 180))) / 2,
     widthOf: (part) => along(across, body[`left_${part}`], body[`right_${part}`]) / torso,
   };
 }
 
-const trusted = (shift, weight) => (Number.isNaN(shift) ? 0 : shift * weight * fade(Math.abs(shift), PLAUSIBLE));
+const trusted = (shift, weight) => (Number.isNaN(shift) ? 0 : shift * weight * falling(Math.abs(shift), PLAUSIBLE));
 
 /** Side-on, with straight legs that hide each other, both hips and both knees move toward the outline's middle. */
 function legMoves(body, { across, lying, toMiddle, widthOf }) {
   const { mid_shoulder: shoulder, mid_hip: hip, mid_knee: knee, mid_ankle: ankle } = body;
   const weight = Math.min(
-    ...["hip", "knee", "ankle"].map((part) => fade(Math.abs(widthOf(part)), [0.15, 0.25])),
+    ...["hip", "knee", "ankle"].map((part) => falling(Math.abs(widthOf(part)), [0.15, 0.25])),
     1 - lying,
-    fade(180 - vertexAngle(shoulder, hip, knee), [25, 45]),
-    fade(180 - vertexAngle(hip, knee, ankle), [25, 45]),
+    falling(180 - vertexAngle(shoulder, hip, knee), [25, 45]),
+    falling(180 - vertexAngle(hip, knee, ankle), [25, 45]),
   );
   if (!(weight > 0)) return [];
 
@@ -91,12 +89,12 @@ function kneeMoves(body, { torso, lying, widthOf }) {
     const [hip, knee, ankle] = ["hip", "knee", "ankle"].map((part) => body[`${side}_${part}`]);
     const aside = rotated(directionTo(hip, ankle), 90);
     const liesInProfile = Math.min(
-      lying * fade(Math.abs(aside.x), [0.35, 0.6]),
-      fade(Math.abs(widthOf("shoulder")), [0.35, 0.5]),
+      lying * falling(Math.abs(aside.x), [0.35, 0.6]),
+      falling(Math.abs(widthOf("shoulder")), [0.35, 0.5]),
     );
     const share = KNEE_PULL.lying * liesInProfile + KNEE_PULL.upright * (1 - lying);
     const pull = clamp((share * along(aside, hip, knee)) / torso, -KNEE_PULL.most, KNEE_PULL.most);
-    return [`${side}_knee`, aside, trusted(pull, fade(180 - vertexAngle(hip, knee, ankle), [20, 60]))];
+    return [`${side}_knee`, aside, trusted(pull, falling(180 - vertexAngle(hip, knee, ankle), [20, 60]))];
   });
 }
 
@@ -104,8 +102,8 @@ function kneeMoves(body, { torso, lying, widthOf }) {
 function shoulderMoves(body, { torso, up, toEdge, widthOf }) {
   const raised = (side) => vertexAngle(body[`${side}_elbow`], body[`${side}_shoulder`], body[`${side}_hip`]);
   const weight = Math.min(
-    1 - fade(Math.abs(widthOf("shoulder")), [0.4, 0.52]),
-    ...Object.keys(SIDES).map((side) => fade(raised(side), [30, 45])),
+    rising(Math.abs(widthOf("shoulder")), [0.4, 0.52]),
+    ...Object.keys(SIDES).map((side) => falling(raised(side), [30, 45])),
   );
   if (!(weight > 0)) return [];
 

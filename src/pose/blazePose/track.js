@@ -1,6 +1,6 @@
 import { greatest } from "d3-array";
 import { distance, isInside, moved, rotated, turnBetween, vector } from "../../measure/geometry";
-import { clamp } from "../../utils/clamp";
+import { falling } from "../../utils/ramps";
 import { locate } from "./locate";
 import { lookAt } from "./lookAt";
 import { nextRegion } from "./mannequin";
@@ -18,7 +18,7 @@ const DOUBTFUL_HEAT = 0.33;
 // Both in torsos.
 const KNEES_APART = 0.25;
 const STEADY_SPREAD = 0.08;
-const IN_PROFILE = { full: 0.3, none: 0.5 };
+const IN_PROFILE = [0.3, 0.5];
 // Side-on, the model leaves out this share of what a shoulder or an elbow bends beyond the usual.
 const ARM_PULL = { share: 0.04, fromDeg: 80, fadeDeg: 30 };
 
@@ -66,8 +66,7 @@ function pullOn(bendDeg) {
 
 function withoutArmPull(sighting) {
   const [hips, shoulders, elbows, wrists] = ["hip", "shoulder", "elbow", "wrist"].map((part) => pairOf(sighting, part));
-  const { full, none } = IN_PROFILE;
-  const weight = clamp((none - distance(...shoulders) / torsoOf(sighting)) / (none - full), 0, 1);
+  const weight = falling(distance(...shoulders) / torsoOf(sighting), IN_PROFILE);
   const places = new Map();
   shoulders.forEach((shoulder, side) => {
     const [upperArm, forearm] = [vector(shoulder, elbows[side]), vector(elbows[side], wrists[side])];
