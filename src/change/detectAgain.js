@@ -3,7 +3,7 @@ import { bodyOf, detectedPoint, isSure, torsoLength } from "../body/landmarks";
 import { STANDING_POSTURE } from "../bodyTests/table";
 import { saveProblem } from "../measure/angles";
 import { distance, toPixels } from "../measure/geometry";
-import { needsScale } from "../measure/kinds";
+import { takesViewpoint } from "../measure/kinds";
 import { HAND, placedBy } from "../measure/method";
 import { wasGiven } from "../visits/analyzeView";
 import { viewsBehind } from "./values";
@@ -22,7 +22,7 @@ export function detectAgain(measurement, { landmarks, viewpoint }, photo) {
     const found = detectedPoint(point.landmark, landmarks, photo);
     return isSure(found) && distance(toPixels(found, photo), toPixels(point, photo)) <= reach ? found : null;
   });
-  const again = { ...measurement, points, viewpoint: measurement.name || needsScale(measurement) ? viewpoint : null };
+  const again = { ...measurement, points, viewpoint: takesViewpoint(measurement) ? viewpoint : null };
   return points.every(Boolean) && !saveProblem(again, photo) ? again : null;
 }
 

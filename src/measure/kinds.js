@@ -14,6 +14,9 @@ export const needsReference = (kind) => Boolean(KINDS[kind].form.needsReference)
 
 export const needsScale = (measurement) => Boolean(formOf(measurement).lengthOf);
 
+/** Any other is read in the picture's plane, wherever the camera stood. */
+export const takesViewpoint = (measurement) => Boolean(measurement.name) || needsScale(measurement);
+
 /** What a form's functions take beside their points. */
 export const contextOf = (measurement, photo) => ({ measurement, photo, row: NAMED[measurement.name] });
 

@@ -170,3 +170,16 @@ describe("a named distance over time", () => {
     expect(Number(rows[0].change_length)).toBeCloseTo(rows[0].length - rows[1].length);
   });
 });
+
+test("a distance that becomes an angle is not called corrected for viewpoint", async () => {
+  const work = await open(await storage.people.add({ name: "Kim", heights: withHeight([], { cm: 170 }) }), { people });
+  work.chooseKind("distance");
+  work.tap(...upright(0.3, 0.6));
+  await work.finish();
+  expect(work.current().viewpoint).toBeTruthy();
+  work.chooseKind("angle");
+  work.tap({ x: 0.7, y: 0.6 });
+  expect(work.step().text).toBe("Drag a point to adjust it, then save");
+  await work.press("save");
+  expect((await work.read()).measurements).toMatchObject([{ kind: "angle", viewpoint: null }]);
+});

@@ -54,7 +54,11 @@ const STEPS = {
     },
   },
   nudge: { may: "move", when: hasPoints, run: (work, n) => work.nudge(indexFor(work, n), 1, 0) },
-  kind: { weight: 2, when: hasKinds, run: (work, n) => work.chooseKind(nth(["angle", "consecutive", "tilt"], n)) },
+  kind: {
+    weight: 2,
+    when: hasKinds,
+    run: (work, n) => work.chooseKind(nth(["angle", "consecutive", "tilt", "distance"], n)),
+  },
   reference: { when: hasKinds, run: (work, n) => work.chooseReference(nth(["horizontal", "vertical"], n)) },
   named: {
     may: "view",
@@ -205,6 +209,7 @@ test("no sequence changes the user's work unasked, or leaves a photo with two vi
         expect(ids).toEqual(expect.arrayContaining([draft.selectedId, ...Object.keys(saved)]));
         expect(new Set(ids).size).toBe(ids.length);
         expect(draft.measurements.filter((one) => one.name && one.view !== draft.view)).toEqual([]);
+        expect(draft.measurements.filter((one) => one.viewpoint && !one.name && one.kind !== "distance")).toEqual([]);
         expect(pointIndex ?? -1).toBeLessThan(work.current().points.length);
         expect(work.step().id).toBeTruthy();
         if (past.length > 0 && n % 3 === 0) {

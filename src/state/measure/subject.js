@@ -4,7 +4,7 @@ import { detectedPoint, detectedPoints, isSure, landmarksByName, oppositeOf } fr
 import { trialKey } from "../../bodyTests/catalog";
 import { guessTrial } from "../../bodyTests/guess";
 import { distance } from "../../measure/geometry";
-import { needsScale } from "../../measure/kinds";
+import { needsScale, takesViewpoint } from "../../measure/kinds";
 import { agreedView, identityOf } from "../../measure/named/catalog";
 import inView, { withSidesSwapped } from "../../measure/named/inView";
 import { liesOn, liesOnOtherLeg } from "../../measure/named/onBody";
@@ -236,6 +236,7 @@ export function withViewpoints(draft, saved, photo) {
       ? saved[sibling.id].viewpoint
       : pose && analysisOf(pose, photo, draft.view).viewpoint) ?? null;
   return changeEach(draft, (one) => {
+    if (!takesViewpoint(one)) return one.viewpoint ? { ...one, viewpoint: null } : one;
     const viewpoint = one.name ? viewpointFor(one) : wantsViewpoint(one, saved) ? forDistance() : one.viewpoint;
     return viewpoint === one.viewpoint ? one : { ...one, viewpoint };
   });
