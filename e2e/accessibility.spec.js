@@ -21,13 +21,13 @@ test.describe("on a small phone", () => {
     test(`${leg}: every stop passes axe, has 44-point targets and clips no word at 200%`, async ({ app, page }) => {
       test.slow();
       const unseen = new Set(routesOf(chapters));
-      async function look(name) {
+      async function look(name, state) {
         // The navigator names the page after the route in front.
         if ((await page.getByRole("dialog").count()) === 0) unseen.delete(await page.title());
         expect.soft(await seriousViolations(page), name).toEqual([]);
         for (const textSize of ["200%", "100%"]) {
           await app.simulate({ textSize });
-          await settled(page);
+          await settled(page, state);
           const faults = [...(await smallTargets(page)), ...(await clippedWords(page, OWN_TEXTS))];
           expect.soft(faults, `${name} at ${textSize}`).toEqual([]);
         }

@@ -33,17 +33,17 @@ const displays = chosenIn("DISPLAYS", Object.keys(DISPLAYS), USUAL_DISPLAYS).map
 const stops = new RegExp(process.env.STOPS ?? "", "i");
 const folder = path.resolve(process.env.OUT ?? "test-results/screens");
 
-async function show(app, { textSize = "100%", ...size }) {
+async function show(app, { textSize = "100%", ...size }, state) {
   await app.page.setViewportSize(size);
   await app.simulate({ textSize });
-  await settled(app.page);
+  await settled(app.page, state);
 }
 
-async function saveStrip(app, name) {
+async function saveStrip(app, name, state) {
   const shots = [];
   let [left, height] = [0, 0];
   for (const display of displays) {
-    await show(app, display);
+    await show(app, display, state);
     const faults = [...(await smallTargets(app.page)), ...(await clippedWords(app.page, OWN_TEXTS))];
     for (const fault of faults) console.log(`${name} at ${Object.values(display).join(" ")}: ${fault}`);
     const { data, info } = await sharp(await app.page.screenshot())
@@ -52,7 +52,7 @@ async function saveStrip(app, name) {
     shots.push({ input: data, left, top: 0 });
     [left, height] = [left + info.width + GAP, Math.max(height, info.height)];
   }
-  await show(app, displays[0]);
+  await show(app, displays[0], state);
   mkdirSync(folder, { recursive: true });
   await sharp({ create: { width: left - GAP, height, channels: 3, background: "gray" } })
     .composite(shots)
@@ -69,7 +69,9 @@ for (const [leg, all] of Object.entries(LEGS)) {
     test.slow();
     for (const chapter of chapters) {
       const wanted = (stop) => chosen.includes(chapter.name) && stops.test(stop);
-      await tour(app, (stop) => wanted(stop) && saveStrip(app, `${chapter.name}-${kebabCase(stop)}`), [chapter]);
+      await tour(app, (stop, state) => wanted(stop) && saveStrip(app, `${chapter.name}-${kebabCase(stop)}`, state), [
+        chapter,
+      ]);
     }
   });
 }

@@ -55,7 +55,7 @@ export function LegendReadings({ measurement, photo, decimals, brief }) {
   return (
     <View style={styles.readings}>
       {readings.length === 0 && (
-        <Text variant="label" color={colors.white}>
+        <Text variant="label" color={colors.white} maxFontSizeMultiplier={textScales.bar}>
           {spansOf(measurement).length > 0
             ? NO_SCALE
             : points.length === 0

@@ -25,7 +25,7 @@ export function StickersSwitch() {
   const { toast } = useDialogs();
   function toggle() {
     update({ stickers: !on });
-    if (!on) toast("Points snap to round stickers");
+    toast(on ? "Points stay where you tap" : "Points snap to round stickers");
   }
   return (
     <RailButton
