@@ -56,7 +56,7 @@ export async function detecting(app) {
   await stop("Unclear points", "Choose another person");
   await taps("Choose another person");
   await stop("Another person", text("Tap the person to measure"));
-  await taps("Cancel", "Back", "Discard");
+  await taps("Cancel", "Back");
 }
 
 export async function failures(app) {

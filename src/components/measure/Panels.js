@@ -1,6 +1,5 @@
 import { useLayoutEffect, useMemo, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-import { isComplete } from "../../state/measure/draft";
 import { isReviewing, selected } from "../../state/measure/selectors";
 import { useMeasure } from "../../state/measure/useMeasure";
 import useLayoutSize from "../../state/useLayoutSize";
@@ -63,9 +62,7 @@ export function StackedPanels({ rail, onRoom }) {
   const [size, onLayout] = useLayoutSize();
   const [cover, setCover] = useState(null);
   const [toggled, setToggled] = useState(null);
-  const inWords = useMeasure(
-    (state) => !state.dragging && Boolean(selected(state).name) && isComplete(selected(state)),
-  );
+  const inWords = useMeasure((state) => !state.dragging && Boolean(selected(state).name));
   // One short figure has room to grow in full.
   const isOneFigure = useMeasure((state) => !selected(state).name && selected(state).kind === "angle");
   const setting = `${useWindowDimensions().width} ${row}`;
@@ -97,7 +94,9 @@ export function StackedPanels({ rail, onRoom }) {
             </TextScaleLimit>
           </View>
           {short && <OwnerChip personId={personId} style={[styles.corner, styles.owner]} />}
-          <TestChip onPhoto={short} lines={short ? undefined : 1} style={[styles.chip, short && styles.corner]} />
+          <TextScaleLimit most={mostScale}>
+            <TestChip onPhoto={short} lines={short ? undefined : 1} style={[styles.chip, short && styles.corner]} />
+          </TextScaleLimit>
         </View>
         {(short || count > 1 || toggled) && (
           <ScrollView
