@@ -76,6 +76,20 @@ test.describe("on a small phone", () => {
   });
 });
 
+test.describe("on an upright tablet", () => {
+  test.use({ viewport: { width: 820, height: 1180 } });
+
+  test("the tools under a photo follow 200% text too, and clip no word", async ({ app, page }) => {
+    await measuring(app).openFigure();
+    const sizeOfTool = () => app.text("Detect pose").evaluate((words) => parseFloat(getComputedStyle(words).fontSize));
+    const usual = await sizeOfTool();
+    await app.simulate({ textSize: "200%" });
+    await settled(page);
+    expect((await sizeOfTool()) / usual).toBeGreaterThan(1.9);
+    expect(await clippedWords(page, [])).toEqual([]);
+  });
+});
+
 for (const [shade, level] of Object.entries({ black: 0, white: 255 })) {
   test(`words pass AA over a ${shade} photo`, async ({ app, page }) => {
     const file = await plainPhoto([level, level, level]);

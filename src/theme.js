@@ -49,6 +49,7 @@ export const space = { xs: scaled(4), s: scaled(8), m: scaled(12), l: scaled(16)
 export const radius = { chip: 6, hint: 8, pill: 9, button: 10, field: 12, tile: 14, card: 20, chooser: 32 };
 export const TARGET = scaled(44);
 export const READING_WIDTH = 720;
+export const PANEL_WIDTH = scaled(480);
 export const SHORT_SCREEN = 720;
 export const FADE_MS = 180;
 
@@ -60,7 +61,7 @@ export const shadows = {
 
 export const fonts = { medium: "Inter_500Medium", semibold: "Inter_600SemiBold", bold: "Inter_700Bold" };
 
-/** How far words follow the system's text size around a photo, and on the pages of the smallest phone. */
+/** How far words follow the system's text size on the smallest phone. TextRoom raises them on wider screens. */
 export const textScales = { reading: 2, title: 1.5, table: 1.5, bar: 1.3 };
 
 const textStyle = (fontFamily, size, color) => ({

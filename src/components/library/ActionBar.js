@@ -1,7 +1,7 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import useLayoutSize from "../../state/useLayoutSize";
-import { radius, scaled, space } from "../../theme";
+import { PANEL_WIDTH, radius, scaled, space } from "../../theme";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
 import Glass from "../ui/Glass";
@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     paddingBottom: space.l,
     pointerEvents: "box-none",
   },
-  bar: { width: "100%", maxWidth: scaled(480), padding: scaled(6) },
+  bar: { width: "100%", maxWidth: PANEL_WIDTH, padding: scaled(6) },
   row: { gap: 0 },
   // Five labels fill a 320-point screen, so they have no room for padding.
   button: { minHeight: scaled(52), paddingHorizontal: 0, gap: 2, borderRadius: radius.tile },

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { canSave, hasMarkedLine, isFinished, savable, selected } from "../../state/measure/selectors";
 import { now, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useTextScale from "../../state/useTextScale";
-import { isTablet, TARGET } from "../../theme";
+import { isTablet, PANEL_WIDTH, TARGET } from "../../theme";
 import { SECOND_TAP_MS } from "../../utils/doubleTap";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -35,7 +35,7 @@ export default function MeasureActions({ wide }) {
   const finished = useMeasure((state) => isFinished(selected(state), state.photo));
   const marked = useMeasure(hasMarkedLine);
   const refining = useMeasure(({ search }) => Boolean(search?.quick));
-  const cramped = useWindowDimensions().width / useTextScale() < WHOLE_NAME_FROM;
+  const cramped = Math.min(useWindowDimensions().width, PANEL_WIDTH) / useTextScale() < WHOLE_NAME_FROM;
   const once = useFirstTapOnly();
 
   if (["level", "scale", "person"].includes(mode)) {
@@ -73,7 +73,7 @@ export default function MeasureActions({ wide }) {
   const finding = [
     reviewing && !analyzing
       ? button("Other person", "people", actions.askForPerson, { "aria-label": "Choose another person" })
-      : button(wide || isTablet ? "Analyze posture" : "Analyze", "body", actions.analyze, {
+      : button(wide || (isTablet && !cramped) ? "Analyze posture" : "Analyze", "body", actions.analyze, {
           "aria-label": "Analyze posture",
           tone: isSavable ? "neutral" : "action",
           busy: analyzing,

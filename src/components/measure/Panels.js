@@ -4,7 +4,7 @@ import { isReviewing, selected } from "../../state/measure/selectors";
 import { useMeasure } from "../../state/measure/useMeasure";
 import useLayoutSize from "../../state/useLayoutSize";
 import useTextScale from "../../state/useTextScale";
-import { scaled, space, TARGET, textScales } from "../../theme";
+import { PANEL_WIDTH, scaled, space, TARGET, textScales } from "../../theme";
 import { clamp } from "../../utils/clamp";
 import OwnerChip from "../stage/OwnerChip";
 import RailButton from "../stage/RailButton";
@@ -149,7 +149,7 @@ const styles = StyleSheet.create({
   layer: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   top: {
     width: "100%",
-    maxWidth: scaled(480),
+    maxWidth: PANEL_WIDTH,
     alignSelf: "center",
     flexDirection: "row",
     alignItems: "flex-start",

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { viewTitleOf } from "../../compare/table";
 import { annotationsOf } from "../../overlay/annotations";
 import useSettings from "../../state/useSettings";
-import { scaled, space } from "../../theme";
+import { PANEL_WIDTH, scaled, space } from "../../theme";
 import { formatTaken } from "../../utils/dates";
 import Legend from "../stage/Legend";
 import PhotoStage from "../stage/PhotoStage";
@@ -58,6 +58,6 @@ export default function ShownPhoto({ photo, measurements, selectedId, problem })
 const styles = StyleSheet.create({
   parts: { flex: 1, gap: space.s, padding: space.s, paddingTop: 0 },
   beside: { flexDirection: "row" },
-  under: { width: "100%", maxWidth: scaled(480), maxHeight: "34%", alignSelf: "center" },
+  under: { width: "100%", maxWidth: PANEL_WIDTH, maxHeight: "34%", alignSelf: "center" },
   side: { width: scaled(344) },
 });

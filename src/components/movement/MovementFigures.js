@@ -9,7 +9,7 @@ import { FIGURE_NAMES, figuresOf } from "../../movement/summary";
 import { namingIn } from "../../movement/trace";
 import useSettings from "../../state/useSettings";
 import useTextScale from "../../state/useTextScale";
-import { colors, radius, scaled, space, TARGET, textScales } from "../../theme";
+import { colors, PANEL_WIDTH, radius, scaled, space, TARGET, textScales } from "../../theme";
 import ChartMarks from "../chart/ChartMarks";
 import MeasurementPicture from "../named/MeasurementPicture";
 import ChooserCard from "../ui/ChooserCard";
@@ -86,7 +86,7 @@ export function FiguresCard({ title, headings, names, rows, chooser }) {
   const enlarged = textScale > 1;
   const widths = headings.map((heading, index) => {
     const longest = Math.max(heading.length, ...rows.map(({ cells }) => cells[index].length));
-    return scaled(CHARACTER * longest * textScale) + (enlarged ? space.s : space.m);
+    return scaled(CHARACTER * longest * textScale) + (enlarged ? space.s * textScale : space.m);
   });
   const heading = (
     <>
@@ -159,7 +159,7 @@ export default function MovementFigures({ movement: { track, curves, choose } })
 const styles = StyleSheet.create({
   dock: {
     width: "100%",
-    maxWidth: scaled(480),
+    maxWidth: PANEL_WIDTH,
     alignSelf: "center",
     paddingHorizontal: space.s,
     paddingBottom: space.xs,

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import useLayoutSize from "../../state/useLayoutSize";
-import { colors, radius, scaled, SHORT_SCREEN, space, TARGET, textScales } from "../../theme";
+import { colors, PANEL_WIDTH, radius, scaled, SHORT_SCREEN, space, TARGET, textScales } from "../../theme";
 import Glass from "./Glass";
 import Icon from "./Icon";
 import TextScaleLimit from "./TextScaleLimit";
@@ -52,7 +52,7 @@ export default function ToolPanel({ onCover, gap = space.l, children }) {
 
 const styles = StyleSheet.create({
   dock: { position: "absolute", left: 0, right: 0, bottom: 0, pointerEvents: "box-none" },
-  slider: { width: "100%", maxWidth: scaled(480), alignSelf: "center", paddingHorizontal: space.s },
+  slider: { width: "100%", maxWidth: PANEL_WIDTH, alignSelf: "center", paddingHorizontal: space.s },
   rows: { padding: scaled(10), gap: space.s },
   target: { width: TARGET, height: TARGET, alignSelf: "flex-end", alignItems: "flex-end" },
   tab: {

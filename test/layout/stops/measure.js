@@ -36,3 +36,19 @@ export async function levelling({ app, open, press, see }) {
   await press(/^Level /);
   await see("Cancel");
 }
+
+export async function namedAndWaiting({ app, open, press, see }) {
+  app.device.pose.detectPose.mockReturnValue(new Promise(() => {}));
+  await open("Measure", { mediaId: (await addPhoto(app)).id });
+  await press("Named measurement", "Front view", "Right knee alignment");
+  await see(/^Tap the right hip/);
+  await press("Analyze posture");
+  await see("Finding the pose…");
+}
+
+export async function missingFile({ app, open, see }) {
+  const photo = await app.storage.media.get((await addImage(app)).sourceMediaId);
+  await app.device.files.remove(photo.fileUri);
+  await open("Measure", { mediaId: photo.id });
+  await see("Photo file missing");
+}
