@@ -1,5 +1,7 @@
 import fc from "fast-check";
 import createTestStorage, { createTestDevice, rightAngleOn } from "../../test/createTestStorage";
+import { trialOf } from "../bodyTests/catalog";
+import { STANDING_POSTURE } from "../bodyTests/table";
 import { MIGRATIONS } from "./schema";
 
 const idsOf = (records) => records.map(({ id }) => id);
@@ -46,6 +48,20 @@ test("search ignores case and accents, over labels, notes and people's names", a
   await storage.people.update(zoe.id, { name: "Łucja" });
   expect(await found("zoe")).toEqual([]);
   expect(await storage.library.count({ type: "photo", search: "lucja" })).toBe(1);
+});
+
+test("search finds a photo by its caption's test, side and view", async () => {
+  const { storage, addPhoto } = await createTestStorage();
+  const knee = await addPhoto({ ...trialOf("knee_flexion", "right"), view: "right", label: "Week 2" });
+  const front = await addPhoto({ ...trialOf(STANDING_POSTURE), view: "front" });
+  await addPhoto();
+  const found = async (search) => idsOf((await storage.library.page({ search })).items);
+
+  for (const search of ["KNEE", "right flex", "knee week"]) expect(await found(search)).toEqual([knee.id]);
+  expect(await found("front")).toEqual([front.id]);
+  for (const search of ["left knee", "lexion"]) expect(await found(search)).toEqual([]);
+  await storage.measurements.save([rightAngleOn(knee), rightAngleOn(front)]);
+  expect(await storage.measurements.outline({ search: "front" })).toMatchObject([{ mediaId: front.id }]);
 });
 
 test.each([

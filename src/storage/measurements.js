@@ -79,7 +79,7 @@ function lastOfEach(personId, { id = null, startedAt }) {
 }
 
 const matching = ({ ids, personId, visitId, search, own, lastBefore, since, until, names }) => [
-  ...recordSearch(search),
+  ...recordSearch(search, "p"),
   ids && among("m.id", ids),
   own && ["m.ownName IS NOT NULL AND p.personId IS ?", personId ?? null],
   personId && (lastBefore ? lastOfEach(personId, lastBefore) : ["p.personId = ?", personId]),

@@ -1,3 +1,8 @@
+import { cross } from "d3-array";
+import once from "lodash/once";
+import { captionOf } from "../bodyTests/catalog";
+import { TESTS } from "../bodyTests/table";
+import { SIDES, VIEWS } from "../measure/named/views";
 import { fold, TYPESET_MARKS } from "../utils/fold";
 
 /** The folded copies of a row's text that searches run on. */
@@ -28,6 +33,22 @@ const VISIT_HAS_WORD = "visitId IN (SELECT id FROM visits WHERE instr(searchText
 /** Conditions on a measurement image: its label, its note or its person's name has each word. */
 export const imageSearch = (search) => searchWords(search).map((word) => [HAS_WORD, word, word]);
 
-/** The same for a photo or video, for which the note of its visit counts too. */
-export const recordSearch = (search) =>
-  searchWords(search).map((word) => [`${HAS_WORD} OR ${VISIT_HAS_WORD}`, word, word, word]);
+// Captions are not stored, so every one that a photo could have is listed with what makes it.
+const captions = once(() =>
+  cross([null, ...Object.keys(TESTS)], [null, ...Object.keys(SIDES)], Object.keys(VIEWS)).map(
+    ([test, testSide, view]) => ({
+      key: JSON.stringify([test, testSide, view]),
+      words: fold(captionOf({ test, testSide, view })).split(/[\s,-]+/),
+    }),
+  ),
+);
+
+/** The same for a photo or video in `table`, for which its visit's note and the starts of its caption's words count too. */
+export const recordSearch = (search, table = "media") =>
+  searchWords(search).map((word) => {
+    const inText = `${HAS_WORD} OR ${VISIT_HAS_WORD}`;
+    const keys = captions().flatMap(({ key, words }) => (words.some((one) => one.startsWith(word)) ? key : []));
+    if (keys.length === 0) return [inText, word, word, word];
+    const inCaption = `json_array(test, testSide, ${table}.view) IN (SELECT value FROM json_each(?))`;
+    return [`${inText} OR ${inCaption}`, word, word, word, JSON.stringify(keys)];
+  });
