@@ -78,9 +78,14 @@ test("columns are headed by dates and views, and by times within a day", () => {
   expect(headings(head(1, "left", 0), head(9, "right", 0, { undated: true }))).toEqual([
     "1 Mar 2026, Left side",
     "No date, Right side",
-    "Difference, right − left",
+    "Difference, right − left photo",
   ]);
-  expect(headings(head(1, "left", 0), head(1, "left", 0))[0]).toBe("1 Mar 2026, Left side · 12:00");
+  const inTheMorning = head(1, "left", 0, { capturedAt: new Date(2026, 2, 1, 9, 30).toISOString() });
+  // Noon stands for a time that is not known.
+  expect(headings(inTheMorning, head(1, "left", 0)).slice(0, 2)).toEqual([
+    "1 Mar 2026, Left side · 09:30",
+    "1 Mar 2026, Left side",
+  ]);
 });
 
 test("of two with one name, the one saved last is paired", () => {

@@ -1,7 +1,6 @@
-import { format } from "date-fns/format";
 import { VIEWS } from "../measure/named/views";
 import { shiftText } from "../measure/shifts";
-import { formatTaken } from "../utils/dates";
+import { formatTaken, formatTime } from "../utils/dates";
 import { statedViewOf } from "./bodyPlace";
 
 // The words of a comparison's table, for the screen and the exported image. A cell is `{ text, note }`.
@@ -16,10 +15,10 @@ export function headingsOf(items) {
   const isOneDay = formatTaken(items.left.photo) === formatTaken(items.right.photo);
   const headings = Object.entries(SLOT_NOTES).map(([side, slotNote]) => {
     const { photo } = items[side];
-    const time = isOneDay && !photo.undated && format(photo.capturedAt, "HH:mm");
+    const time = isOneDay && !photo.undated && formatTime(photo.capturedAt);
     return { text: formatTaken(photo), note: [viewTitleOf(items[side]), time].filter(Boolean).join(" · ") || slotNote };
   });
-  return [...headings, { text: "Difference", note: "right − left" }];
+  return [...headings, { text: "Difference", note: "right − left photo" }];
 }
 
 /** The three cells of a row from `differencesOf`. An angle's direction and shift are said once. */

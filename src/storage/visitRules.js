@@ -61,7 +61,10 @@ export async function patchVisit(sql, stamps, id, patch) {
   const isDue = next.personId !== visit.personId && (await sql.first(earlier, [next.personId, next.startedAt]));
   for (const photo of await photosIn(sql, visit.id)) {
     const due = isDue && photo.analysis?.outcome === "found" && { analysis: { ...photo.analysis, measuredAs: null } };
-    const dated = patch.startedAt && { capturedAt: moved(photo.capturedAt), undated: false };
+    const dated = patch.startedAt && {
+      capturedAt: photo.undated ? next.startedAt : moved(photo.capturedAt),
+      undated: false,
+    };
     const following = { personId: next.personId, ...dated, ...due };
     if (!isMatch(photo, following)) await editRecord(sql, stamps, photo, following);
   }

@@ -1,8 +1,16 @@
 import { format } from "date-fns/format";
+import { isEqual } from "date-fns/isEqual";
+import { set } from "date-fns/set";
 
 // The month is a word, so that no reader takes it for the day.
 export const formatDate = (date) => format(date, "d MMM yyyy");
-export const formatDateTime = (date) => format(date, "d MMM yyyy, HH:mm");
+
+/** How a day is stored whose time is not known: at noon, which stays that day in most time zones. */
+export const dayOnly = (date) => set(date, { hours: 12, minutes: 0, seconds: 0, milliseconds: 0 });
+
+/** Null for a `dayOnly`. */
+export const formatTime = (date) => (isEqual(date, dayOnly(date)) ? null : format(date, "HH:mm"));
+export const formatDateTime = (date) => [formatDate(date), formatTime(date)].filter(Boolean).join(", ");
 
 const NO_DATE = "No date";
 

@@ -5,6 +5,7 @@ import { useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import useRecordActions from "../../state/library/useRecordActions";
 import { space } from "../../theme";
+import { dayOnly } from "../../utils/dates";
 import { messageFor, UserError } from "../../utils/errors";
 import ActionRow from "../ui/ActionRow";
 import Button from "../ui/Button";
@@ -29,15 +30,15 @@ function withDay(original, typed) {
   return min([set(original, { year, month, date }), new Date()]).toISOString();
 }
 
-/** Corrects the day of a time `value` and keeps its time of day. Without one, it dates `count` undated records. */
-export default function DateModal({ value, count = 1, fileName, ofVisit, save, onClose, children, ...words }) {
+/** Corrects the day of a time `value` and keeps its time of day, unless `undated`. Without one, it dates `count` records. */
+export default function DateModal({ value, undated, count = 1, fileName, ofVisit, save, onClose, children, ...words }) {
   const [typed, setTyped] = useState(() => (value ? partsOf(new Date(value)) : {}));
   const [error, setError] = useState(null);
   const inputs = useRef([]);
 
   async function submit() {
     try {
-      await save(withDay(value ?? new Date(), typed));
+      await save(withDay(value && !undated ? value : dayOnly(new Date()), typed));
       onClose();
     } catch (failure) {
       setError(messageFor(failure));

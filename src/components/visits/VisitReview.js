@@ -139,7 +139,13 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
         </>
       )}
       {changingDate && (
-        <DateModal ofVisit value={visit.startedAt} save={actions.changeDate} onClose={() => setChangingDate(false)} />
+        <DateModal
+          ofVisit
+          value={visit.startedAt}
+          undated={isUndated(visit)}
+          save={actions.changeDate}
+          onClose={() => setChangingDate(false)}
+        />
       )}
       {pickingPerson && (
         <WhoModal
