@@ -68,8 +68,7 @@ export function identityOf(measurement) {
 export const namedTitle = ({ name, side }) => NAMED[name].titles?.[side] ?? NAMED[name].title;
 
 /** The title of one value in a list of them all: "Right knee angle", "Plumb chain, knee to hip". */
-export const valueTitle = ({ name, side, index }) =>
-  NAMED[name].parts?.[index].title ?? NAMED[name].listedAs ?? namedTitle({ name, side });
+export const valueTitle = ({ name, side, index }) => NAMED[name].parts?.[index].title ?? namedTitle({ name, side });
 
 const POINT_PHRASES = {
   left: (noun, where) => ({ label: `Left ${noun}`, text: `Tap the left ${noun}: ${where}` }),

@@ -46,7 +46,7 @@ test.each(["front", "back"])("from the %s it proposes the frontal measurements",
   expect(texts).toEqual({
     ...(view === "front" && { "Head tilt": "Head tilted left 3°" }),
     "Shoulder level": "Right shoulder lower 2°",
-    "Trunk lean": "Trunk leans right 2°",
+    "Trunk side lean": "Trunk leans right 2°",
     "Left knee alignment": "Knee valgus 7°",
     "Right knee alignment": "Knee varus 4°",
   });

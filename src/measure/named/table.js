@@ -1,6 +1,5 @@
 // Every named measurement is one row.
 //   kind, reference  its shape (../kinds.js)
-//   listedAs         its title in a list of both planes, where another has the same one
 //   views            where it can be measured
 //   points           keys of PARTS, in placing order. Without left_, right_ or mid_, the measured side is meant
 //   sided            whether a body has a left and a right one, which then have their `titles`
@@ -92,8 +91,7 @@ export const NAMED = {
   },
   trunk_side_lean: {
     ...LEAN,
-    title: "Trunk lean",
-    listedAs: "Trunk side lean",
+    title: "Trunk side lean",
     summary: "Mid-hips to mid-shoulders, from vertical",
     views: FRONTAL,
     points: ["mid_hip", "mid_shoulder"],
