@@ -3,7 +3,7 @@ import uniqBy from "lodash/uniqBy";
 import { landmarksByName } from "../body/landmarks";
 import { PARTS } from "../body/parts";
 import { TESTS } from "../bodyTests/table";
-import { changeBetween } from "../change/changeBetween";
+import { changeBetween, hasChanged } from "../change/changeBetween";
 import { viewsBehind } from "../change/values";
 import { analyzePosture } from "../measure/named/proposals";
 import { VIEWS } from "../measure/named/views";
@@ -22,7 +22,8 @@ const isStandingPosture = ({ position, test }) => position === "standing" && (!t
 
 /**
  * Of a person's counted `values`, each `view` in which they stood on two occasions or more. Its `shots`, oldest first,
- * each have a `photo`, the `centre` of the person in it, and the `values` of that occasion which an outline shows.
+ * each have a `photo`, the `centre` of the person in it, the `values` of that occasion which an outline shows, and
+ * the `others` on that photo.
  */
 export function outlineViews(values) {
   const standing = values.filter((value) => value.name && isStandingPosture(value));
@@ -32,14 +33,18 @@ export function outlineViews(values) {
     })),
   );
   const byOccasion = group(standing, ({ occasion }) => occasion);
-  const valuesAt = ({ view, occasion }) =>
-    SHOWN_BESIDE[VIEWS[view].plane].flatMap((name) => byOccasion.get(occasion).filter((value) => value.name === name));
+  function valuesAt({ view, occasion, photo }) {
+    const all = byOccasion.get(occasion);
+    const values = SHOWN_BESIDE[VIEWS[view].plane].flatMap((name) => all.filter((value) => value.name === name));
+    const isOnPhoto = (value) => viewsBehind(value).some((source) => source.photo.id === photo.id);
+    return { values, others: all.filter((value) => !values.includes(value) && isOnPhoto(value)) };
+  }
   const views = groups(
     shots.filter(({ photo }) => photo.uri !== null),
     ({ view }) => view,
   ).map(([view, own]) => {
     const latestOfEach = uniqBy(sort(own, ({ photo }) => photo.capturedAt).reverse(), "occasion");
-    return { view, shots: latestOfEach.reverse().map((shot) => ({ ...shot, values: valuesAt(shot) })) };
+    return { view, shots: latestOfEach.reverse().map((shot) => ({ ...shot, ...valuesAt(shot) })) };
   });
   return sort(
     views.filter((one) => one.shots.length > 1),
@@ -47,13 +52,18 @@ export function outlineViews(values) {
   );
 }
 
-/** The values of two shots as `{ value, change }`. One that only one of them has is given without a change. */
+/**
+ * The values of two shots as `{ value, change }`. One that only one of them has is given without a change. Of the
+ * others, those that have changed are given too, or the list would deny the summary.
+ */
 export function changesBetween(then, now, decimals) {
-  const rows = now.values.map((value) => {
-    const earlier = then.values.find(({ key }) => key === value.key);
+  function rowOf(value) {
+    const earlier = [...then.values, ...then.others].find(({ key }) => key === value.key);
     return { value, change: earlier ? changeBetween(earlier, value, decimals) : null };
-  });
-  return uniqBy([...rows, ...then.values.map((value) => ({ value, change: null }))], "value.key");
+  }
+  const changed = now.others.map(rowOf).filter(({ change }) => hasChanged(change));
+  const gone = then.values.map((value) => ({ value, change: null }));
+  return uniqBy([...now.values.map(rowOf), ...changed, ...gone], "value.key");
 }
 
 /**

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { head, shoulders } from "../../test/measuredFigure";
+import { head, knee, shoulders } from "../../test/measuredFigure";
 import stickBody, { handHeld } from "../../test/stickBody";
 import { landmarksByName } from "../body/landmarks";
 import { trialOf } from "../bodyTests/catalog";
@@ -55,4 +55,12 @@ test("only a view with two standing occasions is offered, with the change that t
   const [{ view, shots }, ...others] = outlineViews(countedValues(measured));
   expect([view, shots.map(({ occasion }) => occasion), others]).toEqual(["right", ["visit 2", "visit 9"], []]);
   expect(changesBetween(...shots, 0)).toMatchObject([{ change: { verdict: "changed", difference: -21 } }]);
+});
+
+test("a value that no outline shows is listed where it has changed", () => {
+  function titlesWith(kneeFlexion) {
+    const measured = [head(2, "right", 4), knee(2, "right", 0), head(9, "right", 4), knee(9, "right", kneeFlexion)];
+    return changesBetween(...outlineViews(countedValues(measured))[0].shots, 0).map(({ value }) => value.title);
+  }
+  expect([titlesWith(1), titlesWith(20)]).toEqual([["Head position"], ["Head position", "Right knee angle"]]);
 });
