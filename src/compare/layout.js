@@ -1,9 +1,10 @@
-import { columnAround, regionAround } from "../overlay/framing";
+import { columnAround } from "../overlay/framing";
 import { toFraction } from "../overlay/steps";
 import { intersection } from "../overlay/viewport";
 
 const NEARLY_ALL = 0.98;
-const BODY_COLUMN = { leastHeight: 0.45, leastWidth: 0.55 };
+const LEAST_COLUMN_WIDTH = 0.55;
+const BODY_ENDS = [/_(ear|shoulder)$/, /_(knee|ankle)$/];
 
 const shapeOf = ({ width, height }, crop) => (width * (crop?.width ?? 1)) / (height * (crop?.height ?? 1));
 
@@ -24,7 +25,7 @@ export function visiblePart(box, frame) {
 
 /** The region that a pane opens on: the strip around a whole measured body, or undefined if less of one is measured. */
 export function bodyColumnOf({ photo, measurements }) {
-  const joints = measurements.flatMap(({ points }) => points).filter(({ landmark }) => landmark);
-  const isWhole = joints.length > 0 && regionAround(joints).height >= BODY_COLUMN.leastHeight;
-  return isWhole ? columnAround(measurements, photo, BODY_COLUMN.leastWidth) : undefined;
+  const joints = measurements.flatMap(({ points }) => points.flatMap(({ landmark }) => landmark ?? []));
+  const isWhole = BODY_ENDS.every((end) => joints.some((joint) => end.test(joint)));
+  return isWhole ? columnAround(measurements, photo, LEAST_COLUMN_WIDTH) : undefined;
 }

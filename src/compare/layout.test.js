@@ -22,12 +22,13 @@ test("the visible part of a zoomed photo is given in its fractions", () => {
   expect(visiblePart(zoomed, frame)).toEqual({ x: 0.25, y: 0.5, width: 0.25, height: 0.5 });
 });
 
-test("a pane closes in on a whole body, but not on a lone joint or on nothing", () => {
-  const columnFor = (...heights) =>
+test("a pane closes in on a whole body, near or far, but not on a lone joint or on nothing", () => {
+  const columnFor = (heights) =>
     bodyColumnOf({
       photo: { width: 1200, height: 1600 },
-      measurements: [{ points: heights.map((y) => ({ x: 0.4, y, landmark: "left_knee" })) }],
+      measurements: [{ points: Object.entries(heights).map(([part, y]) => ({ x: 0.4, y, landmark: `left_${part}` })) }],
     });
-  expect(columnFor(0.1, 0.9)).toEqual({ x: 0.4, y: 0.5, width: 0.55, height: 1 });
-  expect([columnFor(0.5, 0.7, 0.9), columnFor()]).toEqual([undefined, undefined]);
+  const column = { x: 0.4, y: 0.5, width: 0.55, height: 1 };
+  expect([columnFor({ ear: 0.1, ankle: 0.9 }), columnFor({ shoulder: 0.35, ankle: 0.7 })]).toEqual([column, column]);
+  expect([columnFor({ hip: 0.1, knee: 0.5, ankle: 0.9 }), columnFor({})]).toEqual([undefined, undefined]);
 });

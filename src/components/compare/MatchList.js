@@ -144,9 +144,9 @@ export default function MatchList({ lines, total, headings, lit, detection, onSe
   const enlarged = useTextScale() > 1;
   const maxHeight = height * (width > height ? HEIGHT_SHARE.beside : HEIGHT_SHARE.under);
 
-  // The lit line can lie far down once Show all has put the others before it.
+  // The lit line can lie far down once Show all has put the others before it. The end of the one above shows that.
   const list = useRef(null);
-  const reveal = ({ nativeEvent }) => list.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
+  const reveal = ({ nativeEvent }) => list.current?.scrollTo({ y: nativeEvent.layout.y - space.xxl, animated: false });
 
   return (
     <TextScaleLimit most={textScales.table}>
