@@ -76,12 +76,15 @@ export function refinedChange(change, placed, decimals) {
 export const plusMinusOn = (pair, placed) =>
   Math.hypot(...pair.map((source) => readingsOf(withPlaced(source, placed), source.photo)[source.reading.index].noise));
 
-/** What a stage shows of a source at a step, as its `focus`: one point from close by, or all of them for the result. */
+/** Points from close by, as a stage's `focus`. Its size does not depend on how they lie, so two photos are shown alike. */
+export function focusOn(points, photo, torsoPx = torsoPxOf(points[0], photo)) {
+  const region = regionAround(points);
+  const side = Math.hypot(region.width * photo.width, region.height * photo.height) + CLOSE_UP * torsoPx;
+  return { ...region, width: side / photo.width, height: side / photo.height };
+}
+
+/** What a stage shows of a source at a step: one point, or all of them for the result. */
 export function focusOf({ measurement, photo, reading }, index) {
   const points = (index === null ? reading.span : [index]).map((one) => measurement.points[one]);
-  const margin = CLOSE_UP * torsoPxOf(measurement.points.find(({ torsoPx }) => torsoPx) ?? {}, photo);
-  const region = regionAround(points);
-  // A square that does not depend on how the line leans, so that both photos are shown at one size.
-  const side = Math.hypot(region.width * photo.width, region.height * photo.height) + margin;
-  return { ...region, width: side / photo.width, height: side / photo.height };
+  return focusOn(points, photo, torsoPxOf(measurement.points.find(({ torsoPx }) => torsoPx) ?? {}, photo));
 }

@@ -4,10 +4,18 @@ import { StyleSheet, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { isSure } from "../../body/landmarks";
 import { BONES } from "../../body/parts";
+import { focusOn } from "../../change/refining";
 import { circle, handlesOf, lineTo, moveTo } from "../../overlay/steps";
 import { lineSteps } from "../../overlay/strokes";
 import { isAsked, isComplete, movableOf } from "../../state/measure/draft";
-import { isMeasuring, offeredPose, photoInTrial, selected, shownLandmarks } from "../../state/measure/selectors";
+import {
+  isMeasuring,
+  offeredPose,
+  photoInTrial,
+  selected,
+  shownLandmarks,
+  sureSpotOf,
+} from "../../state/measure/selectors";
 import { useAnnotations, useDragged, useMeasure, useMeasureActions } from "../../state/measure/useMeasure";
 import useSettings from "../../state/useSettings";
 import { colors } from "../../theme";
@@ -114,11 +122,16 @@ export default function MeasureStage({ insets, listed }) {
   const line = useMeasure(({ mode }) => mode.line);
   const measurement = useMeasure((state) => isMeasuring(state) && selected(state));
   const handles = useMemo(() => (measurement ? movableOf(measurement) : endsOf(line ?? [])), [measurement, line]);
+  // A finger's ± grows with the photo's smallness, so a point that is asked for is shown as close as Refine shows it.
+  const spot = useMeasure(sureSpotOf);
+  const { width, height } = photo;
+  const focus = useMemo(() => (spot ? focusOn([spot], { width, height }) : undefined), [spot, width, height]);
   const overlay = useRef(null);
   return (
     <PhotoStage
       photo={photo}
       insets={insets}
+      focus={focus}
       label={photo.label || "Photo"}
       handles={handles}
       onTap={(tap) => actions.tap({ ...tap, touchedId: overlay.current?.measurementAt(tap) })}

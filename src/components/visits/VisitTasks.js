@@ -52,7 +52,7 @@ const placingTasks = ({ places }, actions) =>
     const text = [
       unsure.length > 0 &&
         `Detection is unsure of ${counted(points.size, "point")} (${listed(points)}), needed for ${listed(unsure.map(titleOf))}.`,
-      asBefore.length > 0 && `Still to place, as last time: ${listed(asBefore.map(titleOf))}.`,
+      asBefore.length > 0 && `Measured last time, and still to place: ${listed(asBefore.map(titleOf))}.`,
     ];
     const buttons = [{ label: "Place points", onPress: () => actions.placePoints(one, [...unsure, ...asBefore]) }];
     return { key: `points ${place}`, photo, title: placeTitle(place), text: text.filter(Boolean).join(" "), buttons };

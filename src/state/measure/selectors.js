@@ -1,4 +1,4 @@
-import { offerOrder } from "../../body/landmarks";
+import { isSure, offerOrder } from "../../body/landmarks";
 import { trialKey } from "../../bodyTests/catalog";
 import { trialOn } from "../../bodyTests/guess";
 import { saveProblem } from "../../measure/angles";
@@ -6,7 +6,7 @@ import { levelLineProblem } from "../../measure/level";
 import { nearestWithin } from "../../overlay/hit";
 import { toOutput } from "../../overlay/steps";
 import { doubtsOf, isAboutTest, isAboutView } from "../../visits/doubts";
-import { allOf, hasRoom, isAsked, isComplete, isWork, selectedOf } from "./draft";
+import { allOf, hasRoom, isAsked, isComplete, isWork, nextIndexOf, selectedOf } from "./draft";
 import { guessedTrial, isNewlyNamed, readPose, withSubject } from "./subject";
 import { trialFor } from "./trial";
 
@@ -19,6 +19,14 @@ export const isMeasuring = ({ mode }) => !mode.from;
 
 /** A stored measurement takes no further points, so that the next one cannot grow out of it. */
 export const takesPoint = (state) => hasRoom(selected(state)) && !state.saved[state.draft.selectedId];
+
+/** The point that a visit wants placed by hand next, where detection is sure of its place. Else null. */
+export function sureSpotOf(state) {
+  const one = selected(state);
+  if (!one.prompt || !isMeasuring(state) || !takesPoint(state)) return null;
+  const point = (isAsked(one) ? one : state.saved[one.prompt.id])?.points[nextIndexOf(one)];
+  return point?.source === "pose" && isSure(point) ? point : null;
+}
 
 export const isFinished = (measurement, photo) => !isAsked(measurement) && !saveProblem(measurement, photo);
 
