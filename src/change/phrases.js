@@ -107,7 +107,7 @@ export function methodText(value) {
   const byHand = points.every(({ sticker }) => sticker) ? "Points placed on stickers" : "Points placed by hand";
   const how =
     { 0: "Points detected", 1: byHand }[shareByHand(method)] ?? "Points partly detected and partly placed by hand";
-  const photos = sources.length === 1 ? "a photo" : `${sources.length} photos`;
+  const photos = sources.length === 1 ? "a photo" : `${sources.length} photos and averaged`;
   return `${how} in ${photos}${method.corrected ? ", corrected for viewpoint" : ""}`;
 }
 
@@ -120,17 +120,12 @@ function byText(change, decimals) {
   return `by ${sized(change, decimals, change.later.unit)}${length}`;
 }
 
-function endsOf(earlier, later, changed) {
-  if (!later.name || earlier.sense !== later.sense) return [earlier.text, later.text];
-  // A change can be clear where neither value is, and "No clear…" over it would seem to deny it.
-  return [changed && later.sense === "unclear" ? earlier.sizeText : earlier.text, later.sizeText];
-}
-
 /**
  * A change with its words, and with `earlier` and `later` as `shownCounted` gives them.
  *
  * - `verdictText`, and the `detail` behind it: "14.0° further back (±5.0°)", "1.2° apart, within ±5.0°"
- * - `fromTo`: "Head forward 20.0° → 6.0°", and its two `ends`; `spoken`: all three, for screen readers
+ * - `fromTo`: "Head forward 20.0° → 6.0°", with its two `ends`, and the same where they stand `apart`
+ * - `spoken`: all of that, for screen readers
  * - `differenceText` ("-14.0°") and `plusMinusText`; both are null between two methods
  * - `moveText` ("14.0° further back") and `byText` ("by 14.0° ±5.0°"); both are null unless the person has changed
  */
@@ -151,10 +146,13 @@ export function shownChange(change, angleDecimals) {
       : move
         ? `${move} (${plusMinusText})`
         : `${sizeOf(change, decimals)} apart, within ${plusMinusText}`;
-  const ends = endsOf(earlier, later, Boolean(move));
+  // A change can be clear where neither value is, and "No clear…" beside it would seem to deny it.
+  const isBare = move && [earlier, later].every(({ sense }) => sense === "unclear");
+  const apart = [earlier, later].map(({ text, sizeText }) => (isBare ? sizeText : text));
+  const ends = later.name && earlier.sense === later.sense ? [apart[0], later.sizeText] : apart;
   return {
     ...change,
-    ...{ earlier, later, ends, detail, plusMinusText },
+    ...{ earlier, later, ends, apart, detail, plusMinusText },
     verdictText: verdictTextOf(change),
     differenceText: alike ? formatSigned(difference, decimals, later.unit) : null,
     moveText: move,

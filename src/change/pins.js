@@ -1,3 +1,4 @@
+import { TESTS } from "../bodyTests/table";
 import { decimalsOf, formatValue, isLength, roundAngle, shownDifference } from "../measure/format";
 import { PERSON } from "../model/records";
 import { midSentence } from "../utils/capitalise";
@@ -36,9 +37,11 @@ export function goalFormOf(pin, value) {
 
 const sizeOf = (typed) => (/^\d+([.,]\d)?$/.test(typed.trim()) ? Number(typed.replace(",", ".")) : NaN);
 
-/** Until the user says otherwise, a goal lies ahead of the latest value. */
-export const isAtLeast = ({ size, negative, atLeast }, { value }) =>
-  atLeast ?? !(sizeOf(size) < (negative ? -value : value));
+const isDeviation = (value) => Boolean(signWordsFor(value) && (value.isResult || TESTS[value.test]?.posture));
+
+/** Until the user says otherwise, a goal bounds a tilt or a lack of straightness, and lies ahead of any other value. */
+export const isAtLeast = ({ size, negative, atLeast }, value) =>
+  atLeast ?? !(isDeviation(value) || sizeOf(size) < (negative ? -value.value : value.value));
 
 /** The `{ goal, rising }` that a form says. Refuses what is not a number. */
 export function aimOf(form, value) {

@@ -2,6 +2,9 @@ import { max, sort } from "d3-array";
 import { otherSideOf, rangesAmong, rangeText, sideGapText } from "../bodyTests/ranges";
 import { RANGES } from "../bodyTests/table";
 import { withOutlineNote } from "../measure/disclaimer";
+import { formOf } from "../measure/kinds";
+import { isLevelled } from "../measure/level";
+import { isEstimated, isTyped } from "../measure/method";
 import { NAMED } from "../measure/named/table";
 import { capitalise, midSentence } from "../utils/capitalise";
 import { formatDate } from "../utils/dates";
@@ -18,6 +21,9 @@ import { goalGapText, goalText, hasGoal, pinOf } from "./pins";
 export const MOST_LINES = 5;
 const LINES_WITHOUT_NEWS = 3;
 const SAME_VALUE = 0.01;
+// A hand-held camera is seldom tilted by more.
+const LIKELY_ROLL_DEG = 10;
+const NOT_LEVELLED = "Without a level on both photos, a tilted camera could make this change.";
 const SINCE = { sinceFirst: "Since the first values", sincePrevious: "Since the previous values" };
 
 /** The range that a value leads, if its other end was measured on the same occasion. */
@@ -64,7 +70,8 @@ function rankedEntries(history, { pins, since, decimals }) {
 function subjectText({ value, range }, decimals) {
   if (range) return `${range.title} ${rangeText(range, decimals)}`;
   const { text, direction, sense, sizeText } = shownCounted(value, decimals);
-  if (!direction) return `${value.title} ${text}`;
+  // An estimate's title says that it is one.
+  if (!direction) return `${value.title} ${isEstimated(value) ? sizeText : text}`;
   if (sense === "unclear") return `${value.title}: ${sizeText}, no clear direction`;
   if (fold(value.title).includes(fold(direction))) return `${value.title} ${sizeText}`;
   return fold(direction).includes(fold(value.title)) ? text : `${value.title}: ${midSentence(text)}`;
@@ -93,8 +100,21 @@ function sideGapOf({ value }, earlierLines, latest) {
   const other = value.isResult && value.testSide && otherSideOf(value, latest);
   if (!other || earlierLines.some((line) => line.value === other)) return null;
   const date = formatDate(other.at);
-  return sideGapText(value, other, 0) + (date === formatDate(value.at) ? "" : ` on ${date}`);
+  return sideGapText(value, other, 0) + (date === formatDate(value.at) ? "" : `’s value of ${date}`);
 }
+
+/** "118.0° by goniometer", where the line's occasion has its value by another method too. */
+function secondValueOf({ values, value }, decimals) {
+  const other = values.findLast((one) => one.occasion === value.occasion && isTyped(one) !== isTyped(value));
+  return other && `${shownCounted(other, decimals).text} ${isTyped(other) ? "by goniometer" : "on the photo"}`;
+}
+
+const mayBeRoll = (change) =>
+  hasChanged(change) &&
+  Math.abs(change.difference) <= change.plusMinus + LIKELY_ROLL_DEG &&
+  [change.earlier, change.later].some(({ sources }) =>
+    sources.some(({ measurement, photo }) => formOf(measurement).needsReference && !isLevelled(photo)),
+  );
 
 /** What a reader must know before trusting a line, as sentences. */
 function cautionsOf({ value, change }) {
@@ -105,7 +125,7 @@ function cautionsOf({ value, change }) {
     ),
   );
   const disagreement = disagreementOf(value, change);
-  return [...new Set(doubts), ...(disagreement ? [`${disagreement}.`] : [])];
+  return [...new Set(doubts), disagreement && `${disagreement}.`, mayBeRoll(change) && NOT_LEVELLED].filter(Boolean);
 }
 
 const datesOf = ({ value, change }) =>
@@ -120,14 +140,14 @@ function evidenceOf({ value, change }, decimals) {
   const alone = [text, plusMinusText, "on", formatDate(value.at)].filter(Boolean).join(" ");
   if (!change) return { verdict: null, verdictText: "First value", figures: plusMinusText, dated: alone };
 
-  const { verdict, verdictText, earlier, fromTo, detail, byText } = shownChange(change, decimals);
-  const since = formatDate(earlier.at);
+  const { verdict, verdictText, apart, fromTo, detail, byText } = shownChange(change, decimals);
+  const since = formatDate(change.earlier.at);
   if (verdict === "otherMethod") {
     return { verdict, verdictText, figures: detail, dated: `${alone}, not compared with ${since}. ${detail}` };
   }
   return {
     ...{ verdict, verdictText, fromTo, figures: byText ?? detail },
-    dated: `${earlier.text} on ${since}, ${midSentence(text)} on ${formatDate(value.at)}, ${detail}`,
+    dated: `${apart[0]} on ${since}, ${midSentence(apart[1])} on ${formatDate(value.at)}, ${detail}`,
   };
 }
 
@@ -146,9 +166,10 @@ function headingOf(answer, lines, since) {
  * A `historyOf` summed up, `since` the first values or the previous ones. Null for an empty one.
  *
  * - `headline`, its `verdict` (null with nothing to compare) and `period`, which `isDated` if it holds for every line
- * - `lines`: at most five, each with its `sentence`, `fromTo`, `verdictText`, `figures`, `dates`, `sideGap`, `cautions`
+ * - `lines`: at most five, each with its `sentence`, `fromTo`, `verdictText`, `figures`, `dates`, `asides`, `cautions`
  * - `everyLine`: those, and any further ones that have changed
  * - `entries`: all things in the same order, each with its `values`, latest `value`, `change` and `pin`, as lines have
+ * - `uncompared`: how many of those the headline does not count
  * - `hasChoice`: whether the other `since` would say something else
  */
 export function summaryOf(history, { pins = [], since = "sinceFirst", decimals }) {
@@ -167,18 +188,20 @@ export function summaryOf(history, { pins = [], since = "sinceFirst", decimals }
     ...evidenceOf(entry, decimals),
     sentence: sentenceOf(entry, listed, decimals),
     dates: datesOf(entry),
-    sideGap: sideGapOf(entry, listed.slice(0, index), latest),
+    asides: [secondValueOf(entry, decimals), sideGapOf(entry, listed.slice(0, index), latest)].filter(Boolean),
     cautions: cautionsOf(entry),
   }));
   const lines = everyLine.slice(0, count);
-  return { ...headingOf(answer, lines, since), verdict: answer?.verdict ?? null, lines, everyLine, entries, hasChoice };
+  const uncompared = answer ? entries.filter(({ change }) => !change || change.verdict === "otherMethod").length : 0;
+  const verdict = answer?.verdict ?? null;
+  return { ...headingOf(answer, lines, since), verdict, lines, everyLine, entries, uncompared, hasChoice };
 }
 
 /** All that there is to say after a line's sentence, with dates, method and ±. */
-export const lineDetails = ({ value, pin, verdictText, dated, sideGap, cautions }) =>
+export const lineDetails = ({ value, pin, verdictText, dated, asides, cautions }) =>
   [
     `${verdictText}: ${midSentence(dated)}.`,
-    sideGap && `${capitalise(sideGap)}.`,
+    ...asides.map((aside) => `${capitalise(aside)}.`),
     hasGoal(pin) && `Goal: ${goalText(pin, value)}.`,
     `${methodText(value)}.`,
     ...cautions,

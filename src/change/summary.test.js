@@ -68,7 +68,7 @@ test("the ends of a range come from one day, and the other side's gap has its da
   const { lines } = summarise([kneeCheck(1, 3, 72), kneeCheck(1, 0, 130, "left"), kneeCheck(8, 3, 112).slice(1)]);
   expect(lines[0]).toMatchObject({
     sentence: "Right knee flexion 112°, up 40°",
-    sideGap: "18° less than the left on 1 Mar 2026",
+    asides: ["18° less than the left’s value of 1 Mar 2026"],
   });
   expect(lines.map(({ dates }) => dates)).toEqual(["1 Mar 2026 to 8 Mar 2026", "1 Mar 2026", "1 Mar 2026"]);
 });
@@ -103,6 +103,53 @@ test("a goniometer reading is marked, and is no gain over a photo", () => {
   const summary = summarise([kneeCheck(1, 3, 72).slice(1)], { typed });
   expect(summary.lines[0]).toMatchObject({ sentence: "Right knee flexion (goniometer) 100°", verdict: "otherMethod" });
   expect(summaryText(summary)).toMatch(/not compared with 1 Mar 2026\. .* Goniometer reading, typed in\.$/);
+});
+
+test("a reading beside a photo of the same visit is given too", () => {
+  const reading = {
+    id: "a",
+    personId: "ada",
+    visitId: "visit 8",
+    test: "knee_flexion",
+    testSide: "right",
+    degrees: 118,
+  };
+  const typed = [{ ...reading, takenAt: new Date(2026, 2, 8, 12).toISOString() }];
+  const summary = summarise([kneeCheck(1, 3, 72), kneeCheck(8, 3, 112)], { typed });
+  expect(summary.lines[0]).toMatchObject({ fromTo: "72.0° → 112.0°", asides: ["118.0° by goniometer"] });
+  expect(summaryText(summary)).toContain(" 118.0° by goniometer. ");
+});
+
+test("a change that a tilted camera could make says so, until both photos have a level", () => {
+  const levelled = { levelDeg: 0, levelSource: "line" };
+  const cautionsOf = (by, ...levels) =>
+    summarise([shoulders(1, "front", 0, levels[0]), shoulders(8, "front", by, levels[1])]).lines[0].cautions;
+  const caution = ["Without a level on both photos, a tilted camera could make this change."];
+  expect([cautionsOf(9), cautionsOf(9, levelled)]).toEqual([caution, caution]);
+  expect([cautionsOf(9, levelled, levelled), cautionsOf(1), cautionsOf(25)]).toEqual([[], [], []]);
+});
+
+test("a change between two values that each have no clear direction does not deny itself", () => {
+  const text = summaryText(summarise([head(1, "left", 7, { by: "model" }), head(8, "left", -7, { by: "model" })]));
+  expect(text).toContain("Changed: +7.0° on 1 Mar 2026, -7.0° on 8 Mar 2026");
+});
+
+test("the headline's count and those that it leaves out make up the list", () => {
+  const summary = summarise([standing(1, 0).slice(0, 4), standing(8, 15)]);
+  expect([summary.headline, summary.uncompared, summary.entries.length]).toEqual([
+    "Changed in 4 of 4 measurements",
+    2,
+    6,
+  ]);
+});
+
+test("a goal bounds a tilt and a knee's lack of straightness, also where they are within it already", () => {
+  const goals = { "Shoulder level": "5", "Right knee extension": "5" };
+  const { entries } = summarise([shoulders(1, "front", 2), kneeCheck(1, 3, 72)], { goals });
+  expect(entries.slice(0, 2).map(({ pin, value }) => goalText(pin, value))).toEqual([
+    expect.stringMatching(/^at most 5° /),
+    "at most 5° (short of straight)",
+  ]);
 });
 
 test("only a difference past its ± is ever up or down, and then the right way", () => {

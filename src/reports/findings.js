@@ -11,7 +11,8 @@ import { CAPTION_HEIGHT, chart, NOTHING, paragraph, swatch } from "./parts";
 // What a visit's report and a progress report both say about change. Each block gives `{ markup, height }`.
 
 const HEADLINE_HEIGHT = 26;
-const LINE = { sentence: 20, details: 15, padding: 2 };
+// Details have one line of the usual size, or two of the next.
+const LINE = { sentence: 20, details: 26, padding: 2 };
 const CAUTION_PADDING = 8;
 export const TRENDS = { across: 3, gap: 20, rowGap: 12, title: 22, plot: 112, key: 12 };
 // Charts are drawn for a screen's 12-point type, which this brings down to that of the tables.
@@ -35,11 +36,11 @@ export const FINDINGS_STYLES = `
 /** A `summaryOf`: its headline, with any `remark` beside it, over its lines. */
 export function summaryBlock(summary, width, remark) {
   if (!summary) return NOTHING;
-  const lines = summary.lines.map(({ sentence, fromTo, verdict, verdictText, figures, dates, sideGap, pin, value }) => {
+  const lines = summary.lines.map(({ sentence, fromTo, verdict, verdictText, figures, dates, asides, pin, value }) => {
     const details = [
       fromTo,
       [verdictText, figures].filter(Boolean).join(verdict ? ": " : ", "),
-      ...[!summary.isDated && dates, sideGap, hasGoal(pin) && `Goal: ${goalText(pin, value)}`],
+      ...[!summary.isDated && dates, ...asides, hasGoal(pin) && `Goal: ${goalText(pin, value)}`],
     ].filter(Boolean);
     return [
       fitText(sentence, { width: 0.94 * width, height: LINE.sentence, sizes: [14, 12, 10, 8] }),

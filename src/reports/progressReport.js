@@ -54,9 +54,13 @@ function unmeasuredPairs(photos) {
   return [{ title, first: { photo: first }, latest: { photo: latest } }];
 }
 
+/** Where a line gives a change, its photos are those of the values that are compared. */
+const comparedOf = ({ values, value, change }) =>
+  change && change.verdict !== "otherMethod" ? values.filter((one) => isSameMethod(one, value)) : values;
+
 /** A pair for each of the summary's lines in turn, before any line gets its opposite view. Lone photos come last. */
 function pairsOf(lines) {
-  const inTurn = zip(...lines.map((line) => thenAndNow([{ lines: [line] }]))).flat();
+  const inTurn = zip(...lines.map((line) => thenAndNow([{ lines: [{ values: comparedOf(line) }] }]))).flat();
   return sort(uniqBy(inTurn.filter(Boolean), "key"), ({ first, latest }) => first.photo.id === latest.photo.id);
 }
 

@@ -58,3 +58,8 @@ test("its photos show two of its findings, and not one from both sides", () => {
     "shoulder_level",
   ]);
 });
+
+test("its photos are those of the values that it compares", () => {
+  const { pictured } = reportOn([head(1, "left", 9, { by: "old" }), head(8, "left", 30), head(15, "left", 5)]);
+  expect(pictured.map(({ photo }) => photo.id)).toEqual(["8 left", "15 left"]);
+});

@@ -63,7 +63,7 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
   const summary = useMemo(() => summaryOf(history, { pins, since, decimals }), [history, pins, since, decimals]);
   if (!summary) return null;
 
-  const { headline, period, isDated, verdict, lines, entries, hasChoice } = summary;
+  const { headline, period, isDated, verdict, lines, entries, uncompared, hasChoice } = summary;
   // A short screen needs its room for the words, and has the photos in each line's dialog.
   const isPictured = height >= SHORT_SCREEN && lines[0].verdict !== "otherMethod";
   const canPin = Boolean(person) && !clientId;
@@ -111,7 +111,12 @@ export default function Summary({ history, person, since: opening = "sinceFirst"
           </ActionRow>
         </View>
         {entries.length > 1 && (
-          <Row title={foldLabel} aria-expanded={unfolded} onPress={() => setUnfolded(!unfolded)}>
+          <Row
+            title={foldLabel}
+            subtitle={uncompared > 0 && `${uncompared} not compared`}
+            aria-expanded={unfolded}
+            onPress={() => setUnfolded(!unfolded)}
+          >
             <Icon name={unfolded ? "chevron-up" : "chevron-down"} size={18} color={colors.muted} />
           </Row>
         )}

@@ -82,7 +82,7 @@ export function LineModal({ line, onPin, onGoal, onClose }) {
   const { value, change, pin } = line;
   const refine = { icon: "locate", title: "Refine", subtitle: "Place its points by hand to narrow the ±" };
   const options = [
-    sourceOption(line, links),
+    !(clientId && value.typed) && sourceOption(line, links),
     !clientId && change && refinablePairs(change).length > 0 && { ...refine, onPress: () => links.refine(change) },
     onPin && { icon: "bookmark", title: pin ? "Unpin" : "Pin", onPress: onPin },
     onGoal && { icon: "flag", title: hasGoal(pin) ? "Change goal" : "Set goal", onPress: onGoal },
@@ -106,8 +106,8 @@ export function LineModal({ line, onPin, onGoal, onClose }) {
 
 /** Under a headline that `isDated`, or that says that all are first values (`isFirst`), a line does not say so again. */
 export default function SummaryLine({ line, isDated, isFirst, onPress }) {
-  const { sentence, fromTo, verdict, verdictText, figures, dates, sideGap, cautions, pin } = line;
-  const remarks = [fromTo, !isDated && dates, sideGap].filter(Boolean).join(" · ");
+  const { sentence, fromTo, verdict, verdictText, figures, dates, asides, cautions, pin } = line;
+  const remarks = [fromTo, !isDated && dates, ...asides].filter(Boolean).join(" · ");
   const isBrief = isFirst && !hasGoal(pin);
   return (
     <Touchable

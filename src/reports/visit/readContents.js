@@ -1,6 +1,6 @@
 import { groups, sort } from "d3-array";
 import { answerOf } from "../../change/answer";
-import { historyOf, historyUpTo, latestChanges } from "../../change/history";
+import { changesAt, historyOf, historyUpTo, latestChanges } from "../../change/history";
 import { summaryCharts } from "../../change/progressCharts";
 import { summaryOf } from "../../change/summary";
 import { identityOf } from "../../measure/named/catalog";
@@ -67,8 +67,12 @@ export function contentsOf({ visit, person, typed }, measured, decimals) {
     return photo ? { title, photo, measurements: own.map(({ measurement }) => measurement) } : [];
   });
 
+  // A test that was both photographed and read with a goniometer has a row for each.
+  const ofVisit = history.flatMap((values) =>
+    values.flatMap(({ visitId }, index) => (visitId === visit.id ? changesAt(values, index, decimals) : [])),
+  );
   const items = sort(
-    [...countedItems(latest), ...views.flatMap((view) => plainItems(view, earlier[placeOf(view.photo)], decimals))],
+    [...countedItems(ofVisit), ...views.flatMap((view) => plainItems(view, earlier[placeOf(view.photo)], decimals))],
     ({ section }) => Object.keys(SECTIONS).indexOf(section),
   );
   const drawn = items.filter(({ measurements }) => measurements.length > 0);

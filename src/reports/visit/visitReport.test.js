@@ -44,3 +44,15 @@ test("an unanswered doubt reaches it, and the doubted values do not", () => {
   expect(words).toMatch(/Still to check Front: .*swap left and right.* left out\./);
   expect(words).not.toContain("shoulder lower");
 });
+
+test("a test that was both photographed and read with a goniometer has a row for each", () => {
+  const measured = [...kneeCheck(1, 3, 72), ...kneeCheck(8, 3, 112)];
+  const { visitId, capturedAt } = measured.at(-1).photo;
+  const typed = [{ id: "a", visitId, test: "knee_flexion", testSide: "right", degrees: 118, takenAt: capturedAt }];
+  const visit = { id: visitId, startedAt: capturedAt, photos: [], plan: [] };
+  const words = wordsOf(
+    visitReport(contentsOf({ visit, typed }, measured, 1), { sources: [], paper: A4, decimals: 1 }),
+  );
+  expect(words).toContain("Right knee flexion 72.0° 112.0°");
+  expect(words).toMatch(/Right knee flexion \(goniometer\) [^R]*118\.0°/);
+});
