@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useApp } from "../../state/AppContext";
 import useKeyboardShown from "../../state/useKeyboardShown";
 import { useHugeText } from "../../state/useTextScale";
 import { space } from "../../theme";
@@ -30,6 +31,7 @@ export default function LibraryFilters({
   onProgress,
   children,
 }) {
+  const { clientId } = useApp();
   const [choosing, setChoosing] = useState(false);
   const lists = LISTS.filter(({ value }) => !types || types.includes(value));
   // Over a keyboard, two rows of huge pills would leave a search no room for its results.
@@ -50,12 +52,14 @@ export default function LibraryFilters({
       {searchable && (
         <View style={styles.row}>
           <SearchField value={filter.search} onChange={(search) => onChange({ search })} style={styles.search} />
-          <IconButton
-            label="Filter by person"
-            icon="funnel-outline"
-            tone={person ? "action" : "light"}
-            onPress={() => setChoosing(true)}
-          />
+          {!clientId && (
+            <IconButton
+              label="Filter by person"
+              icon="funnel-outline"
+              tone={person ? "action" : "light"}
+              onPress={() => setChoosing(true)}
+            />
+          )}
           {children}
         </View>
       )}

@@ -51,7 +51,7 @@ const HEADINGS = ["Min", "Max", "Range", "Reps"];
 // In points: figures are all one width, and the headings' letters come to about the same.
 const CHARACTER = 7.3;
 
-function Line({ cells, widths, variant, color, children }) {
+function Line({ cells, widths, spread, variant, color, children }) {
   return (
     <View style={styles.line}>
       <View style={styles.lead}>{children}</View>
@@ -63,7 +63,7 @@ function Line({ cells, widths, variant, color, children }) {
           figures
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={[styles.cell, { width: widths[index] }]}
+          style={[styles.cell, { width: widths[index] }, spread && styles.spread]}
         >
           {cell}
         </Text>
@@ -102,11 +102,18 @@ export function FiguresCard({ title, headings, names, rows, chooser }) {
       <Touchable label={["Choose angle", ...spoken].join(". ")} onPress={() => setChoosing(true)} style={styles.card}>
         <TextScaleLimit most={textScales.bar}>
           {enlarged && <View style={styles.line}>{heading}</View>}
-          <Line cells={headings} widths={widths} variant="small" color={colors.mutedOnBlack}>
+          <Line cells={headings} widths={widths} spread={enlarged} variant="small" color={colors.mutedOnBlack}>
             {!enlarged && heading}
           </Line>
           {rows.map((row) => (
-            <Line key={row.name} cells={row.cells} widths={widths} variant="label" color={colors.white}>
+            <Line
+              key={row.name}
+              cells={row.cells}
+              widths={widths}
+              spread={enlarged}
+              variant="label"
+              color={colors.white}
+            >
               {row.curve && !(enlarged && row.title) && (
                 <ChartMarks marks={swatchMarks(row.curve)} width={24} height={12} />
               )}
@@ -176,4 +183,6 @@ const styles = StyleSheet.create({
   title: { flexShrink: 1 },
   remark: { paddingHorizontal: space.xxl + space.xs, paddingTop: space.xs },
   cell: { textAlign: "right" },
+  // With the heading on a line of its own, the figures can have some of its room.
+  spread: { flexGrow: 0.1 },
 });

@@ -1,11 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import { photoPairs, viewsBehind } from "../../change/values";
+import { useApp } from "../AppContext";
 import useDialogs from "../useDialogs";
 
 /** The ways from a value, or from a change between two, to the photos or the typed reading behind it. */
 export default function useChangeLinks() {
   const navigation = useNavigation();
   const dialogs = useDialogs();
+  const { clientId } = useApp();
 
   /** The earlier photo goes left, so that a difference is the change over time. */
   function compare(a, b, measurementIds) {
@@ -18,7 +20,8 @@ export default function useChangeLinks() {
 
   function openValue({ typed, videoId, sources: [source] }) {
     if (videoId) return navigation.navigate("VideoViewer", { mediaId: videoId });
-    return typed ? dialogs.typeReading({ reading: typed }) : open(source.photo, source.measurement);
+    if (!typed) return open(source.photo, source.measurement);
+    return clientId ? dialogs.toast("A goniometer reading has no photo") : dialogs.typeReading({ reading: typed });
   }
 
   return {

@@ -36,7 +36,7 @@ export async function clientIsOfferedNoChange({ app, open, press, see }) {
     [["Back", "Videos", /^Video, /], "Export curve"],
     [["More"], "Hide movement"],
     [["Hide movement"], "Show movement"],
-    [["Back", "Compare", /^Choose left/], "Filter by person"],
+    [["Back", "Compare", /^Choose left/], /^Photo, /],
   ]) {
     await press(...names);
     await see(shown);
