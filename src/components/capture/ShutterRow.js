@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useStayWhileCapturing } from "../../state/capture/useCamera";
 import useSettings from "../../state/useSettings";
 import { colors, radius, scaled } from "../../theme";
 import IconButton from "../ui/IconButton";
@@ -9,6 +10,8 @@ const STOP_LABELS = { counting: "Cancel timer", recording: "Stop recording" };
 
 /** The import disc, the shutter and the camera switch. The shutter also stops what it started. */
 export default function ShutterRow({ camera, mode, label, waiting, onShoot, onImport }) {
+  // Here and not in the screen, all of which it would render twice more at each shot.
+  useStayWhileCapturing(camera);
   const phase = useStore(camera, (state) => state.phase);
   const ready = useStore(camera, (state) => state.status === "ready");
   const { cameraFacing, update } = useSettings();

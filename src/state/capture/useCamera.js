@@ -8,7 +8,6 @@ import createCameraStore from "./createCameraStore";
 /** A camera store that lives as long as the screen, and holds the phone's services while the screen is in front. */
 export default function useCamera() {
   const { device, storage, stores } = useApp();
-  const navigation = useNavigation();
   const [camera] = useState(() => createCameraStore(device, stores));
 
   useEffect(() => {
@@ -32,7 +31,12 @@ export default function useCamera() {
   // Lining up a shot is no pause: its record would have to wait for the rewrite.
   useFocusEffect(storage.compaction.hold);
 
-  // iOS throws away a photo or recording whose preview goes before it is finished.
+  return camera;
+}
+
+/** Makes Back wait, since iOS throws away a photo or recording whose preview goes before it is finished. */
+export function useStayWhileCapturing(camera) {
+  const navigation = useNavigation();
   const capturing = useStore(camera, ({ phase }) => phase === "shooting" || phase === "recording");
   usePreventRemove(capturing, async ({ data }) => {
     if (camera.getState().leaving) return;
@@ -40,6 +44,4 @@ export default function useCamera() {
     await camera.getState().interrupt();
     navigation.dispatch(data.action);
   });
-
-  return camera;
 }
