@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from "react";
+import { useDeferredValue, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import { historyOf, historyUpTo, latestChanges } from "../../change/history";
@@ -35,6 +35,8 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
   const [chosenPlace, setChosenPlace] = useState(null);
   const [pickingPerson, setPickingPerson] = useState(false);
   const [changingDate, setChangingDate] = useState(false);
+  // The answer and the photos are drawn first, and what lies below them straight after.
+  const isWhole = useDeferredValue(true, false);
   const page = useRef(null);
   const isOpening = useRef(false);
   const reducedMotion = useReducedMotion();
@@ -106,11 +108,13 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
           <ViewDetails shown={shown} pending={isMeasuring(shown.photo)} actions={actions} />
         </View>
       )}
-      {!pending && <PostureCards {...{ visit, person, places, history }} />}
-      <TypedReadings visitId={visit.id}>
-        <Row icon="add-circle" title="Add a test" onPress={actions.changeTests} />
-      </TypedReadings>
-      {!clientId && (
+      {isWhole && !pending && <PostureCards {...{ visit, person, places, history }} />}
+      {isWhole && (
+        <TypedReadings visitId={visit.id}>
+          <Row icon="add-circle" title="Add a test" onPress={actions.changeTests} />
+        </TypedReadings>
+      )}
+      {isWhole && !clientId && (
         <>
           <Card rows>
             {history.some((own) => own.length > 1) && person && (
