@@ -78,7 +78,7 @@ test("columns are headed by dates and views, and by times within a day", () => {
   expect(headings(head(1, "left", 0), head(9, "right", 0, { undated: true }))).toEqual([
     "1 Mar 2026, Left side",
     "No date, Right side",
-    "Difference, right − left photo",
+    "Difference, 2nd − 1st",
   ]);
   const inTheMorning = head(1, "left", 0, { capturedAt: new Date(2026, 2, 1, 9, 30).toISOString() });
   // Noon stands for a time that is not known.

@@ -18,7 +18,7 @@ export function headingsOf(items) {
     const time = isOneDay && !photo.undated && formatTime(photo.capturedAt);
     return { text: formatTaken(photo), note: [viewTitleOf(items[side]), time].filter(Boolean).join(" · ") || slotNote };
   });
-  return [...headings, { text: "Difference", note: "right − left photo" }];
+  return [...headings, { text: "Difference", note: "2nd − 1st" }];
 }
 
 /** The three cells of a row from `differencesOf`. An angle's direction and shift are said once. */

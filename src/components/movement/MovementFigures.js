@@ -54,7 +54,7 @@ const CHARACTER = 7.3;
 function Line({ cells, widths, spread, variant, color, children }) {
   return (
     <View style={styles.line}>
-      <View style={styles.lead}>{children}</View>
+      <View style={[styles.lead, spread && styles.spreadLead]}>{children}</View>
       {cells.map((cell, index) => (
         <Text
           key={index}
@@ -184,5 +184,6 @@ const styles = StyleSheet.create({
   remark: { paddingHorizontal: space.xxl + space.xs, paddingTop: space.xs },
   cell: { textAlign: "right" },
   // With the heading on a line of its own, the figures can have some of its room.
-  spread: { flexGrow: 0.1 },
+  spread: { flexGrow: 0.25 },
+  spreadLead: { flexBasis: "24%" },
 });
