@@ -1,6 +1,8 @@
-import { Semaphore } from "async-mutex";
+import { Mutex, Semaphore } from "async-mutex";
 import { range } from "d3-array";
+import attempt from "lodash/attempt";
 import mapValues from "lodash/mapValues";
+import memoize from "lodash/memoize";
 import { CancelledError } from "../../utils/errors";
 
 // An interpreter uses one core. At most three work at once, which is the size of fast-tflite's thread pool.
@@ -13,6 +15,7 @@ const INTERPRETERS = { detector: 1, full: 3, heavy: 2 };
  */
 export function createModels(loadModel) {
   const threads = new Semaphore(THREADS);
+  const preparing = new Mutex();
   const pools = mapValues(INTERPRETERS, (count, name) => ({
     free: new Semaphore(count),
     lanes: range(count).map(() => ({ name, isBusy: false, loading: null })),
@@ -26,7 +29,6 @@ export function createModels(loadModel) {
     return lane.loading;
   }
 
-  /** The input is made only when its turn comes, which spreads the pixel work out. */
   async function runOnIdle(lanes, makeInput) {
     const lane = lanes.find(({ isBusy }) => !isBusy);
     lane.isBusy = true;
@@ -40,6 +42,8 @@ export function createModels(loadModel) {
 
   function run(name, makeInput) {
     const { free, lanes } = pools[name];
+    // A queued run's input is made meanwhile, so that no interpreter waits for pixels. Each has a task of its own.
+    preparing.runExclusive(() => new Promise((resume) => setTimeout(resume)).then(() => void attempt(makeInput)));
     return free.runExclusive(() => threads.runExclusive(() => runOnIdle(lanes, makeInput)));
   }
 
@@ -50,7 +54,7 @@ export function createModels(loadModel) {
       if (!isOpen || signal?.aborted) throw new CancelledError();
       return makeInput();
     };
-    return { run: (name, makeInput) => run(name, whileOpen(makeInput)), close: () => (isOpen = false) };
+    return { run: (name, makeInput) => run(name, whileOpen(memoize(makeInput))), close: () => (isOpen = false) };
   }
 
   return { openSession, startLoading: (name) => void load(pools[name].lanes[0]) };

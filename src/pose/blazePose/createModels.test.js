@@ -38,6 +38,15 @@ test("three runs work at once and no more, whichever models they need", async ()
   expect(await mostAtOnce(["heavy", "heavy", "full", "full", "full", "detector"])).toBe(3);
 });
 
+test("a queued run's input is made once, while the run before it is still at work", async () => {
+  let finish;
+  const busy = new Promise((resolve) => (finish = resolve));
+  const { run } = createModels(async () => ({ run: (input) => busy.then(() => input) })).openSession();
+  const makeSecond = jest.fn(() => (finish(), "second"));
+  expect(await Promise.all([run("detector", () => "first"), run("detector", makeSecond)])).toEqual(["first", "second"]);
+  expect(makeSecond).toHaveBeenCalledTimes(1);
+});
+
 test("a cancelled photo's queued runs read no pixels, and the next photo waits for the one under way", async () => {
   const { interpreters, loadModel } = createLoader();
   const [models, controller, readPixels] = [createModels(loadModel), new AbortController(), jest.fn()];
