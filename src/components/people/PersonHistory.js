@@ -205,6 +205,8 @@ export default function PersonHistory({ person, history, measured, undated, visi
       {...lists[tab]}
       initialNumToRender={2}
       maxToRenderPerBatch={tab === "charts" ? 2 : 10}
+      // The usual 21 screens of visits would keep rendering under a review that is opened at once.
+      windowSize={tab === "charts" ? undefined : 5}
       ListHeaderComponent={header}
       ListFooterComponent={footer || null}
       ListEmptyComponent={<NoCharts personId={person.id} />}
