@@ -122,7 +122,7 @@ function combined(views) {
   };
 }
 
-// A review works out the same past twice: to see how much of it to read, and to show it.
+// A review works out much the same past again as more of it is read, and as its last photo is measured.
 const sourcesOn = oncePerObject((photo) =>
   oncePerObject((measurement) => readingsOf(measurement, photo).map((reading) => ({ measurement, photo, reading }))),
 );

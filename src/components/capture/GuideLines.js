@@ -1,3 +1,5 @@
+import isEqual from "lodash/isEqual";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Svg, { G, Line } from "react-native-svg";
 import { colors } from "../../theme";
@@ -11,7 +13,7 @@ const LOOKS = {
 };
 
 /** Lines over the camera's picture. Their dark edge keeps them visible on a white wall. */
-export default function GuideLines({ width, height, lines, look, scale = 1 }) {
+function GuideLines({ width, height, lines, look, scale = 1 }) {
   const { thickness, dashes, ...paint } = LOOKS[look];
   const shapes = lines.map((line, index) => <Line key={index} {...line} />);
   return (
@@ -27,3 +29,5 @@ export default function GuideLines({ width, height, lines, look, scale = 1 }) {
     </Svg>
   );
 }
+
+export default memo(GuideLines, isEqual);

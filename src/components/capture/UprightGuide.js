@@ -1,4 +1,5 @@
-import { useEffect } from "react";
+import isEqual from "lodash/isEqual";
+import { memo, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { useStore } from "zustand";
@@ -65,7 +66,7 @@ function RollReading({ camera, status }) {
 }
 
 /** A fixed cross, and a coloured one that lies on it when the phone is upright. */
-export default function UprightGuide({ camera, size }) {
+function UprightGuide({ camera, size }) {
   const status = useStore(camera, ({ attitude }) => attitude && guideStatus(attitude));
   if (!status) return null;
   return (
@@ -78,6 +79,8 @@ export default function UprightGuide({ camera, size }) {
     </View>
   );
 }
+
+export default memo(UprightGuide, isEqual);
 
 const styles = StyleSheet.create({
   place: { position: "absolute", top: "50%", left: 0, right: 0, padding: space.l, gap: space.s, alignItems: "center" },

@@ -1,9 +1,10 @@
 import { useDeferredValue, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
-import { historyOf, historyUpTo, latestChanges } from "../../change/history";
+import { historyUpTo, latestChanges } from "../../change/history";
 import { useApp } from "../../state/AppContext";
 import useSettings from "../../state/useSettings";
+import { historyIn } from "../../state/visits/readVisit";
 import useMeasuring from "../../state/visits/useMeasuring";
 import useReviewActions from "../../state/visits/useReviewActions";
 import { scaled } from "../../theme";
@@ -41,7 +42,7 @@ export default function VisitReview({ visit, person, places, measured, typed }) 
   const isOpening = useRef(false);
   const reducedMotion = useReducedMotion();
 
-  const history = useMemo(() => historyUpTo(historyOf(measured, typed), visit.id), [measured, typed, visit.id]);
+  const history = useMemo(() => historyUpTo(historyIn(measured, typed), visit.id), [measured, typed, visit.id]);
   const values = useMemo(() => history.map((own) => latestChanges(own, decimals)), [history, decimals]);
 
   const settled = places.filter(({ photo }) => !isMeasuring(photo));

@@ -1,5 +1,4 @@
-import { historyOf } from "../../change/history";
-import { readReview } from "./readVisit";
+import { historyIn, readReview } from "./readVisit";
 
 /**
  * Reads a visit's past while its last photo is with the detector, so that the answer follows the detection at once.
@@ -21,7 +20,7 @@ export default function createReadAhead(storage) {
   async function readAndWorkOut(visitId) {
     const review = await readReview(storage, visitId);
     // Readings are remembered with their measurements.
-    historyOf(review.measured, review.typed);
+    historyIn(review.measured, review.typed);
     return review;
   }
 

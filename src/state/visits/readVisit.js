@@ -1,6 +1,8 @@
+import isEqual from "lodash/isEqual";
 import uniqBy from "lodash/uniqBy";
 import { historyOf } from "../../change/history";
 import { isSameMethod } from "../../measure/method";
+import oncePerObject from "../../utils/oncePerObject";
 import { problemsOf } from "../../visits/doubts";
 import { earlierViews, stillToPlace } from "../../visits/followUp";
 import { placeOf } from "../../visits/places";
@@ -9,6 +11,9 @@ import { placesOf, progressOf } from "../../visits/plan";
 // The longest day. A value is made from photos no further apart than this.
 const DAY_MS = 25 * 3600e3;
 const VISITS_AT_EACH_END = 2;
+
+/** `historyOf` a review's `measured` and `typed`, worked out once: to see how much to read, and then to show it. */
+export const historyIn = oncePerObject(historyOf);
 
 const readMeasured = (storage, { personId }, filter) =>
   storage.measurements.withPhotos({ personId, uris: false, ...filter });
@@ -57,7 +62,7 @@ async function withMiddles(storage, visit, past) {
     // The usual setting of a measurement of the user's own may first show anywhere.
     return value.name && alike[0]?.at <= early && alike.at(-1).at >= late;
   }
-  const names = historyOf(past.measured, past.typed)
+  const names = historyIn(past.measured, past.typed)
     .flatMap((values) => values.filter((value) => value.visitId === visit.id && !isAtBothEnds(value, values)))
     .map(({ name }) => name)
     .filter((name) => !wholeNames.includes(name));
@@ -83,7 +88,9 @@ async function readOutside(storage, visit) {
 export async function readReview(storage, visitId, before) {
   const visit = await storage.visits.get(visitId);
   if (!visit) return null;
-  const taken = await storage.visits.withMeasurements(visit.photos);
+  // What has not changed keeps its objects, with which its readings are remembered.
+  const asBefore = (one) => before?.taken.find((old) => isEqual(old, one)) ?? one;
+  const taken = (await storage.visits.withMeasurements(visit.photos)).map(asBefore);
   const { earlier, person, typed, reach, ...outside } = before ?? (await readOutside(storage, visit));
 
   const places = placesOf(visit).map((place) => {
@@ -97,5 +104,5 @@ export async function readReview(storage, visitId, before) {
     ...outside.measured.filter(({ photo }) => photo.visitId !== visitId),
     ...taken.flatMap(({ photo, measurements }) => measurements.map((measurement) => ({ measurement, photo }))),
   ];
-  return { visit, places, earlier, person, ...(await withMiddles(storage, visit, { measured, typed, reach })) };
+  return { visit, places, taken, earlier, person, ...(await withMiddles(storage, visit, { measured, typed, reach })) };
 }
