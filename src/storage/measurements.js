@@ -9,7 +9,7 @@ import { MEASURED } from "../model/records";
 import { UserError } from "../utils/errors";
 import { recordSearch } from "./search";
 import shownWith from "./shownWith";
-import { among, anyOf, where, within } from "./sql";
+import { among, amongIds, anyOf, where, within } from "./sql";
 import { patchWithVisits } from "./visitRules";
 
 const VIEWS_DIFFER = "This photo has been measured in another view meanwhile. Check the view, then save again.";
@@ -80,7 +80,7 @@ function lastOfEach(personId, { id = null, startedAt }) {
 
 const matching = ({ ids, personId, visitId, search, own, lastBefore, since, until, names }) => [
   ...recordSearch(search, "p"),
-  ids && among("m.id", ids),
+  ids && amongIds("measurements", ids, "m"),
   own && ["m.ownName IS NOT NULL AND p.personId IS ?", personId ?? null],
   personId && (lastBefore ? lastOfEach(personId, lastBefore) : ["p.personId = ?", personId]),
   visitId && ["p.visitId = ?", visitId],

@@ -12,6 +12,12 @@ export const among = (column, values) => [
   JSON.stringify([values].flat()),
 ];
 
+/** The same for a table's ids, of which there may be thousands. Ids are random, so the rows are read in the file's order. */
+export function amongIds(table, ids, alias = table) {
+  const [listed, json] = among("id", ids);
+  return [`${alias}.rowid IN (SELECT rowid FROM ${table} WHERE ${listed})`, json];
+}
+
 /** A condition that holds if any of these does. */
 export const anyOf = (conditions) => [
   conditions.map(([sql]) => sql).join(" OR "),

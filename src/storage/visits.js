@@ -11,7 +11,7 @@ import { openPlaces } from "../visits/plan";
 import { putMeasurements } from "./measurements";
 import { cleanNew, cleanPatch } from "./records";
 import shownWith from "./shownWith";
-import { among } from "./sql";
+import { among, amongIds } from "./sql";
 import { keepTypedOf, putTyped } from "./typed";
 import { patchVisit, patchWithVisits, photosIn } from "./visitRules";
 
@@ -176,7 +176,7 @@ export default function createVisits({ database, vault, stamps }) {
     /** The `{ photo, measurements }` with a doubt to answer, among these photos or these measurements' photos. */
     photosInDoubt: ({ mediaIds, measurementIds }) =>
       database.read(async (sql) => {
-        const [listed, ids] = among("id", mediaIds ?? measurementIds);
+        const [listed, ids] = mediaIds ? amongIds("media", mediaIds) : amongIds("measurements", measurementIds);
         const chosen = [mediaIds ? listed : `id IN (SELECT mediaId FROM measurements WHERE ${listed})`, ids];
         const photos = await sql.select("media", [chosen, [MAY_HAVE_PROBLEMS]], "ORDER BY capturedAt DESC");
         const isOpen = (one) => (one.photo.visitId ? problemsOf(one).length > 0 : isViewInDoubt(one.photo));
