@@ -29,7 +29,7 @@ function reachTo(tap, sighting) {
   return min(places, (place) => distance(tap, place)) / sighting.region.size;
 }
 
-async function searchRound(scene, { faces = [], guesses = [] }, isWanted) {
+async function searchRound(scene, { faces = [], guesses = [] }, isWanted, isOver) {
   const seen = [];
   for (const region of faces) {
     const sighting = await glance(scene, region);
@@ -37,6 +37,7 @@ async function searchRound(scene, { faces = [], guesses = [] }, isWanted) {
     seen.push(sighting);
   }
   seen.push(...(await Promise.all(guesses.map((region) => glance(scene, region)))));
+  if (isOver()) return seen;
   const promising = sort(seen, clarity)
     .slice(-SECOND_LOOKS)
     .filter((sighting) => sighting.clarity >= PROMISING);
@@ -48,19 +49,20 @@ async function search(scene, tap) {
   const isWanted = (sighting) =>
     tap ? reachTo(tap, sighting) <= TAP_REACH : sighting.region.size >= PROMINENT * scene.photo.height;
 
+  const seen = [];
+  const isOver = () => seen.flat().some((sighting) => isClear(sighting) && isWanted(sighting));
   const rounds = (tap ? startsNear(scene, tap) : startsAnywhere(scene)).map(once);
-  const searches = rounds.map((round) => once(async () => searchRound(scene, await round(), isWanted)));
+  const searches = rounds.map((round) => once(async () => searchRound(scene, await round(), isWanted, isOver)));
   // Faces that are all too small will hardly end the search, so the next round runs beside them.
   if (!tap && !(await rounds[0]()).faces.some((region) => isWanted({ region }))) {
     Promise.allSettled([searches[0](), searches[1]()]);
   }
 
-  const seen = [];
   for (const searchNext of searches) {
     const isFirstRound = seen.length === 0;
     seen.push(await searchNext());
     const clear = seen.flat().filter(isClear);
-    if (clear.some(isWanted)) return greatest(clear.filter(isWanted), clarity);
+    if (isOver()) return greatest(clear.filter(isWanted), clarity);
     // Someone small will do once the guesses have found nobody larger whose face is out of the photo.
     if (!tap && !isFirstRound && clear.length > 0) return greatest(clear, ({ region }) => region.size);
   }
