@@ -3,6 +3,7 @@ import { range } from "d3-array";
 import attempt from "lodash/attempt";
 import mapValues from "lodash/mapValues";
 import memoize from "lodash/memoize";
+import noop from "lodash/noop";
 import { CancelledError } from "../../utils/errors";
 
 // An interpreter uses one core. At most three work at once, which is the size of fast-tflite's thread pool.
@@ -44,7 +45,9 @@ export function createModels(loadModel) {
     const { free, lanes } = pools[name];
     // A queued run's input is made meanwhile, so that no interpreter waits for pixels. Each has a task of its own.
     preparing.runExclusive(() => new Promise((resume) => setTimeout(resume)).then(() => void attempt(makeInput)));
-    return free.runExclusive(() => threads.runExclusive(() => runOnIdle(lanes, makeInput)));
+    // Timers rest while Android has the app in the background, and must not hold every input until it returns.
+    const letGo = () => (makeInput = noop);
+    return free.runExclusive(() => threads.runExclusive(() => runOnIdle(lanes, makeInput))).finally(letGo);
   }
 
   /** Runs for one photo. Those still queued after a cancel or `close()` never touch its pixels, which may be freed. */
