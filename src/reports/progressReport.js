@@ -54,9 +54,11 @@ function unmeasuredPairs(photos) {
   return [{ title, first: { photo: first }, latest: { photo: latest } }];
 }
 
-/** Where a line gives a change, its photos are those of the values that are compared. */
+/** Where a line gives a change between photos, it pictures only the values that are compared. */
 const comparedOf = ({ values, value, change }) =>
-  change && change.verdict !== "otherMethod" ? values.filter((one) => isSameMethod(one, value)) : values;
+  change && change.verdict !== "otherMethod" && value.sources.length > 0
+    ? values.filter((one) => isSameMethod(one, value))
+    : values;
 
 /** A pair for each of the summary's lines in turn, before any line gets its opposite view. Lone photos come last. */
 function pairsOf(lines) {

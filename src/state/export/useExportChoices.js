@@ -88,7 +88,7 @@ export default function useExportChoices(params = {}) {
   const isWhole = data && data.listed.length === data.total;
 
   async function toggleAll() {
-    if (!filter.search && shown.length < data.total) state.setOptions({ withTyped: true });
+    if (!filter.search && shown.length !== data?.total) state.setOptions({ withTyped: true });
     if (isWhole) return toggle(data.listed);
     return dialogs.run({ busy: "Selecting", failure: "Could not read the measurements" }, async () => {
       toggle(await storage.measurements.outline(filter));
