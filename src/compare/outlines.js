@@ -3,7 +3,8 @@ import uniqBy from "lodash/uniqBy";
 import { landmarksByName } from "../body/landmarks";
 import { PARTS } from "../body/parts";
 import { TESTS } from "../bodyTests/table";
-import { changeBetween, hasChanged } from "../change/changeBetween";
+import { answerOf } from "../change/answer";
+import { changeBetween } from "../change/changeBetween";
 import { viewsBehind } from "../change/values";
 import { analyzePosture } from "../measure/named/proposals";
 import { VIEWS } from "../measure/named/views";
@@ -54,16 +55,17 @@ export function outlineViews(values) {
 
 /**
  * The values of two shots as `{ value, change }`. One that only one of them has is given without a change. Of the
- * others, those that have changed are given too, or the list would deny the summary.
+ * others, those that the summary counts as changed are given too, or the list would deny it.
  */
 export function changesBetween(then, now, decimals) {
   function rowOf(value) {
     const earlier = [...then.values, ...then.others].find(({ key }) => key === value.key);
     return { value, change: earlier ? changeBetween(earlier, value, decimals) : null };
   }
-  const changed = now.others.map(rowOf).filter(({ change }) => hasChanged(change));
+  const [rows, others] = [now.values, now.others].map((values) => values.map(rowOf));
+  const changed = answerOf([...rows, ...others].map(({ change }) => change))?.changed ?? [];
   const gone = then.values.map((value) => ({ value, change: null }));
-  return uniqBy([...now.values.map(rowOf), ...changed, ...gone], "value.key");
+  return uniqBy([...rows, ...others.filter(({ change }) => changed.includes(change)), ...gone], "value.key");
 }
 
 /**

@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { head, knee, shoulders } from "../../test/measuredFigure";
+import measuredFigure, { head, knee, shoulders } from "../../test/measuredFigure";
 import stickBody, { handHeld } from "../../test/stickBody";
 import { landmarksByName } from "../body/landmarks";
 import { trialOf } from "../bodyTests/catalog";
@@ -63,4 +63,11 @@ test("a value that no outline shows is listed where it has changed", () => {
     return changesBetween(...outlineViews(countedValues(measured))[0].shots, 0).map(({ value }) => value.title);
   }
   expect([titlesWith(1), titlesWith(20)]).toEqual([["Head position"], ["Head position", "Right knee angle"]]);
+});
+
+test("a part of the plumb chain does not repeat the head's change", () => {
+  const chain = (day, forwardHead) => measuredFigure(day, { name: "plumb_chain", view: "right" }, { forwardHead });
+  const measured = [head(2, "right", 30), chain(2, 30), head(9, "right", 2), chain(9, 2)];
+  const rows = changesBetween(...outlineViews(countedValues(measured))[0].shots, 0);
+  expect(rows.map(({ value }) => value.title)).toEqual(["Head position"]);
 });
