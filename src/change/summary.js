@@ -23,7 +23,7 @@ const LINES_WITHOUT_NEWS = 3;
 const SAME_VALUE = 0.01;
 // A hand-held camera is seldom tilted by more.
 const LIKELY_ROLL_DEG = 10;
-const NOT_LEVELLED = "Without a level on both photos, a tilted camera could make this change.";
+export const NOT_LEVELLED = "Without a level on both photos, a tilted camera could make this change.";
 const SINCE = { sinceFirst: "Since the first values", sincePrevious: "Since the previous values" };
 
 /** The range that a value leads, if its other end was measured on the same occasion. */

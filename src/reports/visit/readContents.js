@@ -2,7 +2,7 @@ import { groups, sort } from "d3-array";
 import { answerOf } from "../../change/answer";
 import { changesAt, historyOf, historyUpTo, latestChanges } from "../../change/history";
 import { summaryCharts } from "../../change/progressCharts";
-import { summaryOf } from "../../change/summary";
+import { NOT_LEVELLED, summaryOf } from "../../change/summary";
 import { identityOf } from "../../measure/named/catalog";
 import { PLANES } from "../../measure/named/views";
 import { readingsOf, titleOf } from "../../measure/readings";
@@ -86,6 +86,7 @@ export function contentsOf({ visit, person, typed }, measured, decimals) {
   const [summary, sinceFirst] = ["sincePrevious", "sinceFirst"].map((since) =>
     summaryOf(history, { pins: person?.pins, since, decimals }),
   );
+  const mayBeRoll = summary?.everyLine.some(({ cautions }) => cautions.includes(NOT_LEVELLED));
   const charts = sinceFirst ? summaryCharts(sinceFirst) : [];
 
   return {
@@ -98,7 +99,7 @@ export function contentsOf({ visit, person, typed }, measured, decimals) {
     sections: groups(rows, ({ section }) => section).map(([section, own]) => ({ title: SECTIONS[section], rows: own })),
     summary,
     overall: summary?.hasChoice && answerOf(latest.map((one) => one.sinceFirst)),
-    cautions: views.map(cautionOf).filter(Boolean),
+    cautions: [...views.map(cautionOf), mayBeRoll && NOT_LEVELLED].filter(Boolean),
     trends: charts.filter(({ lines }) => lines.some(({ values }) => values.length > 1)),
   };
 }

@@ -56,3 +56,9 @@ test("a test that was both photographed and read with a goniometer has a row for
   expect(words).toContain("Right knee flexion 72.0° 112.0°");
   expect(words).toMatch(/Right knee flexion \(goniometer\) [^R]*118\.0°/);
 });
+
+test("it says, as the review does, where a tilted camera could make a change", () => {
+  const wordsWith = (level) => reportOn(shoulders(1, "front", 0, level), shoulders(8, "front", 9, level));
+  expect(wordsWith()).toContain("a tilted camera could make this change");
+  expect(wordsWith({ levelDeg: 0, levelSource: "line" })).not.toContain("tilted camera");
+});
