@@ -1,10 +1,14 @@
+import { partOf } from "../body/landmarks";
 import { columnAround } from "../overlay/framing";
 import { toFraction } from "../overlay/steps";
 import { intersection } from "../overlay/viewport";
 
 const NEARLY_ALL = 0.98;
 const LEAST_COLUMN_WIDTH = 0.55;
-const BODY_ENDS = [/_(ear|shoulder)$/, /_(knee|ankle)$/];
+const BODY_ENDS = [
+  ["ear", "shoulder"],
+  ["knee", "ankle"],
+];
 
 const shapeOf = ({ width, height }, crop) => (width * (crop?.width ?? 1)) / (height * (crop?.height ?? 1));
 
@@ -26,6 +30,6 @@ export function visiblePart(box, frame) {
 /** The region that a pane opens on: the strip around a whole measured body, or undefined if less of one is measured. */
 export function bodyColumnOf({ photo, measurements }) {
   const joints = measurements.flatMap(({ points }) => points.flatMap(({ landmark }) => landmark ?? []));
-  const isWhole = BODY_ENDS.every((end) => joints.some((joint) => end.test(joint)));
+  const isWhole = BODY_ENDS.every((end) => joints.some((joint) => end.includes(partOf(joint))));
   return isWhole ? columnAround(measurements, photo, LEAST_COLUMN_WIDTH) : undefined;
 }

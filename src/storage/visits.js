@@ -62,11 +62,9 @@ export default function createVisits({ database, vault, stamps }) {
   }
 
   async function putAnalysis(sql, photoId, decide) {
-    const inItsVisit = ["visitId = (SELECT visitId FROM media WHERE id = ?)", photoId];
-    const all = await withMeasurements(sql, await sql.select("media", [inItsVisit], "ORDER BY createdAt"));
-    const [[own], others] = partition(all, ({ photo }) => photo.id === photoId);
-    if (!own) return null;
-    const { visitId } = own.photo;
+    const visitId = (await sql.find("media", photoId))?.visitId;
+    if (!visitId) return null;
+    const [[own], others] = partition(await measuredIn(sql, visitId), ({ photo }) => photo.id === photoId);
     const { measurements, ...patch } = decide(own, others);
     const dropped = differenceBy(own.measurements, measurements, "id").map(({ id }) => id);
     if (dropped.length > 0) await sql.remove("measurements", among("id", dropped));
